@@ -5,6 +5,7 @@ import grains from '@catalog/ingredients/grains.json';
 import meat from '@catalog/ingredients/meat.json';
 import nuts from '@catalog/ingredients/nuts.json';
 import pulses from '@catalog/ingredients/pulses.json';
+import regional from '@catalog/ingredients/regional.json';
 import sauces from '@catalog/ingredients/sauces.json';
 import seafood from '@catalog/ingredients/seafood.json';
 import spices from '@catalog/ingredients/spices.json';
@@ -38,7 +39,7 @@ export interface Food {
   color?: string;
 }
 
-export const FOODS = [vegetables, fruit, meat, seafood, dairy, grains, breads, pulses, nuts, spices, sauces, sweets].flat() as Food[];
+export const FOODS = [vegetables, fruit, meat, seafood, dairy, grains, breads, pulses, nuts, spices, sauces, sweets, regional].flat() as Food[];
 
 const BY_ID = new Map(FOODS.map((food) => [food.id, food]));
 
