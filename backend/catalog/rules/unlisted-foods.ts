@@ -1,5 +1,5 @@
 import { lineage, type Food, type FoodKind } from '@core/foods/dictionary';
-import { findFoods } from '@core/foods/mentions';
+import { findFoods, type Mention } from '@core/foods/mentions';
 
 import { stepField, type Fault } from '../problem';
 import type { RecipeFile } from '../recipe-file';
@@ -24,6 +24,9 @@ const MADE: { names: RegExp; from: string[] }[] = [
 ];
 /** Named after their use, whatever is in them. */
 const MIXTURES = /^(صلص|صوص|تتبيل|حشو|خليط|مزيج)/;
+const DEFINITE = /^[وف]?([بك]?ال|لل)/;
+/** Dialect names of allergen-free foods that are plain words in the catalogue's standard Arabic. */
+const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات)$/;
 const ALWAYS_AT_HAND = ['water', 'ice', 'pasta-water'];
 const COMPOUND_KINDS: FoodKind[] = ['sauce', 'prepared'];
 
@@ -108,15 +111,25 @@ function isOwnProduct(said: string, pantry: Pantry): boolean {
   return word !== undefined && more.length === 0 && readings(word).some(isOwn);
 }
 
+/** In "نقطّع الجبن شرائح" a definite noun meets an indefinite one, so the two are not one name. */
+function namedFoods(text: string): { food: Food; said: string }[] {
+  const read = ({ food, start, end }: Mention): { food: Food; said: string }[] => {
+    const said = text.slice(start, end);
+    const [first = '', second, ...rest] = said.split(' ');
+    const isSplit = second !== undefined && DEFINITE.test(plain(first)) && !DEFINITE.test(plain(second));
+    if (isSplit && rest.length === 0) return [first, second].flatMap(namedFoods);
+    return HOMONYMS.test(plain(said)) ? [] : [{ food, said }];
+  };
+  return findFoods(text).flatMap(read);
+}
+
 /** A food that the method names and the list lacks is how an allergen hides. */
 export function checkUnlistedFoods(written: RecipeFile): Fault[] {
   const pantry = pantryOf(written);
   return written.steps.flatMap((step, index) =>
     (['do', 'cue'] as const).flatMap((field) => {
       const text = step[field] ?? '';
-      const messages = findFoods(text).flatMap(
-        ({ food, start, end }) => unlisted(food, text.slice(start, end), pantry, written) ?? [],
-      );
+      const messages = namedFoods(text).flatMap(({ food, said }) => unlisted(food, said, pantry, written) ?? []);
       return [...new Set(messages)].map((message) => ({ field: stepField(index, field), message }));
     }),
   );
