@@ -79,6 +79,7 @@ export function buildRecipe(id: string, cuisine: Cuisine, written: RecipeFile): 
     thumbUrl: null,
     imageColor: null,
     imageKind: 'illustration',
+    ...(written.credit && { imageCredit: written.credit }),
     localImagePath: null,
     ingredients,
     steps,

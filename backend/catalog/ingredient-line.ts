@@ -18,7 +18,7 @@ export interface IngredientLine extends Measure {
 type Parsed<Value> = Value | { error: string };
 
 const FORMAT = 'id [amount [unit]] [optional] [or id [amount [unit]]] [(note)]';
-const NOTE = /\s*\((.*)\)$/;
+const NOTE = /\s*\(([^()]*)\)/;
 const AMOUNT = /^(\d+(?:\.\d+)?)(?:\/([1-9]\d*))?$/;
 const TO_TASTE = { amount: null, unit: 'to_taste' } as const;
 
@@ -56,7 +56,7 @@ function readMeasure(text: string, unstated: Omit<Measure, 'food'>): Parsed<Meas
 export function parseIngredientLine(text: string): Parsed<IngredientLine> {
   const note = NOTE.exec(text)?.[1]?.trim();
   const body = text.replace(NOTE, '');
-  if (/[()]/.test(body)) return { error: `"${text}": a note comes last and holds no Latin comma` };
+  if (/[()]/.test(body)) return { error: `"${text}": one note at most, with no Latin comma` };
 
   const required = body.replace(/ optional\b/, '');
   const [first = '', ...alternatives] = required.split(' or ');
