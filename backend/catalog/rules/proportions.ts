@@ -21,7 +21,7 @@ const among =
 /** Spices by kind, but brewed or spread by the spoonful. */
 const isUsedInBulk = among(
   ...['zaatar', 'dukkah', 'sumac', 'dried-lime', 'dried-chili', 'gochugaru', 'moghat', 'hibiscus', 'carob'],
-  ...['coffee', 'instant-coffee', 'tea', 'fenugreek', 'fenugreek-seed', 'nigella'],
+  ...['coffee', 'arabic-coffee', 'instant-coffee', 'coffee-husk', 'tea', 'licorice', 'doum', 'fenugreek', 'fenugreek-seed', 'nigella'],
 );
 
 const LIMITS: Limit[] = [

@@ -7,7 +7,7 @@ import { plain } from './wording';
 
 /** Beside the step's own time, a cook counts this long without a timer: "ثم نضيف الثوم دقيقة". */
 const ASIDE_MINUTES = 2;
-const REPEATED = /دفع|نكرر|لكل|كل وجه|كل جانب|كل جهه|الباقي|بقيه|تباعا/;
+const REPEATED = /دفع|نكرر|(^| )[ول]?كل |الباقي|بقيه|تباعا/;
 const BATCH_SKILLS = ['deep-fry', 'pan-fry', 'griddle', 'thin-batter', 'pipe-fry', 'grill'];
 
 export function isHeated({ timer, skill }: FileStep): boolean {

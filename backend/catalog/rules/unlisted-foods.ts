@@ -10,11 +10,12 @@ const MADE: { names: RegExp; from: string[] }[] = [
   { names: /^(عجين|خبز|رغيف|ارغف|رقاق|فطير|فطائر|كيك|كعك|بسكويت|معكرون|نودلز|شعيري|تورتيلا|كريب)/, from: ['flour', 'dough', 'bread', 'grain', 'pasta'] },
   { names: /^(مرق|شورب|حساء)/, from: ['liquid', 'meat', 'poultry', 'prepared'] },
   { names: /^(قطر|شير|شربات|شراب|كراميل|مربي|حلوي)/, from: ['sweetener'] },
-  { names: /^(كفت|كرات|كباب|كبه|برغر|برجر|شاورما|لحم|سجق)/, from: ['minced-meat', 'meat', 'poultry'] },
+  { names: /^(كفت|كرات|كباب|كبه|برغر|برجر|شاورما|سجق)/, from: ['minced-meat', 'meat', 'poultry'] },
+{ names: /^لحم/, from: ['minced-meat', 'meat', 'poultry', 'fish', 'seafood'] },
   { names: /^(بشاميل|كريم|قشط|قشد|كاسترد|مهلبي|جبن|مصل|شرش|لبن|زبادي|بودن|ايس|بوظ|غاناش|جاناش)/, from: ['dairy'] },
   { names: /^(مرنغ|ميرنغ|مارينج|مرينغ|مايونيز|صفار|بياض)/, from: ['egg'] },
   { names: /^(دهن|شحم|عظم|عظام)/, from: ['meat', 'minced-meat', 'poultry', 'fish', 'fat'] },
-  { names: /^(بهار|توابل)/, from: ['spice'] },
+  { names: /^(بهار|توابل|ريحه)/, from: ['spice'] },
   { names: /^(اعشاب|خضار|خضر|خضروات|خضراوات)/, from: ['herb', 'vegetable'] },
   { names: /^(مكسرات)/, from: ['nut'] },
   { names: /^(فاكه|فواكه)/, from: ['fruit', 'dried-fruit'] },
@@ -23,10 +24,12 @@ const MADE: { names: RegExp; from: string[] }[] = [
   { names: /^(سمن)/, from: ['butter'] },
 ];
 /** Named after their use, whatever is in them. */
-const MIXTURES = /^(صلص|صوص|تتبيل|حشو|خليط|مزيج)/;
+const MIXTURES = /^(صلص|صوص|تتبيل|حشو|خليط|مزيج|شرمول|سحاوق|دقوس|تشاتني|ماسالا)/;
 const DEFINITE = /^[وف]?([بك]?ال|لل)/;
-/** Dialect names of allergen-free foods that are plain words in the catalogue's standard Arabic. */
-const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات)$/;
+/** Words that can spell a food, but in the catalogue's standard Arabic mean balls, hard and its thickness. */
+const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات|قاس|سمكها)$/;
+/** A food after these is a likeness: a ball the size of an orange. */
+const COMPARISON = /(حجم|قوام|لون|شكل|يشبه|تشبه|مثل) (حبه |حبات |نصف )?$/;
 const ALWAYS_AT_HAND = ['water', 'ice', 'pasta-water'];
 const COMPOUND_KINDS: FoodKind[] = ['sauce', 'prepared'];
 
@@ -36,7 +39,7 @@ interface Pantry {
   families: Set<string>;
   kinds: Set<string>;
   allergens: Set<string>;
-  /** The words of every name of a listed food, and of the dish's own names. */
+  /** The words of every name of a listed food, of the dish's own names, and of its parts' headings. */
   words: Set<string>;
 }
 
@@ -52,7 +55,7 @@ function wordsOf(text: string): string[] {
 function pantryOf({ title, aliases, steps }: RecipeFile): Pantry {
   const lines = steps.flatMap(({ add }) => add);
   const foods = lines.flatMap((line) => [line, ...line.swaps]).map(({ food }) => food);
-  const names = [title, ...aliases, ...foods.flatMap((food) => [food.name, ...(food.names ?? []), ...(food.count ?? [])])];
+  const names = [title, ...aliases, ...steps.flatMap(({ group }) => group?.replace(/^لل/, '') ?? []), ...foods.flatMap((food) => [food.name, ...(food.names ?? []), ...(food.count ?? [])])];
   return {
     ids: new Set(foods.map(({ id }) => id)),
     families: new Set(foods.flatMap(({ id }) => lineage(id))),
@@ -118,7 +121,7 @@ function namedFoods(text: string): { food: Food; said: string }[] {
     const [first = '', second, ...rest] = said.split(' ');
     const isSplit = second !== undefined && DEFINITE.test(plain(first)) && !DEFINITE.test(plain(second));
     if (isSplit && rest.length === 0) return [first, second].flatMap(namedFoods);
-    return HOMONYMS.test(plain(said)) ? [] : [{ food, said }];
+    return HOMONYMS.test(plain(said)) || COMPARISON.test(`${plain(text.slice(0, start))} `) ? [] : [{ food, said }];
   };
   return findFoods(text).flatMap(read);
 }
