@@ -38,7 +38,12 @@ export function grade({ prepMinutes, steps }: Workload): Grade {
     (a, b) => LEVELS.indexOf(b.level) - LEVELS.indexOf(a.level),
   );
   const count = (level: Level): number => skills.filter((skill) => skill.level === level).length;
-  const dish = { advanced: count('advanced'), intermediate: count('intermediate'), steps: steps.length, activeMinutes: prepMinutes };
+  const dish = {
+    advanced: count('advanced'),
+    intermediate: count('intermediate'),
+    steps: steps.length,
+    activeMinutes: prepMinutes,
+  };
   const rule = RUBRIC.find(({ holds }) => holds(dish));
   return { level: rule?.level ?? 'beginner', reason: rule?.reason ?? 'simple', skills };
 }

@@ -3,7 +3,17 @@
 export const ALLERGENS = ['gluten', 'nuts', 'peanuts', 'dairy', 'eggs', 'fish', 'shellfish', 'sesame', 'soy'] as const;
 export type Allergen = (typeof ALLERGENS)[number];
 
-export const CUISINES = ['yemeni', 'saudi', 'egyptian', 'levantine', 'moroccan', 'italian', 'indian', 'asian', 'other'] as const;
+export const CUISINES = [
+  'yemeni',
+  'saudi',
+  'egyptian',
+  'levantine',
+  'moroccan',
+  'italian',
+  'indian',
+  'asian',
+  'other',
+] as const;
 export type Cuisine = (typeof CUISINES)[number];
 
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;

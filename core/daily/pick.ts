@@ -1,0 +1,42 @@
+import * as z from 'zod';
+
+export const dailyPickSchema = z.object({ date: z.iso.date(), recipeId: z.string() });
+export type DailyPick = z.infer<typeof dailyPickSchema>;
+
+export const PICKS_REMEMBERED = 7;
+
+/** FNV-1a. It only has to scatter, and unlike a digest it is synchronous and works on any origin. */
+export function scatter(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  return (hash ^ (hash >>> 15)) >>> 0;
+}
+
+/** The last picks of other dates, newest first. */
+export function recentPicks(picks: readonly DailyPick[], date: string): DailyPick[] {
+  return picks
+    .filter((pick) => pick.date !== date)
+    .sort((a, b) => (a.date < b.date ? 1 : -1))
+    .slice(0, PICKS_REMEMBERED);
+}
+
+/** The date's recipe, skipping as many of the last picks as still leaves one. */
+export function pickForDay(
+  date: string,
+  eligibleIds: readonly string[],
+  picks: readonly DailyPick[],
+): string | undefined {
+  const recent = recentPicks(picks, date).map(({ recipeId }) => recipeId);
+  for (let skipped = recent.length; skipped >= 0; skipped--) {
+    const skip = recent.slice(0, skipped);
+    const candidates = eligibleIds.filter((id) => !skip.includes(id));
+    if (candidates.length > 0) return candidates[scatter(date) % candidates.length];
+  }
+  return undefined;
+}
+
+/** A run of a list that starts somewhere else each day. */
+export function selectionForDay<Item>(date: string, items: readonly Item[], most: number): Item[] {
+  const start = scatter(date) % Math.max(1, items.length);
+  return [...items.slice(start, start + most), ...items.slice(0, Math.min(start, most))].slice(0, most);
+}

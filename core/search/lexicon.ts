@@ -1,0 +1,86 @@
+import { FOODS, type Food } from '../foods/dictionary';
+import type { Allergen, Course, Cuisine } from '../recipe/vocabulary';
+import { termOf, termsOf } from './terms';
+
+function byWord<Key extends string>(table: Partial<Record<Key, string>>): Map<string, Key> {
+  const rows = Object.entries(table) as [Key, string][];
+  return new Map(
+    rows.flatMap(([key, phrases]) => phrases.split('،').map((phrase) => [termsOf(phrase).join(' '), key] as const)),
+  );
+}
+
+/** Words that name a whole shelf of the catalogue. */
+export const SHELF_WORDS = byWord<Cuisine | Course>({
+  yemeni: 'يمني،يمنية،yemeni',
+  saudi: 'سعودي،سعودية،خليجي،خليجية،saudi،gulf',
+  egyptian: 'مصري،مصرية،egyptian',
+  levantine: 'شامي،شامية،سوري،سورية،لبناني،لبنانية،فلسطيني،فلسطينية،أردني،أردنية،lebanese،syrian',
+  moroccan: 'مغربي،مغربية،moroccan',
+  italian: 'إيطالي،إيطالية،italian',
+  indian: 'هندي،هندية،indian',
+  asian: 'آسيوي،آسيوية،asian',
+  soup: 'شوربة،شوربات،حساء،soup',
+  salad: 'سلطة،سلطات،salad',
+  side: 'مقبلات',
+  breakfast: 'فطور،إفطار،ريوق،breakfast',
+  bread: 'مخبوزات،معجنات',
+  sweet: 'حلى،حلويات،حلوى،تحلية،dessert',
+  drink: 'مشروب،مشروبات،drink',
+});
+
+export const ALLERGEN_WORDS = byWord<Allergen>({
+  gluten: 'غلوتين،جلوتين،قلوتين،قمح،gluten،wheat',
+  nuts: 'مكسرات،nuts',
+  peanuts: 'فول سوداني،سوداني،كاوكاو،peanuts',
+  dairy: 'حليب،ألبان،لبن،لاكتوز،dairy،milk،lactose',
+  eggs: 'بيض،بيضة،eggs',
+  fish: 'سمك،أسماك،حوت،fish',
+  shellfish: 'قشريات،محار،shellfish',
+  sesame: 'سمسم،جنجلان،sesame',
+  soy: 'صويا،soy،soya',
+});
+
+/** Dialect words for kinds of dish and ways of cooking. Words for foods come from the dictionary. */
+const SYNONYM_GROUPS = [
+  'شوربة حساء شربة شوربا soup',
+  'سلطة شلاضة سلاطة salad',
+  'كيك كيكة كعكة قاتو جاتوه cake',
+  'بسكويت بسكوت كوكيز',
+  'محشي محاشي محشو محشية محشوة معمر',
+  'مشوي مشوية مشاوي مشويات grilled',
+  'مقلي مقلية fried',
+  'شطيرة ساندويتش سندويش ساندويش سندوتش ساندوتش sandwich',
+  'فطيرة فطائر فطاير',
+  'يخنة إيدام صالونة',
+  'طاجن طاجين tagine',
+  'سمبوسة سمبوسك سنبوسة ساموسا',
+  'برغر برجر برقر همبرغر همبرجر',
+  'سباغيتي سباجيتي اسباجتي سباقيتي',
+  'مخلل مخللات طرشي كبيس',
+  'لحم لحمة',
+].map((group) => group.split(' ').map(termOf));
+
+export interface FoodLexicon {
+  /** Every dictionary name as its terms, joined by spaces. */
+  byName: Map<string, Food>;
+  /** The names of one word, which prefixes and typos are tried against. */
+  words: string[];
+}
+
+let lexicon: FoodLexicon | undefined;
+
+export function foodLexicon(): FoodLexicon {
+  if (!lexicon) {
+    const byName = new Map<string, Food>();
+    for (const food of FOODS) for (const name of food.names ?? []) byName.set(termsOf(name).join(' '), food);
+    for (const food of FOODS) byName.set(termsOf(food.name).join(' '), food);
+    lexicon = { byName, words: [...byName.keys()].filter((name) => !name.includes(' ')) };
+  }
+  return lexicon;
+}
+
+/** Other single words for the same thing. */
+export function synonymsOf(term: string, food: Food | undefined): string[] {
+  const names = food ? [food.name, ...(food.names ?? [])].filter((name) => !name.includes(' ')).map(termOf) : [];
+  return [...names, ...(SYNONYM_GROUPS.find((group) => group.includes(term)) ?? [])].filter((other) => other !== term);
+}

@@ -1,0 +1,54 @@
+import type { Food } from '../foods/dictionary';
+import { sortsOf, type SearchIndex } from './index';
+import { foodLexicon, SHELF_WORDS, synonymsOf } from './lexicon';
+import type { QueryWord } from './parse';
+import { oneTypoApart, withoutParticle } from './terms';
+
+/** What each kind of match is worth. Any match in a name beats any match in the ingredients. */
+export const WEIGHT = { exact: 20, synonym: 16, variant: 14, typo: 12, prefix: 10, shelf: 6, ingredient: 3 };
+
+/** Shorter words are one letter from too many others: لبن، جبن. */
+const MIN_TYPO_LENGTH = 4;
+const MIN_FOOD_PREFIX = 3;
+
+export interface WordMatches {
+  /** Terms of the index that the word may stand for, with their weights. */
+  terms: Map<string, number>;
+  /** Recipes that have it as an ingredient or a shelf. */
+  lists: { recipes: number[]; weight: number }[];
+}
+
+function guessFoods(term: string, allowTypo: boolean): Food[] {
+  const { byName, words } = foodLexicon();
+  let names = term.length >= MIN_FOOD_PREFIX ? words.filter((word) => word.startsWith(term)) : [];
+  if (names.length === 0 && allowTypo) names = words.filter((word) => oneTypoApart(word, term));
+  return [...new Set(names.flatMap((name) => byName.get(name) ?? []))];
+}
+
+export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchIndex): WordMatches {
+  const terms = new Map<string, number>();
+  const add = (candidate: string | undefined, weight: number): void => {
+    if (candidate && index.names.has(candidate) && weight > (terms.get(candidate) ?? 0)) terms.set(candidate, weight);
+  };
+  const isKnown = index.names.has(term) || food !== undefined;
+  add(term, WEIGHT.exact);
+  for (const synonym of synonymsOf(term, inPhrase ? undefined : food)) add(synonym, WEIGHT.synonym);
+  if (term.length > 2) for (const variant of [`و${term}`, `ب${term}`, `${term}ه`]) add(variant, WEIGHT.variant);
+  if (term.length > 3 && term.endsWith('ه')) add(term.slice(0, -1), WEIGHT.variant);
+  if (!isKnown) add(withoutParticle(term), WEIGHT.variant);
+  for (const known of index.terms) if (known.startsWith(term)) add(known, WEIGHT.prefix);
+
+  const allowTypo = !isKnown && term.length >= MIN_TYPO_LENGTH;
+  // A word that begins others is more likely unfinished than mistyped.
+  const typoWeight = terms.size > 0 ? WEIGHT.prefix - 2 : WEIGHT.typo;
+  if (allowTypo) for (const known of index.terms) if (oneTypoApart(known, term)) add(known, typoWeight);
+
+  const foods = food ? [food] : isKnown ? [] : guessFoods(term, allowTypo && terms.size === 0);
+  const ingredientLists = [
+    ...foods.flatMap(({ id }) => sortsOf(id)).map((id) => index.foods.get(id)),
+    index.otherFoods.get(term),
+  ];
+  const lists = ingredientLists.map((recipes = []) => ({ recipes, weight: WEIGHT.ingredient }));
+  lists.push({ recipes: index.shelves.get(SHELF_WORDS.get(term) ?? '') ?? [], weight: WEIGHT.shelf });
+  return { terms, lists };
+}

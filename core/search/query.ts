@@ -1,0 +1,86 @@
+import { judge } from '../allergens/verdict';
+import type { Summary } from '../recipe/schema';
+import { sortsOf, type SearchIndex } from './index';
+import { matchWord } from './match';
+import { parseQuery, type QueryWord } from './parse';
+
+/** For a name that is all query and nothing else, for one that begins with a query word, and for the title. */
+const BONUS = { coverage: 24, leading: 4, title: 3 };
+const TOP_SCORE = 1023;
+const MAX_RECIPES = 2 ** 21;
+
+interface Tally {
+  score: Uint16Array;
+  wordsMatched: Uint8Array;
+  bonus: Uint8Array;
+  found: number[];
+}
+
+function tally(words: QueryWord[], index: SearchIndex): Tally {
+  const size = index.summaries.length;
+  const result: Tally = {
+    score: new Uint16Array(size),
+    wordsMatched: new Uint8Array(size),
+    bonus: new Uint8Array(size),
+    found: [],
+  };
+  const { score, wordsMatched, bonus, found } = result;
+  const { recipeOfName, termsInName, firstTermOfName, titleOf } = index;
+  const hitsInName = new Uint8Array(recipeOfName.length);
+
+  for (const word of words) {
+    const best = new Uint8Array(size);
+    const counted = new Uint8Array(recipeOfName.length);
+    const credit = (recipe: number, weight: number): void => {
+      const before = best[recipe]!;
+      if (weight <= before) return;
+      best[recipe] = weight;
+      score[recipe]! += weight - before;
+      if (before === 0 && wordsMatched[recipe]!++ === 0) found.push(recipe);
+    };
+    const { terms, lists } = matchWord(word, index);
+    for (const [term, weight] of terms) {
+      for (const name of index.names.get(term) ?? []) {
+        const recipe = recipeOfName[name]!;
+        credit(recipe, weight);
+        if (counted[name]!++ === 0) hitsInName[name]!++;
+        const earned =
+          BONUS.coverage * Math.min(1, hitsInName[name]! / termsInName[name]!) +
+          (firstTermOfName[name] === term ? BONUS.leading : 0) +
+          (titleOf[recipe] === name ? BONUS.title : 0);
+        if (earned > bonus[recipe]!) bonus[recipe] = earned;
+      }
+    }
+    for (const { recipes, weight } of lists) for (const recipe of recipes) credit(recipe, weight);
+  }
+  return result;
+}
+
+function rank(words: QueryWord[], index: SearchIndex): Summary[] {
+  const { score, wordsMatched, bonus, found } = tally(words, index);
+  let hits = found.filter((recipe) => wordsMatched[recipe] === words.length);
+  // One word that fits nothing (كبسة سهلة) should not lose the dish that the others name.
+  if (hits.length === 0)
+    hits = found.filter((recipe) => wordsMatched[recipe] === words.length - 1 && bonus[recipe]! > 0);
+  // Score and position packed in one integer sort natively, many times faster than a comparator without a JIT.
+  const keys = new Uint32Array(
+    hits.map((recipe) => (TOP_SCORE - score[recipe]! - bonus[recipe]!) * MAX_RECIPES + recipe),
+  ).sort();
+  const ranked: Summary[] = [];
+  for (let at = 0; at < keys.length; at++) ranked.push(index.summaries[keys[at]! % MAX_RECIPES]!);
+  return ranked;
+}
+
+/** The recipes that match, best first. A query with no words keeps the index's own order. */
+export function searchText(index: SearchIndex, text: string): Summary[] {
+  const { words, withoutFoods, withoutAllergens } = parseQuery(text, index);
+  const hits = words.length > 0 ? rank(words, index) : [...index.summaries];
+  if (withoutFoods.length + withoutAllergens.length === 0) return hits;
+  const unwanted = new Set(
+    withoutFoods
+      .flatMap(sortsOf)
+      .flatMap((id) => index.foods.get(id) ?? [])
+      .map((recipe) => index.summaries[recipe]),
+  );
+  return hits.filter((summary) => !unwanted.has(summary) && judge(summary, withoutAllergens) === 'clear');
+}

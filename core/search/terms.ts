@@ -1,0 +1,73 @@
+import { normalizeName, westernDigits } from '../text/fold';
+
+const SEPARATORS = /[\s.,،؛;:!?؟()[\]"«»/\\+&_*-]+/;
+const LOOSE_LETTERS: Record<string, string> = {
+  ؤ: 'و',
+  ئ: 'ي',
+  ڤ: 'ف',
+  چ: 'ج',
+  گ: 'ك',
+  پ: 'ب',
+  é: 'e',
+  è: 'e',
+  à: 'a',
+  ù: 'u',
+  ì: 'i',
+  ò: 'o',
+  ç: 'c',
+  "'": '',
+  '’': '',
+};
+const LOOSE = /[ؤئڤچگپéèàùìòç'’]/g;
+const ARTICLE = /^(?:و?[بفك]?ال|و?لل)(?=..)/;
+
+/** Search runs on every key press over the same few thousand words. */
+const known = new Map<string, string>();
+const MAX_KNOWN = 100_000;
+
+/** A word without its article, spelling variants or English plural. Dish names end in ا or ة alike: كفتا، كفتة. */
+export function termOf(word: string): string {
+  let term = known.get(word);
+  if (term === undefined) {
+    term = westernDigits(normalizeName(word))
+      .replace(LOOSE, (letter) => LOOSE_LETTERS[letter] ?? letter)
+      .replace(ARTICLE, '');
+    if (term.length > 3) term = term.replace(/ا$/, 'ه').replace(/([a-rt-z])s$/, '$1');
+    if (known.size < MAX_KNOWN) known.set(word, term);
+  }
+  return term;
+}
+
+const termSet = (words: string): Set<string> => new Set(words.split(' ').map(termOf));
+
+/** Words that tell no dish from another. على is missing because it folds to علي, of أم علي. */
+const FILLERS = termSet(
+  'و ب ال بال مع في من او طريقة عمل تحضير وصفة وصفات كيف كيفية with and in of the al el recipe how to make',
+);
+
+export function termsOf(text: string): string[] {
+  const terms: string[] = [];
+  for (const word of text.split(SEPARATORS)) {
+    const term = termOf(word);
+    if (term !== '' && !FILLERS.has(term)) terms.push(term);
+  }
+  return terms;
+}
+
+/** The word behind an attached و or ب, if it could be one: بزيت, but also بصل, so callers rank it lower. */
+export function withoutParticle(term: string): string | undefined {
+  return term.length > 3 && (term[0] === 'و' || term[0] === 'ب') ? term.slice(1) : undefined;
+}
+
+/** Whether one letter added, dropped, changed or swapped with its neighbour turns one word into the other. */
+export function oneTypoApart(a: string, b: string): boolean {
+  if (Math.abs(a.length - b.length) > 1 || a === b) return false;
+  let at = 0;
+  while (a[at] === b[at]) at++;
+  if (a.length !== b.length)
+    return a.length > b.length ? a.slice(at + 1) === b.slice(at) : a.slice(at) === b.slice(at + 1);
+  return (
+    a.slice(at + 1) === b.slice(at + 1) ||
+    (a[at] === b[at + 1] && a[at + 1] === b[at] && a.slice(at + 2) === b.slice(at + 2))
+  );
+}

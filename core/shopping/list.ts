@@ -1,0 +1,107 @@
+import Big from 'big.js';
+import * as z from 'zod';
+
+import type { FittedIngredient } from '../allergens/fit';
+import { inSmallUnit, isMeasured, scaleAmount } from '../quantity/scale';
+import { showExact } from '../quantity/show';
+import type { Recipe } from '../recipe/schema';
+import { CATEGORIES, UNITS, type Category, type Unit } from '../recipe/vocabulary';
+import { normalizeName } from '../text/fold';
+
+export const shoppingItemSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  normalizedName: z.string(),
+  /** Unrounded. */
+  amount: z.number().positive().nullable(),
+  /** The same amounts before scaling, which rounding must not cross. */
+  writtenAmount: z.number().positive().nullable(),
+  unit: z.enum(UNITS).nullable(),
+  countedAs: z.string().optional(),
+  foodId: z.string().nullable().optional(),
+  category: z.enum(CATEGORIES),
+  checked: z.boolean(),
+  sourceRecipeIds: z.array(z.string()),
+  createdAt: z.iso.datetime(),
+});
+export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
+export type Purchase = Omit<ShoppingItem, 'id' | 'normalizedName' | 'checked' | 'createdAt'>;
+
+export function typedPurchase(name: string, amount: number | null, unit: Unit | null, category: Category): Purchase {
+  return { name, amount, writtenAmount: amount, unit: amount === null ? null : unit, category, sourceRecipeIds: [] };
+}
+
+/** What to buy for a recipe, after the cook's swaps. Tap water is not bought. */
+export function recipePurchases(recipe: Recipe, fitted: readonly FittedIngredient[], people: number): Purchase[] {
+  return fitted.flatMap(({ used }) => {
+    if (!used || used.foodId === 'water') return [];
+    const { name, countedAs, foodId, category } = used;
+    const measure =
+      isMeasured(used.unit) && used.amount !== null
+        ? { amount: scaleAmount(used, recipe.baseServings, people), writtenAmount: used.amount, unit: used.unit }
+        : { amount: null, writtenAmount: null, unit: null };
+    return { name, ...measure, countedAs, foodId, category, sourceRecipeIds: [recipe.id] };
+  });
+}
+
+/** Items merge when this is equal. A bare number counts pieces, and cloves are not heads. */
+function mergeKey({ name, amount, unit, countedAs }: Purchase): string {
+  if (amount === null) return normalizeName(name);
+  const small = inSmallUnit(1, unit ?? 'piece').unit;
+  return [normalizeName(name), small, small === 'piece' ? countedAs : ''].join('\n');
+}
+
+function merge(item: ShoppingItem, more: Purchase): ShoppingItem {
+  const sourceRecipeIds = [...new Set([...item.sourceRecipeIds, ...more.sourceRecipeIds])];
+  if (item.amount === null) return { ...item, sourceRecipeIds };
+  const sum = (field: 'amount' | 'writtenAmount'): number =>
+    [item, more]
+      .reduce((total, part) => total.plus(inSmallUnit(part[field] ?? 0, part.unit ?? 'piece').amount), Big(0))
+      .toNumber();
+  const { unit } = inSmallUnit(1, item.unit ?? 'piece');
+  return {
+    ...item,
+    amount: sum('amount'),
+    writtenAmount: sum('writtenAmount'),
+    unit,
+    foodId: item.foodId ?? more.foodId,
+    sourceRecipeIds,
+  };
+}
+
+/** The items that adding these purchases changes or creates. Checked items never merge. */
+export function addPurchases(
+  list: readonly ShoppingItem[],
+  purchases: readonly Purchase[],
+  newId: () => string,
+  createdAt: string,
+): ShoppingItem[] {
+  const open = new Map(list.filter(({ checked }) => !checked).map((item) => [mergeKey(item), item]));
+  const touched = new Map<string, ShoppingItem>();
+  for (const purchase of purchases) {
+    const key = mergeKey(purchase);
+    const existing = touched.get(key) ?? open.get(key);
+    const item = existing
+      ? merge(existing, purchase)
+      : { ...purchase, id: newId(), normalizedName: normalizeName(purchase.name), checked: false, createdAt };
+    touched.set(key, item);
+  }
+  return [...touched.values()];
+}
+
+/** Empty for an item with no amount. */
+export function itemAmountText(item: ShoppingItem): string {
+  return item.amount === null
+    ? ''
+    : showExact(item.amount, { ...item, amount: item.writtenAmount, unit: item.unit ?? 'piece' }).text;
+}
+
+/** By aisle, then by name, so that a food in two units sits together and checking an item never moves it. */
+export function groupByCategory(list: readonly ShoppingItem[]): { category: Category; items: ShoppingItem[] }[] {
+  const before = (a: string, b: string): number => Number(a > b) - Number(a < b);
+  const sorted = [...list].sort((a, b) => before(a.normalizedName, b.normalizedName) || before(a.id, b.id));
+  return CATEGORIES.map((category) => ({
+    category,
+    items: sorted.filter((item) => item.category === category),
+  })).filter(({ items }) => items.length > 0);
+}
