@@ -23,5 +23,6 @@ steps:
 - do: نضيف الملح ونضربه بالمضرب حتى يصير ناعمًا يمط.
   add: [salt 1 tbsp]
   skill: [beat-porridge]
+  cue: لا تبقى فيه حبة صحيحة.
 - do: نفرده في أطباق ونصب عليه السمن ونرش القرفة.
   add: [ghee 5 tbsp or olive-oil, cinnamon 1 tsp optional]

@@ -15,5 +15,5 @@ steps:
   timer: 10
   skill: [melt]
   cue: يلين ويلمع.
-- do: نضيف الهيل والفلفل الأسود، ونقدمه ساخنًا مع عصرة ليمون.
+- do: نضيف الهيل والفلفل الأسود، ونقدمه ساخنًا ونعصر عليه الليمون.
   add: [ground-cardamom 1 tsp, black-pepper pinch, lemon 0.5]

@@ -14,7 +14,7 @@ steps:
   add: [vegetable-oil 0.5 cup]
   timer: 5
   skill: [pan-fry]
-  cue: يتحمر ويبيض لحمه حتى الشوك.
+  cue: يتحمر ويبيض داخله حتى الشوك.
 - do: نشوّح البصل في بعض زيت القلي 12 دقيقة، ونضيف اللومي والكزبرة الخضراء، ثم نرفع نصفه.
   add: [onion 3 (مفروم), ground-dried-lime 2 tsp, cilantro 0.5]
   timer: 12

@@ -9,7 +9,7 @@ picture: biscuits brown disc
 steps:
 - do: نذيب السكر في الحليب ونضيف الخميرة والبيض والزيت والسمن، ثم نعجن معها الدقيق بنوعيه والهيل.
   group: للعجين
-  add: [sugar 120 g, milk 200 ml (دافئ) or water, yeast 2 tsp, egg 1, vegetable-oil 80 ml, ghee 60 g or coconut-oil, whole-wheat-flour 350 g, flour 250 g, ground-cardamom 1 tsp]
+  add: [sugar 120 g, milk 200 ml or water (دافئ), yeast 2 tsp, egg 1, vegetable-oil 80 ml, ghee 60 g or coconut-oil, whole-wheat-flour 350 g, flour 250 g, ground-cardamom 1 tsp]
   skill: [knead]
 - do: نغطي العجينة ساعة.
   wait: 60

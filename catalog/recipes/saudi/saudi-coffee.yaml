@@ -19,3 +19,4 @@ steps:
   add: [date 12 optional]
   wait: 5
   skill: [infuse]
+  cue: يركد الهيل وتفوح رائحته.

@@ -7,7 +7,7 @@ minutes: {prep: 5, cook: 12, wait: 3}
 picture: hot-drink golden
 steps:
 - do: نجرش قشر البن جرشًا خشنًا.
-  add: [coffee-husk 1 cup]
+  add: [coffee-husk 40 g]
   skill: [pound]
 - do: نغليه في الماء مع الزنجبيل والقرفة والهيل والسكر على نار هادئة 12 دقيقة.
   add: [water 1 l, ground-ginger 1 tsp, cinnamon-stick 1, cardamom 3, sugar 2 tbsp]

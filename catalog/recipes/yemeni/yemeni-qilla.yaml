@@ -1,0 +1,23 @@
+title: قلا يمني
+aliases: [قلّا, فول محمص يمني, Yemeni Roasted Fava Beans]
+about: فول محمّص مملح يحمله الناس في جيوبهم، ويُقدَّم مع الزبيب في جعالة العيد.
+course: side
+serves: 6
+minutes: {prep: 5, cook: 65, wait: 720}
+equipment: [فرن]
+picture: beans brown
+steps:
+- do: ننقع الفول 12 ساعة ونصفيه.
+  add: [fava-bean 400 g (حب صغير)]
+  wait: 720
+  skill: [soak]
+- do: نغليه في ماء وفير 35 دقيقة، ثم نصفيه ونجففه.
+  add: [water]
+  timer: 35
+  skill: [boil]
+  cue: تُهرس الحبة بسهولة.
+- do: نقلبه بالزيت والملح والكمون، ونحمّصه على 200 درجة 30 دقيقة مع التقليب.
+  add: [vegetable-oil 1 tbsp, salt 1.25 tsp, cumin 1 tsp]
+  timer: 30
+  skill: [roast]
+  cue: يجف وتتشقق قشرته.
