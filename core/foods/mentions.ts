@@ -1,7 +1,7 @@
-import { splitWords } from '../text/words';
+import { tokenize } from '../text/tokens';
 import type { Food } from './dictionary';
 import { isEveryday, isFigurative } from './false-friends';
-import { phraseAt } from './phrases';
+import { phrasesAt } from './phrases';
 
 export interface Mention {
   food: Food;
@@ -12,15 +12,15 @@ export interface Mention {
 
 /** The foods that a step or a title names, in order. The longest name wins, and no spelling is guessed at. */
 export function findFoods(text: string): Mention[] {
-  const words = splitWords(text);
+  const tokens = tokenize(text);
   const mentions: Mention[] = [];
   let next = 0;
-  words.forEach((word, at) => {
-    const match = at < next ? undefined : phraseAt(words, at);
-    if (!match) return;
-    if (match.length === 1 && (isEveryday(word, match.stem) || isFigurative(text, words, at))) return;
-    next = at + match.length;
-    mentions.push({ food: match.food, start: word.start, end: words[next - 1]?.end ?? word.end });
+  tokens.forEach((token, at) => {
+    const [phrase] = at < next ? [] : phrasesAt(tokens, at);
+    if (!phrase) return;
+    if (phrase.length === 1 && (isEveryday(token, phrase) || isFigurative(tokens, at, phrase))) return;
+    next = at + phrase.length;
+    mentions.push({ food: phrase.food, start: token.start, end: tokens[next - 1]?.end ?? token.end });
   });
   return mentions;
 }

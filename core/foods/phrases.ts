@@ -1,19 +1,18 @@
-import { readingsOf, stemOf } from '../text/stems';
-import { splitWords, type Word } from '../text/words';
+import { readingsOf, stemOf, type Reading } from '../text/stems';
+import { keysOf, type Token } from '../text/tokens';
 import { FOODS, type Food } from './dictionary';
 
 /** A node in the tree of names, one stem a level. */
-export interface PhraseNode {
+interface PhraseNode {
   food?: Food;
   next?: Map<string, PhraseNode>;
 }
 
-export interface PhraseMatch {
+/** A name found in a text, with the reading of its first word. */
+export interface Phrase extends Reading {
   food: Food;
-  /** In words. */
+  /** In tokens. */
   length: number;
-  /** Of the first word. */
-  stem: string;
 }
 
 let root: PhraseNode | undefined;
@@ -23,11 +22,11 @@ export function namesOf(food: Food): string[] {
 }
 
 export function stemsOf(name: string): string[] {
-  return splitWords(name).map((word) => stemOf(word.key));
+  return keysOf(name).map(stemOf);
 }
 
 /** Built at first use, so that starting the app does not pay for it. */
-export function phraseTree(): PhraseNode {
+function phraseTree(): PhraseNode {
   if (root) return root;
   root = {};
   for (const food of FOODS) {
@@ -45,16 +44,47 @@ export function phraseTree(): PhraseNode {
   return root;
 }
 
-/** The longest name that starts at a word, exactly as the dictionary spells it. */
-export function phraseAt(words: readonly Word[], from: number): PhraseMatch | undefined {
-  let best: PhraseMatch | undefined;
-  for (const { stem } of readingsOf(words[from]?.key ?? '')) {
-    let node = phraseTree().next?.get(stem);
+const DUAL = /ت[يا]ن$/;
+const ACCUSATIVE = /ا$/;
+
+/** Adds the singular of a dual (بيضتين) and the bare form of an accusative (حليبًا). */
+function declensionsOf(key: string): Reading[] {
+  const readings = readingsOf(key);
+  if (DUAL.test(key)) return [...readings, ...readingsOf(key.replace(DUAL, 'ه'))];
+  return key.length > 3 && ACCUSATIVE.test(key) ? [...readings, ...readingsOf(key.slice(0, -1))] : readings;
+}
+
+/** The names that start at a token, as the dictionary spells them: one of each length, the longest first. */
+export function phrasesAt(tokens: readonly Token[], from: number): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const reading of declensionsOf(tokens[from]?.key ?? '')) {
+    let node = phraseTree().next?.get(reading.stem);
     for (let length = 1; node; length++) {
-      if (node.food && length > (best?.length ?? 0)) best = { food: node.food, length, stem };
-      const word = words[from + length];
-      node = word?.joined ? node.next?.get(stemOf(word.key)) : undefined;
+      if (node.food && !phrases.some((phrase) => phrase.length === length)) {
+        phrases.push({ ...reading, food: node.food, length });
+      }
+      const token = tokens[from + length];
+      node = token && node.next?.get(stemOf(token.key));
     }
   }
-  return best;
+  return phrases.sort((a, b) => b.length - a.length);
+}
+
+/** The food whose whole name is this one stem. */
+export function foodCalled(stem: string): Food | undefined {
+  return phraseTree().next?.get(stem)?.food;
+}
+
+let foodsByWord: Map<string, Food[]> | undefined;
+
+/** Every stem in the dictionary, with the foods in whose names it stands. */
+export function dictionaryWords(): ReadonlyMap<string, readonly Food[]> {
+  if (foodsByWord) return foodsByWord;
+  const words = new Map<string, Food[]>();
+  const visit = (node: PhraseNode, path: string[]): void => {
+    if (node.food) for (const stem of path) (words.get(stem) ?? words.set(stem, []).get(stem))?.push(node.food);
+    node.next?.forEach((child, stem) => visit(child, [...path, stem]));
+  };
+  visit(phraseTree(), []);
+  return (foodsByWord = words);
 }
