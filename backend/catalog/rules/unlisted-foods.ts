@@ -78,6 +78,8 @@ function meansSomethingElse(food: Food, said: string, pantry: Pantry): boolean {
   const isListedWord = (forms: string[]): boolean => forms.some((form) => pantry.words.has(form));
   const isMadeWord = (forms: string[]): boolean => forms.some((form) => isMade(form, pantry));
   if (words.every((forms) => isListedWord(forms) || isMadeWord(forms))) return true;
+  // Juice and zest come from the listed fruit.
+  if (food.kind === 'fruit' && words.slice(1).some(isListedWord)) return true;
   return words.slice(0, 1).some((head) => isMadeWord(head) || (COMPOUND_KINDS.includes(food.kind) && isListedWord(head)));
 }
 

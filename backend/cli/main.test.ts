@@ -1,0 +1,39 @@
+import { readdirSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import { recipeSchema } from '@core/recipe/schema';
+
+import { runCatalog } from '../testing/processes';
+import { recipeYaml, temporaryFolders, writeFiles } from '../testing/recipes';
+
+const newFolder = temporaryFolders();
+
+function workplace(soup: string): { CATALOG_DIR: string; DATA_DIR: string } {
+  const files = { 'recipes/yemeni/soup.yaml': soup, 'ingredients/none.json': '[]', 'techniques.json': '[]' };
+  return { CATALOG_DIR: writeFiles(newFolder(), files), DATA_DIR: newFolder() };
+}
+
+test('check names the file and the field, and publish refuses the same', () => {
+  const variables = workplace(recipeYaml({ serves: 0 }));
+  const line = expect.stringContaining('soup.yaml: serves: ');
+  expect(runCatalog(['check'], variables)).toMatchObject({ status: 1, stdout: line });
+  expect(runCatalog(['publish'], variables)).toMatchObject({ status: 1, stderr: line });
+  expect(readdirSync(variables.DATA_DIR)).toEqual([]);
+});
+
+test('publish paints only what is missing, and export gives what was published', () => {
+  const variables = workplace(recipeYaml());
+  const first = runCatalog(['publish'], variables);
+  expect(first).toMatchObject({ status: 0, stderr: expect.stringContaining('2/2') });
+
+  const cards = path.join(variables.DATA_DIR, 'media/card');
+  rmSync(cards, { recursive: true });
+  expect(runCatalog(['publish'], variables)).toMatchObject({
+    stdout: expect.stringContaining('1 unchanged'),
+    stderr: expect.stringContaining('1/1'),
+  });
+
+  const recipe = recipeSchema.parse(JSON.parse(runCatalog(['export'], variables).stdout));
+  expect(first.stdout).toContain(recipe.updatedAt);
+  expect(readdirSync(cards)).toEqual([path.basename(recipe.thumbUrl!)]);
+});

@@ -1,0 +1,30 @@
+import type { FastifyInstance } from 'fastify';
+
+import { openDatabase } from '../db/database';
+import { publish, type PublishReport } from '../publish/publish';
+import type { Publishable } from '../publish/rows';
+import { buildServer, type ServerOptions } from '../server';
+
+export interface TestServer {
+  app: FastifyInstance;
+  /** Publishes over a connection of its own, as the editor's tool does. */
+  publish: (recipes: Publishable[]) => Promise<PublishReport>;
+  json: <Body>(url: string) => Promise<Body>;
+}
+
+/** Call in a `describe` or at the top of a file. Gives a starter of servers, which are closed after each test. */
+export function testServers(): (options: ServerOptions) => Promise<TestServer> {
+  const closers: (() => Promise<void>)[] = [];
+  afterEach(() => Promise.all(closers.splice(0).map((close) => close())));
+
+  return async (options) => {
+    const app = await buildServer(options);
+    const database = await openDatabase(options);
+    closers.push(() => app.close(), database.close);
+    return {
+      app,
+      publish: (recipes) => publish(database, recipes),
+      json: async (url) => (await app.inject(url)).json(),
+    };
+  };
+}
