@@ -7,7 +7,7 @@ minutes: {prep: 75, cook: 95, wait: 20}
 equipment: [حفارة كوسا]
 picture: stuffed purple
 steps:
-- do: نقشّر الجزر ونسلقه في الماء 8 دقائق ليسهل حفره، ثم نحفره بصبر.
+- do: نقشّر الجزر ونسلقه في الماء 8 دقائق ليسهل حفره، ثم نحفره ببطء.
   add: [carrot 1.5 kg (غليظ), water]
   timer: 8
   skill: [blanch, core]

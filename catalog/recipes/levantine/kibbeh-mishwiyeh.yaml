@@ -19,7 +19,7 @@ steps:
   group: للحشوة
   add: [tail-fat 180 g, walnut 80 g optional (مجروش), pomegranate 0.5, aleppo-pepper 2 tsp, salt 0.5 tsp]
   skill: [chop]
-- do: نجوّف كرة بحجم البرتقالة الصغيرة ونحشوها، ثم نغلقها قبة مسطحة القاعدة.
+- do: نجوّف كرة بحجم قبضة صغيرة ونحشوها، ثم نغلقها قبة مسطحة القاعدة.
   skill: [shape-kibbeh]
 - do: نبرّد الأقراص في الثلاجة ساعة.
   wait: 60

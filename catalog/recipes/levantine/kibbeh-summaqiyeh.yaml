@@ -16,6 +16,7 @@ steps:
   add: [sumac 70 g, water 2 cup]
   wait: 30
   skill: [infuse]
+  cue: يصير الماء أحمر داكنًا.
 - do: نغسل البرغل ونعصره، ونطحنه مع اللحم والبهارات والملح وندعكه حتى يلين.
   group: للكبة
   add: [fine-bulgur 200 g, minced-beef 250 g (بلا دهن), allspice 1 tsp, salt 1 tsp]

@@ -11,6 +11,7 @@ steps:
   add: [sumac 4 tbsp, water 1.25 l]
   wait: 20
   skill: [infuse]
+  cue: يصير الماء أحمر داكنًا.
 - do: نقشّر اللفت ونحفره من فتحة صغيرة.
   add: [turnip 1.5 kg]
   skill: [core]

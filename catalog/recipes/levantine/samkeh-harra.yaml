@@ -11,7 +11,7 @@ steps:
   add: [sea-bass 1.5 kg (منظف), olive-oil 2 tbsp, cumin 1 tsp, salt 1.5 tsp]
   timer: 30
   skill: [bake]
-  cue: ينفصل لحمه عن الحسك.
+  cue: ينفصل بسهولة عن الحسك.
 - do: نقلّب الثوم والكزبرة والفلفل الحار في زيت الزيتون 3 دقائق.
   add: [garlic 8 (مهروس), cilantro 1 (مفرومة), red-chili 2 (مفروم), olive-oil 3 tbsp]
   timer: 3

@@ -16,7 +16,7 @@ steps:
   add: [vegetable-oil]
   timer: 5
   skill: [deep-fry]
-  cue: يتقرمش ويبيضّ لحمه حتى الحسك.
+  cue: يتقرمش ويبيضّ داخله حتى الحسك.
 - do: نقلي مثلثات الخبز دقيقة، ونقدّمها معه ومع الليمون.
   add: [pita 2 optional, lemon 2]
   timer: 1

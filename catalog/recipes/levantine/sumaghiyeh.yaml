@@ -15,6 +15,7 @@ steps:
   add: [sumac 60 g, water 2 cup, flour 4 tbsp or cornstarch 2 tbsp]
   wait: 20
   skill: [infuse]
+  cue: يصير الماء أحمر داكنًا.
 - do: نضيف السلق والحمص إلى اللحم ونطهو 10 دقائق.
   add: [chard 500 g (مفروم), cooked-chickpea 240 g]
   timer: 10
