@@ -37,3 +37,18 @@ test('publish paints only what is missing, and export gives what was published',
   expect(first.stdout).toContain(recipe.updatedAt);
   expect(readdirSync(cards)).toEqual([path.basename(recipe.thumbUrl!)]);
 });
+
+test('lines answers each line with one line, scaled on request', () => {
+  const { stdout } = runCatalog(['lines', '--from', '4', '--to', '8'], {}, '200 غرام طحينة\r\n\nملح\n');
+  expect(
+    stdout
+      .trimEnd()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+  ).toMatchObject([
+    [{ amount: 200, unit: 'g', allergenTags: ['sesame'], recognised: true, scaled: { amount: 400, unit: 'g' } }],
+    [],
+    [{ amount: null }],
+  ]);
+  expect(runCatalog(['lines', '--from', '4'])).toMatchObject({ status: 1, stderr: expect.stringContaining('--to') });
+});

@@ -1,7 +1,15 @@
-import { Command } from 'commander';
+import { Command, InvalidArgumentError } from 'commander';
+
+import { MAX_PEOPLE } from '@core/recipe/vocabulary';
 
 import { readSettings } from '../settings';
 import { check, stats } from './inspect';
+
+function people(text: string): number {
+  const count = Number(text);
+  if (Number.isInteger(count) && count >= 1 && count <= MAX_PEOPLE) return count;
+  throw new InvalidArgumentError(`Give a number of people from 1 to ${MAX_PEOPLE}.`);
+}
 
 const program = new Command('catalog').description("The editor's tool for the recipe catalogue");
 
@@ -28,6 +36,13 @@ program
   .command('export')
   .description('print every recipe as the API serves it, one JSON object a line')
   .action(async () => (await import('./export')).exportCommand(readSettings()));
+
+program
+  .command('lines')
+  .description('show how each ingredient line on standard input is read, as one JSON array a line')
+  .option('--from <people>', 'the people that the amounts feed', people)
+  .option('--to <people>', 'the people to scale them for', people)
+  .action(async (options: { from?: number; to?: number }) => (await import('./lines')).linesCommand(options));
 
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));

@@ -33,7 +33,8 @@ function sendPicture(reply: FastifyReply, { hash }: PictureAddress, picture: Uin
 }
 
 export async function mediaRouter(app: FastifyInstance, { store }: { store: MediaStore }): Promise<void> {
-  const countRequest = app.rateLimit().bind(app);
+  // Options of its own give it a count of its own, so pictures never use up a cook's recipe requests.
+  const countRequest = app.rateLimit({}).bind(app);
 
   async function respond(reply: FastifyReply, address: PictureAddress): Promise<void> {
     const stored = await store.read(address);

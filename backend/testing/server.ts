@@ -5,6 +5,13 @@ import { publish, type PublishReport } from '../publish/publish';
 import type { Publishable } from '../publish/rows';
 import { buildServer, type ServerOptions } from '../server';
 
+/** Fastify's parts require two ES modules, which Node can do and Jest cannot. These are the real ones. */
+function mockWithNodesOwn(name: string): unknown {
+  return process.getBuiltinModule('module').createRequire(__filename)(name);
+}
+jest.mock('content-disposition', () => mockWithNodesOwn('content-disposition'));
+jest.mock('cookie', () => mockWithNodesOwn('cookie'));
+
 export interface TestServer {
   app: FastifyInstance;
   /** Publishes over a connection of its own, as the editor's tool does. */

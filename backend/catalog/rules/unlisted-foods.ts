@@ -14,7 +14,7 @@ const MADE: { names: RegExp; from: string[] }[] = [
 { names: /^لحم/, from: ['minced-meat', 'meat', 'poultry', 'fish', 'seafood'] },
   { names: /^(بشاميل|كريم|قشط|قشد|كاسترد|مهلبي|جبن|مصل|شرش|لبن|زبادي|بودن|ايس|بوظ|غاناش|جاناش)/, from: ['dairy'] },
   { names: /^(مرنغ|ميرنغ|مارينج|مرينغ|مايونيز|صفار|بياض)/, from: ['egg'] },
-  { names: /^(دهن|شحم|عظم|عظام)/, from: ['meat', 'minced-meat', 'poultry', 'fish', 'fat'] },
+  { names: /^(دهن|شحم|عظم|عظام|رؤوس)/, from: ['meat', 'minced-meat', 'poultry', 'fish', 'fat'] },
   { names: /^(بهار|توابل|ريحه)/, from: ['spice'] },
   { names: /^(اعشاب|خضار|خضر|خضروات|خضراوات)/, from: ['herb', 'vegetable'] },
   { names: /^(مكسرات)/, from: ['nut'] },
@@ -26,10 +26,12 @@ const MADE: { names: RegExp; from: string[] }[] = [
 /** Named after their use, whatever is in them. */
 const MIXTURES = /^(صلص|صوص|تتبيل|حشو|خليط|مزيج|شرمول|سحاوق|دقوس|تشاتني|ماسالا)/;
 const DEFINITE = /^[وف]?([بك]?ال|لل)/;
-/** Words that can spell a food, but in the catalogue's standard Arabic mean balls, hard and its thickness. */
-const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات|قاس|سمكها)$/;
+/** Words that can spell a food, but in the catalogue's standard Arabic mean balls, hard, thickness and a coil. */
+const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات|قاس|سمكها|حلزونا?)$/;
 /** A food after these is a likeness: a ball the size of an orange. */
 const COMPARISON = /(حجم|قوام|لون|شكل|يشبه|تشبه|مثل) (حبه |حبات |نصف )?$/;
+/** شرائح الجبن are slices of any cheese. */
+const CUTS = /^و?ب?(شرائح|قطع|حلقات)$/;
 const ALWAYS_AT_HAND = ['water', 'ice', 'pasta-water'];
 const COMPOUND_KINDS: FoodKind[] = ['sauce', 'prepared'];
 
@@ -122,6 +124,7 @@ function namedFoods(text: string): { food: Food; said: string }[] {
     const said = text.slice(start, end);
     const [first = '', second, ...rest] = said.split(' ');
     const isSplit = second !== undefined && DEFINITE.test(plain(first)) && !DEFINITE.test(plain(second));
+    if (second && CUTS.test(plain(first))) return namedFoods([second, ...rest].join(' '));
     if (isSplit && rest.length === 0) return [first, second].flatMap(namedFoods);
     return HOMONYMS.test(plain(said)) || COMPARISON.test(`${plain(text.slice(0, start))} `) ? [] : [{ food, said }];
   };
