@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 15, cook: 5}
 picture: sauce brown
 steps:
-- do: ننزع رؤوس السمك، ونحمّصه في مقلاة جافة على نار متوسطة 5 دقائق.
+- do: ننقّي السمك من الشوائب، ونحمّصه في مقلاة جافة على نار متوسطة 5 دقائق.
   add: [dried-fish 50 g (وزف)]
   timer: 5
   skill: [toast]
