@@ -13,8 +13,6 @@ const startServer = serverProcesses();
 function newCatalog(): string {
   return writeFiles(newFolder(), {
     'recipes/yemeni/soup.yaml': recipeYaml(),
-    'ingredients/none.json': '[]',
-    'techniques.json': '[]',
   });
 }
 

@@ -138,7 +138,7 @@ test('the web app has its page at every route of its own, and only there', async
   expect((await app.inject('/sw.js')).headers['cache-control']).toBe('no-cache');
   expect((await app.inject(script)).headers['cache-control']).toContain('immutable');
   for (const url of ['/recipes/a/b', '/media/a', '/missing.js', '/..%2Fprivate.txt']) {
-    expect([url, (await app.inject(url)).json().statusCode]).toEqual([url, expect.any(Number)]);
+    expect(`${url} ${(await app.inject(url)).statusCode}`).toMatch(/ 40[34]$/);
   }
 });
 

@@ -42,7 +42,7 @@ describe('the dictionary and the glossary', () => {
       'ingredients/foods.json': typeof foods === 'string' ? foods : JSON.stringify(foods),
       'techniques.json': JSON.stringify(techniques),
     });
-    return checkReference(folder).map(({ field }) => field);
+    return checkReference(folder, [...foods]).map(({ field }) => field);
   }
 
   test.each<[string, Fields[] | string, string[]]>([
@@ -56,6 +56,11 @@ describe('the dictionary and the glossary', () => {
     ['a dangling swap', [food('a', { swaps: ['z'] })], ['a.swaps']],
   ])('%s', (_name, foods, expected) => {
     expect(faultyFields(foods)).toEqual(expected);
+  });
+
+  test('an entry that the code does not import', () => {
+    const folder = writeFiles(newFolder(), { 'ingredients/a.json': JSON.stringify([food('a', { maybe: ['soy'] })]) });
+    expect(checkReference(folder, [food('a')])).toMatchObject([{ field: 'a' }]);
   });
 
   test('a technique with an unknown level', () => {

@@ -1,9 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import * as z from 'zod';
 
-import { FOOD_KINDS } from '@core/foods/dictionary';
+import { FOOD_KINDS, FOODS } from '@core/foods/dictionary';
 import { COUNTERS } from '@core/quantity/counters';
 import { ALLERGENS, CATEGORIES, LEVELS } from '@core/recipe/vocabulary';
 import { normalizeName } from '@core/text/fold';
@@ -90,13 +90,23 @@ function checkLinks(foods: ReadonlyMap<string, FoodEntry>): Problem[] {
   return problems;
 }
 
+/** Recipes are tagged from the compiled-in dictionary, so an entry that differs from it would be silently ignored. */
+function checkInUse(foods: ReadonlyMap<string, FoodEntry>, inUse: readonly unknown[]): Problem[] {
+  const known = new Set(inUse.map((food) => JSON.stringify(foodSchema.safeParse(food).data)));
+  const strayFiles = new Map<string, string>();
+  for (const { file, ...food } of foods.values()) {
+    if (!known.has(JSON.stringify(food)) && !strayFiles.has(file)) strayFiles.set(file, food.id);
+  }
+  const message = 'is not as in the dictionary that core/foods/dictionary.ts imports';
+  return [...strayFiles].map(([file, field]) => ({ file, field, message }));
+}
+
 /** Checks the ingredient dictionary and the technique glossary, which the code imports unchecked. */
-export function checkReference(catalogDir: string): Problem[] {
+export function checkReference(catalogDir: string, inUse: readonly unknown[] = FOODS): Problem[] {
   const dictionaryDir = path.resolve(catalogDir, 'ingredients');
-  const files = readdirSync(dictionaryDir)
-    .filter((name) => name.endsWith('.json'))
-    .map((name) => path.join(dictionaryDir, name));
-  const dictionary = readEntries(files, foodSchema);
-  const glossary = readEntries([path.resolve(catalogDir, 'techniques.json')], techniqueSchema);
-  return [...dictionary.problems, ...checkLinks(dictionary.entries), ...glossary.problems];
+  const names = existsSync(dictionaryDir) ? readdirSync(dictionaryDir) : [];
+  const files = names.filter((name) => name.endsWith('.json')).map((name) => path.join(dictionaryDir, name));
+  const { entries, problems } = readEntries(files, foodSchema);
+  const glossary = readEntries([path.resolve(catalogDir, 'techniques.json')].filter(existsSync), techniqueSchema);
+  return [...problems, ...checkLinks(entries), ...checkInUse(entries, inUse), ...glossary.problems];
 }

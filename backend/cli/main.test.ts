@@ -9,7 +9,7 @@ import { recipeYaml, temporaryFolders, writeFiles } from '../testing/recipes';
 const newFolder = temporaryFolders();
 
 function workplace(soup: string): { CATALOG_DIR: string; DATA_DIR: string } {
-  const files = { 'recipes/yemeni/soup.yaml': soup, 'ingredients/none.json': '[]', 'techniques.json': '[]' };
+  const files = { 'recipes/yemeni/soup.yaml': soup };
   return { CATALOG_DIR: writeFiles(newFolder(), files), DATA_DIR: newFolder() };
 }
 

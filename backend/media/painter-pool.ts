@@ -24,8 +24,6 @@ export function createPainterPool(threads: number = availableParallelism()): Pai
     minThreads: 0,
     maxThreads: threads,
     idleTimeout: IDLE_MS,
-    // A thread that sleeps on Atomics cannot be woken by sharp's callbacks.
-    atomics: 'disabled',
   });
   return { threads, paint: (task) => pool.run(task), close: () => pool.destroy() };
 }

@@ -16,5 +16,6 @@ process.once('message', async (wanted: BenchServer) => {
   // The limiter still counts every request, but the whole load comes from one address.
   const app =
     'body' in wanted ? bareServer(Buffer.from(wanted.body)) : await buildServer({ ...wanted, rateLimit: 1e9 });
+  process.on('message', () => process.send?.(process.cpuUsage()));
   process.send?.(await app.listen({ host: '127.0.0.1', port: 0 }));
 });

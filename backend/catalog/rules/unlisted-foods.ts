@@ -26,8 +26,8 @@ const MADE: { names: RegExp; from: string[] }[] = [
 /** Named after their use, whatever is in them. */
 const MIXTURES = /^(صلص|صوص|تتبيل|حشو|خليط|مزيج|شرمول|سحاوق|دقوس|تشاتني|ماسالا)/;
 const DEFINITE = /^[وف]?([بك]?ال|لل)/;
-/** Words that can spell a food, but in the catalogue's standard Arabic mean balls, hard, thickness and a coil. */
-const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات|قاس|سمكها|حلزونا?)$/;
+/** Words that can spell a food, but in the catalogue's standard Arabic mean balls, hard, thickness, coil and bellies. */
+const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات|قاس|سمكها|حلزونا?|بطون)$/;
 /** A food after these is a likeness: a ball the size of an orange. */
 const COMPARISON = /(حجم|قوام|لون|شكل|يشبه|تشبه|مثل) (حبه |حبات |نصف )?$/;
 /** شرائح الجبن are slices of any cheese. */
