@@ -15,9 +15,40 @@ import vegetables from '@catalog/ingredients/vegetables.json';
 import type { Allergen, Category } from '../recipe/vocabulary';
 
 export const FOOD_KINDS = [
-  'vegetable', 'herb', 'fruit', 'dried-fruit', 'poultry', 'minced-meat', 'meat', 'fish', 'seafood', 'egg', 'dairy',
-  'cheese', 'fat', 'nut', 'seed', 'grain', 'flour', 'pasta', 'bread', 'dough', 'dried-bean', 'legume', 'salt', 'spice',
-  'leavening', 'sauce', 'pickle', 'liquid', 'sweetener', 'sweet', 'additive', 'prepared', 'non-food', 'excluded',
+  'vegetable',
+  'herb',
+  'fruit',
+  'dried-fruit',
+  'poultry',
+  'minced-meat',
+  'meat',
+  'fish',
+  'seafood',
+  'egg',
+  'dairy',
+  'cheese',
+  'fat',
+  'nut',
+  'seed',
+  'grain',
+  'flour',
+  'pasta',
+  'bread',
+  'dough',
+  'dried-bean',
+  'legume',
+  'salt',
+  'spice',
+  'leavening',
+  'sauce',
+  'pickle',
+  'liquid',
+  'sweetener',
+  'sweet',
+  'additive',
+  'prepared',
+  'non-food',
+  'excluded',
 ] as const;
 export type FoodKind = (typeof FOOD_KINDS)[number];
 
@@ -39,7 +70,21 @@ export interface Food {
   color?: string;
 }
 
-export const FOODS = [vegetables, fruit, meat, seafood, dairy, grains, breads, pulses, nuts, spices, sauces, sweets, regional].flat() as Food[];
+export const FOODS = [
+  vegetables,
+  fruit,
+  meat,
+  seafood,
+  dairy,
+  grains,
+  breads,
+  pulses,
+  nuts,
+  spices,
+  sauces,
+  sweets,
+  regional,
+].flat() as Food[];
 
 const BY_ID = new Map(FOODS.map((food) => [food.id, food]));
 

@@ -1,0 +1,73 @@
+import { isIn } from '../text/stems';
+import { tokenize, wordSet, type Token } from '../text/tokens';
+
+export type Section = 'ingredients' | 'steps' | 'notes';
+
+export interface Heading {
+  section: Section;
+  /** What it goes on to name: the "العجينة" of "مكونات العجينة", or the dish. */
+  subject: string;
+  /** What follows its colon on the same line. */
+  rest: string;
+}
+
+const INGREDIENTS = wordSet('مكونات مكونـات مقادير مقدير مواد ingredient ingredients');
+const STEPS = wordSet(`
+  طريقة طريقه خطوات كيفية تعليمات إرشادات توجيهات instruction instructions direction directions method steps preparation procedure
+`);
+/** Headings only when they stand alone or finish another: طريقة التحضير. */
+const DOING = wordSet('تحضير إعداد عمل طبخ طهي صنع تجهيز تنفيذ');
+const NOTES = wordSet(`
+  ملاحظة ملاحظات ملحوظة ملحوظات نصيحة نصائح تنبيه أسرار فوائد أدوات معدات سعرات قيمة معلومات تعليقات
+  note notes tip tips nutrition equipment storage
+`);
+const FILLERS = wordSet(
+  'مطلوبة لازمة أساسية رئيسية هي كالتالي تالية وصفة طبق بالتفصيل مستعملة مستخدمة هامة مهمة list recipe the for',
+);
+const NEEDS = wordSet('نحتاج تحتاج تحتاجين هنحتاج سنحتاج ستحتاجين حنحتاج بنحتاج يلزمنا محتاجين need');
+const MAX_HEADING_WORDS = 10;
+
+function sectionOf(words: readonly Token[], hasColon: boolean): Section | undefined {
+  const [first, second] = words;
+  // "المقادير والطريقة" heads a list that starts with the ingredients.
+  if (isIn(INGREDIENTS, first)) return first?.key.endsWith('مواد') && words.length > 2 ? undefined : 'ingredients';
+  if (isIn(STEPS, first) && !first?.key.startsWith('ب')) return 'steps';
+  if (isIn(DOING, first) && words.every((word) => isIn(DOING, word))) return 'steps';
+  if (first?.key === 'how' && second?.key === 'to') return 'steps';
+  if (isIn(NOTES, first) && (hasColon || words.length <= 4)) return 'notes';
+  const isLeadIn = words.length <= 4 || hasColon;
+  if (isLeadIn && (isIn(NEEDS, words[words.length - 1]) || (hasColon && words.some((word) => isIn(NEEDS, word)))))
+    return 'ingredients';
+  if (
+    words.length <= 3 &&
+    isIn(INGREDIENTS, second) &&
+    !/^[نت]/.test(first?.key ?? '') &&
+    (hasColon || (first?.key ?? '') < 'z')
+  ) {
+    return words.length === 2 && hasColon ? 'ingredients' : undefined;
+  }
+  return undefined;
+}
+
+export function headingIn(line: string): Heading | undefined {
+  const colon = line.indexOf(':');
+  const head = colon < 0 ? line : line.slice(0, colon);
+  const words = tokenize(head).filter(({ kind }) => kind !== 'mark');
+  const section = words.length <= MAX_HEADING_WORDS ? sectionOf(words, colon >= 0) : undefined;
+  if (!section) return undefined;
+
+  const isOwnWord = (word: Token): boolean =>
+    [INGREDIENTS, STEPS, DOING, FILLERS].some((table) => isIn(table, word)) ||
+    ['و', 'how', 'to', 'make'].includes(word.key);
+  const named = words.some((word) => isIn(NEEDS, word)) ? undefined : words.find((word) => !isOwnWord(word));
+  const subject = named ? head.slice(named.start).replace(/[ .؟?!)\]-]{1,8}$/, '') : '';
+  return { section, subject, rest: colon < 0 ? '' : line.slice(colon + 1).replace(/^[ :-]+/, '') };
+}
+
+const INLINE_HEADING =
+  /([^\s]) ((?:و?ال)?(?:مكونات|مقادير)|و?الطريق[ةه]|طريق[ةه] ال(?:تحضير|عمل|إعداد|اعداد)|Ingredients|Instructions|Directions|Method) ?:/g;
+
+/** A caption pasted as one line gets a line for each heading in it. */
+export function breakAtHeadings(line: string): string[] {
+  return line.replace(INLINE_HEADING, '$1\n$2:').split('\n');
+}

@@ -1,0 +1,119 @@
+import { findFoods } from '../foods/mentions';
+import { layOut } from '../lines/layout';
+import { roleOf } from '../lines/roles';
+import { isIn } from '../text/stems';
+import { tokenize, wordSet, type Token } from '../text/tokens';
+
+/** What a line looks like, before its place in the recipe is known. */
+export type LineKind =
+  /** A food with an amount. */
+  | 'measured'
+  /** A food with none. */
+  | 'food'
+  /** An amount with no food, which some sites put on a line of its own. */
+  | 'amount'
+  | 'instruction'
+  /** Names a part of the dish: للعجينة. */
+  | 'subheading'
+  /** Greetings, links, tags and requests to subscribe. */
+  | 'chatter'
+  | 'other';
+
+/** Stems of kitchen verbs. Their forms differ by a prefix (ن، ي، ت، ا، بن، هن، كن) and an ending. */
+const VERBS = wordSet(`
+  ضع وضع ضيف ضاف ضف خلط مزج قلب حرك سخن حمي حم غسل نقع قطع فرم قشر سلق قلي قل حمر حمص شوي شو خبز طبخ طه طهي طهو غلي غل ترك
+  صب سكب رش وزع فرد عجن خفق ضرب هرس طحن بشر عصر صفي صف غطي غط دهن تبل لف حشو حشي حش شكل قسم رص رتب دخل خرج رفع نزل زين قدم
+  برد ذوب ذيب ذاب دوب نخل حضر جهز اخذ جيب حط خلي خل سيب شوح عمل سوي بدا كرر ستمر نتظر طفي خفف خفض غمس غمر فتح غلق زيل نظف جفف
+  نشف نقل عيد عاد سقي سق قوم ملا مل ضغط كور دق شعل زود زيد دير خدم فور شحر مرق كب لم جمع فصل حفظ تاكد ستخدم فرغ فرك دلك بل ولع
+`);
+const PREFIXED = /^[وف]?(?:[بهحك]?[نيت]|من|غن|[اب])(.+)$/;
+const VERB_ENDINGS = /(ها|هم|يها|يهم|يه|وها|وهم|وه|وا|ين|ي|و|ه)$/;
+const IMPERATIVES = wordSet(`
+  ضعي ضع ضيفي حطي خلي قلبي سخني قطعي صبي رشي وزعي غطي تبلي لفي شكلي قسمي رصي زيني قدمي ذوبي صفي حركي حمري شوحي حضري جهزي قشري قومي قم
+  preheat heat add mix stir combine whisk beat pour place put bake cook boil simmer bring fry saute chop slice cut wash rinse
+  soak drain season serve let leave cover remove transfer spread roll knead blend fold melt grease line set make prepare
+  take marinate grill roast toss divide shape arrange allow reduce return peel sift refrigerate chill repeat meanwhile
+`);
+const LEAD_INS = wordSet(
+  'في ثم بعد بعدها بعدين أولا ثانيا ثالثا أخيرا أول عندما لما الآن يتم in then first next finally once when after',
+);
+const DISH_PARTS = wordSet(`
+  عجينة عجين حشوة حشو صلصة صوص تتبيلة قطر شيرة شربات تزيين زينة تقديم كريمة طبقة قاعدة تغليف خليط تقلية طشة دقة كشنة وجه
+  dough filling sauce topping marinade garnish syrup frosting dressing crust batter glaze
+`);
+const SUBHEADING_LEADS = wordSet('لتحضير لعمل لإعداد تحضير عمل إعداد بالنسبة for');
+const CHATTER = wordSet(`
+  بالهناء بالهنا بالعافية صحتين صحة بالصحة وبالهناء وبالهنا وبالعافية وصحتين وبالصحة هنا السلام مرحبا أهلا بسم اشتركوا اشترك اشتركي
+  تابعونا تابعوني تابعوا لايك شاركونا شاركوا جربوها أتمنى المصدر رابط حسابي انستقرام انستغرام للمزيد إعلان اقرأ إقرئي شاهدي طباعة
+  صلوا اللهم شكرا تنسوا تنسو تنسوش تنسي تنسى وألف ألف enjoy subscribe follow source advertisement print share hello hi jump
+`);
+const LINK = /https?:\/\/|www\.|^[#@][^\s#]/;
+const SHORT_LINE_WORDS = 6;
+const LONG_LINE_WORDS = 14;
+
+function isVerb(token: Token | undefined): boolean {
+  if (!token) return false;
+  if (IMPERATIVES.has(token.key) || IMPERATIVES.has(token.key.replace(/^و/, ''))) return true;
+  const stem = token.key.startsWith('ال') ? undefined : PREFIXED.exec(token.key)?.[1];
+  return stem !== undefined && (VERBS.has(stem) || VERBS.has(stem.replace(VERB_ENDINGS, '')));
+}
+
+export function isChatter(line: string): boolean {
+  const words = tokenize(line).filter(({ kind }) => kind === 'word');
+  if (LINK.test(line)) return !isVerb(words[0]);
+  const lead = words[0]?.key === 'لا' || words[0]?.key === 'ولا' || words[0]?.key === 'و' ? words[1] : words[0];
+  const isReminder = lead !== words[0] && words.some((word) => isVerb(word) || isIn(DISH_PARTS, word));
+  return lead !== undefined && CHATTER.has(lead.key) && !isReminder && findFoods(line).length === 0;
+}
+
+function isSubheading(line: string, words: readonly Token[], hasOwnFood: boolean): boolean {
+  const [first] = words;
+  if (!first || words.length > SHORT_LINE_WORDS) return false;
+  if (line.endsWith(':')) return true;
+  if (SUBHEADING_LEADS.has(first.key))
+    return !line.includes(':') && !(first.key === 'for' && hasOwnFood && words[1]?.key !== 'the');
+  if (first.key.startsWith('لل')) return !hasOwnFood;
+  const isDefinite = first.key.startsWith('ال') || (first.key < 'z' && words.length === 1);
+  // الكريمة and الصلصة are as often ingredients, and a wrong heading would lose their allergens.
+  return isDefinite && words.length <= 2 && isIn(DISH_PARTS, first) && !hasOwnFood && !/كريمه|دقه/.test(first.key);
+}
+
+export function kindOf(line: string): LineKind {
+  if (isChatter(line)) return 'chatter';
+  const words = tokenize(line).filter(({ kind }) => kind === 'word');
+  const open = tokenize(line.replace(/\([^()]*\)/g, '')).filter(({ kind }) => kind === 'word');
+  if (open.length > LONG_LINE_WORDS * 3) return 'instruction';
+
+  const { spans, measures, tokens } = layOut(line);
+  const [lead] = spans;
+  const hasFood = spans.some((span) => span.food);
+  const hasMeasure = measures.some((measure) => measure);
+  const opensWithMeasure = measures[0] !== undefined;
+  const hasOwnFood = spans.some((span) => span.food && span.from > 0 && span.particle !== 'لل');
+  if (!measures.some((measure) => measure?.hasUnit) && isSubheading(line, words, hasOwnFood)) return 'subheading';
+
+  // Only a name spelled right outweighs a verb, since a verb may be one slip away from a food.
+  const opensWithFood =
+    lead?.food !== undefined &&
+    tokens[0]?.key === words[0]?.key &&
+    lead.particle === '' &&
+    !/^(خلي|تبلي|toast|roll|cream)$/.test(tokens[0]?.key ?? '');
+  const isPlainWord = (word: Token): boolean =>
+    roleOf(word.key)?.role === 'quality' || (roleOf(word.key)?.role === 'measure' && word.key > 'z');
+  const verbs = open.filter(
+    (word) => isVerb(word) && !isPlainWord(word) && findFoods(line.slice(word.start, word.end)).length === 0,
+  );
+  const opensWithVerb = open[0] !== undefined && verbs[0] === open[0];
+  if (!opensWithMeasure && !opensWithFood) {
+    if (opensWithVerb || (LEAD_INS.has(open[0]?.key ?? '') && (verbs.length > 0 || open.length > SHORT_LINE_WORDS)))
+      return 'instruction';
+    if (verbs.length > 0 && open.length > SHORT_LINE_WORDS) return 'instruction';
+  }
+
+  const unknown = spans.filter(({ role }) => role === 'unknown').length;
+  if (unknown > 3 && !opensWithMeasure) return verbs.length > 0 ? 'instruction' : 'other';
+  if (hasMeasure && !hasFood && unknown === 0 && spans.every(({ role }) => role !== 'vague' && role !== 'dish'))
+    return 'amount';
+  if (opensWithMeasure || (hasMeasure && hasFood)) return 'measured';
+  return hasFood ? 'food' : 'other';
+}

@@ -1,0 +1,112 @@
+import { readLine } from '../lines/read-line';
+import type { ImportedIngredient, ImportedRecipe } from '../own/imported';
+import { stepTimer } from '../text/durations';
+import type { Line } from './outline';
+
+export type ImportedStep = ImportedRecipe['steps'][number];
+
+/** Steps written as one paragraph are cut at its sentences once it is this long. */
+const LONG_PARAGRAPH_LETTERS = 120;
+const SENTENCE_END = /([^\d\s.][.!؟]|\d\.) (?=\D)/g;
+/** Hard-wrapped text breaks its lines about here or later. */
+const WRAPPED_LINE_LETTERS = 55;
+
+export function ingredientsOf(line: string, group: string = ''): ImportedIngredient[] {
+  return readLine(line).map(({ foodId: _foodId, category: _category, ...ingredient }) =>
+    group ? { group, ...ingredient } : ingredient,
+  );
+}
+
+export function stepOf(text: string): ImportedStep {
+  return { text, timerSeconds: stepTimer(text) };
+}
+
+function labelOf({ text, heading }: Line): string {
+  return heading ? heading.subject : text.replace(/[ :-]{1,4}$/, '');
+}
+
+/** Joins an amount on a line of its own to its food, which comes after it or before it all through a list. */
+function withAmountsJoined(lines: readonly Line[]): Line[] {
+  const first = lines.findIndex(({ kind }) => kind === 'amount');
+  const isName = (line: Line | undefined): boolean =>
+    line !== undefined && ['food', 'other', 'subheading'].includes(line.kind);
+  const isNameFirst =
+    isName(lines[first - 1]) && (lines[first - 1]?.kind !== 'subheading' || !isName(lines[first + 1]));
+  const joined: Line[] = [];
+  for (const line of lines) {
+    const last = joined[joined.length - 1];
+    const isPair = isNameFirst
+      ? isName(last) && line.kind === 'amount'
+      : last?.kind === 'amount' &&
+        (isName(line) || line.kind === 'amount' || (line.kind === 'measured' && /^[\d./]+$/.test(last.text)));
+    if (last && isPair) {
+      const kind = last.kind === 'amount' && line.kind === 'amount' ? 'amount' : 'measured';
+      joined[joined.length - 1] = { ...last, text: `${last.text} ${line.text}`, kind };
+    } else {
+      joined.push(line);
+    }
+  }
+  return joined;
+}
+
+/** Reads an ingredient list. `remarks` are its lines that are no ingredient, and can hide none. */
+export function readIngredients(
+  list: readonly Line[],
+  title: string,
+): { ingredients: ImportedIngredient[]; remarks: string[] } {
+  const lines = withAmountsJoined(list);
+  const ingredients: ImportedIngredient[] = [];
+  const remarks: string[] = [];
+  let group = '';
+  lines.forEach((line, at) => {
+    const next = lines[at + 1];
+    const headsSomething = next !== undefined && next.kind !== 'heading' && next.kind !== 'subheading';
+    if (line.kind === 'heading' || (line.kind === 'subheading' && headsSomething)) {
+      const label = labelOf(line);
+      group = title.includes(label.replace(/^ال/, '')) && line.heading ? '' : label;
+      return;
+    }
+    const read = ingredientsOf(line.text, group);
+    const isRemark = line.kind === 'subheading' || line.kind === 'instruction';
+    if (isRemark && read.every(({ allergenTags }) => allergenTags.length === 0)) remarks.push(line.text);
+    else ingredients.push(...read);
+  });
+  return { ingredients, remarks };
+}
+
+export function sentencesOf(paragraph: string): string[] {
+  return paragraph.length < LONG_PARAGRAPH_LETTERS ? [paragraph] : paragraph.replace(SENTENCE_END, '$1\n').split('\n');
+}
+
+/** Reads the method. A subheading leads the step after it, and an unnumbered line continues a numbered one. */
+export function readSteps(lines: readonly Line[], title: string): ImportedStep[] {
+  const texts: string[] = [];
+  let label = '';
+  let number: number | null = null;
+  let isItem = false;
+  lines.forEach((line, at) => {
+    const previous = lines[at - 1];
+    if (line.kind === 'heading' || (line.kind === 'subheading' && at < lines.length - 1)) {
+      const own = line.heading && title.includes(labelOf(line).replace(/^ال/, '')) ? '' : labelOf(line);
+      label = [label, own].filter(Boolean).join(': ');
+      number = null;
+    } else if (/^\d{1,2}$/.test(line.text)) {
+      isItem = false;
+    } else {
+      const isWrapped =
+        previous !== undefined &&
+        previous.text.length >= WRAPPED_LINE_LETTERS &&
+        !/[.!؟:]$/.test(previous.text) &&
+        (isItem || line.kind !== 'instruction');
+      const isBetweenNumbers =
+        number !== null && lines.slice(at + 1, at + 4).some((later) => later.number === (number ?? 0) + 1);
+      const continues =
+        !label && !line.isItem && texts.length > 0 && (isBetweenNumbers || (isWrapped && !line.isAfterGap && isItem));
+      if (continues) texts[texts.length - 1] += ` ${line.text}`;
+      else texts.push(label ? `${label}: ${line.text}` : line.text);
+      if (!continues) ({ number, isItem } = line);
+      label = '';
+    }
+  });
+  return (texts.length === 1 ? texts.flatMap(sentencesOf) : texts).map(stepOf);
+}

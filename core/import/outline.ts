@@ -1,0 +1,120 @@
+import { factsIn, servingsIn, type Facts } from './facts';
+import { headingIn, type Heading, type Section } from './headings';
+import { kindOf, type LineKind } from './line-kinds';
+import type { TextLine } from './text-lines';
+
+export interface Line extends TextLine {
+  kind: LineKind | 'heading' | 'facts';
+  heading?: Heading;
+  facts?: Facts;
+}
+
+/** A pasted recipe's lines, each given to one part of it. */
+export interface Outline {
+  /** Whatever comes before the ingredients, the title among it. */
+  opening: Line[];
+  /** With their headings and subheadings, as are the steps. */
+  ingredients: Line[];
+  steps: Line[];
+  notes: Line[];
+  facts: Facts;
+}
+
+type Place = Section | 'opening';
+
+export function classify(line: TextLine): Line {
+  const facts = factsIn(line.text);
+  const heading = headingIn(line.text);
+  if (heading && !(facts && heading.rest)) {
+    const baseServings = heading.section === 'ingredients' ? servingsIn(line.text) : undefined;
+    return baseServings
+      ? { ...line, kind: 'heading', heading: { ...heading, subject: '' }, facts: { baseServings } }
+      : { ...line, kind: 'heading', heading };
+  }
+  const kind = kindOf(line.text);
+  // "2 كوب أرز لشخصين" is an ingredient first.
+  return facts && kind !== 'measured' ? { ...line, kind: 'facts', facts } : { ...line, kind };
+}
+
+function isListed(line: Line | undefined): boolean {
+  return line?.kind === 'measured' || line?.kind === 'food' || line?.kind === 'amount';
+}
+
+/** The section of the next heading below each line. */
+function sectionsAhead(lines: readonly Line[]): (Section | undefined)[] {
+  const ahead = new Array<Section | undefined>(lines.length).fill(undefined);
+  for (let at = lines.length - 2; at >= 0; at--) ahead[at] = lines[at + 1]?.heading?.section ?? ahead[at + 1];
+  return ahead;
+}
+
+/** "طريقة عمل الكبسة" is the title when the ingredients are still to come. */
+function isTitle(lines: readonly Line[], at: number, ahead: Section | undefined): boolean {
+  const { heading } = lines[at] as Line;
+  if (heading?.section !== 'steps' || !heading.subject) return false;
+  return ahead !== undefined || lines.slice(at + 1, at + 5).some(isListed);
+}
+
+function startsIngredients(lines: readonly Line[], at: number, ahead: Section | undefined): boolean {
+  const [line, next] = [lines[at] as Line, lines[at + 1]];
+  if (ahead === 'ingredients') return at > 0 && line.kind === 'measured' && next?.kind === 'measured';
+  if (line.kind === 'subheading') return at > 0 && isListed(next);
+  // A first line that names a food is the dish, unless it is measured or is a list.
+  if (at === 0) return line.kind === 'measured' && /^[\d¼-¾]|كوب|ملعق|كيلو|كأس|كاس/.test(line.text);
+  if (line.kind === 'food')
+    return lines.slice(0, at).some(({ kind }) => kind !== 'chatter') && (isListed(next) || next?.kind !== 'other');
+  return isListed(line);
+}
+
+function startsSteps(lines: readonly Line[], at: number, ahead: Section | undefined): boolean {
+  const [previous, line, next] = [lines[at - 1], lines[at] as Line, lines[at + 1]];
+  if (ahead === 'steps') return false;
+  if (line.kind === 'subheading') return next?.kind === 'instruction';
+  const isNewList =
+    line.number === 1 && previous?.number === null && previous.kind !== 'heading' && previous.kind !== 'subheading';
+  const isProse = line.text.split(' ').length > 6 && !isListed(next);
+  return line.kind === 'instruction' || (line.kind !== 'measured' && (isNewList || (line.kind === 'other' && isProse)));
+}
+
+/** A recipe in parts lists more ingredients after some of its steps. */
+function resumesIngredients(lines: readonly Line[], at: number): boolean {
+  const [line, next] = [lines[at] as Line, lines[at + 1]];
+  if (line.kind === 'subheading' || line.kind === 'food' || line.kind === 'other') {
+    const isLabel = line.kind === 'subheading' || line.text.split(' ').length <= 3;
+    return isLabel && (next?.kind === 'measured' || (line.kind === 'subheading' && next?.kind === 'food'));
+  }
+  return line.kind === 'measured' && line.number === null && line.text.split(' ').length <= 8 && next?.kind !== 'other';
+}
+
+function placeOf(lines: readonly Line[], at: number, place: Place, ahead: Section | undefined): Place {
+  const line = lines[at] as Line;
+  if (line.heading) {
+    if (place === 'opening' && (isTitle(lines, at, ahead) || line.heading.section === 'notes')) return place;
+    // "طريقة عمل الصوص" is often followed by the sauce's own ingredients.
+    return line.heading.section === 'steps' && lines[at + 1]?.kind === 'measured' && lines[at + 2]?.kind === 'measured'
+      ? 'ingredients'
+      : line.heading.section;
+  }
+  if (place === 'opening') return startsIngredients(lines, at, ahead) ? 'ingredients' : place;
+  if (place === 'ingredients') return startsSteps(lines, at, ahead) ? 'steps' : place;
+  return place === 'steps' && resumesIngredients(lines, at) ? 'ingredients' : place;
+}
+
+export function outline(textLines: readonly TextLine[]): Outline {
+  const lines = textLines.map(classify);
+  const ahead = sectionsAhead(lines);
+  const parts: Outline = { opening: [], ingredients: [], steps: [], notes: [], facts: {} };
+  let place: Place = 'opening';
+
+  lines.forEach((line, at) => {
+    parts.facts = { ...line.facts, ...parts.facts };
+    if (line.kind === 'facts') return;
+    const isRemark = line.heading?.section === 'notes' && line.heading.rest !== '';
+    if (line.kind === 'chatter' || isRemark) {
+      parts[place === 'opening' ? 'opening' : 'notes'].push(line);
+      return;
+    }
+    place = placeOf(lines, at, place, ahead[at]);
+    parts[place].push(line);
+  });
+  return parts;
+}

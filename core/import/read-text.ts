@@ -1,0 +1,50 @@
+import type { ImportResult } from '../own/imported';
+import { servingsIn, settleFacts } from './facts';
+import { readIngredients, readSteps } from './lists';
+import { outline, type Line } from './outline';
+import { MAX_LINES, PROBLEMS } from './problems';
+import { textLines } from './text-lines';
+
+const MAX_TITLE_LETTERS = 120;
+const TITLE_LEAD =
+  /^(?:(?:اسم|عنوان) (?:الوصف|الطبق|الأكل|الاكل)[ةه]? ?:|العنوان ?:|الوصف[ةه] ?:|وصف[ةه] اليوم ?:?|title ?:|recipe ?:) ?/i;
+const ONLY_A_LINK = /^https?:\/\/\S+$/;
+
+function titleOf(line: Line): string {
+  return (line.heading?.subject ?? line.text).replace(TITLE_LEAD, '').replace(/[ :.!*#-]{1,8}$/, '');
+}
+
+function titleLine(opening: readonly Line[]): Line | undefined {
+  const candidates = opening.filter(
+    (line) => line.kind !== 'chatter' && titleOf(line) !== '' && titleOf(line).length <= MAX_TITLE_LETTERS,
+  );
+  return candidates.find(({ text }) => TITLE_LEAD.test(text)) ?? candidates[0];
+}
+
+/** Reads a recipe as cooks write it. Every line ends up in the title, a fact, an ingredient, a step or `about`. */
+export function readText(text: string): ImportResult {
+  if (ONLY_A_LINK.test(text)) return { errors: [PROBLEMS.link] };
+  const lines = textLines(text);
+  if (lines.length > MAX_LINES) return { errors: [PROBLEMS.tooManyLines] };
+
+  const parts = outline(lines);
+  const named = titleLine(parts.opening);
+  // With nothing above it, "مقادير الكبسة" names the dish.
+  const title = named
+    ? titleOf(named)
+    : parts.ingredients.filter((line) => line.heading).length === 1
+      ? (parts.ingredients[0]?.heading?.subject ?? '')
+      : '';
+  const { ingredients, remarks } = readIngredients(parts.ingredients, title);
+  const steps = readSteps(parts.steps, title);
+  const errors = [
+    ...(ingredients.length === 0 ? [PROBLEMS.noIngredients] : []),
+    ...(steps.length === 0 ? [PROBLEMS.noSteps] : []),
+  ];
+  if (errors.length > 0) return { errors };
+
+  const textsOf = (list: readonly Line[]): string[] => list.filter((line) => line !== named).map((line) => line.text);
+  const baseServings = parts.facts.baseServings ?? parts.opening.flatMap((line) => servingsIn(line.text) ?? [])[0];
+  const about = [...textsOf(parts.opening), ...remarks, ...textsOf(parts.notes)].join('\n');
+  return { recipe: { title, ...settleFacts({ ...parts.facts, baseServings }), about, ingredients, steps } };
+}

@@ -1,0 +1,107 @@
+import type { Food, FoodKind } from '../foods/dictionary';
+import type { Unit } from '../recipe/vocabulary';
+import { adjustmentAt } from '../text/numbers';
+import { foldWord, wordSet } from '../text/tokens';
+import { indexes, textOf, type Layout } from './layout';
+import type { Measure } from './measure';
+import type { Part } from './parts';
+import { SPOON_SIZES, UNIT_WORDS } from './units';
+
+export interface Amount {
+  amount: number | null;
+  unit: Unit;
+  /** A key of COUNTERS. */
+  counter?: string;
+  measure?: Measure;
+  /** The tokens that said it, which the name leaves out. */
+  spent: number[];
+}
+
+const DUAL = /ت[يا]ن$/;
+const SINGULATIVE = /ه$/;
+/** The number after one of these is the size of a piece: دجاجة وزن 1 كيلو. */
+const SIZING = wordSet('وزن بوزن وزنها وزنه تزن يزن زنة بحجم حجم سعة weighing');
+const SOLD_BY_WEIGHT: readonly FoodKind[] = ['meat', 'minced-meat', 'poultry', 'fish', 'seafood', 'vegetable', 'fruit'];
+const SIZED = wordSet('كبيرة صغيرة متوسطة وسط');
+
+/** What a noun counts by itself: بصلة is one and ليمونتين two. */
+export function ownCount(layout: Layout, at: number): 1 | 2 | undefined {
+  const span = layout.spans[at];
+  const food = span?.food;
+  if (!span || !food) return undefined;
+  const written = foldWord(textOf(layout, at, at + 1)).replace(/^و(?=...)/, '');
+  if (written.startsWith('ال') || written < '\u0250') return undefined;
+  if (DUAL.test(written)) return 2;
+  const isCountable = food.grams !== undefined || food.count !== undefined;
+  const counter = UNIT_WORDS.get(written);
+  if (counter) return isCountable || span.to - span.from === 1 ? counter.implies : undefined;
+  if (!isCountable || !SINGULATIVE.test(written)) return undefined;
+  const collective = written.replace(/(اي)?ه$/, '');
+  const names = [food.name, ...(food.names ?? [])].flatMap((name) => foldWord(name).split(' ', 2));
+  const isOne = foldWord(food.count?.[0] ?? '') === written || (!food.counter && names.includes(collective));
+  return isOne || (!food.counter && SIZED.has(layout.tokens[span.to]?.key ?? '')) ? 1 : undefined;
+}
+
+/** A unit with no number, after the food, is an amount only at the end: دقيق كوب, but not بصل قطعة قطعة. */
+function isStated(layout: Layout, measure: Measure, firstFood: number): boolean {
+  if (SIZING.has(layout.tokens[measure.from - 1]?.key ?? '')) return false;
+  if (measure.hasNumber || measure.from < firstFood || measure.unit !== 'piece') return true;
+  return (layout.tokens[measure.from]?.key ?? '') > '\u0250' && layout.spans[measure.from - 1]?.role !== 'note';
+}
+
+/** Finishes a measure with what stands after the food: ملعقة سكر كبيرة، كوب ماء ونصف، 2 ك لحم. */
+function completed(layout: Layout, part: Part, measure: Measure, food: Food | undefined): Amount {
+  const { tokens } = layout;
+  const amount: Amount = { ...measure, measure, spent: indexes(measure.from, measure.to) };
+  const rest = indexes(measure.to, part.to);
+
+  if (!measure.hasUnit && tokens[measure.to]?.key === 'ك') {
+    const unit = food && SOLD_BY_WEIGHT.includes(food.kind) ? 'kg' : 'cup';
+    return { ...amount, unit, spent: [...amount.spent, measure.to] };
+  }
+  const size = rest.find((at) => /^(كبير|صغير|كبار|صغار)/.test(tokens[at]?.key ?? ''));
+  const unit = size === undefined ? undefined : SPOON_SIZES.get(tokens[size]?.key ?? '');
+  if (measure.counter === 'spoon' && size !== undefined && unit) {
+    return { ...amount, unit, counter: undefined, spent: [...amount.spent, size] };
+  }
+  return amount;
+}
+
+function withTrailingHalf(layout: Layout, part: Part, amount: Amount): Amount {
+  const at = part.to - 2;
+  const half = amount.spent.includes(at) ? undefined : adjustmentAt(layout.tokens, at);
+  if (half?.next !== part.to || amount.amount === null || amount.amount < 1) return amount;
+  return { ...amount, amount: amount.amount + half.value, spent: [...amount.spent, at, at + 1] };
+}
+
+export function readAmount(layout: Layout, part: Part): Amount {
+  const { spans, measures, bracketed } = layout;
+  const all = indexes(part.from, part.to);
+  const found = all.flatMap((at) => measures[at] ?? []).filter((measure) => measure.to <= part.to);
+  const isMeasure = (at: number): boolean => found.some(({ from, to }) => at >= from && at < to);
+  const firstFood = all.find((at) => spans[at]?.food && !isMeasure(at)) ?? part.to;
+  const food = spans[firstFood]?.food;
+  const alternative = all.find((at) => at > firstFood && spans[at]?.role === 'or' && !isMeasure(at)) ?? part.to;
+
+  const stated = found.filter((measure) => isStated(layout, measure, firstFood));
+  const open = stated.find(({ from }) => !bracketed[from]);
+  const counts = indexes(firstFood, Math.min(alternative, (spans[firstFood]?.to ?? 0) + 1)).map((at) =>
+    ownCount(layout, at),
+  );
+  const count = counts.find((value) => value !== undefined);
+  // "دجاجة 1200 غرام" is weighed, but "بيضة أو 2 صفار" and "دجاجة (1200 غرام)" are one.
+  const main =
+    count === undefined
+      ? (open ?? stated[0])
+      : open && open.from < alternative && !isTrailingHalf(layout, open)
+        ? open
+        : undefined;
+
+  if (main) return withTrailingHalf(layout, part, completed(layout, part, main, food));
+  if (count !== undefined) return withTrailingHalf(layout, part, { amount: count, unit: 'piece', spent: [] });
+  return { amount: null, unit: 'to_taste', spent: [] };
+}
+
+function isTrailingHalf({ tokens }: Layout, measure: Measure): boolean {
+  return !measure.hasUnit && adjustmentAt(tokens, measure.from - 1) !== undefined;
+}

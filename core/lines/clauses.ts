@@ -1,0 +1,90 @@
+import type { Food, FoodKind } from '../foods/dictionary';
+import { phrasesAt } from '../foods/phrases';
+import { isIn } from '../text/stems';
+import { wordSet, type Token } from '../text/tokens';
+import type { Span } from './spans';
+import type { Analysis } from './spelling';
+
+/**
+ * How a word bears on the ingredient: part of it, offered in its place (أو سمن), said to be absent (بدون سكر), or only
+ * what it is meant for (لقلي السمك).
+ */
+export type Bearing = 'present' | 'alternative' | 'absent' | 'purpose';
+
+export interface Term extends Span {
+  bearing: Bearing;
+}
+
+const CLAUSE_ENDS = new Set([')', ']', '،', ',', '؛', ';', '+', '\n']);
+const SLASHES = new Set(['/', '\\']);
+const FILLERS = wordSet('من أي إضافة added any');
+const ORDINARY = wordSet('عادي عادية أبيض بقري حيواني حيوانية regular normal plain ordinary dairy');
+const SEASONINGS = wordSet('بهارات بهار توابل seasoning spice');
+const SEASONED: readonly FoodKind[] = ['meat', 'poultry', 'minced-meat', 'fish', 'seafood', 'pasta', 'grain', 'legume'];
+const NAMED_FOR_DISHES: readonly FoodKind[] = [
+  'spice',
+  'grain',
+  'cheese',
+  'flour',
+  'bread',
+  'dough',
+  'dairy',
+  'fat',
+  'meat',
+  'sweetener',
+];
+
+function isDefinite(token: Token | undefined): boolean {
+  return token?.key.startsWith('ال') === true;
+}
+
+function isAbsent({ tokens, spans }: Analysis, at: number): boolean {
+  const [before, twoBefore] = [spans[at - 1], spans[at - 2]];
+  if (spans[at + 1]?.role === 'free' || before?.role === 'without') return true;
+  return twoBefore?.role === 'without' && isIn(FILLERS, before && tokens[before.from]);
+}
+
+/** Asked only once a food has been named, so that للتزيين الفستق and Maghrebi لبيض keep their allergens. */
+function isPurpose({ tokens, spans }: Analysis, at: number, span: Span, head: Food): boolean {
+  const [before, twoBefore, threeBefore] = [spans[at - 1], spans[at - 2], spans[at - 3]];
+  const previous = before && tokens[before.from];
+  if (span.particle === 'لل' || before?.role === 'for') return true;
+  if (before?.role === 'note' && before.particle === 'ل' && isDefinite(tokens[span.from])) return true;
+  if (previous?.key === 'the' && (twoBefore?.role === 'for' || threeBefore?.role === 'for')) return true;
+  if (span.role === 'dish') return NAMED_FOR_DISHES.includes(head.kind);
+  const isSeasoned = span.food !== undefined && span.particle === '' && SEASONED.includes(span.food.kind);
+  return isSeasoned && before?.to === (before?.from ?? 0) + 1 && isIn(SEASONINGS, previous);
+}
+
+/** In "حليب لوز أو صويا" and "دقيق أرز أو عادي" the second name borrows the first one's head word. */
+function borrowingHead(tokens: readonly Token[], named: Span, span: Span): Food | undefined {
+  const isEnglish = (tokens[named.from]?.key ?? '') < '\u0250';
+  const head = tokens[isEnglish ? named.to - 1 : named.from];
+  if (!head || named.to - named.from < 2) return undefined;
+  const [phrase] = phrasesAt([head, ...tokens.slice(span.from, span.to + 2)], 0);
+  const isLonger = phrase !== undefined && phrase.length > span.to - span.from;
+  return isLonger || isIn(ORDINARY, tokens[span.from]) ? phrase?.food : undefined;
+}
+
+export function readClauses(analysis: Analysis): Term[] {
+  const { tokens, spans } = analysis;
+  let named: Span | undefined;
+  let isAlternative = false;
+  return spans.flatMap((span, at): Term[] => {
+    const key = tokens[span.from]?.key ?? '';
+    const before = spans[at - 1];
+    if (span.role === 'or' || (SLASHES.has(key) && before?.role !== 'number')) isAlternative = named !== undefined;
+    else if (CLAUSE_ENDS.has(key)) isAlternative = false;
+
+    if (isAbsent(analysis, at)) return [{ ...span, bearing: 'absent' }];
+    if (named?.food && isPurpose(analysis, at, span, named.food)) return [{ ...span, bearing: 'purpose' }];
+
+    const bearing = isAlternative ? 'alternative' : 'present';
+    const borrowed = isAlternative && named && before?.role === 'or' ? borrowingHead(tokens, named, span) : undefined;
+    if (span.food && !isAlternative) named = span;
+    // The word's own food stays beside the borrowed one, as "دقيق أرز أو لوز" may mean either.
+    const terms: Term[] = borrowed ? [{ ...span, role: 'food', food: borrowed, bearing }] : [];
+    const hasOwnAllergen = span.food?.allergens?.some((allergen) => !borrowed?.allergens?.includes(allergen));
+    return borrowed && !hasOwnAllergen ? terms : [...terms, { ...span, bearing }];
+  });
+}

@@ -1,0 +1,102 @@
+import { isIn } from '../text/stems';
+import { wordSet } from '../text/tokens';
+import { indexes, textOf, type Layout } from './layout';
+import { readName } from './read-name';
+import { MEASURE_LEADS } from './units';
+
+/** The tokens of one ingredient. */
+export interface Part {
+  from: number;
+  to: number;
+}
+
+const SEPARATORS = new Set(['،', ',', '؛', ';', '+', '-', '–', '—', '_', '•', '|', '.', '&', 'و', 'and', '\n']);
+const TAKES_A_LIST = wordSet('محشو محشي محشوة محشية منقوع منقوعة متبل متبلة مكون مكونة stuffed');
+const MAX_LEAD_TOKENS = 4;
+
+/** Whether an ingredient of its own starts here: a food, with at most a measure and a few plain words before it. */
+function opening({ spans, measures, tokens }: Layout, from: number): 'measured' | 'bare' | undefined {
+  let isMeasured = false;
+  for (let at = from, passed = 0; passed <= MAX_LEAD_TOKENS; passed++) {
+    const span = spans[at];
+    const measure = measures[at];
+    if (!span) return undefined;
+    if (measure) {
+      isMeasured = true;
+      at = measure.to;
+    } else if (span.food && span.from >= from) {
+      return ['', 'و', 'د'].includes(span.particle) ? (isMeasured ? 'measured' : 'bare') : undefined;
+    } else if (
+      ['quality', 'measure'].includes(span.role) ||
+      isIn(MEASURE_LEADS, tokens[at]) ||
+      ['قليل', 'القليل', 'وقليل', 'والقليل', 'شويه', 'وشويه', 'of'].includes(tokens[at]?.key ?? '')
+    ) {
+      at++;
+    } else {
+      return undefined;
+    }
+  }
+  return undefined;
+}
+
+/** Splits a line that lists several ingredients. Brackets, alternatives and the objects of a clause stay whole. */
+export function splitParts(layout: Layout, start: number): Part[] {
+  const { tokens, spans, measures, bracketed } = layout;
+  const parts: Part[] = [];
+  let from = start;
+  let hasFood = false;
+  let leadsWithMeasure = false;
+  let isInClause = false;
+
+  for (let at = start; at < tokens.length; at++) {
+    const span = spans[at];
+    if (!span || bracketed[at] || span.from < at) continue;
+    const isSeparator = SEPARATORS.has(tokens[at]?.key ?? '');
+    const isAttachedAnd = span.particle === 'و';
+    const isNextMeasure =
+      leadsWithMeasure &&
+      measures[at] !== undefined &&
+      !['or', 'for'].includes(spans[at - 1]?.role ?? '') &&
+      tokens[at - 1]?.key !== '/';
+    const next = isSeparator ? at + 1 : at;
+    const starts =
+      hasFood && (isSeparator || isAttachedAnd || (isNextMeasure && !isInClause)) ? opening(layout, next) : undefined;
+    const isStrong = isSeparator && span.role === 'mark';
+    if (starts === 'measured' || (starts === 'bare' && (!isInClause || isStrong))) {
+      parts.push({ from, to: at });
+      from = next;
+      hasFood = leadsWithMeasure = isInClause = false;
+      if (isSeparator) continue;
+    }
+
+    const measure = measures[at];
+    if (measure) {
+      leadsWithMeasure ||= !hasFood;
+      at = measure.to - 1;
+      continue;
+    }
+    const opensClause =
+      ['or', 'without', 'for'].includes(span.role) ||
+      ['ل', 'ب'].includes(span.particle) ||
+      isIn(TAKES_A_LIST, tokens[at]);
+    isInClause ||= hasFood && opensClause;
+    hasFood ||= span.food !== undefined;
+  }
+  return [...parts, { from, to: tokens.length }];
+}
+
+/** The label in "للتزيين: فستق، لوز". It is set aside only when it can hide no allergen. */
+export function groupLabel(layout: Layout): { group: string; next: number } | undefined {
+  const { tokens, spans, measures } = layout;
+  const colon = tokens.findIndex(({ key }) => key === ':');
+  if (colon < 1 || !spans.slice(colon).some((span) => span.food)) return undefined;
+  const label = indexes(0, colon);
+  if (label.some((at) => measures[at])) return undefined;
+
+  const group = textOf(layout, 0, colon);
+  const isPurpose = spans[0]?.role === 'for' || ['لل', 'ل'].includes(spans[0]?.particle ?? '');
+  const isPlain = label.every(
+    (at) => spans[at]?.role !== 'unknown' && (!spans[at]?.food || spans[at].food.id === 'mixed-spice'),
+  );
+  return isPurpose || (isPlain && readName(group).allergenTags.length === 0) ? { group, next: colon + 1 } : undefined;
+}

@@ -1,0 +1,92 @@
+import { isNumberWord, numberWords } from '../text/numbers';
+import { readingsOf, stemOf } from '../text/stems';
+import { keysOf } from '../text/tokens';
+import { NOTE_WORDS } from './note-words';
+import { DISH_WORDS, QUALITY_WORDS } from './quality-words';
+import { MEASURE_LEADS, MEASURE_SIZES, UNIT_WORDS } from './units';
+
+/** What a word that is not a food does in a line. */
+export type Role =
+  | 'note'
+  | 'quality'
+  | 'measure'
+  | 'dish'
+  /** Names a mixture without saying what is in it. */
+  | 'vague'
+  /** Says that the food beside it is an imitation, made of something unnamed. */
+  | 'imitation'
+  | 'and'
+  | 'with'
+  | 'or'
+  | 'without'
+  /** English "free", which follows what is absent. */
+  | 'free'
+  | 'for';
+
+export interface RoleReading {
+  role: Role;
+  particle: string;
+  /** Whether the word stands in the table as it is written, but for its article. */
+  isPlain: boolean;
+}
+
+/** Later rows win. */
+const ROWS: readonly (readonly [Role, string])[] = [
+  ['dish', DISH_WORDS],
+  ['note', NOTE_WORDS],
+  ['quality', QUALITY_WORDS],
+  ['note', 'مبشور مغلي منقوع حجم'],
+  [
+    'vague',
+    `صوص صلصات خلطة حشوة تتبيلة تغميسة دريسنغ غموس سبريد توبينج
+    sauce mix mixture blend dressing filling stuffing batter topping spread marinade dip glaze rub`,
+  ],
+  ['imitation', 'نباتي فيغان فيجن كيتو صيامي vegan vegetarian plant based imitation mock keto substitute'],
+  ['and', 'و and & + plus'],
+  ['with', 'مع with ب'],
+  [
+    'or',
+    `أو او ولا والا أم إما بدل بدلا بديل عوض عوضا استبدال استبداله استبدالها يستبدل تستبدل نستبدل تعويض تعويضه تعويضها نعوض
+    مثل متل زي كـ or ou instead either alternatively replace sub like eg`,
+  ],
+  ['without', 'بدون دون بلا بلاش خال خالي خالية ليس وليس مش مو without no sans'],
+  ['free', 'free'],
+  ['for', 'for لأجل عشان علشان لزوم ل لل'],
+];
+
+const ENDINGS = ['ه', 'ات', 'ين', 'ان', 'تين', 'تان', 'ا', 'ها', 'ك', 'كم', 'ون', 'هم'];
+const PRONOUN_AFTER_TA = /ت(ه|ها|ك|كم)$/;
+const INFLECTING: readonly Role[] = ['note', 'quality', 'imitation', 'vague'];
+
+let table: Map<string, Role> | undefined;
+
+export function roleTable(): ReadonlyMap<string, Role> {
+  if (table) return table;
+  const measures = [...UNIT_WORDS.keys(), ...numberWords(), ...MEASURE_SIZES, ...MEASURE_LEADS];
+  table = new Map(measures.map((key) => [stemOf(key), 'measure']));
+  for (const [role, words] of ROWS) for (const key of keysOf(words)) table.set(stemOf(key), role);
+  return table;
+}
+
+function inflectedRole(stem: string): Role | undefined {
+  const bases = ENDINGS.filter((ending) => stem.endsWith(ending) && stem.length - ending.length >= 3).map((ending) =>
+    stem.slice(0, -ending.length),
+  );
+  if (PRONOUN_AFTER_TA.test(stem)) bases.push(stem.replace(PRONOUN_AFTER_TA, 'ه'));
+  return bases.map((base) => roleTable().get(base)).find((role) => role && INFLECTING.includes(role));
+}
+
+export function roleOf(key: string): RoleReading | undefined {
+  const readings = readingsOf(key);
+  // Two-letter words take the article and ب too, which is too risky to allow for foods.
+  if (/^[بل]..$/.test(key)) readings.push({ stem: key.slice(1), particle: key.charAt(0) });
+  for (const { stem, particle } of readings) {
+    const role = roleTable().get(stem) ?? (isNumberWord(stem) ? 'measure' : undefined);
+    if (role) return { role, particle, isPlain: particle === '' };
+  }
+  for (const { stem, particle } of readings) {
+    const role = inflectedRole(stem);
+    if (role) return { role, particle, isPlain: false };
+  }
+  return undefined;
+}

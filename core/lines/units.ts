@@ -1,0 +1,177 @@
+import { COUNTERS } from '../quantity/counters';
+import type { Unit } from '../recipe/vocabulary';
+import { keysOf, wordMap, wordSet } from '../text/tokens';
+
+export interface UnitWord {
+  unit: Unit;
+  /** How many of `unit` one of these is. */
+  factor: number;
+  /** A key of COUNTERS. */
+  counter?: string;
+  /** What the word counts by itself: 1 for كوب, 2 for كوبين, and nothing for أكواب or غ. */
+  implies?: 1 | 2;
+}
+
+interface Row extends Partial<Omit<UnitWord, 'implies'>> {
+  one?: string;
+  two?: string;
+  many?: string;
+}
+
+/** A row without a unit counts pieces. Rows with a counter also take its forms from COUNTERS. */
+const ROWS: Row[] = [
+  {
+    unit: 'g',
+    many: 'غ غم غر غرام غرامات غراما ج جم جر جرام جرامات جراما كرام قرام g gr gm gms grs gram grams gramme grammes',
+  },
+  {
+    unit: 'kg',
+    one: 'كيلو كيلوغرام كيلوجرام كيلوا كلو kilo',
+    two: 'كيلوين كيلوان كيلوغرامين كيلوجرامين',
+    many: 'كغ كغم كلغ كجم كج كلج كيلوات كيلوغرامات كيلوجرامات kg kgs kilos kilogram kilograms',
+  },
+  {
+    unit: 'ml',
+    many: 'مل ملل ملي مللي ميلي مليلتر ملليلتر ميليلتر مللتر ملليتر مليليتر ملم ml mls milliliter milliliters millilitre millilitres',
+  },
+  { unit: 'ml', factor: 10, many: 'سل سنتلتر سنتيلتر cl' },
+  { unit: 'ml', factor: 100, many: 'دسل ديسيلتر dl' },
+  {
+    unit: 'l',
+    one: 'لتر ليتر لترا لطر يطرو ليطرو liter litre',
+    two: 'لترين لتران ليترين',
+    many: 'ل لترات ليترات l lt ltr liters litres',
+  },
+  { unit: 'g', factor: 28.35, many: 'أونصة أونصات أونس أونز oz ounce ounces' },
+  { unit: 'g', factor: 453.6, one: 'باوند pound', many: 'lb lbs pounds' },
+  { unit: 'ml', factor: 473, one: 'pint', many: 'pints pt' },
+  { unit: 'ml', factor: 946, one: 'quart', many: 'quarts qt' },
+  { unit: 'tsp', one: 'teaspoon teaspoonful tsp', many: 'teaspoons tsps ts tspn مص cac' },
+  { unit: 'tbsp', one: 'tablespoon tablespoonful tbsp', many: 'tablespoons tbsps tbs tbl tblsp tbls tb مك cas cs' },
+  {
+    unit: 'pinch',
+    one: 'رشة قرصة قبصة نتفة ذرة بشة لمسة pinch dash sprinkle pincee',
+    two: 'رشتين رشتان قرصتين قبصتين',
+    many: 'رشات قبصات pinches dashes',
+  },
+  {
+    one: 'حبة حباية ثمرة وحدة كعبة',
+    two: 'حبتين حبتان حبتا حبتي حبايتين ثمرتين ثمرتان',
+    many: 'حبات حب ثمرات ثمار وحدات كعبات pc pcs nos',
+  },
+  { factor: 12, one: 'درزن دزينة دستة dozen' },
+  {
+    counter: 'spoon',
+    one: 'معلقة ملعقه مغيرفة خاشوقة خاشوكة قفشة spoon spoonful cuillere',
+    two: 'معلقتين معلقتان ملعقتا ملعقتي معلقتي خاشوقتين',
+    many: 'م معالق معالك معيلقات ملعقات معلقات خواشيق spoons spoonfuls cuilleres',
+  },
+  {
+    counter: 'clove',
+    one: 'سن سنة ضرس clove gousse',
+    two: 'سنين سنان فصي فصا ضرسين',
+    many: 'أسنان سنون سنينات ضروس ضراس فصات cloves gousses',
+  },
+  {
+    counter: 'bunch',
+    one: 'باقة ضمة جرزة شدة صرة قبطة مشموم bunch botte',
+    two: 'باقتين ضمتين جرزتين',
+    many: 'باقات حزمات bunches',
+  },
+  { counter: 'can', one: 'قوطية حكة حك تنكة can tin boite', two: 'علبتي علبتا', many: 'علبات قواطي cans tins' },
+  {
+    counter: 'glass',
+    one: 'كاسة كلاص قلاص glass verre',
+    two: 'كاستين كاستان كلاصين',
+    many: 'كاسات كئوس كوؤس كلاصات glasses verres',
+  },
+  { counter: 'sprig', one: 'عرق فرع ساق ضلع sprig', two: 'عرقين فرعين ساقين', many: 'عروق فروع أفرع سيقان sprigs' },
+  { counter: 'stick', one: 'stick stalk', many: 'عيدان sticks stalks ribs' },
+  { counter: 'leaf', one: 'leaf', many: 'ورق أوراق وريقات leaves' },
+  { counter: 'slice', one: 'شرحة slice tranche', many: 'شرحات slices rashers' },
+  { counter: 'loaf', one: 'loaf', many: 'loaves' },
+  { counter: 'cube', one: 'cube', many: 'cubes' },
+  { counter: 'sachet', one: 'ساشي صاشي كيسة خنشة sachet bag', two: 'كيستين', many: 'ساشيات sachets bags' },
+  { counter: 'head', one: 'head bulb', many: 'روس heads bulbs' },
+  { counter: 'piece', one: 'طرف حتة piece knob', two: 'حتتين', many: 'حتت أطراف pieces' },
+  { counter: 'sheet', one: 'sheet', many: 'sheets' },
+  { counter: 'disc' },
+  { counter: 'ear', one: 'ear', many: 'كيزان ears' },
+  {
+    counter: 'pack',
+    one: 'pack package container tub box carton pot',
+    many: 'pkg packs packages containers tubs boxes cartons pots',
+  },
+  {
+    counter: 'demitasse',
+    one: 'فنجال استكانة استكان بيالة',
+    two: 'فنجالين استكانتين بيالتين',
+    many: 'فناجيل استكانات',
+  },
+  { counter: 'bowl', one: 'طاسة سلطانية صحفة bowl bol', two: 'طاستين', many: 'زلايف زلائف bowls' },
+  { counter: 'handful', one: 'قبضة كمشة كبشة حفنه handful poignee', two: 'قبضتين كمشتين', many: 'handfuls' },
+  { counter: 'ladle', one: 'ladle', many: 'ladles' },
+  { counter: 'envelope', one: 'مغلف envelope', two: 'مغلفين', many: 'ظروف مغلفات envelopes' },
+  {
+    counter: 'packet',
+    one: 'باكو بكيت باكت باكية بكت packet paquet',
+    two: 'بكيتين باكتين',
+    many: 'بواكي باكوات بكيتات packets',
+  },
+  { counter: 'block', one: 'block', many: 'blocks' },
+  { counter: 'bundle', many: 'ربط' },
+  { counter: 'finger', one: 'صباع', many: 'صوابع' },
+  { counter: 'pod', many: 'pods' },
+  { counter: 'drop', one: 'نقطة drop', two: 'نقطتين نقطتان', many: 'نقط نقاط drops' },
+  { counter: 'bottle', one: 'قنينة قارورة bottle', many: 'bottles' },
+  { counter: 'jar', one: 'مرطبان jar', many: 'jars' },
+  { counter: 'plate', one: 'طبق' },
+  { counter: 'scoop', one: 'كيلة عبار سكوب بولة scoop', two: 'كيلتين', many: 'كيلات عبارات بولات scoops' },
+  { counter: 'bar', one: 'bar', many: 'bars' },
+  { counter: 'roll', one: 'رول' },
+  { counter: 'uqiyya', one: 'وقية', two: 'وقيتين', many: 'أواق' },
+  { counter: 'ratl' },
+  // Last, so that its كيسان wins over the dual of كيس.
+  {
+    unit: 'cup',
+    one: 'كوب كوبا كوباية كباية كوبية كبايا cup',
+    two: 'كوبان كوبين كوبايتين كبايتين كوبيتين',
+    many: 'أكواب كوبايات كبايات كوبات كاب كب كيسان cups c',
+  },
+];
+
+function entriesOf({ unit = 'piece', factor = 1, counter, one = '', two = '', many = '' }: Row): [string, UnitWord][] {
+  const [singular = '', dual = '', plural = '', accusative = ''] = (counter && COUNTERS[counter]) || [];
+  const row = (words: string, implies?: 1 | 2): [string, UnitWord][] =>
+    keysOf(words).map((key) => [key, { unit, factor, counter, implies }]);
+  return [
+    ...row(`${plural} ${many}`),
+    ...row(`${dual} ${dual.replace(/ان$/, 'ين')} ${two}`, 2),
+    ...row(`${singular} ${accusative} ${one}`, 1),
+  ];
+}
+
+export const UNIT_WORDS: ReadonlyMap<string, UnitWord> = new Map(ROWS.flatMap(entriesOf));
+
+export const SPOON_SIZES = wordMap<Unit>([
+  ['ك ط كبيرة كبير كبار كبيرتان كبيرتين كبيرات كبيرا كبرى طعام أكل شوربة مائدة سفرة large big table soupe', 'tbsp'],
+  ['ص ش صغيرة صغير صغار صغيرتان صغيرتين صغيرات صغيرا صغرى زغيرة شاي قهوة كوب small tea cafe', 'tsp'],
+]);
+
+/** The second word of a unit written in two: كيلو غرام. */
+export const UNIT_TAILS: Partial<Record<Unit, ReadonlySet<string>>> = {
+  kg: wordSet('غرام جرام غم جم غ'),
+  ml: wordSet('لتر ليتر'),
+};
+
+/** Words that may stand between a number and its unit, or between the unit and the food. */
+export const MEASURE_SIZES = wordSet(`
+  كبير كبيرة كبار كبيرتان كبيرتين كبيرين صغير صغيرة صغار صغيرتان صغيرتين صغيرين متوسط متوسطة وسط ممسوحة مملوءة ممتلئة مليانة
+  large small medium big heaped heaping level scant generous rounded good full whole fl fluid us metric thin thick
+`);
+
+/** Words that add nothing to a measure when they come before it or after it. */
+export const MEASURE_LEADS = wordSet(
+  'عدد x × * مقدار كمية حوالي حوالى نحو تقريبا من about approx approximately around ~',
+);
+export const MEASURE_LINKS = wordSet('من ديال دال د تاع نتاع متاع of de d x × a an عدد');

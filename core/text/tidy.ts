@@ -1,0 +1,39 @@
+import { stripMarks, westernDigits } from './fold';
+import { plainLetters } from './tokens';
+
+/** Emoji, dingbats, arrows and boxes, with the selectors that dress them. */
+const PICTURES =
+  /[\u2190-\u21ff\u2300-\u23ff\u2460-\u27bf\u2900-\u2bff\ue000-\uf8ff\ufe0e\ufe0f\u20e3]|[\ud83c-\ud83e][\udc00-\udfff]/g;
+const KEYCAP = /^(\d)\ufe0f?\u20e3/;
+const BULLETS = new Set([...' -–—_*•·●○◦‣⁃∙>«»"“”#=~+،,:؛;)']);
+/** "1. ", "2) ", "(3) " and "4- ", but not "1.5", "2-3" or "1 - 2 كوب". */
+const NUMBERING = /^\(?(\d{1,2})(?:\s?[.)](?!\d)|\)|[-–_/:]\s|\s?[-–_/:](?=\s?[^\s\d¼-¾⅐-⅞]))\s?/;
+
+/** One line as the parsers read it: no invisible marks or pictures, Western digits and single spaces. */
+export function tidyLine(line: string): string {
+  const numbered = westernDigits(stripMarks(plainLetters(line.replace(/(^|[\s\d٠-٩])ـ+(?=\s)/g, '$1-'))))
+    .trim()
+    .replace(KEYCAP, '$1) ');
+  return numbered
+    .replace(PICTURES, ' ')
+    .replace(/\*\*|__/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function stripBullet(line: string): string {
+  let start = 0;
+  const isStrayDot = (): boolean => line[start] === '.' && !/\d/.test(line.charAt(start + 1));
+  while (BULLETS.has(line.charAt(start)) || isStrayDot()) start++;
+  return line.slice(start).replace(/^\[[ xX]?\] ?/, '');
+}
+
+/** A tidy line without its bullet, and the number that it had in a numbered list. */
+export function stripMarker(line: string): { text: string; number: number | null } {
+  const bare = stripBullet(line);
+  const match = NUMBERING.exec(bare);
+  // In "1- 2 كوب" the 1 numbers the line, and in "1/ 2 كوب" it is half of a fraction.
+  const isFraction = /^\d\/ \d/.test(bare);
+  if (!match || isFraction) return { text: bare, number: null };
+  return { text: stripBullet(bare.slice(match[0].length)), number: Number(match[1]) };
+}
