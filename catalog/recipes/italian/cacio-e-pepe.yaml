@@ -15,7 +15,7 @@ steps:
   add: [spaghetti 400 g or gluten-free-pasta, water, salt]
   timer: 7
   skill: [boil-pasta]
-  cue: تنثني وقلبها قاسٍ.
+  cue: تنثني وفي قلبها قساوة.
 - do: ننقلها إلى المقلاة مع مغرفتين من ماء السلق ونقلّب 3 دقائق.
   timer: 3
   cue: تنضج ويبقى قليل من سائل كثيف.

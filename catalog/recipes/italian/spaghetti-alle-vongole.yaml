@@ -19,7 +19,7 @@ steps:
   add: [spaghetti 400 g or gluten-free-pasta]
   timer: 7
   skill: [boil-pasta]
-  cue: تنثني وقلبها قاسٍ.
+  cue: تنثني وفي قلبها قساوة.
 - do: نكمل طهيها في ماء المحار 3 دقائق مع التقليب، ثم نعيد المحار ونضيف البقدونس وعصير الليمون.
   add: [parsley 3 tbsp (مفروم), lemon-juice 1 tbsp]
   timer: 3

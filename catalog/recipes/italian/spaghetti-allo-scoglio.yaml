@@ -22,7 +22,7 @@ steps:
   add: [spaghetti 350 g or gluten-free-pasta, water, salt]
   timer: 7
   skill: [boil-pasta]
-  cue: تنثني وقلبها قاسٍ.
+  cue: تنثني وفي قلبها قساوة.
 - do: نضيفها إلى الصلصة مع الروبيان ونقلّب 4 دقائق، ثم نضيف بلح البحر والبقدونس.
   add: [parsley 3 tbsp (مفروم)]
   timer: 4
