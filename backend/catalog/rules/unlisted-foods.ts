@@ -27,9 +27,10 @@ const MADE: { names: RegExp; from: string[] }[] = [
 const MIXTURES = /^(صلص|صوص|تتبيل|حشو|خليط|مزيج|شرمول|سحاوق|دقوس|تشاتني|ماسالا)/;
 const DEFINITE = /^[وف]?([بك]?ال|لل)/;
 /** Words that can spell a food, but in the catalogue's standard Arabic mean balls, hard, thickness, coil and bellies. */
-const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات|قاس|سمكها|حلزونا?|بطون)$/;
+const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات|قاس|سمكها|حلزونا?|بطون)$|^و?بسمك$/;
 /** A food after these is a likeness: a ball the size of an orange. */
 const COMPARISON = /(حجم|قوام|لون|شكل|يشبه|تشبه|مثل) (حبه |حبات |نصف )?$/;
+const LIKE = /^كال/;
 /** شرائح الجبن are slices of any cheese. */
 const CUTS = /^و?ب?(شرائح|قطع|حلقات)$/;
 const ALWAYS_AT_HAND = ['water', 'ice', 'pasta-water'];
@@ -126,7 +127,8 @@ function namedFoods(text: string): { food: Food; said: string }[] {
     const isSplit = second !== undefined && DEFINITE.test(plain(first)) && !DEFINITE.test(plain(second));
     if (second && CUTS.test(plain(first))) return namedFoods([second, ...rest].join(' '));
     if (isSplit && rest.length === 0) return [first, second].flatMap(namedFoods);
-    return HOMONYMS.test(plain(said)) || COMPARISON.test(`${plain(text.slice(0, start))} `) ? [] : [{ food, said }];
+    const isLikeness = LIKE.test(said) || COMPARISON.test(`${plain(text.slice(0, start))} `);
+    return isLikeness || HOMONYMS.test(plain(said)) ? [] : [{ food, said }];
   };
   return findFoods(text).flatMap(read);
 }
