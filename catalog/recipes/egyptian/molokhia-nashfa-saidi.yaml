@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 15}
 picture: soup dark
 steps:
 - do: نفرك الملوخية المجففة وننخلها.
-  add: [molokhia 60 g (مجففة)]
+  add: [dried-molokhia 60 g]
 - do: نغلي المرق مع الطماطم والملح 6 دقائق.
   add: [chicken-stock 4 cup or meat-stock, tomato 1 (مبشورة), salt 1 tsp]
   timer: 6

@@ -7,7 +7,7 @@ minutes: {prep: 10, wait: 10}
 picture: dip green
 steps:
 - do: نفرك الملوخية المجففة بين الكفين وننخلها من العيدان.
-  add: [molokhia 40 g (مجففة)]
+  add: [dried-molokhia 40 g]
 - do: ندق الثوم والفلفل الحار مع الملح والكمون.
   add: [garlic 5, green-chili 1, salt 1 tsp, cumin 0.5 tsp]
   skill: [pound]
