@@ -1,6 +1,6 @@
 // Bundles the backend into dist/server, so that an installed package runs without TypeScript.
 import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { chmodSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -44,3 +44,4 @@ await Promise.all([
   }),
   build({ ...shared, entryPoints: { 'paint-worker': 'backend/media/paint-task.ts' } }),
 ]);
+chmodSync(path.join(outdir, 'recipe-guide.js'), 0o755);

@@ -1,6 +1,8 @@
 import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
+import { PROBLEMS } from '@core/import/problems';
+import { MAX_IMPORT_BYTES } from '@core/own/imported';
 import { recipeSchema } from '@core/recipe/schema';
 
 import { runCatalog } from '../testing/processes';
@@ -51,4 +53,22 @@ test('lines answers each line with one line, scaled on request', () => {
     [{ amount: null }],
   ]);
   expect(runCatalog(['lines', '--from', '4'])).toMatchObject({ status: 1, stderr: expect.stringContaining('--to') });
+});
+
+test('read answers for every file, also after one that is too large or missing', () => {
+  const folder = writeFiles(newFolder(), {
+    'large.txt': Buffer.alloc(MAX_IMPORT_BYTES + 1),
+    'eggs.txt': 'بيض مقلي\nالمكونات\n3 بيضات\nطريقة التحضير\nنقلي البيض.',
+  });
+  const files = ['large.txt', 'missing.txt', 'eggs.txt'].map((name) => path.join(folder, name));
+  expect(
+    runCatalog(['read', ...files])
+      .stdout.trimEnd()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+  ).toMatchObject([
+    { file: files[0], errors: [PROBLEMS.tooLarge] },
+    { file: files[1], errors: [{ field: 'file' }] },
+    { file: files[2], recipe: { title: 'بيض مقلي', ingredients: [{ amount: 3, allergenTags: ['eggs'] }] } },
+  ]);
 });

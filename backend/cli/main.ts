@@ -44,6 +44,12 @@ program
   .option('--to <people>', 'the people to scale them for', people)
   .action(async (options: { from?: number; to?: number }) => (await import('./lines')).linesCommand(options));
 
+program
+  .command('read')
+  .description("show how the app's Import reads each file, as one JSON object a line")
+  .argument('<file...>', 'recipes as text or JSON')
+  .action(async (files: string[]) => (await import('./read')).readCommand(files));
+
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
 

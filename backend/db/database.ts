@@ -6,6 +6,7 @@ import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import { Pool } from 'pg';
 
 import { migrate } from './migrations';
+import { readStamp, stampQuery, type Stamp } from './stamp';
 import type { Queries, Tables } from './tables';
 
 export interface DatabaseOptions {
@@ -18,6 +19,8 @@ export interface Database {
   queries: Queries;
   /** Runs reads that must all see the same publish. */
   snapshot: <Result>(read: (queries: Queries) => Promise<Result>) => Promise<Result>;
+  /** The latest committed publish. Nearly every request asks. */
+  stamp: () => Promise<Stamp>;
   close: () => Promise<void>;
 }
 
@@ -35,7 +38,18 @@ async function openSqlite(dataDir: string): Promise<Database> {
   await migrate(queries, 'sqlite');
   await sql`commit`.execute(queries);
 
-  return { queries, snapshot: (read) => queries.transaction().execute(read), close: () => queries.destroy() };
+  // Prepared once, on a connection that is never inside a transaction and so never sees an older publish.
+  const watcher = new Sqlite(file.name, { readonly: true });
+  const stamp = watcher.prepare(stampQuery(queries).compile().sql);
+  return {
+    queries,
+    snapshot: (read) => queries.transaction().execute(read),
+    stamp: async () => stamp.get() as Stamp,
+    close: () => {
+      watcher.close();
+      return queries.destroy();
+    },
+  };
 }
 
 async function openPostgres(connectionString: string): Promise<Database> {
@@ -48,6 +62,7 @@ async function openPostgres(connectionString: string): Promise<Database> {
   return {
     queries,
     snapshot: (read) => queries.transaction().setIsolationLevel('repeatable read').execute(read),
+    stamp: () => readStamp(queries),
     close: () => queries.destroy(),
   };
 }

@@ -1,6 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import type { Queries } from './tables';
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { Queries, Tables } from './tables';
 
 /** Names one publish of one catalogue. */
 export interface Stamp {
@@ -8,8 +10,12 @@ export interface Stamp {
   asOf: string;
 }
 
+export function stampQuery(queries: Queries): SelectQueryBuilder<Tables, 'catalog', Stamp> {
+  return queries.selectFrom('catalog').select(['catalog_id as catalogId', 'as_of as asOf']);
+}
+
 export function readStamp(queries: Queries): Promise<Stamp> {
-  return queries.selectFrom('catalog').select(['catalog_id as catalogId', 'as_of as asOf']).executeTakeFirstOrThrow();
+  return stampQuery(queries).executeTakeFirstOrThrow();
 }
 
 export function isSameStamp(a: Stamp, b: Stamp): boolean {

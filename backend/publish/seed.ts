@@ -1,7 +1,6 @@
 import { checkCatalog } from '../catalog/check';
 import { formatProblem } from '../catalog/problem';
 import { openDatabase, type DatabaseOptions } from '../db/database';
-import { readStamp } from '../db/stamp';
 import { NEVER_PUBLISHED } from '../db/tables';
 import { publish } from './publish';
 
@@ -16,7 +15,7 @@ export interface SeedOptions extends DatabaseOptions {
 export async function seedDatabase(options: SeedOptions, replace: boolean = false): Promise<void> {
   const database = await openDatabase(options);
   try {
-    if (!replace && (await readStamp(database.queries)).asOf !== NEVER_PUBLISHED) return;
+    if (!replace && (await database.stamp()).asOf !== NEVER_PUBLISHED) return;
     console.log('Publishing the catalogue…');
     const { entries, problems } = checkCatalog(options.catalogDir);
     for (const problem of problems) console.warn(`Left out: ${formatProblem(problem)}`);

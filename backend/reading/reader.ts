@@ -25,7 +25,7 @@ const ENTRY_BYTES = 1024;
 
 /** Reads the catalogue for the API. It keeps answers in memory, and uses one only while its publish is the latest. */
 export class CatalogReader {
-  readonly latestStamp = shareFreshReads(() => readStamp(this.database.queries));
+  readonly latestStamp = shareFreshReads(() => this.database.stamp());
 
   private readonly readings = new LRUCache<string, Reading>({
     maxSize: CACHE_BYTES,
