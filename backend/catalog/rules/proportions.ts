@@ -38,7 +38,7 @@ const LEAST_MAIN_GRAMS = 90;
 
 /** Brine, boiling water and a salt crust are mostly thrown away. */
 const DISCARDING_SKILLS = ['soak', 'drain', 'blanch', 'boil-pasta', 'ferment', 'quick-pickle', 'clear-stock', 'steam'];
-const DISCARDING_WORDS = /نسلق|ننقع|نصفي|نغسل|نشطف|محلول|نفرك|ندفن/;
+const DISCARDING_WORDS = /نسلق|ننقع|نصفي|نغسل|نشطف|محلول|نفرك|ندفن|رمل|قشره (من )?(ال)?ملح/;
 
 function isDiscarded({ do: text, skill }: FileStep): boolean {
   return skill.some((id) => DISCARDING_SKILLS.includes(id)) || DISCARDING_WORDS.test(plain(text));

@@ -8,7 +8,7 @@ import { plain } from './wording';
 /** Things that a recipe makes and then calls by name. `from` holds the kinds or ids of which it needs one. */
 const MADE: { names: RegExp; from: string[] }[] = [
   { names: /^(عجين|خبز|رغيف|ارغف|رقاق|فطير|فطائر|كيك|كعك|بسكويت|معكرون|نودلز|شعيري|تورتيلا|كريب)/, from: ['flour', 'dough', 'bread', 'grain', 'pasta'] },
-  { names: /^(مرق|شورب|حساء)/, from: ['liquid', 'meat', 'poultry', 'prepared'] },
+  { names: /^(مرق|شورب|حساء)/, from: ['liquid', 'meat', 'poultry', 'fish', 'seafood', 'prepared'] },
   { names: /^(قطر|شير|شربات|شراب|كراميل|مربي|حلوي)/, from: ['sweetener'] },
   { names: /^(كفت|كرات|كباب|كبه|برغر|برجر|شاورما|سجق)/, from: ['minced-meat', 'meat', 'poultry'] },
 { names: /^لحم/, from: ['minced-meat', 'meat', 'poultry', 'fish', 'seafood'] },
@@ -32,7 +32,7 @@ const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات|قاس|سمكها|�
 const COMPARISON = /(حجم|قوام|لون|شكل|يشبه|تشبه|مثل) (حبه |حبات |نصف )?$/;
 const LIKE = /^كال/;
 /** شرائح الجبن are slices of any cheese. */
-const CUTS = /^و?ب?(شرائح|قطع|حلقات)$/;
+const CUTS = /^و?ب?(شرائح|قطع|حلقات|لب)$/;
 const ALWAYS_AT_HAND = ['water', 'ice', 'pasta-water'];
 const COMPOUND_KINDS: FoodKind[] = ['sauce', 'prepared'];
 
