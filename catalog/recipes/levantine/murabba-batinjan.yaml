@@ -1,0 +1,27 @@
+title: مربى الباذنجان
+aliases: [باذنجان معقود, Eggplant Preserve]
+about: من مربيات حلب ودمشق، حبات باذنجان صغيرة تُعقد كاملة مع القرنفل.
+course: sweet
+serves: 14
+minutes: {prep: 35, cook: 80, wait: 480}
+equipment: [مرطبان معقم]
+picture: fruit dark oval
+steps:
+- do: نقشّر الباذنجان ونثقبه، وننقعه 8 ساعات في الماء الرائق من الكلس الغذائي المذاب.
+  add: [baby-eggplant 1 kg (صغير جدًا), water 2 l, pickling-lime 2 tbsp]
+  wait: 480
+  skill: [soak]
+- do: نشطفه مرات كثيرة، ونسلقه في ماء جديد 12 دقيقة ثم نعصره برفق.
+  add: [water]
+  timer: 12
+  skill: [boil]
+  cue: يلين قليلًا.
+- do: نغلي السكر والماء والقرنفل، ونضيف الباذنجان ونطهوه على نار هادئة 60 دقيقة.
+  add: [sugar 1 kg, water 3 cup, clove 8]
+  timer: 60
+  skill: [jam]
+  cue: يشفّ ويثخن القطر.
+- do: نضيف عصير الليمون ونغلي 5 دقائق، ثم نعبئه ونحفظه في الثلاجة.
+  add: [lemon-juice 4 tbsp]
+  timer: 5
+  cue: لا تسيل القطرة على صحن بارد.
