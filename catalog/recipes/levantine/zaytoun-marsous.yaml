@@ -1,0 +1,21 @@
+title: زيتون مرصوص
+aliases: [رصيص, زيتون أخضر مكبوس, Cracked Green Olives]
+about: أول زيتون الموسم في فلسطين، يُرص بالحجر ليحلو أسرع.
+course: side
+serves: 24
+minutes: {prep: 40, wait: 34560}
+equipment: [مرطبان معقم]
+picture: pickles green oval
+steps:
+- do: نرصّ كل حبة زيتون بضربة تشقها دون كسر نواتها.
+  add: [green-olive 1.5 kg (طازج غير مخلل)]
+  skill: [pound]
+- do: ننقعه في الماء 3 أيام ونبدّله كل يوم.
+  add: [water]
+  wait: 4320
+  skill: [soak]
+- do: نعبئه مع شرائح الليمون والفلفل الحار، ونغمره بالماء المذاب فيه الملح، ونغطي سطحه بزيت الزيتون.
+  add: [lemon 3, green-chili 4, water 1.25 l, salt 7 tbsp, olive-oil 4 tbsp]
+- do: نتركه مغمورًا في مكان معتم 21 يومًا، وننفّس الغطاء من حين لآخر.
+  wait: 30240
+  skill: [ferment]
