@@ -14,7 +14,7 @@ steps:
   skill: [blanch]
   cue: تطفو الرغوة.
 - do: نضعه في الماء مع عرق السوس وبشر البرتقال والنعناع والبهارات والملح، ونطهوه على نار هادئة 90 دقيقة.
-  add: [water 2.5 l, licorice 3 g, orange-zest 1 tbsp, mint 0.25, dried-thyme 1 tbsp, anise 1 tbsp, caraway 2 tsp, bay-leaf 3, dried-chili 1, ras-el-hanout 1 tsp, salt 2 tsp]
+  add: [water 2.5 l, licorice 1 tsp, orange-zest 1 tbsp, mint 0.25, dried-thyme 1 tbsp, anise 1 tbsp, caraway 2 tsp, bay-leaf 3, dried-chili 1, ras-el-hanout 1 tsp, salt 2 tsp]
   timer: 90
   skill: [simmer]
   cue: يغمق المرق ويخرج الحلزون من قوقعته بسهولة.

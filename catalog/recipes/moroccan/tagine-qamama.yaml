@@ -1,5 +1,5 @@
-title: طاجين القمامة الفاسي بالبصل والعسل
-aliases: [لحم بالبصل المعسل, Qamama Tagine]
+title: طاجين اللحم بالبصل المعسّل
+aliases: [طاجين قماما, Qamama Tagine]
 about: طبق فاسي قديم يُغمر لحمه ببصل معسّل ثم يُحمَّر وجهه في الفرن.
 course: main
 serves: 5
