@@ -17,5 +17,5 @@ steps:
 - do: نذيب السكر في الحليب البارد مع ماء الزهر.
   add: [sugar 110 g, milk 600 ml or oat-milk, orange-blossom-water 1 tbsp]
   skill: [whisk]
-- do: نقطّع الطبق مكعبات ونغمرها بالحليب المحلّى، ونضع فوقها الآيس كريم.
+- do: نقطّع الطبق مكعبات ونغمرها بالحليب البارد، ونضع فوقها الآيس كريم.
   add: [ice-cream 300 g optional]

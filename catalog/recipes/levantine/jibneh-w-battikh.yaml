@@ -6,11 +6,11 @@ serves: 4
 minutes: {prep: 10, wait: 30}
 picture: fruit red
 steps:
-- do: نقطّع الجبن شرائح وننقعه في الماء البارد 30 دقيقة ليخف ملحه.
+- do: نقطّع الجبن شرائح وننقعه في الماء البارد 30 دقيقة لتخف ملوحته.
   add: [nabulsi 250 g or halloumi, water]
   wait: 30
   skill: [soak]
-- do: نقطّع البطيخ البارد مكعبات وننزع بذره.
+- do: نقطّع البطيخ البارد مكعبات.
   add: [watermelon 1.5 kg]
   skill: [chop]
 - do: نصفّهما في صحن وننثر أوراق النعناع.

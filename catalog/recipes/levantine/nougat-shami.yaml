@@ -15,6 +15,7 @@ steps:
 - do: نخفق بياض البيض حتى يتماسك، ثم نصبّ القطر خيطًا رفيعًا ونتابع الخفق حتى يثقل الخليط.
   add: [egg-white 2]
   skill: [cooked-meringue]
+  cue: يصير أبيض لامعًا يثبت على المضرب.
 - do: نقلّب فيه الفستق وماء الزهر بسرعة.
   add: [pistachio 250 g or pumpkin-seed (محمص), orange-blossom-water 2 tsp]
   skill: [fold]
