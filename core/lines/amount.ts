@@ -34,8 +34,8 @@ export function ownCount(layout: Layout, at: number): 1 | 2 | undefined {
   if (DUAL.test(written)) return 2;
   const isCountable = food.grams !== undefined || food.count !== undefined;
   const counter = UNIT_WORDS.get(written);
-  if (counter) return isCountable || span.to - span.from === 1 ? counter.implies : undefined;
-  if (!isCountable || !SINGULATIVE.test(written)) return undefined;
+  if (counter?.unit === 'piece') return isCountable || span.to - span.from === 1 ? counter.implies : undefined;
+  if (counter || !isCountable || food.kind === 'spice' || !SINGULATIVE.test(written)) return undefined;
   const collective = written.replace(/(اي)?ه$/, '');
   const names = [food.name, ...(food.names ?? [])].flatMap((name) => foldWord(name).split(' ', 2));
   const isOne = foldWord(food.count?.[0] ?? '') === written || (!food.counter && names.includes(collective));

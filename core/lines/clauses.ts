@@ -18,6 +18,8 @@ export interface Term extends Span {
 const CLAUSE_ENDS = new Set([')', ']', '،', ',', '؛', ';', '+', '\n']);
 const SLASHES = new Set(['/', '\\']);
 const FILLERS = wordSet('من أي إضافة added any');
+const COMPARING = wordSet('حسب حتى حجم size');
+const MAX_CLAUSE_WORDS = 3;
 const ORDINARY = wordSet('عادي عادية أبيض بقري حيواني حيوانية regular normal plain ordinary dairy');
 const SEASONINGS = wordSet('بهارات بهار توابل seasoning spice');
 const SEASONED: readonly FoodKind[] = ['meat', 'poultry', 'minced-meat', 'fish', 'seafood', 'pasta', 'grain', 'legume'];
@@ -44,6 +46,18 @@ function isAbsent({ tokens, spans }: Analysis, at: number): boolean {
   return twoBefore?.role === 'without' && isIn(FILLERS, before && tokens[before.from]);
 }
 
+/** "حسب ملوحة الجبن", "بحجم حبة الجوز": a definite noun that closes an unbroken clause of comparison. */
+function isCompared(tokens: readonly Token[], span: Span): boolean {
+  const clause = tokens.slice(Math.max(0, span.from - MAX_CLAUSE_WORDS), span.from);
+  const start = clause.map((token) => isIn(COMPARING, token)).lastIndexOf(true);
+  const between = clause.slice(start + 1);
+  const isUnbroken = between.every((token) => token.kind === 'word' && !/^(و|او$|مع$|ال)/.test(token.key));
+  const token = tokens[span.from];
+  return (
+    start >= 0 && isUnbroken && (isDefinite(token) || token?.key === 'حلاوه' || tokens[span.from - 1]?.key === 'a')
+  );
+}
+
 /** Asked only once a food has been named, so that للتزيين الفستق and Maghrebi لبيض keep their allergens. */
 function isPurpose({ tokens, spans }: Analysis, at: number, span: Span, head: Food): boolean {
   const [before, twoBefore, threeBefore] = [spans[at - 1], spans[at - 2], spans[at - 3]];
@@ -51,7 +65,9 @@ function isPurpose({ tokens, spans }: Analysis, at: number, span: Span, head: Fo
   if (span.particle === 'لل' || before?.role === 'for') return true;
   if (before?.role === 'note' && before.particle === 'ل' && isDefinite(tokens[span.from])) return true;
   if (previous?.key === 'the' && (twoBefore?.role === 'for' || threeBefore?.role === 'for')) return true;
-  if (span.role === 'dish') return NAMED_FOR_DISHES.includes(head.kind);
+  if (isCompared(tokens, span)) return true;
+  if (span.role === 'dish')
+    return before?.food !== undefined && span.particle === '' && NAMED_FOR_DISHES.includes(head.kind);
   const isSeasoned = span.food !== undefined && span.particle === '' && SEASONED.includes(span.food.kind);
   return isSeasoned && before?.to === (before?.from ?? 0) + 1 && isIn(SEASONINGS, previous);
 }

@@ -34,7 +34,7 @@ function isPartOfName(tokens: readonly Token[], at: number, span: Span): boolean
   if (span.from < at) return true;
   if (key === 'ذره') return !isIn(PINCHED, tokens[at + 1]);
   const word = UNIT_WORDS.get(key);
-  if (word && word.unit !== 'piece') return false;
+  if (word && word.unit !== 'piece' && span.to === at + 1) return false;
   const rest = phrasesAt(tokens, at + 1)[0];
   if (span.to - at > 1) return !word || rest?.food !== span.food;
   const isBrought = span.food.allergens?.every((allergen) => rest?.food.allergens?.includes(allergen)) ?? true;
@@ -70,10 +70,12 @@ export function layOut(line: string): Layout {
     return isInside;
   });
 
-  const isUnit = (at: number): boolean => spans[at] !== undefined && !isPartOfName(tokens, at, spans[at]);
+  const outsideNames = tokens.map((token, at): Token =>
+    isPartOfName(tokens, at, spans[at] as Span) ? { ...token, kind: 'word', key: '' } : token,
+  );
   const measures = new Array<Measure | undefined>(tokens.length).fill(undefined);
   for (let at = 0; at < tokens.length;) {
-    const measure = measureAt(tokens, at, isUnit);
+    const measure = measureAt(outsideNames, at);
     if (!DESCRIBING.has(tokens[at - 1]?.key ?? '')) measures[at] = measure;
     at = measure?.to ?? at + 1;
   }

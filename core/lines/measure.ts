@@ -106,7 +106,7 @@ function extended(tokens: readonly Token[], measure: Measure, factor: number): M
   return { ...measure, ...unit, to: adjustmentAt(tokens, end)?.next ?? end, isInterpreted: true };
 }
 
-function numberFirst(tokens: readonly Token[], from: number, isUnit: (at: number) => boolean): Measure | undefined {
+function numberFirst(tokens: readonly Token[], from: number): Measure | undefined {
   const hasArticle = ARTICLES.has(tokens[from]?.key ?? '');
   const written = rangeAt(tokens, hasArticle ? from + 1 : from);
   const count = written ?? (hasArticle ? { value: 1, next: from + 1, isRange: false } : undefined);
@@ -114,7 +114,7 @@ function numberFirst(tokens: readonly Token[], from: number, isUnit: (at: number
 
   const start =
     TIMES.has(tokens[count.next]?.key ?? '') || tokens[count.next]?.key === '-' ? count.next + 1 : count.next;
-  const at = [start, asideEnd(tokens, start)].find((index) => isUnit(index) && UNIT_WORDS.has(bare(tokens[index])));
+  const at = [start, asideEnd(tokens, start)].find((index) => UNIT_WORDS.has(bare(tokens[index])));
   const word = at === undefined ? undefined : unitAt(tokens, at, bare(tokens[at]));
   const base = { from, hasNumber: true, isInterpreted: count.isRange };
   if (at === undefined || !word) {
@@ -159,13 +159,7 @@ function unitFirst(tokens: readonly Token[], from: number): Measure | undefined 
   return extended(tokens, { ...measure, isInterpreted: count?.isRange ?? false, asides: [] }, factor);
 }
 
-/** The measure that starts at a token. `isUnit` says which tokens are free to be one, not being part of a food's name. */
-export function measureAt(
-  tokens: readonly Token[],
-  from: number,
-  isUnit: (at: number) => boolean,
-): Measure | undefined {
-  if (!isUnit(from)) return undefined;
-  const measure = numberFirst(tokens, from, isUnit) ?? unitFirst(tokens, from);
+export function measureAt(tokens: readonly Token[], from: number): Measure | undefined {
+  const measure = numberFirst(tokens, from) ?? unitFirst(tokens, from);
   return measure && measure.amount > 0 && Number.isFinite(measure.amount) ? measure : undefined;
 }

@@ -15,6 +15,12 @@ const PREPARATION = `
   فرم تقطيع بشر برش طحن هرس دق سلق نقع غسل تقشير خفق تصفية عصر تحميص إذابة تذويب تنظيف نزع إزالة تسوية استواء سوا سواء نضج
   يقطع يفرم يغسل ينقع يقشر يسلق يطحن يهرس يذاب يذوب يصفى يخفق يبشر يعصر ينخل تقطع تفرم تغسل تنقع تقشر تسلق تطحن تذاب تصفى
   شرائح شرايح مكعبات حلقات دوائر دواير أرباع أنصاف أجنحة جوانح أصابع عيدان أعواد قطع شرحات مربعات مثلثات طولي طول عرض جوليان
+  متعصج معصج مخضوب مخلوطة مشكوش مقشوط مهبل مبسبس مكشن محمس مسقى مشرب مرشوش مدهون مقصص مشطوف مفلق مفلوق مهرس مطرى مسخون مقرمل
+  مرقق مدبل ذابل مفرك مدقق مضاف مستعمل مستخدم مسحوبة محضرة منشور مصفاية مفصفص مشفي مشلح مصلوق مسلوقة مغطس مغمور مطهية مخلص
+  محلاة مصفاة مقلاة مشوية منقاة مسواة مطهوة مخلاة مشفاة مقشرين مفرغة مبروشة مشوحة مخبوزة مفكك محفوظ معبأ مغلق مدور مرصوص
+  شطف تجفيف تنشيف تبريد تسخين تخلص تقسيم تفتيت تكسير فصل ضرب قص قطعي افرمي اغسلي انقعي نقطع نفرم نغسل ننقع نسلق نطحن نقشر نذوب
+  يترك تترك يسخن يبرد يحمص يقلى يشوى يدق يجفف يقسم يفصل تهرس تبشر تعصر تخفق تنخل تحمص تقلى تزال يزال تنزع ينزع
+  ودجز ويدجز هلال هلالات أهلة شرائط شرايط قصاصات فصوص طولية عرضية بالطول أثمان رباعي صليب كتل طرانشات ترنشات رويندات
   ترانشات شقف أجزاء زهرات نصفين قسمين رقيق رفيع سميك ناعم خشن غليظ تخين رقاق رطب
   chopped diced minced sliced grated shredded crushed mashed peeled washed rinsed soaked boiled cooked uncooked grilled
   roasted toasted fried beaten whisked whipped melted softened drained sifted squeezed cleaned trimmed deveined pitted
@@ -25,6 +31,9 @@ const PREPARATION = `
   unpeeled undrained strained rehydrated diluted flaked slivered spooned leveled levelled measured weighed prepared
   finely roughly coarsely thinly thickly lightly freshly firmly loosely tightly well very slightly gently evenly just
   lengthwise lengthways crosswise diagonally wedge chunk strip ring round floret matchstick halves bite dice stoned
+  rinse drain peel chop slice thaw melt soak stirred shaken massaged wilted sliver segment segmented pat tied bashed
+  scalded reheated refrigerated cooled tempered bloomed sieved ground milled riced spiralized shucked gutted scaled
+  debearded frenched flattened tenderized brewed steeped infused fork rough chunked snapped slit deskinned desiccated
   hache rape fondu moulu emince
 `;
 
@@ -33,11 +42,16 @@ const SIZE_AND_STATE = `
   طازج طازة طري فريش ناضج نيء ني نية نيئ بارد دافئ دافي فاتر ساخن سخن سخون حار مغلى لين صلب متماسك قاسي يابس ناشف جاف
   جاهز نظيف غزير وفير خفيف ثقيل تقيل قوي جيد ممتاز بائت بايت قديم جديد صحيح كامل سليم مكتمل حرارة درجة غرفة ثلاجة فريزر
   براد مطبخ عادي معتدل سنتي سم سنتيمتر مم إنش بوصة قطر سمكها سماكة دقيقة دقائق دقايق ساعة ساعات ليلة يوم أيام مدة طوال مسبق سابق
+  ليل نهار صباح أمس بارحة ليلتين يومين ساعتين أقل طبيعية فاترة دفيان سخنة مثلجة فاير جامد سايل عاقد خاتر ثخين كثيفة متجانس
+  صغيور صغيورة كبيرة زغير زغيرة صغنن متوسطين مزيان باهي زين حلوين كويس منيح نضيف لحمي مدهن دهني عضم عظام قشور جلود أعواد أغصان
+  عنق ساق رؤوس ذيول أطراف طرف خيط رمل زعانف مصارين أمعاء بياضها داخل خارج داخلي خارجي علوي سفلي مائه ماؤه سائلها عصيرها زيتها
   قشر قشرة جلد عظم بذر بذور نوى نواة شوك حسك رأس ذيل دهن دهون عروق أعناق سيقان أحشاء دسم لاكتوز سائل شوائب تكتلات
   large small medium big jumbo extra size sized ripe unripe overripe fresh frozen cold warm lukewarm hot boiling room
   temperature temp soft firm hard raw stale day old tender thin thick fine coarse heaped heaping level scant generous
   inch cm mm minute min hour overnight degree f c skin bone stem seed tail shell core end top part fat rind pith root
-  boneless skinless seedless lean canned tinned jarred bottled bought store homemade leftover quality good best weight
+  cool tepid icy ice chill medium rare done al dente xl thickness length diameter wide long piece bag box package can
+  outer inner woody tough green leafy greens vein eye excess visible ends tops pit membrane scale gill shelled smaller larger
+  free range grass fed pasture raised caught farmed sustainable ready made premade pre day boneless skinless seedless lean canned tinned jarred bottled bought store homemade leftover quality good best weight
 `;
 
 const PURPOSE = `
@@ -52,6 +66,14 @@ const PURPOSE = `
   تحب تحبي تحبين تحبون بتحبي تريد تريدين ترغب رغبت أردت حابة وجد وجدت يوجد موجود محبي لمن يحب يعادل يساوي تعادل بما ديال تاع
   نتاع متاع د شخص أشخاص أفراد مرة مرات دفعات معيار معياري قياس عيار كيل عين نظر قوام طعم لون رائحة ريحة مذاق حموضة ملوحة احتياج
   تحتاج نحتاج يحتاج غمر يغمر يغطي تغطي لكل واحد حدة حدى منفصل متساوي ضروري مهم عادة أحيانا أيضا كذلك طبعا يعني بس كده هيك
+  وش زواق تزويق ديكور تجميل تحميص تسخين غلي تغليس طلي طلاء دهون تمليح تخليل نقع تنقيع تشحير تفوير تقديمه سفرة مائدة تتبيلة
+  تمرير تلبيس تثبيت لصق إغلاق تسكير تماسك تطرية ترطيب تحمية زفارة زفرة إعطاء يعطي تعطي يضيف تضيف أضفت نضيف ضيفي أضيفي حطيت وضعت
+  استغنيت ضروريا مش ضروريه زي تفضيل تفضلين تفضل أفضله يعجبك يعجبكم بدك تبين تبغين تشتهين بغيتي حبيتي حبيت شئت تشاء كيف قد قدر إد
+  قابل للأكل أكل طعام شرب مأكول زائد ناقص نقص تزيد تقل تنقص يزيد يقل تقليل زيادتها يعتمد اعتمادا تختلف يختلف تتشرب يتشرب يمتص
+  تجمع تلم نجمع يجمع تتكون تتماسك يصبح تصبح نحصل حصول الأقل الأكثر أول أولى ثاني ثانية ثالث جزئين قسم مرحلة خطوة لاحقا حين وقت
+  عبارة يعنى أقصد نفسه نفسها ذاته كذا كلها كله لكم لك لي لنا عندكم عندنا متوفرة متواجد موجودة أمكن توفرت تتوفر يتوفر حال حالة عدم
+  سوق محل بيت منزل عطار ماركت جزار معروف يسمى تسمى يعرف اسمه اسمها يقال وهو وهي اختيارك اختياركم اختياريا رغبتك ذوقك ذوقكم
+  ملء ملئ حفنة قبضة كف رأس طرف نقطة رشات لمسة تحلى تزين يزين يقدم تقدم يرش ترش يدهن تدهن نزين ندهن نرش
   رقم نسبة بالمئة مئوية سعرة سعرات مكونات مقادير دون انظر أنظري شاهد رابط ملاحظة هنا
   taste needed required desired optional optionally preferred preferably preference choice favorite favourite liking
   garnish garnishing serve serving frying deep shallow greasing grease brushing dusting drizzling drizzle sprinkling
@@ -60,6 +82,13 @@ const PURPOSE = `
   other your you i we my it its them they is are be can will if as at in into on off out up to from of the a an per
   then also only too not using use used want have available recommended note see recipe below above needed plus kind type
   brand variety that this but such left intact kept very work works fine amount half equal equivalent depending how
+  prefer ideally usually roughly approximately about least most much many plenty lots couple knob pat dollop squeeze drop
+  touch glug dusting spray spraying thinning thickening boiling sauteing roasting grilling searing marinating basting
+  glazing shaping surface work counter bowl skillet pot board hand side table adjust adjusted according needed necessary
+  possible like love find get got do does don t s should would could may might must make makes making add added adding
+  keep save skip omit omitted leave reduce increase up down over under between before after when while until so than
+  there here these those what which whatever both all one ones another same different similar etc e g ie optional
+  storebought grocery supermarket local approx tbsp yield yields worth count ct net wt used goes great okay ok
   de du des la le les au aux en pour et
 `;
 

@@ -12,6 +12,8 @@ export interface Part {
 
 const SEPARATORS = new Set(['،', ',', '؛', ';', '+', '-', '–', '—', '_', '•', '|', '.', '&', 'و', 'and', '\n']);
 const TAKES_A_LIST = wordSet('محشو محشي محشوة محشية منقوع منقوعة متبل متبلة مكون مكونة stuffed');
+const LINKS = wordSet('/ في فيه فيها عليه عليها به بها مع من إلى ب in into from');
+const SMALL_AMOUNTS = wordSet('قليل شوية بعض of some fresh freshly finely chopped grated cracked');
 const MAX_LEAD_TOKENS = 4;
 
 /** Whether an ingredient of its own starts here: a food, with at most a measure and a few plain words before it. */
@@ -29,7 +31,7 @@ function opening({ spans, measures, tokens }: Layout, from: number): 'measured' 
     } else if (
       ['quality', 'measure'].includes(span.role) ||
       isIn(MEASURE_LEADS, tokens[at]) ||
-      ['قليل', 'القليل', 'وقليل', 'والقليل', 'شويه', 'وشويه', 'of'].includes(tokens[at]?.key ?? '')
+      isIn(SMALL_AMOUNTS, tokens[at])
     ) {
       at++;
     } else {
@@ -37,6 +39,11 @@ function opening({ spans, measures, tokens }: Layout, from: number): 'measured' 
     }
   }
   return undefined;
+}
+
+/** Whether the word before a token ties it to what came earlier: مذاب في ربع كوب ماء. */
+function endsInLink({ tokens, spans }: Layout, at: number): boolean {
+  return ['or', 'for', 'with'].includes(spans[at - 1]?.role ?? '') || LINKS.has(tokens[at - 1]?.key ?? '');
 }
 
 /** Splits a line that lists several ingredients. Brackets, alternatives and the objects of a clause stay whole. */
@@ -53,11 +60,7 @@ export function splitParts(layout: Layout, start: number): Part[] {
     if (!span || bracketed[at] || span.from < at) continue;
     const isSeparator = SEPARATORS.has(tokens[at]?.key ?? '');
     const isAttachedAnd = span.particle === 'و';
-    const isNextMeasure =
-      leadsWithMeasure &&
-      measures[at] !== undefined &&
-      !['or', 'for'].includes(spans[at - 1]?.role ?? '') &&
-      tokens[at - 1]?.key !== '/';
+    const isNextMeasure = leadsWithMeasure && measures[at] !== undefined && !endsInLink(layout, at);
     const next = isSeparator ? at + 1 : at;
     const starts =
       hasFood && (isSeparator || isAttachedAnd || (isNextMeasure && !isInClause)) ? opening(layout, next) : undefined;

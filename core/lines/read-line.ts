@@ -6,6 +6,7 @@ import { readAmount, type Amount } from './amount';
 import { layOut, textOf, type Layout } from './layout';
 import { groupLabel, splitParts, type Part } from './parts';
 import { readName, type NameReading } from './read-name';
+import { SHORTHANDS } from './units';
 import { splitWording, wholeWording, type Wording } from './wording';
 
 export type LineReading = ImportedIngredient & { foodId: string | null; category: Category };
@@ -13,7 +14,6 @@ export type LineReading = ImportedIngredient & { foodId: string | null; category
 /** A longer line is no ingredient line. It is kept whole, and only searched for allergens. */
 const MAX_LINE_LETTERS = 600;
 const SHARED_AMOUNT = /كل من|\beach\b/;
-const ENGLISH_SPOONS = /(\d|[¼-¾]) ?([Tt])\.? (?=[a-zA-Z])/;
 
 function labelOf({ name, note }: Wording): string {
   return note ? `${name} ${note}` : name;
@@ -25,7 +25,11 @@ function chooseWording(layout: Layout, part: Part, amount: Amount): Wording & Na
   const asWritten = readName(whole.name);
   const split = splitWording(layout, part, amount);
   const reading = readName(labelOf(split));
-  const isSame = asWritten.allergenTags.every((tag) => reading.allergenTags.includes(tag));
+  const isSame = asWritten.allergenTags.every(
+    (tag) =>
+      reading.allergenTags.includes(tag) &&
+      reading.dependsOnBrand.includes(tag) === asWritten.dependsOnBrand.includes(tag),
+  );
   return isSame ? { ...split, ...reading } : { ...whole, ...asWritten };
 }
 
@@ -51,9 +55,7 @@ function readPart(layout: Layout, part: Part, stated: Amount): LineReading {
 
 /** Reads a free-text ingredient line into its ingredients, of which there may be several. A blank line has none. */
 export function readLine(line: string): LineReading[] {
-  const text = stripMarker(tidyLine(line))
-    .text.replace(/^\.(?=\d)/, '0.')
-    .replace(ENGLISH_SPOONS, (_, number: string, spoon: string) => `${number} ${spoon === 'T' ? 'tbsp' : 'tsp'} `);
+  const text = SHORTHANDS.reduce((plain, rule) => plain.replace(...rule), stripMarker(tidyLine(line)).text);
   if (text.length > MAX_LINE_LETTERS) return [{ name: text, amount: null, unit: 'to_taste', ...readName(text) }];
 
   const layout = layOut(text);

@@ -4,6 +4,7 @@ import { sortTags, type Allergen, type Category } from '../recipe/vocabulary';
 import { isIn, lookUp, readingsOf } from '../text/stems';
 import { wordMap, wordSet, type Token } from '../text/tokens';
 import { readClauses, type Term } from './clauses';
+import { HINTS } from './hints';
 import { analyse, nearFoods } from './spelling';
 
 export interface NameReading {
@@ -41,8 +42,7 @@ const remembered = new Map<string, NameReading>();
 
 function isUnderstood(terms: readonly Term[], at: number, tokens: readonly Token[]): boolean {
   const [before, term, after] = [terms[at - 1], terms[at] as Term, terms[at + 1]];
-  if (term.bearing === 'absent' || term.bearing === 'purpose' || term.particle === 'لل')
-    return term.role !== 'unknown' || at > 0;
+  if (term.bearing === 'absent' || term.bearing === 'purpose' || term.particle === 'لل') return true;
   const isBeside = (kinds: readonly FoodKind[]): boolean =>
     [before, after].some((near) => near?.food && !near.particle && kinds.includes(near.food.kind));
   if (term.role === 'vague') return isBeside(PLAIN_SAUCES);
@@ -94,6 +94,9 @@ function read(name: string): NameReading {
   }
   for (const { from } of used.filter(({ role }) => role === 'unknown').slice(0, MAX_GUESSES)) {
     for (const allergen of suspicions(tokens[from]?.key ?? '', !first)) possible.add(allergen);
+  }
+  for (const { from } of used.filter(({ role }) => role === 'dish' || !first)) {
+    for (const allergen of lookUp(HINTS, tokens[from]) ?? []) possible.add(allergen);
   }
   // "Free from" speaks for one food only. It settles a doubt, and turns a certainty into one: read the label.
   if (used.filter((term) => term.food).length === 1) {

@@ -1,9 +1,10 @@
 import { isNumberWord, numberWords } from '../text/numbers';
 import { readingsOf, stemOf } from '../text/stems';
 import { keysOf } from '../text/tokens';
+import { HINT_WORDS } from './hints';
 import { NOTE_WORDS } from './note-words';
 import { DISH_WORDS, QUALITY_WORDS } from './quality-words';
-import { MEASURE_LEADS, MEASURE_SIZES, UNIT_WORDS } from './units';
+import { MEASURE_LEADS, MEASURE_SIZES, SPOON_SIZES, UNIT_WORDS } from './units';
 
 /** What a word that is not a food does in a line. */
 export type Role =
@@ -32,7 +33,7 @@ export interface RoleReading {
 
 /** Later rows win. */
 const ROWS: readonly (readonly [Role, string])[] = [
-  ['dish', DISH_WORDS],
+  ['dish', `${DISH_WORDS} ${HINT_WORDS}`],
   ['note', NOTE_WORDS],
   ['quality', QUALITY_WORDS],
   ['note', 'مبشور مغلي منقوع حجم'],
@@ -62,7 +63,7 @@ let table: Map<string, Role> | undefined;
 
 export function roleTable(): ReadonlyMap<string, Role> {
   if (table) return table;
-  const measures = [...UNIT_WORDS.keys(), ...numberWords(), ...MEASURE_SIZES, ...MEASURE_LEADS];
+  const measures = [...UNIT_WORDS.keys(), ...numberWords(), ...SPOON_SIZES.keys(), ...MEASURE_SIZES, ...MEASURE_LEADS];
   table = new Map(measures.map((key) => [stemOf(key), 'measure']));
   for (const [role, words] of ROWS) for (const key of keysOf(words)) table.set(stemOf(key), role);
   return table;
@@ -73,6 +74,8 @@ function inflectedRole(stem: string): Role | undefined {
     stem.slice(0, -ending.length),
   );
   if (PRONOUN_AFTER_TA.test(stem)) bases.push(stem.replace(PRONOUN_AFTER_TA, 'ه'));
+  // Egyptian and Maghrebi participles take a ت: متقطع is مقطع.
+  if (stem.startsWith('مت')) bases.push(...[stem, ...bases].map((base) => `م${base.slice(2)}`));
   return bases.map((base) => roleTable().get(base)).find((role) => role && INFLECTING.includes(role));
 }
 

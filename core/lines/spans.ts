@@ -21,6 +21,8 @@ const GRAMMAR: readonly Role[] = ['and', 'with', 'or', 'without', 'free', 'for']
 function outranks(role: RoleReading | undefined, phrase: Phrase, key: string): boolean {
   if (!role) return false;
   if (role.isPlain && GRAMMAR.includes(role.role)) return true;
+  // لسلق is "for boiling" before it is "for chard".
+  if (role.role === 'note' && role.particle.endsWith('ل') && !phrase.food.allergens) return true;
   const isDeclined = !key.endsWith(phrase.stem) && key > '\u024f';
   return role.particle === '' && (phrase.particle !== '' || (isDeclined && !phrase.food.allergens));
 }
@@ -38,7 +40,8 @@ function choicesAt(tokens: readonly Token[], from: number, token: Token): Span[]
   }
   const otherwise = token.kind !== 'word' ? token.kind : isFigure ? 'note' : 'unknown';
   const known = token.kind === 'number' ? undefined : role;
-  return [...choices, { from, to: from + 1, role: known?.role ?? otherwise, particle: known?.particle ?? '' }];
+  const particle = known?.particle ?? (token.key.startsWith('لل') ? 'لل' : '');
+  return [...choices, { from, to: from + 1, role: known?.role ?? otherwise, particle }];
 }
 
 /** The cheapest way to cover the tokens, so that مسحوق جوز الطيب is not walnut powder and a stray word. */

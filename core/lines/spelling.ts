@@ -82,8 +82,12 @@ function candidatesFor(stem: string): Candidate[] {
       stem.length >= 3 && isOneSlip(stem, entry.stem),
     ].indexOf(true);
     if (likeness < 0 || entry.stem === stem) return [];
-    const standsAlone = likeness === 0 || stem.length >= SHORTEST_TYPO;
-    return [{ stem: entry.stem, standsAlone, rank: likeness * 2 + (foodCalled(entry.stem)?.allergens ? 0 : 1) }];
+    const allergens = foodCalled(entry.stem)?.allergens;
+    // Taking an unknown word for a harmless one could hide an allergen, so it needs the closer likeness.
+    const isClose =
+      allergens !== undefined || (entry.stem[0] === stem[0] && (likeness === 1 || stem.length > SHORTEST_TYPO));
+    const standsAlone = likeness === 0 || (stem.length >= SHORTEST_TYPO && isClose);
+    return [{ stem: entry.stem, standsAlone, rank: likeness * 2 + (allergens ? 0 : 1) }];
   });
   return ranked.sort((a, b) => a.rank - b.rank);
 }

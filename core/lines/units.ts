@@ -50,7 +50,7 @@ const ROWS: Row[] = [
   { unit: 'tbsp', one: 'tablespoon tablespoonful tbsp', many: 'tablespoons tbsps tbs tbl tblsp tbls tb مك cas cs' },
   {
     unit: 'pinch',
-    one: 'رشة قرصة قبصة نتفة ذرة بشة لمسة pinch dash sprinkle pincee',
+    one: 'رشة قرصة قبصة قبيصة قريصة رشيشة نتفة ذرة بشة لمسة pinch dash sprinkle pincee',
     two: 'رشتين رشتان قرصتين قبصتين',
     many: 'رشات قبصات pinches dashes',
   },
@@ -152,6 +152,15 @@ function entriesOf({ unit = 'piece', factor = 1, counter, one = '', two = '', ma
 }
 
 export const UNIT_WORDS: ReadonlyMap<string, UnitWord> = new Map(ROWS.flatMap(entriesOf));
+
+/** Spellings that depend on case or punctuation, which tokens do not keep. */
+export const SHORTHANDS: readonly (readonly [RegExp, string])[] = [
+  [/^\.(?=\d)/, '0.'],
+  [/([\d¼-¾]) ?T\.? (?=[a-zA-Z])/, '$1 tbsp '],
+  [/([\d¼-¾]) ?t\.? (?=[a-zA-Z])/, '$1 tsp '],
+  [/\bc\.? ?[àa]\.? ?s(oupe)?\b\.?/i, 'tbsp'],
+  [/\bc\.? ?[àa]\.? ?c(af[ée])?\.?(?= )/i, 'tsp'],
+];
 
 export const SPOON_SIZES = wordMap<Unit>([
   ['ك ط كبيرة كبير كبار كبيرتان كبيرتين كبيرات كبيرا كبرى طعام أكل شوربة مائدة سفرة large big table soupe', 'tbsp'],

@@ -1,3 +1,4 @@
+import { isNumberWord } from '../text/numbers';
 import { foldWord, wordSet } from '../text/tokens';
 import { ownCount, type Amount } from './amount';
 import { indexes, textOf, type Layout } from './layout';
@@ -14,7 +15,7 @@ const BRACKETS = /[()[\]{}]/g;
 const EACH = wordSet('كل لكل each');
 /** What a glass or a cup is the size of, when another food follows: كأس شاي زيت. */
 const VESSEL_KINDS = wordSet('شاي الشاي قهوة القهوة عنبة العنبة أتاي');
-const STARTS_NOTE = ['note', 'or', 'for', 'mark', 'number'];
+const STARTS_NOTE = ['note', 'or', 'for', 'and', 'without', 'mark', 'number'];
 
 function trimMarks(text: string): string {
   let [start, end] = [0, text.length];
@@ -81,7 +82,10 @@ export function splitWording(layout: Layout, part: Part, amount: Amount): Wordin
     if (isVessel && kept.some((later) => later > at && spans[later]?.food && spans[later].particle !== 'ب'))
       return true;
     if (bracketed[at] || inMeasure.has(at)) return true;
-    return !spans[at]?.food && (STARTS_NOTE.includes(spans[at]?.role ?? '') || MEASURE_SIZES.has(key) || EACH.has(key));
+    return (
+      !spans[at]?.food &&
+      (STARTS_NOTE.includes(spans[at]?.role ?? '') || MEASURE_SIZES.has(key) || isNumberWord(key) || EACH.has(key))
+    );
   };
 
   const start = kept.findIndex((at) => !isAside(at));

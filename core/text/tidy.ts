@@ -7,7 +7,8 @@ const PICTURES =
 const KEYCAP = /^(\d)\ufe0f?\u20e3/;
 const BULLETS = new Set([...' -–—_*•·●○◦‣⁃∙>«»"“”#=~+،,:؛;)']);
 /** "1. ", "2) ", "(3) " and "4- ", but not "1.5", "2-3" or "1 - 2 كوب". */
-const NUMBERING = /^\(?(\d{1,2})(?:\s?[.)](?!\d)|\)|[-–_/:]\s|\s?[-–_/:](?=\s?[^\s\d¼-¾⅐-⅞]))\s?/;
+const NUMBERING =
+  /^\(?(\d{1,2})(?:\s?[.)](?!\d)|\)|[-–_/:]\s|\s?[-–_/:](?=\s?[^\s\d¼-¾⅐-⅞])(?!inch|cm|ounce|oz|pound|lb))\s?/;
 
 /** One line as the parsers read it: no invisible marks or pictures, Western digits and single spaces. */
 export function tidyLine(line: string): string {
