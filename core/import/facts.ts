@@ -116,6 +116,8 @@ export function factsIn(text: string): Facts | undefined {
   const [first, second] = tokens;
   if (!first || tokens.length > MAX_FACT_TOKENS) return undefined;
   const lead = tokens.slice(0, 2);
+  const [duration] = findDurations(text);
+  if (duration?.start === 0 && duration.end === text.length) return { totalMinutes: Math.round(duration.seconds / 60) };
   const isTimed =
     lead.some((token) => isIn(TIME_LABELS, token) && token.key !== 'لمده') ||
     (lookUp(TIME_KINDS, first) !== undefined && second?.key === ':' && tokens.length <= 6);

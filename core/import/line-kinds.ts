@@ -1,8 +1,11 @@
 import { findFoods } from '../foods/mentions';
 import { layOut } from '../lines/layout';
+import { readName } from '../lines/read-name';
 import { roleOf } from '../lines/roles';
+import { analyse } from '../lines/spelling';
 import { isIn } from '../text/stems';
 import { tokenize, wordSet, type Token } from '../text/tokens';
+import { isVerb, opensWithVerbalNoun } from './verbs';
 
 /** What a line looks like, before its place in the recipe is known. */
 export type LineKind =
@@ -19,21 +22,6 @@ export type LineKind =
   | 'chatter'
   | 'other';
 
-/** Stems of kitchen verbs. Their forms differ by a prefix (ن، ي، ت، ا، بن، هن، كن) and an ending. */
-const VERBS = wordSet(`
-  ضع وضع ضيف ضاف ضف خلط مزج قلب حرك سخن حمي حم غسل نقع قطع فرم قشر سلق قلي قل حمر حمص شوي شو خبز طبخ طه طهي طهو غلي غل ترك
-  صب سكب رش وزع فرد عجن خفق ضرب هرس طحن بشر عصر صفي صف غطي غط دهن تبل لف حشو حشي حش شكل قسم رص رتب دخل خرج رفع نزل زين قدم
-  برد ذوب ذيب ذاب دوب نخل حضر جهز اخذ جيب حط خلي خل سيب شوح عمل سوي بدا كرر ستمر نتظر طفي خفف خفض غمس غمر فتح غلق زيل نظف جفف
-  نشف نقل عيد عاد سقي سق قوم ملا مل ضغط كور دق شعل زود زيد دير خدم فور شحر مرق كب لم جمع فصل حفظ تاكد ستخدم فرغ فرك دلك بل ولع
-`);
-const PREFIXED = /^[وف]?(?:[بهحك]?[نيت]|من|غن|[اب])(.+)$/;
-const VERB_ENDINGS = /(ها|هم|يها|يهم|يه|وها|وهم|وه|وا|ين|ي|و|ه)$/;
-const IMPERATIVES = wordSet(`
-  ضعي ضع ضيفي حطي خلي قلبي سخني قطعي صبي رشي وزعي غطي تبلي لفي شكلي قسمي رصي زيني قدمي ذوبي صفي حركي حمري شوحي حضري جهزي قشري قومي قم
-  preheat heat add mix stir combine whisk beat pour place put bake cook boil simmer bring fry saute chop slice cut wash rinse
-  soak drain season serve let leave cover remove transfer spread roll knead blend fold melt grease line set make prepare
-  take marinate grill roast toss divide shape arrange allow reduce return peel sift refrigerate chill repeat meanwhile
-`);
 const LEAD_INS = wordSet(
   'في ثم بعد بعدها بعدين أولا ثانيا ثالثا أخيرا أول عندما لما الآن يتم in then first next finally once when after',
 );
@@ -49,21 +37,25 @@ const CHATTER = wordSet(`
 `);
 const LINK = /https?:\/\/|www\.|^[#@][^\s#]/;
 const SHORT_LINE_WORDS = 6;
-const LONG_LINE_WORDS = 14;
+/** No ingredient is written at greater length. */
+const LONG_LINE = { words: 42, letters: 600 };
 
-function isVerb(token: Token | undefined): boolean {
-  if (!token) return false;
-  if (IMPERATIVES.has(token.key) || IMPERATIVES.has(token.key.replace(/^و/, ''))) return true;
-  const stem = token.key.startsWith('ال') ? undefined : PREFIXED.exec(token.key)?.[1];
-  return stem !== undefined && (VERBS.has(stem) || VERBS.has(stem.replace(VERB_ENDINGS, '')));
-}
-
-export function isChatter(line: string): boolean {
+function isChatter(line: string): boolean {
   const words = tokenize(line).filter(({ kind }) => kind === 'word');
   if (LINK.test(line)) return !isVerb(words[0]);
   const lead = words[0]?.key === 'لا' || words[0]?.key === 'ولا' || words[0]?.key === 'و' ? words[1] : words[0];
   const isReminder = lead !== words[0] && words.some((word) => isVerb(word) || isIn(DISH_PARTS, word));
   return lead !== undefined && CHATTER.has(lead.key) && !isReminder && findFoods(line).length === 0;
+}
+
+/** "صوص التقلية" names a part of the dish, where "صوص الصويا" is something to buy. */
+function isEmptyName(line: string): boolean {
+  const { recognised, allergenTags } = readName(line);
+  return (
+    !recognised &&
+    allergenTags.length === 0 &&
+    analyse(line).spans.every(({ role, food }) => role !== 'unknown' && !food)
+  );
 }
 
 function isSubheading(line: string, words: readonly Token[], hasOwnFood: boolean): boolean {
@@ -73,6 +65,7 @@ function isSubheading(line: string, words: readonly Token[], hasOwnFood: boolean
   if (SUBHEADING_LEADS.has(first.key))
     return !line.includes(':') && !(first.key === 'for' && hasOwnFood && words[1]?.key !== 'the');
   if (first.key.startsWith('لل')) return !hasOwnFood;
+  if (words.length <= 3 && DISH_PARTS.has(first.key) && isEmptyName(line)) return true;
   const isDefinite = first.key.startsWith('ال') || (first.key < 'z' && words.length === 1);
   // الكريمة and الصلصة are as often ingredients, and a wrong heading would lose their allergens.
   return isDefinite && words.length <= 2 && isIn(DISH_PARTS, first) && !hasOwnFood && !/كريمه|دقه/.test(first.key);
@@ -82,7 +75,9 @@ export function kindOf(line: string): LineKind {
   if (isChatter(line)) return 'chatter';
   const words = tokenize(line).filter(({ kind }) => kind === 'word');
   const open = tokenize(line.replace(/\([^()]*\)/g, '')).filter(({ kind }) => kind === 'word');
-  if (open.length > LONG_LINE_WORDS * 3) return 'instruction';
+  if (open.length > LONG_LINE.words || line.length > LONG_LINE.letters) return 'instruction';
+
+  if (opensWithVerbalNoun(open) && !line.includes(':')) return 'instruction';
 
   const { spans, measures, tokens } = layOut(line);
   const [lead] = spans;

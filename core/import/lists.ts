@@ -11,6 +11,8 @@ const SENTENCE_END = /([^\d\s.][.!؟]|\d\.) (?=\D)/g;
 /** Hard-wrapped text breaks its lines about here or later. */
 const WRAPPED_LINE_LETTERS = 55;
 
+const ASIDE = /^(\([^()]*\)$|(أو|او|يمكن|ممكن|يمكنك|or) )/;
+
 export function ingredientsOf(line: string, group: string = ''): ImportedIngredient[] {
   return readLine(line).map(({ foodId: _foodId, category: _category, ...ingredient }) =>
     group ? { group, ...ingredient } : ingredient,
@@ -49,12 +51,26 @@ function withAmountsJoined(lines: readonly Line[]): Line[] {
   return joined;
 }
 
+/** A line in brackets, or one that offers a substitute, belongs to the ingredient above it. */
+function withAsidesJoined(lines: readonly Line[]): Line[] {
+  const joined: Line[] = [];
+  for (const line of lines) {
+    const last = joined[joined.length - 1];
+    const isAside =
+      ASIDE.test(line.text) && (last?.kind === 'measured' || last?.kind === 'food') && line.kind !== 'subheading';
+    if (last && isAside)
+      joined[joined.length - 1] = { ...last, text: `${last.text} (${line.text.replace(/^\(|\)$/g, '')})` };
+    else joined.push(line);
+  }
+  return joined;
+}
+
 /** Reads an ingredient list. `remarks` are its lines that are no ingredient, and can hide none. */
 export function readIngredients(
   list: readonly Line[],
   title: string,
 ): { ingredients: ImportedIngredient[]; remarks: string[] } {
-  const lines = withAmountsJoined(list);
+  const lines = withAmountsJoined(withAsidesJoined(list));
   const ingredients: ImportedIngredient[] = [];
   const remarks: string[] = [];
   let group = '';

@@ -28,12 +28,21 @@ export function classify(line: TextLine): Line {
   if (heading && !(facts && heading.rest)) {
     const baseServings = heading.section === 'ingredients' ? servingsIn(line.text) : undefined;
     return baseServings
-      ? { ...line, kind: 'heading', heading: { ...heading, subject: '' }, facts: { baseServings } }
+      ? {
+          ...line,
+          kind: 'heading',
+          heading: { ...heading, subject: heading.subject.replace(/(^| )[(ل\d].*| ?تكفي.*/, '') },
+          facts: { baseServings },
+        }
       : { ...line, kind: 'heading', heading };
   }
   const kind = kindOf(line.text);
   // "2 كوب أرز لشخصين" is an ingredient first.
   return facts && kind !== 'measured' ? { ...line, kind: 'facts', facts } : { ...line, kind };
+}
+
+function wordCount({ text }: Line): number {
+  return text.split(' ').length;
 }
 
 function isListed(line: Line | undefined): boolean {
@@ -71,18 +80,19 @@ function startsSteps(lines: readonly Line[], at: number, ahead: Section | undefi
   if (line.kind === 'subheading') return next?.kind === 'instruction';
   const isNewList =
     line.number === 1 && previous?.number === null && previous.kind !== 'heading' && previous.kind !== 'subheading';
-  const isProse = line.text.split(' ').length > 6 && !isListed(next);
+  const isProse = wordCount(line) > 6 && !isListed(next);
   return line.kind === 'instruction' || (line.kind !== 'measured' && (isNewList || (line.kind === 'other' && isProse)));
 }
 
 /** A recipe in parts lists more ingredients after some of its steps. */
 function resumesIngredients(lines: readonly Line[], at: number): boolean {
-  const [line, next] = [lines[at] as Line, lines[at + 1]];
-  if (line.kind === 'subheading' || line.kind === 'food' || line.kind === 'other') {
-    const isLabel = line.kind === 'subheading' || line.text.split(' ').length <= 3;
-    return isLabel && (next?.kind === 'measured' || (line.kind === 'subheading' && next?.kind === 'food'));
-  }
-  return line.kind === 'measured' && line.number === null && line.text.split(' ').length <= 8 && next?.kind !== 'other';
+  const [line, next, third] = [lines[at] as Line, lines[at + 1], lines[at + 2]];
+  const isEntry = (entry: Line | undefined): boolean =>
+    entry?.kind === 'measured' ? wordCount(entry) <= 8 : entry?.kind === 'food' && wordCount(entry) <= 3;
+  const isMeasuredEntry = (entry: Line | undefined): boolean => entry?.kind === 'measured' && isEntry(entry);
+  if (line.kind === 'subheading') return isMeasuredEntry(next) || (isEntry(next) && isEntry(third));
+  if (line.kind === 'measured') return line.number === null && isEntry(line) && isEntry(next);
+  return line.kind !== 'instruction' && wordCount(line) <= 3 && isMeasuredEntry(next) && isEntry(third);
 }
 
 function placeOf(lines: readonly Line[], at: number, place: Place, ahead: Section | undefined): Place {

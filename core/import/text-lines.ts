@@ -1,5 +1,5 @@
 import { stripMarker, tidyLine } from '../text/tidy';
-import { isFactLabel } from './facts';
+import { factsIn, isFactLabel } from './facts';
 import { breakAtHeadings, headingIn } from './headings';
 
 export interface TextLine {
@@ -13,6 +13,7 @@ export interface TextLine {
 
 export const LINE_END = /\r\n|[\n\r\u0085\u2028\u2029\v\f]/;
 
+const MAX_VALUE_LETTERS = 24;
 const INLINE_BULLET = /[•●▪◾🔸🔹]/u;
 const STEP_LABEL = /^(?:ال)?(?:خطو[ةه]|step) ?(?:رقم )?(\d{1,2}|ال[ء-ي]{4,6})(?: ?[:.)-] ?| |$)/i;
 const ORDINAL = /^(?:[أا]ولا|ثانيا|ثالثا|رابعا|خامسا|سادسا|سابعا|ثامنا) ?[:،-] ?/;
@@ -37,6 +38,15 @@ function breakAfterHeading(line: string): string[] {
   const isList =
     heading?.rest && heading.section !== 'notes' && !/^\d+ ?(دقيق[ةه]|دقائق|ساع|min|hour)/.test(heading.rest);
   return heading && isList ? [line.slice(0, line.indexOf(':') + 1), heading.rest] : [line];
+}
+
+function isValueOf(label: string, line: string): boolean {
+  return (
+    line.length <= MAX_VALUE_LETTERS &&
+    isFactLabel(label) &&
+    !isFactLabel(line) &&
+    factsIn(`${label} ${line}`) !== undefined
+  );
 }
 
 function marked(line: string): Omit<TextLine, 'isAfterGap'> {
@@ -71,7 +81,7 @@ export function textLines(text: string): TextLine[] {
     if (!HAS_CONTENT.test(line.text)) {
       isAfterGap = true;
       pending = line.number ?? pending;
-    } else if (last && /^\d/.test(line.text) && line.text.length < 20 && isFactLabel(last.text)) {
+    } else if (last && isValueOf(last.text, line.text)) {
       last.text += ` ${line.text}`;
     } else {
       lines.push({ ...line, number: line.number ?? pending, isItem: line.isItem || pending !== null, isAfterGap });

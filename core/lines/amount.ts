@@ -1,7 +1,7 @@
 import type { Food, FoodKind } from '../foods/dictionary';
 import type { Unit } from '../recipe/vocabulary';
 import { adjustmentAt } from '../text/numbers';
-import { foldWord, wordSet } from '../text/tokens';
+import { foldWord, wordMap, wordSet } from '../text/tokens';
 import { indexes, textOf, type Layout } from './layout';
 import type { Measure } from './measure';
 import type { Part } from './parts';
@@ -22,15 +22,20 @@ const SINGULATIVE = /ه$/;
 /** The number after one of these is the size of a piece: دجاجة وزن 1 كيلو. */
 const SIZING = wordSet('وزن بوزن وزنها وزنه تزن يزن زنة بحجم حجم سعة weighing');
 const SOLD_BY_WEIGHT: readonly FoodKind[] = ['meat', 'minced-meat', 'poultry', 'fish', 'seafood', 'vegetable', 'fruit'];
+const CUTS = wordMap<1 | 2>([
+  ['صدر فخذ فخذة فخدة ورك كتف', 1],
+  ['صدرين صدران صدرا فخذين فخذان فخدتين وركين كتفين صفارين صفاران بياضين', 2],
+]);
 const SIZED = wordSet('كبيرة صغيرة متوسطة وسط');
 
 /** What a noun counts by itself: بصلة is one and ليمونتين two. */
 export function ownCount(layout: Layout, at: number): 1 | 2 | undefined {
   const span = layout.spans[at];
   const food = span?.food;
-  if (!span || !food) return undefined;
+
   const written = foldWord(textOf(layout, at, at + 1)).replace(/^و(?=...)/, '');
-  if (written.startsWith('ال') || written < '\u0250') return undefined;
+  if (CUTS.has(written)) return CUTS.get(written);
+  if (!span || !food || written.startsWith('ال') || written < '\u0250') return undefined;
   if (DUAL.test(written)) return 2;
   const isCountable = food.grams !== undefined || food.count !== undefined;
   const counter = UNIT_WORDS.get(written);
@@ -69,7 +74,7 @@ function completed(layout: Layout, part: Part, measure: Measure, food: Food | un
 
 function withTrailingHalf(layout: Layout, part: Part, amount: Amount): Amount {
   const at = part.to - 2;
-  const half = amount.spent.includes(at) ? undefined : adjustmentAt(layout.tokens, at);
+  const half = amount.spent.includes(at) || layout.spans[at]?.food ? undefined : adjustmentAt(layout.tokens, at);
   if (half?.next !== part.to || amount.amount === null || amount.amount < 1) return amount;
   return { ...amount, amount: amount.amount + half.value, spent: [...amount.spent, at, at + 1] };
 }
@@ -85,9 +90,10 @@ export function readAmount(layout: Layout, part: Part): Amount {
 
   const stated = found.filter((measure) => isStated(layout, measure, firstFood));
   const open = stated.find(({ from }) => !bracketed[from]);
-  const counts = indexes(firstFood, Math.min(alternative, (spans[firstFood]?.to ?? 0) + 1)).map((at) =>
-    ownCount(layout, at),
-  );
+  const counts = indexes(
+    Math.max(part.from, firstFood - 1),
+    Math.min(alternative, (spans[firstFood]?.to ?? 0) + 1),
+  ).map((at) => ownCount(layout, at));
   const count = counts.find((value) => value !== undefined);
   // "دجاجة 1200 غرام" is weighed, but "بيضة أو 2 صفار" and "دجاجة (1200 غرام)" are one.
   const main =

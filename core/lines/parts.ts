@@ -76,6 +76,8 @@ export function splitParts(layout: Layout, start: number): Part[] {
     if (measure) {
       leadsWithMeasure ||= !hasFood;
       at = measure.to - 1;
+      // In "مكعب ماجي" the name takes in the unit.
+      hasFood ||= (spans[at]?.to ?? 0) > measure.to;
       continue;
     }
     const opensClause =

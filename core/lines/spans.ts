@@ -22,7 +22,8 @@ function outranks(role: RoleReading | undefined, phrase: Phrase, key: string): b
   if (!role) return false;
   if (role.isPlain && GRAMMAR.includes(role.role)) return true;
   // لسلق is "for boiling" before it is "for chard".
-  if (role.role === 'note' && role.particle.endsWith('ل') && !phrase.food.allergens) return true;
+  if (role.role === 'note' && role.particle.endsWith('ل') && phrase.particle !== '' && !phrase.food.allergens)
+    return true;
   const isDeclined = !key.endsWith(phrase.stem) && key > '\u024f';
   return role.particle === '' && (phrase.particle !== '' || (isDeclined && !phrase.food.allergens));
 }

@@ -3,7 +3,7 @@ import { foldWord, wordSet } from '../text/tokens';
 import { ownCount, type Amount } from './amount';
 import { indexes, textOf, type Layout } from './layout';
 import type { Part } from './parts';
-import { MEASURE_LEADS, MEASURE_LINKS, MEASURE_SIZES } from './units';
+import { MEASURE_LEADS, MEASURE_LINKS, MEASURE_SIZES, UNIT_WORDS } from './units';
 
 export interface Wording {
   name: string;
@@ -63,11 +63,15 @@ export function wholeWording(layout: Layout, part: Part, amount: Amount): Wordin
 
 /** The dictionary's name for a noun that counted itself, since "بيضتان" would be wrong beside any other amount. */
 function uncounted(layout: Layout, name: readonly number[]): string | undefined {
-  const [at] = name;
-  const food = at === undefined ? undefined : layout.spans[at]?.food;
-  if (at === undefined || !food?.count || name.length > 1) return undefined;
-  const key = foldWord(textOf(layout, at, at + 1));
-  return ownCount(layout, at) || food.count.some((form) => foldWord(form) === key) ? food.name : undefined;
+  const span = layout.spans[name[0] ?? -1];
+  if (!span?.food || !name.every((at) => layout.spans[at] === span)) return undefined;
+  const plural = foldWord(span.food.count?.[2] ?? '');
+  const isCounted = (at: number): boolean => {
+    const written = foldWord(textOf(layout, at, at + 1));
+    const count = UNIT_WORDS.has(written) ? undefined : ownCount(layout, at);
+    return written === plural || count === 2 || (count === 1 && name.length === 1);
+  };
+  return name.some(isCounted) ? span.food.name : undefined;
 }
 
 /** Divides what the amount leaves into a name, fit for a shopping list, and a note. */

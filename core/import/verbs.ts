@@ -1,0 +1,45 @@
+import { isIn } from '../text/stems';
+import { wordSet, type Token } from '../text/tokens';
+
+/** Stems of kitchen verbs. Their forms differ by a prefix (ن، ي، ت، ا، بن، هن، كن) and an ending. */
+const VERBS = wordSet(`
+  ضع وضع ضيف ضاف ضف خلط مزج قلب حرك سخن حمي حم غسل نقع قطع فرم قشر سلق قلي قل حمر حمص شوي شو خبز طبخ طه طهي طهو غلي غل ترك
+  صب سكب رش وزع فرد عجن خفق ضرب هرس طحن بشر عصر صفي صف غطي غط دهن تبل لف حشو حشي حش شكل قسم رص رتب دخل خرج رفع نزل زين قدم
+  برد ذوب ذيب ذاب دوب نخل حضر جهز اخذ جيب حط خلي خل سيب شوح عمل سوي بدا كرر ستمر نتظر طفي خفف خفض غمس غمر فتح غلق زيل نظف جفف
+  نشف نقل عيد عاد سقي سق قوم ملا مل ضغط كور دق شعل زود زيد دير خدم فور شحر مرق كب لم جمع فصل حفظ تاكد ستخدم فرغ فرك دلك بل ولع
+`);
+const PREFIXED = /^[وف]?(?:[بهحك]?[نيت]|من|غن|[اب])(.+)$/;
+const VERB_ENDINGS = /(ها|هم|يها|يهم|يه|وها|وهم|وه|وا|ين|ي|و|ه)$/;
+const IMPERATIVES = wordSet(`
+  ضعي ضع ضيفي حطي خلي قلبي سخني قطعي صبي رشي وزعي غطي تبلي لفي شكلي قسمي رصي زيني قدمي ذوبي صفي حركي حمري شوحي حضري جهزي قشري قومي قم
+  preheat heat add mix stir combine whisk beat pour place put bake cook boil simmer bring fry saute chop slice cut wash rinse
+  soak drain season serve let leave cover remove transfer spread roll knead blend fold melt grease line set make prepare
+  take marinate grill roast toss divide shape arrange allow reduce return peel sift refrigerate chill repeat meanwhile
+`);
+/** Formal recipes write each step as a verbal noun: وضع الزيت في قدر. */
+const VERBAL_NOUNS = wordSet(`
+  وضع إضافة خلط مزج تقليب تحريك تسخين تحمية غسل نقع تقطيع فرم تقشير قلي تحمير تحميص تشويح شوي طبخ طهي غلي ترك صب سكب رش توزيع
+  فرد رق عجن خفق هرس طحن تصفية تغطية تتبيل لف حشو تشكيل تقسيم تقليل صف ترتيب إدخال إخراج رفع تزيين تقديم تبريد تذويب إذابة نخل
+  إحضار أخذ تكرار استمرار انتظار إطفاء تخفيف خفض غمس تغميس غمر إزالة تنظيف تجفيف نقل إعادة ملء تعبئة تكوير تجهيز فصل حفظ
+`);
+/** These are foods too, or parts of one, so they lead a step only in a longer line: دهن الصينية بالزبدة. */
+const AMBIGUOUS_NOUNS = wordSet('سلق خبز دهن بشر برش عصر قلب');
+
+export function isVerb(token: Token | undefined): boolean {
+  if (!token) return false;
+  if (IMPERATIVES.has(token.key) || IMPERATIVES.has(token.key.replace(/^و/, ''))) return true;
+  const stem = token.key.startsWith('ال') ? undefined : PREFIXED.exec(token.key)?.[1];
+  return stem !== undefined && (VERBS.has(stem) || VERBS.has(stem.replace(VERB_ENDINGS, '')));
+}
+
+export function opensWithVerbalNoun(words: readonly Token[]): boolean {
+  const [first, second] = words;
+  if (!first || !second) return false;
+  if (isIn(VERBAL_NOUNS, first) && !/^[لب]/.test(first.key.replace(/^لف$/, '')))
+    return words.length > 2 || second.key.startsWith('ال');
+  return (
+    AMBIGUOUS_NOUNS.has(first.key) &&
+    second.key.startsWith('ال') &&
+    words.slice(2).some(({ key }) => /^(في|بال|حتي|لمده|مده|ثم)/.test(key))
+  );
+}
