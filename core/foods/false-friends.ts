@@ -1,6 +1,6 @@
 import { isIn } from '../text/stems';
 import { wordMap, wordSet, type Token } from '../text/tokens';
-import type { Phrase } from './phrases';
+import { phrasesAt, type Phrase } from './phrases';
 
 /** Food names in some dialect that running text nearly always uses in their everyday sense. */
 const EVERYDAY = wordSet(`
@@ -52,6 +52,8 @@ const BY_THICKNESS = wordSet('بسمك وبسمك');
 export function isFigurative(tokens: readonly Token[], at: number, { stem }: Phrase): boolean {
   const next = tokens[at + 1];
   if (BY_THICKNESS.has(tokens[at]?.key ?? '') && (next?.kind === 'number' || next?.key === 'حوالي')) return true;
+  // After a noun, بيضا is the spoken "white" and not "eggs".
+  if (/^(ال)?بيضا$/.test(tokens[at]?.key ?? '') && at > 0 && phrasesAt(tokens, at - 1).length > 0) return true;
   const context = CONTEXTS.get(stem);
   // A word with و in front starts something new, so its neighbour says nothing of it.
   const isListed = (token: Token | undefined): boolean => token?.key.startsWith('و') === true;

@@ -1,5 +1,6 @@
 import { isIn } from '../text/stems';
 import { tokenize, wordSet, type Token } from '../text/tokens';
+import { isVerb } from './verbs';
 
 export type Section = 'ingredients' | 'steps' | 'notes';
 
@@ -11,9 +12,9 @@ export interface Heading {
   rest: string;
 }
 
-const INGREDIENTS = wordSet('مكونات مكونـات مقادير مقدير مواد ingredient ingredients');
+const INGREDIENTS = wordSet('مكونات مقادير مقدير مواد ingredient ingredients');
 const STEPS = wordSet(`
-  طريقة طريقه خطوات كيفية تعليمات إرشادات توجيهات instruction instructions direction directions method steps preparation procedure
+  طريقة خطوات مراحل كيفية تعليمات إرشادات توجيهات instruction instructions direction directions method steps preparation procedure
 `);
 /** Headings only when they stand alone or finish another: طريقة التحضير. */
 const DOING = wordSet('تحضير إعداد عمل طبخ طهي صنع تجهيز تنفيذ');
@@ -25,6 +26,8 @@ const FILLERS = wordSet(
   'مطلوبة لازمة أساسية رئيسية هي كالتالي تالية وصفة طبق بالتفصيل مستعملة مستخدمة هامة مهمة list recipe the for',
 );
 const NEEDS = wordSet('نحتاج تحتاج تحتاجين هنحتاج سنحتاج ستحتاجين حنحتاج بنحتاج يلزمنا محتاجين need');
+const LEAD_INS = wordSet('إليك إليكم إليكي هذه هذي هاي أما الآن ثم عن أولا ثانيا the main');
+const LINKS = wordSet('و how what to do make');
 const MAX_HEADING_WORDS = 10;
 
 function sectionOf(words: readonly Token[], hasColon: boolean): Section | undefined {
@@ -33,33 +36,37 @@ function sectionOf(words: readonly Token[], hasColon: boolean): Section | undefi
   if (isIn(INGREDIENTS, first)) return first?.key.endsWith('مواد') && words.length > 2 ? undefined : 'ingredients';
   if (isIn(STEPS, first) && !first?.key.startsWith('ب')) return 'steps';
   if (isIn(DOING, first) && words.every((word) => isIn(DOING, word))) return 'steps';
-  if (first?.key === 'how' && second?.key === 'to') return 'steps';
+  if ((first?.key === 'how' || first?.key === 'what') && second?.key === 'to') return 'steps';
   if (isIn(NOTES, first) && (hasColon || words.length <= 4)) return 'notes';
   const isLeadIn = words.length <= 4 || hasColon;
   if (isLeadIn && (isIn(NEEDS, words[words.length - 1]) || (hasColon && words.some((word) => isIn(NEEDS, word)))))
     return 'ingredients';
-  if (
-    words.length <= 3 &&
-    isIn(INGREDIENTS, second) &&
-    !/^[نت]/.test(first?.key ?? '') &&
-    (hasColon || (first?.key ?? '') < 'z')
-  ) {
-    return words.length === 2 && hasColon ? 'ingredients' : undefined;
-  }
   return undefined;
 }
 
 export function headingIn(line: string): Heading | undefined {
   const colon = line.indexOf(':');
   const head = colon < 0 ? line : line.slice(0, colon);
-  const words = tokenize(head).filter(({ kind }) => kind !== 'mark');
+  const all = tokenize(head).filter(({ kind }) => kind !== 'mark');
+  const words = all.slice(
+    Math.max(
+      0,
+      all.findIndex((word) => !isIn(LEAD_INS, word) && word.key !== 'الان' && word.key !== 'والان'),
+    ),
+  );
   const section = words.length <= MAX_HEADING_WORDS ? sectionOf(words, colon >= 0) : undefined;
   if (!section) return undefined;
 
   const isOwnWord = (word: Token): boolean =>
-    [INGREDIENTS, STEPS, DOING, FILLERS].some((table) => isIn(table, word)) ||
-    ['و', 'how', 'to', 'make'].includes(word.key);
+    [INGREDIENTS, STEPS, DOING, FILLERS].some((table) => isIn(table, word)) || LINKS.has(word.key);
   const named = words.some((word) => isIn(NEEDS, word)) ? undefined : words.find((word) => !isOwnWord(word));
+  // "المكونات السائلة تخفق وحدها" is a step.
+  if (
+    named &&
+    colon < 0 &&
+    words.some((word) => !isOwnWord(word) && word.key > 'z' && /^[وبه]?[نتي]/.test(word.key) && isVerb(word))
+  )
+    return undefined;
   const subject = named ? head.slice(named.start).replace(/[ .؟?!)\]-]{1,8}$/, '') : '';
   return { section, subject, rest: colon < 0 ? '' : line.slice(colon + 1).replace(/^[ :-]+/, '') };
 }
@@ -69,5 +76,7 @@ const INLINE_HEADING =
 
 /** A caption pasted as one line gets a line for each heading in it. */
 export function breakAtHeadings(line: string): string[] {
-  return line.replace(INLINE_HEADING, '$1\n$2:').split('\n');
+  const colon = line.indexOf(':');
+  const from = colon >= 0 && headingIn(line.slice(0, colon + 1)) ? colon : 0;
+  return (line.slice(0, from) + line.slice(from).replace(INLINE_HEADING, '$1\n$2:')).split('\n');
 }

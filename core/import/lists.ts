@@ -73,13 +73,16 @@ export function readIngredients(
   const lines = withAmountsJoined(withAsidesJoined(list));
   const ingredients: ImportedIngredient[] = [];
   const remarks: string[] = [];
+  const labels = lines.filter(({ kind }) => kind === 'heading' || kind === 'subheading').length;
   let group = '';
   lines.forEach((line, at) => {
     const next = lines[at + 1];
     const headsSomething = next !== undefined && next.kind !== 'heading' && next.kind !== 'subheading';
     if (line.kind === 'heading' || (line.kind === 'subheading' && headsSomething)) {
       const label = labelOf(line);
-      group = title.includes(label.replace(/^ال/, '')) && line.heading ? '' : label;
+      const isWholeDish = line.heading && (title.includes(label.replace(/^ال/, '')) || labels === 1);
+      group = isWholeDish ? '' : label;
+      if (label && !headsSomething) remarks.push(line.text);
       return;
     }
     const read = ingredientsOf(line.text, group);
@@ -102,7 +105,9 @@ export function readSteps(lines: readonly Line[], title: string): ImportedStep[]
   let isItem = false;
   lines.forEach((line, at) => {
     const previous = lines[at - 1];
-    if (line.kind === 'heading' || (line.kind === 'subheading' && at < lines.length - 1)) {
+    // A last line heads nothing: "الطريقة في الفيديو" is all the method there is.
+    const isLabel = line.kind === 'heading' || line.kind === 'subheading';
+    if (isLabel && (at < lines.length - 1 || labelOf(line) === '')) {
       const own = line.heading && title.includes(labelOf(line).replace(/^ال/, '')) ? '' : labelOf(line);
       label = [label, own].filter(Boolean).join(': ');
       number = null;

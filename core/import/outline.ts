@@ -1,3 +1,4 @@
+import { readLine } from '../lines/read-line';
 import { factsIn, servingsIn, type Facts } from './facts';
 import { headingIn, type Heading, type Section } from './headings';
 import { kindOf, type LineKind } from './line-kinds';
@@ -49,6 +50,12 @@ function isListed(line: Line | undefined): boolean {
   return line?.kind === 'measured' || line?.kind === 'food' || line?.kind === 'amount';
 }
 
+/** Whether it has a real unit, which a numbered line in a table of contents has not. */
+function isWeighed({ kind, text }: Line): boolean {
+  const [first] = kind === 'measured' ? readLine(text) : [];
+  return first !== undefined && (first.unit !== 'piece' || first.countedAs === 'كأس');
+}
+
 /** The section of the next heading below each line. */
 function sectionsAhead(lines: readonly Line[]): (Section | undefined)[] {
   const ahead = new Array<Section | undefined>(lines.length).fill(undefined);
@@ -63,12 +70,14 @@ function isTitle(lines: readonly Line[], at: number, ahead: Section | undefined)
   return ahead !== undefined || lines.slice(at + 1, at + 5).some(isListed);
 }
 
-function startsIngredients(lines: readonly Line[], at: number, ahead: Section | undefined): boolean {
+function startsIngredients(lines: readonly Line[], at: number): boolean {
   const [line, next] = [lines[at] as Line, lines[at + 1]];
-  if (ahead === 'ingredients') return at > 0 && line.kind === 'measured' && next?.kind === 'measured';
+  if (lines.some(({ heading }, later) => later > at && heading?.section === 'ingredients')) {
+    return isWeighed(line) ? isListed(next) : at > 0 && isListed(line) && next !== undefined && isWeighed(next);
+  }
   if (line.kind === 'subheading') return at > 0 && isListed(next);
-  // A first line that names a food is the dish, unless it is measured or is a list.
-  if (at === 0) return line.kind === 'measured' && /^[\d¼-¾]|كوب|ملعق|كيلو|كأس|كاس/.test(line.text);
+  // A first line that names a food is the dish, unless it is measured.
+  if (at === 0) return isWeighed(line) || (line.kind === 'measured' && /^\d/.test(line.text));
   if (line.kind === 'food')
     return lines.slice(0, at).some(({ kind }) => kind !== 'chatter') && (isListed(next) || next?.kind !== 'other');
   return isListed(line);
@@ -104,9 +113,17 @@ function placeOf(lines: readonly Line[], at: number, place: Place, ahead: Sectio
       ? 'ingredients'
       : line.heading.section;
   }
-  if (place === 'opening') return startsIngredients(lines, at, ahead) ? 'ingredients' : place;
+  if (place === 'opening') return startsIngredients(lines, at) ? 'ingredients' : place;
   if (place === 'ingredients') return startsSteps(lines, at, ahead) ? 'steps' : place;
   return place === 'steps' && resumesIngredients(lines, at) ? 'ingredients' : place;
+}
+
+/** A method in words that no table knows is still the prose after the last short or measured line. */
+function withClosingProseAsSteps(parts: Outline): Outline {
+  const end = parts.ingredients.map((line) => wordCount(line) <= 3 || isWeighed(line)).lastIndexOf(true) + 1;
+  return end === 0
+    ? parts
+    : { ...parts, ingredients: parts.ingredients.slice(0, end), steps: parts.ingredients.slice(end) };
 }
 
 export function outline(textLines: readonly TextLine[]): Outline {
@@ -126,5 +143,5 @@ export function outline(textLines: readonly TextLine[]): Outline {
     place = placeOf(lines, at, place, ahead[at]);
     parts[place].push(line);
   });
-  return parts;
+  return parts.steps.length > 0 ? parts : withClosingProseAsSteps(parts);
 }

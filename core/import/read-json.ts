@@ -53,7 +53,10 @@ function resolved(value: unknown, objects: readonly JsonObject[]): unknown[] {
   const byId = new Map(
     objects.filter((object) => Object.keys(object).length > 1).map((object) => [object['@id'], object]),
   );
-  return listOf(value).map((item) => (isReference(item) ? (byId.get(item['@id']) ?? item) : item));
+  const entries = listOf(value).map((item) => (isReference(item) ? (byId.get(item['@id']) ?? item) : item));
+  // Each entry is read once, or a small file could name one large entry many times.
+  const seen = new Set<unknown>();
+  return entries.filter((entry) => !isObject(entry) || (!seen.has(entry) && seen.add(entry)));
 }
 
 /** Minutes from an ISO 8601 duration, a number of minutes, or words. */

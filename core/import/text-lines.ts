@@ -15,7 +15,7 @@ export const LINE_END = /\r\n|[\n\r\u0085\u2028\u2029\v\f]/;
 
 const MAX_VALUE_LETTERS = 24;
 const INLINE_BULLET = /[•●▪◾🔸🔹]/u;
-const STEP_LABEL = /^(?:ال)?(?:خطو[ةه]|step) ?(?:رقم )?(\d{1,2}|ال[ء-ي]{4,6})(?: ?[:.)-] ?| |$)/i;
+const STEP_LABEL = /^(?:ال)?(?:خطو[ةه]|مرحل[ةه]|step) ?(?:رقم )?(\d{1,2}|ال[ء-ي]{4,6})(?: ?[:.)-] ?| |$)/i;
 const ORDINAL = /^(?:[أا]ولا|ثانيا|ثالثا|رابعا|خامسا|سادسا|سابعا|ثامنا) ?[:،-] ?/;
 const HAS_CONTENT = /[0-9a-zA-Z¼-¾⅐-⅞\u00c0-\u05ea\u0621-\u064a\u0671-\u06d3\u0900-\u0e7f\u3040-\ud7a3]/;
 const INLINE_NUMBER = /(?:^|[ .:،])(\d{1,2}) ?[-.)] ?(?=[^\d\s])/g;

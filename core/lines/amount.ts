@@ -43,7 +43,8 @@ export function ownCount(layout: Layout, at: number): 1 | 2 | undefined {
   if (counter || !isCountable || food.kind === 'spice' || !SINGULATIVE.test(written)) return undefined;
   const collective = written.replace(/(اي)?ه$/, '');
   const names = [food.name, ...(food.names ?? [])].flatMap((name) => foldWord(name).split(' ', 2));
-  const isOne = foldWord(food.count?.[0] ?? '') === written || (!food.counter && names.includes(collective));
+  const isOne =
+    (food.count !== undefined && span.to - span.from === 1) || (!food.counter && names.includes(collective));
   return isOne || (!food.counter && SIZED.has(layout.tokens[span.to]?.key ?? '')) ? 1 : undefined;
 }
 

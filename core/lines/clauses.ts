@@ -20,6 +20,7 @@ const SLASHES = new Set(['/', '\\']);
 const FILLERS = wordSet('من أي إضافة added any');
 const COMPARING = wordSet('حسب حتى حجم size');
 const MAX_CLAUSE_WORDS = 3;
+const FREE_RANGE = wordSet('range run');
 const ORDINARY = wordSet('عادي عادية أبيض بقري حيواني حيوانية regular normal plain ordinary dairy');
 const SEASONINGS = wordSet('بهارات بهار توابل seasoning spice');
 const SEASONED: readonly FoodKind[] = ['meat', 'poultry', 'minced-meat', 'fish', 'seafood', 'pasta', 'grain', 'legume'];
@@ -42,7 +43,9 @@ function isDefinite(token: Token | undefined): boolean {
 
 function isAbsent({ tokens, spans }: Analysis, at: number): boolean {
   const [before, twoBefore] = [spans[at - 1], spans[at - 2]];
-  if (spans[at + 1]?.role === 'free' || before?.role === 'without') return true;
+  const after = spans[at + 1];
+  const isFree = after?.role === 'free' && !isIn(FREE_RANGE, tokens[after.to]);
+  if (isFree || before?.role === 'without') return true;
   return twoBefore?.role === 'without' && isIn(FILLERS, before && tokens[before.from]);
 }
 

@@ -20,7 +20,7 @@ const ROWS: readonly (readonly [words: string, allergens: Allergen[]])[] = [
   ['مهلبية محلبية بشاميل', ['dairy']],
   ['متبل فلافل طعمية falafel', ['sesame', 'gluten']],
   ['محمرة', ['nuts', 'gluten']],
-  ['صافي مالح صيادية سوشي sushi', ['fish']],
+  ['فيليه صافي مالح صيادية سوشي sushi', ['fish']],
   ['عظمة عضمة', ['eggs']],
 ];
 

@@ -18,6 +18,7 @@ const PREPARATION = `
   متعصج معصج مخضوب مخلوطة مشكوش مقشوط مهبل مبسبس مكشن محمس مسقى مشرب مرشوش مدهون مقصص مشطوف مفلق مفلوق مهرس مطرى مسخون مقرمل
   مرقق مدبل ذابل مفرك مدقق مضاف مستعمل مستخدم مسحوبة محضرة منشور مصفاية مفصفص مشفي مشلح مصلوق مسلوقة مغطس مغمور مطهية مخلص
   محلاة مصفاة مقلاة مشوية منقاة مسواة مطهوة مخلاة مشفاة مقشرين مفرغة مبروشة مشوحة مخبوزة مفكك محفوظ معبأ مغلق مدور مرصوص
+  محمصة محمرة مخروم مخرم مشروخ
   شطف تجفيف تنشيف تبريد تسخين تخلص تقسيم تفتيت تكسير فصل ضرب قص قطعي افرمي اغسلي انقعي نقطع نفرم نغسل ننقع نسلق نطحن نقشر نذوب
   يترك تترك يسخن يبرد يحمص يقلى يشوى يدق يجفف يقسم يفصل تهرس تبشر تعصر تخفق تنخل تحمص تقلى تزال يزال تنزع ينزع
   ودجز ويدجز هلال هلالات أهلة شرائط شرايط قصاصات فصوص طولية عرضية بالطول أثمان رباعي صليب كتل طرانشات ترنشات رويندات
@@ -74,7 +75,7 @@ const PURPOSE = `
   عبارة يعنى أقصد نفسه نفسها ذاته كذا كلها كله لكم لك لي لنا عندكم عندنا متوفرة متواجد موجودة أمكن توفرت تتوفر يتوفر حال حالة عدم
   سوق محل بيت منزل عطار ماركت جزار معروف يسمى تسمى يعرف اسمه اسمها يقال وهو وهي اختيارك اختياركم اختياريا رغبتك ذوقك ذوقكم
   ملء ملئ حفنة قبضة كف رأس طرف نقطة رشات لمسة تحلى تزين يزين يقدم تقدم يرش ترش يدهن تدهن نزين ندهن نرش
-  رقم نسبة بالمئة مئوية سعرة سعرات مكونات مقادير دون انظر أنظري شاهد رابط ملاحظة هنا
+  إلا نمرة بمي تعسيل حبك رقم نسبة بالمئة مئوية سعرة سعرات مكونات مقادير دون انظر أنظري شاهد رابط ملاحظة هنا
   taste needed required desired optional optionally preferred preferably preference choice favorite favourite liking
   garnish garnishing serve serving frying deep shallow greasing grease brushing dusting drizzling drizzle sprinkling
   decorating decoration cooking baking coating dredging rolling kneading soaking finishing finish cover pan tray tin
@@ -89,7 +90,7 @@ const PURPOSE = `
   keep save skip omit omitted leave reduce increase up down over under between before after when while until so than
   there here these those what which whatever both all one ones another same different similar etc e g ie optional
   storebought grocery supermarket local approx tbsp yield yields worth count ct net wt used goes great okay ok
-  de du des la le les au aux en pour et
+  thumb non dairy de du des la le les au aux en pour et
 `;
 
 export const NOTE_WORDS = `${PREPARATION} ${SIZE_AND_STATE} ${PURPOSE}`;

@@ -13,7 +13,7 @@ export interface Part {
 const SEPARATORS = new Set(['،', ',', '؛', ';', '+', '-', '–', '—', '_', '•', '|', '.', '&', 'و', 'and', '\n']);
 const TAKES_A_LIST = wordSet('محشو محشي محشوة محشية منقوع منقوعة متبل متبلة مكون مكونة stuffed');
 const LINKS = wordSet('/ في فيه فيها عليه عليها به بها مع من إلى ب in into from');
-const SMALL_AMOUNTS = wordSet('قليل شوية بعض of some fresh freshly finely chopped grated cracked');
+const SMALL_AMOUNTS = wordSet('قليل شوية بعض of some fresh freshly finely');
 const MAX_LEAD_TOKENS = 4;
 
 /** Whether an ingredient of its own starts here: a food, with at most a measure and a few plain words before it. */
@@ -31,7 +31,8 @@ function opening({ spans, measures, tokens }: Layout, from: number): 'measured' 
     } else if (
       ['quality', 'measure'].includes(span.role) ||
       isIn(MEASURE_LEADS, tokens[at]) ||
-      isIn(SMALL_AMOUNTS, tokens[at])
+      isIn(SMALL_AMOUNTS, tokens[at]) ||
+      (span.role === 'note' && tokens[at]?.key.endsWith('ed'))
     ) {
       at++;
     } else {
@@ -99,7 +100,9 @@ export function groupLabel(layout: Layout): { group: string; next: number } | un
   if (label.some((at) => measures[at])) return undefined;
 
   const group = textOf(layout, 0, colon);
-  const isPurpose = spans[0]?.role === 'for' || ['لل', 'ل'].includes(spans[0]?.particle ?? '');
+  const opensWithFor =
+    spans[0]?.role === 'for' || spans[0]?.particle === 'لل' || (spans[0]?.particle === 'ل' && !spans[0].food);
+  const isPurpose = opensWithFor && label.every((at) => !spans[at]?.food || !spans[at].particle.endsWith('ب'));
   const isPlain = label.every(
     (at) => spans[at]?.role !== 'unknown' && (!spans[at]?.food || spans[at].food.id === 'mixed-spice'),
   );

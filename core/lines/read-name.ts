@@ -36,8 +36,11 @@ const VAGUE_FOODS = wordSet('صلصة شوربة');
 const PLAIN_SAUCES: readonly FoodKind[] = ['sauce', 'fruit', 'dried-fruit'];
 const NEVER_IMITATED: readonly FoodKind[] = ['fat', 'spice', 'sweetener', 'additive'];
 
+const IMITATED_WITH: readonly Allergen[] = ['gluten', 'nuts', 'soy'];
+
 const MAX_GUESSES = 4;
 const MAX_REMEMBERED = 2000;
+const MAX_REMEMBERED_LETTERS = 200;
 const remembered = new Map<string, NameReading>();
 
 function isUnderstood(terms: readonly Term[], at: number, tokens: readonly Token[]): boolean {
@@ -56,7 +59,9 @@ function isUnderstood(terms: readonly Term[], at: number, tokens: readonly Token
 /** In "كرات بالعسل" the honey is only an addition to something unnamed. */
 function lacksHead(terms: readonly Term[], first: Term): boolean {
   const at = terms.indexOf(first);
-  return at > 0 && (first.particle === 'ب' || terms[at - 1]?.role === 'with');
+  return (
+    at > 0 && (!['', 'ل', 'د'].includes(first.particle) || ['with', 'and', 'or'].includes(terms[at - 1]?.role ?? ''))
+  );
 }
 
 /** What an unknown word may bring: the allergens common to all names that hold it, or those of a near spelling. */
@@ -73,48 +78,55 @@ function maybeIn(food: Food, isHomeMade: boolean): Allergen[] {
   return bought?.maybe ?? [];
 }
 
+interface Found {
+  certain: Allergen[];
+  /** With the certain ones. */
+  possible: Allergen[];
+}
+
+function allergensOf(used: readonly Term[], tokens: readonly Token[]): Found {
+  const isHomeMade = tokens.some((token) => isIn(HOME_MADE, token));
+  const isImitation = used.some(({ role }, at) => role === 'imitation' && !isUnderstood(used, at, tokens));
+  const hasNoFood = !used.some(({ food }) => food);
+  const unknown = used.filter(({ role }) => role === 'unknown').slice(0, MAX_GUESSES);
+  return {
+    certain: used.flatMap(({ food, bearing }) => (bearing === 'present' ? (food?.allergens ?? []) : [])),
+    possible: [
+      ...used.flatMap(({ food }) => (food ? [...(food.allergens ?? []), ...maybeIn(food, isHomeMade)] : [])),
+      ...(isImitation ? IMITATED_WITH : []),
+      ...unknown.flatMap(({ from }) => suspicions(tokens[from]?.key ?? '', hasNoFood)),
+      ...used.flatMap(({ role, from }) => (role === 'dish' || hasNoFood ? (lookUp(HINTS, tokens[from]) ?? []) : [])),
+    ],
+  };
+}
+
+/** "Free from" settles a doubt, and turns a certainty into one: that make's label has the last word. */
+function freedFrom(absent: readonly Allergen[], { certain, possible }: Found): Found {
+  return {
+    certain: certain.filter((allergen) => !absent.includes(allergen)),
+    possible: possible.filter((allergen) => !absent.includes(allergen) || certain.includes(allergen)),
+  };
+}
+
 function read(name: string): NameReading {
   const analysis = analyse(name);
   const { tokens } = analysis;
   const terms = readClauses(analysis);
   const used = terms.filter(({ bearing }) => bearing === 'present' || bearing === 'alternative');
-  const first = used.find((term) => term.food);
-  const isHomeMade = tokens.some((token) => isIn(HOME_MADE, token));
-
-  const certain = new Set<Allergen>();
-  const possible = new Set<Allergen>();
-  let latest: Food | undefined;
-  for (const term of terms) {
-    const isUsed = term.bearing === 'present' || term.bearing === 'alternative';
-    if (term.food && isUsed) {
-      latest = term.food;
-      for (const allergen of latest.allergens ?? []) (term.bearing === 'present' ? certain : possible).add(allergen);
-      for (const allergen of maybeIn(latest, isHomeMade)) possible.add(allergen);
-    }
-  }
-  for (const { from } of used.filter(({ role }) => role === 'unknown').slice(0, MAX_GUESSES)) {
-    for (const allergen of suspicions(tokens[from]?.key ?? '', !first)) possible.add(allergen);
-  }
-  for (const { from } of used.filter(({ role }) => role === 'dish' || !first)) {
-    for (const allergen of lookUp(HINTS, tokens[from]) ?? []) possible.add(allergen);
-  }
-  // "Free from" speaks for one food only. It settles a doubt, and turns a certainty into one: read the label.
-  if (used.filter((term) => term.food).length === 1) {
-    for (const { from } of terms.filter(({ bearing }) => bearing === 'absent')) {
-      const allergen = lookUp(FREE_FROM, tokens[from]);
-      if (!allergen) continue;
-      if (certain.delete(allergen)) possible.add(allergen);
-      else if (!first?.food?.allergens?.includes(allergen)) possible.delete(allergen);
-    }
-  }
-
+  const [first, second] = used.filter(({ food }) => food);
   const recognised =
     first !== undefined && !lacksHead(terms, first) && terms.every((_, at) => isUnderstood(terms, at, tokens));
+
+  // With two foods or an unknown word, there is no telling which of them is free of the allergen.
+  const absent = terms.flatMap(({ bearing, from }) =>
+    bearing === 'absent' && recognised && !second ? (lookUp(FREE_FROM, tokens[from]) ?? []) : [],
+  );
+  const { certain, possible } = freedFrom(absent, allergensOf(used, tokens));
   return {
     foodId: recognised ? (first.food?.id ?? null) : null,
     category: first?.food?.category ?? 'other',
-    allergenTags: sortTags([...certain, ...possible]),
-    dependsOnBrand: sortTags([...possible].filter((allergen) => !certain.has(allergen))),
+    allergenTags: sortTags(possible),
+    dependsOnBrand: sortTags(possible.filter((allergen) => !certain.includes(allergen))),
     recognised,
   };
 }
@@ -123,6 +135,6 @@ function read(name: string): NameReading {
 export function readName(name: string): NameReading {
   const reading = remembered.get(name) ?? read(name);
   if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-  remembered.set(name, reading);
+  if (name.length <= MAX_REMEMBERED_LETTERS) remembered.set(name, reading);
   return { ...reading, allergenTags: [...reading.allergenTags], dependsOnBrand: [...reading.dependsOnBrand] };
 }

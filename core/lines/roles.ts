@@ -39,7 +39,7 @@ const ROWS: readonly (readonly [Role, string])[] = [
   ['note', 'مبشور مغلي منقوع حجم'],
   [
     'vague',
-    `صوص صلصات خلطة حشوة تتبيلة تغميسة دريسنغ غموس سبريد توبينج
+    `متبل صوص صلصات خلطة حشوة تتبيلة تغميسة دريسنغ غموس سبريد توبينج
     sauce mix mixture blend dressing filling stuffing batter topping spread marinade dip glaze rub`,
   ],
   ['imitation', 'نباتي فيغان فيجن كيتو صيامي vegan vegetarian plant based imitation mock keto substitute'],
@@ -48,7 +48,7 @@ const ROWS: readonly (readonly [Role, string])[] = [
   [
     'or',
     `أو او ولا والا أم إما بدل بدلا بديل عوض عوضا استبدال استبداله استبدالها يستبدل تستبدل نستبدل تعويض تعويضه تعويضها نعوض
-    مثل متل زي كـ or ou instead either alternatively replace sub like eg`,
+    مثل متل زي كـ or ou instead either alternatively replace sub like such eg`,
   ],
   ['without', 'بدون دون بلا بلاش خال خالي خالية ليس وليس مش مو without no sans'],
   ['free', 'free'],

@@ -11,7 +11,7 @@ export interface Analysis {
   spans: Span[];
 }
 
-/** Each correction scans the vocabulary, so a line of gibberish gets only so many. */
+/** Correcting is the costly stage, so a line of gibberish gets only so many. */
 const MAX_CORRECTIONS = 4;
 const MAX_WORD_LETTERS = 24;
 /** In a shorter word, one changed letter is as likely another word as a slip. */
@@ -46,13 +46,32 @@ interface Entry {
   skeleton: string;
 }
 
-let entries: Entry[] | undefined;
+let shelves: Map<string, Entry[]> | undefined;
 
-function vocabulary(): Entry[] {
-  return (entries ??= [...new Set([...dictionaryWords().keys(), ...roleTable().keys()])].map((stem) => {
-    const sound = soundOf(stem);
-    return { stem, sound, skeleton: skeletonOf(sound) };
-  }));
+/** One slip leaves the first letter or the last two in place, so a word has few shelves to be looked for on. */
+function shelvesOf({ stem, skeleton }: Entry, length: number): string[] {
+  return [`=${skeleton}`, `${length}<${stem.charAt(0)}`, `${length}>${stem.slice(-2)}`];
+}
+
+function entryOf(stem: string): Entry {
+  const sound = soundOf(stem);
+  return { stem, sound, skeleton: skeletonOf(sound) };
+}
+
+function shelvedVocabulary(): Map<string, Entry[]> {
+  const shelved = new Map<string, Entry[]>();
+  for (const stem of new Set([...dictionaryWords().keys(), ...roleTable().keys()])) {
+    const entry = entryOf(stem);
+    for (const shelf of shelvesOf(entry, stem.length))
+      (shelved.get(shelf) ?? shelved.set(shelf, []).get(shelf))?.push(entry);
+  }
+  return shelved;
+}
+
+function neighboursOf(entry: Entry): Entry[] {
+  const shelved = (shelves ??= shelvedVocabulary());
+  const labels = [-1, 0, 1].flatMap((change) => shelvesOf(entry, entry.stem.length + change));
+  return [...new Set([...new Set(labels)].flatMap((shelf) => shelved.get(shelf) ?? []))];
 }
 
 function isOneSlip(a: string, b: string): boolean {
@@ -71,9 +90,9 @@ interface Candidate {
 
 /** Known stems near this one, the most alike first, and among equals those with an allergen. */
 function candidatesFor(stem: string): Candidate[] {
-  const sound = soundOf(stem);
-  const skeleton = skeletonOf(sound);
-  const ranked = vocabulary().flatMap((entry) => {
+  const own = entryOf(stem);
+  const { sound, skeleton } = own;
+  const ranked = neighboursOf(own).flatMap((entry) => {
     const likeness = [
       entry.sound === sound && stem.length >= 3,
       entry.skeleton === skeleton &&

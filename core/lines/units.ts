@@ -153,9 +153,12 @@ function entriesOf({ unit = 'piece', factor = 1, counter, one = '', two = '', ma
 
 export const UNIT_WORDS: ReadonlyMap<string, UnitWord> = new Map(ROWS.flatMap(entriesOf));
 
-/** Spellings that depend on case or punctuation, which tokens do not keep. */
+/** Spellings that depend on case, punctuation or the article, which look-up ignores. */
 export const SHORTHANDS: readonly (readonly [RegExp, string])[] = [
+  [/(^| )(د?)الما(?= |$)/, '$1$2الماء'],
   [/^\.(?=\d)/, '0.'],
+  [/^(ر[أا]س|طرف) (ال)?(ملعق|معلق)[ةه]/, 'رشة'],
+  [/^ك (?=[ء-ي])/, '1 ك '],
   [/([\d¼-¾]) ?T\.? (?=[a-zA-Z])/, '$1 tbsp '],
   [/([\d¼-¾]) ?t\.? (?=[a-zA-Z])/, '$1 tsp '],
   [/\bc\.? ?[àa]\.? ?s(oupe)?\b\.?/i, 'tbsp'],

@@ -79,10 +79,11 @@ export function splitWording(layout: Layout, part: Part, amount: Amount): Wordin
   const { tokens, spans, measures, bracketed } = layout;
   const kept = unspent(layout, part, amount);
   const inMeasure = new Set(kept.flatMap((at) => indexes(at, measures[at]?.hasNumber ? measures[at].to : at)));
+  const afterMeasure = kept.find((at) => at >= (amount.measure?.to ?? 0));
   const isAside = (at: number): boolean => {
     const key = tokens[at]?.key ?? '';
     const isVessel =
-      amount.measure?.hasUnit && at === amount.measure.to && VESSEL_KINDS.has(key) && spans[at]?.to === at + 1;
+      amount.measure?.hasUnit && at === afterMeasure && VESSEL_KINDS.has(key) && spans[at]?.to === at + 1;
     if (isVessel && kept.some((later) => later > at && spans[later]?.food && spans[later].particle !== 'ب'))
       return true;
     if (bracketed[at] || inMeasure.has(at)) return true;

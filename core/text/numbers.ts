@@ -40,6 +40,10 @@ const NUMBER_WORDS = wordMap<number>([
   ['ثلاثمائة ثلاثمئة', 300],
   ['أربعمائة أربعمئة', 400],
   ['خمسمائة خمسمئة', 500],
+  ['ستمائة ستمئة', 600],
+  ['سبعمائة سبعمئة', 700],
+  ['ثمانمائة ثمانمئة', 800],
+  ['تسعمائة تسعمئة', 900],
   ['نصف نص النصف النص half demi ½', 1 / 2],
   ['ثلث تلت الثلث third ⅓', 1 / 3],
   ['ثلثا ثلثي ثلثان ثلثين تلتين ⅔', 2 / 3],
@@ -59,9 +63,9 @@ const PARTS = wordMap<number>([
   ['أثلاث thirds', 1 / 3],
 ]);
 
-/** Folds to the same letters as Egyptian "water", so it is a number only before a weight. */
+/** Folds to the same letters as Egyptian "water", so it is a number only before a weight or another number. */
 const HUNDRED = 'ميه';
-const AFTER_HUNDRED = wordSet('غرام جرام غ غم جم مل');
+const AFTER_HUNDRED = wordSet('غرام جرام غ غم جم مل مليلتر ملليلتر');
 const SLASHES = new Set(['/', '\\', '⁄', '∕']);
 const DASHES = new Set(['-', '–', '—', '~', '_']);
 const AND = wordSet('و and & +');
@@ -95,10 +99,16 @@ function digitsAt(tokens: readonly Token[], at: number, key: string): Atom | und
   return { value, next: at + 1, inWords: false, asThousands };
 }
 
+function wordAfterAnd(tokens: readonly Token[], at: number): number | undefined {
+  const key = tokens[at]?.key ?? '';
+  return key.startsWith('و') ? NUMBER_WORDS.get(key.slice(1) || (tokens[at + 1]?.key ?? '')) : undefined;
+}
+
 function atomAt(tokens: readonly Token[], at: number, key: string = tokens[at]?.key ?? ''): Atom | undefined {
   const token = tokens[at];
   if (!token) return undefined;
-  const isHundred = key === HUNDRED && AFTER_HUNDRED.has(tokens[at + 1]?.key ?? '');
+  const isHundred =
+    key === HUNDRED && (AFTER_HUNDRED.has(tokens[at + 1]?.key ?? '') || (wordAfterAnd(tokens, at + 1) ?? 0) >= 5);
   const named = isHundred ? 100 : NUMBER_WORDS.get(key);
   const atom =
     named !== undefined
@@ -154,7 +164,13 @@ export function quantityAt(tokens: readonly Token[], at: number): Quantity | und
   const addend = addendAt(tokens, first.next);
   const isCompound = first.inWords && addend && (addend.value >= 20 || first.value >= 100);
   const rest = isCompound ? addend : first.value >= 1 ? adjustmentAt(tokens, first.next) : undefined;
-  return rest ? { value: first.value + rest.value, next: rest.next } : first;
+  if (!rest) return first;
+  // مئة وخمسة وعشرون
+  const tens =
+    isCompound && rest.value < 10 && (wordAfterAnd(tokens, rest.next) ?? 0) >= 20
+      ? addendAt(tokens, rest.next)
+      : undefined;
+  return { value: first.value + rest.value + (tens?.value ?? 0), next: (tens ?? rest).next };
 }
 
 /** Whether a token can stand between the two ends of a range. */
