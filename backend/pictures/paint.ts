@@ -2,13 +2,24 @@ import sharp from 'sharp';
 
 import type { PictureBrief } from '@core/recipe/picture-forms';
 
-import { dishColor } from './identity';
+import { planScene } from './plan';
+import { render } from './render';
+import { FRAME } from './scene';
 
 export type PictureSize = 'full' | 'card';
 
-const SIZES = { full: { width: 1200, height: 900 }, card: { width: 480, height: 360 } };
+/** Each is painted larger by `oversampling` and then reduced, which is what smooths its edges. */
+const SIZES: Record<PictureSize, { width: number; height: number; oversampling: number; quality: number }> = {
+  full: { width: 1200, height: 900, oversampling: 1.25, quality: 80 },
+  card: { width: 480, height: 360, oversampling: 1.5, quality: 68 },
+};
 
-/** A dish's picture as WebP. The same brief always gives the same picture. */
+/** A dish's picture as WebP. The same brief always gives the same picture. It holds the thread while it paints. */
 export async function paint(brief: PictureBrief, size: PictureSize): Promise<Buffer> {
-  return sharp({ create: { ...SIZES[size], channels: 3, background: dishColor(brief) } }).webp().toBuffer();
+  const { width, height, oversampling, quality } = SIZES[size];
+  const { pixels, ...painted } = render(planScene(brief), (width * oversampling) / FRAME.width);
+  return sharp(pixels, { raw: { ...painted, channels: 3 } })
+    .resize(width, height)
+    .webp({ quality, effort: 2 })
+    .toBuffer();
 }

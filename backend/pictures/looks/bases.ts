@@ -1,0 +1,153 @@
+import { deepen, ramp, rgb, shades } from '../canvas/color';
+import * as maths from '../canvas/maths';
+import type { Look } from './look';
+
+const { abs, atan2, cells, cloud, cos, exp, max, noise, outward, rounded, sin, smooth, speck, sqrt, OUTSIDE, PI, TAU } =
+  maths;
+
+const OIL = ramp('#e6c846', '#cfa81a', '#a88c12');
+const RICE_WHITE = rgb('#fbf3dd');
+
+/** A mound of rice, bulgur or couscous, grain by grain. `gauge` is half a grain's length. */
+const grains: Look = (canvas, spot, color, { gauge = 12, rise = 1 }) => {
+  const { ink, random } = canvas;
+  const { size, stretch = 1 } = spot;
+  const floor = spot.z ?? canvas.restingHeight(spot);
+  const mound = (out: number): number => size * 0.22 * rise * (1 - out * out);
+  const tones = shades(color);
+  const girth = gauge > 6 ? 3.1 : gauge * 0.8;
+  // Long rice takes its colour in streaks, while short grains are cooked through in it.
+  const streaks = gauge > 10 && color.r > 0.55 && color.b < 0.25 ? 0.8 : 0.08;
+  canvas.stamp({ ...spot, z: floor }, { gloss: 0, soft: 1 }, (u, v) => {
+    const out = outward(spot, u, v);
+    ink.along(tones, 0.62);
+    return out < 0.94 ? max(0, mound(out) - 4) / size : OUTSIDE;
+  });
+  ink.gloss = 0.42;
+  const count = (size * size * stretch * 4.4) / (gauge * girth);
+  const beads = Math.ceil(((gauge - girth) * 2) / 1.7);
+  for (let grain = 0; grain < count; grain++) {
+    const u = random.jitter(1.06 * stretch);
+    const v = random.jitter(1.06);
+    const out = outward(spot, u, v);
+    if (out > 0.96 + 0.035 * noise(u * 5, v * 5) + (grain % 70 === 0 ? 0.07 : 0)) continue;
+    const x = spot.x + (u * cos(spot.turn) - v * sin(spot.turn)) * size;
+    const y = spot.y + (u * sin(spot.turn) + v * cos(spot.turn)) * size;
+    const z = floor + max(1, mound(out) + random.between(-2, 6) + noise(x / 36, y / 36) * 7);
+    const turn = noise(x / 30, y / 30) * 2 + random.jitter(1.3);
+    const tilt = random.jitter(0.25);
+    const patch = noise(x / 80 + 9, y / 80) + random.jitter(0.55);
+    ink.along(tones, 0.42 + patch * 0.3).mix(RICE_WHITE, smooth(0.1, -0.5, patch) * streaks);
+    for (let bead = 0; bead <= beads; bead++) {
+      const along = (bead / beads) * 2 - 1;
+      const offset = along * (gauge - girth);
+      canvas.bead(
+        x + cos(turn) * offset,
+        y + sin(turn) * offset,
+        z + tilt * offset,
+        girth * (1 - 0.28 * along * along),
+      );
+    }
+  }
+};
+
+/** A level liquid. `rise` is its roughness: near 0 for cream, 1 for a blended soup, more for porridge. */
+const liquid: Look = (canvas, spot, color, { rise = 1 }) => {
+  const tones = shades(color);
+  const shift = canvas.offset();
+  canvas.stamp(spot, { gloss: 0.72, soft: 0.9, long: (spot.stretch ?? 1) * 1.04, wide: 1.04 }, (u, v) => {
+    const out = outward(spot, u, v);
+    if (out > 1.04) return OUTSIDE;
+    const x = u * spot.size;
+    const y = v * spot.size;
+    const ripple = noise(x / 22 + shift, y / 22) + 0.45 * noise(x / 8, y / 8 + shift);
+    const swell = noise(x / 95 + shift, y / 95);
+    const fleck = speck(x / 2.2, y / 2.2) * 0.04;
+    canvas.ink.along(
+      tones,
+      0.46 + swell * 0.14 + (ripple * 0.07 + fleck + smooth(0.88, 1.02, out) * 0.3) * Math.min(1, rise),
+    );
+    return (6 + (ripple * rise + swell * (2 + rise * 2)) * smooth(1.02, 0.85, out)) / spot.size;
+  });
+};
+
+/** A thick sauce that fills its vessel, with fat shining in its hollows. */
+const sauce: Look = (canvas, spot, color) => {
+  const tones = shades(color);
+  const fat = deepen({ r: max(color.r, color.g), g: color.g * 1.25, b: color.b * 0.5 }, 0.8);
+  const shift = canvas.offset();
+  canvas.stamp(spot, { gloss: 0.82, soft: 0.85, long: (spot.stretch ?? 1) * 1.04, wide: 1.04 }, (u, v) => {
+    const out = outward(spot, u, v);
+    if (out > 1.04) return OUTSIDE;
+    const x = u * spot.size;
+    const y = v * spot.size;
+    const swell = cloud(x / 62 + shift, y / 62);
+    const lump = max(0, 0.6 - cells(x / 32 + swell * 0.5, y / 32 + shift)) * smooth(-0.3, 0.5, swell);
+    canvas.ink.along(tones, 0.5 + swell * 0.16 - lump * 0.3 + smooth(0.86, 1, out) * 0.35);
+    canvas.ink.mix(fat, smooth(-0.25, -0.7, swell) * 0.45);
+    return (8 + max(swell, -0.45) * 4 + lump * 11) / spot.size;
+  });
+};
+
+/** A free-standing spoonful or spread of anything thick. */
+const dollop: Look = (canvas, spot, color, { rise = 1, finish }) => {
+  const tones = shades(color);
+  const shift = canvas.offset();
+  const roughness = finish === 'smooth' ? 0.3 : 1;
+  const options = { gloss: 0.78, soft: 0.9, long: (spot.stretch ?? 1) * 1.2, wide: 1.2, drape: true };
+  canvas.stamp(spot, options, (u, v) => {
+    const out = outward(spot, u, v) + noise(u * 2.2 + shift, v * 2.2) * (rise < 0.3 ? 0.05 : 0.16);
+    if (out > 1) return OUTSIDE;
+    const x = u * spot.size;
+    const y = v * spot.size;
+    const swell = cloud(x / 44 + shift, y / 44);
+    const lump = max(0, 0.6 - cells(x / 22 + swell * 0.5, y / 22)) * roughness;
+    canvas.ink.along(tones, 0.48 + (swell * 0.17 - lump * 0.3) * roughness);
+    return max(0, rounded(1 - out) * 0.26 * rise + (3 + swell * 3 + lump * 8) / spot.size);
+  });
+};
+
+/** A dip swept into a spiral with the back of a spoon. An extra is the oil that stands in its furrow. */
+const dip: Look = (canvas, spot, color, { extras = [], rise = 1 }) => {
+  const { ink } = canvas;
+  const tones = shades(color);
+  const shift = canvas.offset();
+  const turns = canvas.random.between(1.9, 2.9);
+  const unit = spot.size / 340;
+  canvas.stamp(spot, { gloss: 0.45, soft: 0.9, long: 1.07, wide: 1.07 }, (u, v) => {
+    const out = outward(spot, u, v) + noise(u * 2.6 + shift, v * 2.6) * 0.025;
+    if (out > 1.03) return OUTSIDE;
+    const ridge = abs(sin((out * turns + atan2(v, u) / TAU) * PI));
+    const outer = smooth(0.2, 0.42, out);
+    const texture = cloud(u * 15 + shift, v * 15);
+    const drag = noise(out * 46, u * 2 + v * 2);
+    let z =
+      14 + outer * (ridge * 25 + out * out * 8 + drag * 0.6) + texture * 0.9 * rise - smooth(0.92, 1.03, out) ** 2 * 36;
+    ink.along(tones, 0.46 + texture * 0.06 * rise + speck(u * 170, v * 170) * 0.03);
+    const level = 24 + out * 4 + noise(u * 2.2 + 4, v * 2.2) * 4;
+    const depth = level - z;
+    if (extras.length > 0 && depth > -1 && out < 0.86) {
+      ink
+        .mix(OIL[0]!, smooth(-1, 2, depth) * 0.6)
+        .mix(OIL[1]!, smooth(0, 7, depth) * 0.8)
+        .mix(OIL[2]!, smooth(6, 16, depth) * 0.5);
+      ink.gloss = 1;
+      z = max(z, level - 2.6 + 2.6 * exp(-max(0, depth) / 3) + texture * 0.7 * smooth(0, 4, depth));
+    }
+    return (max(0, z) * unit) / spot.size;
+  });
+};
+
+/** The shaded body of a heap, so that the plate does not show between the pieces on it. */
+const bed: Look = (canvas, spot, color, { rise = 1 }) => {
+  const tones = shades(color);
+  canvas.stamp(spot, { gloss: 0.5, soft: 0.8 }, (u, v) => {
+    const lumps = noise(u * 9, v * 9);
+    const out = outward(spot, u, v) + lumps * 0.05;
+    if (out > 0.92) return OUTSIDE;
+    canvas.ink.along(tones, 0.72 + lumps * 0.25);
+    return sqrt(1 - out / 0.92) * 0.13 * rise + lumps * 0.008 + 0.008;
+  });
+};
+
+export const BASES = { grains, liquid, sauce, dollop, dip, bed };

@@ -1,0 +1,230 @@
+import { rgb, type Ink, type Ramp } from '../canvas/color';
+import * as maths from '../canvas/maths';
+
+const { abs, cells, clamp, cloud, noise, smooth, speck, zigzag } = maths;
+
+export interface Finish {
+  gloss: number;
+  soft: number;
+  /** How uneven it makes an outline. */
+  ragged: number;
+  /**
+   * Sets the ink from a browning ramp and returns a bump. `x`, `y` and the bump are in table units, so that a texture
+   * is as fine on a loaf as on a bite. `crown` is 0 at the foot of the piece and 1 at its top.
+   */
+  paint: (ink: Ink, tones: Ramp, x: number, y: number, crown: number) => number;
+}
+
+const SUGAR = rgb('#fdfaf3');
+
+function seared(ink: Ink, tones: Ramp, x: number, y: number, crown: number): number {
+  const patch = cloud(x / 30, y / 24);
+  const grain = noise(x / 5, y / 8);
+  ink.along(tones, 0.17 + crown * 0.12 + patch * 0.17 + grain * 0.07 + smooth(0.3, 0.9, patch) * 0.2 * crown);
+  return patch * 2.6 + grain * 0.8;
+}
+
+/** What cooking does to a surface. */
+export const FINISHES = {
+  seared: { gloss: 0.72, soft: 0.4, ragged: 0.07, paint: seared },
+  grilled: {
+    gloss: 0.7,
+    soft: 0.4,
+    ragged: 0.05,
+    paint(ink, tones, x, y, crown) {
+      const bump = seared(ink, tones, x, y, crown);
+      const bar = smooth(0.55, 0.85, zigzag((x + y * 0.55) / 52) + bump * 0.035) * smooth(0.6, 0.9, crown);
+      ink.mix(tones[3]!, bar * 0.75).mix(tones[4]!, bar * bar * 0.5);
+      return bump - bar * 1.4;
+    },
+  },
+  crumbed: {
+    gloss: 0.35,
+    soft: 0.5,
+    ragged: 0.05,
+    paint(ink, tones, x, y, crown) {
+      const crumb = 0.5 - cells(x / 7, y / 7);
+      const patch = noise(x / 28, y / 28);
+      ink.along(tones, 0.24 + crown * 0.1 + patch * 0.14 - crumb * 0.2 + speck(x / 2, y / 2) * 0.05);
+      return crumb * 3 + patch * 2 + noise(x / 12, y / 12) * 1.5;
+    },
+  },
+  fried: {
+    gloss: 0.58,
+    soft: 0.6,
+    ragged: 0.025,
+    paint(ink, tones, x, y, crown) {
+      const patch = cloud(x / 52, y / 52);
+      const blister = smooth(0.42, 0.05, cells(x / 12, y / 12)) * smooth(-0.3, 0.4, patch);
+      ink.along(tones, 0.16 + crown * 0.12 + patch * 0.13 + blister * 0.1 + smooth(0.5, 0.1, crown) * 0.24);
+      return blister * 1.4 + patch * 1.8;
+    },
+  },
+  glazed: {
+    gloss: 0.95,
+    soft: 0.8,
+    ragged: 0.04,
+    paint(ink, tones, x, y, crown) {
+      const patch = cloud(x / 40, y / 40);
+      ink.along(tones, 0.17 + crown * 0.14 + patch * 0.13);
+      return patch * 1.5 + noise(x / 6, y / 6) * 0.22;
+    },
+  },
+  baked: {
+    gloss: 0.55,
+    soft: 0.6,
+    ragged: 0.02,
+    paint(ink, tones, x, y, crown) {
+      const patch = cloud(x / 70, y / 55);
+      ink.along(tones, smooth(0.35, 1, crown) * (0.4 + patch * 0.13) + speck(x / 1.6, y / 1.6) * 0.018);
+      ink.gloss *= 0.4 + 0.6 * clamp(crown);
+      return patch * 1.3 + noise(x / 5, y / 9) * 0.16;
+    },
+  },
+  /** From a fierce oven or an iron dome. */
+  blistered: {
+    gloss: 0.2,
+    soft: 0.5,
+    ragged: 0.035,
+    paint(ink, tones, x, y) {
+      const swell = cloud(x / 74, y / 74);
+      const blister =
+        smooth(0.62, 0.05, cells(x / 52 + swell * 0.3, y / 52 + swell * 0.2)) *
+        smooth(-0.5, 0.5, noise(x / 80, y / 80));
+      const grain = noise(x / 5, y / 5);
+      ink.along(tones, 0.12 + swell * 0.11 + blister * 0.68 * (1 + grain * 0.3));
+      return swell * 3.4 + blister * 7 + grain * 0.2;
+    },
+  },
+  /** Set in a pan: pancakes and omelettes. */
+  griddled: {
+    gloss: 0.42,
+    soft: 0.7,
+    ragged: 0.025,
+    paint(ink, tones, x, y, crown) {
+      const patch = cloud(x / 80, y / 80);
+      const lace = smooth(0.5, 0, abs(noise(x / 17 + patch, y / 17)));
+      ink.along(tones, 0.08 + smooth(0.6, 1, crown) * (0.2 + patch * 0.14 + lace * (0.09 + patch * 0.12)));
+      return patch * 2.2 + lace * 0.5;
+    },
+  },
+  holey: {
+    gloss: 0.4,
+    soft: 0.9,
+    ragged: 0.015,
+    paint(ink, tones, x, y, crown) {
+      const patch = noise(x / 45, y / 45);
+      const hole = smooth(0.36 + patch * 0.12, 0.14, cells(x / 15, y / 15)) * smooth(0.7, 1, crown);
+      ink.along(tones, 0.16 + patch * 0.07 + hole * 0.25 + smooth(0.8, 0.3, crown) * 0.2);
+      return patch - hole * 3.5;
+    },
+  },
+  /** Cheese or white sauce, browned in the oven. */
+  gratin: {
+    gloss: 0.72,
+    soft: 0.8,
+    ragged: 0.03,
+    paint(ink, tones, x, y) {
+      const patch = cloud(x / 85, y / 85);
+      const bubble = smooth(0.65, 0.05, cells(x / 34 + patch * 0.6, y / 34)) * smooth(-0.5, 0.6, patch);
+      ink.along(tones, 0.14 + patch * 0.13 + bubble * 0.5 + noise(x / 6, y / 6) * 0.07 * bubble);
+      return patch * 3 + bubble * 4;
+    },
+  },
+  sandy: {
+    gloss: 0.14,
+    soft: 0.6,
+    ragged: 0.018,
+    paint(ink, tones, x, y, crown) {
+      const patch = noise(x / 34, y / 34);
+      const crack = smooth(0.07, 0, abs(patch)) * smooth(0, 0.5, noise(x / 50, y / 50));
+      const grain = noise(x / 3, y / 3);
+      ink.along(tones, 0.38 - clamp(crown) * 0.17 + patch * 0.06 + grain * 0.035 + crack * 0.08);
+      return patch * 0.9 + grain * 0.35 - crack * 1.1;
+    },
+  },
+  /** Semolina or batter that has drunk syrup. */
+  soaked: {
+    gloss: 0.75,
+    soft: 0.8,
+    ragged: 0.01,
+    paint(ink, tones, x, y, crown) {
+      const grain = noise(x / 3.4, y / 3.4);
+      const patch = noise(x / 45, y / 45);
+      ink.along(tones, 0.05 + smooth(0.6, 1, crown) * (0.28 + patch * 0.12) + grain * 0.07);
+      return grain * 0.5 + patch;
+    },
+  },
+  powdered: {
+    gloss: 0.04,
+    soft: 0.9,
+    ragged: 0.02,
+    paint(ink, tones, x, y, crown) {
+      const drift = noise(x / 22, y / 22);
+      const grain = speck(x / 1.5, y / 1.5);
+      ink.along(tones, 0.26).mix(SUGAR, smooth(0.5, 1.1, crown + drift * 0.22 + grain * 0.14) * 0.92);
+      return drift * 0.8 + grain * 0.12;
+    },
+  },
+  /** Steamed dough, peeled vegetables, set cream. */
+  smooth: {
+    gloss: 0.62,
+    soft: 1,
+    ragged: 0.02,
+    paint(ink, tones, x, y) {
+      const patch = noise(x / 48, y / 30);
+      ink.along(tones, 0.2 + patch * 0.09);
+      return patch * 1.3 + noise(x / 11, y / 11) * 0.22;
+    },
+  },
+  /** A cooked leaf or a vegetable's skin. */
+  wrinkled: {
+    gloss: 0.85,
+    soft: 0.5,
+    ragged: 0.03,
+    paint(ink, tones, x, y) {
+      const patch = noise(x / 44, y / 30);
+      const vein = smooth(0.12, 0, abs(noise(x / 22 + y / 30, y / 60) + patch * 0.3));
+      ink.along(tones, 0.24 + patch * 0.14).mix(tones[0]!, vein * 0.5);
+      return patch * 1.8 + vein * 0.6 + noise(x / 7, y / 13) * 0.4;
+    },
+  },
+  /** Sheets of filo or puff pastry, which show as steps at the edge. */
+  flaky: {
+    gloss: 0.72,
+    soft: 0.65,
+    ragged: 0.012,
+    paint(ink, tones, x, y, crown) {
+      const patch = cloud(x / 52, y / 30);
+      const torn = smooth(0.28, 0.33, patch) + smooth(0.62, 0.66, patch);
+      const leaves = zigzag(crown * crown * 5 + patch * 0.4) * smooth(1, 0.9, crown);
+      ink.along(tones, 0.1 + smooth(0.8, 1, crown) * 0.24 + patch * 0.1 - torn * 0.11 + leaves * 0.2);
+      return abs(noise(x / 26, y / 11)) * 1.5 - torn * 1.5 + patch - leaves * 1.2;
+    },
+  },
+  threads: {
+    gloss: 0.66,
+    soft: 0.8,
+    ragged: 0.015,
+    paint(ink, tones, x, y) {
+      const patch = noise(x / 60, y / 60);
+      const first = 1 - zigzag((y + patch * 34 + noise(x / 21, y / 14) * 7) / 5.5);
+      const second = 1 - zigzag((x * 0.8 + y * 0.6 + noise(x / 34 + 9, y / 34) * 22) / 5.5);
+      const thread = noise(x / 19, y / 19 + 40) > 0 ? first : second;
+      ink.along(tones, 0.4 - thread * 0.26 + patch * 0.12);
+      return thread * 1.5 + patch * 1.5;
+    },
+  },
+  scooped: {
+    gloss: 0.35,
+    soft: 1,
+    ragged: 0.06,
+    paint(ink, tones, x, y, crown) {
+      const drag = cloud(x / 50, y / 16);
+      ink.along(tones, 0.17 + drag * 0.05);
+      return drag * 1.8 + smooth(0.6, 0.3, crown) * noise(x / 13, y / 13) * 8;
+    },
+  },
+} satisfies Record<string, Finish>;
+
+export type FinishName = keyof typeof FINISHES;

@@ -1,0 +1,107 @@
+import { browning, rgb, shades } from '../canvas/color';
+import * as maths from '../canvas/maths';
+import { FINISHES } from './finishes';
+import type { Look } from './look';
+
+const { abs, atan2, cloud, insideBox, length, max, noise, rounded, sin, smooth, sqrt, zigzag, OUTSIDE, PI } = maths;
+
+const BELLY = rgb('#eadfc6');
+const FLESH = rgb('#f8ecd2');
+const PUPIL = rgb('#2a211c');
+const SHELL = shades(rgb('#2b2a35'));
+const NORI = rgb('#1c2418');
+
+/** A whole fish, scored and roasted, with its head at -1. */
+const fish: Look = (canvas, spot, color) => {
+  const { ink } = canvas;
+  const tones = browning(color);
+  const shift = canvas.offset();
+  canvas.stamp(spot, { gloss: 0.78, soft: 0.4, lift: 4, drape: true, wide: 0.46 }, (u, side) => {
+    const v = side - 0.05 * u * u;
+    const along = (u + 1) / 1.78;
+    const girth = along < 1 ? 0.31 * sin(PI * (along * 0.94) ** 0.72) ** 0.85 : 0;
+    const patch = cloud(u * 7 + shift, v * 7);
+    if (!(abs(v) < girth)) {
+      const tail = u > 0.7 && abs(v) < 0.05 + (u - 0.72) * 0.75 && u < 0.89 + abs(v) * 0.55;
+      const spines = zigzag(tail ? (v / (u - 0.6)) * 9 : (u + abs(v)) * 24);
+      const fin = v < 0 ? 0.085 * rounded(1 - abs(u + 0.02) / 0.48) : 0.07 * rounded(1 - abs(u - 0.33) / 0.17);
+      if (!tail && !(abs(v) < girth + fin * (0.75 + 0.25 * spines))) return OUTSIDE;
+      ink.along(tones, 0.52 + spines * 0.2 + patch * 0.14);
+      return 0.012 + spines * 0.006;
+    }
+    const across = v / girth;
+    const gill = u + 0.5 + v * v * 2.2;
+    const scales = gill > 0 ? zigzag(u * 24 + zigzag(v * 17) * 0.5) : 0.5;
+    const score =
+      smooth(0.8, 0.94, zigzag(u * 4.4 + v * 1.7 - v * v * 3)) *
+      smooth(0.85, 0.55, abs(across)) *
+      smooth(0.04, 0.1, gill) *
+      smooth(0.52, 0.44, u);
+    const lid = smooth(0.022, 0, abs(gill));
+    ink.along(tones, 0.36 - across * 0.17 + patch * 0.2 + scales * 0.08 + lid * 0.35 + smooth(0, 0.3, score) * 0.25);
+    ink.mix(BELLY, smooth(0.3, 1, across) * 0.3).mix(FLESH, smooth(0.4, 0.9, score) * 0.85);
+    const eye = length(u + 0.79, v + 0.04);
+    ink.mix(BELLY, smooth(0.042, 0.034, eye) * 0.8).mix(PUPIL, smooth(0.025, 0.018, eye));
+    ink.mix(PUPIL, smooth(0.009, 0.002, abs(v - 0.02 - (u + 1) * 0.2)) * smooth(-0.86, -0.9, u) * 0.7);
+    return max(
+      0,
+      0.02 + girth * 0.5 * sqrt(1 - across * across) - score * 0.022 - lid * 0.008 + scales * 0.002 + patch * 0.004,
+    );
+  });
+};
+
+const fillet: Look = (canvas, spot, color, { finish = 'seared' }) => {
+  const { ink } = canvas;
+  const tones = browning(color);
+  const { gloss, paint } = FINISHES[finish];
+  const shift = canvas.offset();
+  canvas.stamp(spot, { gloss, soft: 0.8, lift: 3, drape: !canvas.coat, long: 1.05, wide: 0.52 }, (u, v) => {
+    const inside = insideBox(u + v * 0.15, v, 0.95, 0.41 - u * 0.06, 0.16) + noise(u * 3 + shift, v * 3) * 0.025;
+    if (inside < 0) return OUTSIDE;
+    const swell = rounded(inside / 0.17);
+    const bump = paint(ink, tones, (u + shift) * spot.size, v * spot.size, swell * 0.8);
+    const flake = finish === 'crumbed' ? 0 : smooth(0.72, 1, zigzag(u * 5 + sqrt(v * v + 0.01) * 4 + bump * 0.03));
+    ink.mix(FLESH, flake * 0.3);
+    return max(0, swell * 0.2 - flake * 0.012 + (bump * 0.6) / spot.size);
+  });
+};
+
+const shrimp: Look = (canvas, spot, color) => {
+  const tones = shades(color);
+  canvas.stamp(spot, { gloss: 0.8, soft: 1, lift: 4, drape: !canvas.coat }, (u, v) => {
+    const along = (atan2(v, u) + 2.5) / 5.1;
+    if (along < 0 || along > 1) return OUTSIDE;
+    const tail = smooth(0.8, 0.98, along);
+    const girth = (0.36 - along * 0.28 + tail * 0.17) * rounded(along / 0.09);
+    const across = (length(u, v) - 0.62) / girth;
+    if (abs(across) > 1 || along > 0.95 + abs(across) * 0.06) return OUTSIDE;
+    const joint = smooth(0.6, 1, zigzag(along * 8)) * (1 - tail);
+    canvas.ink
+      .along(tones, 0.6 + across * 0.3 + joint * 0.35 + tail * 0.5)
+      .mix(FLESH, smooth(0.4, -0.8, across) * 0.6 * (1 - tail) * (1 - joint));
+    return max(0, girth * (1 - tail * 0.6) * sqrt(1 - across * across) - joint * 0.03) + 0.05;
+  });
+};
+
+/** An open mussel or clam. */
+const shell: Look = (canvas, spot, color) => {
+  const tones = shades(color);
+  canvas.stamp(spot, { gloss: 0.9, soft: 0.4, lift: 6, wobble: 0.12, drape: true, wide: 0.72 }, (u, v) => {
+    const out = length(u, v / (0.54 - 0.2 * u));
+    if (out > 1) return OUTSIDE;
+    const meat = length((u + 0.12) / 0.6, v / 0.33) + noise(u * 6, v * 6) * 0.1;
+    canvas.ink.along(meat < 1 ? tones : SHELL, meat < 1 ? meat * 0.8 : out * out);
+    return meat < 1 ? 0.1 + 0.2 * rounded(1 - meat) : 0.05 + 0.22 * out ** 3;
+  });
+};
+
+/** The seaweed around a slice of sushi roll. */
+const noriBand: Look = (canvas, spot) => {
+  canvas.stamp(spot, { gloss: 0.55, soft: 0.1 }, (u, v) => {
+    const out = length(u, v) + noise(u * 2 + spot.x, v * 2) * 0.02 + 0.02;
+    canvas.ink.set(NORI);
+    return out > 1 ? OUTSIDE : out > 0.88 ? 0.56 : 0.4;
+  });
+};
+
+export const SEAFOOD = { fish, fillet, shrimp, shell, noriBand };

@@ -1,0 +1,133 @@
+import type { LookName } from '../looks';
+import type { Styling } from '../scene';
+import { matches, type Ingredient, type Query } from './pantry';
+import { LEAFY } from './queries';
+
+/** Pieces are the bulk of a dish, small ones fill the gaps between them, and garnishes go on top. */
+export type Role = 'meat' | 'piece' | 'small' | 'garnish';
+
+export interface FoodLook extends Styling {
+  role: Role;
+  look: LookName;
+  size: number;
+  /** Replaces the dictionary's colour, where a cut or cooked piece differs from the whole food. */
+  color?: string;
+}
+
+/** A row without a look hides its foods: they melt into the dish. */
+type Row = [foods: Query, look?: FoodLook];
+
+function as(role: Role, look: LookName, size: number, more: Partial<FoodLook> = {}): FoodLook {
+  return { role, look, size, ...more };
+}
+
+const RAW: Row[] = [
+  ['cherry-tomato', as('piece', 'tomatoSlice', 32)],
+  ['tomato', as('piece', 'dice', 30)],
+  ['cucumber armenian-cucumber pickled-cucumber', as('piece', 'slice', 42, { color: '#4c8a30' })],
+  ['radish', as('piece', 'slice', 32, { color: '#cf3558' })],
+  ['red-onion', as('small', 'sliver', 46, { color: '#a8507e' })],
+  ['green-onion', as('garnish', 'ring', 10, { color: '#6fae3c' })],
+  ['onion', as('small', 'sliver', 38, { color: '#f0e4d4' })],
+  ['cabbage carrot green-papaya', as('piece', 'shred', 56)],
+  [LEAFY, as('piece', 'lettuce', 72)],
+  ['pita baladi-bread saj-bread', as('piece', 'shard', 44, { color: '#e5b468' })],
+  ['@bread', as('piece', 'chunk', 30, { color: '#e5b468', finish: 'crumbed' })],
+  ['bulgur couscous quinoa', as('small', 'lentil', 5)],
+];
+
+const ANY: Row[] = [
+  ['chicken-bones bones fish-bones casing caul-fat dried-shrimp anchovy bonito-flakes dried-fish squid-ink fish-roe'],
+  ['aquafaba red-bean-paste red-lentil moong-dal toor-dal urad-dal sunflower-seed-butter psyllium candlenut'],
+  [
+    'peanut-butter almond-butter cashew-butter hazelnut-butter nut-butter pistachio-paste marzipan amlou chestnut-puree',
+  ],
+  ['lemongrass pandan-leaf date-paste qamar-al-din tamarind baobab kokum applesauce'],
+  ['shrimp lobster mixed-seafood', as('meat', 'shrimp', 56, { color: '#f08650' })],
+  ['mussel clam oyster snail', as('meat', 'shell', 60, { color: '#eba552' })],
+  ['squid', as('meat', 'ring', 40, { color: '#f2e0c4' })],
+  ['canned-tuna canned-sardine salted-fish crab', as('small', 'mince', 22)],
+  ['@fish @seafood', as('meat', 'chunk', 56, { finish: 'seared' })],
+  ['sausage hot-dog sujuk merguez pepperoni salami', as('meat', 'coin', 36, { color: '#a8432a' })],
+  ['pastirma beef-bacon smoked-turkey luncheon mortadella qadid khlii qawarma', as('small', 'strip', 30)],
+  ['@minced-meat', as('small', 'mince', 14, { color: '#86502c' })],
+  ['liver chicken-liver kidney heart spleen', as('meat', 'chunk', 38, { color: '#7c452c', finish: 'seared' })],
+  ['chicken @poultry', as('meat', 'chunk', 50, { color: '#e2b066', finish: 'seared' })],
+  ['@meat', as('meat', 'chunk', 54, { color: '#955630', finish: 'seared' })],
+  ['tofu paneer halloumi tempeh', as('meat', 'dice', 40, { color: '#f2dfb0', finish: 'griddled' })],
+  ['boiled-egg', as('piece', 'boiledEgg', 62)],
+  ['chickpea', as('small', 'chickpea', 16, { color: '#e0b264' })],
+  ['lentil mung-bean split-pea', as('small', 'lentil', 8)],
+  ['green-pea edamame', as('small', 'pea', 11, { color: '#76a832' })],
+  ['fresh-fava @dried-bean @legume', as('small', 'bean', 20)],
+  ['corn', as('small', 'aril', 10)],
+  ['mixed-vegetables', as('small', 'dice', 13, { color: '#e8862a' })],
+  ['cherry-tomato', as('piece', 'pea', 25)],
+  ['sun-dried-tomato', as('small', 'raisin', 24)],
+  ['tomato', as('small', 'dice', 15)],
+  ['green-onion chive', as('garnish', 'ring', 10, { color: '#6fae3c' })],
+  ['onion garlic ginger galangal fresh-turmeric horseradish molokhia vine-leaf kombu'],
+  ['potato sweet-potato taro cassava turnip pumpkin quince', as('piece', 'chunk', 46)],
+  ['carrot', as('piece', 'coin', 29)],
+  ['eggplant', as('piece', 'slice', 52, { color: '#41203a', finish: 'seared' })],
+  ['zucchini bottle-gourd', as('piece', 'slice', 38, { color: '#5c8a2e' })],
+  ['okra', as('piece', 'pod', 50, { color: '#6a8a2e' })],
+  ['green-bean long-bean asparagus snow-pea cardoon drumstick-pod', as('piece', 'baton', 52)],
+  ['bell-pepper', as('piece', 'strip', 46)],
+  ['green-chili red-chili birds-eye-chili habanero', as('garnish', 'ring', 13)],
+  ['cauliflower broccoli', as('piece', 'floret', 54)],
+  ['mushroom', as('piece', 'mushroom', 38, { color: '#d4b484' })],
+  ['bean-sprout soybean-sprout cabbage leek bamboo-shoot kimchi sauerkraut', as('piece', 'shred', 46)],
+  [`${LEAFY} wakame seaweed`, as('small', 'fleck', 26)],
+  ['artichoke fennel', as('piece', 'segment', 56)],
+  ['celery', as('small', 'dice', 12)],
+  ['nori', as('garnish', 'shred', 24)],
+  ['@vegetable', as('piece', 'dice', 30)],
+  ['olive', as('small', 'olive', 23)],
+  ['caper', as('garnish', 'pea', 8)],
+  ['preserved-lemon', as('small', 'strip', 42)],
+  ['@pickle', as('piece', 'baton', 44)],
+  ['sliced-almond', as('garnish', 'seed', 17, { color: '#ecce98' })],
+  ['almond mixed-nut', as('garnish', 'almond', 21, { color: '#d09650' })],
+  ['pistachio', as('garnish', 'crumb', 8, { color: '#93ab3e' })],
+  ['walnut pecan', as('garnish', 'walnut', 21)],
+  ['cashew', as('garnish', 'cashew', 21)],
+  ['pine-nut aleppo-pine-seed', as('garnish', 'seed', 13, { color: '#e0b068' })],
+  ['@nut', as('garnish', 'olive', 13)],
+  ['sesame nigella flaxseed chia-seed basil-seed', as('garnish', 'seed', 5.5)],
+  ['@seed', as('garnish', 'seed', 12)],
+  ['coconut', as('garnish', 'shred', 9, { color: '#fbf6ea' })],
+  ['raisin barberry dried-cranberry goji-berry', as('garnish', 'raisin', 14)],
+  ['@dried-fruit fresh-date', as('piece', 'raisin', 40)],
+  ['pomegranate', as('garnish', 'aril', 10, { color: '#b8142e' })],
+  ['lemon lime lemon-juice lime-juice lemon-zest lime-zest orange-juice orange-zest bitter-orange'],
+  ['strawberry', as('piece', 'strawberry', 46)],
+  ['raspberry blueberry blackberry mulberry mixed-berries cranberry', as('small', 'berry', 19)],
+  ['grape cherry', as('small', 'olive', 25)],
+  ['orange mandarin grapefruit', as('piece', 'citrus', 62)],
+  ['banana plantain', as('piece', 'coin', 36)],
+  ['kiwi', as('piece', 'slice', 44)],
+  ['apple pear peach apricot plum avocado fig', as('piece', 'segment', 58)],
+  ['@fruit', as('piece', 'dice', 34)],
+  ['feta white-cheese areesh goat-cheese shanklish blue-cheese', as('garnish', 'crumb', 16, { color: '#fbf6e6' })],
+  ['parmesan grana-padano pecorino', as('garnish', 'shred', 11, { color: '#f8ebc2' })],
+  ['fresh-mozzarella', as('piece', 'coin', 42)],
+  ['chocolate-chips sprinkles', as('garnish', 'pea', 8)],
+  ['basil mint curry-leaf fresh-sage lime-leaf shiso', as('garnish', 'leaf', 25, { color: '#4a8a26' })],
+  ['@herb', as('garnish', 'fleck', 9, { color: '#4a7e22' })],
+  ['chili-flakes aleppo-pepper gochugaru', as('garnish', 'fleck', 3.5, { color: '#a8260e' })],
+  [
+    'dried-mint oregano dried-thyme dried-basil kasuri-methi italian-herbs',
+    as('garnish', 'fleck', 3.2, { color: '#4d5524' }),
+  ],
+  ['dried-rose', as('garnish', 'fleck', 9, { color: '#c23a64' })],
+];
+
+/** How a food shows as loose pieces, if it does. The first row that matches decides. */
+export function lookOf(ingredient: Ingredient, state: 'raw' | 'cooked'): FoodLook | undefined {
+  const rows = state === 'raw' ? [...RAW, ...ANY] : ANY;
+  return rows.find(([foods]) => matches(ingredient, foods))?.[1];
+}
+
+/** The foods that the table names, so that a test can hold them to the dictionary. */
+export const NAMED_FOODS = [...RAW, ...ANY].flatMap(([foods]) => foods.split(' '));

@@ -1,0 +1,201 @@
+import { blend } from '../../canvas/color';
+import type { FinishName } from '../../looks/finishes';
+import type { Spot } from '../../scene';
+import { HUES } from '../hues';
+import { grid, ring, shrunk } from '../layouts';
+import type { Ingredient } from '../pantry';
+import type { FormPlan, Plating, Well } from '../plating';
+import { CHOCOLATE, DOUGH, FLESH, MELTING_CHEESE, SAUCY, TOMATO, WHIPPED } from '../queries';
+import { addPieces, crown, decorate, dust, garnish, joints, mixIn, syrup, visible } from '../toppings';
+import { arrange } from './bites';
+
+/** One sheet that fills its tin. */
+function sheet(
+  plating: Plating,
+  well: Well,
+  body: Ingredient,
+  color: string,
+  finish: FinishName,
+  sliced = false,
+): void {
+  plating.add('morsel', body, [{ ...well, z: well.level - 8 }], {
+    color,
+    finish,
+    trim: sliced ? 'sliced' : undefined,
+    rise: 0.24,
+  });
+}
+
+/** A sheet cut into squares or diamonds, of which the edge ones are cut short by the tin. Returns the whole pieces. */
+function portions(plating: Plating, well: Well, body: Ingredient, color: string, finish: FinishName): Spot[] {
+  const isDiamond = plating.brief.shape === 'diamond';
+  plating.add('morsel', body, [{ ...well, z: well.level - 18 }], { color, finish, rise: 0.24 });
+  const spots = isDiamond ? grid(well, 214, 62, 102, true) : grid(well, 164, 164, 101);
+  plating.add(
+    'morsel',
+    body,
+    spots.map((spot) => ({ ...spot, z: well.level })),
+    { shape: isDiamond ? 'diamond' : 'square', color, finish },
+  );
+  return spots;
+}
+
+const trayBake: FormPlan = (plating) => {
+  const { pantry, brief } = plating;
+  const cheese = pantry.find(MELTING_CHEESE, 'parmesan grana-padano bechamel');
+  const isCreamy =
+    pantry.find('milk cooking-cream') !== undefined &&
+    ['golden', 'cream', 'white', 'yellow', undefined].includes(brief.color);
+  const isCut = brief.shape === 'diamond' || brief.shape === 'square';
+  const well = isCut ? plating.serve('baker') : plating.serve('baker', 'baker', 'tin', 'claypot');
+  if (cheese || isCreamy) {
+    const tomato = pantry.find(TOMATO);
+    if (tomato) plating.fill('sauce', tomato, well, { color: HUES.sauce.red });
+    const top = cheese ?? pantry.body('@dairy');
+    if (tomato && brief.color === 'red')
+      plating.add('melt', top, [shrunk(well, 0.95)], { color: '#f5d88a', rise: 1.1 });
+    else
+      plating.add('morsel', top, [{ ...well, size: well.size * (tomato ? 0.96 : 1), z: well.level }], {
+        color: '#f0cc7c',
+        finish: 'gratin',
+        rise: 0.2,
+      });
+  } else if (isCut) {
+    const color = brief.color === 'brown' ? '#a56a36' : plating.hue('crust');
+    decorate(plating, portions(plating, well, pantry.body(`bulgur ${FLESH}`), color, 'crumbed'), '@nut');
+    return;
+  } else {
+    const color = plating.hue('sauce');
+    const area = plating.fill('sauce', pantry.body(SAUCY, '@vegetable'), well, { color });
+    const shaped = brief.shape && pantry.find('@minced-meat', '@vegetable');
+    const spots = shaped
+      ? arrange(plating, { ...well, size: well.size * 0.92 }, brief.shape!, 62)
+      : joints(plating, area, undefined);
+    mixIn(plating, area, {
+      cover: 0.9,
+      coat: color,
+      scale: 1.3,
+      avoid: shaped ? [] : spots,
+      except: spots.length > 0 ? FLESH : undefined,
+    });
+    if (shaped)
+      plating.add('morsel', shaped, spots, {
+        shape: brief.shape,
+        finish: 'seared',
+        color: shaped.kind === 'vegetable' ? shaped.color : '#a5663a',
+      });
+  }
+  garnish(plating, well, { except: '@cheese', amount: 0.8 });
+  crown(plating, well);
+};
+
+const pie: FormPlan = (plating) => {
+  const { pantry, brief } = plating;
+  const well = plating.serve('plate', 'board', 'tray');
+  const crust = pantry.body('@dough', DOUGH);
+  const isLeaves = pantry.find('filo puff-pastry brik-pastry yufka') !== undefined;
+  const finish = isLeaves ? 'flaky' : 'baked';
+  const color = plating.hue('crust', 'golden');
+  const shape = brief.shape ?? 'disc';
+  const whole = shrunk(well, 0.96);
+  if (shape === 'disc')
+    plating.add('morsel', crust, [whole], { color, finish, trim: isLeaves ? 'sliced' : 'lattice', rise: 0.5 });
+  else if (shape === 'spiral' || shape === 'ring')
+    plating.add('morsel', crust, [whole], { shape, color, finish, rise: 0.7 });
+  else plating.add('morsel', crust, arrange(plating, well, shape, 112), { shape, color, finish });
+  if (pantry.find('powdered-sugar')) {
+    dust(plating, [shrunk(well, 0.8)], 'powdered-sugar');
+    dust(
+      plating,
+      ring(plating.random, well, 8, 0.46, 17).map((spot) => ({ ...spot, stretch: 8.5 })),
+      'cinnamon',
+    );
+  }
+  garnish(plating, shrunk(well, 0.8), { only: '@seed nigella almond' });
+  crown(plating, well, 52);
+  plating.cutlery = 'knife';
+};
+
+/** Chopped nuts in a ring and at the middle, as on a round of kunafa. */
+export function nutWreath(plating: Plating, area: Spot): void {
+  decorate(plating, [{ ...shrunk(area, 0.62), stretch: undefined }, ...ring(plating.random, area, 8, 0.68, 92)]);
+}
+
+const traySweet: FormPlan = (plating) => {
+  const { pantry, brief } = plating;
+  const isCut = brief.shape === 'diamond' || brief.shape === 'square';
+  const well = isCut ? plating.serve('baker', 'oblong') : plating.serve('tin', 'tray');
+  const body = pantry.body('kunafa', DOUGH);
+  const color = plating.hue('crust', 'golden');
+  const finish =
+    brief.shape === 'threads' || body.id === 'kunafa'
+      ? 'threads'
+      : pantry.find('puff-pastry') && !isCut
+        ? 'gratin'
+        : 'soaked';
+  if (isCut) decorate(plating, portions(plating, well, body, color, finish));
+  else {
+    sheet(plating, well, body, color, finish, finish !== 'gratin');
+    nutWreath(plating, well);
+  }
+  plating.cutlery = 'fork';
+};
+
+const layeredPastry: FormPlan = (plating) => {
+  const { pantry, brief } = plating;
+  const shape = brief.shape ?? 'diamond';
+  const well = shape === 'disc' ? plating.serve('tin', 'tray') : plating.serve('plate', 'tray', 'plate');
+  const body = pantry.body('@dough', DOUGH);
+  const color = brief.color === 'white' ? HUES.crust.cream : blend(plating.hue('crust', 'golden'), '#eebf62', 0.5);
+  const finish = body.id === 'kunafa' || shape === 'threads' ? 'threads' : 'flaky';
+  if (shape === 'disc') {
+    sheet(plating, well, body, color, finish, true);
+    syrup(plating, well);
+    garnish(plating, well, { only: '@nut @seed nigella', amount: 2 });
+    return;
+  }
+  const spots = arrange(plating, well, shape, 66);
+  plating.add('morsel', body, spots, {
+    shape,
+    color,
+    finish,
+    rise: 1.2,
+    trim: shape === 'finger' ? 'wrapped' : undefined,
+  });
+  if (brief.color === 'white') dust(plating, spots, 'powdered-sugar');
+  decorate(
+    plating,
+    spots.map((spot) => shrunk(spot, 0.8)),
+  );
+};
+
+const tart: FormPlan = (plating) => {
+  const { pantry, random } = plating;
+  const well = plating.serve('plate', 'board');
+  plating.add('morsel', pantry.body(`${DOUGH} tea-biscuit digestive-biscuit`), [shrunk(well, 1)], {
+    color: '#e6b466',
+    finish: 'sandy',
+    trim: 'fluted',
+    rise: 0.45,
+  });
+  const top = shrunk(well, 0.86);
+  const isSavoury = pantry.find('@sweetener @sweet') === undefined;
+  const filling = pantry.body(`${CHOCOLATE} jam`, `${WHIPPED} @dairy @egg`, '@fruit');
+  if (isSavoury) plating.add('melt', filling, [shrunk(well, 0.92)], { color: '#f2d078', rise: 2 });
+  else plating.add('dollop', filling, [top], { color: plating.hue('sweet', 'cream'), finish: 'smooth', rise: 0.06 });
+  const fruits = isSavoury ? [] : visible(plating, ['piece', 'small']).slice(0, 3);
+  if (fruits.length === 0) mixIn(plating, top, { cover: 0.25, scale: 0.7 });
+  [0.82, 0.56, 0.3, 0.08].forEach((radius, index) => {
+    const food = fruits[index % fruits.length];
+    if (!food) return;
+    const size = Math.min(58, food.foodLook.size * 1.1);
+    const count = Math.ceil(
+      (radius * top.size * Math.PI * 2) / (size * (food.foodLook.look === 'segment' ? 0.62 : 1.55)),
+    );
+    addPieces(plating, food, ring(random, top, count, radius, size, food.foodLook.look === 'segment' ? 0.5 : 0));
+  });
+  garnish(plating, top, { amount: 1.4 });
+  plating.cutlery = 'fork';
+};
+
+export const BAKES = { 'tray-bake': trayBake, pie, 'tray-sweet': traySweet, 'layered-pastry': layeredPastry, tart };

@@ -1,0 +1,247 @@
+import { blend } from '../../canvas/color';
+import type { Spot } from '../../scene';
+import { HUES } from '../hues';
+import { abreast, packed, ring, scatter, shrunk, within } from '../layouts';
+import { matches } from '../pantry';
+import { swatch, type FormPlan, type Plating } from '../plating';
+import { DOUGH, FLESH, LEAFY, MELTING_CHEESE, PULSES, SYRUP, TOMATO } from '../queries';
+import { crown, decorate, garnish, mixIn, oilDrops, syrup } from '../toppings';
+import { openFilling } from './bites';
+
+function doughColor(plating: Plating): string {
+  return blend(plating.hue('crust', 'golden'), '#efd39a', 0.5);
+}
+
+const flatbread: FormPlan = (plating) => {
+  const { pantry, random, brief } = plating;
+  const well = plating.serve('basket', 'board', 'tray');
+  const shape = brief.shape ?? 'disc';
+  const size = shape === 'disc' ? 262 : shape === 'spiral' ? 220 : 290;
+  const spots = ring(random, well, 3, shape === 'oval' ? 0.36 : 0.32, size, 1.3).map((spot, index) => ({
+    ...spot,
+    z: well.level + 6 + index * 24,
+  }));
+  const isRich = pantry.all('ghee butter').some(({ grams }) => grams >= 60);
+  plating.add('morsel', pantry.body(DOUGH), spots, {
+    shape,
+    color: doughColor(plating),
+    finish: 'blistered',
+    rise: 0.22,
+  });
+  const fat = pantry.find('ghee butter');
+  if (fat && isRich)
+    plating.add('pool', fat, scatter(random, spots[2]!, { count: 4, size: 70, to: 0.55 }), { color: '#ecc060' });
+  garnish(plating, spots[2]!, { only: '@seed nigella @herb', amount: 1.6 });
+};
+
+const toppedBread: FormPlan = (plating) => {
+  const { pantry, random, brief } = plating;
+  const well = plating.serve('board', 'plate', 'tray');
+  const isBoat = brief.shape === 'boat' || brief.shape === 'oval';
+  const isSmall = !isBoat && pantry.find('@minced-meat') !== undefined && random.chance(0.6);
+  const spots = isBoat
+    ? abreast(random, well, 2, 300, 350, -0.5)
+    : isSmall
+      ? packed(random, well, 7, 128)
+      : [shrunk(well, 1)];
+  plating.add('morsel', pantry.body(DOUGH), spots, {
+    shape: isBoat ? 'boat' : 'disc',
+    color: '#ecc27a',
+    finish: isSmall || isBoat ? 'baked' : 'blistered',
+    trim: isBoat ? undefined : 'rimmed',
+    rise: isBoat ? 1 : isSmall ? 0.7 : 0.33,
+  });
+  const tops = spots.map((spot) => (isBoat ? { ...shrunk(spot, 0.3), stretch: 2.4 } : shrunk(spot, 0.8)));
+  const onion = brief.color === 'purple' ? pantry.find('onion') : undefined;
+  if (onion)
+    plating.add(
+      'sliver',
+      onion,
+      tops.flatMap((top) => scatter(random, top, { count: 900 / tops.length, size: 30, gap: 0 })),
+      { color: '#96484a' },
+    );
+  else openFilling(plating, tops);
+  const zaatar = pantry.find('zaatar');
+  for (const top of tops) {
+    if (zaatar)
+      plating.add('fleck', zaatar, scatter(random, top, { count: 1400 / tops.length, size: 5, gap: 0 }), {
+        color: '#5a5a22',
+      });
+    if (zaatar)
+      plating.add('seed', zaatar, scatter(random, top, { count: 420 / tops.length, size: 5, gap: 0 }), {
+        color: '#ecd6a0',
+      });
+    mixIn(plating, top, { cover: zaatar ? 0.05 : 0.3, scale: onion ? 1.3 : 0.6 });
+    garnish(plating, top, { amount: 1.3 });
+  }
+};
+
+const pizza: FormPlan = (plating) => {
+  const { pantry, random } = plating;
+  const well = plating.serve('board');
+  const base = shrunk(well, 1.02);
+  plating.add('morsel', pantry.body(DOUGH), [base], {
+    color: '#ebbf72',
+    finish: 'blistered',
+    trim: 'rimmed',
+    rise: 0.36,
+  });
+  const top = shrunk(well, 0.84);
+  const tomato = pantry.find(TOMATO, 'pesto barbecue-sauce');
+  if (tomato)
+    plating.add('dollop', tomato, [top], { color: matches(tomato, TOMATO) ? '#c63c16' : tomato.color, rise: 0.04 });
+  const cheese = pantry.find(MELTING_CHEESE, '@cheese');
+  if (cheese?.id === 'fresh-mozzarella')
+    plating.add('melt', cheese, scatter(random, top, { count: 10, size: 66, gap: 2.1 }), {
+      color: '#f9efd0',
+      rise: 1.8,
+    });
+  else if (cheese) plating.add('melt', cheese, [top], { color: '#f6dc96', rise: tomato ? 0.95 : 1.6 });
+  mixIn(plating, shrunk(top, 0.94), { cover: 0.28, scale: 0.95, except: '@cheese canned-tomato' });
+  oilDrops(plating, top);
+  garnish(plating, top, { amount: 1.4 });
+  crown(plating, top);
+};
+
+const loaf: FormPlan = (plating) => {
+  const { pantry, random, brief } = plating;
+  const shape = brief.shape ?? 'oval';
+  const well = shape === 'oval' || shape === 'finger' ? plating.serve('plank') : plating.serve('board', 'basket');
+  const spots =
+    shape === 'finger'
+      ? abreast(random, well, 3, 215, 340, -0.15).map((spot) => ({ ...spot, stretch: 1.3 }))
+      : [within(well, 0, 0, well.size * (shape === 'oval' ? 1.22 : 0.94), -0.2)];
+  const color = blend(plating.hue('crust', 'golden'), HUES.crust.golden, 0.4);
+  plating.add('morsel', pantry.body(DOUGH), spots, {
+    shape,
+    color,
+    finish: 'baked',
+    trim: shape === 'ring' ? undefined : 'slashes',
+    rise: shape === 'finger' ? 1 : 0.75,
+  });
+  for (const spot of spots) {
+    const top = shape === 'finger' ? { ...shrunk(spot, 0.2), stretch: 5 } : shrunk(spot, 0.6);
+    garnish(plating, top, { only: '@seed nigella fresh-rosemary', amount: 4 });
+  }
+};
+
+const pancakes: FormPlan = (plating) => {
+  const { pantry, random, brief } = plating;
+  const batter = pantry.body(DOUGH, '@grain @legume');
+  const color = blend(plating.hue('crust', 'golden'), '#f0cc84', 0.4);
+  const isLeavened = pantry.find('yeast') !== undefined;
+  const isFluffy =
+    !isLeavened &&
+    pantry.find('baking-powder pancake-mix') !== undefined &&
+    pantry.find('@sweetener') !== undefined &&
+    (brief.shape ?? 'disc') === 'disc';
+  if (isFluffy) plating.view = 'angled';
+  const well = plating.serve('plate');
+  const middle = shrunk(well, isFluffy ? 0.8 : 0.9);
+  if (isFluffy) {
+    plating.add('stack', batter, [middle], { color, finish: 'griddled' });
+    const sweetener = pantry.find(SYRUP);
+    if (sweetener) plating.add('pool', sweetener, [shrunk(well, 0.5)], { color: '#c47a1c' });
+    const butter = pantry.find('butter');
+    if (butter) plating.add('dice', butter, [shrunk(well, 0.16)], { color: '#f8e28c' });
+  } else {
+    const shape = brief.shape ?? 'disc';
+    const spots = ring(random, well, 5, 0.46, shape === 'disc' ? 190 : 210).map((spot, index) => ({
+      ...spot,
+      z: well.z + 6 + index * 11,
+    }));
+    plating.add('morsel', batter, spots, {
+      shape,
+      color,
+      finish: isLeavened ? 'holey' : 'griddled',
+      rise: shape === 'disc' ? 0.22 : 0.5,
+    });
+    syrup(plating, well);
+  }
+  mixIn(plating, shrunk(middle, 0.7), { cover: 0.22, only: '@fruit' });
+  garnish(plating, middle);
+  plating.cutlery = 'fork';
+};
+
+/** A sandwich's filling, heaped along a spot. */
+function fill(plating: Plating, opening: Spot): void {
+  const { pantry, random } = plating;
+  const leaves = pantry.find(LEAFY);
+  const chief = pantry.body(FLESH, `${PULSES} @egg @cheese`, '@vegetable');
+  const color = matches(chief, '@meat @minced-meat') ? '#86502c' : chief.kind === 'poultry' ? '#d9a254' : chief.color;
+  if (leaves)
+    plating.add('lettuce', leaves, scatter(random, opening, { count: 12, size: 58, gap: 0.7 }), { color: '#7ab43c' });
+  plating.add('dollop', chief, [shrunk(opening, 0.86)], { color, rise: 0.6 });
+  plating.add('mince', chief, scatter(random, opening, { count: 46, size: 27, gap: 0.9 }), { color });
+  mixIn(plating, opening, {
+    cover: 0.34,
+    state: 'raw',
+    scale: 0.72,
+    except: `${LEAFY} @bread ${FLESH} ${PULSES} @grain`,
+  });
+  const dressing = pantry.find('tahini tahini-sauce toum mayonnaise yogurt');
+  if (dressing) plating.add('drizzle', dressing, [opening], { color: '#f4ead0' });
+  garnish(plating, opening, { amount: 3, only: '@herb green-chili' });
+}
+
+function burger(plating: Plating): void {
+  const { pantry } = plating;
+  plating.view = 'angled';
+  const well = plating.serve('board', 'plate');
+  const patty = pantry.body(FLESH, PULSES, '@cheese @vegetable');
+  const layers = [pantry.find('@cheese'), pantry.find('tomato'), pantry.find(LEAFY)].flatMap((layer) =>
+    layer ? [swatch(layer, layer.kind === 'cheese' ? '#f5b92c' : layer.color)] : [],
+  );
+  const spot = { ...shrunk(well, 0.76), y: well.y + 90 };
+  plating.add('stack', pantry.body(DOUGH), [spot], {
+    color: '#e8ae58',
+    extras: [swatch(patty, matches(patty, 'chicken @fish') ? '#c98a3a' : '#70401f'), ...layers],
+  });
+  decorate(plating, [shrunk(spot, 1.25)], 'sesame');
+}
+
+const sandwich: FormPlan = (plating) => {
+  const { pantry, random, brief } = plating;
+  const bread = pantry.find('@bread', DOUGH);
+  if (bread && (bread.id === 'burger-bun' || brief.shape === 'dome' || brief.shape === 'ball')) return burger(plating);
+  const well = plating.serve('plank', 'oval', 'oblong');
+  if (!bread) return fill(plating, shrunk(well, 0.8));
+  const isFlat = matches(bread, 'pita baladi-bread toast tortilla saj-bread') || brief.shape === 'triangle';
+  if (isFlat) {
+    const halves = [-0.72, 0, 0.72].map((u) => within(well, u + 0.05, random.jitter(0.06), 265, Math.PI / 2 + 0.15));
+    for (const half of halves) {
+      fill(plating, { ...within(half, 0, 0.36, 62), stretch: 3.7 });
+      plating.add('morsel', bread, [half], {
+        shape: 'crescent',
+        color: '#eac47e',
+        finish: bread.id === 'toast' ? 'grilled' : 'blistered',
+        rise: 0.55,
+      });
+    }
+    return;
+  }
+  for (const roll of abreast(random, well, 2, 320, 300, -0.16)) {
+    const halves = [-0.24, 0.24].map((v) => ({ ...within(roll, 0, v, 255), stretch: 1.62, z: well.z }));
+    plating.add('morsel', bread, halves, { shape: 'finger', color: '#e8b460', finish: 'baked' });
+    fill(plating, { ...roll, size: 72, stretch: 5.2 });
+  }
+};
+
+const wrap: FormPlan = (plating) => {
+  const well = plating.serve('plank', 'oval', 'slate');
+  const bread = plating.pantry.find('@bread', DOUGH, 'lettuce');
+  if (!bread) return fill(plating, shrunk(well, 0.8));
+  for (const roll of abreast(plating.random, well, 3, 262, 300, 1.2)) {
+    const body = { ...within(roll, 0.14, 0, 112), stretch: 2.2, boxy: true, z: well.z };
+    plating.add('morsel', bread, [body], {
+      shape: 'ball',
+      color: bread.kind === 'vegetable' ? bread.color : '#edcb8c',
+      finish: 'blistered',
+      trim: 'wrapped',
+      rise: 1,
+    });
+    fill(plating, { ...within(roll, -0.62, 0, 98), stretch: 1.05 });
+  }
+};
+
+export const BREADS = { flatbread, 'topped-bread': toppedBread, pizza, loaf, pancakes, sandwich, wrap };

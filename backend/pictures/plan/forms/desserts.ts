@@ -1,0 +1,150 @@
+import { blend } from '../../canvas/color';
+import { WEDGE } from '../../looks/cakes';
+import type { Spot, Swatch } from '../../scene';
+import { HUES } from '../hues';
+import { packed, ring, scatter, shrunk, within } from '../layouts';
+import { swatch, type FormPlan, type Plating } from '../plating';
+import { CHOCOLATE, DOUGH, WHIPPED } from '../queries';
+import { addPieces, crown, decorate, dust, garnish, mixIn, syrup, visible } from '../toppings';
+import { nutWreath } from './bakes';
+
+const CREAM_WHITE = '#faf3e0';
+const SWEET_GARNISHES = '@nut @seed coconut raisin pomegranate dried-rose sprinkles chocolate-chips nigella';
+
+/** A cake's topping and filling, in the order that its look reads them. */
+function icing(plating: Plating): Swatch[] {
+  const { pantry } = plating;
+  const cream = pantry.all(WHIPPED).find(({ grams }) => grams >= 100);
+  const glaze = pantry.find(`${CHOCOLATE} caramel-sauce biscuit-spread jam`);
+  const topping = glaze && glaze.id !== 'chocolate-chips' ? swatch(glaze) : cream && swatch(cream, CREAM_WHITE);
+  if (!topping) return [];
+  const isChocolate = plating.brief.color === 'dark' && glaze !== undefined;
+  return cream ? [topping, swatch(cream, isChocolate ? '#6a3c24' : CREAM_WHITE)] : [topping];
+}
+
+const cake: FormPlan = (plating) => {
+  const { pantry, random, brief } = plating;
+  plating.view = 'angled';
+  const well = plating.serve('plate');
+  const body = pantry.body(DOUGH);
+  const extras = icing(plating);
+  const isDark = brief.color === 'dark' || (brief.color === 'brown' && pantry.find('cocoa') !== undefined);
+  const color = isDark
+    ? '#5c3420'
+    : brief.color === 'red'
+      ? '#a82428'
+      : blend(plating.hue('crust', 'golden'), '#f0c870', 0.45);
+  const shape = brief.shape === 'diamond' ? 'square' : (brief.shape ?? 'disc');
+  const fruit = visible(plating, ['piece', 'small']).find(({ ingredient }) => ingredient.kind === 'fruit');
+  if (shape === 'square') {
+    const pieces = [
+      [-0.36, -0.44],
+      [0.44, -0.3],
+      [-0.44, 0.36],
+      [0.36, 0.48],
+    ].map(([u, v]) => within({ ...well, turn: 0 }, u!, v!, 165, 0.35 + random.jitter(0.12)));
+    plating.add('cake', body, pieces, { shape, color, extras });
+    if (fruit)
+      addPieces(
+        plating,
+        fruit,
+        pieces.map((piece) => ({ ...piece, size: fruit.foodLook.size })),
+      );
+    else
+      decorate(
+        plating,
+        pieces.map((piece) => shrunk(piece, 0.88)),
+      );
+  } else {
+    const whole = {
+      ...shrunk(well, shape === 'finger' ? 0.98 : 0.94),
+      turn: shape === 'finger' ? 0.7 : Math.PI / 2 - 0.3,
+    };
+    plating.add('cake', body, [whole], { shape, color, extras, rise: extras.length > 1 ? 1.1 : 0.85 });
+    const isOnCake = ({ x, y }: Spot): boolean =>
+      Math.abs(Math.atan2(y - whole.y, x - whole.x) - whole.turn) > WEDGE + 0.14;
+    const border = (count: number, radius: number, size: number): Spot[] =>
+      shape === 'finger' ? [] : ring(random, whole, count, radius, size).filter(isOnCake);
+    const piped = extras[1] && pantry.find(WHIPPED);
+    if (piped)
+      plating.add('morsel', piped, border(14, 0.82, 44), {
+        shape: 'ball',
+        finish: 'smooth',
+        trim: 'pleats',
+        color: extras[1]!.color,
+      });
+    if (fruit)
+      addPieces(
+        plating,
+        fruit,
+        border(Math.round(420 / fruit.foodLook.size), piped ? 0.52 : 0.64, fruit.foodLook.size),
+      );
+    if (extras.length === 0) dust(plating, [shrunk(whole, 0.9)], 'powdered-sugar');
+    decorate(plating, shape === 'finger' ? [shrunk(whole, 0.6)] : border(11, 0.62, 100), SWEET_GARNISHES);
+  }
+  plating.cutlery = 'fork';
+};
+
+const pudding: FormPlan = (plating) => {
+  const { pantry, random, brief } = plating;
+  const body = pantry.body('@dairy', '@fruit');
+  const color = plating.hue('sweet', 'white');
+  plating.cutlery = 'spoon';
+  if (brief.shape === 'dome' || brief.shape === 'disc' || brief.shape === 'square') {
+    plating.view = 'angled';
+    const well = plating.serve('plate');
+    const caramel = pantry.find('@egg creme-caramel-powder') && pantry.find('caramel-sauce sugar');
+    const sauce = caramel ?? pantry.find(`jam strawberry mixed-berries mango cocoa ${CHOCOLATE}`);
+    const sauceColor = caramel ? '#b8641a' : sauce?.color;
+    const top = shrunk(well, 0.72);
+    if (sauce) plating.add('pool', sauce, [shrunk(well, 0.86)], { color: sauceColor });
+    plating.add('cake', body, [{ ...top, turn: 0.4 }], {
+      shape: brief.shape === 'square' ? 'square' : 'dome',
+      color: blend(color, '#f6e2a8', 0.4),
+      finish: 'smooth',
+      extras: sauce ? [swatch(sauce, sauceColor)] : [],
+      rise: 1.2,
+    });
+    mixIn(plating, shrunk(top, 0.5), { cover: 0.5, only: '@fruit' });
+    decorate(plating, [top], SWEET_GARNISHES);
+    crown(plating, top, 44);
+    return;
+  }
+  const well = plating.serve('bowl', 'bowl', 'claypot');
+  const area = plating.fill('liquid', body, well, { color, rise: 0.25 });
+  const grain = pantry.find('rice wheat tapioca-pearl');
+  if (grain) plating.add('bean', grain, scatter(random, area, { count: 600, size: 9, gap: 0 }), { color, coat: color });
+  dust(
+    plating,
+    ring(random, area, 6, 0.56, 26).map((spot) => ({ ...spot, stretch: 4.4 })),
+    'cinnamon cocoa',
+  );
+  syrup(plating, area);
+  nutWreath(plating, area);
+  mixIn(plating, shrunk(area, 0.45), { cover: 0.7, only: '@fruit @dried-fruit' });
+  garnish(plating, shrunk(area, 0.7), { only: SWEET_GARNISHES });
+  crown(plating, area, 44);
+};
+
+const iceCream: FormPlan = (plating) => {
+  const { pantry, random } = plating;
+  const well = plating.serve('bowl', 'coupe');
+  const color = blend(plating.hue('sweet', 'cream'), HUES.sweet.white, 0.16);
+  const body = pantry.body('ice-cream @dairy', '@fruit');
+  plating.add('liquid', body, [{ ...shrunk(well, 0.86), z: well.z + 4 }], { color, rise: 0.2 });
+  const scoops = [...packed(random, shrunk(well, 0.98), 4, 168), within(well, 0, 0, 160)];
+  plating.add(
+    'morsel',
+    body,
+    scoops.map((scoop, index) => ({ ...scoop, z: well.z + (index === 4 ? 95 : 10) })),
+    { shape: 'ball', finish: 'scooped', color, rise: 0.85 },
+  );
+  const sauce = pantry.find(`${CHOCOLATE} caramel-sauce`);
+  if (sauce) plating.add('drizzle', sauce, [{ ...shrunk(well, 0.7), turn: 0.6 }]);
+  mixIn(plating, well, { cover: 0.1, only: '@fruit', avoid: [shrunk(well, 0.9)] });
+  garnish(plating, shrunk(well, 0.75), { only: SWEET_GARNISHES, amount: 3 });
+  crown(plating, well, 48);
+  plating.cutlery = 'spoon';
+};
+
+export const DESSERTS = { cake, pudding, 'ice-cream': iceCream };

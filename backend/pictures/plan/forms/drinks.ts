@@ -1,0 +1,87 @@
+import type { LookName } from '../../looks';
+import type { FinishName } from '../../looks/finishes';
+import type { Spot } from '../../scene';
+import { scatter, shrunk, within } from '../layouts';
+import type { FormPlan, Plating } from '../plating';
+import { CITRUS } from '../queries';
+import { citrusColor, crown, dust, garnish } from '../toppings';
+
+/** Two servings on saucers, the far one first. Returns their spots. */
+function pour(plating: Plating, cup: LookName, size: number, color: string, finish?: FinishName): Spot[] {
+  plating.view = 'angled';
+  const isTall = cup === 'tumbler' || cup === 'tulip' || cup === 'teaGlass';
+  const far = { x: 600 - plating.side * 270, y: isTall ? 720 : 520, size: size * 0.84, turn: 0 };
+  const near = { x: 600 + plating.side * 105, y: isTall ? 985 : 905, size, turn: 0 };
+  for (const spot of [far, near]) plating.place('plate', { ...spot, size: spot.size * (isTall ? 1.22 : 1.16) });
+  plating.add(cup, plating.pantry.body('tea coffee @fruit @dairy'), [far, near], { color, finish });
+  return [far, near];
+}
+
+function float(plating: Plating, cups: Spot[]): void {
+  for (const cup of cups) {
+    garnish(plating, shrunk(cup, 0.7), { only: '@nut sesame coconut raisin dried-rose', amount: 4 });
+    if (plating.pantry.find('mint')) crown(plating, within(cup, 0.15, -0.1, 40), 62);
+  }
+}
+
+const hotDrink: FormPlan = (plating) => {
+  const { pantry, brief } = plating;
+  const isMilky = pantry.find('@dairy sahlab') !== undefined;
+  const isCoffee = pantry.find('coffee coffee-husk barley-coffee') !== undefined;
+  const usesGlass = brief.cuisine !== 'italian' && !isCoffee && (!isMilky || pantry.find('tea') !== undefined);
+  const cup = usesGlass ? 'teaGlass' : isCoffee && !isMilky && brief.cuisine !== 'italian' ? 'finjan' : 'mug';
+  const isMilkTea = isMilky && brief.color !== 'white' && pantry.find('tea coffee') !== undefined;
+  const clear =
+    brief.color === 'red' && pantry.find('tea') ? '#a03c10' : brief.color === 'green' ? '#b9a232' : undefined;
+  const color =
+    isMilkTea && brief.color !== 'green'
+      ? '#c8955c'
+      : ((isMilky ? undefined : clear) ?? plating.hue('sweet', isMilky ? 'cream' : 'brown'));
+  const cups = pour(
+    plating,
+    cup,
+    usesGlass ? 215 : 245,
+    color,
+    isMilky || brief.color === 'dark' ? 'holey' : undefined,
+  );
+  if (isMilky)
+    dust(
+      plating,
+      cups.map((spot) => shrunk(spot, 0.5)),
+      'cinnamon cocoa',
+    );
+  float(plating, cups);
+};
+
+const coldDrink: FormPlan = (plating) => {
+  const { pantry, random } = plating;
+  const chief = pantry.body('@fruit', '@dairy');
+  const color = plating.brief.color ? plating.hue('sweet') : chief.color;
+  const isThick = pantry.find('@dairy banana mango avocado') !== undefined;
+  const cups = pour(plating, random.pick(['tumbler', 'tulip']), 205, color, isThick ? 'holey' : undefined);
+  const ice = pantry.find('ice');
+  if (ice && !isThick)
+    plating.add(
+      'iceCube',
+      ice,
+      cups.flatMap((cup) => scatter(random, shrunk(cup, 0.86), { count: 5, size: 56, gap: 1.6 })),
+    );
+  const fruit = pantry.find('orange orange-juice', CITRUS);
+  if (fruit)
+    plating.add(
+      'citrus',
+      fruit,
+      cups.map((cup) => within(cup, -0.34, -0.16, cup.size * 0.48)),
+      { color: citrusColor(fruit) },
+    );
+  const berry = pantry.find('strawberry');
+  if (berry)
+    plating.add(
+      'strawberry',
+      berry,
+      cups.map((cup) => within(cup, 0.2, 0.2, 62, 1)),
+    );
+  float(plating, cups);
+};
+
+export const DRINKS = { 'hot-drink': hotDrink, 'cold-drink': coldDrink };

@@ -1,0 +1,226 @@
+import type { ShapeHint } from '@core/recipe/picture-forms';
+
+import { blend } from '../../canvas/color';
+import type { LookName } from '../../looks';
+import { HUES } from '../hues';
+import { packed, scatter, shrunk } from '../layouts';
+import type { FormPlan } from '../plating';
+import { CREAM, FLESH, LEAFY, MELTING_CHEESE, PULSES, SAUCY, TOMATO } from '../queries';
+import { boiledEggs, citrus, crown, dust, garnish, mixIn, oilDrops, syrup, visible } from '../toppings';
+
+const salad: FormPlan = (plating) => {
+  const { pantry, random, brief } = plating;
+  const well = plating.serve('bowl', 'coupe', 'coupe');
+  const leaves = pantry.find(LEAFY);
+  const herb = pantry.all('parsley cilantro').find(({ grams }) => grams >= 100);
+  const chief = visible(plating, ['meat', 'piece', 'small'], 'raw')[0];
+  const starch = pantry.all('@pasta rice couscous quinoa').find(({ grams }) => grams >= 150);
+  const base = leaves ?? herb ?? chief?.ingredient ?? pantry.body();
+  const area = plating.fill('bed', base, well, {
+    color: leaves || herb ? '#4f8028' : (chief?.foodLook.color ?? base.color),
+  });
+  const isMinced = herb !== undefined && !leaves;
+  if (leaves)
+    plating.add('lettuce', leaves, packed(random, area, 26, 96), { color: blend(leaves.color, '#6fae34', 0.5) });
+  if (isMinced)
+    plating.add('fleck', herb, scatter(random, area, { count: 3200, size: 14, gap: 0 }), { color: '#4f8a26' });
+  if (starch?.kind === 'pasta')
+    plating.add('fusilli', starch, scatter(random, area, { count: 130, size: 50, gap: 0.8 }));
+  else if (starch) plating.add('grains', starch, [area], { gauge: 4.5 });
+  const cover = isMinced ? 0.3 : leaves || starch ? 0.85 : 2.4;
+  mixIn(plating, shrunk(area, 0.96), { cover, state: 'raw', scale: isMinced ? 0.5 : 1.1, except: LEAFY });
+  const dressing = pantry.find('mayonnaise yogurt tahini caesar-dressing ranch-dressing');
+  if (dressing)
+    plating.add(
+      brief.color === 'white' || brief.color === 'cream' ? 'tossed' : 'drizzle',
+      dressing,
+      [shrunk(area, 0.85)],
+      { color: '#f4ead0' },
+    );
+  boiledEggs(plating, area);
+  dust(plating, [shrunk(area, 0.25)], 'sumac');
+  garnish(plating, area, { amount: 1.4 });
+  if (isMinced) citrus(plating, area);
+  crown(plating, area, 52);
+  plating.cutlery = 'fork';
+};
+
+const fruit: FormPlan = (plating) => {
+  const well = plating.serve('bowl', 'coupe');
+  const area = plating.fill('liquid', plating.pantry.body('@fruit @dried-fruit'), well, {
+    color: plating.hue('sweet', 'orange'),
+    rise: 0.3,
+  });
+  mixIn(plating, area, { cover: 1.9, scale: 1.25 });
+  syrup(plating, area);
+  garnish(plating, area);
+  crown(plating, area);
+  plating.cutlery = 'spoon';
+};
+
+const pickles: FormPlan = (plating) => {
+  const { pantry, random } = plating;
+  const well = plating.serve('bowl', 'claypot');
+  const color = plating.hue('sauce', 'yellow');
+  const area = plating.fill('liquid', pantry.body('@liquid'), well, { color, rise: 0.2 });
+  const chief = pantry.body('@vegetable @fruit @pickle');
+  if (pantry.find('lemon lime') === chief)
+    plating.add('wedge', chief, scatter(random, area, { count: 36, size: 84, gap: 0.9 }));
+  else if (/onion|garlic|chili/.test(chief.id))
+    plating.add(
+      chief.id.includes('chili') ? 'pod' : 'olive',
+      chief,
+      scatter(random, area, { count: 50, size: 66, gap: 1 }),
+      { coat: color },
+    );
+  else if (chief.id === 'turnip')
+    plating.add('baton', chief, scatter(random, area, { count: 90, size: 110, gap: 0.3 }), {
+      color: plating.hue('sweet', 'pink'),
+    });
+  else mixIn(plating, area, { cover: 2, scale: 1.25, state: chief.id === 'carrot' ? 'cooked' : 'raw' });
+  garnish(plating, area);
+  plating.cutlery = 'fork';
+};
+
+/** Pieces cooked together with little sauce. */
+const saute: FormPlan = (plating) => {
+  const { pantry, random, brief } = plating;
+  const well =
+    brief.form === 'saute'
+      ? plating.serve('skillet', 'coupe', 'karahi', 'plate')
+      : plating.serve('coupe', 'oval', 'skillet', 'claypot');
+  const color = plating.hue('sauce');
+  const chief = visible(plating, ['meat', 'piece', 'small'])[0];
+  const area = plating.fill('bed', chief?.ingredient ?? pantry.body(), well, { color, rise: 0.7 });
+  const onion = pantry.find('onion');
+  if (onion)
+    plating.add('sliver', onion, scatter(random, area, { count: 130, size: 44, gap: 0 }), {
+      color: blend('#e8c078', color, 0.35),
+    });
+  const shaped = brief.shape === 'finger' && pantry.find(FLESH);
+  if (shaped)
+    plating.add('morsel', shaped, scatter(random, area, { count: 26, size: 80, gap: 0.9 }), {
+      shape: 'finger',
+      finish: 'seared',
+      color: '#a85a30',
+      coat: color,
+    });
+  const except = shaped ? FLESH : undefined;
+  mixIn(plating, shrunk(area, 0.97), { cover: shaped ? 0.2 : 0.7, coat: color, scale: 1.1, except });
+  if (!shaped) mixIn(plating, shrunk(area, 0.9), { cover: 0.7, coat: blend(color, '#d89a48', 0.25), scale: 1.1 });
+  garnish(plating, area, { amount: 1.2 });
+  citrus(plating, area, 1);
+  crown(plating, area, 52);
+  plating.cutlery = 'fork';
+};
+
+const FRIED_CUTS: Partial<Record<ShapeHint, LookName>> = {
+  boat: 'segment',
+  crescent: 'segment',
+  square: 'chunk',
+  ball: 'chunk',
+  disc: 'shard',
+  ring: 'ring',
+};
+
+const fries: FormPlan = (plating) => {
+  const { pantry, random, brief } = plating;
+  const well = plating.serve('plate', 'basket', 'oval', 'skillet');
+  const body = pantry.body('potato sweet-potato frozen-fries', '@vegetable');
+  const color = plating.hue('crust', 'yellow');
+  const look = FRIED_CUTS[brief.shape ?? 'finger'] ?? 'baton';
+  const size = look === 'baton' || look === 'segment' ? 112 : 56;
+  for (const to of [0.8, 0.72, 0.55]) {
+    plating.add(
+      look,
+      body,
+      scatter(random, well, { count: 36, size, to: size > 100 ? to : to + 0.15, gap: size > 100 ? 0.45 : 1.2 }),
+      { color, finish: 'fried' },
+    );
+  }
+  const cheese = pantry.find(MELTING_CHEESE);
+  if (cheese) plating.add('melt', cheese, [shrunk(well, 0.55)], { rise: 0.7 });
+  garnish(plating, well);
+};
+
+const fatteh: FormPlan = (plating) => {
+  const { pantry, random } = plating;
+  const well = plating.serve('coupe', 'bowl', 'claypot');
+  const bread = pantry.body('@bread', '@flour @dough');
+  const area = plating.fill('bed', bread, well, { color: '#d9a862', rise: 0.6 });
+  const topping = pantry.find('yogurt labneh tahini', 'rice');
+  const color = topping ? '#e8bc72' : blend(plating.hue('crust'), '#e8bc72', 0.45);
+  plating.add('shard', bread, scatter(random, area, { count: 150, size: 48, gap: 0.75, from: topping ? 0.6 : 0 }), {
+    color,
+  });
+  if (topping?.kind === 'grain')
+    plating.add('grains', topping, [{ ...shrunk(area, 0.8), z: well.level + 36 }], {
+      color: HUES.grain.white,
+      gauge: 8,
+      rise: 0.7,
+    });
+  else if (topping)
+    plating.add('dollop', topping, [shrunk(area, 0.78)], { color: '#f7f0de', finish: 'smooth', rise: 0.29 });
+  const tomato = topping?.kind === 'grain' && pantry.find(TOMATO);
+  if (tomato) plating.add('dollop', tomato, [shrunk(area, 0.46)], { color: HUES.sauce.red, rise: 0.4 });
+  if (topping && !tomato) oilDrops(plating, shrunk(area, 0.8));
+  mixIn(plating, shrunk(area, 0.55), {
+    cover: 0.62,
+    only: `${FLESH} ${PULSES} eggplant @fruit @dried-fruit`,
+    scale: 1.1,
+  });
+  syrup(plating, area);
+  garnish(plating, shrunk(area, 0.8), { amount: 1.6 });
+  crown(plating, area, 48);
+  plating.cutlery = 'spoon';
+};
+
+const eggs: FormPlan = (plating) => {
+  const { pantry, random, brief } = plating;
+  const egg = pantry.find('@egg');
+  if (!egg) return saute(plating);
+  const well = plating.serve('skillet', 'skillet', 'claypot', 'coupe');
+  const isScrambled = ['yellow', 'orange', 'golden'].includes(brief.color ?? '') && !brief.shape;
+  const sauce = pantry.find(SAUCY, PULSES, LEAFY);
+  if (isScrambled) {
+    const color = blend(plating.hue('grain'), '#f8d25c', 0.5);
+    const area = plating.fill('bed', egg, well, { color, rise: 0.6 });
+    for (const size of [44, 28])
+      plating.add('curd', egg, scatter(random, area, { count: 150, size, gap: 0.9 }), { color });
+    mixIn(plating, shrunk(area, 0.9), { cover: 0.22, scale: 0.75 });
+  } else {
+    const color = sauce ? plating.hue('sauce') : '#e9c268';
+    const area = plating.fill(sauce ? 'sauce' : 'liquid', sauce ?? egg, well, { color });
+    const isBoiled = brief.shape === 'oval' || brief.shape === 'ball' || egg.id === 'boiled-egg';
+    const spots = packed(random, shrunk(area, 0.88), isBoiled ? 7 : random.pick([3, 4, 5]), isBoiled ? 92 : 118);
+    mixIn(plating, area, { cover: 0.4, coat: color, scale: 0.8, avoid: spots, except: '@egg' });
+    plating.add(isBoiled ? 'boiledEgg' : 'friedEgg', egg, spots);
+  }
+  const cream = pantry.findLast(CREAM);
+  if (cream) plating.add('drizzle', cream, [shrunk(well, 0.7)]);
+  garnish(plating, well, { amount: 1.2 });
+  plating.cutlery = 'fork';
+};
+
+const omelette: FormPlan = (plating) => {
+  const well = plating.serve('skillet', 'plate', 'board');
+  const isFolded = plating.brief.shape === 'crescent' || plating.brief.shape === 'finger';
+  const color = blend(plating.hue('crust', 'yellow'), '#f3c850', 0.5);
+  const body = plating.pantry.body('@egg');
+  const area = { ...shrunk(well, 0.98), z: well.z + 6 };
+  plating.add(
+    'morsel',
+    body,
+    [area],
+    isFolded
+      ? { color, shape: 'crescent', finish: 'griddled', rise: 0.6 }
+      : { color, finish: 'griddled', trim: 'sliced', rise: 0.3 },
+  );
+  const top = shrunk(well, isFolded ? 0.4 : 0.88);
+  mixIn(plating, top, { cover: 0.18, scale: 0.6, coat: color, except: '@egg' });
+  garnish(plating, top, { amount: 2 });
+  crown(plating, well);
+  plating.cutlery = 'fork';
+};
+
+export const HEAPS = { salad, fruit, pickles, saute, vegetables: saute, fries, fatteh, eggs, omelette };

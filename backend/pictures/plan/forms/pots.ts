@@ -1,0 +1,233 @@
+import { blend, brightness } from '../../canvas/color';
+import type { Spot } from '../../scene';
+import { HUES } from '../hues';
+import { packed, ring, scatter, shrunk, within } from '../layouts';
+import { matches } from '../pantry';
+import { swatch, type FormPlan, type Plating, type Well } from '../plating';
+import { CREAM, DOUGH, FLESH, PULSES, SAUCY, SYRUP } from '../queries';
+import {
+  addPieces,
+  boiledEggs,
+  citrus,
+  crown,
+  dust,
+  garnish,
+  joints,
+  mixIn,
+  oilDrops,
+  syrup,
+  visible,
+} from '../toppings';
+import { strandSize } from './grains';
+
+/** Meatballs, kibbeh or dumplings, where the recipe gives its pieces a shape. Returns where they lie. */
+function shapedPieces(plating: Plating, area: Spot, coat: string, count: number): Spot[] {
+  const { shape } = plating.brief;
+  const food = plating.pantry.find('@minced-meat', `bulgur ${DOUGH}`, FLESH, '@cheese @vegetable');
+  if (!shape || shape === 'threads' || !food) return [];
+  const isMeat = matches(food, `${FLESH} bulgur`);
+  const spots = packed(plating.random, shrunk(area, 0.86), count, shape === 'ball' ? 56 : 84);
+  plating.add('morsel', food, spots, {
+    shape,
+    coat,
+    finish: isMeat ? 'seared' : 'smooth',
+    color: isMeat ? '#a5663a' : '#ecd29a',
+  });
+  return spots.map((spot) => ({ ...spot, size: spot.size * 1.3 }));
+}
+
+function creamSwirl(plating: Plating, area: Spot, color: string): void {
+  const cream = plating.pantry.find(CREAM);
+  if (cream && brightness(color) < 0.8) plating.add('swirl', cream, [shrunk(area, 0.72)], { color: '#faeed2' });
+}
+
+function braise(plating: Plating, well: Well, cover: number): void {
+  const color = plating.hue('sauce');
+  const area = plating.fill(brightness(color) > 0.8 ? 'liquid' : 'sauce', plating.pantry.body(SAUCY, '@liquid'), well, {
+    color,
+  });
+  if (plating.brief.form === 'curry') creamSwirl(plating, area, color);
+  const shaped = shapedPieces(plating, area, color, 12);
+  const placed = shaped.length > 0 ? shaped : joints(plating, area, blend(HUES.meat.golden, color, 0.2), color);
+  const isTagine = plating.brief.form === 'tagine';
+  mixIn(plating, shrunk(area, 0.95), {
+    cover,
+    coat: color,
+    avoid: placed,
+    scale: isTagine ? 1.35 : 1.15,
+    except: placed.length > 0 ? FLESH : undefined,
+  });
+  if (shaped.length === 0 && !plating.pantry.find('@minced-meat')) boiledEggs(plating, area, placed);
+  garnish(plating, area, { except: '@cheese' });
+  crown(plating, area, 54);
+  plating.cutlery = 'spoon';
+}
+
+const soup: FormPlan = (plating) => {
+  const well = plating.serve('bowl');
+  const color = plating.hue('sauce');
+  const area = plating.fill('liquid', plating.pantry.body(PULSES, '@vegetable', '@liquid'), well, { color });
+  const grain = plating.pantry.find('@grain orzo red-lentil', '@pasta');
+  if (grain) {
+    const isThread = matches(grain, 'vermicelli noodle');
+    const spots = scatter(plating.random, area, { count: isThread ? 200 : 420, size: isThread ? 24 : 9, gap: 0 });
+    plating.add(isThread ? 'shred' : 'bean', grain, spots, { color: blend(color, '#f3dfae', 0.5), coat: color });
+  }
+  const leaves = plating.pantry.find('molokhia');
+  if (leaves)
+    plating.add('fleck', leaves, scatter(plating.random, area, { count: 1500, size: 7, gap: 0 }), {
+      color: '#3c5a1a',
+      coat: color,
+    });
+  oilDrops(plating, area, plating.brief.color === 'green' ? '#a89a20' : blend(color, '#d8800e', 0.6));
+  creamSwirl(plating, area, color);
+  const shaped = shapedPieces(plating, shrunk(area, 0.9), color, 8);
+  const blended = plating.pantry.find('red-lentil pumpkin') && !plating.pantry.find(FLESH);
+  if (!blended) mixIn(plating, shrunk(area, 0.9), { cover: 0.34, coat: color, scale: 0.8, avoid: shaped });
+  dust(plating, [shrunk(area, 0.3)]);
+  garnish(plating, shrunk(area, 0.75), { amount: 1.4 });
+  citrus(plating, shrunk(area, 0.8), 1);
+  crown(plating, area, 50);
+  plating.cutlery = 'spoon';
+};
+
+const noodleSoup: FormPlan = (plating) => {
+  const { pantry, random } = plating;
+  const well = plating.serve('bowl');
+  const color = plating.hue('sauce', 'golden');
+  const area = plating.fill('liquid', pantry.body('@liquid @prepared'), well, { color, rise: 0.3 });
+  oilDrops(plating, area, blend(color, '#d8800e', 0.6));
+  const noodle = pantry.body('@pasta', DOUGH);
+  plating.add('strands', noodle, [{ ...shrunk(area, 0.84), z: well.level - 2 }], {
+    color: blend('#f5dc9c', color, 0.15),
+    gauge: strandSize(noodle),
+    rise: 0.42,
+  });
+  // Toppings are set around the bowl in separate heaps.
+  const toppings = visible(plating, ['meat', 'piece', 'small']).slice(0, 4);
+  const heaps = ring(random, area, 5, 0.56, 135);
+  toppings.forEach((food, index) => {
+    const size = food.foodLook.size * 0.95;
+    addPieces(
+      plating,
+      food,
+      scatter(random, heaps[index]!, { count: Math.min(40, (135 / size) ** 2), size, gap: 0.9 }),
+    );
+  });
+  const egg = plating.brief.cuisine === 'asian' ? pantry.find('egg') : undefined;
+  if (egg) plating.add('boiledEgg', egg, [within(heaps[4]!, 0, -0.36, 72), within(heaps[4]!, 0, 0.42, 72, 0.3)]);
+  garnish(plating, shrunk(area, 0.6), { amount: 2.4 });
+  crown(plating, area, 50);
+  plating.cutlery = 'fork';
+};
+
+const beans: FormPlan = (plating) => {
+  const well = plating.serve('bowl', 'claypot', 'coupe', 'stonepot');
+  const color = plating.hue('sauce', 'brown');
+  const area = plating.fill('sauce', plating.pantry.body(PULSES), well, { color });
+  mixIn(plating, area, { cover: 1.25, coat: color, only: `${PULSES} green-pea fresh-fava` });
+  oilDrops(plating, area);
+  mixIn(plating, shrunk(area, 0.6), { cover: 0.25, except: `${PULSES} green-pea fresh-fava`, scale: 0.7 });
+  garnish(plating, shrunk(area, 0.7), { amount: 2 });
+  citrus(plating, area, 1);
+  crown(plating, area);
+  plating.cutlery = 'spoon';
+};
+
+const porridge: FormPlan = (plating) => {
+  const { pantry, brief } = plating;
+  const well = plating.serve('bowl', 'coupe', 'claypot');
+  const body = pantry.body('@grain @pasta', DOUGH);
+  const color = plating.hue('grain', 'cream');
+  const isDome = brief.shape === 'dome';
+  const broth = isDome ? pantry.find(FLESH, SYRUP, SAUCY) : undefined;
+  const area = plating.fill('liquid', broth ?? body, well, broth ? { color: HUES.sauce.golden } : { color, rise: 2.4 });
+  if (isDome)
+    plating.add('morsel', body, [{ ...area, size: area.size * 0.72 }], {
+      color,
+      shape: 'dome',
+      finish: 'smooth',
+      rise: 0.7,
+    });
+  else if (body.kind === 'pasta') plating.add('strands', body, [area], { color, gauge: 3.2, rise: 0.3 });
+  else if (body.kind === 'grain')
+    plating.add('bean', body, scatter(plating.random, area, { count: 1100, size: 9, gap: 0 }), { color, coat: color });
+  const fat = pantry.find('ghee butter olive-oil');
+  if (fat) plating.add('pool', fat, [shrunk(area, 0.24)], { color: '#e6ae24' });
+  syrup(plating, area);
+  dust(
+    plating,
+    ring(plating.random, area, 6, 0.62, 24).map((spot) => ({ ...spot, stretch: 3.6 })),
+    'cinnamon cumin',
+  );
+  mixIn(plating, shrunk(area, 0.5), { cover: 0.5, scale: 0.8, only: `${FLESH} @fruit @dried-fruit` });
+  garnish(plating, shrunk(area, 0.7), { amount: 1.5 });
+  plating.cutlery = 'spoon';
+};
+
+const dip: FormPlan = (plating) => {
+  const { pantry, random } = plating;
+  const well = plating.serve('coupe', 'bowl', 'claypot');
+  const body = pantry.body(`${PULSES} @vegetable @dairy @cheese`);
+  const oil = pantry.find('olive-oil', 'ghee');
+  const color = blend(plating.hue('sauce', 'cream'), '#ecd9b0', plating.brief.color === 'red' ? 0.08 : 0.36);
+  const area = plating.fill('dip', body, well, {
+    color,
+    extras: oil ? [swatch(oil)] : [],
+    rise: body.kind === 'vegetable' ? 2.4 : 1,
+  });
+  dust(
+    plating,
+    ring(random, area, random.pick([3, 4, 5]), 0.72, 30, Math.PI / 2).map((spot) => ({ ...spot, stretch: 3 })),
+  );
+  mixIn(plating, shrunk(area, 0.3), { cover: 1, only: `chickpea olive tomato cucumber ${FLESH}`, scale: 0.55 });
+  garnish(plating, shrunk(area, 0.75), { amount: 1.2 });
+  crown(plating, within(area, 0.14, -0.16, 60), 46);
+};
+
+const sauce: FormPlan = (plating) => {
+  const well = plating.serve('bowl', 'bowl', 'stonepot');
+  const body = plating.pantry.body();
+  const color = plating.hue('sauce');
+  const isPowder = plating.pantry.ingredients.every((ingredient) => matches(ingredient, '@spice @salt @seed @nut'));
+  if (isPowder) plating.fill('grains', body, well, { color: blend(color, '#8a5a28', 0.35), gauge: 2.8, rise: 1.5 });
+  else if (body.kind === 'vegetable' && brightness(color) < 0.75) plating.fill('sauce', body, well, { color });
+  else plating.fill('dip', body, well, { color, rise: 0.4 });
+  if (!isPowder) mixIn(plating, well, { cover: 0.14, only: 'tomato', coat: color });
+  garnish(plating, well, { amount: 1.5 });
+  crown(plating, well);
+  plating.cutlery = 'spoon';
+};
+
+const meatballs: FormPlan = (plating) => {
+  const { pantry, brief } = plating;
+  const well = plating.serve('skillet', 'coupe', 'claypot', 'casserole');
+  const color = plating.hue('sauce');
+  const area = plating.fill('sauce', pantry.body(SAUCY, '@liquid'), well, { color });
+  const shape = brief.shape ?? 'ball';
+  const spots = packed(plating.random, shrunk(area, 0.92), shape === 'ball' ? 15 : 13, shape === 'ball' ? 68 : 100);
+  plating.add('morsel', pantry.body('@minced-meat', FLESH), spots, {
+    shape,
+    finish: 'seared',
+    color: '#a8683a',
+    coat: color,
+  });
+  mixIn(plating, area, { cover: 0.2, coat: color, avoid: spots, except: FLESH });
+  garnish(plating, area);
+  crown(plating, area, 50);
+  plating.cutlery = 'fork';
+};
+
+export const POTS = {
+  stew: (plating) => braise(plating, plating.serve('casserole', 'bowl', 'claypot', 'stonepot', 'coupe'), 0.8),
+  curry: (plating) => braise(plating, plating.serve('karahi', 'karahi', 'bowl', 'skillet'), 0.62),
+  tagine: (plating) =>
+    braise(plating, plating.serve(plating.brief.cuisine === 'moroccan' ? 'tagine' : 'claypot'), 0.95),
+  soup,
+  'noodle-soup': noodleSoup,
+  beans,
+  porridge,
+  dip,
+  sauce,
+  meatballs,
+} satisfies Record<string, FormPlan>;

@@ -1,0 +1,93 @@
+import type { ColorHint } from '@core/recipe/picture-forms';
+
+import type { Pantry, Query } from './pantry';
+import { CREAM, TOMATO } from './queries';
+
+type Hues = Record<ColorHint, string>;
+
+/** One colour word is a different paint on each kind of food: red rice is far paler than red sauce. */
+export const HUES = {
+  sauce: {
+    white: '#f3ecda',
+    cream: '#e9d3a2',
+    yellow: '#e6b033',
+    golden: '#d6993a',
+    orange: '#d9751f',
+    red: '#bf3f16',
+    pink: '#e08a66',
+    purple: '#74283a',
+    green: '#4d6b22',
+    brown: '#8f5222',
+    dark: '#582c16',
+  },
+  grain: {
+    white: '#f7f0de',
+    cream: '#efdcb0',
+    yellow: '#f0bf48',
+    golden: '#e3b262',
+    orange: '#e8973a',
+    red: '#d6682e',
+    pink: '#e3a08c',
+    purple: '#86465c',
+    green: '#a3a45a',
+    brown: '#b98548',
+    dark: '#57402e',
+  },
+  crust: {
+    white: '#f4e9d0',
+    cream: '#efd7a2',
+    yellow: '#efc255',
+    golden: '#e5ac52',
+    orange: '#e88f2e',
+    red: '#cc5a26',
+    pink: '#e9a0a0',
+    purple: '#8a4560',
+    green: '#7c8a38',
+    brown: '#b2742f',
+    dark: '#5e3620',
+  },
+  meat: {
+    white: '#ead3a4',
+    cream: '#e3c088',
+    yellow: '#e2ab3e',
+    golden: '#dd9d42',
+    orange: '#dd8630',
+    red: '#cb5c26',
+    pink: '#dd8a6a',
+    purple: '#7c3a30',
+    green: '#a39a42',
+    brown: '#ad6a32',
+    dark: '#7a4222',
+  },
+  sweet: {
+    white: '#f8f2e4',
+    cream: '#ecd5a8',
+    yellow: '#f5cb4a',
+    golden: '#dd9f3c',
+    orange: '#f0942a',
+    red: '#b8202e',
+    pink: '#f0a3ae',
+    purple: '#6e2350',
+    green: '#a3bf5e',
+    brown: '#96592c',
+    dark: '#48241a',
+  },
+} satisfies Record<string, Hues>;
+
+export type Palette = keyof typeof HUES;
+
+/** The foods that colour a whole pot, strongest first. */
+const DYES: [Query, ColorHint][] = [
+  ['squid-ink cocoa dark-chocolate', 'dark'],
+  ['beet', 'purple'],
+  ['molokhia pesto green-curry-paste', 'green'],
+  [`${TOMATO} gochujang red-curry-paste`, 'red'],
+  ['turmeric saffron curry-powder', 'yellow'],
+  ['soy-sauce tamarind', 'brown'],
+  [`${CREAM} milk tahini`, 'cream'],
+];
+
+/** The colour that a dish's ingredients suggest, for recipes that name none. */
+export function likelyHue(pantry: Pantry): ColorHint | undefined {
+  return DYES.find(([query]) => pantry.find(query))?.[1];
+}

@@ -1,0 +1,121 @@
+import type { ColorHint, PictureBrief } from '@core/recipe/picture-forms';
+
+import { blend, brightness } from '../canvas/color';
+import type { LookName } from '../looks';
+import { hashText, Random } from '../random';
+import type { Glaze, Part, Spot, Styling, Swatch, Utensil, Vessel, View } from '../scene';
+import { FILL, FLOOR, VESSEL_SHAPES, type VesselName } from '../table/vessel-shapes';
+import { tableStyle, type TableStyle } from './cuisines';
+import { HUES, likelyHue, type Palette } from './hues';
+import { Pantry, type Ingredient } from './pantry';
+
+/** Lays out one form of dish. */
+export type FormPlan = (plating: Plating) => void;
+
+/** The part of a vessel that holds food. `z` is its floor, and `level` is where a liquid stands in it. */
+export interface Well extends Spot {
+  z: number;
+  level: number;
+}
+
+const REGIONAL_VESSELS: Partial<Record<VesselName, string[]>> = {
+  tray: ['yemeni', 'saudi', 'egyptian', 'levantine', 'moroccan', 'indian'],
+  stonepot: ['yemeni', 'asian'],
+  claypot: ['yemeni', 'saudi', 'egyptian', 'levantine', 'moroccan', 'indian'],
+  karahi: ['indian'],
+};
+
+export function swatch(ingredient: Ingredient, color = ingredient.color): Swatch {
+  return { food: ingredient.id, color };
+}
+
+/** A scene being planned: what the forms add to. */
+export class Plating {
+  readonly pantry: Pantry;
+  readonly random: Random;
+  readonly style: TableStyle;
+  /** The side of the table, -1 or 1, that has the cloth, the cutlery and any long handle. */
+  readonly side: number;
+  readonly vessels: Vessel[] = [];
+  readonly utensils: Utensil[] = [];
+  readonly parts: Part[] = [];
+  view: View = 'above';
+  /** What it is eaten with. */
+  cutlery: Utensil['name'] | undefined;
+
+  constructor(readonly brief: PictureBrief) {
+    this.pantry = new Pantry(brief.foods);
+    this.random = new Random(hashText(brief.recipeId));
+    this.style = tableStyle(brief.cuisine);
+    this.side = this.random.pick([-1, 1]);
+  }
+
+  /** The dish's colour: as the recipe names it, or as given, or as its ingredients suggest. No two dishes match. */
+  hue(palette: Palette, usual?: ColorHint): string {
+    const hint = this.brief.color ?? usual ?? likelyHue(this.pantry) ?? 'golden';
+    const drift = (hashText(this.brief.recipeId) % 100) / 700;
+    return blend(HUES[palette][hint], HUES[palette].golden, hint === 'white' ? drift / 4 : drift);
+  }
+
+  /** Sets the main vessel: one of these that the cuisine uses. */
+  serve(...choices: VesselName[]): Well {
+    const suitable = choices.filter((name) => REGIONAL_VESSELS[name]?.includes(this.brief.cuisine) ?? true);
+    const name = this.random.pick(suitable.length > 0 ? suitable : choices);
+    const { size, stretch, handle } = VESSEL_SHAPES[name];
+    const slant = handle === 'long' ? 0.55 : handle === 'ears' && !stretch ? 0.5 : this.random.between(0.03, 0.12);
+    const turn = this.side > 0 ? slant : Math.PI - slant;
+    const x = 600 - this.side * (stretch ? 0 : this.random.between(0, 22));
+    return this.place(name, { x, y: this.view === 'above' ? 450 : 735, size, turn });
+  }
+
+  place(name: VesselName, at: Spot): Well {
+    const { stretch, boxy, well, depth, size } = VESSEL_SHAPES[name];
+    const spot = { ...at, stretch, boxy };
+    this.vessels.push({ name, spot, glaze: this.glazeFor(name) });
+    const longer = boxy && stretch ? (stretch - 1 + well) / well : stretch;
+    return {
+      ...spot,
+      stretch: longer,
+      size: at.size * well,
+      z: FLOOR,
+      level: FLOOR + (depth * FILL * at.size) / size - 4,
+    };
+  }
+
+  add(look: LookName, ingredient: Ingredient, spots: Spot[], styling: Styling & { color?: string } = {}): void {
+    if (spots.length > 0)
+      this.parts.push({ ...styling, look, food: ingredient.id, color: styling.color ?? ingredient.color, spots });
+  }
+
+  /** Fills a well to its level, and returns the surface. */
+  fill(look: LookName, ingredient: Ingredient, well: Well, styling: Styling & { color?: string }): Spot {
+    const { level, ...area } = well;
+    this.add(look, ingredient, [{ ...area, z: level }], styling);
+    return { ...area, z: level };
+  }
+
+  /** Whether a food is already in the picture as itself. */
+  shows(ingredient: Ingredient): boolean {
+    return this.parts.some((part) => part.food === ingredient.id);
+  }
+
+  private glazeFor(name: VesselName): Glaze {
+    const { colors, material } = VESSEL_SHAPES[name];
+    // White food is lost on a white plate.
+    const pale = this.brief.color === 'white';
+    const darker = this.style.glazes.filter(({ body }) => brightness(body) < 0.75);
+    const glaze = this.random.pick(pale ? darker : this.style.glazes);
+    if (!colors) return name === 'baker' || name === 'oblong' ? { ...glaze, pattern: 'line' } : glaze;
+    const body = this.random.pick(colors);
+    if (material === 'wicker') return { ...glaze, body, ink: this.random.pick(['#9a3324', '#2c5f56']) };
+    const ornate = name === 'tray' || name === 'tagine';
+    const pattern = ornate ? this.random.pick(['fez', 'chevrons', 'petals', 'waves'] as const) : 'plain';
+    return {
+      body,
+      pattern,
+      ink: '#3a2012',
+      accent: this.random.pick(['#ecd9ac', '#2c6a58']),
+      rim: blend(body, '#2a1a10', 0.35),
+    };
+  }
+}

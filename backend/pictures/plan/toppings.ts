@@ -1,0 +1,209 @@
+import type { Spot } from '../scene';
+import { lookOf, type FoodLook, type Role } from './food-looks';
+import { packed, scatter, shrunk, within } from './layouts';
+import { matches, type Ingredient, type Query } from './pantry';
+import type { Plating } from './plating';
+import { CITRUS, SYRUP } from './queries';
+
+const MOST_PIECES = 900;
+
+export interface Mix {
+  /** How many times over the pieces cover the area. */
+  cover: number;
+  roles?: Role[];
+  state?: 'raw' | 'cooked';
+  coat?: string;
+  /** Multiplies the size of the larger pieces. */
+  scale?: number;
+  avoid?: readonly Spot[];
+  only?: Query;
+  except?: Query;
+}
+
+interface Visible {
+  ingredient: Ingredient;
+  foodLook: FoodLook;
+}
+
+/** The recipe's foods that show as loose pieces in one of these roles, heaviest first. */
+export function visible(plating: Plating, roles: Role[], state: 'raw' | 'cooked' = 'cooked'): Visible[] {
+  return plating.pantry.ingredients.flatMap((ingredient) => {
+    const foodLook = lookOf(ingredient, state);
+    return foodLook && roles.includes(foodLook.role) ? [{ ingredient, foodLook }] : [];
+  });
+}
+
+export function addPieces(plating: Plating, { ingredient, foodLook }: Visible, spots: Spot[], coat?: string): void {
+  const { role: _role, size: _size, look, ...styling } = foodLook;
+  plating.add(look, ingredient, spots, { ...styling, coat });
+}
+
+/** Strews the recipe's meat, vegetables and pulses over an area, each in proportion to its weight. */
+export function mixIn(plating: Plating, area: Spot, mix: Mix): void {
+  const { cover, roles = ['meat', 'piece', 'small'], state, coat, scale = 1, avoid, only, except } = mix;
+  const foods = visible(plating, roles, state)
+    .filter(({ ingredient }) => (!only || matches(ingredient, only)) && !(except && matches(ingredient, except)))
+    .slice(0, 7);
+  // Tomato cooks down, so little of its weight is left as pieces.
+  const weight = ({ ingredient, foodLook }: Visible): number =>
+    (ingredient.grams + 5) ** 0.75 *
+    (state !== 'raw' && foodLook.role === 'small' && matches(ingredient, 'tomato') ? 0.12 : 1);
+  const total = Math.max(
+    foods.reduce((sum, food) => sum + weight(food), 0),
+    coat ? 70 : 1,
+  );
+  const room = area.size ** 2 * (area.stretch ?? 1) * cover;
+  const rounds = Math.ceil(cover * 1.4);
+  const taken = [...(avoid ?? [])];
+  const order: Role[] = coat ? ['meat', 'piece', 'small'] : ['piece', 'small', 'meat'];
+  const layered = order.flatMap((role) => foods.filter(({ foodLook }) => foodLook.role === role));
+  for (let round = 0; round < rounds; round++) {
+    for (const food of layered) {
+      const size = food.foodLook.size * (food.foodLook.size > 25 ? scale : 1);
+      const count = Math.min(MOST_PIECES, Math.ceil((room * weight(food)) / total / size ** 2)) / rounds;
+      const spots = scatter(plating.random, area, { count, size, to: 1 - round * 0.08, avoid: coat ? taken : avoid });
+      if (size > 25) taken.push(...spots);
+      addPieces(plating, food, spots, coat);
+    }
+  }
+}
+
+export interface Garnishing {
+  /** 1 is a usual sprinkling. */
+  amount?: number;
+  only?: Query;
+  except?: Query;
+  from?: number;
+}
+
+/** Sprinkles the recipe's herbs, nuts and seeds, those that go in last before the others. */
+export function garnish(plating: Plating, area: Spot, { amount = 1, only, except, from }: Garnishing = {}): void {
+  const foods = visible(plating, ['garnish'])
+    .filter(({ ingredient }) => (!only || matches(ingredient, only)) && !(except && matches(ingredient, except)))
+    .sort((first, second) => Number(second.ingredient.last) - Number(first.ingredient.last))
+    .slice(0, 4);
+  const room = (area.size / 350) ** 2 * (area.stretch ?? 1) * amount;
+  for (const food of foods) {
+    const { size, look } = food.foodLook;
+    const usual =
+      look === 'leaf' ? 5 : look === 'ring' ? 170 / size : look === 'shred' ? 2200 / size : 4200 / size ** 1.8;
+    const count = Math.ceil((usual * room) / Math.sqrt(Math.max(1, foods.length - 1)));
+    addPieces(
+      plating,
+      food,
+      scatter(plating.random, area, { count, size, from, to: 0.9, gap: look === 'shred' ? 0 : 1.3 }),
+    );
+  }
+}
+
+/** A sprig of the recipe's fresh herb. */
+export function crown(plating: Plating, at: Spot, size = 62): void {
+  const herb = plating.pantry.find('basil mint', 'parsley cilantro');
+  if (!herb) return;
+  const broad = matches(herb, 'basil mint');
+  const spot = within(at, plating.random.jitter(0.08), plating.random.jitter(0.08), size, plating.random.angle());
+  const spots = broad ? [{ ...spot, size: size * 1.4 }] : [spot, { ...spot, turn: spot.turn + 2.9, size: size * 0.8 }];
+  plating.add(broad ? 'rosette' : 'sprig', herb, spots, { color: '#478424' });
+}
+
+export function citrusColor(ingredient: Ingredient): string {
+  return matches(ingredient, 'lime lime-juice')
+    ? '#8cb83a'
+    : matches(ingredient, 'orange orange-juice')
+      ? '#f5921e'
+      : '#f2cc1e';
+}
+
+/** Wedges or slices of the recipe's lemon, at the edge of the dish. */
+export function citrus(plating: Plating, area: Spot, count = 2): void {
+  const lemon = plating.pantry.find(CITRUS);
+  if (!lemon) return;
+  const start = plating.random.pick([0.75, 2.3, 3.9, 5.4]);
+  const spots = Array.from({ length: count }, (_, index) => {
+    const angle = start + index * 0.36;
+    return within(area, Math.cos(angle) * 0.8 * (area.stretch ?? 1), Math.sin(angle) * 0.8, 70, angle + 0.7);
+  });
+  plating.add(plating.random.pick(['wedge', 'citrus']), lemon, spots, { color: citrusColor(lemon) });
+}
+
+/** A pinch of a ground spice on each spot. */
+export function dust(plating: Plating, spots: Spot[], spices: Query = 'paprika sumac chili-powder zaatar cumin'): void {
+  const spice = plating.pantry.findLast(spices) ?? plating.pantry.find(spices);
+  if (spice) plating.add('dust', spice, spots);
+}
+
+/** Drops of the recipe's oil or ghee. */
+export function oilDrops(plating: Plating, area: Spot, color?: string): void {
+  const fat = plating.pantry.find('olive-oil ghee butter chili-oil sesame-oil');
+  if (!fat) return;
+  const spots = [16, 7].flatMap((size) =>
+    scatter(plating.random, area, { count: 170 / size, size, from: 0.2, to: 0.85, gap: 3 }),
+  );
+  plating.add('pool', fat, spots, { color: color ?? '#dcae22' });
+}
+
+export function syrup(plating: Plating, area: Spot): void {
+  const sweetener = plating.pantry.findLast(SYRUP);
+  if (sweetener && sweetener.id !== 'sugar-syrup')
+    plating.add('drizzle', sweetener, [{ ...shrunk(area, 0.8), turn: 0.6 }]);
+}
+
+/** A nut on each piece, or a pinch of chopped ones or seeds. */
+export function decorate(
+  plating: Plating,
+  pieces: Spot[],
+  only: Query = '@nut @seed coconut nigella sprinkles chocolate-chips',
+): void {
+  const foods = visible(plating, ['garnish']).filter(({ ingredient }) => matches(ingredient, only));
+  const food = foods.find(({ ingredient }) => ingredient.last || ingredient.id === 'pistachio') ?? foods[0];
+  if (!food) return;
+  const { size, look } = food.foodLook;
+  const spots = pieces.flatMap((piece) => {
+    if (size > 12 && piece.size < 150) return [{ ...piece, z: undefined, size: size * 1.15 }];
+    const spread = look === 'crumb' ? 0.36 : 0.62;
+    const count = Math.min(
+      260,
+      (piece.size * spread) ** 2 / size ** 2 / (look === 'crumb' ? 0.7 : size > 12 ? 6 : 3.5),
+    );
+    return scatter(plating.random, shrunk(piece, spread), { count, size: size * 0.85, gap: size > 12 ? 2 : 0 });
+  });
+  addPieces(plating, food, spots);
+}
+
+const ON_THE_BONE: Query = 'lamb-shank lamb-leg lamb-shoulder lamb-chop beef-shank';
+const BONELESS: Query =
+  'chicken-breast chicken-tender chicken-liver chicken-gizzard chicken-bones turkey-breast duck-breast';
+
+/** Sets the recipe's joints or fish on the dish and returns where they lie: nowhere if its meat is in small pieces. */
+export function joints(plating: Plating, area: Spot, color: string | undefined, coat?: string): Spot[] {
+  const { pantry, random, brief } = plating;
+  const meat = pantry.find('@poultry @meat @fish');
+  if (!meat || meat.grams < 250 || matches(meat, BONELESS) || lookOf(meat, 'cooked')?.role !== 'meat') return [];
+  const pair = (size: number): Spot[] => {
+    const axis = { ...area, turn: area.turn + random.jitter(0.7) };
+    return [within(axis, -0.04, -0.3, size, -0.1), within(axis, 0.04, 0.3, size, 3.05)];
+  };
+  let look: 'leg' | 'drumstick' | 'bird' | 'shank' | 'fillet';
+  if (meat.kind === 'fish') look = 'fillet';
+  else if (matches(meat, 'pigeon quail')) look = 'bird';
+  else if (matches(meat, 'chicken-drumstick chicken-wing')) look = 'drumstick';
+  else if (meat.kind === 'poultry' || meat.id === 'rabbit') look = random.pick(['leg', 'leg', 'drumstick']);
+  else if (matches(meat, ON_THE_BONE)) look = 'shank';
+  else return [];
+  // Boneless thighs go into curries in bite-sized pieces.
+  if (meat.id === 'chicken-thigh' && ['indian', 'asian'].includes(brief.cuisine)) return [];
+  const several = look === 'drumstick' || (look === 'leg' && random.chance(0.4));
+  const spots = several
+    ? packed(random, shrunk(area, 0.82), look === 'leg' ? 3 : 4, area.size * 0.48)
+    : pair(area.size * (look === 'bird' ? 0.42 : 0.6));
+  const usual = look === 'shank' ? '#a96634' : meat.id === 'salmon' ? '#ee9458' : '#dfa24a';
+  plating.add(look, meat, spots, { color: look === 'shank' || meat.id === 'salmon' ? usual : (color ?? usual), coat });
+  return spots.flatMap((spot) => [within(spot, -0.35, 0, spot.size * 0.7), within(spot, 0.3, 0, spot.size * 0.5)]);
+}
+
+/** Halves of egg, where the recipe has enough to be served whole and not only to bind. */
+export function boiledEggs(plating: Plating, area: Spot, avoid: Spot[] = []): void {
+  const egg = plating.pantry.all('egg').find(({ id, grams }) => id === 'egg' && grams >= 150);
+  if (egg)
+    plating.add('boiledEgg', egg, scatter(plating.random, area, { count: 4, size: 64, from: 0.45, gap: 3.4, avoid }));
+}
