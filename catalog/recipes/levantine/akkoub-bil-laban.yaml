@@ -6,12 +6,12 @@ serves: 5
 minutes: {prep: 45, cook: 115}
 picture: stew white
 steps:
-- do: نسلق اللحم في الماء مع البصل والبهار الحلو على نار هادئة 70 دقيقة.
+- do: نسلق اللحم في الماء مع البصل والبهار الحلو مغطى على نار هادئة 70 دقيقة.
   add: [lamb 600 g (مكعبات), water 1 l, onion 1, allspice 1 tsp]
   timer: 70
   skill: [simmer, skim]
   cue: يطرى اللحم.
-- do: ننزع أشواك العكوب بالمقص ونغسله، ثم نقليه في زيت الزيتون 8 دقائق.
+- do: نلبس قفازين وننزع أشواك العكوب بالمقص ونغسله، ثم نقليه في زيت الزيتون 8 دقائق.
   add: [gundelia 800 g, olive-oil 5 tbsp]
   timer: 8
   skill: [pan-fry]

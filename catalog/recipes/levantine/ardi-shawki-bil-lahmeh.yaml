@@ -19,7 +19,7 @@ steps:
   cue: تتورد قليلًا.
 - do: نذيب النشا والملح في المرق البارد وعصير الليمون ونصبّه حولها.
   add: [cornstarch 1 tbsp, salt 0.5 tsp, meat-stock 2 cup or water, lemon-juice 3 tbsp]
-- do: نغطيها بورق الألمنيوم ونخبزها على 190 درجة 30 دقيقة.
+- do: نغطيها بورق الألمنيوم ونخبزها في فرن مسخَّن إلى 190 درجة 30 دقيقة.
   add: [foil]
   timer: 30
   skill: [bake]

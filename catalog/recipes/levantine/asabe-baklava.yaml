@@ -8,12 +8,12 @@ equipment: [فرن, عود رفيع]
 picture: layered-pastry golden finger
 steps:
 - do: نطحن الكاجو خشنًا مع السكر وماء الزهر.
-  add: [cashew 250 g, sugar 3 tbsp, orange-blossom-water 2 tsp]
+  add: [cashew 250 g or sunflower-seed, sugar 3 tbsp, orange-blossom-water 2 tsp]
   skill: [blend]
-- do: ندهن رقاقة فيلو بالسمن، ونضع خطًا من الحشوة ونلفها بإحكام حول العود ثم نسحبه.
+- do: ندهن رقاقة فيلو بالسمن، ونضع خطًا من الحشوة ونلفها بإحكام حول العود ثم نسحبه، ونكرر مع بقية الرقائق.
   add: [filo 300 g, ghee 140 g or vegan-butter]
   skill: [filo]
-- do: نرصّ اللفائف ونقطّعها أصابع وندهنها بما بقي، ونخبزها على 170 درجة 25 دقيقة.
+- do: نرصّ اللفائف ونقطّعها أصابع وندهنها بما بقي، ونخبزها في فرن مسخَّن إلى 170 درجة 25 دقيقة.
   timer: 25
   skill: [bake]
   cue: تصير ذهبية فاتحة.

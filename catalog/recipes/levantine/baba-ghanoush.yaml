@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 45, wait: 15}
 equipment: [فرن]
 picture: dip brown
 steps:
-- do: نثقب الباذنجان ونشويه في فرن على 240 درجة 45 دقيقة.
+- do: نثقب الباذنجان ونشويه في فرن مسخَّن إلى 240 درجة 45 دقيقة.
   add: [eggplant 800 g]
   timer: 45
   skill: [roast]

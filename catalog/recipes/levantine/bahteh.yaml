@@ -12,8 +12,8 @@ steps:
   skill: [simmer]
   cue: يتشرب الماء.
 - do: نضيف الحليب، ونطهو على نار هادئة 35 دقيقة مع التحريك.
-  add: [milk 1.1 l]
+  add: [milk 1.1 l or oat-milk or rice-milk]
   timer: 35
   cue: يصير كثيفًا تقف فيه الملعقة.
 - do: نمدّه في صحن ونحفر وسطه للسمن، ونرشّ السكر على وجهه.
-  add: [ghee 4 tbsp, sugar 6 tbsp]
+  add: [ghee 4 tbsp or vegan-butter, sugar 6 tbsp]

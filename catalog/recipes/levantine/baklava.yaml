@@ -4,7 +4,7 @@ about: رقائق مدهونة بالسمن تُحشى بالفستق الحلب
 course: sweet
 serves: 12
 minutes: {prep: 40, cook: 55, wait: 240}
-equipment: [فرن, صينية, فرشاة]
+equipment: [فرن, صينية 33×23 سم, فرشاة]
 picture: layered-pastry golden diamond
 steps:
 - do: نغلي السكر والماء وعصير الليمون 10 دقائق، ثم نضيف ماء الزهر ونترك القطر يبرد.

@@ -8,12 +8,12 @@ equipment: [فرن, صينيتان]
 picture: tray-sweet white square
 steps:
 - do: نقص الكنافة ونفركها بالسمن، ونكبس نصفها بقوة في صينية.
-  add: [kunafa 500 g, ghee 150 g]
+  add: [kunafa 500 g, ghee 150 g or vegan-butter]
   skill: [rub-in]
 - do: نخلط الفستق بالقطر وماء الورد ونفرده، ثم نغطيه بالباقي.
-  add: [pistachio 350 g (مجروش), sugar-syrup 4 tbsp, rose-water 1 tbsp]
+  add: [pistachio 350 g or pumpkin-seed (مجروش), sugar-syrup 4 tbsp, rose-water 1 tbsp]
   skill: [layer]
-- do: نضع فوقها صينية ثقيلة، ونخبزها على 150 درجة 30 دقيقة.
+- do: نضع فوقها صينية ثقيلة، ونخبزها في فرن مسخَّن إلى 150 درجة 30 دقيقة.
   timer: 30
   skill: [bake]
   cue: تجف الخيوط وتبقى بيضاء.

@@ -8,7 +8,7 @@ picture: pudding orange
 steps:
 - do: نذيب النشا والسكر في الحليب، ونحرّكه على النار 10 دقائق.
   group: لطبقة الحليب
-  add: [cornstarch 45 g, sugar 60 g, milk 600 ml or oat-milk]
+  add: [cornstarch 45 g, sugar 60 g, milk 600 ml or oat-milk or rice-milk]
   timer: 10
   skill: [thicken]
   cue: يثخن ويغلي.

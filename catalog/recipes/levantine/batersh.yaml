@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 60, wait: 15}
 equipment: [فرن]
 picture: dip red
 steps:
-- do: نثقب الباذنجان ونشويه على 240 درجة 40 دقيقة.
+- do: نثقب الباذنجان ونشويه في فرن مسخَّن إلى 240 درجة 40 دقيقة.
   add: [eggplant 1.2 kg]
   timer: 40
   skill: [roast]

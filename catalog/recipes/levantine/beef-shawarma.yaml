@@ -15,7 +15,7 @@ steps:
   skill: [brown]
   cue: يجف ماؤه وتتحمر أطرافه.
 - do: نخفق الطحينة بعصير الليمون والماء.
-  add: [tahini 5 tbsp or yogurt, lemon-juice 3 tbsp, water 3 tbsp]
+  add: [tahini 5 tbsp or sunflower-seed-butter or yogurt 250 g, lemon-juice 3 tbsp, water 3 tbsp]
   skill: [whisk]
 - do: نلف اللحم في الخبز مع الصلصة والطماطم والبصل والبقدونس والسماق.
   add: [pita 4, tomato 2, onion 1 (شرائح), parsley 0.5, sumac 2 tsp]

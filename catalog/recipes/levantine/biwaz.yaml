@@ -4,7 +4,7 @@ about: فرشة البصل والبقدونس التي تُمد تحت الكب�
 course: salad
 serves: 4
 minutes: {prep: 10}
-picture: salad purple
+picture: salad green
 steps:
 - do: نقطّع البصل أجنحة رفيعة، ونفركه بالسماق والملح حتى يلين.
   add: [onion 2, sumac 1.5 tbsp, salt 0.5 tsp]

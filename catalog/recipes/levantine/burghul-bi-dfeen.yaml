@@ -12,11 +12,11 @@ steps:
   skill: [brown]
   cue: يتحمران.
 - do: نضيف الماء والبهارات والملح، ونطهو مغطى على نار هادئة 80 دقيقة.
-  add: [water 1.4 l, cinnamon 1 tsp, caraway 1 tsp, cumin 1 tsp, salt 2.25 tsp]
+  add: [water 1.2 l, cinnamon 1 tsp, caraway 1 tsp, cumin 1 tsp, salt 2.25 tsp]
   timer: 80
   skill: [simmer]
   cue: يطرى اللحم.
-- do: نضيف الحمص والبرغل، ونطهو مغطى 20 دقيقة.
+- do: نضيف الحمص والبرغل، ونطهو مغطى على نار هادئة 20 دقيقة.
   add: [cooked-chickpea 300 g, bulgur 400 g]
   timer: 20
   cue: يتشرب البرغل السائل كله.

@@ -11,7 +11,7 @@ steps:
   add: [chicken-thigh 800 g (بلا عظم), yogurt 4 tbsp or lemon-juice 2 tbsp, vinegar 2 tbsp, vegetable-oil 3 tbsp, garlic 4 (مهروس), shawarma-spice 1.5 tbsp, paprika 1 tsp, salt 1.25 tsp]
   wait: 240
   skill: [marinate]
-- do: نفرده في صينية ونشويه على 230 درجة 28 دقيقة.
+- do: نفرده في صينية ونشويه في فرن مسخَّن إلى 230 درجة 28 دقيقة.
   timer: 28
   skill: [roast]
   cue: تتحمر أطرافه ويبلغ داخله 74 درجة.

@@ -22,7 +22,7 @@ steps:
   group: للدجاج
   add: [chicken 1.7 kg, olive-oil 2 tbsp, lemon-juice 2 tbsp, seven-spice 2 tsp, salt 1.5 tsp, twine]
   skill: [stuff-whole]
-- do: نضعها في صينية مع الماء ونغطيها بورق الألمنيوم، ونخبزها على 190 درجة 75 دقيقة.
+- do: نضعها في صينية مع الماء ونغطيها بورق الألمنيوم، ونخبزها في فرن مسخَّن إلى 190 درجة 75 دقيقة.
   add: [water 1 cup, foil]
   timer: 75
   skill: [roast]

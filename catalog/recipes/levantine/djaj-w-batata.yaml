@@ -10,7 +10,7 @@ steps:
 - do: نقطّع البطاطس شرائح سميكة، ونخلطها في صينية مع الدجاج وزيت الزيتون والبهارات والملح.
   add: [potato 1 kg, chicken-pieces 1.2 kg, olive-oil 3 tbsp, allspice 1 tsp, salt 2 tsp]
   skill: [chop]
-- do: نشويها على 210 درجات 45 دقيقة.
+- do: نشويها في فرن مسخَّن إلى 210 درجات 45 دقيقة.
   timer: 45
   skill: [roast]
   cue: يتورد الجلد وتلين البطاطس.

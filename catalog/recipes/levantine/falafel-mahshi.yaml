@@ -11,7 +11,7 @@ steps:
   add: [chickpea 400 g, water]
   wait: 720
   skill: [soak]
-- do: نطحنه مع الثوم والبقدونس والبهارات والملح، ثم نضيف البيكربونات.
+- do: نطحنه نيئًا دون سلق مع الثوم والبقدونس والبهارات والملح، ثم نضيف البيكربونات.
   add: [garlic 4, parsley 1, cumin 2 tsp, coriander 2 tsp, salt 1.75 tsp, baking-soda 0.5 tsp]
   skill: [blend]
 - do: نذبّل البصل في زيت الزيتون 8 دقائق، ونخلطه بالسماق والشطة.

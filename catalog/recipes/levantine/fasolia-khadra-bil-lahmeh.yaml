@@ -6,7 +6,7 @@ serves: 5
 minutes: {prep: 20, cook: 105}
 picture: stew red
 steps:
-- do: نحمّر اللحم والبصل في الزيت، ثم نضيف الماء ونطهو على نار هادئة 60 دقيقة.
+- do: نحمّر اللحم والبصل في الزيت، ثم نضيف الماء ونطهو مغطى على نار هادئة 60 دقيقة.
   add: [lamb 500 g (مكعبات), onion 1 (مفرومة), vegetable-oil 1 tbsp, water 3.5 cup]
   timer: 60
   skill: [brown, simmer]

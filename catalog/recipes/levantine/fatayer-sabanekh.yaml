@@ -20,7 +20,7 @@ steps:
   add: [sumac 2 tbsp, lemon-juice 2 tbsp, pomegranate-molasses 1 tbsp, olive-oil 3 tbsp]
 - do: نرقّ العجينة دوائر ونحشوها، ونجمع ثلاثة أطراف ونقرصها وهي جافة.
   skill: [roll-dough, seal-pastry]
-- do: نخبزها على 220 درجة 20 دقيقة.
+- do: نخبزها في فرن مسخَّن إلى 220 درجة 20 دقيقة.
   timer: 20
   skill: [bake]
   cue: تتحمر من الأسفل والأعلى.

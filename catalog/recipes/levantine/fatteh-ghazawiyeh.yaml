@@ -17,7 +17,7 @@ steps:
   timer: 20
   skill: [absorb-rice]
   cue: يجف السائل.
-- do: نحمّر الدجاج في فرن على 230 درجة 12 دقيقة.
+- do: نحمّر الدجاج في فرن مسخَّن إلى 230 درجة 12 دقيقة.
   timer: 12
   skill: [broil]
   cue: يصير جلده ذهبيًا.
@@ -25,5 +25,5 @@ steps:
   add: [garlic 5, green-chili 3, lemon-juice 6 tbsp]
   skill: [pound]
 - do: نقطّع خبز الصاج ونشبعه بماء السلق، ونغطيه بالأرز والدجاج واللوز، ونقدّم الخليط الحار بجانبه.
-  add: [saj-bread 3, almond 50 g optional (محمص)]
+  add: [saj-bread 3 or gluten-free-bread 7, almond 50 g optional (محمص)]
   skill: [layer]

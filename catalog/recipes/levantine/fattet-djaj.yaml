@@ -17,8 +17,8 @@ steps:
   timer: 18
   skill: [absorb-rice]
   cue: يجف السائل.
-- do: نحمّص مربعات الخبز على 190 درجة 8 دقائق.
-  add: [pita 2]
+- do: نحمّص مربعات الخبز في فرن مسخَّن إلى 190 درجة 8 دقائق.
+  add: [pita 2 or gluten-free-bread 5]
   timer: 8
   skill: [toast]
   cue: تصير ذهبية.

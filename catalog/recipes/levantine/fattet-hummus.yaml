@@ -7,8 +7,8 @@ minutes: {prep: 15, cook: 18}
 equipment: [فرن]
 picture: fatteh white
 steps:
-- do: نقطّع الخبز مربعات ونحمّصه على 190 درجة 8 دقائق.
-  add: [pita 2]
+- do: نقطّع الخبز مربعات ونحمّصه في فرن مسخَّن إلى 190 درجة 8 دقائق.
+  add: [pita 2 or gluten-free-bread 5]
   timer: 8
   skill: [toast]
   cue: يتقرمش.

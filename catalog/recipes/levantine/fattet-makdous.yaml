@@ -22,13 +22,13 @@ steps:
   timer: 20
   skill: [simmer]
   cue: يطرى وتثخن الصلصة.
-- do: نحمّص مربعات الخبز على 190 درجة 8 دقائق.
-  add: [pita 2]
+- do: نحمّص مربعات الخبز في فرن مسخَّن إلى 190 درجة 8 دقائق.
+  add: [pita 2 or gluten-free-bread 5]
   timer: 8
   skill: [toast]
   cue: تتقرمش.
-- do: نخفق الزبادي بالطحينة والثوم.
-  add: [yogurt 700 g or soy-yogurt, tahini 3 tbsp optional, garlic 2 (مهروس)]
+- do: نخفق الزبادي بالطحينة والثوم والملح.
+  add: [yogurt 700 g or soy-yogurt, tahini 3 tbsp optional, garlic 2 (مهروس), salt 0.5 tsp]
   skill: [whisk]
 - do: نسقي الخبز بالصلصة، ونضع الباذنجان والزبادي ثم البقدونس والصنوبر.
   add: [parsley 0.25 (مفروم), pine-nut 30 g optional (محمص)]

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 8}
 equipment: [فرن]
 picture: salad green
 steps:
-- do: نقطّع الخبز مربعات ونقلّبه بزيت الزيتون، ونحمّصه في فرن على 190 درجة 8 دقائق.
+- do: نقطّع الخبز مربعات ونقلّبه بزيت الزيتون، ونحمّصه في فرن مسخَّن إلى 190 درجة 8 دقائق.
   add: [pita 1 or gluten-free-bread 3, olive-oil 1 tbsp]
   timer: 8
   skill: [toast]

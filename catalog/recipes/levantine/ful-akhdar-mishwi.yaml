@@ -9,7 +9,7 @@ picture: vegetables green
 steps:
 - do: نغسل قرون الفول ونقلّبها بزيت الزيتون والملح.
   add: [fresh-fava 1 kg (قرون), olive-oil 2 tbsp, salt 1.5 tsp]
-- do: نشويها طبقة واحدة على 240 درجة 20 دقيقة.
+- do: نشويها طبقة واحدة في فرن مسخَّن إلى 240 درجة 20 دقيقة.
   timer: 20
   skill: [roast]
   cue: يتبقع القشر بالسواد ويطرى الحب.

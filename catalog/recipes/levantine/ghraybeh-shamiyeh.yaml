@@ -8,7 +8,7 @@ equipment: [فرن, خفاقة]
 picture: biscuits white ring
 steps:
 - do: نخفق السمن البارد مع السكر البودرة حتى يبيضّ وينتفش.
-  add: [ghee 200 g, powdered-sugar 120 g]
+  add: [ghee 200 g or vegan-butter, powdered-sugar 120 g]
   skill: [cream-butter]
 - do: نضيف الدقيق ونجمعه برفق، ونبرّد العجينة 30 دقيقة.
   add: [flour 330 g]
@@ -16,7 +16,7 @@ steps:
 - do: نفتل أصابع ونصل طرفي كل منها، ونضع حبة فستق على الوصلة.
   add: [pistachio 25 g optional]
   skill: [shape-dough]
-- do: نخبزها على 160 درجة 13 دقيقة.
+- do: نخبزها في فرن مسخَّن إلى 160 درجة 13 دقيقة.
   timer: 13
   skill: [bake]
   cue: يجف سطحها وتبقى بيضاء.

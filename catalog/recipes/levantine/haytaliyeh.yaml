@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 12, wait: 240}
 picture: pudding white square
 steps:
 - do: نذيب النشا في الحليب والماء، ونحرّكه على نار متوسطة 12 دقيقة.
-  add: [cornstarch 100 g, milk 600 ml or oat-milk, water 250 ml]
+  add: [cornstarch 100 g, milk 600 ml or oat-milk or rice-milk, water 250 ml]
   timer: 12
   skill: [thicken]
   cue: يثخن جدًا.
@@ -15,7 +15,7 @@ steps:
   wait: 240
   skill: [set]
 - do: نذيب السكر في الحليب البارد مع ماء الزهر.
-  add: [sugar 110 g, milk 600 ml or oat-milk, orange-blossom-water 1 tbsp]
+  add: [sugar 110 g, milk 600 ml or oat-milk or rice-milk, orange-blossom-water 1 tbsp]
   skill: [whisk]
-- do: نقطّع الطبق مكعبات ونغمرها بالحليب البارد، ونضع فوقها الآيس كريم.
+- do: نقطّع الهيطلية مكعبات ونغمرها بالحليب البارد، ونضع فوقها الآيس كريم.
   add: [ice-cream 300 g optional]

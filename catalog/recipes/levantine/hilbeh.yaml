@@ -4,7 +4,7 @@ about: صينية سميد بزيت الزيتون وحب الحلبة، تُق�
 course: sweet
 serves: 12
 minutes: {prep: 20, cook: 50, wait: 180}
-equipment: [فرن, صينية]
+equipment: [فرن, صينية قطرها 32 سم]
 picture: tray-sweet yellow diamond
 steps:
 - do: نغلي الحلبة في الماء 15 دقيقة، ونحتفظ بالحب ومائه حتى يفترا.
@@ -19,7 +19,7 @@ steps:
   add: [almond 40 g optional]
   wait: 60
   skill: [proof]
-- do: نخبزها على 190 درجة 35 دقيقة.
+- do: نخبزها في فرن مسخَّن إلى 190 درجة 35 دقيقة.
   timer: 35
   skill: [bake]
   cue: تصير ذهبية داكنة.

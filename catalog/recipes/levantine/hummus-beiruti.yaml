@@ -5,7 +5,7 @@ course: side
 serves: 4
 minutes: {prep: 15}
 equipment: [محضّرة طعام]
-picture: dip green
+picture: dip cream
 steps:
 - do: نطحن الحمص مع الطحينة وعصير الليمون والثوم والكمون والملح والماء.
   add: [cooked-chickpea 480 g, tahini 80 g or sunflower-seed-butter, lemon-juice 5 tbsp, garlic 3, cumin 1 tsp, salt 0.75 tsp, water 4 tbsp]

@@ -9,7 +9,7 @@ picture: grill golden
 steps:
 - do: نجفف الأجنحة ونقلّبها بالزيت والبهار الحلو والملح.
   add: [chicken-wing 1 kg, vegetable-oil 1 tbsp, allspice 1 tsp, salt 1.25 tsp]
-- do: نشويها على 220 درجة 40 دقيقة ونقلّبها مرة.
+- do: نشويها في فرن مسخَّن إلى 220 درجة 40 دقيقة ونقلّبها مرة.
   timer: 40
   skill: [roast]
   cue: يتقرمش الجلد ويبلغ داخلها 74 درجة.

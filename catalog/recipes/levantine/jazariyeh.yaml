@@ -6,7 +6,7 @@ serves: 10
 minutes: {prep: 30, cook: 70, wait: 360}
 picture: sweet-bites orange threads
 steps:
-- do: نبشر القرع خيوطًا غليظة، وننقعه 6 ساعات في الماء الرائق من الكلس الغذائي المذاب.
+- do: نلبس قفازين ونحرّك الكلس الغذائي في الماء، ونتركه حتى يركد ثم نأخذ الماء الرائق ونرمي الراسب. نقشّر القرع ونبشره خيوطًا غليظة، وننقعه فيه 6 ساعات.
   add: [pumpkin 1 kg, water 2 l, pickling-lime 2 tbsp]
   wait: 360
   skill: [grate, soak]

@@ -20,7 +20,7 @@ steps:
   add: [date-paste 450 g, cinnamon 1 tsp, olive-oil 2 tbsp]
 - do: نبسط قطعة عجين شريطًا ونغلّف بها حبل تمر، ثم نفتلها ونصل طرفيها سوارًا.
   skill: [stuff, shape-dough]
-- do: نخبزه على 200 درجة 20 دقيقة.
+- do: نخبزه في فرن مسخَّن إلى 200 درجة 20 دقيقة.
   timer: 20
   skill: [bake]
   cue: يصير ذهبيًا.

@@ -11,6 +11,6 @@ steps:
   add: [armenian-cucumber 1 kg (صغير), garlic 5, green-chili 2, vine-leaf 4]
 - do: نذيب الملح والسكر في الماء والخل، ونغمره تمامًا.
   add: [salt 3 tbsp, sugar 1 tsp, water 3 cup, vinegar 1 cup]
-  skill: [quick-pickle]
-- do: نتركه في مكان معتدل 7 أيام حتى يصفرّ، ثم نحفظه في الثلاجة.
+- do: نتركه في مكان معتدل 7 أيام حتى يصفرّ، وننفّس الغطاء كل يوم، ثم نحفظه في الثلاجة. نرميه إن ظهر عفن أو لزوجة.
   wait: 10080
+  skill: [ferment]

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 55}
 equipment: [فرن]
 picture: tray-bake cream
 steps:
-- do: نقلّب شرائح البطاطس بالزيت ونشويها على 220 درجة 20 دقيقة.
+- do: نقلّب شرائح البطاطس بالزيت ونشويها في فرن مسخَّن إلى 220 درجة 20 دقيقة.
   add: [potato 4, vegetable-oil 2 tbsp]
   timer: 20
   skill: [roast]
@@ -18,7 +18,7 @@ steps:
   skill: [bake]
   cue: ينكمش ويتحمر.
 - do: نخفق الطحينة بعصير الليمون والماء والثوم والملح.
-  add: [tahini 200 g, lemon-juice 6 tbsp, water 2 cup, garlic 2 (مهروس), salt 0.75 tsp]
+  add: [tahini 200 g or sunflower-seed-butter, lemon-juice 6 tbsp, water 2 cup, garlic 2 (مهروس), salt 0.75 tsp]
   skill: [whisk]
 - do: نصفّ البطاطس فوق اللحم ونصبّ الصلصة، ونخبز على 190 درجة 20 دقيقة.
   timer: 20

@@ -10,7 +10,7 @@ steps:
   add: [desert-truffle 700 g, water]
   wait: 30
   skill: [soak]
-- do: نسلقها في ماء جديد 10 دقائق ونصفيها.
+- do: نسلقها في ماء جديد 10 دقائق، ثم نرفعها بمغرفة مثقبة ليبقى الرمل في القاع.
   add: [water]
   timer: 10
   skill: [boil]

@@ -14,9 +14,9 @@ steps:
   skill: [rub-in]
 - do: نخلط الفستق بالسكر وماء الزهر، ونحشو به قطع العجين ونشكّلها أصابع.
   group: للحشوة
-  add: [pistachio 200 g (مجروش), sugar 50 g, orange-blossom-water 1 tbsp]
+  add: [pistachio 200 g or pumpkin-seed (مجروش), sugar 50 g, orange-blossom-water 1 tbsp]
   skill: [stuff]
-- do: نخبزها على 200 درجة 18 دقيقة.
+- do: نخبزها في فرن مسخَّن إلى 200 درجة 18 دقيقة.
   timer: 18
   skill: [bake]
   cue: تصير ذهبية.

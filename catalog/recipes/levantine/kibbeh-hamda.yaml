@@ -7,7 +7,7 @@ minutes: {prep: 60, cook: 55}
 equipment: [محضّرة طعام]
 picture: soup yellow ball
 steps:
-- do: نطحن اللحم مع دقيق الأرز والملح والماء حتى يصير عجينة ملساء.
+- do: نطحن اللحم البقري مع دقيق الأرز والملح والماء حتى يصير عجينة ملساء.
   group: للكبة
   add: [minced-beef 250 g (بلا دهن), rice-flour 130 g, salt 0.75 tsp, water 4 tbsp]
   skill: [blend]

@@ -7,7 +7,7 @@ minutes: {prep: 60, cook: 115, wait: 30}
 equipment: [محضّرة طعام]
 picture: stew purple oval
 steps:
-- do: نسلق اللحم في الماء على نار هادئة 75 دقيقة وننزع رغوته.
+- do: نسلق اللحم في الماء مغطى على نار هادئة 75 دقيقة وننزع رغوته.
   add: [lamb 600 g (مكعبات), water 1.25 l]
   timer: 75
   skill: [simmer, skim]
@@ -17,9 +17,10 @@ steps:
   wait: 30
   skill: [infuse]
   cue: يصير الماء أحمر داكنًا.
-- do: نغسل البرغل ونعصره، ونطحنه مع اللحم والبهارات والملح وندعكه حتى يلين.
+- do: نغسل البرغل ونتركه رطبًا 20 دقيقة، ثم نطحنه مع اللحم المفروم النيء والبهارات والملح وندعكه حتى يلين.
   group: للكبة
   add: [fine-bulgur 200 g, minced-beef 250 g (بلا دهن), allspice 1 tsp, salt 1 tsp]
+  wait: 20
   skill: [knead]
 - do: نشكّل أقراصًا صغيرة مجوفة نحشوها بقليل من اللية.
   add: [tail-fat 60 g]

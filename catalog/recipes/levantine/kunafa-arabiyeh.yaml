@@ -4,7 +4,7 @@ about: كنافة غزة بلا جبن، فتاتها خشن وحشوتها جو
 course: sweet
 serves: 10
 minutes: {prep: 25, cook: 48, wait: 30}
-equipment: [فرن]
+equipment: [فرن, صينية قطرها 30 سم]
 picture: tray-sweet brown square
 steps:
 - do: نبلّ البرغل والسميد بالماء الدافئ، ونتركهما 30 دقيقة.
@@ -17,9 +17,9 @@ steps:
   skill: [rub-in, toast]
   cue: يصيران فتاتًا ذهبيًا.
 - do: نكبس نصف الفتات في صينية، وننثر الجوز والقرفة وجوزة الطيب، ونغطيه بالباقي.
-  add: [walnut 200 g (مجروش), cinnamon 1 tbsp, nutmeg 0.5 tsp]
+  add: [walnut 200 g or sunflower-seed (مجروش), cinnamon 1 tbsp, nutmeg 0.5 tsp]
   skill: [layer]
-- do: نخبزها على 190 درجة 30 دقيقة، ثم نسقيها بالقطر الدافئ.
+- do: نخبزها في فرن مسخَّن إلى 190 درجة 30 دقيقة، ثم نسقيها بالقطر الدافئ.
   add: [sugar-syrup 2 cup]
   timer: 30
   skill: [bake]

@@ -10,7 +10,7 @@ steps:
   add: [garlic 2, salt 0.25 tsp]
   skill: [pound]
 - do: نخلطه باللبنة والنعناع المفروم.
-  add: [labneh 400 g, mint 0.25]
+  add: [labneh 400 g or vegan-cream-cheese, mint 0.25]
   skill: [chop]
 - do: نفردها في صحن ونسكب زيت الزيتون في وسطها.
   add: [olive-oil 3 tbsp]

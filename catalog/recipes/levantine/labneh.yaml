@@ -7,7 +7,7 @@ minutes: {prep: 10, wait: 1080}
 picture: dip white
 steps:
 - do: نخلط الزبادي بالملح.
-  add: [yogurt 1.5 kg (كامل الدسم), salt 1.5 tsp]
+  add: [yogurt 1.5 kg or soy-yogurt (كامل الدسم), salt 1.5 tsp]
 - do: نسكبه في مصفاة مبطنة بالشاش فوق وعاء، ونتركه في الثلاجة 18 ساعة.
   add: [cheesecloth 1]
   wait: 1080

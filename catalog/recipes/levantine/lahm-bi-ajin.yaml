@@ -20,7 +20,7 @@ steps:
   add: [minced-lamb 450 g, pepper-paste 1.5 tbsp, allspice 1 tsp, salt 1 tsp]
 - do: نرقّ العجينة أقراصًا رقيقة جدًا، ونمدّ عليها طبقة خفيفة من الخليط.
   skill: [roll-dough]
-- do: نخبزها دفعات على 260 درجة 7 دقائق، ونقدّمها مع الليمون.
+- do: نخبزها دفعات في فرن مسخَّن إلى 260 درجة 7 دقائق، ونقدّمها مع الليمون.
   add: [lemon 2]
   timer: 7
   skill: [bake]

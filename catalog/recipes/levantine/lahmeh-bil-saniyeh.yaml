@@ -12,7 +12,7 @@ steps:
 - do: نغطيه بشرائح الطماطم والبصل والفلفل الرومي، ونرشّ دبس الرمان.
   add: [tomato 4, onion 1, green-bell-pepper 1, pomegranate-molasses 1 tbsp]
   skill: [chop, layer]
-- do: نخبزه على 220 درجة 30 دقيقة.
+- do: نخبزه في فرن مسخَّن إلى 220 درجة 30 دقيقة.
   timer: 30
   skill: [bake]
   cue: تتحمر الأطراف ولا أثر للون الوردي.

@@ -9,7 +9,7 @@ steps:
 - do: نكسّر البسكويت قطعًا صغيرة باليد.
   add: [tea-biscuit 300 g or gluten-free-biscuit]
 - do: نحرّك الزبدة والسكر والكاكاو والحليب على نار هادئة 5 دقائق.
-  add: [butter 120 g or vegan-butter, sugar 110 g, cocoa 50 g, milk 170 ml or oat-milk]
+  add: [butter 120 g or vegan-butter, sugar 110 g, cocoa 50 g, milk 170 ml or oat-milk or rice-milk]
   timer: 5
   skill: [melt]
   cue: تصير صلصة لامعة.

@@ -22,7 +22,7 @@ steps:
   timer: 20
   skill: [absorb-rice]
   cue: تنضج الحبة.
-- do: ندهن السمك بزيت الزيتون والكمون والملح، ونخبزه على 200 درجة 12 دقيقة.
+- do: ندهن السمك بزيت الزيتون والكمون والملح، ونخبزه في فرن مسخَّن إلى 200 درجة 12 دقيقة.
   add: [white-fish-fillet 800 g, olive-oil 2 tbsp, cumin 1 tsp, salt 0.75 tsp]
   timer: 12
   skill: [bake]

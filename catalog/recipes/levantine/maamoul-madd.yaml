@@ -4,7 +4,7 @@ about: معمول يُمد طبقتين في الصينية فيغني عن ال
 course: sweet
 serves: 12
 minutes: {prep: 25, cook: 35, wait: 180}
-equipment: [فرن, صينية]
+equipment: [فرن, صينية 33×23 سم]
 picture: tray-sweet golden diamond
 steps:
 - do: نفرك السميد والدقيق والسكر والبيكنج باودر بالزبدة، ونتركه ساعتين.
@@ -16,7 +16,7 @@ steps:
 - do: نليّن معجون التمر بالزيت والقرفة ونمدّه فوقه، ثم نغطيه بالباقي ونسوّيه ونقطّعه.
   add: [date-paste 500 g, vegetable-oil 2 tbsp, cinnamon 1 tsp]
   skill: [layer]
-- do: نخبزه على 180 درجة 35 دقيقة.
+- do: نخبزه في فرن مسخَّن إلى 180 درجة 35 دقيقة.
   timer: 35
   skill: [bake]
   cue: يصير ذهبيًا.

@@ -4,7 +4,7 @@ about: صينية بيتية بمربى المشمش، يُبرش العجين �
 course: sweet
 serves: 12
 minutes: {prep: 25, cook: 35, wait: 90}
-equipment: [فرن, صينية, مبشرة]
+equipment: [فرن, صينية 33×23 سم, مبشرة]
 picture: tart golden square
 steps:
 - do: نخلط الزبدة الطرية بالسكر والبيض والفانيليا.
@@ -16,7 +16,7 @@ steps:
 - do: نكبس الباقي في الصينية ونمدّ المربى، ثم نبشر الثلث المجمد فوقه.
   add: [apricot-jam 380 g]
   skill: [grate, layer]
-- do: نخبزها على 180 درجة 35 دقيقة.
+- do: نخبزها في فرن مسخَّن إلى 180 درجة 35 دقيقة.
   timer: 35
   skill: [bake]
   cue: يصير الوجه ذهبيًا.

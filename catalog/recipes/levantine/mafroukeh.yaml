@@ -8,7 +8,7 @@ equipment: [محضّرة طعام]
 picture: tray-sweet green dome
 steps:
 - do: نحمّص السميد في الزبدة على نار هادئة 8 دقائق.
-  add: [fine-semolina 170 g, butter 80 g]
+  add: [fine-semolina 170 g, butter 80 g or vegan-butter]
   timer: 8
   skill: [toast]
   cue: يصير أشقر.
@@ -21,5 +21,5 @@ steps:
   wait: 60
   skill: [blend]
 - do: نمدّه في صحن ونغطيه بالقشطة واللوز.
-  add: [qishta 350 g, almond 40 g (محمص)]
+  add: [qishta 350 g or coconut-cream, almond 40 g optional (محمص)]
   skill: [layer]

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 60}
 equipment: [فرن]
 picture: stew red
 steps:
-- do: نقلّب مكعبات الباذنجان بزيت الزيتون، ونشويها على 220 درجة 25 دقيقة.
+- do: نقلّب مكعبات الباذنجان بزيت الزيتون، ونشويها في فرن مسخَّن إلى 220 درجة 25 دقيقة.
   add: [eggplant 900 g, olive-oil 4 tbsp]
   timer: 25
   skill: [roast]

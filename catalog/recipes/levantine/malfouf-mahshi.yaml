@@ -15,7 +15,7 @@ steps:
   add: [short-grain-rice 300 g, minced-lamb 400 g, olive-oil 2 tbsp, allspice 1.5 tsp, cumin 2 tsp, salt 1.5 tsp]
 - do: نقطع الأوراق بحجم الكف، ونحشوها ونلفها أصابع.
   skill: [stuff, roll-leaves]
-- do: نفرش العروق في القدر ونرصّ اللفائف وبينها الثوم، ونضيف الماء والملح ونطهوها مثقّلة بصحن على نار هادئة 55 دقيقة.
+- do: نفرش العروق في القدر ونرصّ اللفائف وبينها الثوم، ونضيف الماء والملح ونطهوها مثقّلة بصحن ومغطاة على نار هادئة 55 دقيقة.
   add: [garlic 20, water 3.5 cup, salt 1 tsp]
   timer: 55
   skill: [simmer]

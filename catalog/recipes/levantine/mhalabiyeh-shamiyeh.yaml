@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 12, wait: 180}
 picture: pudding white
 steps:
 - do: نذيب النشا والسكر في الحليب البارد.
-  add: [cornstarch 65 g, sugar 110 g, milk 1 l or almond-milk or oat-milk]
+  add: [cornstarch 65 g, sugar 110 g, milk 1 l or almond-milk or oat-milk or rice-milk]
   skill: [whisk]
 - do: نحرّكه على نار متوسطة 12 دقيقة.
   timer: 12

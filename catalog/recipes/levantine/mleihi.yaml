@@ -11,7 +11,7 @@ steps:
   add: [jameed 300 g, water 3.5 cup]
   wait: 480
   skill: [soak, blend]
-- do: نسلق اللحم في الماء مع البصل والغار على نار هادئة 95 دقيقة وننزع الرغوة.
+- do: نسلق اللحم في الماء مع البصل والغار مغطى على نار هادئة 95 دقيقة وننزع الرغوة.
   add: [bone-in-lamb 1.5 kg, water 2.25 l, onion 1, bay-leaf 2]
   timer: 95
   skill: [simmer, skim]
@@ -21,7 +21,7 @@ steps:
   timer: 25
   skill: [cook-yogurt]
   cue: ينفصل عن العظم.
-- do: نطهو البرغل مع الملح في ضعف حجمه من ماء السلق 22 دقيقة.
+- do: نطهو البرغل مع الملح في ضعف حجمه من ماء السلق، ونكمله بالماء إن نقص، مغطى على نار هادئة 22 دقيقة.
   add: [bulgur 550 g, salt 1 tsp]
   timer: 22
   skill: [simmer]

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 30, wait: 15}
 equipment: [فرن, محضّرة طعام]
 picture: dip red
 steps:
-- do: نشوي الفلفل الرومي في فرن على 230 درجة 30 دقيقة.
+- do: نشوي الفلفل الرومي في فرن مسخَّن إلى 230 درجة 30 دقيقة.
   add: [red-bell-pepper 3]
   timer: 30
   skill: [roast]

@@ -1,5 +1,5 @@
 title: مجدرة مصفاية
-aliases: [مجدرة ناعمة, مجدرة صفرا, Mujaddara Msaffayeh]
+aliases: [مجدرة ناعمة, Mujaddara Msaffayeh]
 about: مجدرة لبنانية مهروسة، تُسكب في الصحون ساخنة وتؤكل بعد أن تتماسك.
 course: main
 serves: 4

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 65}
 equipment: [فرن]
 picture: tray-bake red
 steps:
-- do: نقطّع الباذنجان شرائح سميكة وندهنه بالزيت، ونشويه على 220 درجة 25 دقيقة.
+- do: نقطّع الباذنجان شرائح سميكة وندهنه بالزيت، ونشويه في فرن مسخَّن إلى 220 درجة 25 دقيقة.
   add: [eggplant 1.2 kg, vegetable-oil 5 tbsp]
   timer: 25
   skill: [roast]

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 85}
 equipment: [فرن]
 picture: topped-bread purple
 steps:
-- do: ندهن الدجاج بزيت الزيتون والبهارات والملح، ونشويه في فرن على 200 درجة 50 دقيقة.
+- do: ندهن الدجاج بزيت الزيتون والبهارات والملح، ونشويه في فرن مسخَّن إلى 200 درجة 50 دقيقة.
   add: [chicken 1.4 kg (أرباع), olive-oil 2 tbsp, allspice 1 tsp, ground-cardamom 0.5 tsp, salt 1.5 tsp]
   timer: 50
   skill: [roast]

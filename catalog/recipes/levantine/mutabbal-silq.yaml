@@ -14,5 +14,5 @@ steps:
 - do: نشطفها بماء بارد ونعصرها.
   skill: [drain]
 - do: نخفق الطحينة بعصير الليمون والثوم والملح والماء، ونقلّبها فيها ونسقيها بزيت الزيتون.
-  add: [tahini 4 tbsp, lemon-juice 3 tbsp, garlic 1 (مهروس), salt 0.5 tsp, water 2 tbsp, olive-oil 1 tbsp]
+  add: [tahini 4 tbsp or sunflower-seed-butter, lemon-juice 3 tbsp, garlic 1 (مهروس), salt 0.5 tsp, water 2 tbsp, olive-oil 1 tbsp]
   skill: [whisk]

@@ -4,7 +4,7 @@ about: حلوى سميد بلا بيض، تُدهن صينيتها بالطحي�
 course: sweet
 serves: 12
 minutes: {prep: 15, cook: 35, wait: 90}
-equipment: [فرن, صينية]
+equipment: [فرن, صينية 33×23 سم]
 picture: tray-sweet golden diamond
 steps:
 - do: نخلط السميد والسكر والبيكنج باودر بالسمن، ثم نضيف الزبادي وماء الزهر.
@@ -13,7 +13,7 @@ steps:
 - do: ندهن الصينية بالطحينة ونمدّ الخليط، ونتركه 30 دقيقة.
   add: [tahini 2 tbsp or vegetable-oil]
   wait: 30
-- do: نقطّعه ونضع لوزة على كل قطعة، ونخبزه على 190 درجة 35 دقيقة.
+- do: نقطّعه ونضع لوزة على كل قطعة، ونخبزه في فرن مسخَّن إلى 190 درجة 35 دقيقة.
   add: [almond 50 g optional]
   timer: 35
   skill: [bake]

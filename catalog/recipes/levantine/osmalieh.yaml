@@ -4,12 +4,12 @@ about: قرصان من الكنافة المحمصة بينهما قشطة با�
 course: sweet
 serves: 8
 minutes: {prep: 20, cook: 25, wait: 30}
-equipment: [فرن, صينيتان]
+equipment: [فرن, صينيتان قطر كل منهما 24 سم]
 picture: tray-sweet golden threads
 steps:
 - do: نفكك الكنافة ونقلّبها بالسمن، ونكبسها في صينيتين متساويتين.
   add: [kunafa 400 g, ghee 160 g (سائل)]
-- do: نخبزها على 190 درجة 25 دقيقة.
+- do: نخبزها في فرن مسخَّن إلى 190 درجة 25 دقيقة.
   timer: 25
   skill: [bake]
   cue: تصير ذهبية حتى وسطها.

@@ -15,12 +15,12 @@ steps:
 - do: نخلط الأرز المغسول باللحم والحمص والبهارات والملح، ونملأ الجيوب إلى نصفها ونخيطها.
   add: [short-grain-rice 350 g, minced-lamb 350 g, cooked-chickpea 150 g, seven-spice 1 tbsp, salt 1.5 tsp]
   skill: [stuff-casing]
-- do: نغليها في الماء 10 دقائق ثم نرميه.
+- do: نغليها في الماء 10 دقائق ثم نرمي ماءها.
   add: [water]
   timer: 10
   skill: [blanch]
   cue: تنكمش وتطفو الرغوة.
-- do: نغمرها بماء جديد مع البصل والغار والقرفة والملح، ونطهوها على نار هادئة 180 دقيقة، ثم ننزع الخيوط.
+- do: نغمرها بماء جديد مع البصل والغار والقرفة والملح، ونطهوها مغطاة على نار هادئة 180 دقيقة، ثم ننزع الخيوط.
   add: [water 3 l, onion 1, bay-leaf 3, cinnamon-stick 2, salt 2 tsp]
   timer: 180
   skill: [simmer]

@@ -4,7 +4,7 @@ about: حلوى نابلس السوداء، من معجون حبة البركة 
 course: sweet
 serves: 12
 minutes: {prep: 20, cook: 30, wait: 120}
-equipment: [فرن, مطحنة بهارات]
+equipment: [فرن, صينية قطرها 30 سم, مطحنة بهارات]
 picture: tray-sweet dark diamond
 steps:
 - do: نطحن حبة البركة ناعمًا جدًا، ونخلطها بالطحينة وزيت الزيتون.
@@ -13,7 +13,7 @@ steps:
 - do: نفرك بها السميد والدقيق والسكر والبيكنج باودر، ثم نضيف الماء.
   add: [semolina 340 g, flour 120 g, sugar 80 g, baking-powder 2 tsp, water 280 ml]
   skill: [rub-in]
-- do: نمدّها في صينية ونقطّعها ونزيّنها باللوز، ونخبزها على 180 درجة 30 دقيقة.
+- do: نمدّها في صينية ونقطّعها ونزيّنها باللوز، ونخبزها في فرن مسخَّن إلى 180 درجة 30 دقيقة.
   add: [almond 40 g optional]
   timer: 30
   skill: [bake]

@@ -5,7 +5,7 @@ course: sweet
 serves: 12
 minutes: {prep: 25, cook: 75, wait: 720}
 equipment: [ميزان حرارة]
-picture: sweet-bites pink square
+picture: sweet-bites golden square
 steps:
 - do: نغلي السكر والماء وملح الليمون نحو 15 دقيقة.
   add: [sugar 600 g, water 300 ml, citric-acid 0.25 tsp]

@@ -11,7 +11,7 @@ steps:
   wait: 15
   skill: [soak]
 - do: نحمّص الشعيرية في السمن على نار متوسطة 3 دقائق.
-  add: [vermicelli 50 g, ghee 2 tbsp or olive-oil]
+  add: [vermicelli 50 g or rice-vermicelli, ghee 2 tbsp or olive-oil]
   timer: 3
   skill: [toast]
   cue: تصير بنية ذهبية.

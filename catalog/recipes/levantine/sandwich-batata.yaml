@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 38}
 equipment: [فرن]
 picture: wrap golden
 steps:
-- do: نقطّع البطاطس أصابع ونقلّبها بالزيت والملح، ونشويها على 230 درجة 35 دقيقة.
+- do: نقطّع البطاطس أصابع ونقلّبها بالزيت والملح، ونشويها في فرن مسخَّن إلى 230 درجة 35 دقيقة.
   add: [potato 800 g, vegetable-oil 4 tbsp, salt 1 tsp]
   timer: 35
   skill: [chop, roast]

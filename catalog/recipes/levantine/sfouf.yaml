@@ -4,7 +4,7 @@ about: كعكة لبنانية صفراء بالكركم واليانسون، ل
 course: sweet
 serves: 12
 minutes: {prep: 12, cook: 30, wait: 30}
-equipment: [فرن, صينية]
+equipment: [فرن, صينية 33×23 سم]
 picture: cake yellow diamond
 steps:
 - do: نخلط الدقيق والسميد والكركم واليانسون والبيكنج باودر.
@@ -14,7 +14,7 @@ steps:
   skill: [mix-batter]
 - do: ندهن الصينية بالطحينة ونسكب الخليط وننثر الصنوبر.
   add: [tahini 1.5 tbsp or vegetable-oil, pine-nut 30 g optional]
-- do: نخبزه على 180 درجة 30 دقيقة.
+- do: نخبزه في فرن مسخَّن إلى 180 درجة 30 دقيقة.
   timer: 30
   skill: [bake]
   cue: يخرج العود نظيفًا.

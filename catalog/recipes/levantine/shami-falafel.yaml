@@ -11,7 +11,7 @@ steps:
   add: [chickpea 400 g, water]
   wait: 720
   skill: [soak]
-- do: نطحنه مع البصل والثوم والبقدونس والبهارات والملح حتى يصير كالرمل الرطب.
+- do: نطحنه نيئًا دون سلق مع البصل والثوم والبقدونس والبهارات والملح حتى يصير كالرمل الرطب.
   add: [onion 1, garlic 5, parsley 0.5, cumin 2 tsp, coriander 1 tbsp, salt 2 tsp]
   skill: [blend]
 - do: نبرّد الخليط في الثلاجة 30 دقيقة.

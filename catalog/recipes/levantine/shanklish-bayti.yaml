@@ -19,5 +19,5 @@ steps:
   add: [salt 1 tbsp, aleppo-pepper 2 tsp]
   wait: 2880
   skill: [shape-balls]
-- do: ندحرج الكرات في الزعتر المجفف ونحفظها باردة.
+- do: ندحرج الكرات في الزعتر المجفف ونحفظها في الثلاجة، وتؤكل خلال أسبوع.
   add: [dried-thyme 5 tbsp]

@@ -6,18 +6,18 @@ serves: 4
 minutes: {prep: 10, cook: 30}
 picture: noodle-soup red
 steps:
-- do: نحمّص الشعيرية مع البصل في زيت الزيتون 5 دقائق.
-  add: [vermicelli 60 g, onion 1 (مفرومة ناعمًا), olive-oil 2 tbsp]
-  timer: 5
+- do: نحمّص الشعيرية في زيت الزيتون على نار متوسطة 3 دقائق، ثم نرفعها.
+  add: [vermicelli 60 g or rice-vermicelli, olive-oil 2 tbsp]
+  timer: 3
   skill: [toast]
   cue: تصير ذهبية.
-- do: نضيف الطماطم ومعجونها والثوم ونطهو 8 دقائق.
-  add: [tomato 5 (مبشورة), tomato-paste 1 tbsp, garlic 2 (مهروس)]
-  timer: 8
+- do: نذبّل البصل في القدر نفسه، ثم نضيف الطماطم ومعجونها والثوم ونطهو 12 دقيقة.
+  add: [onion 1 (مفرومة ناعمًا), tomato 5 (مبشورة), tomato-paste 1 tbsp, garlic 2 (مهروس)]
+  timer: 12
   skill: [reduce]
   cue: يغمق لونها.
-- do: نضيف المرق والبهار الحلو والملح ونطهو 12 دقيقة، ثم ننثر البقدونس.
+- do: نضيف المرق والبهار الحلو والملح، وحين يغلي نعيد الشعيرية ونطهو 7 دقائق، ثم ننثر البقدونس.
   add: [chicken-stock 1.1 l or water, allspice 0.5 tsp, salt 1.25 tsp, parsley 0.25 (مفروم)]
-  timer: 12
+  timer: 7
   skill: [simmer]
   cue: تطرى الشعيرية.

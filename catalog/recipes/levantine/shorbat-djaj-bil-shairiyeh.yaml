@@ -14,7 +14,7 @@ steps:
 - do: نصفي السائل ونفتت الدجاج.
   skill: [drain]
 - do: نحمّص الشعيرية في الزبدة 3 دقائق.
-  add: [vermicelli 80 g, butter 15 g or olive-oil]
+  add: [vermicelli 80 g or rice-vermicelli, butter 15 g or olive-oil]
   timer: 3
   skill: [toast]
   cue: تصير ذهبية.

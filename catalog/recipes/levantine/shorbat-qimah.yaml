@@ -6,7 +6,7 @@ serves: 5
 minutes: {prep: 20, cook: 35}
 picture: soup red ball
 steps:
-- do: نخلط اللحم بالبهار الحلو والملح، ونكوّره بحجم الكرة الزجاجية.
+- do: نخلط اللحم بالبهار الحلو والملح، ونكوّره بحجم البندقة.
   add: [minced-beef 350 g, allspice 0.5 tsp, salt 0.5 tsp]
   skill: [shape-balls]
 - do: نحمّر الكرات في الزيت 6 دقائق.

@@ -1,4 +1,4 @@
-title: سمسمية بالعسل الشامية
+title: سمسمية شامية بالعسل
 aliases: [سمسمية شامية, Levantine Sesame Candy]
 about: ألواح سمسم بالعسل، تُباع في أسواق صيدا ودمشق القديمة.
 course: sweet

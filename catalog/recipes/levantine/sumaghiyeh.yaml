@@ -4,9 +4,9 @@ about: طبق أعراس غزة وعيد فطرها، لحم وسلق وحمص �
 course: main
 serves: 6
 minutes: {prep: 25, cook: 115, wait: 20}
-picture: stew purple
+picture: stew brown
 steps:
-- do: نحمّر اللحم والبصل في زيت الزيتون، ثم نضيف الماء ونطهو على نار هادئة 75 دقيقة.
+- do: نحمّر اللحم والبصل في زيت الزيتون، ثم نضيف الماء ونطهو مغطى على نار هادئة 75 دقيقة.
   add: [stewing-beef 500 g (قطع صغيرة), onion 2 (مفروم), olive-oil 3 tbsp, water 1.25 l]
   timer: 75
   skill: [brown, simmer]
@@ -25,7 +25,7 @@ steps:
   timer: 15
   skill: [pound, thicken]
   cue: يثخن القوام.
-- do: نمزج الطحينة ونغليها 3 دقائق، ثم نسكبها في صحون وتؤكل فاترة.
+- do: نضيف الطحينة إلى القدر ونحرّك على النار 3 دقائق، ثم نسكبها في صحون وتؤكل فاترة.
   add: [tahini 5 tbsp or sunflower-seed-butter]
   timer: 3
   cue: يتجانس اللون.

@@ -7,7 +7,7 @@ minutes: {prep: 25, wait: 15}
 picture: salad green
 steps:
 - do: نغسل البرغل وننقعه في عصير الليمون 15 دقيقة.
-  add: [fine-bulgur 3 tbsp, lemon-juice 5 tbsp]
+  add: [fine-bulgur 3 tbsp optional, lemon-juice 5 tbsp]
   wait: 15
   skill: [soak]
 - do: نجفف البقدونس والنعناع جيدًا بعد غسلهما، ونفرمهما ناعمًا بسكين حادة.

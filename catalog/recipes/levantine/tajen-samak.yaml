@@ -13,11 +13,11 @@ steps:
   skill: [saute]
   cue: يصير طريًا أشقر.
 - do: نخفق الطحينة بعصير الليمون والماء والملح، ونغليها مع البصل 5 دقائق.
-  add: [tahini 180 g, lemon-juice 100 ml, water 1.5 cup, salt 0.75 tsp]
+  add: [tahini 180 g or sunflower-seed-butter, lemon-juice 100 ml, water 1.5 cup, salt 0.75 tsp]
   timer: 5
   skill: [whisk]
   cue: تتجانس الصلصة.
-- do: نرشّ السمك بالكمون والملح ونغطيه بالصلصة في صينية، ونخبزه على 190 درجة 20 دقيقة.
+- do: نرشّ السمك بالكمون والملح ونغطيه بالصلصة في صينية، ونخبزه في فرن مسخَّن إلى 190 درجة 20 دقيقة.
   add: [white-fish-fillet 700 g, cumin 1 tsp, salt 0.5 tsp]
   timer: 20
   skill: [bake]

@@ -10,7 +10,7 @@ steps:
   add: [garlic 2, salt 0.5 tsp]
   skill: [pound]
 - do: نضيف الطحينة وعصير الليمون ونحرّك، فيتكتل الخليط أولًا.
-  add: [tahini 150 g, lemon-juice 5 tbsp]
+  add: [tahini 150 g or sunflower-seed-butter, lemon-juice 5 tbsp]
 - do: نضيف الماء البارد بالتدريج مع الخفق حتى يبيضّ ويسيل.
   add: [water 120 ml]
   skill: [whisk]

@@ -11,11 +11,11 @@ steps:
   add: [kunafa 350 g]
   skill: [shape-dough]
 - do: نرصّ الأعشاش متلاصقة في صينية ونسكب عليها السمن.
-  add: [ghee 180 g (سائل)]
-- do: نخبزها على 180 درجة 25 دقيقة.
+  add: [ghee 180 g or vegan-butter (سائل)]
+- do: نخبزها في فرن مسخَّن إلى 180 درجة 25 دقيقة.
   timer: 25
   skill: [bake]
   cue: تصير ذهبية.
 - do: نصفي السمن ونملؤها بالفستق ونسقيها بالقطر، ونتركها ساعة.
-  add: [pistachio 180 g or cashew (محمص), sugar-syrup 1.25 cup]
+  add: [pistachio 180 g or cashew or pumpkin-seed (محمص), sugar-syrup 1.25 cup]
   wait: 60

@@ -16,11 +16,11 @@ steps:
   add: [yeast 0.5 tsp, water 90 ml, rose-water 2 tbsp]
 - do: نفرم الجوز ونخلطه بالسكر والقرفة وماء الزهر.
   group: للحشوة
-  add: [walnut 250 g, sugar 70 g, cinnamon 1.5 tsp, orange-blossom-water 2 tbsp]
+  add: [walnut 250 g or sunflower-seed, sugar 70 g, cinnamon 1.5 tsp, orange-blossom-water 2 tbsp]
   skill: [chop]
 - do: نجوّف كرات العجين ونحشوها ونغلقها، ونكبسها في القالب العميق وننقره.
   skill: [stuff, mould-pastry]
-- do: نخبزه على 210 درجات 16 دقيقة، ونرشّه بالسكر البودرة بعد أن يبرد.
+- do: نخبزه في فرن مسخَّن إلى 210 درجات 16 دقيقة، ونرشّه بالسكر البودرة بعد أن يبرد.
   add: [powdered-sugar 60 g]
   timer: 16
   skill: [bake]

@@ -7,12 +7,12 @@ minutes: {prep: 15, cook: 95}
 equipment: [فرن]
 picture: stew golden
 steps:
-- do: نحمّر اللحم في الزيت، ثم نضيف الماء والبهارات ونطهوه على نار هادئة 70 دقيقة.
+- do: نحمّر اللحم في الزيت، ثم نضيف الماء والبهارات ونطهوه مغطى على نار هادئة 70 دقيقة.
   add: [lamb 500 g (مكعبات), vegetable-oil 1 tbsp, water 1 l, allspice 1 tsp]
   timer: 70
   skill: [brown, simmer]
   cue: يطرى اللحم.
-- do: في أثناء ذلك نقلّب زهرات القرنبيط بالزيت، ونشويها على 220 درجة 25 دقيقة.
+- do: في أثناء ذلك نقلّب زهرات القرنبيط بالزيت، ونشويها في فرن مسخَّن إلى 220 درجة 25 دقيقة.
   add: [cauliflower 1 kg, vegetable-oil 3 tbsp]
   timer: 25
   skill: [roast]

@@ -8,7 +8,7 @@ equipment: [هاون]
 picture: dip green
 steps:
 - do: نحمّص السمسم على نار هادئة 5 دقائق.
-  add: [sesame 70 g]
+  add: [sesame 70 g or sunflower-seed]
   timer: 5
   skill: [toast]
   cue: يصير ذهبيًا.

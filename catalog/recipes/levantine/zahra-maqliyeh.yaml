@@ -15,5 +15,5 @@ steps:
   skill: [deep-fry]
   cue: تسمرّ أطرافه وتلين ساقه.
 - do: نخفق الطحينة بعصير الليمون والماء والثوم، ونقدّمها معه.
-  add: [tahini 5 tbsp or yogurt, lemon-juice 3 tbsp, water 3 tbsp, garlic 1 (مهروس)]
+  add: [tahini 5 tbsp or sunflower-seed-butter or yogurt 250 g, lemon-juice 3 tbsp, water 3 tbsp, garlic 1 (مهروس)]
   skill: [whisk]
