@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 15, wait: 30}
 picture: sauce green
 steps:
-- do: نبلل لبّ الخبز بالخل ونفتته.
+- do: ننزع قشرة الخبز ونبلله بالخل ونفتته.
   add: [country-bread 40 g or gluten-free-bread, grape-vinegar 3 tbsp]
   skill: [soak]
 - do: نفرم البقدونس والثوم والقبار والأنشوجة فرمًا ناعمًا جدًا.
