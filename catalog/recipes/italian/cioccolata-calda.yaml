@@ -16,3 +16,4 @@ steps:
 - do: نطفئ النار ونذيب فيها الشوكولاتة.
   add: [dark-chocolate 70 g or cocoa 15 g (مفرومة)]
   skill: [melt]
+  cue: يصير الشراب أملس لامعًا.
