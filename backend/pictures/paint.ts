@@ -10,7 +10,7 @@ export type PictureSize = 'full' | 'card';
 
 /** Each is painted larger by `oversampling` and then reduced, which is what smooths its edges. */
 const SIZES: Record<PictureSize, { width: number; height: number; oversampling: number; quality: number }> = {
-  full: { width: 1200, height: 900, oversampling: 1.25, quality: 80 },
+  full: { width: 1200, height: 900, oversampling: 1.25, quality: 78 },
   card: { width: 480, height: 360, oversampling: 1.5, quality: 68 },
 };
 

@@ -3,7 +3,7 @@ import { Canvas } from './canvas/canvas';
 import { rgb } from './canvas/color';
 import { light } from './canvas/light';
 import { LOOKS } from './looks';
-import { FRAME, type Scene } from './scene';
+import { FRAME, type Scene, type Spot } from './scene';
 import { paintCloth, paintSurface } from './table/surfaces';
 import { paintUtensil } from './table/utensils';
 import { paintVessel } from './table/vessels';
@@ -18,16 +18,28 @@ export interface Bitmap {
 /** Paints a scene at `scale` pixels to a table unit. */
 export function render(scene: Scene, scale: number): Bitmap {
   const angled = scene.view === 'angled';
-  const canvas = new Canvas(FRAME.width, angled ? ANGLED_DEPTH : FRAME.height, scale, scene.seed);
-  for (const utensil of scene.utensils) paintUtensil(canvas, utensil);
-  for (const vessel of scene.vessels) paintVessel(canvas, vessel);
+  const { zoom } = scene;
+  const canvas = new Canvas(
+    FRAME.width / zoom,
+    (angled ? ANGLED_DEPTH : FRAME.height) / zoom,
+    scale * zoom,
+    scene.seed,
+  );
+  const cropped = (1 - 1 / zoom) / 2;
+  const framed = (spot: Spot): Spot => ({
+    ...spot,
+    x: spot.x - FRAME.width * cropped,
+    y: spot.y - FRAME.height * cropped,
+  });
+  for (const utensil of scene.utensils) paintUtensil(canvas, { ...utensil, spot: framed(utensil.spot) });
+  for (const vessel of scene.vessels) paintVessel(canvas, { ...vessel, spot: framed(vessel.spot) });
   for (const part of scene.parts) {
     const color = rgb(part.color);
     const look = LOOKS[part.look];
     canvas.coat = part.coat === undefined ? undefined : rgb(part.coat);
-    for (const spot of part.spots) look(canvas, spot, color, part);
+    for (const spot of part.spots) look(canvas, framed(spot), color, part);
   }
-  if (scene.cloth) paintCloth(canvas, scene.cloth);
+  if (scene.cloth) paintCloth(canvas, { ...scene.cloth, spot: framed(scene.cloth.spot) });
   paintSurface(canvas, scene.surface);
   const lit = light(canvas, scene.view);
   const height = Math.round(FRAME.height * scale);

@@ -87,6 +87,8 @@ export interface Utensil {
 export interface Scene {
   seed: number;
   view: View;
+  /** How much closer than the whole table the picture is taken. */
+  zoom: number;
   surface: Surface;
   cloth?: Cloth;
   utensils: Utensil[];

@@ -9,6 +9,8 @@ export const FORESHORTENING = 0.72;
 export const STANDING = Math.sqrt(1 - FORESHORTENING ** 2);
 /** The depth of table that an angled view takes in, with some to spare for what stands at its near edge. */
 export const ANGLED_DEPTH = 1300;
+/** Grooves in the table lie below zero, and would leave a gap at the top of the frame. */
+const TABLE_RELIEF = 4;
 /** A drop of more table units than this is a side, not a slope. */
 const CLIFF = 5;
 
@@ -21,7 +23,7 @@ export function viewAtAngle(canvas: Canvas, lit: Uint8Array, frameHeight: number
     for (let column = 0, pixel = row * width; column < width; column++, pixel++) {
       const z = heights[pixel]!;
       const drop = z - heights[pixel + width]!;
-      const top = row * FORESHORTENING - z * scale * STANDING;
+      const top = row * FORESHORTENING - (z + TABLE_RELIEF) * scale * STANDING;
       const span = FORESHORTENING + drop * scale * STANDING;
       const wall = drop > CLIFF ? walls[material[pixel * 4 + 3]! - 1] : undefined;
       const end = min(frameHeight, ceil(top + span));

@@ -43,6 +43,8 @@ export class Canvas {
   readonly walls: Wall[] = [];
   /** While set, stamped pieces are wet with this sauce. */
   coat: Rgb | undefined;
+  /** During a glaze, the height of the pixel being altered. */
+  under = 0.5;
 
   /** `scale` is pixels to a table unit. */
   constructor(
@@ -116,6 +118,7 @@ export class Canvas {
       ink.gloss = material[pixel * 4]! / MATERIAL_STEPS;
       ink.soft = material[pixel * 4 + 1]! / MATERIAL_STEPS;
       ink.metal = 0;
+      this.under = heights[pixel]!;
       const rise = change(u, v);
       if (rise >= 0) this.put(pixel, heights[pixel]! + rise * spot.size, material[pixel * 4 + 3]);
     });
@@ -175,8 +178,8 @@ export class Canvas {
 
   /** Sauce gathers at a piece's foot and clings to its top in patches. */
   private wet(sauce: Rgb, clearance: number, x: number, y: number): void {
-    const cling = clamp(0.2 + noise(x / 24, y / 24) * 0.3 + max(0, 1 - clearance / 7) * 0.7);
-    this.ink.stain(sauce, 0.2).mix(sauce, cling);
+    const cling = clamp(0.1 + max(-0.1, noise(x / 24, y / 24) * 0.36) + max(0, 1 - clearance / 6) * 0.7);
+    this.ink.stain(sauce, 0.24).mix(sauce, cling);
     this.ink.gloss = max(this.ink.gloss, 0.78);
   }
 }

@@ -42,7 +42,8 @@ export function deepen(color: Rgb, power: number): Rgb {
 
 /** A lighter tone, the colour itself at the middle, and a deeper tone. */
 export function shades(color: Rgb): Ramp {
-  return [deepen(color, 0.72), color, deepen(color, 1.45)];
+  const { r, g, b } = deepen(color, 1.3);
+  return [deepen(color, 0.68), color, { r: r * 0.66, g: g * 0.58, b: b * 0.5 }];
 }
 
 /** From pale to charred, with the colour itself a quarter of the way along. */
@@ -52,7 +53,7 @@ export function browning(color: Rgb): Ramp {
     g: Math.min(color.g * green, color.r * red * 0.6 + color.g * green * 0.2),
     b: color.b * blue,
   });
-  return [deepen(color, 0.66), color, toast(0.72, 0.46, 0.26), toast(0.32, 0.13, 0.08), toast(0.05, 0.025, 0.03)];
+  return [deepen(color, 0.66), color, toast(0.64, 0.38, 0.2), toast(0.26, 0.1, 0.06), toast(0.05, 0.025, 0.03)];
 }
 
 /** The colour and material of the pixel being painted. One is reused, since a picture has millions of pixels. */

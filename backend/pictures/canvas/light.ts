@@ -46,7 +46,7 @@ export function light(canvas: Canvas, view: View): Uint8Array {
     near: new BlurredHeights(canvas, 7),
     wide: new BlurredHeights(canvas, 24),
     facing: view === 'above' ? 1 : -1,
-    shadowDepth: view === 'above' ? 0.88 : 0.66,
+    shadowDepth: view === 'above' ? 0.96 : 0.74,
     pixels: new Uint8Array(canvas.z.length * 3),
   };
   for (let step = 0; step < canvas.height; step++) {
@@ -90,7 +90,7 @@ function lightRow({ canvas, shadows, near, wide, facing, shadowDepth, pixels }: 
       0.6 * hollowness((around * 0.25 - z) * 0.4) +
       1.1 * hollowness((nearHeights[column]! - z) / 7) +
       1.25 * hollowness((wideHeights[column]! - z) / 24);
-    const open = 1 / (1 + hollow * (1.4 + hollow * 1.3));
+    const open = 1 / (1 + hollow * (1.6 + hollow * 1.6));
 
     const gloss = material[pixel * 4]! / 255;
     const soft = material[pixel * 4 + 1]! / 255;
@@ -102,10 +102,10 @@ function lightRow({ canvas, shadows, near, wide, facing, shadowDepth, pixels }: 
     const sun = 1 - shades[column]! * shadowDepth;
     const direct = max(0, (0.72 - 0.55 * normalX - 0.58 * normalY + 0.6 * (normalZ - 1)) / 1.12) * sun;
     // Light that enters food comes out on its shaded side, reddened.
-    const glow = max(0, 0.6 - direct) * soft * 0.42 * (0.4 + 0.6 * open);
+    const glow = max(0, 0.6 - direct) * soft * 0.27 * (0.4 + 0.6 * open);
     const frameX = column / width - 0.5;
-    const falloff = 1.09 - 0.17 * frameX - 0.13 * frameY - 0.28 * (frameX * frameX + frameY * frameY);
-    const ambient = (0.2 + 0.13 * normalZ) * falloff;
+    const falloff = 1.03 - 0.22 * frameX - 0.17 * frameY - 0.34 * (frameX * frameX + frameY * frameY);
+    const ambient = (0.17 + 0.13 * normalZ) * falloff;
     const key = 1.12 * falloff;
     const bounce = (1 - open) * soft;
 
@@ -116,7 +116,8 @@ function lightRow({ canvas, shadows, near, wide, facing, shadowDepth, pixels }: 
     const toFill = 0.7 * mirrorX + 0.3 * mirrorY + 0.64 * mirrorZ;
     const glint = gloss * gloss * 0.62 * smooth(0.9 + 0.04 * gloss, 0.985, toWindow);
     const shine =
-      (glint + gloss * 0.03 * smooth(0.6, 1, toWindow)) * sun * sun +
+      (glint + gloss * 0.035 * smooth(0.6, 1, toWindow)) * sun * sun +
+      0.004 +
       gloss * gloss * 0.03 * smooth(0.75, 1, toFill) * open;
 
     let outRed = red * (key * 1.03 * (direct + glow) + ambient * (1 + 0.4 * soft * red) * (open + bounce * red * 1.1));

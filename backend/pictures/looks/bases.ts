@@ -1,4 +1,4 @@
-import { deepen, ramp, rgb, shades } from '../canvas/color';
+import { ramp, rgb, shades } from '../canvas/color';
 import * as maths from '../canvas/maths';
 import type { Look } from './look';
 
@@ -17,10 +17,10 @@ const grains: Look = (canvas, spot, color, { gauge = 12, rise = 1 }) => {
   const tones = shades(color);
   const girth = gauge > 6 ? 3.1 : gauge * 0.8;
   // Long rice takes its colour in streaks, while short grains are cooked through in it.
-  const streaks = gauge > 10 && color.r > 0.55 && color.b < 0.25 ? 0.8 : 0.08;
+  const streaks = gauge > 10 && color.r > 0.55 && color.b < 0.25 ? 0.62 : 0.08;
   canvas.stamp({ ...spot, z: floor }, { gloss: 0, soft: 1 }, (u, v) => {
     const out = outward(spot, u, v);
-    ink.along(tones, 0.62);
+    ink.along(tones, 0.6);
     return out < 0.94 ? max(0, mound(out) - 4) / size : OUTSIDE;
   });
   ink.gloss = 0.42;
@@ -37,7 +37,8 @@ const grains: Look = (canvas, spot, color, { gauge = 12, rise = 1 }) => {
     const turn = noise(x / 30, y / 30) * 2 + random.jitter(1.3);
     const tilt = random.jitter(0.25);
     const patch = noise(x / 80 + 9, y / 80) + random.jitter(0.55);
-    ink.along(tones, 0.42 + patch * 0.3).mix(RICE_WHITE, smooth(0.1, -0.5, patch) * streaks);
+    ink.along(tones, 0.38 + patch * 0.26).mix(RICE_WHITE, smooth(0.35, -0.6, patch) * streaks);
+    if (streaks > 0.5 && patch > 0.62) ink.stain(color, 0.9);
     for (let bead = 0; bead <= beads; bead++) {
       const along = (bead / beads) * 2 - 1;
       const offset = along * (gauge - girth);
@@ -65,45 +66,69 @@ const liquid: Look = (canvas, spot, color, { rise = 1 }) => {
     const fleck = speck(x / 2.2, y / 2.2) * 0.04;
     canvas.ink.along(
       tones,
-      0.46 + swell * 0.14 + (ripple * 0.07 + fleck + smooth(0.88, 1.02, out) * 0.3) * Math.min(1, rise),
+      0.42 +
+        swell * 0.12 +
+        out ** 4 * 0.12 +
+        (ripple * 0.07 + fleck + smooth(0.88, 1.02, out) * 0.2) * Math.min(1, rise),
     );
-    return (6 + (ripple * rise + swell * (2 + rise * 2)) * smooth(1.02, 0.85, out)) / spot.size;
+    return (
+      max(
+        0,
+        8 + (ripple * rise * 0.8 + swell * (3 + rise * 1.5)) * smooth(1.02, 0.85, out) + smooth(0.94, 1.04, out) * 3,
+      ) / spot.size
+    );
   });
 };
 
 /** A thick sauce that fills its vessel, with fat shining in its hollows. */
 const sauce: Look = (canvas, spot, color) => {
   const tones = shades(color);
-  const fat = deepen({ r: max(color.r, color.g), g: color.g * 1.25, b: color.b * 0.5 }, 0.8);
+  const fat = { r: max(color.r, color.g) * 1.05, g: color.g * 0.8 + color.r * 0.16, b: color.b * 0.4 };
   const shift = canvas.offset();
-  canvas.stamp(spot, { gloss: 0.82, soft: 0.85, long: (spot.stretch ?? 1) * 1.04, wide: 1.04 }, (u, v) => {
+  canvas.stamp(spot, { gloss: 0.74, soft: 0.85, long: (spot.stretch ?? 1) * 1.04, wide: 1.04 }, (u, v) => {
     const out = outward(spot, u, v);
     if (out > 1.04) return OUTSIDE;
     const x = u * spot.size;
     const y = v * spot.size;
     const swell = cloud(x / 62 + shift, y / 62);
-    const lump = max(0, 0.6 - cells(x / 32 + swell * 0.5, y / 32 + shift)) * smooth(-0.3, 0.5, swell);
-    canvas.ink.along(tones, 0.5 + swell * 0.16 - lump * 0.3 + smooth(0.86, 1, out) * 0.35);
-    canvas.ink.mix(fat, smooth(-0.25, -0.7, swell) * 0.45);
-    return (8 + max(swell, -0.45) * 4 + lump * 11) / spot.size;
+    const lump = max(0, 0.6 - cells(x / 42 + swell * 0.5, y / 42 + shift)) * smooth(-0.3, 0.6, swell);
+    const pulp = noise(x / 7, y / 7);
+    canvas.ink.along(
+      tones,
+      0.56 + swell * 0.2 - lump * 0.5 + pulp * 0.08 + smooth(0.62, 0.8, pulp) * 0.4 + smooth(0.86, 1, out) * 0.35,
+    );
+    canvas.ink.mix(fat, smooth(-0.25, -0.7, swell) * 0.5);
+    return (7 + (max(swell, -0.45) * 3.6 + lump * 10) * smooth(1.02, 0.88, out)) / spot.size;
   });
 };
 
-/** A free-standing spoonful or spread of anything thick. */
+/** A spoonful or a spread of anything thick. It levels what lies under it, and stains a little way beyond its edge. */
 const dollop: Look = (canvas, spot, color, { rise = 1, finish }) => {
+  const { ink } = canvas;
   const tones = shades(color);
   const shift = canvas.offset();
   const roughness = finish === 'smooth' ? 0.3 : 1;
-  const options = { gloss: 0.78, soft: 0.9, long: (spot.stretch ?? 1) * 1.2, wide: 1.2, drape: true };
-  canvas.stamp(spot, options, (u, v) => {
-    const out = outward(spot, u, v) + noise(u * 2.2 + shift, v * 2.2) * (rise < 0.3 ? 0.05 : 0.16);
-    if (out > 1) return OUTSIDE;
+  const isSpread = rise < 0.3;
+  const level = canvas.restingHeight(spot) + (isSpread ? 2 : 6);
+  canvas.glaze(spot, 1.3, (u, v) => {
+    if (outward(spot, u, v) > 1.3) return OUTSIDE;
     const x = u * spot.size;
     const y = v * spot.size;
-    const swell = cloud(x / 44 + shift, y / 44);
-    const lump = max(0, 0.6 - cells(x / 22 + swell * 0.5, y / 22)) * roughness;
-    canvas.ink.along(tones, 0.48 + (swell * 0.17 - lump * 0.3) * roughness);
-    return max(0, rounded(1 - out) * 0.26 * rise + (3 + swell * 3 + lump * 8) / spot.size);
+    const swell = cloud(x / 48 + shift, y / 48);
+    const out = outward(spot, u, v) + (noise(u * 2.2 + shift, v * 2.2) + swell * 0.5) * (isSpread ? 0.035 : 0.13);
+    const cover = smooth(isSpread ? 1.02 : 1.15, isSpread ? 0.98 : 0.9, out);
+    if (cover === 0) return OUTSIDE;
+    const lump = max(0, 0.6 - cells(x / 26 + swell * 0.5, y / 26)) * roughness * smooth(-0.4, 0.4, swell);
+    const pulp = noise(x / 7, y / 7) * roughness;
+    const beneath = ink.copy();
+    ink.along(tones, 0.52 + (swell * 0.2 - lump * 0.5) * roughness + pulp * 0.08).mix(beneath, (1 - cover) ** 2);
+    ink.gloss = 0.78;
+    ink.soft = 0.9;
+    const top = level + rounded(1 - out) * spot.size * 0.22 * rise - canvas.under;
+    return (
+      (max(0, max(top, 2) + swell * 3 * (0.4 + 0.6 * roughness) + lump * 10 + pulp * 0.25) * smooth(1.02, 0.84, out)) /
+      spot.size
+    );
   });
 };
 
@@ -122,9 +147,12 @@ const dip: Look = (canvas, spot, color, { extras = [], rise = 1 }) => {
     const texture = cloud(u * 15 + shift, v * 15);
     const drag = noise(out * 46, u * 2 + v * 2);
     let z =
-      14 + outer * (ridge * 25 + out * out * 8 + drag * 0.6) + texture * 0.9 * rise - smooth(0.92, 1.03, out) ** 2 * 36;
+      14 +
+      outer * (ridge * 25 + out * out * 8 + drag * 0.35) +
+      texture * 0.9 * rise -
+      smooth(0.92, 1.03, out) ** 2 * 36;
     ink.along(tones, 0.46 + texture * 0.06 * rise + speck(u * 170, v * 170) * 0.03);
-    const level = 24 + out * 4 + noise(u * 2.2 + 4, v * 2.2) * 4;
+    const level = 26 + out * 4 + noise(u * 2.2 + 4, v * 2.2) * 4;
     const depth = level - z;
     if (extras.length > 0 && depth > -1 && out < 0.86) {
       ink

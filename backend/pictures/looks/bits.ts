@@ -58,20 +58,20 @@ function cut(gloss: number, height: number, roughness: number): Look {
     const count = random.chance(0.5) ? 4 : 5;
     const sides = Array.from({ length: count }, (_, side) => {
       const angle = (side / count) * TAU + random.jitter(0.25);
-      return { x: cos(angle), y: sin(angle), distance: random.between(0.62, 0.92) };
+      return { x: cos(angle), y: sin(angle), distance: random.between(0.66, 0.98) };
     });
     canvas.stamp(spot, { gloss: surface?.gloss ?? gloss, soft: 0.85, wobble: 0.28, long: 1.15, wide: 1.15 }, (u, v) => {
-      let inside = 1.12 - length(u, v);
+      let inside = 1.05 - length(u, v);
       for (const side of sides) {
         const toSide = side.distance - u * side.x - v * side.y;
         inside = min(inside, toSide) - max(0, 0.22 - abs(inside - toSide)) ** 2;
       }
       if (inside < -roughness) return OUTSIDE;
-      const mottle = noise(u * 2 + shift, v * 2);
+      const mottle = noise(u * 1.3 + shift, v * 1.3);
       inside += mottle * roughness;
       if (inside < 0) return OUTSIDE;
       const swell = rounded(inside / 0.42);
-      if (!surface) ink.along(tones, tone + mottle * 0.14 + u * 0.14);
+      if (!surface) ink.along(tones, tone + mottle * 0.2 + u * 0.16 + (1 - swell) * 0.12);
       const bump = surface ? surface.paint(ink, tones, (u + shift) * spot.size, v * spot.size, swell) : 0;
       return max(0, swell * height + mottle * roughness * 0.7 + bump / spot.size);
     });
@@ -162,12 +162,13 @@ export const BITS = {
   pod: pebble({ wide: 0.25, height: 0.25, gloss: 0.7, taper: 0.55, wrinkles: 0.025, bend: 0.1 }),
   dice: cut(0.8, 0.62, 0.04),
   crumb: cut(0.18, 0.6, 0.14),
-  chunk: cut(0.7, 0.66, 0.12),
+  chunk: cut(0.7, 0.66, 0.08),
   baton: strip(0.14, 0.06, 0.45),
   strip: strip(0.17, 0.3, 0.8),
   shred: strip(0.075, 0.35, 0.5),
   ring: hoop(0.27),
   hoop: hoop(0.1),
+  quill: strip(0.11, 0.02, 0.15),
   shard,
   chickpea,
 };

@@ -31,7 +31,7 @@ function streak(x: number): number {
   return smooth(0.11, 0.04, abs(x + 0.6)) * 0.34 + smooth(0.05, 0.01, abs(x - 0.8)) * 0.14;
 }
 
-function glassSide({ ink }: Canvas, cup: Cup, color: Rgb, textured: boolean): Side {
+function glassSide({ ink }: Canvas, cup: Cup, color: Rgb, clear: boolean): Side {
   const tones = shades(color);
   return (x, y, up) => {
     const edge = abs(x) ** 6;
@@ -43,8 +43,13 @@ function glassSide({ ink }: Canvas, cup: Cup, color: Rgb, textured: boolean): Si
       ink.set(GLASS);
       return 0.16 + edge * 0.45 + streak(x);
     }
-    const pulp = textured ? 0.5 - cells(x * 5 + 20, up * cup.height * 5) : noise(x * 9, up * 22) * 0.06;
-    ink.along(tones, 0.3 + up * 0.3 + x * 0.16 + edge * 0.4 - pulp * 0.9).scale(0.5 + sideLight(x, y) * 0.5);
+    // A clear drink is a lens: dark at its edges and under its surface, and aglow low on the side away from the window.
+    if (clear)
+      ink.along(tones, 0.42 + up * 0.6 + edge * 0.5 - smooth(0.75, 0, length(x - 0.3, (up - 0.25) * 1.6)) * 0.5);
+    else
+      ink
+        .along(tones, 0.36 + up * 0.14 + x * 0.2 + edge * 0.3 + noise(x * 16, up * 40) * 0.04)
+        .scale(0.22 + sideLight(x, y) * 0.64);
     ink.mix(tones[0]!, smooth(cup.level - 0.035, cup.level, up) * 0.6);
     ink.mix(GLASS, smooth(0.075, 0.06, up) * (0.4 + 0.2 * sin(x * 9)) + smooth(0.955, 0.99, abs(x)) * 0.35);
     ink.mix(GLINT, streak(x) * smooth(0.05, 0.25, up) * 0.7);
@@ -82,7 +87,7 @@ function paintHandle(canvas: Canvas, spot: Spot, foot: number, cup: Cup): void {
   });
 }
 
-/** A cup or glass with its drink. The finish `holey` gives the drink a froth, and `crumbed` shows pieces in it. */
+/** A cup or glass with its drink. The finish `holey` gives the drink a froth, and `glazed` makes it clear. */
 function filled(cup: Cup): Look {
   return (canvas, placed, color, { finish }) => {
     const { ink } = canvas;
@@ -90,7 +95,7 @@ function filled(cup: Cup): Look {
     const foot = canvas.restingHeight(spot);
     const tones = shades(color);
     const froth = deepen(color, 0.45);
-    const side = cup.china ? chinaSide(canvas) : glassSide(canvas, cup, color, finish === 'crumbed');
+    const side = cup.china ? chinaSide(canvas) : glassSide(canvas, cup, color, finish === 'glazed');
     const wall = turnedWall(spot, foot, cup.height * spot.size, cup.profile, side);
     if (cup.handle) paintHandle(canvas, spot, foot, cup);
     canvas.stamp({ ...spot, z: foot }, { gloss: 0.9, soft: 1, wall }, (u, v) => {
@@ -103,7 +108,10 @@ function filled(cup: Cup): Look {
       const bubbles = smooth(0.4, 0.2, cells(u * 14, v * 14));
       const foam =
         finish === 'holey' ? smooth(0.2, 0.95, out + noise(u * 3, v * 3) * 0.35) : smooth(0.86, 0.96, out) * 0.5;
-      ink.along(tones, 0.45 + noise(u * 2, v * 2) * 0.1).mix(froth, foam * (0.7 - bubbles * 0.3));
+      ink
+        .along(tones, (finish === 'glazed' ? 0.85 - (u + v) * 0.2 : 0.5) + noise(u * 2, v * 2) * 0.1)
+        .mix(froth, foam * (0.7 - bubbles * 0.3));
+      ink.mix(GLASS, smooth(0.3, 0.16, length((u + 0.42) * 1.5, v + 0.25 + u * 0.4)) * 0.07);
       return cup.height * cup.level + foam * bubbles * 0.008;
     });
   };

@@ -25,8 +25,7 @@ const friedEgg: Look = (canvas, spot) => {
     const yolk = length(u - yolkU, v - yolkV) / 0.38;
     ink.mix(RUNNY_YOLK[0]!, smooth(1.25, 0.95, yolk) * 0.35);
     if (yolk < 1) ink.along(RUNNY_YOLK, yolk * yolk * 0.75).gloss = 1;
-    const under = canvas.heightAt(spot.x + u * spot.size, spot.y + v * spot.size);
-    const set = ((level - under) / spot.size + inside * 0.1 + ripple * 0.03 + 0.06) * smooth(0, 0.28, inside);
+    const set = ((level - canvas.under) / spot.size + inside * 0.1 + ripple * 0.03 + 0.06) * smooth(0, 0.28, inside);
     return Math.max(0, set) + (yolk < 1 ? 0.19 * (1 - yolk * yolk) ** 0.7 : 0);
   });
 };
@@ -43,8 +42,4 @@ const boiledEgg: Look = (canvas, spot) => {
   });
 };
 
-export const EGGS = {
-  // The white is levelled against the table's own axes, so its spot must not be turned.
-  friedEgg: (canvas, spot, color, styling) => friedEgg(canvas, { ...spot, turn: 0 }, color, styling),
-  boiledEgg,
-} satisfies Record<string, Look>;
+export const EGGS = { friedEgg, boiledEgg };

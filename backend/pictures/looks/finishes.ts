@@ -20,7 +20,7 @@ const SUGAR = rgb('#fdfaf3');
 function seared(ink: Ink, tones: Ramp, x: number, y: number, crown: number): number {
   const patch = cloud(x / 30, y / 24);
   const grain = noise(x / 5, y / 8);
-  ink.along(tones, 0.17 + crown * 0.12 + patch * 0.17 + grain * 0.07 + smooth(0.3, 0.9, patch) * 0.2 * crown);
+  ink.along(tones, 0.15 + crown * 0.16 + patch * 0.2 + grain * 0.08 + smooth(0.3, 0.9, patch) * 0.2 * crown);
   return patch * 2.6 + grain * 0.8;
 }
 
@@ -45,7 +45,7 @@ export const FINISHES = {
     paint(ink, tones, x, y, crown) {
       const crumb = 0.5 - cells(x / 7, y / 7);
       const patch = noise(x / 28, y / 28);
-      ink.along(tones, 0.24 + crown * 0.1 + patch * 0.14 - crumb * 0.2 + speck(x / 2, y / 2) * 0.05);
+      ink.along(tones, 0.22 + crown * 0.14 + patch * 0.17 - crumb * 0.24 + speck(x / 2, y / 2) * 0.05);
       return crumb * 3 + patch * 2 + noise(x / 12, y / 12) * 1.5;
     },
   },
@@ -76,7 +76,7 @@ export const FINISHES = {
     ragged: 0.02,
     paint(ink, tones, x, y, crown) {
       const patch = cloud(x / 70, y / 55);
-      ink.along(tones, smooth(0.35, 1, crown) * (0.4 + patch * 0.13) + speck(x / 1.6, y / 1.6) * 0.018);
+      ink.along(tones, smooth(0.35, 1, crown) * (0.45 + patch * 0.13) + speck(x / 1.6, y / 1.6) * 0.03);
       ink.gloss *= 0.4 + 0.6 * clamp(crown);
       return patch * 1.3 + noise(x / 5, y / 9) * 0.16;
     },
@@ -92,7 +92,7 @@ export const FINISHES = {
         smooth(0.62, 0.05, cells(x / 52 + swell * 0.3, y / 52 + swell * 0.2)) *
         smooth(-0.5, 0.5, noise(x / 80, y / 80));
       const grain = noise(x / 5, y / 5);
-      ink.along(tones, 0.12 + swell * 0.11 + blister * 0.68 * (1 + grain * 0.3));
+      ink.along(tones, 0.17 + swell * 0.13 + blister * 0.68 * (1 + grain * 0.3));
       return swell * 3.4 + blister * 7 + grain * 0.2;
     },
   },
@@ -115,7 +115,7 @@ export const FINISHES = {
     paint(ink, tones, x, y, crown) {
       const patch = noise(x / 45, y / 45);
       const hole = smooth(0.36 + patch * 0.12, 0.14, cells(x / 15, y / 15)) * smooth(0.7, 1, crown);
-      ink.along(tones, 0.16 + patch * 0.07 + hole * 0.25 + smooth(0.8, 0.3, crown) * 0.2);
+      ink.along(tones, 0.22 + patch * 0.09 + hole * 0.25 + smooth(0.8, 0.3, crown) * 0.2);
       return patch - hole * 3.5;
     },
   },
@@ -124,10 +124,13 @@ export const FINISHES = {
     gloss: 0.72,
     soft: 0.8,
     ragged: 0.03,
-    paint(ink, tones, x, y) {
+    paint(ink, tones, x, y, crown) {
       const patch = cloud(x / 85, y / 85);
-      const bubble = smooth(0.65, 0.05, cells(x / 34 + patch * 0.6, y / 34)) * smooth(-0.5, 0.6, patch);
-      ink.along(tones, 0.14 + patch * 0.13 + bubble * 0.5 + noise(x / 6, y / 6) * 0.07 * bubble);
+      const bubble = smooth(0.65, 0.05, cells(x / 44 + patch * 0.7, y / 44 - patch * 0.5)) * smooth(-0.6, 0.7, patch);
+      ink.along(
+        tones,
+        0.23 + patch * 0.2 + smooth(0.98, 0.6, crown) * 0.3 + bubble * 0.38 + noise(x / 6, y / 6) * 0.07 * bubble,
+      );
       return patch * 3 + bubble * 4;
     },
   },
@@ -198,7 +201,10 @@ export const FINISHES = {
       const patch = cloud(x / 52, y / 30);
       const torn = smooth(0.28, 0.33, patch) + smooth(0.62, 0.66, patch);
       const leaves = zigzag(crown * crown * 5 + patch * 0.4) * smooth(1, 0.9, crown);
-      ink.along(tones, 0.1 + smooth(0.8, 1, crown) * 0.24 + patch * 0.1 - torn * 0.11 + leaves * 0.2);
+      ink.along(
+        tones,
+        0.1 + smooth(0.8, 1, crown) * 0.27 + patch * 0.12 + noise(x / 90, y / 90) * 0.1 - torn * 0.15 + leaves * 0.2,
+      );
       return abs(noise(x / 26, y / 11)) * 1.5 - torn * 1.5 + patch - leaves * 1.2;
     },
   },
@@ -220,9 +226,9 @@ export const FINISHES = {
     soft: 1,
     ragged: 0.06,
     paint(ink, tones, x, y, crown) {
-      const drag = cloud(x / 50, y / 16);
-      ink.along(tones, 0.17 + drag * 0.05);
-      return drag * 1.8 + smooth(0.6, 0.3, crown) * noise(x / 13, y / 13) * 8;
+      const drag = cloud(x / 56, y / 20);
+      ink.along(tones, 0.22 + drag * 0.05);
+      return drag * 2.6 + smooth(0.6, 0.3, crown) * noise(x / 13, y / 13) * 8;
     },
   },
 } satisfies Record<string, Finish>;

@@ -3,7 +3,7 @@ import * as maths from '../canvas/maths';
 import { FINISHES } from './finishes';
 import type { Look } from './look';
 
-const { abs, cells, cloud, max, noise, rounded, smooth, sqrt, OUTSIDE } = maths;
+const { abs, cells, cloud, max, noise, rounded, smooth, speck, sqrt, OUTSIDE } = maths;
 
 /** A joint is blended spheres, each as u, v and radius. */
 type Limb = readonly (readonly [number, number, number])[];
@@ -43,32 +43,29 @@ function joint({ limbs, wide, bone, fibrous }: Joint): Look {
     const tones = browning(color);
     const shift = canvas.offset();
     const crust = finish && FINISHES[finish];
-    canvas.stamp(
-      spot,
-      { gloss: crust?.gloss ?? 0.8, soft: 0.4, lift: canvas.coat ? 0 : 7, long: 1.1, wide },
-      (u, v) => {
-        const warp = noise(u * 4 + shift, v * 4) * 0.025;
-        let squared = -1;
-        for (const limb of limbs) squared = max(squared, bulk(limb, u + warp, v - warp));
-        if (squared < 0) return OUTSIDE;
-        const height = sqrt(squared);
-        const x = (u + shift) * size;
-        const y = v * size;
-        const crown = smooth(0.05, 0.35, height);
-        let bump: number;
-        if (crust) {
-          bump = crust.paint(ink, tones, x, y, crown);
-        } else {
-          const patch = cloud(x / 42, y / 36);
-          const pores = fibrous ? abs(noise(x / 38, y / 5 + patch)) : cells(x / 6, y / 6);
-          const char = smooth(0.25, 0.9, patch + noise(x / 11, y / 9) * 0.3);
-          ink.along(tones, 0.2 + crown * 0.17 + patch * 0.14 + char * 0.22 + (0.45 - pores) * 0.12);
-          bump = patch * 2.2 + (fibrous ? pores * 2 : -pores * pores * 1.1);
-        }
-        ink.mix(BONE, smooth(bone, bone + 0.07, u + warp * 2) * 0.75);
-        return max(0, height * 0.68 + bump / size);
-      },
-    );
+    canvas.stamp(spot, { gloss: crust?.gloss ?? 0.8, soft: 0.4, lift: 8, long: 1.1, wide }, (u, v) => {
+      const warp = noise(u * 4 + shift, v * 4) * 0.025;
+      let squared = -1;
+      for (const limb of limbs) squared = max(squared, bulk(limb, u + warp, v - warp));
+      if (squared < 0) return OUTSIDE;
+      const height = sqrt(squared);
+      const x = (u + shift) * size;
+      const y = v * size;
+      const crown = smooth(0.05, 0.35, height);
+      let bump: number;
+      if (crust) {
+        bump = crust.paint(ink, tones, x, y, crown);
+      } else {
+        const patch = cloud(x / 42, y / 36);
+        const pores = fibrous ? abs(noise(x / 38, y / 5 + patch)) : cells(x / 6, y / 6);
+        const char = smooth(0.05, 0.9, cloud(x / 24 + 9, y / 17));
+        ink.along(tones, 0.2 + crown * 0.22 + patch * 0.18 + char * 0.24 + (0.45 - pores) * 0.13);
+        if (speck(x / 2.2, y / 2.2) > 0.997) ink.scale(0.45);
+        bump = patch * 2.2 + (fibrous ? pores * 2 : -pores * pores * 1.1);
+      }
+      ink.mix(BONE, smooth(bone, bone + 0.07, u + warp * 2) * 0.75);
+      return max(0, height * 0.68 + bump / size);
+    });
   };
 }
 

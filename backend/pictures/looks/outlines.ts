@@ -46,8 +46,8 @@ export const OUTLINES: Record<ShapeHint, Outline> = {
   diamond: {
     inside: (u, v) => (1.03 - sqrt(u * u + 0.001) - sqrt(v * v + 0.0004) / 0.58) * 0.5,
     wide: 0.6,
-    bevel: 0.14,
-    height: 0.24,
+    bevel: 0.2,
+    height: 0.32,
   },
   triangle: {
     inside: (u, v) => meet(u + 0.58, 0.56 - u * 0.5 - sqrt(v * v + 0.006) * 0.866, 0.16),

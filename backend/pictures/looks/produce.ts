@@ -62,6 +62,7 @@ const slice: Look = (canvas, spot, color, { finish }) => {
     const core = smooth(0.3, 0.12, length(out - 0.36, zigzag((atan2(v, u) / TAU) * 6) * 0.3));
     const bump = finish ? FINISHES[finish].paint(ink, toasted, (u + shift) * spot.size, v * spot.size, 1) : 0;
     if (!finish) ink.set(PALE_FLESH).mix(color, smooth(0.55, 0.95, out) * 0.4 + core * 0.3);
+    if (!finish && canvas.coat) ink.mix(toasted[1]!, 0.4 + noise(u * 2 + shift, v * 2) * 0.35);
     ink.mix(color, smooth(0.85, 0.92, out));
     return max(0, 0.22 * rounded((1 - out) / 0.14) - core * 0.015 + (bump * 0.4) / spot.size);
   });
@@ -71,11 +72,14 @@ const slice: Look = (canvas, spot, color, { finish }) => {
 const coin: Look = (canvas, spot, color) => {
   const tones = shades(color);
   const shift = canvas.offset();
-  canvas.stamp(spot, { gloss: 0.6, soft: 0.9, wobble: 0.2, lift: 2, drape: !canvas.coat }, (u, v) => {
-    const out = length(u, v * 1.08);
+  canvas.stamp(spot, { gloss: 0.65, soft: 0.9, wobble: 0.3, lift: 1, drape: !canvas.coat }, (u, v) => {
+    const out = length(u, v * 1.18) + noise(u * 1.5 + shift, v * 1.5) * 0.05 + 0.04;
     if (out > 1) return OUTSIDE;
     const mottle = noise(u * 5 + shift, v * 5);
-    canvas.ink.along(tones, 0.4 + mottle * 0.16 - smooth(0.12, 0, abs(out - 0.42)) * 0.15 + smooth(0.8, 1, out) * 0.35);
+    canvas.ink.along(
+      tones,
+      0.46 + (shift % 1) * 0.16 + mottle * 0.16 - smooth(0.12, 0, abs(out - 0.42)) * 0.15 + smooth(0.8, 1, out) * 0.35,
+    );
     return 0.26 * rounded((1 - out) / 0.2) + (mottle + 1) * 0.008;
   });
 };

@@ -38,14 +38,14 @@ const fish: Look = (canvas, spot, color) => {
       smooth(0.04, 0.1, gill) *
       smooth(0.52, 0.44, u);
     const lid = smooth(0.022, 0, abs(gill));
-    ink.along(tones, 0.36 - across * 0.17 + patch * 0.2 + scales * 0.08 + lid * 0.35 + smooth(0, 0.3, score) * 0.25);
-    ink.mix(BELLY, smooth(0.3, 1, across) * 0.3).mix(FLESH, smooth(0.4, 0.9, score) * 0.85);
+    ink.along(tones, 0.36 - across * 0.17 + patch * 0.27 + scales * 0.08 + lid * 0.35 + smooth(0, 0.3, score) * 0.25);
+    ink.mix(BELLY, smooth(0.3, 1, across) * 0.3).mix(FLESH, smooth(0.4, 0.9, score) * 0.6);
     const eye = length(u + 0.79, v + 0.04);
-    ink.mix(BELLY, smooth(0.042, 0.034, eye) * 0.8).mix(PUPIL, smooth(0.025, 0.018, eye));
+    ink.mix(BELLY, smooth(0.038, 0.03, eye) * 0.35).mix(PUPIL, smooth(0.024, 0.016, eye) * 0.85);
     ink.mix(PUPIL, smooth(0.009, 0.002, abs(v - 0.02 - (u + 1) * 0.2)) * smooth(-0.86, -0.9, u) * 0.7);
     return max(
       0,
-      0.02 + girth * 0.5 * sqrt(1 - across * across) - score * 0.022 - lid * 0.008 + scales * 0.002 + patch * 0.004,
+      0.02 + girth * 0.5 * sqrt(1 - across * across) - score * 0.022 - lid * 0.008 + scales * 0.002 + patch * 0.006,
     );
   });
 };

@@ -11,6 +11,7 @@ import { GRAINS } from './forms/grains';
 import { GRILLS } from './forms/grills';
 import { HEAPS } from './forms/heaps';
 import { POTS } from './forms/pots';
+import { SWEETS } from './forms/sweets';
 import { Plating, type FormPlan } from './plating';
 import { setTable } from './setting';
 
@@ -24,6 +25,7 @@ const FORMS: Record<PictureForm, FormPlan> = {
   ...GRILLS,
   ...HEAPS,
   ...POTS,
+  ...SWEETS,
 };
 
 /** Decides what a picture holds and where. It paints nothing, so it is quick and its result can be inspected. */
@@ -34,5 +36,7 @@ export function planScene(brief: PictureBrief): Scene {
   const cloth = setTable(plating);
   const { view, utensils, vessels, parts } = plating;
   const surface = plating.random.pick(plating.style.surfaces);
-  return { seed: hashText(brief.recipeId), view, surface, cloth, utensils, vessels, parts };
+  const closest = vessels[0]?.spot.stretch ? 1.1 : 1.18;
+  const zoom = view === 'above' ? plating.random.between(1.02, closest) : 1;
+  return { seed: hashText(brief.recipeId), view, zoom, surface, cloth, utensils, vessels, parts };
 }

@@ -3,7 +3,6 @@ import type { Random } from '../random';
 import type { Spot } from '../scene';
 
 const TAU = Math.PI * 2;
-const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 /** The spot at (u, v) of an area, in units of the area's size. `turn` is relative to the area's own. */
 export function within(area: Spot, u: number, v: number, size: number, turn = 0): Spot {
@@ -69,19 +68,16 @@ export function ring(random: Random, area: Spot, count: number, radius: number, 
   });
 }
 
-/** Packed like the seeds of a sunflower, from the edge inwards, so that the middle ones lie on top. */
+/** Close together in rings, from the edge inwards, so that the middle ones lie on top. */
 export function packed(random: Random, area: Spot, count: number, size: number): Spot[] {
-  const reach = 1 - (size / area.size) * 0.9;
+  const reach = Math.max(0.1, 1 - (size / area.size) * 0.92);
   if (count === 1) return [within(area, 0, 0, size, random.jitter(0.5))];
   if (count <= 5) return ring(random, area, count, reach, size, 1.1);
-  if (count <= 9) return [...ring(random, area, count - 1, reach, size, 1.1), within(area, 0, 0, size, random.angle())];
-  const start = random.angle();
-  return Array.from({ length: count }, (_, index) => {
-    const radius = Math.sqrt((count - index - 0.6) / (count - 0.6)) * reach;
-    const angle = start + index * GOLDEN_ANGLE;
-    const u = Math.cos(angle) * radius * (area.stretch ?? 1);
-    return within(area, u, Math.sin(angle) * radius, size * random.between(0.94, 1.05), random.angle());
-  });
+  // Each ring holds about six fewer than the one around it.
+  const outer = count <= 9 ? count - 1 : Math.round(Math.sqrt(12 * count) - 2.6);
+  const rest = shrunk(area, (reach * (count <= 9 ? 0 : 1 - 6.6 / outer) * area.size + size * 0.92) / area.size);
+  const spots = [...ring(random, area, outer, reach, size, 1.1), ...packed(random, rest, count - outer, size)];
+  return loosened(random, spots, 0.14);
 }
 
 /** Rows and columns that fill the area. Steps are in table units, and `stagger` shifts every other row by half. */
@@ -101,6 +97,16 @@ export function grid(area: Spot, stepU: number, stepV: number, size: number, sta
   return spots;
 }
 
+/** Rows that fill an oblong exactly, with pieces of about `size`. One piece takes up `long` by `wide` of its radius. */
+export function rows(area: Spot, size: number, long: number, wide: number): Spot[] {
+  const length = 2 * area.size * (area.stretch ?? 1);
+  const columns = Math.max(2, Math.round(length / (size * long)));
+  const count = Math.max(2, Math.round((2 * area.size) / (size * wide)));
+  const stepU = (length / columns) * 0.97;
+  const stepV = ((2 * area.size) / count) * 0.97;
+  return grid(area, stepU, stepV, Math.min(stepU / long, stepV / wide) * 1.03);
+}
+
 /** Side by side across the area, each lying at `turn`. */
 export function abreast(random: Random, area: Spot, count: number, step: number, size: number, turn: number): Spot[] {
   return Array.from({ length: count }, (_, index) => {
@@ -117,7 +123,7 @@ export function abreast(random: Random, area: Spot, count: number, step: number,
 
 /** Diamonds in an eight-pointed star. */
 export function star(area: Spot): Spot[] {
-  const long = 0.245;
+  const long = 0.255;
   const wide = long * 0.42;
   const places = [
     [1, 0],
@@ -127,9 +133,10 @@ export function star(area: Spot): Spot[] {
   ] as const;
   return Array.from({ length: 8 }).flatMap((_, point) => {
     const arm = { ...area, turn: area.turn + (point * TAU) / 8 };
-    return places.map(([along, across]) =>
-      within(arm, along * long * 1.06, across * wide * 1.06, long * area.size * 0.93),
-    );
+    return places.map(([along, across]) => ({
+      ...within(arm, along * long * 1.07, across * wide * 1.07, long * area.size * 0.7),
+      stretch: 1.4,
+    }));
   });
 }
 

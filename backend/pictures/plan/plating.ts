@@ -71,7 +71,9 @@ export class Plating {
   place(name: VesselName, at: Spot): Well {
     const { stretch, boxy, well, depth, size } = VESSEL_SHAPES[name];
     const spot = { ...at, stretch, boxy };
-    this.vessels.push({ name, spot, glaze: this.glazeFor(name) });
+    // Vessels of one kind come from one set.
+    const glaze = this.vessels.find((vessel) => vessel.name === name)?.glaze ?? this.glazeFor(name);
+    this.vessels.push({ name, spot, glaze });
     const longer = boxy && stretch ? (stretch - 1 + well) / well : stretch;
     return {
       ...spot,
@@ -92,11 +94,6 @@ export class Plating {
     const { level, ...area } = well;
     this.add(look, ingredient, [{ ...area, z: level }], styling);
     return { ...area, z: level };
-  }
-
-  /** Whether a food is already in the picture as itself. */
-  shows(ingredient: Ingredient): boolean {
-    return this.parts.some((part) => part.food === ingredient.id);
   }
 
   private glazeFor(name: VesselName): Glaze {

@@ -99,9 +99,9 @@ export function setTable(plating: Plating): Cloth {
   const main = plating.vessels[0];
   const shape = main && VESSEL_SHAPES[main.name];
   const corners = [
-    { x: 600 - side * 485, y: 125 * depth, size: 78, turn: 0 },
-    { x: 600 - side * 490, y: 775 * depth, size: 78, turn: 0 },
-    { x: 600 + side * 490, y: 100 * depth, size: 78, turn: 0 },
+    { x: 600 - side * 465, y: 140 * depth, size: 78, turn: 0 },
+    { x: 600 - side * 470, y: 760 * depth, size: 78, turn: 0 },
+    { x: 600 + side * 475, y: 120 * depth, size: 78, turn: 0 },
   ];
   const first = Math.floor(random.next() * PROPS.length);
   const waiting = [...PROPS.slice(first), ...PROPS.slice(0, first)];
@@ -112,7 +112,7 @@ export function setTable(plating: Plating): Cloth {
   if (plating.cutlery && !shape?.stretch && !shape?.handle) {
     const chopsticks = plating.brief.cuisine === 'asian' && plating.cutlery === 'fork';
     const spot = {
-      x: 600 + side * 508,
+      x: 600 + side * 496,
       y: 545 * depth,
       size: chopsticks ? 300 : 250,
       turn: Math.PI / 2 + side * 0.1,

@@ -1,6 +1,7 @@
+import type { LookName } from '../looks';
 import type { Spot } from '../scene';
 import { lookOf, type FoodLook, type Role } from './food-looks';
-import { packed, scatter, shrunk, within } from './layouts';
+import { scatter, shrunk, within } from './layouts';
 import { matches, type Ingredient, type Query } from './pantry';
 import type { Plating } from './plating';
 import { CITRUS, SYRUP } from './queries';
@@ -106,6 +107,27 @@ export function crown(plating: Plating, at: Spot, size = 62): void {
   plating.add(broad ? 'rosette' : 'sprig', herb, spots, { color: '#478424' });
 }
 
+const WHOLE_SPICES: [id: string, look: LookName, size: number, count: number, color: string][] = [
+  ['dried-lime', 'berry', 32, 2, '#5e4226'],
+  ['cinnamon-stick', 'quill', 76, 2, '#8a4a22'],
+  ['bay-leaf', 'leaf', 44, 2, '#7a7c38'],
+  ['dried-chili', 'pod', 48, 3, '#8e1c10'],
+  ['cardamom', 'almond', 14, 7, '#93984c'],
+  ['fresh-rosemary', 'shred', 18, 26, '#4a642c'],
+];
+
+/** The whole spices that were cooked with the dish, left on it as cooks do. */
+export function wholeSpices(plating: Plating, area: Spot, avoid: readonly Spot[]): void {
+  const taken = [...avoid];
+  for (const [id, look, size, count, color] of WHOLE_SPICES) {
+    const spice = plating.pantry.ingredients.find((ingredient) => ingredient.id === id);
+    if (!spice) continue;
+    const spots = scatter(plating.random, area, { count, size, to: 0.85, gap: 3, avoid: taken });
+    plating.add(look, spice, spots, { color });
+    taken.push(...spots);
+  }
+}
+
 export function citrusColor(ingredient: Ingredient): string {
   return matches(ingredient, 'lime lime-juice')
     ? '#8cb83a'
@@ -160,50 +182,17 @@ export function decorate(
   const { size, look } = food.foodLook;
   const spots = pieces.flatMap((piece) => {
     if (size > 12 && piece.size < 150) return [{ ...piece, z: undefined, size: size * 1.15 }];
-    const spread = look === 'crumb' ? 0.36 : 0.62;
+    const spread = look === 'crumb' ? 0.42 : 0.62;
     const count = Math.min(
       260,
-      (piece.size * spread) ** 2 / size ** 2 / (look === 'crumb' ? 0.7 : size > 12 ? 6 : 3.5),
+      (piece.size * spread) ** 2 / size ** 2 / (look === 'crumb' ? 1.3 : size > 12 ? 6 : 3.5),
     );
-    return scatter(plating.random, shrunk(piece, spread), { count, size: size * 0.85, gap: size > 12 ? 2 : 0 });
+    const coarse = scatter(plating.random, shrunk(piece, spread), { count, size: size * 0.85, gap: size > 12 ? 2 : 0 });
+    if (look !== 'crumb') return coarse;
+    return [
+      ...scatter(plating.random, shrunk(piece, spread * 1.15), { count: count * 3, size: 3.4, gap: 0 }),
+      ...coarse,
+    ];
   });
   addPieces(plating, food, spots);
-}
-
-const ON_THE_BONE: Query = 'lamb-shank lamb-leg lamb-shoulder lamb-chop beef-shank';
-const BONELESS: Query =
-  'chicken-breast chicken-tender chicken-liver chicken-gizzard chicken-bones turkey-breast duck-breast';
-
-/** Sets the recipe's joints or fish on the dish and returns where they lie: nowhere if its meat is in small pieces. */
-export function joints(plating: Plating, area: Spot, color: string | undefined, coat?: string): Spot[] {
-  const { pantry, random, brief } = plating;
-  const meat = pantry.find('@poultry @meat @fish');
-  if (!meat || meat.grams < 250 || matches(meat, BONELESS) || lookOf(meat, 'cooked')?.role !== 'meat') return [];
-  const pair = (size: number): Spot[] => {
-    const axis = { ...area, turn: area.turn + random.jitter(0.7) };
-    return [within(axis, -0.04, -0.3, size, -0.1), within(axis, 0.04, 0.3, size, 3.05)];
-  };
-  let look: 'leg' | 'drumstick' | 'bird' | 'shank' | 'fillet';
-  if (meat.kind === 'fish') look = 'fillet';
-  else if (matches(meat, 'pigeon quail')) look = 'bird';
-  else if (matches(meat, 'chicken-drumstick chicken-wing')) look = 'drumstick';
-  else if (meat.kind === 'poultry' || meat.id === 'rabbit') look = random.pick(['leg', 'leg', 'drumstick']);
-  else if (matches(meat, ON_THE_BONE)) look = 'shank';
-  else return [];
-  // Boneless thighs go into curries in bite-sized pieces.
-  if (meat.id === 'chicken-thigh' && ['indian', 'asian'].includes(brief.cuisine)) return [];
-  const several = look === 'drumstick' || (look === 'leg' && random.chance(0.4));
-  const spots = several
-    ? packed(random, shrunk(area, 0.82), look === 'leg' ? 3 : 4, area.size * 0.48)
-    : pair(area.size * (look === 'bird' ? 0.42 : 0.6));
-  const usual = look === 'shank' ? '#a96634' : meat.id === 'salmon' ? '#ee9458' : '#dfa24a';
-  plating.add(look, meat, spots, { color: look === 'shank' || meat.id === 'salmon' ? usual : (color ?? usual), coat });
-  return spots.flatMap((spot) => [within(spot, -0.35, 0, spot.size * 0.7), within(spot, 0.3, 0, spot.size * 0.5)]);
-}
-
-/** Halves of egg, where the recipe has enough to be served whole and not only to bind. */
-export function boiledEggs(plating: Plating, area: Spot, avoid: Spot[] = []): void {
-  const egg = plating.pantry.all('egg').find(({ id, grams }) => id === 'egg' && grams >= 150);
-  if (egg)
-    plating.add('boiledEgg', egg, scatter(plating.random, area, { count: 4, size: 64, from: 0.45, gap: 3.4, avoid }));
 }

@@ -26,7 +26,7 @@ const SHAPES = {
     handle: 'ears',
     colors: ['#b5402a', '#1f5566', '#e9dfc9', '#39604a'],
   },
-  tray: { material: 'metal', size: 445, well: 0.85, depth: 15, colors: ['#d6a75f', '#d2d0ca', '#d39463'] },
+  tray: { material: 'metal', size: 445, well: 0.85, depth: 15, colors: ['#d6a75f', '#d6a75f', '#e0dcd2', '#d39463'] },
   tin: { material: 'metal', size: 425, well: 0.94, depth: 34, colors: ['#cfcdc8', '#d39463'] },
   karahi: {
     material: 'metal',

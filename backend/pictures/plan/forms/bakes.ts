@@ -1,13 +1,14 @@
 import { blend } from '../../canvas/color';
 import type { FinishName } from '../../looks/finishes';
 import type { Spot } from '../../scene';
+import { arrange } from '../arrange';
+import { joints } from '../centrepieces';
 import { HUES } from '../hues';
-import { grid, ring, shrunk } from '../layouts';
-import type { Ingredient } from '../pantry';
+import { grid, ring, rows, shrunk, within } from '../layouts';
+import { matches, type Ingredient } from '../pantry';
 import type { FormPlan, Plating, Well } from '../plating';
 import { CHOCOLATE, DOUGH, FLESH, MELTING_CHEESE, SAUCY, TOMATO, WHIPPED } from '../queries';
-import { addPieces, crown, decorate, dust, garnish, joints, mixIn, syrup, visible } from '../toppings';
-import { arrange } from './bites';
+import { addPieces, crown, decorate, dust, garnish, mixIn, syrup, visible } from '../toppings';
 
 /** One sheet that fills its tin. */
 function sheet(
@@ -30,7 +31,7 @@ function sheet(
 function portions(plating: Plating, well: Well, body: Ingredient, color: string, finish: FinishName): Spot[] {
   const isDiamond = plating.brief.shape === 'diamond';
   plating.add('morsel', body, [{ ...well, z: well.level - 18 }], { color, finish, rise: 0.24 });
-  const spots = isDiamond ? grid(well, 214, 62, 102, true) : grid(well, 164, 164, 101);
+  const spots = isDiamond ? grid(well, 214, 62, 102, true) : rows(well, 104, 1.62, 1.62);
   plating.add(
     'morsel',
     body,
@@ -117,7 +118,7 @@ const pie: FormPlan = (plating) => {
 };
 
 /** Chopped nuts in a ring and at the middle, as on a round of kunafa. */
-export function nutWreath(plating: Plating, area: Spot): void {
+function nutWreath(plating: Plating, area: Spot): void {
   decorate(plating, [{ ...shrunk(area, 0.62), stretch: undefined }, ...ring(plating.random, area, 8, 0.68, 92)]);
 }
 
@@ -134,7 +135,13 @@ const traySweet: FormPlan = (plating) => {
         ? 'gratin'
         : 'soaked';
   if (isCut) decorate(plating, portions(plating, well, body, color, finish));
-  else {
+  else if (brief.shape === 'dome') {
+    plating.add('grains', body, [well], { color, gauge: 3, rise: 2.2 });
+    decorate(
+      plating,
+      [0.3, 0.55, 0.8].flatMap((radius) => ring(plating.random, well, Math.round(radius * 22), radius, 50)),
+    );
+  } else {
     sheet(plating, well, body, color, finish, finish !== 'gratin');
     nutWreath(plating, well);
   }
@@ -154,7 +161,7 @@ const layeredPastry: FormPlan = (plating) => {
     garnish(plating, well, { only: '@nut @seed nigella', amount: 2 });
     return;
   }
-  const spots = arrange(plating, well, shape, 66);
+  const spots = arrange(plating, well, shape, 74);
   plating.add('morsel', body, spots, {
     shape,
     color,
@@ -169,20 +176,35 @@ const layeredPastry: FormPlan = (plating) => {
   );
 };
 
+/** Strips of pastry that cross a round filling both ways. */
+function lattice(top: Spot): Spot[] {
+  const halfWidth = 21;
+  return [0.6, 0.6 + Math.PI / 2].flatMap((turn) =>
+    [-0.72, -0.36, 0, 0.36, 0.72].map((offset) => ({
+      ...within({ ...top, turn }, 0, offset, halfWidth),
+      stretch: (top.size * Math.sqrt(1 - offset ** 2)) / halfWidth,
+      boxy: true,
+    })),
+  );
+}
+
 const tart: FormPlan = (plating) => {
   const { pantry, random } = plating;
   const well = plating.serve('plate', 'board');
-  plating.add('morsel', pantry.body(`${DOUGH} tea-biscuit digestive-biscuit`), [shrunk(well, 1)], {
-    color: '#e6b466',
-    finish: 'sandy',
-    trim: 'fluted',
-    rise: 0.45,
-  });
+  const crust = pantry.body(`${DOUGH} tea-biscuit digestive-biscuit`);
+  plating.add('morsel', crust, [shrunk(well, 1)], { color: '#e6b466', finish: 'sandy', trim: 'fluted', rise: 0.45 });
   const top = shrunk(well, 0.86);
   const isSavoury = pantry.find('@sweetener @sweet') === undefined;
   const filling = pantry.body(`${CHOCOLATE} jam`, `${WHIPPED} @dairy @egg`, '@fruit');
   if (isSavoury) plating.add('melt', filling, [shrunk(well, 0.92)], { color: '#f2d078', rise: 2 });
-  else plating.add('dollop', filling, [top], { color: plating.hue('sweet', 'cream'), finish: 'smooth', rise: 0.06 });
+  else
+    plating.add('dollop', filling, [top], {
+      color: filling.kind === 'sweet' ? filling.color : plating.hue('sweet', 'cream'),
+      finish: 'smooth',
+      rise: 0.06,
+    });
+  if (matches(filling, 'jam'))
+    plating.add('morsel', crust, lattice(top), { shape: 'ball', color: '#e6b466', finish: 'baked', rise: 0.5 });
   const fruits = isSavoury ? [] : visible(plating, ['piece', 'small']).slice(0, 3);
   if (fruits.length === 0) mixIn(plating, top, { cover: 0.25, scale: 0.7 });
   [0.82, 0.56, 0.3, 0.08].forEach((radius, index) => {

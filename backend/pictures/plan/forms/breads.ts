@@ -78,7 +78,7 @@ const toppedBread: FormPlan = (plating) => {
 
 const pizza: FormPlan = (plating) => {
   const { pantry, random } = plating;
-  const well = plating.serve('board');
+  const well = plating.serve(plating.brief.shape === 'square' ? 'plank' : 'board');
   const base = shrunk(well, 1.02);
   plating.add('morsel', pantry.body(DOUGH), [base], {
     color: '#ebbf72',
@@ -86,10 +86,13 @@ const pizza: FormPlan = (plating) => {
     trim: 'rimmed',
     rise: 0.36,
   });
-  const top = shrunk(well, 0.84);
+  const top = { ...shrunk(well, 0.84), stretch: well.stretch && well.stretch * 1.06 };
   const tomato = pantry.find(TOMATO, 'pesto barbecue-sauce');
   if (tomato)
-    plating.add('dollop', tomato, [top], { color: matches(tomato, TOMATO) ? '#c63c16' : tomato.color, rise: 0.04 });
+    plating.add('dollop', tomato, [top], {
+      color: matches(tomato, TOMATO) ? HUES.sauce.red : tomato.color,
+      rise: 0.04,
+    });
   const cheese = pantry.find(MELTING_CHEESE, '@cheese');
   if (cheese?.id === 'fresh-mozzarella')
     plating.add('melt', cheese, scatter(random, top, { count: 10, size: 66, gap: 2.1 }), {

@@ -6,7 +6,6 @@ import { packed, ring, scatter, shrunk, within } from '../layouts';
 import { swatch, type FormPlan, type Plating } from '../plating';
 import { CHOCOLATE, DOUGH, WHIPPED } from '../queries';
 import { addPieces, crown, decorate, dust, garnish, mixIn, syrup, visible } from '../toppings';
-import { nutWreath } from './bakes';
 
 const CREAM_WHITE = '#faf3e0';
 const SWEET_GARNISHES = '@nut @seed coconut raisin pomegranate dried-rose sprinkles chocolate-chips nigella';
@@ -110,20 +109,30 @@ const pudding: FormPlan = (plating) => {
     crown(plating, top, 44);
     return;
   }
-  const well = plating.serve('bowl', 'bowl', 'claypot');
-  const area = plating.fill('liquid', body, well, { color, rise: 0.25 });
   const grain = pantry.find('rice wheat tapioca-pearl');
-  if (grain) plating.add('bean', grain, scatter(random, area, { count: 600, size: 9, gap: 0 }), { color, coat: color });
-  dust(
-    plating,
-    ring(random, area, 6, 0.56, 26).map((spot) => ({ ...spot, stretch: 4.4 })),
-    'cinnamon cocoa',
-  );
-  syrup(plating, area);
-  nutWreath(plating, area);
-  mixIn(plating, shrunk(area, 0.45), { cover: 0.7, only: '@fruit @dried-fruit' });
-  garnish(plating, shrunk(area, 0.7), { only: SWEET_GARNISHES });
-  crown(plating, area, 44);
+  const { side } = plating;
+  const servings = [
+    { x: 600 + side * 95, y: 500, size: 320, turn: 0 },
+    { x: 600 - side * 335, y: 185, size: 195, turn: 0 },
+    { x: 600 - side * 375, y: 715, size: 175, turn: 0 },
+  ];
+  for (const serving of servings) {
+    const area = plating.fill(grain ? 'liquid' : 'dip', body, plating.place('bowl', serving), {
+      color,
+      rise: grain ? 1 : 0.1,
+    });
+    if (grain)
+      plating.add('bean', grain, scatter(random, area, { count: area.size ** 2 / 170, size: 9, gap: 0 }), {
+        color,
+        coat: color,
+      });
+    dust(plating, [shrunk(area, 0.55)], 'cinnamon cocoa');
+    syrup(plating, area);
+    decorate(plating, [area]);
+    mixIn(plating, shrunk(area, 0.5), { cover: 0.7, only: '@fruit @dried-fruit' });
+    garnish(plating, shrunk(area, 0.7), { only: SWEET_GARNISHES, amount: 2 });
+    crown(plating, area, 44);
+  }
 };
 
 const iceCream: FormPlan = (plating) => {

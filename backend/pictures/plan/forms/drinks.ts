@@ -1,3 +1,5 @@
+import type { ColorHint } from '@core/recipe/picture-forms';
+
 import type { LookName } from '../../looks';
 import type { FinishName } from '../../looks/finishes';
 import type { Spot } from '../../scene';
@@ -5,6 +7,16 @@ import { scatter, shrunk, within } from '../layouts';
 import type { FormPlan, Plating } from '../plating';
 import { CITRUS } from '../queries';
 import { citrusColor, crown, dust, garnish } from '../toppings';
+
+/** Infusions are ambers, whatever they are called. */
+const BREWS: Partial<Record<ColorHint, string>> = {
+  red: '#a8360e',
+  green: '#c4a42c',
+  yellow: '#dcaa2a',
+  golden: '#cf8c1e',
+  orange: '#c9701a',
+  brown: '#9c4c14',
+};
 
 /** Two servings on saucers, the far one first. Returns their spots. */
 function pour(plating: Plating, cup: LookName, size: number, color: string, finish?: FinishName): Spot[] {
@@ -31,18 +43,17 @@ const hotDrink: FormPlan = (plating) => {
   const usesGlass = brief.cuisine !== 'italian' && !isCoffee && (!isMilky || pantry.find('tea') !== undefined);
   const cup = usesGlass ? 'teaGlass' : isCoffee && !isMilky && brief.cuisine !== 'italian' ? 'finjan' : 'mug';
   const isMilkTea = isMilky && brief.color !== 'white' && pantry.find('tea coffee') !== undefined;
-  const clear =
-    brief.color === 'red' && pantry.find('tea') ? '#a03c10' : brief.color === 'green' ? '#b9a232' : undefined;
+  const brewed = brief.color && BREWS[brief.color];
   const color =
     isMilkTea && brief.color !== 'green'
       ? '#c8955c'
-      : ((isMilky ? undefined : clear) ?? plating.hue('sweet', isMilky ? 'cream' : 'brown'));
+      : ((isMilky ? undefined : brewed) ?? plating.hue('sweet', isMilky ? 'cream' : 'brown'));
   const cups = pour(
     plating,
     cup,
     usesGlass ? 215 : 245,
     color,
-    isMilky || brief.color === 'dark' ? 'holey' : undefined,
+    isMilky || (isCoffee && brief.color === 'dark') ? 'holey' : 'glazed',
   );
   if (isMilky)
     dust(
@@ -58,7 +69,17 @@ const coldDrink: FormPlan = (plating) => {
   const chief = pantry.body('@fruit', '@dairy');
   const color = plating.brief.color ? plating.hue('sweet') : chief.color;
   const isThick = pantry.find('@dairy banana mango avocado') !== undefined;
-  const cups = pour(plating, random.pick(['tumbler', 'tulip']), 205, color, isThick ? 'holey' : undefined);
+  const cups = pour(
+    plating,
+    random.pick(['tumbler', 'tulip']),
+    205,
+    color,
+    isThick
+      ? 'holey'
+      : ['red', 'purple', 'brown', 'dark', 'golden'].includes(plating.brief.color ?? '')
+        ? 'glazed'
+        : undefined,
+  );
   const ice = pantry.find('ice');
   if (ice && !isThick)
     plating.add(

@@ -1,12 +1,13 @@
 import { blend } from '../../canvas/color';
 import type { LookName } from '../../looks';
 import type { Spot } from '../../scene';
+import { boiledEggs, joints } from '../centrepieces';
 import { HUES } from '../hues';
 import { packed, ring, scatter, shrunk, within } from '../layouts';
 import { matches, type Ingredient, type Query } from '../pantry';
 import type { FormPlan, Plating } from '../plating';
 import { FLESH, TOMATO } from '../queries';
-import { boiledEggs, citrus, crown, garnish, joints, mixIn, visible } from '../toppings';
+import { citrus, crown, garnish, mixIn, visible, wholeSpices } from '../toppings';
 
 /** Half the length of one grain. */
 const GRAIN_SIZES: [Query, number][] = [
@@ -70,6 +71,7 @@ const ricePlatter: FormPlan = (plating) => {
     except: 'tomato',
   });
   boiledEggs(plating, well, meat);
+  wholeSpices(plating, well, meat);
   friedOnions(plating, shrunk(well, 0.85), 50);
   garnish(plating, well, { from: meat.length > 0 ? 0.5 : 0, except: '@herb' });
   garnish(plating, well, { only: '@herb' });

@@ -1,5 +1,6 @@
-import { blend } from '../../canvas/color';
+import { blend, brightness } from '../../canvas/color';
 import type { Spot } from '../../scene';
+import { arrange } from '../arrange';
 import { HUES } from '../hues';
 import { abreast, packed, ring, scatter, shrunk, within } from '../layouts';
 import { matches, type Ingredient } from '../pantry';
@@ -10,7 +11,9 @@ import { citrus, crown, garnish, mixIn } from '../toppings';
 const SLANT = -0.45;
 
 function meatColor(plating: Plating, meat: Ingredient): string {
-  const color = plating.hue('meat', matches(meat, '@meat @minced-meat') ? 'brown' : 'golden');
+  const hue = plating.hue('meat', matches(meat, '@meat @minced-meat') ? 'brown' : 'golden');
+  // Pale meat looks raw, however truly it was steamed.
+  const color = brightness(hue) > 0.72 ? blend(hue, HUES.meat.golden, 0.6) : hue;
   return meat.id === 'salmon' ? blend(color, '#f08c54', 0.7) : color;
 }
 
@@ -40,7 +43,8 @@ function trimmings(plating: Plating, well: Well): void {
   const tomato = pantry.all('tomato').find(({ id }) => id === 'tomato');
   if (tomato) plating.add('tomatoSlice', tomato, scatter(random, well, { count: 5, size: 56, from: 0.72 }));
   mixIn(plating, well, {
-    cover: pantry.find('potato carrot zucchini') ? 0.4 : 0.1,
+    cover: pantry.find('potato carrot zucchini') ? 0.3 : 0.1,
+    scale: 1.2,
     roles: ['piece'],
     avoid: [shrunk(well, 0.95)],
     except: LEAFY,
@@ -72,7 +76,7 @@ const grill: FormPlan = (plating) => {
   if (matches(meat, '@minced-meat sausage merguez sujuk hot-dog') || brief.shape) {
     const shape = brief.shape ?? 'finger';
     const spots =
-      shape === 'finger' ? abreast(random, well, 5 + wide, 112, 205, 1.25) : packed(random, shrunk(well, 0.9), 6, 112);
+      shape === 'finger' ? abreast(random, well, 5 + wide, 112, 205, 1.25) : arrange(plating, well, shape, 108);
     plating.add('morsel', meat, spots, { color, shape, finish: 'grilled' });
   } else if (meat.kind === 'seafood') {
     plating.add('shrimp', meat, packed(random, shrunk(well, 0.92), 11, 98), { color: blend(color, '#f08650', 0.6) });
@@ -95,7 +99,7 @@ const skewers: FormPlan = (plating) => {
   const meat = pantry.body(FLESH, '@cheese tofu @vegetable');
   const color = meatColor(plating, meat);
   trimmings(plating, well);
-  const rods = abreast(random, well, 4, 138, 450, -0.22);
+  const rods = abreast(random, well, 4, 150, 450, -0.2);
   const isMinced = meat.kind === 'minced-meat' || brief.shape === 'finger';
   const between = pantry.all('bell-pepper onion cherry-tomato zucchini').filter(({ id }) => id !== 'green-onion');
   const z = well.z + 22;
@@ -127,7 +131,7 @@ const skewers: FormPlan = (plating) => {
     });
     const cubes =
       between.length > 0
-        ? places([-0.72, -0.4, -0.08, 0.24, 0.56], 68)
+        ? places([-0.72, -0.4, -0.08, 0.24, 0.56], 72)
         : places([-0.72, -0.5, -0.28, -0.06, 0.16, 0.38, 0.6], 64);
     plating.add(meat.kind === 'seafood' ? 'shrimp' : 'chunk', meat, cubes, { color, finish: 'grilled' });
   }
@@ -160,9 +164,15 @@ const roast: FormPlan = (plating) => {
   } else if (meat.kind === 'vegetable') {
     plating.add('floret', meat, packed(random, shrunk(well, 0.8), 7, 130), { color });
   } else {
-    plating.add('morsel', meat, [within(well, -0.3, 0, 230)], { color, shape: 'square', finish: 'seared', rise: 1.5 });
-    const slices = [0.74, 0.56, 0.38].map((u) => within(well, u, 0, 190, 1.5));
-    plating.add('slab', meat, slices, { color: blend(color, '#c4886a', 0.55), finish: 'seared' });
+    plating.add('morsel', meat, [within(well, -0.28, 0, 290)], {
+      color,
+      shape: 'oval',
+      finish: 'seared',
+      trim: 'dents',
+      rise: 1.1,
+    });
+    const slices = [0.7, 0.5, 0.3].map((u) => within(well, u, 0, 185, 1.5));
+    plating.add('slab', meat, slices, { color: blend(color, '#b07a48', 0.5), finish: 'seared' });
   }
   finish(plating, well);
   crown(plating, within(well, 0.55, 0.55, 60));
@@ -178,7 +188,7 @@ const wholeFish: FormPlan = (plating) => {
     count === 5
       ? abreast(plating.random, well, 5, 150, 285, 1.15)
       : abreast(plating.random, well, count, 262, count === 1 ? 500 : 410, -0.2);
-  plating.add('fish', fish, spots, { color: blend(meatColor(plating, fish), '#d9ae6c', 0.3) });
+  plating.add('fish', fish, spots, { color: blend(meatColor(plating, fish), '#d9ae6c', 0.5) });
   finish(plating, well);
 };
 
@@ -196,7 +206,7 @@ const flatPieces: FormPlan = (plating) => {
   if (!sauce) trimmings(plating, well);
   const isCrumbed = pantry.find('breadcrumb cornflake') !== undefined || (brief.form === 'cutlet' && !sauce);
   const color = isCrumbed ? HUES.crust.golden : blend(meatColor(plating, meat), HUES.meat.golden, 0.4);
-  const spots = abreast(plating.random, well, 3, well.stretch ? 240 : 205, 225, 1.15);
+  const spots = abreast(plating.random, well, 3, well.stretch ? 255 : 215, well.stretch ? 270 : 240, 1.25);
   plating.add(meat.kind === 'fish' ? 'fillet' : 'slab', meat, spots, {
     color,
     finish: isCrumbed ? 'crumbed' : 'seared',

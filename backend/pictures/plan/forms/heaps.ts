@@ -2,17 +2,18 @@ import type { ShapeHint } from '@core/recipe/picture-forms';
 
 import { blend } from '../../canvas/color';
 import type { LookName } from '../../looks';
+import { boiledEggs } from '../centrepieces';
 import { HUES } from '../hues';
 import { packed, scatter, shrunk } from '../layouts';
 import type { FormPlan } from '../plating';
 import { CREAM, FLESH, LEAFY, MELTING_CHEESE, PULSES, SAUCY, TOMATO } from '../queries';
-import { boiledEggs, citrus, crown, dust, garnish, mixIn, oilDrops, syrup, visible } from '../toppings';
+import { citrus, crown, dust, garnish, mixIn, oilDrops, syrup, visible } from '../toppings';
 
 const salad: FormPlan = (plating) => {
   const { pantry, random, brief } = plating;
   const well = plating.serve('bowl', 'coupe', 'coupe');
   const leaves = pantry.find(LEAFY);
-  const herb = pantry.all('parsley cilantro').find(({ grams }) => grams >= 100);
+  const herb = pantry.all('@herb').find(({ grams }) => grams >= (brief.color === 'green' ? 60 : 150));
   const chief = visible(plating, ['meat', 'piece', 'small'], 'raw')[0];
   const starch = pantry.all('@pasta rice couscous quinoa').find(({ grams }) => grams >= 150);
   const base = leaves ?? herb ?? chief?.ingredient ?? pantry.body();
@@ -65,7 +66,10 @@ const pickles: FormPlan = (plating) => {
   const area = plating.fill('liquid', pantry.body('@liquid'), well, { color, rise: 0.2 });
   const chief = pantry.body('@vegetable @fruit @pickle');
   if (pantry.find('lemon lime') === chief)
-    plating.add('wedge', chief, scatter(random, area, { count: 36, size: 84, gap: 0.9 }));
+    plating.add('wedge', chief, scatter(random, area, { count: 36, size: 96, gap: 0.7 }), {
+      color: blend(chief.color, color, 0.3),
+      coat: color,
+    });
   else if (/onion|garlic|chili/.test(chief.id))
     plating.add(
       chief.id.includes('chili') ? 'pod' : 'olive',
@@ -90,8 +94,7 @@ const saute: FormPlan = (plating) => {
       ? plating.serve('skillet', 'coupe', 'karahi', 'plate')
       : plating.serve('coupe', 'oval', 'skillet', 'claypot');
   const color = plating.hue('sauce');
-  const chief = visible(plating, ['meat', 'piece', 'small'])[0];
-  const area = plating.fill('bed', chief?.ingredient ?? pantry.body(), well, { color, rise: 0.7 });
+  const area = plating.fill('sauce', pantry.body(SAUCY, '@fat'), well, { color });
   const onion = pantry.find('onion');
   if (onion)
     plating.add('sliver', onion, scatter(random, area, { count: 130, size: 44, gap: 0 }), {
@@ -126,15 +129,15 @@ const FRIED_CUTS: Partial<Record<ShapeHint, LookName>> = {
 const fries: FormPlan = (plating) => {
   const { pantry, random, brief } = plating;
   const well = plating.serve('plate', 'basket', 'oval', 'skillet');
-  const body = pantry.body('potato sweet-potato frozen-fries', '@vegetable');
+  const body = pantry.body('potato sweet-potato frozen-fries', '@fish', '@vegetable');
   const color = plating.hue('crust', 'yellow');
-  const look = FRIED_CUTS[brief.shape ?? 'finger'] ?? 'baton';
-  const size = look === 'baton' || look === 'segment' ? 112 : 56;
-  for (const to of [0.8, 0.72, 0.55]) {
+  const look = body.kind === 'fish' ? 'fish' : (FRIED_CUTS[brief.shape ?? 'finger'] ?? 'baton');
+  const size = ['baton', 'segment', 'fish'].includes(look) ? 122 : 62;
+  for (const to of [0.9, 0.75, 0.55]) {
     plating.add(
       look,
       body,
-      scatter(random, well, { count: 36, size, to: size > 100 ? to : to + 0.15, gap: size > 100 ? 0.45 : 1.2 }),
+      scatter(random, well, { count: 36, size, to: size > 100 ? to : to + 0.1, gap: size > 100 ? 0.45 : 1.2 }),
       { color, finish: 'fried' },
     );
   }
@@ -217,7 +220,7 @@ const omelette: FormPlan = (plating) => {
       : { color, finish: 'griddled', trim: 'sliced', rise: 0.3 },
   );
   const top = shrunk(well, isFolded ? 0.4 : 0.88);
-  mixIn(plating, top, { cover: 0.18, scale: 0.6, coat: color, except: '@egg' });
+  mixIn(plating, top, { cover: 0.26, scale: 0.8, coat: color, except: '@egg' });
   garnish(plating, top, { amount: 2 });
   crown(plating, well);
   plating.cutlery = 'fork';

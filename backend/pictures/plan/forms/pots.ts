@@ -1,23 +1,13 @@
 import { blend, brightness } from '../../canvas/color';
 import type { Spot } from '../../scene';
+import { REACH } from '../arrange';
+import { boiledEggs, joints } from '../centrepieces';
 import { HUES } from '../hues';
 import { packed, ring, scatter, shrunk, within } from '../layouts';
 import { matches } from '../pantry';
 import { swatch, type FormPlan, type Plating, type Well } from '../plating';
 import { CREAM, DOUGH, FLESH, PULSES, SAUCY, SYRUP } from '../queries';
-import {
-  addPieces,
-  boiledEggs,
-  citrus,
-  crown,
-  dust,
-  garnish,
-  joints,
-  mixIn,
-  oilDrops,
-  syrup,
-  visible,
-} from '../toppings';
+import { addPieces, citrus, crown, dust, garnish, mixIn, oilDrops, syrup, visible, wholeSpices } from '../toppings';
 import { strandSize } from './grains';
 
 /** Meatballs, kibbeh or dumplings, where the recipe gives its pieces a shape. Returns where they lie. */
@@ -47,8 +37,13 @@ function braise(plating: Plating, well: Well, cover: number): void {
     color,
   });
   if (plating.brief.form === 'curry') creamSwirl(plating, area, color);
+  const onion = plating.pantry.all('onion').find(({ grams }) => grams >= 250);
+  if (onion && plating.brief.form !== 'curry')
+    plating.add('sliver', onion, scatter(plating.random, area, { count: 90, size: 40, gap: 0 }), {
+      color: blend(color, '#c8863a', 0.45),
+    });
   const shaped = shapedPieces(plating, area, color, 12);
-  const placed = shaped.length > 0 ? shaped : joints(plating, area, blend(HUES.meat.golden, color, 0.2), color);
+  const placed = shaped.length > 0 ? shaped : joints(plating, area, blend('#d48c38', color, 0.15), color);
   const isTagine = plating.brief.form === 'tagine';
   mixIn(plating, shrunk(area, 0.95), {
     cover,
@@ -58,6 +53,7 @@ function braise(plating: Plating, well: Well, cover: number): void {
     except: placed.length > 0 ? FLESH : undefined,
   });
   if (shaped.length === 0 && !plating.pantry.find('@minced-meat')) boiledEggs(plating, area, placed);
+  wholeSpices(plating, area, placed);
   garnish(plating, area, { except: '@cheese' });
   crown(plating, area, 54);
   plating.cutlery = 'spoon';
@@ -83,8 +79,8 @@ const soup: FormPlan = (plating) => {
   creamSwirl(plating, area, color);
   const shaped = shapedPieces(plating, shrunk(area, 0.9), color, 8);
   const blended = plating.pantry.find('red-lentil pumpkin') && !plating.pantry.find(FLESH);
-  if (!blended) mixIn(plating, shrunk(area, 0.9), { cover: 0.34, coat: color, scale: 0.8, avoid: shaped });
-  dust(plating, [shrunk(area, 0.3)]);
+  if (!blended) mixIn(plating, shrunk(area, 0.9), { cover: 0.5, coat: color, scale: 0.9, avoid: shaped });
+  if (blended) dust(plating, [shrunk(area, 0.34)]);
   garnish(plating, shrunk(area, 0.75), { amount: 1.4 });
   citrus(plating, shrunk(area, 0.8), 1);
   crown(plating, area, 50);
@@ -98,6 +94,18 @@ const noodleSoup: FormPlan = (plating) => {
   const area = plating.fill('liquid', pantry.body('@liquid @prepared'), well, { color, rise: 0.3 });
   oilDrops(plating, area, blend(color, '#d8800e', 0.6));
   const noodle = pantry.body('@pasta', DOUGH);
+  const { shape } = plating.brief;
+  plating.cutlery = 'spoon';
+  if (shape && shape !== 'threads') {
+    plating.add('morsel', noodle, scatter(random, area, { count: 30, size: 40 * REACH[shape], gap: 1.6 }), {
+      shape,
+      color: '#f0d590',
+      finish: 'smooth',
+      coat: color,
+    });
+    garnish(plating, area);
+    return;
+  }
   plating.add('strands', noodle, [{ ...shrunk(area, 0.84), z: well.level - 2 }], {
     color: blend('#f5dc9c', color, 0.15),
     gauge: strandSize(noodle),
@@ -180,7 +188,8 @@ const dip: FormPlan = (plating) => {
     plating,
     ring(random, area, random.pick([3, 4, 5]), 0.72, 30, Math.PI / 2).map((spot) => ({ ...spot, stretch: 3 })),
   );
-  mixIn(plating, shrunk(area, 0.3), { cover: 1, only: `chickpea olive tomato cucumber ${FLESH}`, scale: 0.55 });
+  mixIn(plating, shrunk(area, 0.3), { cover: 1, only: `chickpea olive cucumber ${FLESH}`, scale: 0.55 });
+  mixIn(plating, shrunk(area, 0.8), { cover: 0.022, only: 'chickpea olive' });
   garnish(plating, shrunk(area, 0.75), { amount: 1.2 });
   crown(plating, within(area, 0.14, -0.16, 60), 46);
 };
@@ -192,6 +201,7 @@ const sauce: FormPlan = (plating) => {
   const isPowder = plating.pantry.ingredients.every((ingredient) => matches(ingredient, '@spice @salt @seed @nut'));
   if (isPowder) plating.fill('grains', body, well, { color: blend(color, '#8a5a28', 0.35), gauge: 2.8, rise: 1.5 });
   else if (body.kind === 'vegetable' && brightness(color) < 0.75) plating.fill('sauce', body, well, { color });
+  else if (matches(body, '@fat @liquid @sweetener')) plating.fill('liquid', body, well, { color, rise: 0.3 });
   else plating.fill('dip', body, well, { color, rise: 0.4 });
   if (!isPowder) mixIn(plating, well, { cover: 0.14, only: 'tomato', coat: color });
   garnish(plating, well, { amount: 1.5 });
@@ -205,7 +215,7 @@ const meatballs: FormPlan = (plating) => {
   const color = plating.hue('sauce');
   const area = plating.fill('sauce', pantry.body(SAUCY, '@liquid'), well, { color });
   const shape = brief.shape ?? 'ball';
-  const spots = packed(plating.random, shrunk(area, 0.92), shape === 'ball' ? 15 : 13, shape === 'ball' ? 68 : 100);
+  const spots = packed(plating.random, shrunk(area, 0.92), shape === 'ball' ? 14 : 13, shape === 'ball' ? 74 : 108);
   plating.add('morsel', pantry.body('@minced-meat', FLESH), spots, {
     shape,
     finish: 'seared',
