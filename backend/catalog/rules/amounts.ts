@@ -9,7 +9,7 @@ const MEASURE =
 const PIECES = 'بيضات|بصلات|فصوص';
 const PAIRS = 'كوبين|كوبان|ملعقتين|ملعقتان|لترين|بيضتين|بصلتين';
 const AMOUNT = new RegExp(
-  `${WORD_START}[وب]{0,2}((?:${NUMBER}|[½¼¾]|نصف|ربع|ثلث) ?(?:${MEASURE}|${PIECES})|${PAIRS})${WORD_END}`,
+  `${WORD_START}(?<!بين )[وب]{0,2}((?:${NUMBER}|[½¼¾]|نصف|ربع|ثلث) ?(?:${MEASURE}|${PIECES})|${PAIRS})${WORD_END}`,
 );
 /** What goes into each piece or bowl is the same for any number of people. */
 const PER_PIECE = new RegExp(`${WORD_START}[وبل]?(?:كل|لكل|الواحده?)${WORD_END}`);

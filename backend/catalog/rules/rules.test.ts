@@ -79,6 +79,7 @@ describe('the check accepts', () => {
     ['its own stock', { do: 'نصفي المرق.' }],
     ["a fish's flesh", { add: ['fish 500 g'], cue: 'يبيضّ اللحم.' }],
     ['a food as a likeness', { do: 'نشكّله كرات بحجم البرتقالة.' }],
+    ['words that only spell a food', { do: 'نفرده بسمك الإبهام، وننتبه لشوكه الدقيق.' }],
     ['an amount for each piece', { do: 'نضع نصف كوب في كل طبق.' }],
     ['a timer within a range', { do: 'نتركه 8 إلى 10 دقائق.', wait: 9 }],
     ['a short aside', { do: 'نتركه 10 دقائق ثم نقلّبه دقيقة.', wait: 10 }],

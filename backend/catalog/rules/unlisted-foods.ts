@@ -30,6 +30,8 @@ const DEFINITE = /^[وف]?([بك]?ال|لل)/;
 const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات|قاس|سمكها|حلزونا?|بطون)$|^و?بسمك$/;
 /** A food after these is a likeness: a ball the size of an orange. */
 const COMPARISON = /(حجم|قوام|لون|شكل|يشبه|تشبه|مثل) (حبه |حبات |نصف )?$/;
+/** After a fish's bones الدقيق means fine. */
+const BONES = /(شوك|حسك)(ه|ها) $/;
 const LIKE = /^كال/;
 /** شرائح الجبن are slices of any cheese. */
 const CUTS = /^و?ب?(شرائح|قطع|حلقات|لب)$/;
@@ -127,7 +129,9 @@ function namedFoods(text: string): { food: Food; said: string }[] {
     const isSplit = second !== undefined && DEFINITE.test(plain(first)) && !DEFINITE.test(plain(second));
     if (second && CUTS.test(plain(first))) return namedFoods([second, ...rest].join(' '));
     if (isSplit && rest.length === 0) return [first, second].flatMap(namedFoods);
-    const isLikeness = LIKE.test(said) || COMPARISON.test(`${plain(text.slice(0, start))} `);
+    const before = `${plain(text.slice(0, start))} `;
+    if (said === 'الدقيق' && BONES.test(before)) return [];
+    const isLikeness = LIKE.test(said) || COMPARISON.test(before);
     return isLikeness || HOMONYMS.test(plain(said)) ? [] : [{ food, said }];
   };
   return findFoods(text).flatMap(read);
