@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import type { FittedIngredient } from '../allergens/fit';
 import { inSmallUnit, isMeasured, scaleAmount } from '../quantity/scale';
-import { showExact } from '../quantity/show';
+import { showExact, type ShownAmount } from '../quantity/show';
 import type { Recipe } from '../recipe/schema';
 import { CATEGORIES, UNITS, type Category, type Unit } from '../recipe/vocabulary';
 import { normalizeName } from '../text/fold';
@@ -89,11 +89,13 @@ export function addPurchases(
   return [...touched.values()];
 }
 
+export function shownAmount(item: ShoppingItem): ShownAmount {
+  return showExact(item.amount, { ...item, amount: item.writtenAmount, unit: item.unit ?? 'piece' });
+}
+
 /** Empty for an item with no amount. */
 export function itemAmountText(item: ShoppingItem): string {
-  return item.amount === null
-    ? ''
-    : showExact(item.amount, { ...item, amount: item.writtenAmount, unit: item.unit ?? 'piece' }).text;
+  return item.amount === null ? '' : shownAmount(item).text;
 }
 
 /** By aisle, then by name, so that a food in two units sits together and checking an item never moves it. */

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { placeInWeek, weekDates } from '@core/plan/week';
+import { DayCard } from '@/components/plan/DayCard';
+import { WeekSwitcher } from '@/components/plan/WeekSwitcher';
+import { Button } from '@/components/ui/Button';
+import { ShoppingBasketIcon } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { Head, Screen, Scroll } from '@/components/ui/Screen';
+import { useToday } from '@/hooks/useClock';
+import { titleIn, useLibrary } from '@/hooks/useLibrary';
+import { usePlan } from '@/hooks/usePlan';
+import { useWeekShopping } from '@/hooks/useWeekShopping';
+import { t } from '@/i18n';
+import { listText } from '@/i18n/format';
+
+export default function Plan(): ReactElement {
+  const today = useToday();
+  const library = useLibrary();
+  const [chosenWeek, setChosenWeek] = useState<string>();
+  const weekStart = chosenWeek ?? placeInWeek(today).weekStart;
+  const slots = Object.values(usePlan()).filter((slot) => slot.weekStart === weekStart);
+  const { shop, busy, leftOut, dismiss } = useWeekShopping();
+  const leftOutNames = listText([...new Set(leftOut.map(({ recipeId }) => titleIn(library, recipeId)))]);
+
+  const footer = slots.length > 0 && (
+    <>
+      {leftOut.length > 0 && (
+        <Notice
+          text={t('weekIncomplete', { names: leftOutNames })}
+          action={{ label: t('retry'), run: () => shop(leftOut) }}
+          onClose={dismiss}
+        />
+      )}
+      <Button
+        icon={ShoppingBasketIcon}
+        label={t(busy ? 'loading' : 'shopForWeek')}
+        disabled={busy}
+        onPress={() => shop(slots)}
+      />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <Head title={t('planTitle')} hint={t('planHint')} />
+      <View className="px-4 pb-2">
+        <WeekSwitcher weekStart={weekStart} onChange={setChosenWeek} />
+      </View>
+      <Scroll>
+        {weekDates(weekStart).map((date, day) => (
+          <DayCard key={date} weekStart={weekStart} day={day} date={date} isToday={date === today} />
+        ))}
+      </Scroll>
+    </Screen>
+  );
+}

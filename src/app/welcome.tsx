@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+
+import { DietFields } from '@/components/settings/DietFields';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Head, Screen, Scroll } from '@/components/ui/Screen';
+import { changeSettings, DEFAULT_SETTINGS } from '@/hooks/useSettings';
+import { useStorageTrouble } from '@/hooks/useStorageTrouble';
+import { t } from '@/i18n';
+
+export default function Welcome(): ReactElement {
+  const [settings, setSettings] = useState(DEFAULT_SETTINGS);
+  const { settingsLost } = useStorageTrouble();
+  // Skipping saves "no allergies", so it is not offered once one is ticked, or when saved ones were lost.
+  const canSkip = !settingsLost && settings.allergens.length === 0;
+  return (
+    <Screen
+      footer={<Button large label={t('continue')} onPress={() => changeSettings({ ...settings, onboarded: true })} />}
+    >
+      <Head title={t('welcome')}>
+        {canSkip && <Button kind="quiet" label={t('skip')} onPress={() => changeSettings({ onboarded: true })} />}
+      </Head>
+      <Scroll>
+        {settingsLost ? (
+          <Notice tint="danger" text={t('settingsLost')} />
+        ) : (
+          <Notice tint="accent" text={t('welcomeHint')} />
+        )}
+        <DietFields settings={settings} onChange={(changes) => setSettings({ ...settings, ...changes })} />
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { judgePortion, waysRound } from '@core/allergens/fit';
+import { showAmount } from '@core/quantity/show';
+import type { Portion } from '@core/recipe/schema';
+import type { Scaling } from '@/components/recipe/IngredientLine';
+import { Card } from '@/components/ui/Card';
+import { Choices } from '@/components/ui/Chip';
+import { Section } from '@/components/ui/Screen';
+import { Txt } from '@/components/ui/Txt';
+import { chooseWay, type Fit } from '@/hooks/useFit';
+import { t } from '@/i18n';
+import { listText } from '@/i18n/format';
+
+interface MakeItFitProps {
+  recipeId: string;
+  fit: Fit;
+  scaling: Scaling;
+}
+
+export function MakeItFit({ recipeId, fit: { ingredients, declared }, scaling }: MakeItFitProps): ReactElement | null {
+  const blocked = ingredients
+    .filter(({ original }) => judgePortion(original, declared) === 'blocked')
+    .map((item) => ({ ...item, ways: waysRound(item.original, declared) }));
+  const mendable = blocked.filter(({ ways }) => ways.length > 0);
+  const stuck = [...new Set(blocked.filter(({ ways }) => ways.length === 0).map(({ original }) => original.name))];
+  if (mendable.length === 0) return null;
+  return (
+    <Section title={t('makeItFit')}>
+      <Card>
+        {mendable.map(({ original, used, ways }) => (
+          <Choices<Portion | null>
+            key={original.id}
+            label={`${original.name}: ${showAmount(original, scaling.from, scaling.to).text}`}
+            options={[original, ...ways]}
+            nameOf={(way) => (way === original ? t('keepOriginal') : (way?.name ?? t('leaveOut')))}
+            value={used}
+            onChange={(way) => chooseWay(recipeId, original, way)}
+          />
+        ))}
+        {stuck.length > 0 && (
+          <Txt strong size="sm" tone="danger">
+            {t('noWayRound', { names: listText(stuck) })}
+          </Txt>
+        )}
+      </Card>
+    </Section>
+  );
+}

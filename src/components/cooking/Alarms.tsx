@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { TimerAlert } from '@core/cooking/alerts';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { BellRingIcon } from '@/components/ui/icons';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { openStep, useAlarms } from '@/hooks/useAlarms';
+import { useClock } from '@/hooks/useClock';
+import { operateTimer } from '@/hooks/useTimers';
+import { t } from '@/i18n';
+import { durationText } from '@/i18n/format';
+
+function EndedAgo({ at }: { at: number }): ReactElement {
+  const minutes = useClock((now) => Math.max(0, Math.floor((now - at) / 60_000)), 1000);
+  return (
+    <Txt size="sm" tone="caution">
+      {minutes < 180 ? t('endedAgo', { count: minutes }) : t('endedLongAgo', { time: durationText(minutes) })}
+    </Txt>
+  );
+}
+
+function Alarm({ alert }: { alert: TimerAlert }): ReactElement {
+  const { recipeId, stepIndex, dish, at } = alert;
+  return (
+    <View role="alert" className="mx-4 mt-2 gap-2 rounded-2xl border border-caution bg-caution-tint p-3">
+      <Tap className="flex-row items-center gap-3" onPress={() => openStep(alert)}>
+        <Icon of={BellRingIcon} tone="caution" size={30} />
+        <View className="flex-1">
+          <Txt strong size="bar" numberOfLines={2}>
+            {t('timerEnded', { step: stepIndex + 1, dish })}
+          </Txt>
+          <EndedAgo at={at} />
+        </View>
+      </Tap>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={t('stopRinging')}
+          className="min-h-12 grow"
+          onPress={() => operateTimer(recipeId, stepIndex, 'dismiss')}
+        />
+        <Button
+          kind="outline"
+          label={t('addMinute')}
+          className="grow"
+          onPress={() => operateTimer(recipeId, stepIndex, 'add-minute')}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Rings over any screen. The earliest shows first, and dismissing it brings the next. */
+export function Alarms(): ReactElement | null {
+  const [first] = useAlarms();
+  return first ? <Alarm key={first.id} alert={first} /> : null;
+}

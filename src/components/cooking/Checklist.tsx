@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import type { CookSession } from '@core/cooking/session';
+import { toggled } from '@core/toggled';
+import { AllergyBanner } from '@/components/allergy/AllergyBanner';
+import { IngredientList } from '@/components/recipe/IngredientList';
+import { Rows } from '@/components/ui/Card';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { HourglassIcon } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Screen';
+import { Txt } from '@/components/ui/Txt';
+import { changeSession } from '@/hooks/useCooking';
+import type { Fit } from '@/hooks/useFit';
+import { t } from '@/i18n';
+import { durationText } from '@/i18n/format';
+
+const LONG_WAIT_MINUTES = 30;
+
+/** What to know and to gather before the first step. */
+export function Checklist({
+  session: { recipeId, recipe, people, gathered },
+  fit,
+}: {
+  session: CookSession;
+  fit: Fit;
+}): ReactElement {
+  const box = (key: string, label: ReactElement): ReactElement => (
+    <Checkbox
+      key={key}
+      checked={gathered.includes(key)}
+      className="px-3 py-2.5"
+      onPress={() => changeSession(recipeId, (session) => ({ gathered: toggled(session.gathered, key) }))}
+    >
+      {label}
+    </Checkbox>
+  );
+  return (
+    <>
+      <AllergyBanner fit={fit} />
+      {recipe.waitMinutes >= LONG_WAIT_MINUTES && (
+        <Notice icon={HourglassIcon} text={t('longWait', { time: durationText(recipe.waitMinutes) })} />
+      )}
+      <Section title={t('ingredients')}>
+        <IngredientList
+          items={fit.ingredients}
+          scaling={{ from: recipe.baseServings, to: people }}
+          wrap={(line, { original }) => box(original.id, line)}
+        />
+      </Section>
+      {recipe.equipment.length > 0 && (
+        <Section title={t('equipment')}>
+          <Rows>{recipe.equipment.map((tool) => box(tool, <Txt className="flex-1">{tool}</Txt>))}</Rows>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CHECKLIST_PAGE, hasProgress, type CookSession } from '@core/cooking/session';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { ArrowRightIcon, GalleryHorizontalIcon, ListChecksIcon, UsersIcon } from '@/components/ui/icons';
+import { PeopleStepper } from '@/components/ui/PeopleStepper';
+import { goBack } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { abandonCooking, changeSession } from '@/hooks/useCooking';
+import { t } from '@/i18n';
+
+function Progress({ session: { recipe, doneSteps, page, view } }: { session: CookSession }): ReactElement {
+  const total = recipe.steps.length;
+  const look = (index: number): string =>
+    `${index === page && view === 'pages' ? 'h-2.5' : 'h-1.5'} ${doneSteps.includes(index) ? 'bg-accent' : index === page && view === 'pages' ? 'bg-edge' : 'bg-line'}`;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('progress', { done: doneSteps.length, total })}
+      aria-valuemin={0}
+      aria-valuemax={total}
+      aria-valuenow={doneSteps.length}
+      className="h-2.5 flex-row items-center gap-1"
+    >
+      {recipe.steps.map(({ index }) => (
+        <View key={index} className={`flex-1 rounded-full ${look(index)}`} />
+      ))}
+    </View>
+  );
+}
+
+function placeText({ page, view, recipe }: CookSession): string {
+  if (page === CHECKLIST_PAGE) return t('beforeStarting');
+  return view === 'list' ? t('allSteps') : t('stepOf', { step: page + 1, total: recipe.steps.length });
+}
+
+export function CookingHead({ session }: { session: CookSession }): ReactElement {
+  const { recipeId, recipe, people, page, view } = session;
+  const [adjusting, setAdjusting] = useState(false);
+  const inList = view === 'list' && page !== CHECKLIST_PAGE;
+  const abandon = (): void => {
+    goBack();
+    abandonCooking(recipeId);
+  };
+  return (
+    <>
+      <View className="flex-row items-center gap-2">
+        {/* A dish that was only glanced at does not stay on the stove. */}
+        <IconButton icon={ArrowRightIcon} label={t('leaveCooking')} onPress={hasProgress(session) ? goBack : abandon} />
+        <View className="flex-1">
+          <Txt size="fixed" tone="muted" numberOfLines={1}>
+            {recipe.title}
+          </Txt>
+          <Txt heading={1} size="bar" aria-live="polite">
+            {placeText(session)}
+          </Txt>
+        </View>
+        <Tap
+          aria-label={`${t('peopleCount')}: ${people}`}
+          className="flex-row items-center justify-center gap-1 rounded-full border border-line bg-card px-2.5"
+          onPress={() => setAdjusting(true)}
+        >
+          <Icon of={UsersIcon} size={18} />
+          <Txt strong size="bar">
+            {people}
+          </Txt>
+        </Tap>
+        <IconButton
+          icon={inList ? GalleryHorizontalIcon : ListChecksIcon}
+          label={t(inList ? 'oneStep' : 'allSteps')}
+          onPress={() => changeSession(recipeId, () => ({ view: inList ? 'pages' : 'list', page: Math.max(page, 0) }))}
+        />
+      </View>
+      <Progress session={session} />
+      {adjusting && (
+        <Sheet title={t('peopleCount')} onClose={() => setAdjusting(false)}>
+          <PeopleStepper people={people} onChange={(count) => changeSession(recipeId, () => ({ people: count }))} />
+          <Button kind="danger" label={t('abandon')} onPress={abandon} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CHECKLIST_PAGE, timerOf, type CookSession } from '@core/cooking/session';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { ChevronRightIcon } from '@/components/ui/icons';
+import { Pager } from '@/components/ui/Pager';
+import { Scroll } from '@/components/ui/Screen';
+import { Txt } from '@/components/ui/Txt';
+import type { CookingFlow } from '@/hooks/useCookingFlow';
+import type { Fit } from '@/hooks/useFit';
+import { t } from '@/i18n';
+
+import { Checklist } from './Checklist';
+import { StepBody } from './StepBody';
+
+export interface CookingViewProps {
+  session: CookSession;
+  fit: Fit;
+  flow: CookingFlow;
+}
+
+export function StepPages({ session, fit, flow }: CookingViewProps): ReactElement {
+  const { recipe, people, page } = session;
+  const renderPage = (position: number): ReactElement => {
+    const step = recipe.steps[position + CHECKLIST_PAGE];
+    return (
+      <Scroll>
+        {step ? (
+          <StepBody
+            recipe={recipe}
+            step={step}
+            people={people}
+            ingredients={fit.ingredients}
+            timer={timerOf(session, step.index)}
+          />
+        ) : (
+          <Checklist session={session} fit={fit} />
+        )}
+      </Scroll>
+    );
+  };
+  return (
+    <Pager
+      count={recipe.steps.length + 1}
+      position={page - CHECKLIST_PAGE}
+      onSwipe={(position) => flow.goTo(position + CHECKLIST_PAGE)}
+      renderPage={renderPage}
+    />
+  );
+}
+
+export function PageButtons({
+  session: { recipe, page, doneSteps },
+  flow,
+}: Omit<CookingViewProps, 'fit'>): ReactElement {
+  const onChecklist = page === CHECKLIST_PAGE;
+  const isLast = page === recipe.steps.length - 1;
+  // The forward button is the same element on every page, so the keyboard's focus stays on it.
+  return (
+    <View className="flex-row items-center gap-2">
+      {!onChecklist && (
+        <IconButton large icon={ChevronRightIcon} label={t('previous')} onPress={() => flow.goTo(page - 1)} />
+      )}
+      {!onChecklist && (
+        <Checkbox
+          checked={doneSteps.includes(page)}
+          className="min-h-14 grow justify-center rounded-2xl border border-line bg-card px-2"
+          onPress={() => flow.toggleDone(page)}
+        >
+          <Txt strong size="bar">
+            {t('done')}
+          </Txt>
+        </Checkbox>
+      )}
+      <Button
+        large
+        className="shrink grow"
+        label={t(onChecklist ? 'firstStep' : isLast ? 'finish' : 'next')}
+        onPress={isLast ? flow.askToFinish : () => flow.goTo(page + 1)}
+      />
+    </View>
+  );
+}

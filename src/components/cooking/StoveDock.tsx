@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { isInUse } from '@core/cooking/timer';
+import { IconButton } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { CookingPotIcon } from '@/components/ui/icons';
+import { useSessions } from '@/hooks/useCooking';
+import { t } from '@/i18n';
+
+import { openCooking } from './StartCooking';
+import { TimerStrip } from './TimerStrip';
+
+/** Above the tab bar while anything is cooking: the timers, and the raised button that resumes the latest dish. */
+export function StoveDock(): ReactElement | null {
+  const sessions = useSessions();
+  const [latest] = sessions;
+  if (!latest) return null;
+  const untimed = sessions.filter(({ timers }) => !timers.some(isInUse));
+  return (
+    <View className="flex-row items-end gap-3 px-4 py-2">
+      <View className="flex-1 gap-1.5 self-center">
+        <TimerStrip />
+        {untimed.length > 0 && (
+          <View className="flex-row flex-wrap gap-1.5">
+            {untimed.map(({ recipeId, recipe }) => (
+              <Chip key={recipeId} label={recipe.title} onPress={() => openCooking(recipeId)} />
+            ))}
+          </View>
+        )}
+      </View>
+      <IconButton
+        large
+        kind="primary"
+        className="shadow-lg"
+        icon={CookingPotIcon}
+        label={t('resumeDish', { dish: latest.recipe.title })}
+        onPress={() => openCooking(latest.recipeId)}
+      />
+    </View>
+  );
+}

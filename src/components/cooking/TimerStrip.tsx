@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { isInUse } from '@core/cooking/timer';
+import { Icon } from '@/components/ui/Icon';
+import { PauseIcon, TimerIcon } from '@/components/ui/icons';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { openStep } from '@/hooks/useAlarms';
+import { showStep, useSessions } from '@/hooks/useCooking';
+import { t } from '@/i18n';
+
+import { Countdown } from './StepTimer';
+
+interface TimerStripProps {
+  /** The dish whose screen this is. Its timers need no dish name, and open without leaving it. */
+  currentId?: string;
+}
+
+/** Every running or paused timer of every dish. */
+export function TimerStrip({ currentId }: TimerStripProps): ReactElement | null {
+  const timers = useSessions().flatMap(({ recipeId, recipe, timers }) =>
+    timers.filter(isInUse).map((timer) => ({ recipeId, dish: recipe.title, timer })),
+  );
+  if (timers.length === 0) return null;
+  return (
+    <View role="group" aria-label={t('timers')} className="flex-row flex-wrap gap-1.5">
+      {timers.map(({ recipeId, dish, timer }) => {
+        const { stepIndex } = timer;
+        const here = recipeId === currentId;
+        const step = t('step', { step: stepIndex + 1 });
+        const paused = timer.state === 'paused';
+        const tone = paused ? 'muted' : 'accent';
+        return (
+          <Tap
+            key={`${recipeId}/${stepIndex}`}
+            className={`max-w-36 flex-row items-center gap-1.5 rounded-2xl px-2.5 ${paused ? 'bg-sunken' : 'bg-accent-tint'}`}
+            onPress={() => (here ? showStep(recipeId, stepIndex) : openStep({ recipeId, stepIndex }))}
+          >
+            <Icon of={paused ? PauseIcon : TimerIcon} tone={tone} size={18} />
+            <View className="shrink">
+              <Txt size="fixed" tone={tone} numberOfLines={1}>
+                {here ? step : `${stepIndex + 1} · ${dish}`}
+              </Txt>
+              <Countdown timer={timer} size="bar" tone={tone} />
+            </View>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}

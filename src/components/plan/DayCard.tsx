@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MEALS, slotId, type PlanSlot, type SlotKey } from '@core/plan/week';
+import { AllergyBadge } from '@/components/allergy/AllergyBadge';
+import { Thumbnail } from '@/components/recipe/RecipeRow';
+import { IconButton } from '@/components/ui/Button';
+import { Rows } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { PlusIcon, XIcon } from '@/components/ui/icons';
+import { Section } from '@/components/ui/Screen';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { titleIn, useLibrary } from '@/hooks/useLibrary';
+import { removeSlot, slotName, usePlan } from '@/hooks/usePlan';
+import { t } from '@/i18n';
+import { dateText } from '@/i18n/format';
+
+function EmptySlot({ slot }: { slot: SlotKey }): ReactElement {
+  return (
+    <Tap
+      aria-label={t('addNamed', { name: slotName(slot) })}
+      className="flex-row items-center justify-between px-4"
+      onPress={() => router.push({ pathname: '/choose', params: slot })}
+    >
+      <Txt size="sm" tone="muted">
+        {t(`meal.${slot.meal}`)}
+      </Txt>
+      <Icon of={PlusIcon} tone="accent" size={20} />
+    </Tap>
+  );
+}
+
+function FilledSlot({ slot }: { slot: PlanSlot }): ReactElement {
+  const library = useLibrary();
+  const dish = library.byId.get(slot.recipeId);
+  const name = titleIn(library, slot.recipeId);
+  return (
+    <View className="flex-row items-center pe-1">
+      <Tap
+        className="flex-1 flex-row items-center gap-3 p-2.5"
+        onPress={() => router.push({ pathname: '/recipe/[id]', params: { id: slot.recipeId, slot: slotId(slot) } })}
+      >
+        {dish && <Thumbnail dish={dish} className="h-14 w-14 rounded-xl" />}
+        <View className="flex-1">
+          <Txt size="xs" tone="muted">
+            {`${t(`meal.${slot.meal}`)} ${t('forPeople', { count: slot.people })}`}
+          </Txt>
+          <Txt strong>{name}</Txt>
+          {dish && <AllergyBadge facts={dish} />}
+        </View>
+      </Tap>
+      <IconButton kind="quiet" icon={XIcon} label={t('removeNamed', { name })} onPress={() => removeSlot(slot)} />
+    </View>
+  );
+}
+
+interface DayCardProps extends Omit<SlotKey, 'meal'> {
+  date: string;
+  isToday: boolean;
+}
+
+export function DayCard({ weekStart, day, date, isToday }: DayCardProps): ReactElement {
+  const plan = usePlan();
+  return (
+    <Section title={dateText(date, 'day')} action={isToday && <Pill tint="accent" label={t('today')} />}>
+      <Rows>
+        {MEALS.map((meal) => {
+          const slot = plan[slotId({ weekStart, day, meal })];
+          return slot ? (
+            <FilledSlot key={meal} slot={slot} />
+          ) : (
+            <EmptySlot key={meal} slot={{ weekStart, day, meal }} />
+          );
+        })}
+      </Rows>
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { addLocalDays } from '@core/plan/week';
+import { IconButton } from '@/components/ui/Button';
+import { ChevronLeftIcon, ChevronRightIcon } from '@/components/ui/icons';
+import { Txt } from '@/components/ui/Txt';
+import { t } from '@/i18n';
+import { dateText } from '@/i18n/format';
+
+export function WeekSwitcher({
+  weekStart,
+  onChange,
+}: {
+  weekStart: string;
+  onChange: (weekStart: string) => void;
+}): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <IconButton
+        icon={ChevronRightIcon}
+        label={t('previousWeek')}
+        onPress={() => onChange(addLocalDays(weekStart, -7))}
+      />
+      <Txt strong center aria-live="polite" className="flex-1">
+        {t('weekRange', {
+          from: dateText(weekStart, 'dayMonth'),
+          to: dateText(addLocalDays(weekStart, 6), 'dayMonth'),
+        })}
+      </Txt>
+      <IconButton icon={ChevronLeftIcon} label={t('nextWeek')} onPress={() => onChange(addLocalDays(weekStart, 7))} />
+    </View>
+  );
+}

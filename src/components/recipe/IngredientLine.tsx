@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { judgePortion, type FittedIngredient } from '@core/allergens/fit';
+import { showAmount } from '@core/quantity/show';
+import { AllergyBadge } from '@/components/allergy/AllergyBadge';
+import { Pill } from '@/components/ui/Chip';
+import { ReplaceIcon } from '@/components/ui/icons';
+import { Txt } from '@/components/ui/Txt';
+import { useDeclaredAllergens } from '@/hooks/useSettings';
+import { t } from '@/i18n';
+
+export interface Scaling {
+  from: number;
+  to: number;
+}
+
+interface IngredientLineProps {
+  item: FittedIngredient;
+  scaling: Scaling;
+  size?: 'sm' | 'base' | 'lg';
+}
+
+/** An ingredient as it goes in the pot: scaled, swapped, and marked if it brings one of the cook's allergens. */
+export function IngredientLine({
+  item: { original, used, changed },
+  scaling,
+  size = 'base',
+}: IngredientLineProps): ReactElement {
+  const declared = useDeclaredAllergens();
+  const remarks = [!changed && original.note, used && original.optional && t('optional')].filter(Boolean).join('، ');
+  return (
+    <View testID="ingredient" className="shrink grow gap-0.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Txt size={size} tone={used ? 'ink' : 'muted'} className={`shrink ${used ? '' : 'line-through'}`}>
+          {(used ?? original).name}
+          {remarks !== '' && <Txt size="sm" tone="muted">{` (${remarks})`}</Txt>}
+        </Txt>
+        {used && (
+          <Txt strong size={size} className="shrink">
+            {showAmount(used, scaling.from, scaling.to).text}
+          </Txt>
+        )}
+      </View>
+      {changed && (
+        <Pill tint="info" icon={ReplaceIcon} label={t(used ? 'insteadOf' : 'omitted', { name: original.name })} />
+      )}
+      {used && judgePortion(used, declared) !== 'clear' && (
+        <AllergyBadge facts={{ ...used, allergens: used.allergenTags }} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Recipe } from '@core/recipe/schema';
+import { totalMinutes } from '@core/recipe/summary';
+import { Txt } from '@/components/ui/Txt';
+import { t } from '@/i18n';
+import { durationText } from '@/i18n/format';
+
+import { DishPicture } from './DishPicture';
+import { LevelMark } from './LevelMark';
+import { cuisineAndTime } from './RecipeRow';
+
+function pictureCaption({ imageKind, imageCredit }: Recipe): string | undefined {
+  return imageKind === 'illustration' ? t('illustration') : imageCredit && t('photoCredit', { credit: imageCredit });
+}
+
+export const RecipeIntro = memo(function RecipeIntro({ recipe }: { recipe: Recipe }): ReactElement {
+  const caption = pictureCaption(recipe);
+  const hasPicture = recipe.imageUrl ?? recipe.localImagePath;
+  return (
+    <View className="gap-1">
+      <View className="mb-2">
+        <DishPicture
+          url={recipe.imageUrl}
+          file={recipe.localImagePath}
+          color={recipe.imageColor}
+          className={`w-full rounded-3xl ${hasPicture ? 'aspect-[3/2]' : 'h-32'}`}
+        />
+        {caption && (
+          <View className="absolute bottom-3 end-3 rounded-full bg-card px-2">
+            <Txt size="xs" tone="muted">
+              {caption}
+            </Txt>
+          </View>
+        )}
+      </View>
+      <Txt heading={1} size="2xl">
+        {recipe.title}
+      </Txt>
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <LevelMark level={recipe.difficulty} size="sm" />
+        <Txt size="sm" tone="muted">
+          {cuisineAndTime({ cuisine: recipe.cuisine, totalMinutes: totalMinutes(recipe) })}
+        </Txt>
+      </View>
+      {recipe.about !== '' && <Txt tone="muted">{recipe.about}</Txt>}
+    </View>
+  );
+});
+
+export const RecipeTimes = memo(function RecipeTimes({ recipe }: { recipe: Recipe }): ReactElement | null {
+  const times = (['prep', 'cook', 'wait'] as const).filter((part) => recipe[`${part}Minutes`] > 0);
+  if (times.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {times.map((part) => (
+        <View key={part} className="grow rounded-xl bg-sunken px-2 py-2">
+          <Txt center size="xs" tone="muted">
+            {t(`time.${part}`)}
+          </Txt>
+          <Txt center strong size="sm">
+            {durationText(recipe[`${part}Minutes`])}
+          </Txt>
+        </View>
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,118 @@
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Summary } from '@core/recipe/schema';
+import type { Filters } from '@core/search/filters';
+import { pantryItem, type PantryItem } from '@core/search/pantry';
+import { Chip } from '@/components/ui/Chip';
+import { CarrotIcon, PlusIcon, XIcon } from '@/components/ui/icons';
+import { Shelf } from '@/components/ui/Screen';
+import { useSearch } from '@/hooks/useSearch';
+import { t } from '@/i18n';
+
+import { activeFilters, FilterSheet } from './FilterSheet';
+import { Results } from './Results';
+import { SearchBar } from './SearchBar';
+
+interface RecipeFinderProps {
+  startWith?: Filters;
+  onOpen?: (dish: Summary) => void;
+}
+
+/** Search, as the Search tab and the plan's picker both show it. */
+export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): ReactElement {
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState(startWith);
+  const [pantry, setPantry] = useState<readonly PantryItem[] | null>(null);
+  const [filtering, setFiltering] = useState(false);
+  // The field keeps up with fast typing, and the list follows.
+  const request = useDeferredValue(useMemo(() => ({ text, filters, pantry }), [text, filters, pantry]));
+  const { results, hiddenCount, suggestions } = useSearch(request);
+  const active = activeFilters(filters);
+
+  const addToPantry = (items: PantryItem[]): void => {
+    setPantry(
+      (had) => had && [...new Map([...had, ...items].map((item) => [item.foodId ?? item.name, item])).values()],
+    );
+    setText('');
+  };
+  const submit = (): void => {
+    if (pantry)
+      addToPantry(
+        text
+          .split(/[,،]/)
+          .filter((name) => name.trim())
+          .map(pantryItem),
+      );
+  };
+  const switchMode = (): void => {
+    setPantry(pantry ? null : []);
+    setText('');
+  };
+  const clear = useCallback(() => {
+    setText('');
+    setFilters({});
+    setPantry((had) => had && []);
+  }, []);
+
+  return (
+    <>
+      <View className="gap-2 px-4 pb-1">
+        <SearchBar
+          text={text}
+          byIngredients={!!pantry}
+          filtered={active.length > 0}
+          onText={setText}
+          onSubmit={submit}
+          onFilters={() => setFiltering(true)}
+        />
+        {suggestions.length > 0 && (
+          <Shelf>
+            {suggestions.map((item) => (
+              <Chip
+                key={item.foodId}
+                icon={PlusIcon}
+                label={item.name}
+                aria-label={t('addNamed', { name: item.name })}
+                onPress={() => addToPantry([item])}
+              />
+            ))}
+          </Shelf>
+        )}
+        <View className="flex-row flex-wrap gap-2">
+          <Chip role="switch" on={!!pantry} icon={CarrotIcon} label={t('byIngredients')} onPress={switchMode} />
+          {active.map(({ key, name }) => (
+            <Chip
+              key={key}
+              on
+              icon={XIcon}
+              label={name}
+              aria-label={t('removeNamed', { name })}
+              onPress={() => setFilters({ ...filters, [key]: undefined })}
+            />
+          ))}
+          {pantry?.map((item) => (
+            <Chip
+              key={item.name}
+              on
+              tint="info"
+              icon={XIcon}
+              label={item.name}
+              aria-label={t('removeNamed', { name: item.name })}
+              onPress={() => setPantry(pantry.filter((other) => other !== item))}
+            />
+          ))}
+        </View>
+      </View>
+      <Results request={request} results={results} hiddenCount={hiddenCount} onOpen={onOpen} onClear={clear} />
+      {filtering && (
+        <FilterSheet
+          filters={filters}
+          count={results.length}
+          onChange={setFilters}
+          onClose={() => setFiltering(false)}
+        />
+      )}
+    </>
+  );
+}

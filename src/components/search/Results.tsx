@@ -1,0 +1,71 @@
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Summary } from '@core/recipe/schema';
+import { pantryScorer } from '@core/search/pantry';
+import { RecipeRow } from '@/components/recipe/RecipeRow';
+import { CatalogueNotice } from '@/components/shell/CatalogueNotice';
+import { Button } from '@/components/ui/Button';
+import { CarrotIcon, SearchXIcon } from '@/components/ui/icons';
+import { List, type ListRef } from '@/components/ui/List';
+import { Empty } from '@/components/ui/Notice';
+import { Txt } from '@/components/ui/Txt';
+import { useCatalogueState } from '@/hooks/useCatalogueSync';
+import type { SearchAnswer, SearchRequest } from '@/hooks/useSearch';
+import { t } from '@/i18n';
+import { listText } from '@/i18n/format';
+
+interface ResultsProps extends Pick<SearchAnswer, 'results' | 'hiddenCount'> {
+  request: SearchRequest;
+  onOpen?: (dish: Summary) => void;
+  onClear: () => void;
+}
+
+export const Results = memo(function Results({
+  request,
+  results,
+  hiddenCount,
+  onOpen,
+  onClear,
+}: ResultsProps): ReactElement {
+  const list = useRef<ListRef<Summary>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [request]);
+  const { pantry } = request;
+  const score = useMemo(() => pantry && pantryScorer(pantry), [pantry]);
+  const waiting = useCatalogueState().state === 'first-sync';
+
+  const row = ({ item }: { item: Summary }): ReactElement => {
+    if (!score) return <RecipeRow dish={item} onOpen={onOpen} />;
+    const { matched, total, missing } = score(item);
+    const note = missing.length > 0 ? t('missing', { names: listText(missing) }) : undefined;
+    return <RecipeRow dish={item} line={t('available', { matched, total })} note={note} onOpen={onOpen} />;
+  };
+  const counts = [
+    results.length > 0 && t('recipes', { count: results.length }),
+    hiddenCount > 0 && t('hidden', { count: hiddenCount }),
+  ];
+  const empty =
+    pantry?.length === 0 ? (
+      <Empty icon={CarrotIcon} title={t('pantryEmpty')} hint={t('pantryEmptyHint')} />
+    ) : (
+      <Empty icon={SearchXIcon} title={t('noRecipes')}>
+        <Button kind="tinted" label={t('clearFilters')} onPress={onClear} />
+      </Empty>
+    );
+  return (
+    <List
+      ref={list}
+      data={results}
+      renderItem={row}
+      ListHeaderComponent={
+        <View className="gap-2 pb-2">
+          <CatalogueNotice offlineText={t('offlineSearch')} />
+          <Txt role="status" testID="result-count" size="sm" tone="muted">
+            {counts.filter(Boolean).join(' · ')}
+          </Txt>
+        </View>
+      }
+      ListEmptyComponent={waiting ? null : empty}
+    />
+  );
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MAX_QUERY_LENGTH } from '@core/search/parse';
+import { IconButton } from '@/components/ui/Button';
+import { Input } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { CarrotIcon, SearchIcon, SlidersHorizontalIcon, XIcon } from '@/components/ui/icons';
+import { Tap } from '@/components/ui/Tap';
+import { CARD } from '@/components/ui/tones';
+import { t } from '@/i18n';
+
+interface SearchBarProps {
+  text: string;
+  byIngredients: boolean;
+  filtered: boolean;
+  onText: (text: string) => void;
+  onSubmit: () => void;
+  onFilters: () => void;
+}
+
+export function SearchBar({
+  text,
+  byIngredients,
+  filtered,
+  onText,
+  onSubmit,
+  onFilters,
+}: SearchBarProps): ReactElement {
+  return (
+    <View className="flex-row gap-2">
+      <View className={`flex-1 flex-row items-center gap-1 ps-3 ${CARD}`}>
+        <Icon of={byIngredients ? CarrotIcon : SearchIcon} tone="muted" />
+        <Input
+          role="searchbox"
+          aria-label={t(byIngredients ? 'pantryField' : 'searchField')}
+          placeholder={t(byIngredients ? 'pantryExample' : 'searchExample')}
+          value={text}
+          maxLength={MAX_QUERY_LENGTH}
+          autoCorrect={false}
+          enterKeyHint={byIngredients ? 'done' : 'search'}
+          blurOnSubmit={!byIngredients}
+          style={{ flex: 1, paddingHorizontal: 6, borderRadius: 14 }}
+          onChangeText={onText}
+          onSubmitEditing={onSubmit}
+        />
+        {text !== '' && <IconButton kind="quiet" icon={XIcon} label={t('clearText')} onPress={() => onText('')} />}
+      </View>
+      <Tap
+        aria-label={t('filters')}
+        className={`w-12 items-center justify-center rounded-2xl border shadow-sm ${filtered ? 'border-accent-fill bg-accent-fill' : 'border-line bg-card'}`}
+        onPress={onFilters}
+      >
+        <Icon of={SlidersHorizontalIcon} tone={filtered ? 'on-accent' : 'ink'} />
+      </Tap>
+    </View>
+  );
+}

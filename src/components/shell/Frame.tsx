@@ -1,0 +1,55 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Alarms } from '@/components/cooking/Alarms';
+import { TriangleAlertIcon } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { TopOffset } from '@/components/ui/Screen';
+import { useCatalogueSync } from '@/hooks/useCatalogueSync';
+import { useStorageTrouble } from '@/hooks/useStorageTrouble';
+import { t } from '@/i18n';
+
+import { PassingMessage } from './PassingMessage';
+
+function StorageNotices(): ReactElement | null {
+  const { saveFailed, setAside, settingsLost, retry, acknowledge } = useStorageTrouble();
+  const showSetAside = setAside > Number(settingsLost);
+  if (!saveFailed && !showSetAside) return null;
+  return (
+    <View className="gap-2 px-4 pt-2">
+      {saveFailed && (
+        <Notice
+          tint="danger"
+          icon={TriangleAlertIcon}
+          text={t('saveFailed')}
+          action={{ label: t('retry'), run: retry }}
+        />
+      )}
+      {showSetAside && <Notice text={t('setAside')} onClose={acknowledge} />}
+    </View>
+  );
+}
+
+/** What surrounds every screen: ringing timers and storage trouble above it, and passing messages over it. */
+export function Frame({ children }: { children: ReactNode }): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+  const [offset, setOffset] = useState(top);
+  useCatalogueSync();
+  return (
+    <View role="main" className="flex-1 bg-page" style={{ paddingHorizontal: Math.max(left, right) }}>
+      <View
+        className="w-full max-w-2xl self-center"
+        style={{ paddingTop: top }}
+        onLayout={({ nativeEvent }) => setOffset(nativeEvent.layout.height)}
+      >
+        <Alarms />
+        <StorageNotices />
+      </View>
+      <View className="flex-1">
+        <TopOffset.Provider value={offset}>{children}</TopOffset.Provider>
+        <PassingMessage />
+      </View>
+    </View>
+  );
+}

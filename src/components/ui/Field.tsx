@@ -1,0 +1,101 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { createContext, useContext, type ReactElement, type Ref } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+
+import { useColors } from '@/hooks/useTheme';
+
+import { RTL_PROPS, Txt } from './Txt';
+
+export const InSheet = createContext(false);
+
+type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+/** Unlike Text, an input does not mirror its alignment on phones. */
+export function Input({ style, ...props }: InputProps): ReactElement {
+  const { ink, muted } = useColors();
+  // The sheet's own input moves it clear of the keyboard, but throws in a browser.
+  const Native =
+    useContext(InSheet) && Platform.OS !== 'web' ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
+  const look = {
+    color: ink,
+    fontFamily: 'PlexArabic',
+    fontSize: 16,
+    minHeight: 48,
+    minWidth: 0,
+    textAlign: 'right',
+  } as const;
+  return <Native {...RTL_PROPS} placeholderTextColor={muted} style={[look, style]} {...props} />;
+}
+
+export interface FieldProps extends InputProps {
+  label: string;
+  error?: string;
+  className?: string;
+}
+
+export function FieldError({ message }: { message?: string }): ReactElement | null {
+  return message ? (
+    <Txt role="alert" size="sm" tone="danger">
+      {message}
+    </Txt>
+  ) : null;
+}
+
+export function Field({ label, error, className = '', style, ...props }: FieldProps): ReactElement {
+  const colors = useColors();
+  const box = {
+    borderWidth: 1,
+    borderRadius: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    backgroundColor: colors.card,
+    borderColor: error ? colors.danger : colors.edge,
+  };
+  return (
+    <View className={`gap-1 ${className}`}>
+      <Txt strong size="sm" tone="muted">
+        {label}
+      </Txt>
+      <Input
+        aria-label={label}
+        style={[box, props.multiline && { minHeight: 96, textAlignVertical: 'top' }, style]}
+        {...props}
+      />
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+interface FormFieldProps<Values extends FieldValues, Output> extends FieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A field of a form. `error` shows while the form has none of its own. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  error,
+  onChangeText,
+  ...props
+}: FormFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const change = (text: string): void => {
+    onChange(text);
+    onChangeText?.(text);
+  };
+  return (
+    <Field
+      ref={ref}
+      value={value}
+      onChangeText={change}
+      onBlur={onBlur}
+      error={fieldState.error?.message ?? error}
+      {...props}
+    />
+  );
+}

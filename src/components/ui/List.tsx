@@ -1,0 +1,22 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+
+import { DISMISS_KEYBOARD } from './Screen';
+
+const PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 };
+/** Otherwise the list follows its old first row when the results change. */
+const FROM_THE_TOP = { disabled: true };
+
+export type ListRef<Item> = FlashListRef<Item>;
+
+export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<ListRef<Item>> }): ReactElement {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_KEYBOARD}
+      contentContainerStyle={PADDING}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      {...props}
+    />
+  );
+}

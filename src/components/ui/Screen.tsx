@@ -1,0 +1,114 @@
+import { router, useIsFocused } from 'expo-router';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+
+import { t } from '@/i18n';
+
+import { IconButton } from './Button';
+import { ArrowRightIcon } from './icons';
+import { Txt } from './Txt';
+
+/** How far down the window the screens begin, which the keyboard's padding must know. */
+export const TopOffset = createContext(0);
+
+/** In a browser any scroll counts as a drag, even the one that brings a field into view. */
+export const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays in view under the content, clear of the home bar and the keyboard. */
+  footer?: ReactNode;
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Screen({ children, footer }: ScreenProps): ReactElement {
+  const insets = useContext(SafeAreaInsetsContext);
+  // A browser keeps a covered tab in the page, where its controls would still take the keyboard's focus.
+  const covered = !useIsFocused();
+  return (
+    <View className="flex-1 bg-page" {...{ inert: covered }} style={{ paddingBottom: insets?.bottom }}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useContext(TopOffset)} style={{ flex: 1 }}>
+        <View className="w-full max-w-2xl flex-1 self-center">
+          {children}
+          {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export function Scroll({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode={DISMISS_KEYBOARD} tabIndex={0}>
+      <View className="gap-5 px-4 pb-8 pt-2">{children}</View>
+    </ScrollView>
+  );
+}
+
+interface HeadProps {
+  title: string;
+  hint?: string;
+  back?: boolean;
+  /** Buttons at the end of the line. */
+  children?: ReactNode;
+}
+
+export function Head({ title, hint, back, children }: HeadProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-2 pt-3">
+      {back && <IconButton icon={ArrowRightIcon} label={t('back')} onPress={goBack} />}
+      <View className="flex-1">
+        <Txt heading={1} size={back ? 'xl' : '3xl'} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Txt>
+        {hint && (
+          <Txt size="sm" tone="muted">
+            {hint}
+          </Txt>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function Section({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center justify-between gap-2">
+        <Txt heading={2} size="lg" className="shrink">
+          {title}
+        </Txt>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** A row that scrolls sideways to the screen's edges. FlashList draws such rows blank or reversed from the right. */
+export function Shelf({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 shrink-0 grow-0"
+    >
+      <View className="flex-row gap-2.5 px-4 py-0.5">{children}</View>
+    </ScrollView>
+  );
+}

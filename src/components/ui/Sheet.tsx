@@ -1,0 +1,87 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/i18n';
+
+import { Button, IconButton } from './Button';
+import { InSheet } from './Field';
+import { XIcon } from './icons';
+import { Themed } from './Themed';
+import { Txt } from './Txt';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const SCRIM = [StyleSheet.absoluteFill, { backgroundColor: 'rgba(0, 0, 0, 0.5)' }];
+
+// The library's own handle and background speak English to a screen reader.
+function Handle(): ReactElement {
+  return <View className="my-2 h-1 w-10 self-center rounded-full bg-edge" />;
+}
+
+function Background(): ReactElement {
+  return <View className="absolute inset-0 rounded-t-3xl bg-page" />;
+}
+
+/** Open while it is rendered. The Modal around it brings Android's back button, Escape and a focus trap. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <GestureHandlerRootView>
+        <Themed>
+          <Pressable aria-hidden tabIndex={-1} style={SCRIM} onPress={onClose} />
+          <BottomSheet
+            enablePanDownToClose
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + 16}
+            handleComponent={Handle}
+            backgroundComponent={Background}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View className="w-full max-w-2xl gap-4 self-center px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+                <View className="flex-row items-center gap-3">
+                  <Txt heading={2} size="xl" className="flex-1">
+                    {title}
+                  </Txt>
+                  <IconButton icon={XIcon} label={t('close')} onPress={onClose} />
+                </View>
+                <InSheet.Provider value>{children}</InSheet.Provider>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </Themed>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Omit<SheetProps, 'children'> {
+  consequence: string;
+  action?: string;
+  onConfirm: () => void;
+}
+
+export function Confirm({ title, consequence, action = title, onConfirm, onClose }: ConfirmProps): ReactElement {
+  const confirm = (): void => {
+    onClose();
+    onConfirm();
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Txt tone="muted">{consequence}</Txt>
+      <Button large kind="danger" label={action} onPress={confirm} />
+      <Button large kind="outline" label={t('cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}

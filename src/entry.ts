@@ -1,0 +1,2 @@
+import './config/platform-setup';
+import 'expo-router/entry';

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+import * as z from 'zod';
+
+import { alertsOf, type TimerAlert } from '@core/cooking/alerts';
+import { onForeground } from '@/services/foreground';
+import { notifier } from '@/services/notifications';
+import type { StepTarget } from '@/services/notifier';
+import { startRinging } from '@/services/ring';
+import { syncAlerts } from '@/services/timer-alerts';
+import { useKitchen } from '@/store/kitchen';
+
+import { useClock } from './useClock';
+import { useSessions } from './useCooking';
+
+const targetSchema = z.object({ recipeId: z.string(), stepIndex: z.int() });
+
+const currentAlerts = (): TimerAlert[] => alertsOf(Object.values(useKitchen.getState().sessions));
+
+export function openStep({ recipeId, stepIndex }: StepTarget): void {
+  router.navigate({ pathname: '/cook/[id]', params: { id: recipeId, step: stepIndex } });
+}
+
+export function useRing(ringing: boolean): void {
+  useEffect(() => (ringing ? startRinging() : undefined), [ringing]);
+}
+
+/** Keeps the system's notifications in step with the timers, rings in the app, and returns the timers that are ringing. */
+export function useAlarms(): TimerAlert[] {
+  const sessions = useSessions();
+  const alerts = useMemo(() => alertsOf(sessions), [sessions]);
+
+  const ids = alerts
+    .map(({ id }) => id)
+    .sort()
+    .join();
+  useEffect(() => void syncAlerts(currentAlerts()), [ids]);
+  useEffect(() => {
+    const renew = (): void => void syncAlerts(currentAlerts(), true);
+    renew();
+    return onForeground(renew);
+  }, []);
+
+  useEffect(
+    () =>
+      notifier.onOpened((data) => {
+        const target = targetSchema.safeParse(data).data;
+        if (target && useKitchen.getState().sessions[target.recipeId]) openStep(target);
+      }),
+    [],
+  );
+
+  const endedCount = useClock((now) => alerts.filter(({ at }) => at <= now).length, alerts.length > 0 ? 250 : null);
+  useRing(endedCount > 0);
+  return [...alerts].sort((a, b) => a.at - b.at).slice(0, endedCount);
+}

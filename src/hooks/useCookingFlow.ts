@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { CHECKLIST_PAGE, hasForgottenTimer, timerOf, type CookSession } from '@core/cooking/session';
+import { isInUse, secondsLeft } from '@core/cooking/timer';
+import { toggled } from '@core/toggled';
+import { t } from '@/i18n';
+import { changeSession, finishCooking } from '@/store/cooking';
+import { say } from '@/store/messages';
+
+export interface CookingFlow {
+  goTo: (page: number) => void;
+  toggleDone: (stepIndex: number) => void;
+  /** The step just left, if its timer was never started. */
+  forgottenStep: number | null;
+  ignoreForgotten: () => void;
+  /** Finishes, or first sets `confirmingFinish` if a timer has time left. */
+  askToFinish: () => void;
+  confirmingFinish: boolean;
+  finish: () => void;
+  keepCooking: () => void;
+}
+
+export function useCookingFlow(session: CookSession): CookingFlow {
+  const { recipeId, recipe, page, doneSteps, view } = session;
+  const lastStep = recipe.steps.length - 1;
+  const [leftStep, setLeftStep] = useState<number | null>(null);
+  const [confirmingFinish, setConfirmingFinish] = useState(false);
+
+  const finish = (): void => {
+    setConfirmingFinish(false);
+    router.dismissTo({ pathname: '/recipe/[id]', params: { id: recipeId, people: session.people } });
+    say({ text: t('finished'), action: { label: t('undo'), run: finishCooking(recipeId) } });
+  };
+
+  const askToFinish = (): void => {
+    if (session.timers.some((timer) => isInUse(timer) && secondsLeft(timer, Date.now()) > 0)) setConfirmingFinish(true);
+    else finish();
+  };
+
+  return {
+    goTo: (wanted) => {
+      const next = Math.max(CHECKLIST_PAGE, Math.min(lastStep, wanted));
+      if (next === page) return;
+      setLeftStep(next > page && hasForgottenTimer(session, page) ? page : null);
+      changeSession(recipeId, () => ({ page: next }));
+    },
+    toggleDone: (stepIndex) => {
+      const marks = toggled(doneSteps, stepIndex);
+      changeSession(recipeId, () => ({ doneSteps: marks }));
+      // The list is ticked in any order, so there only the last mark finishes.
+      if (marks.includes(stepIndex) && (view === 'pages' ? stepIndex === lastStep : marks.length > lastStep))
+        askToFinish();
+    },
+    forgottenStep: leftStep !== null && timerOf(session, leftStep)?.state === 'idle' ? leftStep : null,
+    ignoreForgotten: () => setLeftStep(null),
+    askToFinish,
+    confirmingFinish,
+    finish,
+    keepCooking: () => setConfirmingFinish(false),
+  };
+}

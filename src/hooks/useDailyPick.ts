@@ -1,0 +1,45 @@
+import { useEffect, useMemo } from 'react';
+
+import { judge } from '@core/allergens/verdict';
+import { pickForDay, recentPicks } from '@core/daily/pick';
+import type { Summary } from '@core/recipe/schema';
+import { commit, deletions, useKitchen } from '@/store/kitchen';
+
+import { useCatalogueState } from './useCatalogueSync';
+import { useToday } from './useClock';
+import { useAdmitted, useLibrary } from './useLibrary';
+import { useDeclaredAllergens } from './useSettings';
+
+/** The recipe of the day. Once picked it stays, unless it is deleted or no longer clear of the cook's allergens. */
+export function useDailyPick(): Summary | undefined {
+  const date = useToday();
+  const { reachable, byId } = useLibrary();
+  const eligible = useAdmitted(reachable, 'recommend');
+  const declared = useDeclaredAllergens();
+  const picks = useKitchen((saved) => saved.picks);
+  const waiting = useCatalogueState().state === 'first-sync';
+
+  const pick = useMemo(() => {
+    if (waiting) return undefined;
+    const stored = byId.get(picks[date]?.recipeId ?? '');
+    if (stored && judge(stored, declared) === 'clear') return stored;
+    return byId.get(
+      pickForDay(
+        date,
+        eligible.map(({ id }) => id),
+        Object.values(picks),
+      ) ?? '',
+    );
+  }, [waiting, byId, picks, date, declared, eligible]);
+
+  const recipeId = pick?.id;
+  useEffect(() => {
+    const saved = useKitchen.getState().picks;
+    if (!recipeId || saved[date]?.recipeId === recipeId) return;
+    const recent = recentPicks(Object.values(saved), date).map((kept) => kept.date);
+    void commit({
+      picks: { ...deletions(Object.keys(saved).filter((day) => !recent.includes(day))), [date]: { date, recipeId } },
+    });
+  }, [recipeId, date]);
+  return pick;
+}

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+
+import { selectionForDay } from '@core/daily/pick';
+import type { Summary } from '@core/recipe/schema';
+
+import { useToday } from './useClock';
+import { useHistory } from './useHistory';
+import { useAdmitted, useLibrary } from './useLibrary';
+import { useSettings } from './useSettings';
+
+const ROW_LENGTH = 8;
+
+export interface LevelRow {
+  level: 'beginner' | 'advanced';
+  dishes: Summary[];
+}
+
+/** A row for beginners and one for experienced cooks, the cook's own level first. */
+export function useLevelRows(): LevelRow[] {
+  const date = useToday();
+  const eligible = useAdmitted(useLibrary().reachable, 'recommend');
+  const experienced = useSettings().level === 'experienced';
+  return useMemo(() => {
+    const rows = (['beginner', 'advanced'] as const).map((level) => {
+      const dishes = eligible.filter(
+        ({ difficulty, course }) => difficulty === level && course !== 'sauce' && course !== 'drink',
+      );
+      return { level, dishes: selectionForDay(date + level, dishes, ROW_LENGTH) };
+    });
+    return (experienced ? rows.reverse() : rows).filter(({ dishes }) => dishes.length > 0);
+  }, [eligible, date, experienced]);
+}
+
+export function useRecentlyCooked(): readonly Summary[] {
+  const history = useHistory();
+  const { byId } = useLibrary();
+  const cooked = useMemo(
+    () => [...new Set(history.flatMap(({ recipeId }) => byId.get(recipeId) ?? []))],
+    [history, byId],
+  );
+  return useAdmitted(cooked, 'browse').slice(0, ROW_LENGTH);
+}

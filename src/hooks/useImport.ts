@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { readRecipe } from '@core/import/read-recipe';
+import { draftOfImport } from '@core/own/form';
+import { MAX_IMPORT_BYTES, type ImportError } from '@core/own/imported';
+import { t } from '@/i18n';
+import { pickTextFile } from '@/services/pick-text-file';
+import { newOwnId, saveDraft } from '@/store/own-recipes';
+
+export function useImport(): {
+  errors: ImportError[];
+  importText: (text: string) => void;
+  importFile: () => Promise<void>;
+} {
+  const [errors, setErrors] = useState<ImportError[]>([]);
+
+  const importText = (text: string): void => {
+    const result = readRecipe(text);
+    if ('errors' in result) return setErrors(result.errors);
+    const id = newOwnId();
+    void saveDraft(id, draftOfImport(result.recipe));
+    router.replace({ pathname: '/editor/[id]', params: { id } });
+  };
+
+  const importFile = async (): Promise<void> => {
+    const picked = await pickTextFile(MAX_IMPORT_BYTES);
+    if (typeof picked === 'object') importText(picked.text);
+    else if (picked !== 'cancelled') setErrors([{ field: 'file', message: t(`file.${picked}`) }]);
+  };
+
+  return { errors, importText, importFile };
+}

@@ -1,0 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { admit, type Place } from '@core/allergens/verdict';
+import { isOwnId } from '@core/own/schema';
+import type { Summary } from '@core/recipe/schema';
+import { t } from '@/i18n';
+import { useConnection } from '@/services/connection';
+import { catalogueQuery } from '@/store/catalogue';
+import { useKitchen } from '@/store/kitchen';
+import { libraryOf, type Library } from '@/store/library';
+
+import { useSettings } from './useSettings';
+
+export interface LibraryView extends Library {
+  /** What can be opened now: everything, or with no connection what is on the device. */
+  reachable: readonly Summary[];
+  hasCatalogue: boolean;
+}
+
+export function useOnline(): boolean {
+  return useConnection((connection) => connection.online);
+}
+
+export function useLibrary(): LibraryView {
+  const online = useOnline();
+  // The root layout runs the sync; this only reads.
+  const { data } = useQuery({ ...catalogueQuery, enabled: false });
+  const library = libraryOf(
+    data,
+    useKitchen((saved) => saved.recipes),
+    useKitchen((saved) => saved.downloads),
+  );
+  return useMemo(
+    () => ({ ...library, reachable: online ? library.all : library.onDevice, hasCatalogue: !!data }),
+    [library, online, data],
+  );
+}
+
+/** A list under the allergen rule. Every list on screen passes through here. */
+export function useAdmitted(summaries: readonly Summary[], place: Place): readonly Summary[] {
+  const { allergens, allergyMode } = useSettings();
+  return useMemo(() => admit(summaries, { allergens, allergyMode }, place), [summaries, allergens, allergyMode, place]);
+}
+
+/** A recipe's title, or why it has none. */
+export function titleIn({ byId, hasCatalogue }: LibraryView, recipeId: string): string {
+  return byId.get(recipeId)?.title ?? t(hasCatalogue || isOwnId(recipeId) ? 'deletedRecipe' : 'notAvailableOffline');
+}

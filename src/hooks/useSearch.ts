@@ -1,0 +1,63 @@
+import { useEffect, useMemo } from 'react';
+
+import type { Summary } from '@core/recipe/schema';
+import { passes, type Filters } from '@core/search/filters';
+import { buildIndex, type SearchIndex } from '@core/search/index';
+import { foodLexicon } from '@core/search/lexicon';
+import { searchPantry, suggestFoods, type PantryItem } from '@core/search/pantry';
+import { searchText } from '@core/search/query';
+
+import { useAdmitted, useLibrary } from './useLibrary';
+
+export interface SearchRequest {
+  text: string;
+  filters: Filters;
+  /** What the cook has, when searching by ingredients; `text` is then the one being typed. */
+  pantry: readonly PantryItem[] | null;
+}
+
+export interface SearchAnswer {
+  results: readonly Summary[];
+  hiddenCount: number;
+  suggestions: PantryItem[];
+}
+
+const SUGGESTIONS = 6;
+const indexes = new WeakMap<readonly Summary[], SearchIndex>();
+
+function indexOf(summaries: readonly Summary[]): SearchIndex {
+  const index = indexes.get(summaries) ?? buildIndex(summaries);
+  indexes.set(summaries, index);
+  return index;
+}
+
+export function useSearch({ text, filters, pantry }: SearchRequest): SearchAnswer {
+  const { reachable } = useLibrary();
+
+  // Built once the list is on screen, while the cook reaches for the keyboard.
+  useEffect(() => {
+    const timeout = setTimeout(() => {
+      indexOf(reachable);
+      foodLexicon();
+    }, 50);
+    return () => clearTimeout(timeout);
+  }, [reachable]);
+
+  const query = pantry ? '' : text.trim();
+  const found = useMemo(() => {
+    if (pantry) return searchPantry(reachable, pantry);
+    return query ? searchText(indexOf(reachable), query) : reachable;
+  }, [reachable, query, pantry]);
+  const filtered = useMemo(() => found.filter((summary) => passes(summary, filters)), [found, filters]);
+  const results = useAdmitted(filtered, 'browse');
+
+  const suggestions = useMemo(() => {
+    if (!pantry) return [];
+    const foods = suggestFoods(text, (foodId) => indexOf(reachable).foods.get(foodId)?.length ?? 0, SUGGESTIONS);
+    return foods
+      .filter(({ id }) => !pantry.some(({ foodId }) => foodId === id))
+      .map(({ id, name }) => ({ name, foodId: id }));
+  }, [pantry, text, reachable]);
+
+  return { results, hiddenCount: filtered.length - results.length, suggestions };
+}

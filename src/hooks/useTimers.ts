@@ -1,0 +1,56 @@
+import { create } from 'zustand';
+
+import { alertsOf } from '@core/cooking/alerts';
+import { withTimer } from '@core/cooking/session';
+import { idleTimer, isRinging, secondsLeft, type Timer, type TimerAction } from '@core/cooking/timer';
+import { notifier } from '@/services/notifications';
+import { syncAlerts } from '@/services/timer-alerts';
+import { changeSession, changeTimer } from '@/store/cooking';
+import { useKitchen } from '@/store/kitchen';
+import { claimHint } from '@/store/settings';
+
+import { useClock } from './useClock';
+
+type Hint = 'alerts-off' | 'exact-alarms';
+
+const useHintStore = create<{ hint: Hint | null }>(() => ({ hint: null }));
+let askedThisRun = false;
+
+/** The timer is already running while the cook answers the system's prompt. */
+async function prepareAlerts(): Promise<void> {
+  if (askedThisRun) return;
+  askedThisRun = true;
+  const granted = await notifier.askPermission().catch(() => false);
+  const hint = granted ? notifier.openExactAlarmSettings && 'exact-alarms' : 'alerts-off';
+  if (hint && claimHint(hint)) useHintStore.setState({ hint });
+  await syncAlerts(alertsOf(Object.values(useKitchen.getState().sessions)), true);
+}
+
+export function operateTimer(recipeId: string, stepIndex: number, action: TimerAction): void {
+  changeTimer(recipeId, stepIndex, action);
+  if (action === 'start') void prepareAlerts();
+}
+
+/** Gives a timer to a step that has none, and starts it. */
+export function startNewTimer(recipeId: string, stepIndex: number, minutes: number): void {
+  changeSession(recipeId, (session) => withTimer(session, idleTimer(stepIndex, minutes * 60)));
+  operateTimer(recipeId, stepIndex, 'start');
+}
+
+/** Ticks from the clock alone: it redraws its own component and writes nothing. */
+export function useSecondsLeft(timer: Timer): number {
+  return useClock((now) => secondsLeft(timer, now), timer.state === 'running' ? 250 : null);
+}
+
+export function useIsOver(timer: Timer): boolean {
+  return useClock((now) => isRinging(timer, now), timer.state === 'running' ? 250 : null);
+}
+
+export function useAlertHint(): { hint: Hint | null; dismiss: () => void; openSettings: () => void } {
+  const dismiss = (): void => useHintStore.setState({ hint: null });
+  const openSettings = (): void => {
+    dismiss();
+    void notifier.openExactAlarmSettings?.().catch(() => undefined);
+  };
+  return { hint: useHintStore((state) => state.hint), dismiss, openSettings };
+}

@@ -1,0 +1,34 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
+const store = createStore('recipe-guide', 'files');
+
+async function write(name: string, content: BlobPart): Promise<number> {
+  const blob = new Blob([content]);
+  await set(name, blob, store);
+  return blob.size;
+}
+
+async function read(name: string): Promise<Blob> {
+  const blob = await get<Blob>(name, store);
+  if (!blob) throw new Error(`No file is named ${name}`);
+  return blob;
+}
+
+export const writeText = (name: string, text: string): Promise<number> => write(name, text);
+export const writeBytes = (name: string, bytes: Uint8Array<ArrayBuffer>): Promise<number> => write(name, bytes);
+export const writeBase64 = async (name: string, base64: string): Promise<number> =>
+  write(
+    name,
+    Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)),
+  );
+
+export const readText = async (name: string): Promise<string> => (await read(name)).text();
+
+export async function readBase64(name: string): Promise<string> {
+  const bytes = new Uint8Array(await (await read(name)).arrayBuffer());
+  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+}
+
+export const fileUri = (name: string): Promise<string | null> => read(name).then(URL.createObjectURL, () => null);
+export const listFiles = (): Promise<string[]> => keys<string>(store);
+export const removeFile = (name: string): Promise<void> => del(name, store);

@@ -1,0 +1,26 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Vibration } from 'react-native';
+
+import bell from '../../assets/sounds/timer.wav';
+
+const VIBRATION_MS = 600;
+const VIBRATION_EVERY_MS = 1500;
+
+/** Rings and vibrates, in silent mode too, until the returned function is called. */
+export function startRinging(): () => void {
+  const player = createAudioPlayer(bell);
+  player.loop = true;
+  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).catch(() => undefined);
+  const sound = (): void => {
+    // Asked again each time, since a phone call or a browser's autoplay rule may have stopped it.
+    if (!player.playing) player.play();
+    Vibration.vibrate(VIBRATION_MS);
+  };
+  sound();
+  const interval = setInterval(sound, VIBRATION_EVERY_MS);
+  return () => {
+    clearInterval(interval);
+    player.pause();
+    player.remove();
+  };
+}

@@ -1,0 +1,80 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { withCorrection } from '@core/cooking/session';
+import type { Recipe } from '@core/recipe/schema';
+import { syncSnapshot, type Snapshot } from '@core/sync/snapshot';
+import { queryClient, RECIPE_QUERY } from '@/services/query-client';
+import { recipeApi } from '@/services/recipe-api';
+import { readSnapshot, writeSnapshot } from '@/services/snapshot-file';
+
+import { changeSession } from './cooking';
+import { downloadRecipe } from './downloads';
+import { useKitchen } from './kitchen';
+
+const CATALOGUE_KEY = ['catalogue'];
+const FRESH_MS = 60_000;
+
+/** The snapshot that is in the file, so that one which failed to save is tried again at the next sync. */
+let onFile: Snapshot | null = null;
+
+function savedSnapshot(): Snapshot | undefined {
+  return queryClient.getQueryData<Snapshot>(CATALOGUE_KEY);
+}
+
+function stampOf(recipeId: string): string | undefined {
+  return savedSnapshot()?.summaries.find(({ id }) => id === recipeId)?.updatedAt;
+}
+
+/** Null data means that the catalogue has no such recipe. A cached copy is good while its summary has the same stamp. */
+export function recipeQuery(recipeId: string): ReturnType<typeof queryOptions<Recipe | null>> {
+  return queryOptions<Recipe | null>({
+    queryKey: [RECIPE_QUERY, recipeId],
+    queryFn: async () => {
+      const recipe = await recipeApi.get(recipeId);
+      if (recipe?.updatedAt !== stampOf(recipeId))
+        void queryClient.invalidateQueries({ queryKey: CATALOGUE_KEY }, { cancelRefetch: false });
+      return recipe;
+    },
+    staleTime: ({ state }) => (state.data && state.data.updatedAt === stampOf(recipeId) ? FRESH_MS : 0),
+  });
+}
+
+/** Until this succeeds, screens warn of both the summary's allergens and the copy's. It runs again at each sync. */
+async function correctStoredCopies({ summaries }: Snapshot): Promise<void> {
+  const cached = new Map(
+    queryClient.getQueriesData<Recipe | null>({ queryKey: [RECIPE_QUERY] }).map(([key, recipe]) => [key[1], recipe]),
+  );
+  for (const { id, updatedAt } of summaries) {
+    const isOld = (copy?: { updatedAt: string } | null): boolean => !!copy && copy.updatedAt !== updatedAt;
+    const stored = useKitchen.getState();
+    if (isOld(cached.get(id))) await queryClient.invalidateQueries({ queryKey: [RECIPE_QUERY, id] });
+    if (!isOld(stored.downloads[id]?.summary) && !isOld(stored.sessions[id]?.recipe)) continue;
+    const latest = await recipeApi.get(id).catch(() => null);
+    if (!latest) continue;
+    if (isOld(stored.sessions[id]?.recipe)) changeSession(id, (session) => withCorrection(session, latest));
+    if (isOld(useKitchen.getState().downloads[id]?.summary)) await downloadRecipe(latest).catch(() => undefined);
+  }
+}
+
+async function keepOnFile(snapshot: Snapshot): Promise<void> {
+  if (snapshot === onFile) return;
+  await writeSnapshot(snapshot);
+  onFile = snapshot;
+}
+
+export const catalogueQuery = queryOptions<Snapshot>({
+  queryKey: CATALOGUE_KEY,
+  queryFn: async () => {
+    const snapshot = await syncSnapshot(recipeApi, savedSnapshot() ?? null);
+    await keepOnFile(snapshot).catch(() => undefined);
+    void correctStoredCopies(snapshot);
+    return snapshot;
+  },
+  structuralSharing: false,
+});
+
+/** Shows the saved summaries at once, marked stale so that the first screen brings them up to date. */
+export async function loadCatalogue(): Promise<void> {
+  onFile = await readSnapshot();
+  if (onFile) queryClient.setQueryData(CATALOGUE_KEY, onFile, { updatedAt: 1 });
+}

@@ -1,0 +1,47 @@
+import { newSession, timerOf, withTimer, type CookSession } from '@core/cooking/session';
+import { actOnTimer, type TimerAction } from '@core/cooking/timer';
+import type { Recipe } from '@core/recipe/schema';
+import { newId } from '@/services/ids';
+
+import { commit, useKitchen } from './kitchen';
+import { settingsOf } from './settings';
+
+export function beginCooking(recipe: Recipe, people: number): void {
+  const view = settingsOf(useKitchen.getState()).level === 'experienced' ? 'list' : 'pages';
+  void commit({
+    sessions: { [recipe.id]: newSession({ id: newId(), recipe, people, view, openedAt: new Date().toISOString() }) },
+  });
+}
+
+export function changeSession(recipeId: string, change: (session: CookSession) => Partial<CookSession>): void {
+  const session = useKitchen.getState().sessions[recipeId];
+  if (session) void commit({ sessions: { [recipeId]: { ...session, ...change(session) } } });
+}
+
+/** Turns to a step's own page, if the dish has such a step. */
+export function showStep(recipeId: string, stepIndex: number): void {
+  changeSession(recipeId, ({ recipe }) => (recipe.steps[stepIndex] ? { page: stepIndex, view: 'pages' } : {}));
+}
+
+export function changeTimer(recipeId: string, stepIndex: number, action: TimerAction): void {
+  changeSession(recipeId, (session) => {
+    const timer = timerOf(session, stepIndex);
+    return timer ? withTimer(session, actOnTimer(timer, action, Date.now())) : session;
+  });
+}
+
+export function abandonCooking(recipeId: string): void {
+  void commit({ sessions: { [recipeId]: null } });
+}
+
+/** Moves the dish to History, and returns the way to take that back. */
+export function finishCooking(recipeId: string): () => void {
+  const session = useKitchen.getState().sessions[recipeId];
+  if (!session) return () => undefined;
+  const { id, people } = session;
+  void commit({
+    history: { [id]: { id, recipeId, people, cookedAt: new Date().toISOString() } },
+    sessions: { [recipeId]: null },
+  });
+  return () => void commit({ history: { [id]: null }, sessions: { [recipeId]: session } });
+}

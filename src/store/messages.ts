@@ -1,0 +1,14 @@
+import { create } from 'zustand';
+
+export interface Message {
+  text: string;
+  tone?: 'done' | 'problem';
+  action?: { label: string; run: () => void };
+}
+
+/** The one passing message at the top of the screen. */
+export const useMessageStore = create<{ message: Message | null }>(() => ({ message: null }));
+
+export function say(message: Message | null): void {
+  useMessageStore.setState({ message });
+}

@@ -1,0 +1,50 @@
+import type { Draft, RecipeValues } from '@core/own/form';
+import { OWN_ID_PREFIX } from '@core/own/schema';
+import { removeFile } from '@/services/files';
+import { newId } from '@/services/ids';
+
+import { commit, deletions, useKitchen } from './kitchen';
+import type { Changes, Saved } from './saved';
+
+function photosInUse({ recipes, drafts }: Saved): (string | null)[] {
+  return [...Object.values(recipes), ...Object.values(drafts)].map(({ photo }) => photo);
+}
+
+/** A photo's file goes only after storage has let go of its name. */
+async function commitAndTidy(changes: Changes): Promise<boolean> {
+  const before = photosInUse(useKitchen.getState());
+  if (!(await commit(changes))) return false;
+  const after = new Set(photosInUse(useKitchen.getState()));
+  for (const photo of before) if (photo && !after.has(photo)) await removeFile(photo).catch(() => undefined);
+  return true;
+}
+
+export function newOwnId(): string {
+  return OWN_ID_PREFIX + newId();
+}
+
+/** Drafts are kept under the id that their recipe has or will have. Null discards one. */
+export function saveDraft(id: string, draft: Draft | null): Promise<boolean> {
+  return commitAndTidy({ drafts: { [id]: draft } });
+}
+
+export function saveOwnRecipe(id: string, values: RecipeValues): Promise<boolean> {
+  return commitAndTidy({
+    recipes: { [id]: { ...values, id, updatedAt: new Date().toISOString() } },
+    drafts: { [id]: null },
+  });
+}
+
+/** History keeps its entries. Ending the session cancels its timers. */
+export function deleteOwnRecipe(id: string): Promise<boolean> {
+  const slots = Object.entries(useKitchen.getState().plan).filter(([, slot]) => slot.recipeId === id);
+  const gone = deletions([id]);
+  return commitAndTidy({
+    plan: deletions(slots.map(([key]) => key)),
+    favorites: gone,
+    sessions: gone,
+    choices: gone,
+    drafts: gone,
+    recipes: gone,
+  });
+}
