@@ -34,7 +34,8 @@ export function viewAtAngle(canvas: Canvas, lit: Uint8Array, frameHeight: number
           // The table under a tapering glass was never painted, so the ground at its foot stands in for it.
           if (line >= paintedTo[column]!) {
             const foot = (min(height - 1, row + 3) * width + column) * 3;
-            for (let channel = 0; channel < 3; channel++) out[target + channel] = lit[foot + channel]!;
+            for (let channel = 0; channel < 3; channel++)
+              out[target + channel] = lit[foot + channel]! * (0.9 + 0.1 * down);
           }
           const opacity = wall(column / scale, row / scale, z - drop * down);
           out[target]! += (tone(ink.r) - out[target]!) * opacity;

@@ -24,6 +24,8 @@ export interface StampOptions {
   wobble?: number;
   /** Lies over whatever is there, as a leaf does, and is never pierced by it. */
   drape?: boolean;
+  /** Is held up by the highest thing under it, as a firm piece on a pile is. */
+  perch?: boolean;
   wall?: Wall;
 }
 
@@ -89,11 +91,14 @@ export class Canvas {
     const { ink, coat, z: heights } = this;
     const { gloss, soft = 0.6, metal = 0, wobble = 0, drape = false } = options;
     const { size } = spot;
-    const base = (spot.z ?? this.restingHeight(spot)) + (options.lift ?? 0);
+    const long = options.long ?? spot.stretch ?? 1;
+    const wide = options.wide ?? 1;
+    const rest = spot.z ?? (options.perch ? this.perchHeight(spot, long, wide) : this.restingHeight(spot));
+    const base = rest + (options.lift ?? 0);
     const slopeU = this.random.jitter(wobble);
     const slopeV = this.random.jitter(wobble);
     const wall = options.wall ? this.wallNumber(options.wall) : 0;
-    this.visit(spot, options.long ?? spot.stretch ?? 1, options.wide ?? 1, (u, v, pixel) => {
+    this.visit(spot, long, wide, (u, v, pixel) => {
       ink.gloss = gloss;
       ink.soft = soft;
       ink.metal = metal;
@@ -172,13 +177,31 @@ export class Canvas {
     return (total / REST_SAMPLES) * 0.6 + this.heightAt(spot.x, spot.y) * 0.4;
   }
 
+  private perchHeight(spot: Spot, long: number, wide: number): number {
+    let highest = 0;
+    for (let sample = 0; sample < REST_SAMPLES; sample++) {
+      const u = cos((sample / REST_SAMPLES) * TAU) * long * spot.size * 0.68;
+      const v = sin((sample / REST_SAMPLES) * TAU) * wide * spot.size * 0.68;
+      highest = max(
+        highest,
+        this.heightAt(
+          spot.x + u * cos(spot.turn) - v * sin(spot.turn),
+          spot.y + u * sin(spot.turn) + v * cos(spot.turn),
+        ),
+      );
+    }
+    return highest * 0.62 + this.restingHeight(spot) * 0.38;
+  }
+
   private wallNumber(wall: Wall): number {
     return this.walls.indexOf(wall) + 1 || this.walls.push(wall);
   }
 
   /** Sauce gathers at a piece's foot and clings to its top in patches. */
   private wet(sauce: Rgb, clearance: number, x: number, y: number): void {
-    const cling = clamp(0.1 + max(-0.1, noise(x / 24, y / 24) * 0.36) + max(0, 1 - clearance / 6) * 0.7);
+    // A veil of white over browned meat turns it a raw pink, so pale sauces keep to the foot.
+    const veil = (0.1 + max(-0.1, noise(x / 24, y / 24) * 0.36)) * (sauce.b > 0.3 ? 0.1 : 1);
+    const cling = clamp(veil + max(0, 1 - clearance / 6) * 0.7);
     this.ink.stain(sauce, 0.24).mix(sauce, cling);
     this.ink.gloss = max(this.ink.gloss, 0.78);
   }

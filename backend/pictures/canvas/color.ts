@@ -35,6 +35,13 @@ export function brightness(hex: string): number {
   return (0.3 * r + 0.55 * g + 0.15 * b) ** (1 / GAMMA);
 }
 
+/** How unlike two colours are: 0 for the same, and about 1 for opposites. */
+export function contrast(first: string, second: string): number {
+  const gap = (start: number): number =>
+    parseInt(first.slice(start, start + 2), 16) - parseInt(second.slice(start, start + 2), 16);
+  return Math.hypot(gap(1), gap(3), gap(5)) / 442;
+}
+
 /** Raising a colour to a power deepens it as a thicker layer would, where mixing in black would grey it. */
 export function deepen(color: Rgb, power: number): Rgb {
   return { r: color.r ** power, g: color.g ** power, b: color.b ** power };

@@ -165,7 +165,7 @@ export const BITS = {
   chunk: cut(0.7, 0.66, 0.08),
   baton: strip(0.14, 0.06, 0.45),
   strip: strip(0.17, 0.3, 0.8),
-  shred: strip(0.075, 0.35, 0.5),
+  shred: strip(0.095, 0.35, 0.5),
   ring: hoop(0.27),
   hoop: hoop(0.1),
   quill: strip(0.11, 0.02, 0.15),

@@ -143,7 +143,6 @@ const CUP_SHAPES = {
   },
   mug: { height: 1.7, level: 0.9, china: true, handle: true, profile: (up) => 0.82 + 0.18 * rounded(up * 2.5) },
   finjan: { height: 1.35, level: 0.86, china: true, profile: (up) => 0.5 + 0.5 * up ** 0.65 },
-  sundae: { height: 0.85, level: 0.9, china: true, profile: (up) => 0.45 + 0.55 * rounded(up) },
 } satisfies Record<string, Cup>;
 
 export const CUPS = {
@@ -153,6 +152,5 @@ export const CUPS = {
   jar: filled(CUP_SHAPES.jar),
   mug: filled(CUP_SHAPES.mug),
   finjan: filled(CUP_SHAPES.finjan),
-  sundae: filled(CUP_SHAPES.sundae),
   iceCube,
 };

@@ -24,8 +24,8 @@ const drizzle: Look = (canvas, spot, color) => {
   canvas.glaze(spot, 1, (u, v) => {
     const out = outward(spot, u, v);
     if (out > 1) return OUTSIDE;
-    const lane = (u * spot.size) / 74 + noise(u * 1.7 + shift, v * 1.3) * 0.7;
-    const width = (0.14 + 0.08 * noise(u * 5, v * 4 + shift)) * smooth(1, 0.8, out);
+    const lane = (u * spot.size) / 84 + noise(u * 1.7 + shift, v * 1.3) * 0.7;
+    const width = (0.2 + 0.1 * noise(u * 5, v * 4 + shift)) * smooth(1, 0.8, out);
     const inside = 1 - (1 - zigzag(lane)) / (width + 1e-4);
     if (inside < 0) return OUTSIDE;
     canvas.ink.mix(color, smooth(0, 0.3, inside) * 0.92).gloss = 0.92;
@@ -59,16 +59,40 @@ const dust: Look = (canvas, spot, color) => {
   });
 };
 
+/** The distance between the cuts of a tray: across a square, and along and across a diamond. */
+export const PORTION = { square: 168, long: 250, wide: 150 };
+
+/** Cuts a baked sheet into squares or diamonds, each of which swells between the cuts. */
+const scored: Look = (canvas, spot, color, { shape }) => {
+  const crumb = deepen(color, 0.6);
+  const gap = browning(color)[3]!;
+  canvas.glaze(spot, 1, (u, v) => {
+    if (outward(spot, u, v) > 1 || canvas.ink.soft < 0.3) return OUTSIDE;
+    const x = u * spot.size + noise(u * 3, v * 3) * 3;
+    const y = v * spot.size;
+    const fromCut =
+      shape === 'diamond'
+        ? Math.min(zigzag(x / PORTION.long + y / PORTION.wide), zigzag(x / PORTION.long - y / PORTION.wide)) * 64
+        : (Math.min(zigzag(x / PORTION.square), zigzag(y / PORTION.square + 0.5)) * PORTION.square) / 2;
+    canvas.ink.mix(crumb, smooth(14, 3, fromCut) * 0.55).mix(gap, smooth(3.2, 1.5, fromCut) * 0.8);
+    return (rounded((fromCut - 2) / 16) * 12 * smooth(1, 0.95, outward(spot, u, v))) / spot.size;
+  });
+};
+
 /** Sauce tossed through whatever lies there. It spares the vessel, which is the only thing that is not soft. */
 const tossed: Look = (canvas, spot, color) => {
   const { ink } = canvas;
   const shift = canvas.offset();
   const thick = deepen(color, 1.25);
+  const tint = deepen(color, 0.3);
   canvas.glaze(spot, 1.1, (u, v) => {
     if (ink.soft < 0.5 || outward(spot, u, v) > 1.1) return OUTSIDE;
     const patch = cloud(u * 6 + shift, v * 6);
     const speckle = smooth(0.4, 0.7, noise(u * 48, v * 48) + patch * 0.3);
-    ink.mix(color, clamp(0.6 + patch * 0.36)).mix(thick, speckle * 0.7).gloss = 0.75;
+    ink
+      .stain(tint, 0.8)
+      .mix(color, clamp(0.55 + patch * 0.36))
+      .mix(thick, speckle * 0.7).gloss = 0.75;
     return (speckle * 0.7) / spot.size;
   });
 };
@@ -97,4 +121,4 @@ const melt: Look = (canvas, spot, color, { rise = 1 }) => {
   });
 };
 
-export const DRESSINGS = { swirl, drizzle, pool, dust, tossed, melt };
+export const DRESSINGS = { swirl, drizzle, pool, dust, scored, tossed, melt };

@@ -20,7 +20,7 @@ const SUGAR = rgb('#fdfaf3');
 function seared(ink: Ink, tones: Ramp, x: number, y: number, crown: number): number {
   const patch = cloud(x / 30, y / 24);
   const grain = noise(x / 5, y / 8);
-  ink.along(tones, 0.15 + crown * 0.16 + patch * 0.2 + grain * 0.08 + smooth(0.3, 0.9, patch) * 0.2 * crown);
+  ink.along(tones, 0.15 + crown * 0.16 + patch * 0.2 + grain * 0.08 + smooth(0.15, 0.8, patch) * 0.28 * crown);
   return patch * 2.6 + grain * 0.8;
 }
 
@@ -140,10 +140,10 @@ export const FINISHES = {
     ragged: 0.018,
     paint(ink, tones, x, y, crown) {
       const patch = noise(x / 34, y / 34);
-      const crack = smooth(0.07, 0, abs(patch)) * smooth(0, 0.5, noise(x / 50, y / 50));
+      const crack = smooth(0.1, 0, abs(patch)) * smooth(-0.2, 0.4, noise(x / 50, y / 50));
       const grain = noise(x / 3, y / 3);
-      ink.along(tones, 0.38 - clamp(crown) * 0.17 + patch * 0.06 + grain * 0.035 + crack * 0.08);
-      return patch * 0.9 + grain * 0.35 - crack * 1.1;
+      ink.along(tones, 0.56 - clamp(crown) * 0.31 + patch * 0.1 + grain * 0.05 + crack * 0.12);
+      return patch * 1.5 + grain * 0.4 - crack * 1.6;
     },
   },
   /** Semolina or batter that has drunk syrup. */

@@ -26,12 +26,14 @@ export const morsel: Look = (
   const bevel = outline.bevel * min(1, max(rise, 0.12));
   const doneness = canvas.random.between(0.92, 1.05);
   const margin = 1 + finish.ragged * 1.5;
+  const isLoose = spot.z === undefined && !canvas.coat;
   const options = {
     gloss: finish.gloss,
     soft: finish.soft,
     long: stretch * margin + 0.06,
     wide: outline.wide + margin - 1,
-    drape: spot.z === undefined && !canvas.coat,
+    drape: isLoose,
+    perch: isLoose,
   };
   canvas.stamp(spot, options, (along, v) => {
     const u = along / stretch;

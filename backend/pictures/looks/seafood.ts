@@ -60,8 +60,8 @@ const fillet: Look = (canvas, spot, color, { finish = 'seared' }) => {
     if (inside < 0) return OUTSIDE;
     const swell = rounded(inside / 0.17);
     const bump = paint(ink, tones, (u + shift) * spot.size, v * spot.size, swell * 0.8);
-    const flake = finish === 'crumbed' ? 0 : smooth(0.72, 1, zigzag(u * 5 + sqrt(v * v + 0.01) * 4 + bump * 0.03));
-    ink.mix(FLESH, flake * 0.3);
+    const flake = finish === 'crumbed' ? 0 : smooth(0.72, 1, zigzag(u * 5 + sqrt(v * v + 0.01) * 4 + bump * 0.06));
+    ink.mix(FLESH, flake * 0.16 * smooth(2, -2, bump));
     return max(0, swell * 0.2 - flake * 0.012 + (bump * 0.6) / spot.size);
   });
 };

@@ -5,12 +5,14 @@ import type { Scene } from '../scene';
 import { BAKES } from './forms/bakes';
 import { BITES } from './forms/bites';
 import { BREADS } from './forms/breads';
+import { CONDIMENTS } from './forms/condiments';
 import { DESSERTS } from './forms/desserts';
 import { DRINKS } from './forms/drinks';
 import { GRAINS } from './forms/grains';
 import { GRILLS } from './forms/grills';
 import { HEAPS } from './forms/heaps';
 import { POTS } from './forms/pots';
+import { SANDWICHES } from './forms/sandwiches';
 import { SWEETS } from './forms/sweets';
 import { Plating, type FormPlan } from './plating';
 import { setTable } from './setting';
@@ -19,12 +21,14 @@ const FORMS: Record<PictureForm, FormPlan> = {
   ...BAKES,
   ...BITES,
   ...BREADS,
+  ...CONDIMENTS,
   ...DESSERTS,
   ...DRINKS,
   ...GRAINS,
   ...GRILLS,
   ...HEAPS,
   ...POTS,
+  ...SANDWICHES,
   ...SWEETS,
 };
 
@@ -35,7 +39,7 @@ export function planScene(brief: PictureBrief): Scene {
   else plating.serve('plate');
   const cloth = setTable(plating);
   const { view, utensils, vessels, parts } = plating;
-  const surface = plating.random.pick(plating.style.surfaces);
+  const surface = plating.pickContrasting(plating.style.surfaces, ({ colors }) => colors[1]!);
   const closest = vessels[0]?.spot.stretch ? 1.1 : 1.18;
   const zoom = view === 'above' ? plating.random.between(1.02, closest) : 1;
   return { seed: hashText(brief.recipeId), view, zoom, surface, cloth, utensils, vessels, parts };

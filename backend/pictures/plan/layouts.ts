@@ -71,11 +71,13 @@ export function ring(random: Random, area: Spot, count: number, radius: number, 
 /** Close together in rings, from the edge inwards, so that the middle ones lie on top. */
 export function packed(random: Random, area: Spot, count: number, size: number): Spot[] {
   const reach = Math.max(0.1, 1 - (size / area.size) * 0.92);
-  if (count === 1) return [within(area, 0, 0, size, random.jitter(0.5))];
+  if (count === 1 || (count <= 3 && reach * area.size < size * 0.62))
+    return [within(area, 0, 0, size, random.jitter(0.5))];
   if (count <= 5) return ring(random, area, count, reach, size, 1.1);
   // Each ring holds about six fewer than the one around it.
   const outer = count <= 9 ? count - 1 : Math.round(Math.sqrt(12 * count) - 2.6);
-  const rest = shrunk(area, (reach * (count <= 9 ? 0 : 1 - 6.6 / outer) * area.size + size * 0.92) / area.size);
+  const share = size / area.size;
+  const rest = shrunk(area, Math.max(reach - share * 1.85, reach * 0.42) + share * 0.92);
   const spots = [...ring(random, area, outer, reach, size, 1.1), ...packed(random, rest, count - outer, size)];
   return loosened(random, spots, 0.14);
 }

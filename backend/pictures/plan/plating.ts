@@ -1,6 +1,6 @@
 import type { ColorHint, PictureBrief } from '@core/recipe/picture-forms';
 
-import { blend, brightness } from '../canvas/color';
+import { blend, contrast } from '../canvas/color';
 import type { LookName } from '../looks';
 import { hashText, Random } from '../random';
 import type { Glaze, Part, Spot, Styling, Swatch, Utensil, Vessel, View } from '../scene';
@@ -8,6 +8,7 @@ import { FILL, FLOOR, VESSEL_SHAPES, type VesselName } from '../table/vessel-sha
 import { tableStyle, type TableStyle } from './cuisines';
 import { HUES, likelyHue, type Palette } from './hues';
 import { Pantry, type Ingredient } from './pantry';
+import { overallHue } from './usual-hues';
 
 /** Lays out one form of dish. */
 export type FormPlan = (plating: Plating) => void;
@@ -24,6 +25,10 @@ const REGIONAL_VESSELS: Partial<Record<VesselName, string[]>> = {
   claypot: ['yemeni', 'saudi', 'egyptian', 'levantine', 'moroccan', 'indian'],
   karahi: ['indian'],
 };
+
+/** Patterns are drawn around a circle, and would be smeared under a glass. */
+const UNPATTERNED: VesselName[] = ['baker', 'oblong', 'saucer'];
+const LEAST_CONTRAST = 0.17;
 
 export function swatch(ingredient: Ingredient, color = ingredient.color): Swatch {
   return { food: ingredient.id, color };
@@ -65,7 +70,7 @@ export class Plating {
     const slant = handle === 'long' ? 0.55 : handle === 'ears' && !stretch ? 0.5 : this.random.between(0.03, 0.12);
     const turn = this.side > 0 ? slant : Math.PI - slant;
     const x = 600 - this.side * (stretch ? 0 : this.random.between(0, 22));
-    return this.place(name, { x, y: this.view === 'above' ? 450 : 735, size, turn });
+    return this.place(name, this.view === 'above' ? { x, y: 450, size, turn } : { x, y: 745, size: size * 1.12, turn });
   }
 
   place(name: VesselName, at: Spot): Well {
@@ -96,14 +101,18 @@ export class Plating {
     return { ...area, z: level };
   }
 
+  /** One of the choices that the food will stand out against, where there is any. */
+  pickContrasting<Choice>(choices: readonly Choice[], colorOf: (choice: Choice) => string): Choice {
+    const food = HUES.sauce[overallHue(this.brief)];
+    const unlike = choices.filter((choice) => contrast(colorOf(choice), food) > LEAST_CONTRAST);
+    return this.random.pick(unlike.length > 0 ? unlike : choices);
+  }
+
   private glazeFor(name: VesselName): Glaze {
     const { colors, material } = VESSEL_SHAPES[name];
-    // White food is lost on a white plate.
-    const pale = this.brief.color === 'white';
-    const darker = this.style.glazes.filter(({ body }) => brightness(body) < 0.75);
-    const glaze = this.random.pick(pale ? darker : this.style.glazes);
-    if (!colors) return name === 'baker' || name === 'oblong' ? { ...glaze, pattern: 'line' } : glaze;
-    const body = this.random.pick(colors);
+    const glaze = this.pickContrasting(this.style.glazes, ({ body }) => body);
+    if (!colors) return UNPATTERNED.includes(name) ? { ...glaze, pattern: 'line' } : glaze;
+    const body = this.pickContrasting(colors, (color) => color);
     if (material === 'wicker') return { ...glaze, body, ink: this.random.pick(['#9a3324', '#2c5f56']) };
     const ornate = name === 'tray' || name === 'tagine';
     const pattern = ornate ? this.random.pick(['fez', 'chevrons', 'petals', 'waves'] as const) : 'plain';

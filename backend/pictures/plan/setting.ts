@@ -112,7 +112,7 @@ export function setTable(plating: Plating): Cloth {
   if (plating.cutlery && !shape?.stretch && !shape?.handle) {
     const chopsticks = plating.brief.cuisine === 'asian' && plating.cutlery === 'fork';
     const spot = {
-      x: 600 + side * 496,
+      x: 600 + side * (view === 'above' ? 496 : 540),
       y: 545 * depth,
       size: chopsticks ? 300 : 250,
       turn: Math.PI / 2 + side * 0.1,

@@ -1,3 +1,4 @@
+import { blend } from '../canvas/color';
 import type { LookName } from '../looks';
 import type { Spot } from '../scene';
 import { lookOf, type FoodLook, type Role } from './food-looks';
@@ -154,6 +155,11 @@ export function dust(plating: Plating, spots: Spot[], spices: Query = 'paprika s
   if (spice) plating.add('dust', spice, spots);
 }
 
+export function grindPepper(plating: Plating, area: Spot): void {
+  const pepper = plating.pantry.find('black-pepper');
+  if (pepper) plating.add('fleck', pepper, scatter(plating.random, area, { count: 150, size: 2.8, to: 0.78, gap: 0 }));
+}
+
 /** Drops of the recipe's oil or ghee. */
 export function oilDrops(plating: Plating, area: Spot, color?: string): void {
   const fat = plating.pantry.find('olive-oil ghee butter chili-oil sesame-oil');
@@ -167,7 +173,9 @@ export function oilDrops(plating: Plating, area: Spot, color?: string): void {
 export function syrup(plating: Plating, area: Spot): void {
   const sweetener = plating.pantry.findLast(SYRUP);
   if (sweetener && sweetener.id !== 'sugar-syrup')
-    plating.add('drizzle', sweetener, [{ ...shrunk(area, 0.8), turn: 0.6 }]);
+    plating.add('drizzle', sweetener, [{ ...shrunk(area, 0.8), turn: 0.6 }], {
+      color: blend(sweetener.color, '#8a4410', 0.22),
+    });
 }
 
 /** A nut on each piece, or a pinch of chopped ones or seeds. */
@@ -180,12 +188,13 @@ export function decorate(
   const food = foods.find(({ ingredient }) => ingredient.last || ingredient.id === 'pistachio') ?? foods[0];
   if (!food) return;
   const { size, look } = food.foodLook;
+  const isCrusted = size <= 12 && food.ingredient.grams >= 80;
   const spots = pieces.flatMap((piece) => {
     if (size > 12 && piece.size < 150) return [{ ...piece, z: undefined, size: size * 1.15 }];
-    const spread = look === 'crumb' ? 0.42 : 0.62;
+    const spread = look === 'crumb' ? 0.42 : isCrusted ? 0.9 : 0.62;
     const count = Math.min(
       260,
-      (piece.size * spread) ** 2 / size ** 2 / (look === 'crumb' ? 1.3 : size > 12 ? 6 : 3.5),
+      (piece.size * spread) ** 2 / size ** 2 / (look === 'crumb' ? 1.3 : size > 12 ? 6 : isCrusted ? 1.2 : 3),
     );
     const coarse = scatter(plating.random, shrunk(piece, spread), { count, size: size * 0.85, gap: size > 12 ? 2 : 0 });
     if (look !== 'crumb') return coarse;

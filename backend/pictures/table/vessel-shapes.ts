@@ -13,6 +13,7 @@ export interface VesselShape {
 
 const SHAPES = {
   plate: { material: 'ceramic', size: 440, well: 0.83, depth: 16 },
+  saucer: { material: 'ceramic', size: 300, well: 0.8, depth: 8 },
   oval: { material: 'ceramic', size: 420, well: 0.84, depth: 16, stretch: 1.27 },
   oblong: { material: 'ceramic', size: 385, well: 0.88, depth: 14, stretch: 1.28, boxy: true },
   bowl: { material: 'ceramic', size: 425, well: 0.83, depth: 70 },

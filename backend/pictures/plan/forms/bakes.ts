@@ -1,10 +1,12 @@
 import { blend } from '../../canvas/color';
+import { outward } from '../../canvas/maths';
+import { PORTION } from '../../looks/dressings';
 import type { FinishName } from '../../looks/finishes';
 import type { Spot } from '../../scene';
 import { arrange } from '../arrange';
 import { joints } from '../centrepieces';
 import { HUES } from '../hues';
-import { grid, ring, rows, shrunk, within } from '../layouts';
+import { ring, shrunk, within } from '../layouts';
 import { matches, type Ingredient } from '../pantry';
 import type { FormPlan, Plating, Well } from '../plating';
 import { CHOCOLATE, DOUGH, FLESH, MELTING_CHEESE, SAUCY, TOMATO, WHIPPED } from '../queries';
@@ -27,18 +29,22 @@ function sheet(
   });
 }
 
-/** A sheet cut into squares or diamonds, of which the edge ones are cut short by the tin. Returns the whole pieces. */
+/** A sheet cut into squares or diamonds. Returns the middles of the whole pieces. */
 function portions(plating: Plating, well: Well, body: Ingredient, color: string, finish: FinishName): Spot[] {
   const isDiamond = plating.brief.shape === 'diamond';
-  plating.add('morsel', body, [{ ...well, z: well.level - 18 }], { color, finish, rise: 0.24 });
-  const spots = isDiamond ? grid(well, 214, 62, 102, true) : rows(well, 104, 1.62, 1.62);
-  plating.add(
-    'morsel',
-    body,
-    spots.map((spot) => ({ ...spot, z: well.level })),
-    { shape: isDiamond ? 'diamond' : 'square', color, finish },
+  sheet(plating, well, body, color, finish);
+  plating.add('scored', body, [well], { shape: plating.brief.shape, color });
+  const steps = [-4, -3, -2, -1, 0, 1, 2, 3, 4];
+  const middles = steps.flatMap((row) =>
+    steps.map((column) =>
+      isDiamond
+        ? { u: (column + (row % 2) / 2) * PORTION.long, v: (row * PORTION.wide) / 2 }
+        : { u: column * PORTION.square, v: (row + 0.5) * PORTION.square },
+    ),
   );
-  return spots;
+  return middles
+    .filter(({ u, v }) => outward(well, u / well.size, v / well.size) < 0.92)
+    .map(({ u, v }) => within(well, u / well.size, v / well.size, 90));
 }
 
 const trayBake: FormPlan = (plating) => {
@@ -48,7 +54,7 @@ const trayBake: FormPlan = (plating) => {
     pantry.find('milk cooking-cream') !== undefined &&
     ['golden', 'cream', 'white', 'yellow', undefined].includes(brief.color);
   const isCut = brief.shape === 'diamond' || brief.shape === 'square';
-  const well = isCut ? plating.serve('baker') : plating.serve('baker', 'baker', 'tin', 'claypot');
+  const well = isCut ? plating.serve('baker', 'baker', 'tin') : plating.serve('baker', 'baker', 'tin', 'claypot');
   if (cheese || isCreamy) {
     const tomato = pantry.find(TOMATO);
     if (tomato) plating.fill('sauce', tomato, well, { color: HUES.sauce.red });
@@ -57,10 +63,11 @@ const trayBake: FormPlan = (plating) => {
       plating.add('melt', top, [shrunk(well, 0.95)], { color: '#f5d88a', rise: 1.1 });
     else
       plating.add('morsel', top, [{ ...well, size: well.size * (tomato ? 0.96 : 1), z: well.level }], {
-        color: '#f0cc7c',
+        color: brief.color === 'golden' ? '#e9b960' : '#efc97a',
         finish: 'gratin',
         rise: 0.2,
       });
+    if (isCut) plating.add('scored', top, [well], { shape: 'square', color: '#e8b860' });
   } else if (isCut) {
     const color = brief.color === 'brown' ? '#a56a36' : plating.hue('crust');
     decorate(plating, portions(plating, well, pantry.body(`bulgur ${FLESH}`), color, 'crumbed'), '@nut');
@@ -96,7 +103,7 @@ const pie: FormPlan = (plating) => {
   const crust = pantry.body('@dough', DOUGH);
   const isLeaves = pantry.find('filo puff-pastry brik-pastry yufka') !== undefined;
   const finish = isLeaves ? 'flaky' : 'baked';
-  const color = plating.hue('crust', 'golden');
+  const color = blend(plating.hue('crust', 'golden'), HUES.crust.golden, 0.45);
   const shape = brief.shape ?? 'disc';
   const whole = shrunk(well, 0.96);
   if (shape === 'disc')
@@ -125,7 +132,7 @@ function nutWreath(plating: Plating, area: Spot): void {
 const traySweet: FormPlan = (plating) => {
   const { pantry, brief } = plating;
   const isCut = brief.shape === 'diamond' || brief.shape === 'square';
-  const well = isCut ? plating.serve('baker', 'oblong') : plating.serve('tin', 'tray');
+  const well = isCut ? plating.serve('baker', 'tin') : plating.serve('tin', 'tray');
   const body = pantry.body('kunafa', DOUGH);
   const color = plating.hue('crust', 'golden');
   const finish =
@@ -196,7 +203,10 @@ const tart: FormPlan = (plating) => {
   const top = shrunk(well, 0.86);
   const isSavoury = pantry.find('@sweetener @sweet') === undefined;
   const filling = pantry.body(`${CHOCOLATE} jam`, `${WHIPPED} @dairy @egg`, '@fruit');
+  const isBaked = filling.kind !== 'sweet' && ['golden', 'brown', undefined].includes(plating.brief.color);
   if (isSavoury) plating.add('melt', filling, [shrunk(well, 0.92)], { color: '#f2d078', rise: 2 });
+  else if (isBaked)
+    plating.add('morsel', filling, [top], { color: '#e6b058', finish: 'griddled', trim: 'sliced', rise: 0.16 });
   else
     plating.add('dollop', filling, [top], {
       color: filling.kind === 'sweet' ? filling.color : plating.hue('sweet', 'cream'),
@@ -216,7 +226,8 @@ const tart: FormPlan = (plating) => {
     );
     addPieces(plating, food, ring(random, top, count, radius, size, food.foodLook.look === 'segment' ? 0.5 : 0));
   });
-  garnish(plating, top, { amount: 1.4 });
+  if (isBaked) dust(plating, [shrunk(top, 0.7)], 'powdered-sugar');
+  garnish(plating, top, { amount: 2 });
   plating.cutlery = 'fork';
 };
 

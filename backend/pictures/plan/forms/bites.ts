@@ -5,7 +5,7 @@ import type { TrimName } from '../../looks/outlines';
 import type { Spot } from '../../scene';
 import { arrange, REACH } from '../arrange';
 import { HUES } from '../hues';
-import { grid, loosened, packed, ring, scatter, shrunk } from '../layouts';
+import { packed, ring, scatter, shrunk } from '../layouts';
 import { matches } from '../pantry';
 import type { FormPlan, Plating } from '../plating';
 import { CHOCOLATE, DOUGH, FLESH, MELTING_CHEESE, PULSES, SAUCY, TOMATO } from '../queries';
@@ -59,6 +59,13 @@ export function openFilling(plating: Plating, spots: Spot[]): void {
   if (isCheese) plating.add('melt', filling, spots, { color, rise: 1.6 });
 }
 
+function fillBoats(plating: Plating, boats: Spot[]): void {
+  openFilling(
+    plating,
+    boats.map((boat) => ({ ...boat, size: boat.size * 0.29, stretch: 2.3 })),
+  );
+}
+
 const turnovers: FormPlan = (plating) => {
   const { pantry, brief } = plating;
   const well = plating.serve('plate', 'board', 'basket', 'oval', 'tray');
@@ -73,11 +80,7 @@ const turnovers: FormPlan = (plating) => {
     trim,
     color: plating.hue('crust', 'golden'),
   });
-  if (shape === 'boat')
-    openFilling(
-      plating,
-      spots.map((spot) => ({ ...spot, size: spot.size * 0.29, stretch: 2.3 })),
-    );
+  if (shape === 'boat') fillBoats(plating, spots);
   decorate(
     plating,
     spots.map((spot) => shrunk(spot, 0.6)),
@@ -101,12 +104,15 @@ const dumplings: FormPlan = (plating) => {
   const inner = { ...well, size: well.size * 0.94 };
   if (shape === 'square' && !isAsian) plating.add('pillow', dough, packed(plating.random, inner, 13, 100), { color });
   else {
+    const isSmall = !isAsian && shape !== 'boat' && (coat !== undefined || shape !== 'crescent');
     const trim = shape === 'crescent' ? 'crimp' : shape === 'oval' ? 'dents' : isAsian ? 'pleats' : undefined;
-    const spots =
-      coat || shape === 'oval'
-        ? packed(plating.random, inner, 27, 50 * REACH[shape])
-        : arrange(plating, inner, shape, 88);
+    const spots = isSmall
+      ? [1, 0.7].flatMap((to) =>
+          scatter(plating.random, inner, { count: 40 * to * to, size: 44 * REACH[shape], to, gap: 1.3 }),
+        )
+      : arrange(plating, inner, shape, 88);
     plating.add('morsel', dough, spots, { shape, color, trim, coat, finish: 'smooth' });
+    if (shape === 'boat') fillBoats(plating, spots);
   }
   if (!isAsian) oilDrops(plating, well);
   garnish(plating, well);
@@ -115,32 +121,20 @@ const dumplings: FormPlan = (plating) => {
 
 const rolls: FormPlan = (plating) => {
   const { pantry, brief } = plating;
-  const well = plating.serve('plate', 'oval', 'tray', 'oblong');
   const wrapper = pantry.body('vine-leaf', '@dough casing', 'cabbage chard lettuce', DOUGH, 'eggplant zucchini', FLESH);
+  const sauce = brief.color === 'red' ? pantry.find(TOMATO) : undefined;
+  const well = sauce ? plating.serve('coupe', 'baker') : plating.serve('plate', 'oval', 'tray', 'oblong');
+  if (sauce) plating.fill('sauce', sauce, well, { color: HUES.sauce.red });
   const isLeaf = wrapper.kind === 'vegetable';
-  const color =
-    isLeaf && (brief.color ?? 'green') === 'green'
-      ? '#5c6a26'
-      : wrapper.id === 'rice-paper'
-        ? HUES.crust.white
-        : plating.hue('crust', 'golden');
-  const spots = arrange(plating, well, 'finger', isLeaf ? 72 : 84);
-  const finish = isLeaf
-    ? 'wrinkled'
-    : wrapper.id === 'rice-paper'
-      ? 'smooth'
-      : matches(wrapper, FLESH)
-        ? 'glazed'
-        : 'fried';
-  const upper = well.boxy
-    ? []
-    : loosened(
-        plating.random,
-        grid(shrunk(well, 0.62), spots[0]!.size * 2, spots[0]!.size * 0.6, spots[0]!.size),
-        0.08,
-      );
-  plating.add('morsel', wrapper, [...spots, ...upper], { shape: 'finger', color, finish, trim: 'wrapped', rise: 1.1 });
-  garnish(plating, well, { amount: 0.4, only: '@herb pomegranate sesame' });
+  const isMeat = matches(wrapper, FLESH);
+  const isSteamed = wrapper.id === 'rice-paper' || brief.color === 'white';
+  const isGreen = wrapper.id === 'vine-leaf' || (isLeaf && (brief.color ?? 'green') === 'green');
+  const cooked = isMeat ? plating.hue('meat', 'brown') : plating.hue('crust', isSteamed ? 'white' : 'golden');
+  const color = isGreen ? '#5c6a26' : sauce ? blend(isMeat ? HUES.meat.brown : HUES.crust.golden, cooked, 0.2) : cooked;
+  const finish = isLeaf ? 'wrinkled' : isSteamed ? 'smooth' : isMeat ? 'seared' : 'fried';
+  const spots = arrange(plating, well, 'finger', isLeaf ? 74 : 88);
+  plating.add('morsel', wrapper, spots, { shape: 'finger', color, finish, trim: 'wrapped', rise: 1.1 });
+  garnish(plating, well, { amount: 0.5, only: '@herb pomegranate sesame green-onion' });
   citrus(plating, well);
   crown(plating, well, 50);
   plating.cutlery = 'fork';

@@ -1,12 +1,13 @@
 import { blend } from '../../canvas/color';
-import type { Spot } from '../../scene';
+import { joints } from '../centrepieces';
 import { HUES } from '../hues';
 import { abreast, packed, ring, scatter, shrunk, within } from '../layouts';
-import { matches } from '../pantry';
-import { swatch, type FormPlan, type Plating } from '../plating';
-import { DOUGH, FLESH, LEAFY, MELTING_CHEESE, PULSES, SYRUP, TOMATO } from '../queries';
-import { crown, decorate, garnish, mixIn, oilDrops, syrup } from '../toppings';
+import { matches, type Ingredient } from '../pantry';
+import type { FormPlan, Plating, Well } from '../plating';
+import { DOUGH, MELTING_CHEESE, SYRUP, TOMATO } from '../queries';
+import { crown, garnish, mixIn, oilDrops, syrup } from '../toppings';
 import { openFilling } from './bites';
+import { heapFilling } from './sandwiches';
 
 function doughColor(plating: Plating): string {
   return blend(plating.hue('crust', 'golden'), '#efd39a', 0.5);
@@ -34,10 +35,19 @@ const flatbread: FormPlan = (plating) => {
   garnish(plating, spots[2]!, { only: '@seed nigella @herb', amount: 1.6 });
 };
 
+/** Slices of a loaf, toasted and heaped. */
+function toasts(plating: Plating, well: Well, loaf: Ingredient): void {
+  const slices = ring(plating.random, well, 5, 0.56, 195, 0.9);
+  plating.add('morsel', loaf, slices, { shape: 'oval', color: '#eac078', finish: 'baked', rise: 0.4 });
+  for (const slice of slices) heapFilling(plating, { ...slice, size: 84, stretch: 1.7 });
+}
+
 const toppedBread: FormPlan = (plating) => {
   const { pantry, random, brief } = plating;
   const well = plating.serve('board', 'plate', 'tray');
   const isBoat = brief.shape === 'boat' || brief.shape === 'oval';
+  const loaf = pantry.find('baguette country-bread toast');
+  if (loaf) return toasts(plating, well, loaf);
   const isSmall = !isBoat && pantry.find('@minced-meat') !== undefined && random.chance(0.6);
   const spots = isBoat
     ? abreast(random, well, 2, 300, 350, -0.5)
@@ -58,7 +68,7 @@ const toppedBread: FormPlan = (plating) => {
       'sliver',
       onion,
       tops.flatMap((top) => scatter(random, top, { count: 900 / tops.length, size: 30, gap: 0 })),
-      { color: '#96484a' },
+      { color: '#a05a44' },
     );
   else openFilling(plating, tops);
   const zaatar = pantry.find('zaatar');
@@ -71,7 +81,8 @@ const toppedBread: FormPlan = (plating) => {
       plating.add('seed', zaatar, scatter(random, top, { count: 420 / tops.length, size: 5, gap: 0 }), {
         color: '#ecd6a0',
       });
-    mixIn(plating, top, { cover: zaatar ? 0.05 : 0.3, scale: onion ? 1.3 : 0.6 });
+    const meat = onion ? joints(plating, top, undefined) : [];
+    if (meat.length === 0) mixIn(plating, top, { cover: zaatar ? 0.05 : 0.3, scale: 0.7 });
     garnish(plating, top, { amount: 1.3 });
   }
 };
@@ -100,6 +111,11 @@ const pizza: FormPlan = (plating) => {
       rise: 1.8,
     });
   else if (cheese) plating.add('melt', cheese, [top], { color: '#f6dc96', rise: tomato ? 0.95 : 1.6 });
+  const onion = pantry.find('onion', 'garlic');
+  if (onion)
+    plating.add('sliver', onion, scatter(random, top, { count: 46, size: onion.id === 'garlic' ? 22 : 42 }), {
+      color: onion.id === 'red-onion' ? '#a8507e' : '#eccf94',
+    });
   mixIn(plating, shrunk(top, 0.94), { cover: 0.28, scale: 0.95, except: '@cheese canned-tomato' });
   oilDrops(plating, top);
   garnish(plating, top, { amount: 1.4 });
@@ -166,85 +182,4 @@ const pancakes: FormPlan = (plating) => {
   plating.cutlery = 'fork';
 };
 
-/** A sandwich's filling, heaped along a spot. */
-function fill(plating: Plating, opening: Spot): void {
-  const { pantry, random } = plating;
-  const leaves = pantry.find(LEAFY);
-  const chief = pantry.body(FLESH, `${PULSES} @egg @cheese`, '@vegetable');
-  const color = matches(chief, '@meat @minced-meat') ? '#86502c' : chief.kind === 'poultry' ? '#d9a254' : chief.color;
-  if (leaves)
-    plating.add('lettuce', leaves, scatter(random, opening, { count: 12, size: 58, gap: 0.7 }), { color: '#7ab43c' });
-  plating.add('dollop', chief, [shrunk(opening, 0.86)], { color, rise: 0.6 });
-  plating.add('mince', chief, scatter(random, opening, { count: 46, size: 27, gap: 0.9 }), { color });
-  mixIn(plating, opening, {
-    cover: 0.34,
-    state: 'raw',
-    scale: 0.72,
-    except: `${LEAFY} @bread ${FLESH} ${PULSES} @grain`,
-  });
-  const dressing = pantry.find('tahini tahini-sauce toum mayonnaise yogurt');
-  if (dressing) plating.add('drizzle', dressing, [opening], { color: '#f4ead0' });
-  garnish(plating, opening, { amount: 3, only: '@herb green-chili' });
-}
-
-function burger(plating: Plating): void {
-  const { pantry } = plating;
-  plating.view = 'angled';
-  const well = plating.serve('board', 'plate');
-  const patty = pantry.body(FLESH, PULSES, '@cheese @vegetable');
-  const layers = [pantry.find('@cheese'), pantry.find('tomato'), pantry.find(LEAFY)].flatMap((layer) =>
-    layer ? [swatch(layer, layer.kind === 'cheese' ? '#f5b92c' : layer.color)] : [],
-  );
-  const spot = { ...shrunk(well, 0.76), y: well.y + 90 };
-  plating.add('stack', pantry.body(DOUGH), [spot], {
-    color: '#e8ae58',
-    extras: [swatch(patty, matches(patty, 'chicken @fish') ? '#c98a3a' : '#70401f'), ...layers],
-  });
-  decorate(plating, [shrunk(spot, 1.25)], 'sesame');
-}
-
-const sandwich: FormPlan = (plating) => {
-  const { pantry, random, brief } = plating;
-  const bread = pantry.find('@bread', DOUGH);
-  if (bread && (bread.id === 'burger-bun' || brief.shape === 'dome' || brief.shape === 'ball')) return burger(plating);
-  const well = plating.serve('plank', 'oval', 'oblong');
-  if (!bread) return fill(plating, shrunk(well, 0.8));
-  const isFlat = matches(bread, 'pita baladi-bread toast tortilla saj-bread') || brief.shape === 'triangle';
-  if (isFlat) {
-    const halves = [-0.72, 0, 0.72].map((u) => within(well, u + 0.05, random.jitter(0.06), 265, Math.PI / 2 + 0.15));
-    for (const half of halves) {
-      fill(plating, { ...within(half, 0, 0.36, 62), stretch: 3.7 });
-      plating.add('morsel', bread, [half], {
-        shape: 'crescent',
-        color: '#eac47e',
-        finish: bread.id === 'toast' ? 'grilled' : 'blistered',
-        rise: 0.55,
-      });
-    }
-    return;
-  }
-  for (const roll of abreast(random, well, 2, 320, 300, -0.16)) {
-    const halves = [-0.24, 0.24].map((v) => ({ ...within(roll, 0, v, 255), stretch: 1.62, z: well.z }));
-    plating.add('morsel', bread, halves, { shape: 'finger', color: '#e8b460', finish: 'baked' });
-    fill(plating, { ...roll, size: 72, stretch: 5.2 });
-  }
-};
-
-const wrap: FormPlan = (plating) => {
-  const well = plating.serve('plank', 'oval', 'slate');
-  const bread = plating.pantry.find('@bread', DOUGH, 'lettuce');
-  if (!bread) return fill(plating, shrunk(well, 0.8));
-  for (const roll of abreast(plating.random, well, 3, 262, 300, 1.2)) {
-    const body = { ...within(roll, 0.14, 0, 112), stretch: 2.2, boxy: true, z: well.z };
-    plating.add('morsel', bread, [body], {
-      shape: 'ball',
-      color: bread.kind === 'vegetable' ? bread.color : '#edcb8c',
-      finish: 'blistered',
-      trim: 'wrapped',
-      rise: 1,
-    });
-    fill(plating, { ...within(roll, -0.62, 0, 98), stretch: 1.05 });
-  }
-};
-
-export const BREADS = { flatbread, 'topped-bread': toppedBread, pizza, loaf, pancakes, sandwich, wrap };
+export const BREADS = { flatbread, 'topped-bread': toppedBread, pizza, loaf, pancakes };

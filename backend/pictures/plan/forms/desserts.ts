@@ -41,7 +41,7 @@ const cake: FormPlan = (plating) => {
       [0.44, -0.3],
       [-0.44, 0.36],
       [0.36, 0.48],
-    ].map(([u, v]) => within({ ...well, turn: 0 }, u!, v!, 165, 0.35 + random.jitter(0.12)));
+    ].map(([u, v]) => within({ ...well, turn: 0 }, u!, v!, 185, 0.35 + random.jitter(0.12)));
     plating.add('cake', body, pieces, { shape, color, extras });
     if (fruit)
       addPieces(
@@ -76,7 +76,13 @@ const cake: FormPlan = (plating) => {
       addPieces(
         plating,
         fruit,
-        border(Math.round(420 / fruit.foodLook.size), piped ? 0.52 : 0.64, fruit.foodLook.size),
+        [piped ? 0.56 : 0.72, 0.34].flatMap((radius) =>
+          border(
+            Math.round((radius * (fruit.foodLook.look === 'segment' ? 2600 : 1100)) / fruit.foodLook.size),
+            radius,
+            fruit.foodLook.size * 1.1,
+          ),
+        ),
       );
     if (extras.length === 0) dust(plating, [shrunk(whole, 0.9)], 'powdered-sugar');
     decorate(plating, shape === 'finger' ? [shrunk(whole, 0.6)] : border(11, 0.62, 100), SWEET_GARNISHES);
@@ -110,6 +116,8 @@ const pudding: FormPlan = (plating) => {
     return;
   }
   const grain = pantry.find('rice wheat tapioca-pearl');
+  const pastry = pantry.find('@dough @bread');
+  const isWhipped = !grain && !pastry && pantry.find(`${WHIPPED} ${CHOCOLATE}`) !== undefined;
   const { side } = plating;
   const servings = [
     { x: 600 + side * 95, y: 500, size: 320, turn: 0 },
@@ -117,13 +125,17 @@ const pudding: FormPlan = (plating) => {
     { x: 600 - side * 375, y: 715, size: 175, turn: 0 },
   ];
   for (const serving of servings) {
-    const area = plating.fill(grain ? 'liquid' : 'dip', body, plating.place('bowl', serving), {
-      color,
-      rise: grain ? 1 : 0.1,
-    });
+    const well = plating.place(pastry ? 'claypot' : 'bowl', serving);
+    const area = plating.fill(isWhipped ? 'dip' : 'liquid', body, well, { color, rise: grain ? 1 : 0.3 });
+    if (pastry)
+      plating.add('morsel', pastry, [{ ...area, z: well.level + 6 }], {
+        color: '#edc678',
+        finish: 'gratin',
+        rise: 0.24,
+      });
     if (grain)
       plating.add('bean', grain, scatter(random, area, { count: area.size ** 2 / 170, size: 9, gap: 0 }), {
-        color,
+        color: blend(color, CREAM_WHITE, 0.5),
         coat: color,
       });
     dust(plating, [shrunk(area, 0.55)], 'cinnamon cocoa');

@@ -22,9 +22,9 @@ const BREWS: Partial<Record<ColorHint, string>> = {
 function pour(plating: Plating, cup: LookName, size: number, color: string, finish?: FinishName): Spot[] {
   plating.view = 'angled';
   const isTall = cup === 'tumbler' || cup === 'tulip' || cup === 'teaGlass';
-  const far = { x: 600 - plating.side * 270, y: isTall ? 720 : 520, size: size * 0.84, turn: 0 };
-  const near = { x: 600 + plating.side * 105, y: isTall ? 985 : 905, size, turn: 0 };
-  for (const spot of [far, near]) plating.place('plate', { ...spot, size: spot.size * (isTall ? 1.22 : 1.16) });
+  const far = { x: 600 - plating.side * (isTall ? 270 : 320), y: isTall ? 735 : 590, size: size * 0.84, turn: 0 };
+  const near = { x: 600 + plating.side * (isTall ? 105 : 120), y: isTall ? 975 : 935, size, turn: 0 };
+  for (const spot of [far, near]) plating.place('saucer', { ...spot, size: spot.size * (isTall ? 1.22 : 1.16) });
   plating.add(cup, plating.pantry.body('tea coffee @fruit @dairy'), [far, near], { color, finish });
   return [far, near];
 }
@@ -58,7 +58,7 @@ const hotDrink: FormPlan = (plating) => {
   if (isMilky)
     dust(
       plating,
-      cups.map((spot) => shrunk(spot, 0.5)),
+      cups.map((spot) => shrunk(spot, 0.75)),
       'cinnamon cocoa',
     );
   float(plating, cups);

@@ -1,19 +1,21 @@
+import type { ColorHint } from '@core/recipe/picture-forms';
+
 import { blend } from '../../canvas/color';
 import type { LookName } from '../../looks';
 import type { Spot } from '../../scene';
 import { boiledEggs, joints } from '../centrepieces';
 import { HUES } from '../hues';
-import { packed, ring, scatter, shrunk, within } from '../layouts';
+import { loosened, packed, ring, scatter, shrunk, within } from '../layouts';
 import { matches, type Ingredient, type Query } from '../pantry';
 import type { FormPlan, Plating } from '../plating';
 import { FLESH, TOMATO } from '../queries';
-import { citrus, crown, garnish, mixIn, visible, wholeSpices } from '../toppings';
+import { citrus, crown, garnish, grindPepper, mixIn, visible, wholeSpices } from '../toppings';
 
 /** Half the length of one grain. */
 const GRAIN_SIZES: [Query, number][] = [
   ['maftoul', 6],
   ['couscous semolina quinoa millet fine-bulgur @flour', 3.4],
-  ['bulgur', 5],
+  ['bulgur', 6],
   ['short-grain-rice arborio-rice sushi-rice glutinous-rice freekeh wheat barley oat', 7.5],
 ];
 
@@ -32,6 +34,9 @@ const PASTA_SHAPES: [Query, LookName, number][] = [
   ['ravioli', 'pillow', 64],
   ['gnocchi @flour', 'olive', 34],
 ];
+
+/** Sauces that would turn muddy if they were only thinned with the pasta's colour. */
+const FILMS: Partial<Record<ColorHint, string>> = { green: '#86a038', brown: '#c0802f', dark: '#8a5020' };
 
 const PASTA = '#f1cf7c';
 
@@ -53,8 +58,7 @@ function friedOnions(plating: Plating, area: Spot, count: number): void {
 function meatOnTop(plating: Plating, area: Spot): Spot[] {
   const placed = joints(plating, area, plating.random.pick([HUES.meat.golden, HUES.meat.orange]));
   if (placed.length > 0 || visible(plating, ['meat']).length === 0) return placed;
-  const middle = shrunk(area, 0.62);
-  mixIn(plating, middle, { cover: 1.1, roles: ['meat'], scale: 1.4 });
+  mixIn(plating, shrunk(area, 0.72), { cover: 0.7, roles: ['meat'], scale: 1.35 });
   return [shrunk(area, 0.8)];
 }
 
@@ -93,10 +97,11 @@ const riceBowl: FormPlan = (plating) => {
   });
   const pasta = pantry.find('elbow-macaroni ditalini pasta');
   if (pasta) plating.add('elbow', pasta, scatter(plating.random, area, { count: 70, size: 24 }), { color: PASTA });
-  mixIn(plating, shrunk(area, 0.94), { cover: 0.24, roles: ['piece', 'small'], scale: 0.7 });
+  mixIn(plating, shrunk(area, 0.94), { cover: 0.32, roles: ['piece', 'small'], scale: 0.8 });
   const tomato = pasta && pantry.find(TOMATO);
   if (tomato) plating.add('dollop', tomato, [shrunk(area, 0.5)], { color: HUES.sauce.red, rise: 0.5 });
   mixIn(plating, shrunk(area, 0.68), { cover: 0.6, roles: ['meat'] });
+  wholeSpices(plating, area, []);
   const egg = plating.brief.cuisine === 'asian' ? pantry.find('egg') : undefined;
   if (egg)
     plating.add('curd', egg, scatter(plating.random, area, { count: 26, size: 22, to: 0.85 }), { color: '#f6d050' });
@@ -115,12 +120,19 @@ const couscous: FormPlan = (plating) => {
     gauge: plating.brief.shape === 'ball' ? 6 : Math.min(6, grainSize(grain)),
   });
   const vegetables = plating.pantry.all('carrot zucchini pumpkin turnip sweet-potato').slice(0, 4);
-  const spokes = ring(plating.random, area, 12, 0.62, 104);
+  const spokes = loosened(plating.random, ring(plating.random, area, 12, 0.62, 68), 0.16).map((spot) => ({
+    ...spot,
+    stretch: 1.55,
+  }));
   vegetables.forEach((vegetable, turn) => {
     const spots = spokes.filter((_, index) => index % vegetables.length === turn);
-    plating.add('morsel', vegetable, spots, { shape: 'finger', finish: 'smooth' });
+    plating.add('morsel', vegetable, spots, {
+      shape: 'oval',
+      finish: 'glazed',
+      color: blend(vegetable.color, '#d09a3c', 0.3),
+    });
   });
-  if (vegetables.length > 0) mixIn(plating, shrunk(area, 0.42), { cover: 1.3, roles: ['meat'], scale: 1.3 });
+  if (vegetables.length > 0) mixIn(plating, shrunk(area, 0.44), { cover: 0.7, roles: ['meat'], scale: 1.1 });
   const meat = vegetables.length > 0 ? [shrunk(area, 0.5)] : meatOnTop(plating, area);
   mixIn(plating, shrunk(area, 0.85), { cover: 0.1, roles: ['small'], avoid: meat, except: 'tomato' });
   friedOnions(plating, shrunk(area, 0.3), 50);
@@ -143,7 +155,7 @@ function dress(plating: Plating, area: Spot): void {
   const sauce = pantry.body(`${TOMATO} pesto`, '@sauce @dairy', '@fat');
   const color = plating.hue('sauce');
   const thick = pantry.find(`${TOMATO} @minced-meat`) && ['red', 'brown', 'orange', undefined].includes(brief.color);
-  const film = brief.color === 'green' ? '#7c9a30' : blend(color, PASTA, thick ? 0.3 : 0.35);
+  const film = (brief.color && FILMS[brief.color]) ?? blend(color, PASTA, 0.36);
   plating.add('tossed', sauce, [{ ...area, z: undefined }], { color: film });
   const ladled = thick && brief.cuisine !== 'asian' && !pantry.find('@seafood');
   const ragu = blend(color, HUES.sauce.red, 0.45);
@@ -170,8 +182,7 @@ function dress(plating: Plating, area: Spot): void {
   });
   garnish(plating, shrunk(area, 0.4), { only: '@cheese', amount: 6 });
   garnish(plating, area, { except: '@cheese', amount: 0.7 });
-  const pepper = pantry.find('black-pepper');
-  if (pepper) plating.add('fleck', pepper, scatter(plating.random, area, { count: 130, size: 2.6, to: 0.75, gap: 0 }));
+  grindPepper(plating, area);
   crown(plating, area);
   plating.cutlery = 'fork';
 }

@@ -36,9 +36,9 @@ function trimmings(plating: Plating, well: Well): void {
     });
   const onion = pantry.find('red-onion', 'onion');
   if (onion && !grain) {
-    plating.add('hoop', onion, scatter(random, well, { count: 9, size: 44, from: 0.68, gap: 0.7 }), {
-      color: onion.id === 'red-onion' ? '#b05a88' : '#ecd4a4',
-    });
+    const heaps = [-1, 1].map((end) => within(well, end * 0.62 * (well.stretch ?? 1), end * 0.52, 105));
+    const slices = heaps.flatMap((heap) => scatter(random, heap, { count: 30, size: 42, gap: 0 }));
+    plating.add('sliver', onion, slices, { color: onion.id === 'red-onion' ? '#b05a88' : '#ddb06a' });
   }
   const tomato = pantry.all('tomato').find(({ id }) => id === 'tomato');
   if (tomato) plating.add('tomatoSlice', tomato, scatter(random, well, { count: 5, size: 56, from: 0.72 }));
@@ -187,7 +187,7 @@ const wholeFish: FormPlan = (plating) => {
   const spots =
     count === 5
       ? abreast(plating.random, well, 5, 150, 285, 1.15)
-      : abreast(plating.random, well, count, 262, count === 1 ? 500 : 410, -0.2);
+      : abreast(plating.random, well, count, 262, count === 1 ? 470 : 410, -0.2);
   plating.add('fish', fish, spots, { color: blend(meatColor(plating, fish), '#d9ae6c', 0.5) });
   finish(plating, well);
 };

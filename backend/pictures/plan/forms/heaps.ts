@@ -2,12 +2,14 @@ import type { ShapeHint } from '@core/recipe/picture-forms';
 
 import { blend } from '../../canvas/color';
 import type { LookName } from '../../looks';
+import { arrange } from '../arrange';
 import { boiledEggs } from '../centrepieces';
 import { HUES } from '../hues';
 import { packed, scatter, shrunk } from '../layouts';
+import { matches } from '../pantry';
 import type { FormPlan } from '../plating';
 import { CREAM, FLESH, LEAFY, MELTING_CHEESE, PULSES, SAUCY, TOMATO } from '../queries';
-import { citrus, crown, dust, garnish, mixIn, oilDrops, syrup, visible } from '../toppings';
+import { citrus, crown, dust, garnish, grindPepper, mixIn, oilDrops, syrup, visible } from '../toppings';
 
 const salad: FormPlan = (plating) => {
   const { pantry, random, brief } = plating;
@@ -22,14 +24,21 @@ const salad: FormPlan = (plating) => {
   });
   const isMinced = herb !== undefined && !leaves;
   if (leaves)
-    plating.add('lettuce', leaves, packed(random, area, 26, 96), { color: blend(leaves.color, '#6fae34', 0.5) });
+    plating.add('lettuce', leaves, packed(random, area, 26, 96), { color: blend(leaves.color, '#5f8f2c', 0.6) });
   if (isMinced)
-    plating.add('fleck', herb, scatter(random, area, { count: 3200, size: 14, gap: 0 }), { color: '#4f8a26' });
+    plating.add('fleck', herb, scatter(random, area, { count: 3200, size: 15, gap: 0 }), { color: '#5a8a2a' });
   if (starch?.kind === 'pasta')
     plating.add('fusilli', starch, scatter(random, area, { count: 130, size: 50, gap: 0.8 }));
   else if (starch) plating.add('grains', starch, [area], { gauge: 4.5 });
-  const cover = isMinced ? 0.3 : leaves || starch ? 0.85 : 2.4;
-  mixIn(plating, shrunk(area, 0.96), { cover, state: 'raw', scale: isMinced ? 0.5 : 1.1, except: LEAFY });
+  const isSliced = brief.shape === 'disc' && base.id === 'tomato';
+  if (isSliced) plating.add('tomatoSlice', base, packed(random, area, 22, 92));
+  const cover = isSliced ? 0.3 : isMinced ? 0.4 : starch ? 0.6 : leaves ? 1.1 : 2.4;
+  mixIn(plating, shrunk(area, 0.96), {
+    cover,
+    state: 'raw',
+    scale: isMinced ? 0.55 : 1.1,
+    except: isSliced ? 'tomato' : undefined,
+  });
   const dressing = pantry.find('mayonnaise yogurt tahini caesar-dressing ranch-dressing');
   if (dressing)
     plating.add(
@@ -94,21 +103,26 @@ const saute: FormPlan = (plating) => {
       ? plating.serve('skillet', 'coupe', 'karahi', 'plate')
       : plating.serve('coupe', 'oval', 'skillet', 'claypot');
   const color = plating.hue('sauce');
-  const area = plating.fill('sauce', pantry.body(SAUCY, '@fat'), well, { color });
+  const sauce = pantry.find(SAUCY);
+  const area = sauce
+    ? plating.fill('sauce', sauce, well, { color })
+    : plating.fill('bed', pantry.body(), well, { color, rise: 0.4 });
   const onion = pantry.find('onion');
   if (onion)
     plating.add('sliver', onion, scatter(random, area, { count: 130, size: 44, gap: 0 }), {
       color: blend('#e8c078', color, 0.35),
     });
-  const shaped = brief.shape === 'finger' && pantry.find(FLESH);
-  if (shaped)
-    plating.add('morsel', shaped, scatter(random, area, { count: 26, size: 80, gap: 0.9 }), {
-      shape: 'finger',
+  const { shape } = brief;
+  const shaped = (shape === 'finger' || shape === 'oval') && pantry.find(FLESH, '@vegetable korean-rice-cake');
+  if (shaped) {
+    const own = matches(shaped, FLESH) ? '#a85a30' : blend(shaped.color, '#c88a3a', 0.25);
+    plating.add('morsel', shaped, scatter(random, area, { count: 28, size: 96, gap: 0.85 }), {
+      shape,
       finish: 'seared',
-      color: '#a85a30',
-      coat: color,
+      color: own,
     });
-  const except = shaped ? FLESH : undefined;
+  }
+  const except = shaped ? `${FLESH} ${shaped.id}` : undefined;
   mixIn(plating, shrunk(area, 0.97), { cover: shaped ? 0.2 : 0.7, coat: color, scale: 1.1, except });
   if (!shaped) mixIn(plating, shrunk(area, 0.9), { cover: 0.7, coat: blend(color, '#d89a48', 0.25), scale: 1.1 });
   garnish(plating, area, { amount: 1.2 });
@@ -184,7 +198,7 @@ const eggs: FormPlan = (plating) => {
   if (!egg) return saute(plating);
   const well = plating.serve('skillet', 'skillet', 'claypot', 'coupe');
   const isScrambled = ['yellow', 'orange', 'golden'].includes(brief.color ?? '') && !brief.shape;
-  const sauce = pantry.find(SAUCY, PULSES, LEAFY);
+  const sauce = pantry.find(SAUCY, PULSES, LEAFY, 'date-paste');
   if (isScrambled) {
     const color = blend(plating.hue('grain'), '#f8d25c', 0.5);
     const area = plating.fill('bed', egg, well, { color, rise: 0.6 });
@@ -192,16 +206,22 @@ const eggs: FormPlan = (plating) => {
       plating.add('curd', egg, scatter(random, area, { count: 150, size, gap: 0.9 }), { color });
     mixIn(plating, shrunk(area, 0.9), { cover: 0.22, scale: 0.75 });
   } else {
-    const color = sauce ? plating.hue('sauce') : '#e9c268';
-    const area = plating.fill(sauce ? 'sauce' : 'liquid', sauce ?? egg, well, { color });
+    const color = plating.hue('sauce');
+    const area = sauce ? plating.fill('sauce', sauce, well, { color }) : well;
     const isBoiled = brief.shape === 'oval' || brief.shape === 'ball' || egg.id === 'boiled-egg';
-    const spots = packed(random, shrunk(area, 0.88), isBoiled ? 7 : random.pick([3, 4, 5]), isBoiled ? 92 : 118);
+    const spots = packed(
+      random,
+      shrunk(area, 0.84),
+      isBoiled ? 7 : random.pick([4, 5]),
+      isBoiled ? 92 : sauce ? 118 : 150,
+    );
     mixIn(plating, area, { cover: 0.4, coat: color, scale: 0.8, avoid: spots, except: '@egg' });
     plating.add(isBoiled ? 'boiledEgg' : 'friedEgg', egg, spots);
   }
   const cream = pantry.findLast(CREAM);
   if (cream) plating.add('drizzle', cream, [shrunk(well, 0.7)]);
   garnish(plating, well, { amount: 1.2 });
+  grindPepper(plating, well);
   plating.cutlery = 'fork';
 };
 
@@ -210,6 +230,11 @@ const omelette: FormPlan = (plating) => {
   const isFolded = plating.brief.shape === 'crescent' || plating.brief.shape === 'finger';
   const color = blend(plating.hue('crust', 'yellow'), '#f3c850', 0.5);
   const body = plating.pantry.body('@egg');
+  if (plating.brief.shape === 'spiral') {
+    plating.add('morsel', body, arrange(plating, well, 'spiral', 84), { shape: 'spiral', color, finish: 'smooth' });
+    garnish(plating, well);
+    return;
+  }
   const area = { ...shrunk(well, 0.98), z: well.z + 6 };
   plating.add(
     'morsel',

@@ -5,7 +5,7 @@ import { boiledEggs, joints } from '../centrepieces';
 import { HUES } from '../hues';
 import { packed, ring, scatter, shrunk, within } from '../layouts';
 import { matches } from '../pantry';
-import { swatch, type FormPlan, type Plating, type Well } from '../plating';
+import type { FormPlan, Plating, Well } from '../plating';
 import { CREAM, DOUGH, FLESH, PULSES, SAUCY, SYRUP } from '../queries';
 import { addPieces, citrus, crown, dust, garnish, mixIn, oilDrops, syrup, visible, wholeSpices } from '../toppings';
 import { strandSize } from './grains';
@@ -14,7 +14,8 @@ import { strandSize } from './grains';
 function shapedPieces(plating: Plating, area: Spot, coat: string, count: number): Spot[] {
   const { shape } = plating.brief;
   const food = plating.pantry.find('@minced-meat', `bulgur ${DOUGH}`, FLESH, '@cheese @vegetable');
-  if (!shape || shape === 'threads' || !food) return [];
+  // Squares are cubes of the recipe's own cheese or meat, which are painted as loose pieces.
+  if (!shape || shape === 'threads' || shape === 'square' || !food) return [];
   const isMeat = matches(food, `${FLESH} bulgur`);
   const spots = packed(plating.random, shrunk(area, 0.86), count, shape === 'ball' ? 56 : 84);
   plating.add('morsel', food, spots, {
@@ -106,13 +107,15 @@ const noodleSoup: FormPlan = (plating) => {
     garnish(plating, area);
     return;
   }
-  plating.add('strands', noodle, [{ ...shrunk(area, 0.84), z: well.level - 2 }], {
-    color: blend('#f5dc9c', color, 0.15),
+  plating.add('strands', noodle, [{ ...shrunk(area, 0.96), z: well.level - 7 }], {
+    color: blend('#f3d68c', color, 0.26),
     gauge: strandSize(noodle),
-    rise: 0.42,
+    rise: 0.36,
   });
-  // Toppings are set around the bowl in separate heaps.
-  const toppings = visible(plating, ['meat', 'piece', 'small']).slice(0, 4);
+  // In East Asia, toppings are set around the bowl in separate heaps.
+  const isAsian = plating.brief.cuisine === 'asian';
+  const toppings = isAsian ? visible(plating, ['meat', 'piece', 'small']).slice(0, 4) : [];
+  if (!isAsian) mixIn(plating, shrunk(area, 0.92), { cover: 0.3, coat: color, scale: 0.8 });
   const heaps = ring(random, area, 5, 0.56, 135);
   toppings.forEach((food, index) => {
     const size = food.foodLook.size * 0.95;
@@ -122,11 +125,11 @@ const noodleSoup: FormPlan = (plating) => {
       scatter(random, heaps[index]!, { count: Math.min(40, (135 / size) ** 2), size, gap: 0.9 }),
     );
   });
-  const egg = plating.brief.cuisine === 'asian' ? pantry.find('egg') : undefined;
+  const egg = isAsian ? pantry.find('egg') : undefined;
   if (egg) plating.add('boiledEgg', egg, [within(heaps[4]!, 0, -0.36, 72), within(heaps[4]!, 0, 0.42, 72, 0.3)]);
   garnish(plating, shrunk(area, 0.6), { amount: 2.4 });
   crown(plating, area, 50);
-  plating.cutlery = 'fork';
+  if (isAsian) plating.cutlery = 'fork';
 };
 
 const beans: FormPlan = (plating) => {
@@ -149,7 +152,13 @@ const porridge: FormPlan = (plating) => {
   const color = plating.hue('grain', 'cream');
   const isDome = brief.shape === 'dome';
   const broth = isDome ? pantry.find(FLESH, SYRUP, SAUCY) : undefined;
-  const area = plating.fill('liquid', broth ?? body, well, broth ? { color: HUES.sauce.golden } : { color, rise: 2.4 });
+  const isSmooth = !isDome && body.kind !== 'pasta' && !matches(body, 'rice oat quinoa');
+  const area = plating.fill(
+    isSmooth ? 'dip' : 'liquid',
+    broth ?? body,
+    well,
+    broth ? { color: HUES.sauce.golden } : { color, rise: 2.4 },
+  );
   if (isDome)
     plating.add('morsel', body, [{ ...area, size: area.size * 0.72 }], {
       color,
@@ -159,9 +168,12 @@ const porridge: FormPlan = (plating) => {
     });
   else if (body.kind === 'pasta') plating.add('strands', body, [area], { color, gauge: 3.2, rise: 0.3 });
   else if (body.kind === 'grain')
-    plating.add('bean', body, scatter(plating.random, area, { count: 1100, size: 9, gap: 0 }), { color, coat: color });
+    plating.add('bean', body, scatter(plating.random, area, { count: isSmooth ? 400 : 1100, size: 9, gap: 0 }), {
+      color,
+      coat: color,
+    });
   const fat = pantry.find('ghee butter olive-oil');
-  if (fat) plating.add('pool', fat, [shrunk(area, 0.24)], { color: '#e6ae24' });
+  if (fat) plating.add('pool', fat, [shrunk(area, 0.3)], { color: '#dc9c14' });
   syrup(plating, area);
   dust(
     plating,
@@ -170,42 +182,6 @@ const porridge: FormPlan = (plating) => {
   );
   mixIn(plating, shrunk(area, 0.5), { cover: 0.5, scale: 0.8, only: `${FLESH} @fruit @dried-fruit` });
   garnish(plating, shrunk(area, 0.7), { amount: 1.5 });
-  plating.cutlery = 'spoon';
-};
-
-const dip: FormPlan = (plating) => {
-  const { pantry, random } = plating;
-  const well = plating.serve('coupe', 'bowl', 'claypot');
-  const body = pantry.body(`${PULSES} @vegetable @dairy @cheese`);
-  const oil = pantry.find('olive-oil', 'ghee');
-  const color = blend(plating.hue('sauce', 'cream'), '#ecd9b0', plating.brief.color === 'red' ? 0.08 : 0.36);
-  const area = plating.fill('dip', body, well, {
-    color,
-    extras: oil ? [swatch(oil)] : [],
-    rise: body.kind === 'vegetable' ? 2.4 : 1,
-  });
-  dust(
-    plating,
-    ring(random, area, random.pick([3, 4, 5]), 0.72, 30, Math.PI / 2).map((spot) => ({ ...spot, stretch: 3 })),
-  );
-  mixIn(plating, shrunk(area, 0.3), { cover: 1, only: `chickpea olive cucumber ${FLESH}`, scale: 0.55 });
-  mixIn(plating, shrunk(area, 0.8), { cover: 0.022, only: 'chickpea olive' });
-  garnish(plating, shrunk(area, 0.75), { amount: 1.2 });
-  crown(plating, within(area, 0.14, -0.16, 60), 46);
-};
-
-const sauce: FormPlan = (plating) => {
-  const well = plating.serve('bowl', 'bowl', 'stonepot');
-  const body = plating.pantry.body();
-  const color = plating.hue('sauce');
-  const isPowder = plating.pantry.ingredients.every((ingredient) => matches(ingredient, '@spice @salt @seed @nut'));
-  if (isPowder) plating.fill('grains', body, well, { color: blend(color, '#8a5a28', 0.35), gauge: 2.8, rise: 1.5 });
-  else if (body.kind === 'vegetable' && brightness(color) < 0.75) plating.fill('sauce', body, well, { color });
-  else if (matches(body, '@fat @liquid @sweetener')) plating.fill('liquid', body, well, { color, rise: 0.3 });
-  else plating.fill('dip', body, well, { color, rise: 0.4 });
-  if (!isPowder) mixIn(plating, well, { cover: 0.14, only: 'tomato', coat: color });
-  garnish(plating, well, { amount: 1.5 });
-  crown(plating, well);
   plating.cutlery = 'spoon';
 };
 
@@ -237,7 +213,5 @@ export const POTS = {
   'noodle-soup': noodleSoup,
   beans,
   porridge,
-  dip,
-  sauce,
   meatballs,
 } satisfies Record<string, FormPlan>;
