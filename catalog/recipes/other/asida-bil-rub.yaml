@@ -13,5 +13,6 @@ steps:
   cue: يزول طعم الدقيق النيء ويقل الماء.
 - do: نعصده بملعقة خشبية على جدار القدر حتى ينعم.
   skill: [beat-porridge]
+  cue: لا تبقى فيه كتل.
 - do: نشكّله قبة، ونصب حولها السمن المذاب ودبس التمر.
   add: [ghee 60 g or olive-oil, date-molasses 8 tbsp]

@@ -15,6 +15,7 @@ steps:
 - do: نخفق بياض البيض حتى يقف، ونصب عليه القطر خيطًا رفيعًا والخفاقة تدور حتى يثقل جدًا.
   add: [egg-white 2]
   skill: [cooked-meringue]
+  cue: يصير أبيض لامعًا مطاطًا.
 - do: نقلّب فيه الهيل والفستق والجوز.
   add: [ground-cardamom 2 tsp, pistachio 100 g or pumpkin-seed, walnut 100 g optional]
 - do: حين يفتر نشكّله أقراصًا فوق النشا ونغلّفها به، ونتركها 4 ساعات لتتماسك.

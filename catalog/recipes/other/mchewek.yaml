@@ -1,0 +1,18 @@
+title: مشوك باللوز
+aliases: [مشوك, مشوك جزائري, Mchewek]
+about: كرات لوز طرية سُمّيت بما يبرز منها من لوز كالشوك.
+course: sweet
+serves: 10
+minutes: {prep: 25, cook: 15}
+equipment: [فرن]
+picture: biscuits golden ball
+steps:
+- do: نخلط دقيق اللوز والسكر وبشر الليمون، ونجمعها بالبيض تدريجيًا.
+  add: [almond-flour 300 g, sugar 110 g, lemon-zest 2 tsp, egg 2 (صغيرة)]
+- do: نكوّرها بحجم الجوزة، ونغمسها في البياض ثم في اللوز المجروش، ونضع على كل كرة قطعة فاكهة مسكرة.
+  add: [egg-white 1, almond 150 g, candied-fruit 40 g]
+  skill: [shape-balls]
+- do: نخبزها على 170 درجة 15 دقيقة.
+  timer: 15
+  skill: [bake]
+  cue: يتلون اللوز ويبقى قلبها طريًا.
