@@ -45,7 +45,8 @@ function phraseTree(): PhraseNode {
 }
 
 const DUAL = /ت[يا]ن$/;
-const ACCUSATIVE = /ا$/;
+/** Not the pronoun of سمكها, "its thickness". */
+const ACCUSATIVE = /[^ه]ا$/;
 
 /** Adds the singular of a dual (بيضتين) and the bare form of an accusative (حليبًا). */
 function declensionsOf(key: string): Reading[] {

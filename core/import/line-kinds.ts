@@ -5,7 +5,7 @@ import { roleOf } from '../lines/roles';
 import { analyse } from '../lines/spelling';
 import { isIn } from '../text/stems';
 import { tokenize, wordSet, type Token } from '../text/tokens';
-import { isVerb, opensWithVerbalNoun } from './verbs';
+import { isVerb, opensWithUnlistedVerb, opensWithVerbalNoun } from './verbs';
 
 /** What a line looks like, before its place in the recipe is known. */
 export type LineKind =
@@ -77,7 +77,8 @@ export function kindOf(line: string): LineKind {
   const open = tokenize(line.replace(/\([^()]*\)/g, '')).filter(({ kind }) => kind === 'word');
   if (open.length > LONG_LINE.words || line.length > LONG_LINE.letters) return 'instruction';
 
-  if (opensWithVerbalNoun(open) && !line.includes(':')) return 'instruction';
+  if ((opensWithVerbalNoun(open) || opensWithUnlistedVerb(open)) && !/^[\d¼-¾]/.test(line) && !line.includes(':'))
+    return 'instruction';
 
   const { spans, measures, tokens } = layOut(line);
   const [lead] = spans;

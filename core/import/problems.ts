@@ -1,5 +1,6 @@
 import type { ImportError } from '../own/imported';
 
+export const MAX_LETTERS = 100_000;
 export const MAX_LINES = 2000;
 export const MAX_INGREDIENTS = 200;
 export const MAX_STEPS = 200;
@@ -13,6 +14,7 @@ function fault(field: ImportError['field'], message: string): ImportError {
 export const PROBLEMS = {
   empty: fault('file', 'لا يوجد نص. الصق الوصفة أو اختر ملفًا.'),
   tooLarge: fault('file', 'حجم الوصفة أكبر من 1 ميغابايت.'),
+  tooLong: fault('file', `نص الوصفة أطول من ${MAX_LETTERS} حرف. انسخ وصفة واحدة فقط.`),
   tooManyLines: fault('file', `النص أطول من ${MAX_LINES} سطر. انسخ وصفة واحدة فقط.`),
   notText: fault('file', 'الملف ليس نصًا بترميز UTF-8. احفظه بهذا الترميز، أو انسخ نصه والصقه.'),
   link: fault('file', 'هذا رابط، والتطبيق لا يفتح الروابط. انسخ نص الوصفة من الصفحة والصقه.'),

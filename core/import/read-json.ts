@@ -5,7 +5,7 @@ import { tokenize } from '../text/tokens';
 import { asServings, cuisineIn, levelIn, servingsIn, settleFacts } from './facts';
 import { jsonIngredients, jsonSteps } from './json-lists';
 import { field, isDeeperThan, isObject, linesOf, listOf, textOf, type JsonObject } from './json-values';
-import { MAX_NESTING, PROBLEMS } from './problems';
+import { MAX_LETTERS, MAX_NESTING, PROBLEMS } from './problems';
 
 const INGREDIENT_KEYS = [
   'recipeIngredient',
@@ -79,6 +79,11 @@ function servingsOf(value: unknown): number | undefined {
   return counts.find((count) => count !== undefined);
 }
 
+/** A step may carry its picture as a long data URL, which is never read. */
+function withoutPictures(key: string, value: unknown): unknown {
+  return key === 'image' ? undefined : value;
+}
+
 function readRecord(record: JsonObject, objects: readonly JsonObject[]): ImportResult {
   const name = field(record, 'title', 'name', 'headline', 'العنوان', 'الاسم');
   const title = linesOf(name)[0] ?? '';
@@ -93,8 +98,10 @@ function readRecord(record: JsonObject, objects: readonly JsonObject[]): ImportR
     'recipeServings',
   );
   const baseServings = servingsOf(yielded);
-  const ingredients = jsonIngredients(resolved(field(record, ...INGREDIENT_KEYS), objects));
-  const steps = jsonSteps(resolved(field(record, ...STEP_KEYS), objects));
+  const lists = [INGREDIENT_KEYS, STEP_KEYS].map((keys) => resolved(field(record, ...keys), objects));
+  if (JSON.stringify(lists, withoutPictures).length > MAX_LETTERS) return { errors: [PROBLEMS.tooLong] };
+  const ingredients = jsonIngredients(lists[0]);
+  const steps = jsonSteps(lists[1]);
 
   const faults: [isAtFault: boolean, error: ImportError][] = [
     [name !== undefined && title === '' && typeof name !== 'string', PROBLEMS.title],

@@ -7,6 +7,8 @@ import { readText } from './read-text';
 
 /** An object, or a list of objects or lists. "[وصفة] كبسة" is text. */
 const JSON_OPENING = /^(\{\s*["'“}]|\{\s*\w+\s*:|\[\s*[[{"\]]|\{$)/;
+const LEADING_COMMENT = /^(\/\/|#)[^\n]*\n(?=[{[]\s*[{"])/;
+const TRAILING_COMMA = /,(?= *[}\]] *([,}\]]|$))/g;
 const CODE_FENCE = /^```\w*|```$/g;
 /** What bytes become when they are not UTF-8. */
 const UNDECODED = /[\0\ufffd]/g;
@@ -17,14 +19,15 @@ function isTooLarge(text: string): boolean {
   return text.length > MAX_IMPORT_BYTES || new TextEncoder().encode(text).length > MAX_IMPORT_BYTES;
 }
 
-/** Undefined when it is not JSON. Sites leave raw line breaks in strings, and pasting brings hard spaces. */
+/** Undefined when it is not JSON. Sites leave trailing commas and raw line breaks, and pasting brings hard spaces. */
 function parsed(json: string): unknown {
+  const bare = stripMarks(json.normalize('NFC')).trim().replace(JSON_WRAPPING, '');
   try {
     return JSON.parse(
-      stripMarks(json)
+      bare
+        .replace(/[\t\n\r\u00a0]/g, ' ')
         .trim()
-        .replace(JSON_WRAPPING, '')
-        .replace(/[\t\n\r\u00a0]/g, ' '),
+        .replace(TRAILING_COMMA, ''),
     );
   } catch {
     return undefined;
@@ -52,6 +55,7 @@ export function readRecipe(input: string): ImportResult {
   if (isTooLarge(input)) return { errors: [PROBLEMS.tooLarge] };
   const text = input
     .replace(/^[\s\u200e\u200f\u202a-\u202e]+/, '')
+    .replace(LEADING_COMMENT, '')
     .trimEnd()
     .replace(CODE_FENCE, '')
     .trim();

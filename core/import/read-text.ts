@@ -2,8 +2,8 @@ import type { ImportResult } from '../own/imported';
 import { servingsIn, settleFacts } from './facts';
 import { readIngredients, readSteps } from './lists';
 import { outline, type Line } from './outline';
-import { MAX_LINES, PROBLEMS } from './problems';
-import { LINE_END, textLines } from './text-lines';
+import { MAX_LETTERS, MAX_LINES, PROBLEMS } from './problems';
+import { textLines } from './text-lines';
 
 const MAX_TITLE_LETTERS = 120;
 const TITLE_LEAD =
@@ -24,7 +24,7 @@ function titleLine(opening: readonly Line[]): Line | undefined {
 /** Reads a recipe as cooks write it. Every line ends up in the title, a fact, an ingredient, a step or `about`. */
 export function readText(text: string): ImportResult {
   if (ONLY_A_LINK.test(text)) return { errors: [PROBLEMS.link] };
-  if (text.split(LINE_END).filter((line) => line.trim()).length > MAX_LINES) return { errors: [PROBLEMS.tooManyLines] };
+  if (text.length > MAX_LETTERS) return { errors: [PROBLEMS.tooLong] };
   const lines = textLines(text);
   if (lines.length > MAX_LINES) return { errors: [PROBLEMS.tooManyLines] };
 

@@ -1,4 +1,6 @@
-import { isIn } from '../text/stems';
+import { dictionaryWords } from '../foods/phrases';
+import { roleOf } from '../lines/roles';
+import { readingsOf } from '../text/stems';
 import { wordSet, type Token } from '../text/tokens';
 
 /** Stems of kitchen verbs. Their forms differ by a prefix (ن، ي، ت، ا، بن، هن، كن) and an ending. */
@@ -6,9 +8,12 @@ const VERBS = wordSet(`
   ضع وضع ضيف ضاف ضف خلط مزج قلب حرك سخن حمي حم غسل نقع قطع فرم قشر سلق قلي قل حمر حمص شوي شو خبز طبخ طه طهي طهو غلي غل ترك
   صب سكب رش وزع فرد عجن خفق ضرب هرس طحن بشر عصر صفي صف غطي غط دهن تبل لف حشو حشي حش شكل قسم رص رتب دخل خرج رفع نزل زين قدم
   برد ذوب ذيب ذاب دوب نخل حضر جهز اخذ جيب حط خلي خل سيب شوح عمل سوي بدا كرر ستمر نتظر طفي خفف خفض غمس غمر فتح غلق زيل نظف جفف
-  نشف نقل عيد عاد سقي سق قوم ملا مل ضغط كور دق شعل زود زيد دير خدم فور شحر مرق كب لم جمع فصل حفظ تاكد ستخدم فرغ فرك دلك بل ولع
+  نشف نقل عيد عاد سقي سق قوم ملا مل ضغط كور دق شعل زود زيد دير خدم فور شحر مرق كب لم جمع فصل حفظ تاكد ستخدم فرغ فرك دلك بل ولع قص قطف كسر نزع شق فت
 `);
 const PREFIXED = /^[وف]?(?:[بهحك]?[نيت]|من|غن|[اب])(.+)$/;
+const PRESENT_TENSE = /^[وف]?[بهحك]?[نيت]../;
+/** These open a remark on an ingredient. */
+const ASIDE_VERBS = wordSet('يمكن يمكنك يفضل تقدر تقدري تقدرين ينفع تكفي يكفي');
 const VERB_ENDINGS = /(ها|هم|يها|يهم|يه|وها|وهم|وه|وا|ين|ي|و|ه)$/;
 const IMPERATIVES = wordSet(`
   ضعي ضع ضيفي حطي خلي قلبي سخني قطعي صبي رشي وزعي غطي تبلي لفي شكلي قسمي رصي زيني قدمي ذوبي صفي حركي حمري شوحي حضري جهزي قشري قومي قم
@@ -35,11 +40,22 @@ export function isVerb(token: Token | undefined): boolean {
 export function opensWithVerbalNoun(words: readonly Token[]): boolean {
   const [first, second] = words;
   if (!first || !second) return false;
-  if (isIn(VERBAL_NOUNS, first) && !/^[لب]/.test(first.key.replace(/^لف$/, '')))
+  if (VERBAL_NOUNS.has(first.key.replace(/^و?ال(?=...)/, '')) || VERBAL_NOUNS.has(first.key.replace(/^و(?=...)/, '')))
     return words.length > 2 || second.key.startsWith('ال');
   return (
     AMBIGUOUS_NOUNS.has(first.key) &&
     second.key.startsWith('ال') &&
     words.slice(2).some(({ key }) => /^(في|بال|حتي|لمده|مده|ثم)/.test(key))
   );
+}
+
+/** A verb that no table lists still has a verb's prefix, is no food, and takes an object: نذبل البصل في الزيت. */
+export function opensWithUnlistedVerb(words: readonly Token[]): boolean {
+  const [first, second] = words;
+  if (!first || !second || words.length < 3 || !PRESENT_TENSE.test(first.key) || ASIDE_VERBS.has(first.key))
+    return false;
+  const isNoun =
+    readingsOf(first.key).some(({ stem }) => dictionaryWords().has(stem)) ||
+    (roleOf(first.key)?.role ?? 'note') !== 'note';
+  return !isNoun && (second.key.startsWith('ال') || words.length >= 5);
 }

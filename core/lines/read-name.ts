@@ -56,7 +56,7 @@ function isUnderstood(terms: readonly Term[], at: number, tokens: readonly Token
   return term.role !== 'unknown' && term.role !== 'dish';
 }
 
-/** In "كرات بالعسل" the honey is only an addition to something unnamed. */
+/** In "حبوب بالعسل" the honey is only an addition to something unnamed. */
 function lacksHead(terms: readonly Term[], first: Term): boolean {
   const at = terms.indexOf(first);
   return (

@@ -4,6 +4,8 @@ import { plainLetters } from './tokens';
 /** Emoji, dingbats, arrows and boxes, with the selectors that dress them. */
 const PICTURES =
   /[\u2190-\u21ff\u2300-\u23ff\u2460-\u27bf\u2900-\u2bff\ue000-\uf8ff\ufe0e\ufe0f\u20e3]|[\ud83c-\ud83e][\udc00-\udfff]/g;
+/** Terminal colours and control characters, all but the tab and the line break. */
+const CONTROLS = /\u001b\[[\d;]{0,20}m|[\u0000-\u0008\u000e-\u001f\u007f]/g;
 const KEYCAP = /^(\d)\ufe0f?\u20e3/;
 const BULLETS = new Set([...' -–—_*•·●○◦‣⁃∙>«»"“”#=~+،,:؛;)']);
 /** "1. ", "2) ", "(3) " and "4- ", but not "1.5", "2-3" or "1 - 2 كوب". */
@@ -12,7 +14,9 @@ const NUMBERING =
 
 /** One line as the parsers read it: no invisible marks or pictures, Western digits and single spaces. */
 export function tidyLine(line: string): string {
-  const numbered = westernDigits(stripMarks(plainLetters(line.replace(/(^|[\s\d٠-٩])ـ+(?=\s)/g, '$1-'))))
+  const numbered = westernDigits(
+    stripMarks(plainLetters(line.replace(CONTROLS, '').replace(/(^|[\s\d٠-٩])ـ+(?=\s)/g, '$1-'))),
+  )
     .trim()
     .replace(KEYCAP, '$1) ');
   return numbered

@@ -8,7 +8,7 @@ export interface Token {
   end: number;
 }
 
-const LATIN = 'a-zA-Z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f';
+const LATIN = 'a-zA-Z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f\\u0300-\\u036f';
 const VOWEL_MARKS = '\\u064b-\\u065f\\u0670';
 /** Without ة, which ends a word whether or not a space follows it. */
 const ARABIC = `\\u0621-\\u0628\\u062a-\\u064a${VOWEL_MARKS}\\u0671-\\u06d3\\u0750-\\u077f\\ufb50-\\ufdff\\ufe70-\\ufefc\\u200c\\u200d`;
@@ -39,16 +39,19 @@ const LOAN_LETTERS: Record<string, string> = {
   œ: 'oe',
 };
 const LOAN_LETTER = new RegExp(`[${Object.keys(LOAN_LETTERS).join('')}]`, 'g');
+/** Most words need no folding, and testing for that is the cheaper. */
+const PLAIN_WORD = /^[a-zاب\u062a-\u063a\u0641-\u0648ي]+$/;
 const ACCENTED = /[\u00e0-\u024f]/g;
 const PRESENTATION_FORMS = /[\ufb50-\ufdff\ufe70-\ufefc]+/g;
 
 /** Text copied from a PDF holds the shapes of Arabic letters. NFKC is kept to them, as it would turn 1½ into 11⁄2. */
 export function plainLetters(text: string): string {
-  return text.replace(PRESENTATION_FORMS, (shapes) => shapes.normalize('NFKC'));
+  return text.normalize('NFC').replace(PRESENTATION_FORMS, (shapes) => shapes.normalize('NFKC'));
 }
 
 /** Folds further than `normalizeName`: loan letters, hamza seats and Latin accents vary from one keyboard to the next. */
 export function foldWord(word: string): string {
+  if (PLAIN_WORD.test(word)) return word;
   return normalizeName(plainLetters(word))
     .replace(LOAN_LETTER, (letter) => LOAN_LETTERS[letter] ?? letter)
     .replace(ACCENTED, (letter) => letter.normalize('NFD').charAt(0));

@@ -1,0 +1,57 @@
+import { readName } from './read-name';
+
+/** The tags as the case tables write them, with `?` after one that depends on the brand. */
+function tagsOf(name: string): string {
+  const { allergenTags, dependsOnBrand } = readName(name);
+  return allergenTags.map((tag) => (dependsOnBrand.includes(tag) ? `${tag}?` : tag)).join(' ');
+}
+
+describe('readName', () => {
+  test.each([
+    ['الطحينة', 'sesame'],
+    ['أرز بالحليب', 'dairy'],
+    ['زيت أو سمن', 'dairy?'],
+    ['سمن أو زيت', 'dairy'],
+    ['دقيق أرز أو عادي', 'gluten?'],
+    ['زيت لقلي السمك', ''],
+    ['للتزيين السمسم', 'sesame'],
+    ['ملح حسب ملوحة الجبن', ''],
+    ['زنجبيل بحجم حبة الجوز', ''],
+    ['مسحوق جوزة الطيب', ''],
+    ['ذرة بيضا', ''],
+    ['كاكاو بدون حليب', ''],
+    ['صلصة صويا خالية من الغلوتين', 'soy'],
+    ['كسكس خال من الغلوتين', 'gluten?'],
+    ['eggs free range', 'eggs'],
+    ['مرق دجاج', 'gluten? dairy? soy?'],
+    ['مرق دجاج منزلي', ''],
+    ['موتزريللا', 'dairy'],
+    ['حليب جوز الهتد', ''],
+    ['ﺳﻤﺴﻢ', 'sesame'],
+  ])('recognises %s', (name, tags) => {
+    expect([tagsOf(name), readName(name).recognised]).toEqual([tags, true]);
+  });
+
+  test.each([
+    ['', ''],
+    ['مفروم ناعم', ''],
+    ['خنفشار', ''],
+    ['ملح خنفشار', ''],
+    ['زبدة خنفشار', 'dairy'],
+    ['ملح 花生', ''],
+    ['صوص البصل', ''],
+    ['حبوب بالعسل', ''],
+    ['فراولة مغطاة', ''],
+    ['حلبب', 'dairy?'],
+    ['بقلاوة', 'gluten? nuts? dairy?'],
+    ['لحم نباتي', 'gluten? nuts? soy?'],
+  ])('leaves "%s" not checked', (name, tags) => {
+    expect(tagsOf(name)).toBe(tags);
+    expect(readName(name)).toMatchObject({ recognised: false, foodId: null });
+  });
+
+  test('is not changed by what a caller does to an earlier reading', () => {
+    readName('حليب').allergenTags.pop();
+    expect(tagsOf('حليب')).toBe('dairy');
+  });
+});
