@@ -1,8 +1,8 @@
 import { lineage, type Food, type FoodKind } from '@core/foods/dictionary';
-import { findFoods, type Mention } from '@core/foods/mentions';
 
 import { stepField, type Fault } from '../problem';
 import type { RecipeFile } from '../recipe-file';
+import { namedFoods } from './named-foods';
 import { plain } from './wording';
 
 /** Things that a recipe makes and then calls by name. `from` holds the kinds or ids of which it needs one. */
@@ -25,16 +25,6 @@ const MADE: { names: RegExp; from: string[] }[] = [
 ];
 /** Named after their use, whatever is in them. */
 const MIXTURES = /^(صلص|صوص|تتبيل|حشو|خليط|مزيج|شرمول|سحاوق|دقوس|تشاتني|ماسالا)/;
-const DEFINITE = /^[وف]?([بك]?ال|لل)/;
-/** Words that can spell a food, but in the catalogue's standard Arabic mean balls, hard, thickness, coil and bellies. */
-const HOMONYMS = /^[وف]?([بك]?ال|لل|ب|ل)?(كرات|قاس|سمكها|حلزونا?|بطون)$|^و?بسمك$/;
-/** A food after these is a likeness: a ball the size of an orange. */
-const COMPARISON = /(حجم|قوام|لون|شكل|يشبه|تشبه|مثل) (حبه |حبات |نصف )?$/;
-/** After a fish's bones الدقيق means fine. */
-const BONES = /(شوك|حسك)(ه|ها) $/;
-const LIKE = /^كال/;
-/** شرائح الجبن are slices of any cheese. */
-const CUTS = /^و?ب?(شرائح|قطع|حلقات|لب)$/;
 const ALWAYS_AT_HAND = ['water', 'ice', 'pasta-water'];
 const COMPOUND_KINDS: FoodKind[] = ['sauce', 'prepared'];
 
@@ -119,22 +109,6 @@ function isOwnProduct(said: string, pantry: Pantry): boolean {
   const isOwn = (form: string): boolean =>
     MIXTURES.test(form) || /^(عجين|مرق)/.test(form) || (isMade(form, pantry) && pantry.kinds.has('flour'));
   return word !== undefined && more.length === 0 && readings(word).some(isOwn);
-}
-
-/** In "نقطّع الجبن شرائح" a definite noun meets an indefinite one, so the two are not one name. */
-function namedFoods(text: string): { food: Food; said: string }[] {
-  const read = ({ food, start, end }: Mention): { food: Food; said: string }[] => {
-    const said = text.slice(start, end);
-    const [first = '', second, ...rest] = said.split(' ');
-    const isSplit = second !== undefined && DEFINITE.test(plain(first)) && !DEFINITE.test(plain(second));
-    if (second && CUTS.test(plain(first))) return namedFoods([second, ...rest].join(' '));
-    if (isSplit && rest.length === 0) return [first, second].flatMap(namedFoods);
-    const before = `${plain(text.slice(0, start))} `;
-    if (said === 'الدقيق' && BONES.test(before)) return [];
-    const isLikeness = LIKE.test(said) || COMPARISON.test(before);
-    return isLikeness || HOMONYMS.test(plain(said)) ? [] : [{ food, said }];
-  };
-  return findFoods(text).flatMap(read);
 }
 
 /** A food that the method names and the list lacks is how an allergen hides. */
