@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 15, wait: 15}
 equipment: [فرن, محضرة طعام]
 picture: dip brown
 steps:
-- do: نحمّص اللوز في فرن على 170 درجة 15 دقيقة.
+- do: نحمّص اللوز في فرن مسخَّن إلى 170 درجة 15 دقيقة.
   add: [almond 300 g (بقشره)]
   timer: 15
   skill: [toast]

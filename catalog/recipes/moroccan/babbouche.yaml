@@ -13,7 +13,7 @@ steps:
   timer: 10
   skill: [blanch]
   cue: تطفو الرغوة.
-- do: نضعه في الماء مع عرق السوس وبشر البرتقال والنعناع والبهارات والملح، ونطهوه على نار هادئة 90 دقيقة.
+- do: نضعه في الماء مع عرق السوس وبشر البرتقال والنعناع والبهارات والملح، ونطهوه مغطى على نار هادئة 90 دقيقة.
   add: [water 2.5 l, licorice 1 tsp, orange-zest 1 tbsp, mint 0.25, dried-thyme 1 tbsp, anise 1 tbsp, caraway 2 tsp, bay-leaf 3, dried-chili 1, ras-el-hanout 1 tsp, salt 2 tsp]
   timer: 90
   skill: [simmer]

@@ -29,7 +29,7 @@ steps:
   group: للتغليف
   add: [brik-pastry 12 or filo, butter 90 g or vegetable-oil 70 ml (ذائبة)]
   skill: [filo, seal-pastry]
-- do: نخبزها في فرن على 180 درجة 35 دقيقة، وننثر عليها الجبن قبيل إخراجها.
+- do: نخبزها في فرن مسخَّن إلى 180 درجة 35 دقيقة، وننثر عليها الجبن قبيل إخراجها.
   add: [gouda 80 g optional (مبشور)]
   timer: 35
   skill: [bake]

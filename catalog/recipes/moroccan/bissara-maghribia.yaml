@@ -11,7 +11,7 @@ steps:
   add: [split-fava-bean 350 g, water]
   wait: 480
   skill: [soak]
-- do: نغليه مع الثوم والماء ونزيل رغوته، ثم نطهوه بغطاء موارب 60 دقيقة.
+- do: نغليه مع الثوم والماء ونزيل رغوته، ثم نطهوه بغطاء موارب على نار هادئة 60 دقيقة.
   add: [garlic 5, water 1.4 l]
   timer: 60
   skill: [skim, simmer]

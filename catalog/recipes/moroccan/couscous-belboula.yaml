@@ -7,7 +7,7 @@ minutes: {prep: 45, cook: 135, wait: 15}
 equipment: [كسكاس]
 picture: couscous brown
 steps:
-- do: نطهو اللحم في قدر الكسكاس مع البصل والطماطم وزيت الزيتون والبهارات والملح والماء على نار متوسطة 60 دقيقة.
+- do: نطهو اللحم في قدر الكسكاس مع البصل والطماطم وزيت الزيتون والبهارات والملح والماء، مغطى على نار هادئة 60 دقيقة.
   add: [beef-shank 900 g, onion 2, tomato 2 (مبشورة), olive-oil 4 tbsp, ground-ginger 2 tsp, turmeric 1 tsp, black-pepper 1 tsp, salt 1 tbsp, water 2.4 l]
   timer: 60
   skill: [simmer]
@@ -20,7 +20,7 @@ steps:
   timer: 25
   skill: [steam-couscous]
   cue: يصعد البخار من كل سطحه.
-- do: نفرغه ونرشه بالماء والملح ونفككه، ثم نفوّره 25 دقيقة.
+- do: نفرغه ونرشه بالماء والملح ونفككه، ثم نفوّره 25 دقيقة، ونزيد القدر ماء مغليًا إن نقص مرقها.
   add: [water 400 ml, salt 1.5 tsp]
   timer: 25
   cue: تنتفخ الحبات.

@@ -11,17 +11,17 @@ steps:
   add: [qadid 400 g, chickpea 200 g, water]
   wait: 600
   skill: [soak]
-- do: نغليهما في قدر الكسكاس مع البصل والطماطم وزيت الزيتون والبهارات والماء 80 دقيقة.
+- do: نغليهما في قدر الكسكاس مع البصل والطماطم وزيت الزيتون والبهارات والماء، ثم نغطيهما على نار هادئة 80 دقيقة.
   add: [onion 2, tomato 2 (مبشورة), olive-oil 3 tbsp, turmeric 1 tsp, ground-ginger 1 tsp, black-pepper 1 tsp, water 2.5 l]
   timer: 80
   skill: [boil]
   cue: يلين الحمص.
-- do: نضيف الجزر واللفت، ونفرك الكسكس بالزيت والماء ونفوّره 20 دقيقة.
+- do: نضيف الجزر واللفت، ونفرك الكسكس بالزيت والماء ونفوّره فوق المرق الغالي 20 دقيقة.
   add: [carrot 4, turnip 3, couscous 750 g, vegetable-oil 2 tbsp, water 250 ml]
   timer: 20
   skill: [steam-couscous]
   cue: ينفذ البخار منه.
-- do: نرشه بالماء والملح ونفككه، ونفوّره 20 دقيقة.
+- do: نرشه بالماء والملح ونفككه، ونفوّره 20 دقيقة، ونزيد القدر ماء مغليًا إن نقص مرقها.
   add: [water 350 ml, salt 1 tsp]
   timer: 20
   cue: تنتفخ الحبات.

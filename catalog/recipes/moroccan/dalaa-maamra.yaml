@@ -21,7 +21,7 @@ steps:
   skill: [stuff-whole]
 - do: ندهنها بالزبدة والثوم والبهارات والملح، ونضعها في صينية فوق البصل والماء ونغلقها بورق الألمنيوم.
   add: [butter 50 g or olive-oil, garlic 4, ground-ginger 2 tsp, ras-el-hanout 2 tsp, saffron pinch, salt 2 tsp, onion 2 (حلقات), water 300 ml, foil 2]
-- do: نشويها على 160 درجة 3 ساعات.
+- do: نشويها في فرن مسخَّن إلى 160 درجة 3 ساعات.
   timer: 180
   skill: [sealed-roast]
   cue: ينفصل اللحم عن العظم.

@@ -9,7 +9,7 @@ picture: roast yellow
 steps:
 - do: ندهن الدجاجة بالزبدة والزعفران والزنجبيل والملح، ونضع في جوفها البقدونس والثوم.
   add: [chicken 1.4 kg, butter 30 g or olive-oil 2 tbsp, saffron pinch, ground-ginger 1 tsp, salt 1.5 tsp, parsley 0.5, garlic 4]
-- do: نضعها في مصفاة الكسكاس فوق ماء يغلي، ونغطيها بإحكام ونبخّرها 80 دقيقة.
+- do: نضعها في مصفاة الكسكاس فوق ماء يغلي، ونغطيها بإحكام ونبخّرها 80 دقيقة، ونزيد ماء مغليًا كلما نقص.
   add: [water]
   timer: 80
   skill: [steam]

@@ -11,7 +11,7 @@ steps:
   add: [chicken-pieces 1 kg, onion 1 (مبشورة), garlic 3, olive-oil 3 tbsp, ground-ginger 1 tsp, saffron pinch, black-pepper 0.5 tsp, salt 1 tsp]
   timer: 12
   cue: يذبل البصل.
-- do: نضيف الماء دافئًا ونطهو تحت الغطاء 55 دقيقة، ونكشفه في آخرها ليقل المرق.
+- do: نضيف الماء دافئًا ونطهو تحت الغطاء على نار هادئة 55 دقيقة، ونكشفه في آخرها ليقل المرق.
   add: [water 200 ml]
   timer: 55
   skill: [simmer]

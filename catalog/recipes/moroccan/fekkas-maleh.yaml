@@ -14,7 +14,7 @@ steps:
   add: [gouda 100 g (مبشور), green-olive 60 g (مفروم), dried-thyme 2 tsp, chili-flakes 0.5 tsp, egg 1, milk 2 tbsp]
 - do: نفتل العجين حبالًا بسماكة الإبهام ونبرّدها ساعة.
   wait: 60
-- do: نقطعها دوائر ونخبزها على 180 درجة 20 دقيقة.
+- do: نقطعها دوائر ونخبزها في فرن مسخَّن إلى 180 درجة 20 دقيقة.
   timer: 20
   skill: [bake]
   cue: تذهّب وتقرمش.

@@ -15,7 +15,7 @@ steps:
 - do: نكوّرها ونغلفها بالسكر البودرة ونضغطها على ورق الزبدة.
   add: [powdered-sugar 60 g, baking-paper 1]
   skill: [shape-balls]
-- do: نخبزها على 175 درجة 14 دقيقة.
+- do: نخبزها في فرن مسخَّن إلى 175 درجة 14 دقيقة.
   timer: 14
   skill: [bake]
   cue: يتشقق وجهها.

@@ -14,7 +14,7 @@ steps:
 - do: نكوّرها بيد مبللة بماء الزهر، ونغلفها بالسكر البودرة ونضغطها قليلًا على ورق الزبدة.
   add: [orange-blossom-water 1 tbsp, powdered-sugar 70 g, baking-paper 1]
   skill: [shape-balls]
-- do: نخبزها على 175 درجة 14 دقيقة.
+- do: نخبزها في فرن مسخَّن إلى 175 درجة 14 دقيقة.
   timer: 14
   skill: [bake]
   cue: تتشقق وتتماسك أطرافها.

@@ -16,7 +16,7 @@ steps:
 - do: نكوّره بيد مبللة بماء الزهر، ونغمس الكرات في السكر البودرة ونصفّها متباعدة.
   add: [orange-blossom-water 2 tbsp, powdered-sugar 80 g]
   skill: [shape-balls]
-- do: نخبزها على 180 درجة 15 دقيقة.
+- do: نخبزها في فرن مسخَّن إلى 180 درجة 15 دقيقة.
   timer: 15
   skill: [bake]
   cue: تتشقق ويذهّب أسفلها.

@@ -10,8 +10,8 @@ steps:
   add: [chickpea 250 g, wheat 100 g optional, water]
   wait: 600
   skill: [soak]
-- do: نكشط الكوارع ونغسلها، ونغليها 10 دقائق ثم نرمي ماءها.
-  add: [trotters 1.8 kg (مقطعة)]
+- do: نكشط الكوارع ونغسلها، ونغليها في ماء يغمرها 10 دقائق ثم نرمي ماءها.
+  add: [trotters 1.8 kg (مقطعة), water]
   timer: 10
   skill: [blanch]
   cue: تطفو الرغوة.

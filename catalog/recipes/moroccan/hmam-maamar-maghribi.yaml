@@ -7,7 +7,7 @@ minutes: {prep: 45, cook: 105}
 equipment: [كسكاس]
 picture: roast brown
 steps:
-- do: نبلل الكسكس بالماء ونفركه، ونفوّره في الكسكاس 15 دقيقة.
+- do: نبلل الكسكس بالماء ونفركه، ونفوّره في الكسكاس فوق ماء يغلي 15 دقيقة.
   group: للحشوة
   add: [couscous 150 g, water 150 ml]
   timer: 15

@@ -9,7 +9,7 @@ picture: whole-fish red
 steps:
 - do: نخلط الكزبرة الخضراء والثوم والبهارات والملح وعصير الليمون وزيت الزيتون.
   add: [cilantro 1 (مفرومة), garlic 5 (مهروس), paprika 1 tbsp, cumin 2 tsp, salt 2 tsp, lemon-juice 3 tbsp, olive-oil 5 tbsp]
-- do: نقلّب البطاطس والفلفل الرومي بنصف التتبيلة والماء في صينية، ونخبزها على 200 درجة 25 دقيقة.
+- do: نقلّب البطاطس والفلفل الرومي بنصف التتبيلة والماء في صينية، ونخبزها في فرن مسخَّن إلى 200 درجة 25 دقيقة.
   add: [potato 600 g (حلقات رفيعة), bell-pepper 2 (شرائح), water 150 ml]
   timer: 25
   skill: [roast]

@@ -11,7 +11,7 @@ steps:
   add: [chickpea-flour 250 g, water 900 ml, vegetable-oil 80 ml, salt 1.5 tsp]
   wait: 60
   skill: [whisk]
-- do: نخفق فيه البيض ونصبه في الصينية، ونخبزه على 220 درجة 40 دقيقة.
+- do: نخفق فيه البيض ونصبه في الصينية، ونخبزه في فرن مسخَّن إلى 220 درجة 40 دقيقة.
   add: [egg 2 optional]
   timer: 40
   skill: [bake]

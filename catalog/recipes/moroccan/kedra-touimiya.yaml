@@ -15,7 +15,7 @@ steps:
   add: [chicken-pieces 1.3 kg, smen 2 tsp or olive-oil, butter 40 g or olive-oil 3 tbsp, white-pepper 1 tsp, saffron pinch, cinnamon-stick 1, salt 1.5 tsp]
   timer: 5
   cue: يصفرّ الدجاج.
-- do: نضيف البصل والماء واللوز، ونطهو تحت الغطاء 50 دقيقة.
+- do: نضيف البصل والماء واللوز، ونطهو تحت الغطاء على نار هادئة 50 دقيقة.
   add: [onion 4 (شرائح رفيعة), water 600 ml]
   timer: 50
   skill: [simmer]

@@ -13,4 +13,4 @@ steps:
   add: [orange-blossom-water 2 tsp, powdered-sugar 1 tbsp]
   wait: 20
 - do: نرش القرفة ونزينه بالنعناع.
-  add: [cinnamon 1 tsp, mint 0.1 optional]
+  add: [cinnamon 1 tsp, mint 1 tbsp optional (أوراق)]

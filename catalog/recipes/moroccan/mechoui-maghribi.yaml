@@ -11,7 +11,7 @@ steps:
   add: [butter 80 g or olive-oil 60 ml, garlic 4 (مهروس), cumin 2 tsp, coriander 2 tsp, saffron pinch, salt 2 tsp, lamb-shoulder 2.2 kg]
 - do: نضعه في الصينية مع الماء، ونغلقها بطبقتين من ورق الألمنيوم إغلاقًا لا يخرج منه بخار.
   add: [water 200 ml, foil 2]
-- do: نشويه في فرن على 150 درجة 4 ساعات.
+- do: نشويه في فرن مسخَّن إلى 150 درجة 4 ساعات.
   timer: 240
   skill: [sealed-roast]
   cue: ينفصل اللحم عن العظم.

@@ -17,7 +17,7 @@ steps:
   add: [beef-tenderloin 400 g (مفروم بالسكين), tail-fat 50 g (مفرومة), onion 2 (مفرومة ومعصورة), parsley 1 (مفروم), cumin 2 tsp, paprika 2 tsp, ras-el-hanout 1 tsp, salt 1 tsp, almond 40 g optional (مجروش)]
 - do: نفرد العجين قرصين واسعين، ونوزع الحشوة على أحدهما ونغطيه بالآخر، ونبرم الحافة ونثقب الوسط.
   skill: [roll-dough, seal-pastry]
-- do: نخبزها في فرن على 210 درجات 35 دقيقة، ونقطعها مثلثات.
+- do: نخبزها في فرن مسخَّن إلى 210 درجات 35 دقيقة، ونقطعها مثلثات.
   timer: 35
   skill: [bake]
   cue: يتحمر الرغيف ويبلغ وسط الحشوة 74 درجة.

@@ -13,7 +13,7 @@ steps:
 - do: نضيف الدقيق والبيكنج باودر والملح، ونخلط حتى يتجانس فقط.
   add: [flour 280 g, baking-powder 1 tbsp, salt pinch]
   skill: [mix-batter]
-- do: نصبه في قالب مدهون بالزيت، ونخبزه على 175 درجة 40 دقيقة.
+- do: نصبه في قالب مدهون بالزيت، ونخبزه في فرن مسخَّن إلى 175 درجة 40 دقيقة.
   add: [vegetable-oil 2 tsp]
   timer: 40
   skill: [bake]

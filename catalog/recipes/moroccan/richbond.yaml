@@ -10,7 +10,7 @@ steps:
 - do: نخفق البيض والسكر والزيت والفانيليا، ونضيف الدقيق والبيكنج باودر حتى تتكون عجينة لينة.
   add: [egg 2, sugar 90 g, vegetable-oil 120 ml, vanilla 1 tsp, flour 350 g, baking-powder 2 tsp]
   skill: [whisk]
-- do: نكوّرها كرات صغيرة، ونخبزها على 180 درجة 15 دقيقة.
+- do: نكوّرها كرات صغيرة، ونخبزها في فرن مسخَّن إلى 180 درجة 15 دقيقة.
   timer: 15
   skill: [shape-balls, bake]
   cue: يذهّب أسفلها فقط.

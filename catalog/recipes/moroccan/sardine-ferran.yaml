@@ -9,7 +9,7 @@ picture: tray-bake red
 steps:
 - do: نخلط الكزبرة الخضراء والثوم والبهارات والملح وعصير الليمون وزيت الزيتون.
   add: [cilantro 1 (مفرومة), garlic 5, paprika 1 tbsp, cumin 2 tsp, salt 1.5 tsp, lemon-juice 3 tbsp, olive-oil 4 tbsp]
-- do: نقلّب البطاطس بثلث التتبيلة والماء في صينية، ونخبزها على 200 درجة 25 دقيقة.
+- do: نقلّب البطاطس بثلث التتبيلة والماء في صينية، ونخبزها في فرن مسخَّن إلى 200 درجة 25 دقيقة.
   add: [potato 500 g (حلقات رفيعة), water 100 ml]
   timer: 25
   skill: [roast]

@@ -11,7 +11,7 @@ steps:
   add: [rice 400 g, water, vegetable-oil 1 tbsp]
   wait: 30
   skill: [soak]
-- do: نفوّره في الكسكاس 25 دقيقة.
+- do: نفوّره في الكسكاس فوق ماء يغلي 25 دقيقة.
   timer: 25
   skill: [steam-couscous]
   cue: ينفذ البخار منه.

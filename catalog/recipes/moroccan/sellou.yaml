@@ -7,7 +7,7 @@ minutes: {prep: 30, cook: 55}
 equipment: [فرن, محضرة طعام]
 picture: tray-sweet brown dome
 steps:
-- do: نحمّص الدقيق في فرن على 180 درجة 40 دقيقة ونقلّبه مرارًا، ثم ننخله.
+- do: نحمّص الدقيق في فرن مسخَّن إلى 180 درجة 40 دقيقة ونقلّبه مرارًا، ثم ننخله.
   add: [flour 400 g]
   timer: 40
   skill: [toast]

@@ -11,8 +11,8 @@ steps:
   timer: 7
   skill: [saute]
   cue: تذبل الشرائح.
-- do: نضيف البهارات والملح والحمص والماء، ونطهو 20 دقيقة.
-  add: [paprika 1.5 tbsp, turmeric 0.5 tsp, salt 1.25 tsp, cooked-chickpea 400 g, water 300 ml]
+- do: نضيف البهارات والملح والحمص والماء، ونطهو بغطاء موارب على نار هادئة 20 دقيقة.
+  add: [paprika 1.5 tbsp, turmeric 0.5 tsp, salt 1.25 tsp, cooked-chickpea 400 g, water 400 ml]
   timer: 20
   skill: [simmer]
   cue: يحمرّ المرق ويقل.

@@ -10,7 +10,7 @@ steps:
   add: [chickpea 400 g, baking-soda 0.5 tsp, water]
   wait: 600
   skill: [soak]
-- do: نغليه في الماء، ثم نطهوه على نار هادئة 90 دقيقة.
+- do: نغليه في الماء، ثم نطهوه مغطى على نار هادئة 90 دقيقة.
   add: [water 2 l]
   timer: 90
   skill: [simmer]

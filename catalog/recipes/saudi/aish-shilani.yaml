@@ -18,5 +18,5 @@ steps:
 - do: نعيده إلى القدر فوق الزيت، ونغطيه على نار هادئة 25 دقيقة.
   add: [vegetable-oil 3 tbsp]
   timer: 25
-  skill: [steam]
+  skill: [dum]
   cue: يتفلفل وتتحمر طبقة القاع.

@@ -6,8 +6,8 @@ serves: 5
 minutes: {prep: 40, cook: 45}
 picture: cutlet golden disc
 steps:
-- do: نسلق البطاطس في ماء يغمرها 22 دقيقة، ونهرسها مع النشا والملح.
-  add: [potato 800 g, water, cornstarch 2 tbsp, salt 1 tsp]
+- do: نسلق البطاطس في ماء يغمرها 22 دقيقة، ثم نصفيها جيدًا ونهرسها مع النشا والملح.
+  add: [potato 800 g (مقشرة ومقطعة), water, cornstarch 2 tbsp, salt 1 tsp]
   timer: 22
   skill: [boil, mash]
   cue: تنهرس بسهولة.
@@ -16,7 +16,7 @@ steps:
   timer: 10
   skill: [saute]
   cue: تلين وتجف.
-- do: نحشو البطاطس ونشكلها أقراصًا، ونغمسها في البيض ثم البقسماط.
+- do: حين تبرد البطاطس نبسط قطعة منها في الكف، ونضع فيها من الخضار ونغلقها قرصًا، ثم نغمسه في البيض المخفوق ثم البقسماط.
   add: [egg 2, breadcrumb 100 g or gluten-free-breadcrumb]
   skill: [stuff, bread-coat]
 - do: نقليها في الزيت دقيقتين لكل وجه.

@@ -3,18 +3,18 @@ aliases: [حلوى المحرق, حلوى حمراء, Bahraini Halwa]
 about: حلوى المحرق، ألين من العمانية وأفتح لونًا وأكثر مكسرات، وتُطبخ بالزيت.
 course: sweet
 serves: 12
-minutes: {prep: 15, cook: 70, wait: 120}
+minutes: {prep: 15, cook: 75, wait: 120}
 equipment: [قدر ثقيل]
 picture: pudding red
 steps:
 - do: نذيب النشا في الماء البارد مع الزعفران والملون.
   add: [cornstarch 160 g, water 2.5 cup, saffron pinch, food-colouring pinch optional]
-- do: نغلي السكر والماء وعصير الليمون 12 دقيقة حتى 108 درجات.
+- do: نغلي السكر والماء وعصير الليمون نحو 20 دقيقة حتى 108 درجات.
   add: [sugar 600 g, water 2 cup, lemon-juice 1 tbsp]
-  timer: 12
+  timer: 20
   skill: [sugar-stages]
   cue: يمتد خيطًا قصيرًا.
-- do: نصب النشا ببطء ونحرك على نار هادئة 25 دقيقة.
+- do: نحرك النشا المذاب ونصبه ببطء، ونحرك على نار هادئة 25 دقيقة.
   timer: 25
   skill: [thicken]
   cue: يصير شفافًا.

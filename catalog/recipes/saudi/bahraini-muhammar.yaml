@@ -20,5 +20,5 @@ steps:
 - do: نضعه في القدر فوق السمن ونرش الزعفران وماء الورد، ونغطيه على أهدأ نار 25 دقيقة.
   add: [ghee 3 tbsp or vegetable-oil, saffron pinch, rose-water 2 tbsp]
   timer: 25
-  skill: [absorb-rice]
+  skill: [dum]
   cue: ينضج ويتشرب الدبس.

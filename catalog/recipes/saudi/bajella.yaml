@@ -6,8 +6,8 @@ serves: 6
 minutes: {prep: 5, cook: 110, wait: 720}
 picture: beans brown
 steps:
-- do: ننقع الفول 12 ساعة ونصفيه.
-  add: [fava-bean 450 g (حب عريض)]
+- do: ننقع الفول في ماء وفير 12 ساعة ونصفيه.
+  add: [fava-bean 450 g (حب عريض), water]
   wait: 720
   skill: [soak]
 - do: نغليه في الماء بقوة 10 دقائق.

@@ -22,7 +22,7 @@ steps:
   skill: [simmer]
   cue: يذوب السكر وتتفلفل.
 - do: نخفق البيض بالملح ونقليه قرصًا في الزيت 4 دقائق، ونضعه فوقها.
-  add: [egg 4, salt 0.25 tsp, vegetable-oil 1 tbsp]
+  add: [egg 4 optional, salt 0.25 tsp, vegetable-oil 1 tbsp]
   timer: 4
   skill: [pan-fry]
   cue: يتماسك البيض تمامًا.

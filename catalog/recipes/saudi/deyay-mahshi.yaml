@@ -17,8 +17,8 @@ steps:
   group: للدجاجة
   add: [chicken 1.5 kg, gulf-spice 1 tbsp, saffron pinch, salt 2 tsp, vegetable-oil 2 tbsp, twine]
   skill: [stuff-whole]
-- do: نضعه في صينية مع الماء ونغطيه، ونشويه على 190 درجة 80 دقيقة.
-  add: [water 1 cup]
+- do: نضعه في صينية مع الماء ونغطيه بورق الألمنيوم، ونشويه في فرن مسخَّن إلى 190 درجة 80 دقيقة.
+  add: [water 1 cup, foil 1]
   timer: 80
   skill: [roast]
   cue: تخرج من الفخذ عصارة صافية.

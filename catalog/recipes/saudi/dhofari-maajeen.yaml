@@ -7,7 +7,7 @@ minutes: {prep: 30, cook: 120}
 equipment: [فرن]
 picture: saute dark
 steps:
-- do: نقطع اللحم شرائط رفيعة ونملّحه، ونجففه على شبك في فرن على 110 درجات 60 دقيقة.
+- do: نقطع اللحم شرائط رفيعة ونملّحه، ونجففه على شبك في فرن مسخَّن إلى 110 درجات 60 دقيقة.
   add: [beef 1.2 kg, salt 2 tsp]
   timer: 60
   skill: [bake]

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 20, wait: 60}
 picture: pancakes yellow disc
 steps:
 - do: نخفق الدقيق والخميرة والسكر والهيل والزعفران والملح مع البيض والحليب.
-  add: [flour 250 g, yeast 1.5 tsp, sugar 2 tbsp, ground-cardamom 1 tsp, saffron pinch, salt 0.25 tsp, egg 1, milk 380 ml or oat-milk]
+  add: [flour 250 g, yeast 1.5 tsp, sugar 2 tbsp, ground-cardamom 1 tsp, saffron pinch, salt 0.25 tsp, egg 1 optional, milk 380 ml or oat-milk]
   skill: [mix-batter]
 - do: نغطيه ساعة حتى يرغو.
   wait: 60

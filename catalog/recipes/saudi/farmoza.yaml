@@ -16,7 +16,7 @@ steps:
   add: [ghee 100 g or vegan-butter]
   wait: 60
   skill: [laminate]
-- do: نقلّب اللحم والبصل والبهارات والملح 12 دقيقة ونبرّده.
+- do: نقلّب اللحم والبصل والبهارات والملح في مقلاة على نار متوسطة 12 دقيقة ونبرّده.
   group: للحشوة
   add: [minced-lamb 400 g, onion 3 (مفروم), cumin 2 tsp, black-pepper 1 tsp, salt 1 tsp]
   timer: 12
@@ -24,7 +24,7 @@ steps:
   cue: لا أثر للون الوردي.
 - do: نقطع الأسطوانة شرائح ونفردها، ونحشوها ونطويها مثلثات.
   skill: [roll-dough, seal-pastry]
-- do: ندهنها بالبيض وننثر حبة البركة، ونخبزها على 200 درجة 28 دقيقة.
+- do: ندهنها بالبيض وننثر حبة البركة، ونخبزها في فرن مسخَّن إلى 200 درجة 28 دقيقة.
   add: [egg 1 optional, nigella 2 tsp]
   timer: 28
   skill: [bake]

@@ -12,7 +12,7 @@ steps:
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.
-- do: نضيف الطماطم ومعجونها والبهارات واللومي والملح والماء، ونطهو 75 دقيقة.
+- do: نضيف الطماطم ومعجونها والبهارات واللومي والملح والماء، ونطهو تحت الغطاء على نار هادئة 75 دقيقة.
   add: [tomato 3 (مبشورة), tomato-paste 2 tbsp, gulf-spice 1 tbsp, dried-lime 2, salt 2 tsp, water 2.25 l]
   timer: 75
   skill: [simmer]

@@ -16,8 +16,8 @@ steps:
 - do: نقلب فيه الدقيق والبيكنج باودر والهيل برفق.
   add: [flour 250 g, baking-powder 2 tsp, ground-cardamom 2 tsp]
   skill: [fold]
-- do: نصبه في قالب مدهون مرشوش بالسمسم، ونخبزه على 175 درجة 35 دقيقة.
-  add: [sesame 2 tbsp optional]
+- do: نصبه في قالب مدهون بالزيت مرشوش بالسمسم، ونخبزه في فرن مسخَّن إلى 175 درجة 35 دقيقة.
+  add: [vegetable-oil 2 tsp, sesame 2 tbsp optional]
   timer: 35
   skill: [bake]
   cue: يخرج العود جافًا.

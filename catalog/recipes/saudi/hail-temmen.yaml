@@ -11,8 +11,8 @@ steps:
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.
-- do: نضيف الطماطم والبهارات واللومي والملح والماء، ونطهو 70 دقيقة.
-  add: [tomato 3 (مبشورة), gulf-spice 1 tbsp, dried-lime 2, salt 2.5 tsp, water 1.6 l]
+- do: نضيف الطماطم والبهارات واللومي والملح والماء، ونطهو تحت الغطاء على نار هادئة 70 دقيقة.
+  add: [tomato 3 (مبشورة), gulf-spice 1 tbsp, dried-lime 2, salt 2.5 tsp, water 1.2 l]
   timer: 70
   skill: [simmer]
   cue: يطرى اللحم.

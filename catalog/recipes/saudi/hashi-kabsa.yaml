@@ -13,14 +13,14 @@ steps:
   skill: [brown]
   cue: يجف ماؤه ويتحمر.
 - do: نضيف الثوم والزنجبيل والطماطم والبهارات واللومي والماء، ونطهو تحت الضغط 60 دقيقة.
-  add: [garlic 5, ginger 20 g, tomato 3 (مبشورة), kabsa-spice 2 tbsp, dried-lime 3, water 1.4 l]
+  add: [garlic 5, ginger 20 g, tomato 3 (مبشورة), kabsa-spice 2 tbsp, dried-lime 3, water 1.1 l]
   timer: 60
   skill: [pressure-cook]
   cue: يخرج البخار بانتظام.
 - do: نتركه 15 دقيقة حتى يزول الضغط ثم نفتحه.
   wait: 15
   cue: تدخل الشوكة في اللحم بسهولة.
-- do: نضيف الأرز المغسول والملح والفلفل الحار، ونغطيه دون ضغط على نار هادئة 28 دقيقة.
+- do: نضيف الأرز المغسول والملح والفلفل الحار، وحين يغلي نغطيه دون ضغط على نار هادئة 28 دقيقة.
   add: [parboiled-rice 700 g, salt 1 tbsp, green-chili 3]
   timer: 28
   skill: [absorb-rice]

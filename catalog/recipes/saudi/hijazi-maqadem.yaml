@@ -7,11 +7,11 @@ minutes: {prep: 20, cook: 200}
 picture: soup cream
 steps:
 - do: نغلي الكوارع في ماء وفير مع الخل 15 دقيقة ثم نشطفها.
-  add: [trotters 8 (منظفة), water, vinegar 3 tbsp]
+  add: [trotters 1.6 kg (كوارع غنم منظفة), water, vinegar 3 tbsp]
   timer: 15
   skill: [blanch]
   cue: تخرج الرغوة.
-- do: نطهوها في الماء مع البصل والهيل والمستكة والشيبة والفلفل الأسود على نار هادئة 3 ساعات.
+- do: نطهوها في الماء مع البصل والهيل والمستكة والشيبة والفلفل الأسود في قدر مغطاة على نار هادئة 3 ساعات.
   add: [water 2.5 l, onion 2, cardamom 6, mastic 3, shaiba 1, black-peppercorn 1 tsp]
   timer: 180
   skill: [simmer]

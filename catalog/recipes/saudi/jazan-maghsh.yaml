@@ -9,7 +9,7 @@ picture: stew brown
 steps:
 - do: نضع اللحم والبصل والثوم والبهارات والملح والماء في القدر.
   add: [bone-in-lamb 1 kg, onion 2 (مفروم), garlic 4, cumin 2 tsp, black-pepper 1 tsp, cinnamon-stick 1, salt 2 tsp, water 2.5 cup]
-- do: نغطيه ونطهوه في فرن على 190 درجة 100 دقيقة.
+- do: نغطيه ونطهوه في فرن مسخَّن إلى 190 درجة 100 دقيقة.
   timer: 100
   skill: [braise]
   cue: يطرى اللحم.

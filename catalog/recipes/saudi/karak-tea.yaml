@@ -12,7 +12,7 @@ steps:
   skill: [boil]
   cue: يصير داكنًا جدًا.
 - do: نضيف الحليب والزعفران، ونتركه على نار هادئة 6 دقائق ونرفعه كلما فار.
-  add: [evaporated-milk 250 ml or oat-milk, saffron pinch]
+  add: [evaporated-milk 250 ml or oat-milk 400 ml, saffron pinch]
   timer: 6
   skill: [simmer]
   cue: يثقل ويصير بنيًا فاتحًا.

@@ -10,7 +10,7 @@ steps:
 - do: نخلط البيض والحليب والسكر والهيل والزعفران في الخلاط، ونصفيه في صينية.
   add: [egg 5, milk 600 ml or coconut-milk, sugar 130 g, ground-cardamom 1 tsp, saffron pinch]
   skill: [blend]
-- do: نخبزها في حمام مائي على 170 درجة 40 دقيقة.
+- do: نضع الصينية في أخرى أكبر فيها ماء ساخن يبلغ نصفها، ونخبزها في فرن مسخَّن إلى 170 درجة 40 دقيقة.
   timer: 40
   skill: [water-bath]
   cue: تخرج السكين نظيفة.

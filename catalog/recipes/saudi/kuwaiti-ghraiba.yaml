@@ -16,7 +16,7 @@ steps:
   add: [ghee 150 g or coconut-oil, powdered-sugar 130 g, ground-cardamom 2 tsp]
   wait: 30
   skill: [rub-in]
-- do: نكوّره ونزينه بالفستق الحلبي، ونخبزه على 155 درجة 15 دقيقة.
+- do: نكوّره ونزينه بالفستق الحلبي، ونخبزه في فرن مسخَّن إلى 155 درجة 15 دقيقة.
   add: [pistachio 20 g optional]
   timer: 15
   skill: [shape-balls, bake]

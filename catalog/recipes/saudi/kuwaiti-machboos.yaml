@@ -3,10 +3,10 @@ aliases: [مچبوس دياي, مكبوس دجاج, Kuwaiti Machboos]
 about: يتميز مجبوس الكويت بأرزه الفاتح المزعفر وبالحشو، وهو بصل ونخي مجروش وزبيب.
 course: main
 serves: 4
-minutes: {prep: 30, cook: 105, wait: 20}
+minutes: {prep: 30, cook: 120, wait: 20}
 picture: rice-platter yellow
 steps:
-- do: نسلق الدجاج في الماء مع الهيل والقرفة والقرنفل واللومي والملح 40 دقيقة، ونرفع الرغوة.
+- do: نسلق الدجاج في الماء مع الهيل والقرفة والقرنفل واللومي والملح ونرفع الرغوة، ثم نغطيه على نار هادئة 40 دقيقة.
   add: [chicken 1.2 kg (أنصاف), water 1.3 l, cardamom 6, cinnamon-stick 1, clove 4, dried-lime 1, salt 2.5 tsp]
   timer: 40
   skill: [boil, skim]
@@ -15,14 +15,14 @@ steps:
   add: [basmati-rice 500 g, saffron pinch, rose-water 2 tbsp]
   wait: 20
   skill: [soak]
-- do: نغمر الأرز بالمرق المصفى بعقلة إصبع، ونطهوه مغطى على نار هادئة 20 دقيقة، ثم نرش الزعفران.
+- do: نرفع الدجاج ونصفي الأرز، ونصب عليه من المرق المصفى ما يعلوه بعقلة إصبع، ونطهوه مغطى على نار هادئة 20 دقيقة، ثم نرش الزعفران.
   timer: 20
   skill: [absorb-rice]
   cue: تتفلفل الحبات.
-- do: نسلق الحمص المجروش في ماء يغمره 25 دقيقة ونصفيه.
+- do: نسلق الحمص المجروش في ماء وفير 40 دقيقة ونصفيه.
   group: للحشو
-  add: [chana-dal 0.33 cup (منقوع), water]
-  timer: 25
+  add: [chana-dal 0.33 cup (مغسول), water]
+  timer: 40
   skill: [boil]
   cue: تُهرس الحبة بسهولة.
 - do: نشوّح البصل في الزيت 12 دقيقة، ونضيف في آخرها الحمص والزبيب واللومي المطحون.

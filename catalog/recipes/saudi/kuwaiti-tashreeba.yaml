@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 20, cook: 120}
 picture: fatteh red
 steps:
-- do: نسلق اللحم في الماء مع الهيل والقرفة 70 دقيقة ونرفع الرغوة.
+- do: نسلق اللحم في الماء مع الهيل والقرفة ونرفع الرغوة، ثم نغطيه على نار هادئة 70 دقيقة.
   add: [bone-in-lamb 1 kg, water 2.25 l, cardamom 4, cinnamon-stick 1]
   timer: 70
   skill: [boil, skim]
@@ -16,7 +16,7 @@ steps:
   timer: 8
   skill: [saute]
   cue: يصير البصل ذهبيًا.
-- do: نضيف اللحم ومرقه والطماطم ومعجونها والبطاطس والقرع واللومي والملح، ونطهو 40 دقيقة.
+- do: نضيف اللحم ومرقه والطماطم ومعجونها والبطاطس والقرع واللومي والملح، ونطهو تحت الغطاء 40 دقيقة.
   add: [tomato 3 (مبشورة), tomato-paste 3 tbsp, potato 2, bottle-gourd 500 g, dried-lime 3, salt 1 tbsp]
   timer: 40
   skill: [stew]

@@ -17,7 +17,7 @@ steps:
   add: [milk 2 tbsp or water, sesame 3 tbsp or nigella 1 tbsp]
   wait: 40
   skill: [shape-dough]
-- do: نخبزها على 210 درجات 16 دقيقة.
+- do: نخبزها في فرن مسخَّن إلى 210 درجات 16 دقيقة.
   timer: 16
   skill: [bake]
   cue: تصير ذهبية.

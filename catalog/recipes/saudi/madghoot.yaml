@@ -12,7 +12,7 @@ steps:
   timer: 6
   skill: [saute]
   cue: يصير ذهبيًا.
-- do: نضيف الدجاج والثوم والطماطم ومعجونها والبهارات واللومي والملح، ونطهو مغطى دون ضغط 18 دقيقة.
+- do: نضيف الدجاج والثوم والطماطم ومعجونها والبهارات واللومي والملح، ونطهو مغطى دون ضغط على نار هادئة 18 دقيقة.
   add: [chicken 1 kg (ثماني قطع), garlic 4, tomato 3 (مبشورة), tomato-paste 3 tbsp, kabsa-spice 1.5 tbsp, dried-lime 2, salt 2.5 tsp]
   timer: 18
   skill: [simmer]

@@ -6,8 +6,8 @@ serves: 2
 minutes: {prep: 5, cook: 8}
 picture: wrap brown
 steps:
-- do: نخفق البيض، ونضع الخبز في مقلاة مدهونة بالسمن.
-  add: [egg 2, saj-bread 2, ghee 1 tbsp or vegetable-oil]
+- do: نخفق البيض، ونضع الخبز رغيفًا رغيفًا في مقلاة مدهونة بالسمن.
+  add: [egg 2 optional, saj-bread 2, ghee 1 tbsp or vegetable-oil]
   skill: [whisk]
 - do: نفرد البيض على وجهه ونرش المهياوة، ونغطيه على نار متوسطة 4 دقائق.
   add: [mahyawa 1 tbsp]

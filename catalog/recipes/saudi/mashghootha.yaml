@@ -11,7 +11,7 @@ steps:
   timer: 8
   skill: [cook-yogurt]
   cue: يبدأ الغليان.
-- do: ننثر الدقيق بنوعيه ونضربه على نار هادئة 25 دقيقة.
+- do: ننثر الدقيق بنوعيه قليلًا قليلًا مع التحريك، ثم نضربه على نار هادئة 25 دقيقة.
   add: [whole-wheat-flour 200 g, flour 80 g]
   timer: 25
   skill: [beat-porridge]

@@ -10,7 +10,7 @@ steps:
   add: [cracked-wheat 2 cup, short-grain-rice 0.25 cup]
   wait: 60
   skill: [soak]
-- do: نطهوهما مع الدجاج والبصل والماء على نار هادئة 90 دقيقة، ونحرك القاع بين حين وآخر.
+- do: نطهوهما مع الدجاج والبصل والماء في قدر مغطاة على نار هادئة 90 دقيقة، ونحرك القاع بين حين وآخر ونزيد ماء ساخنًا إن جف.
   add: [chicken-breast 400 g, onion 1 (مفرومة), water 2 l]
   timer: 90
   skill: [simmer]

@@ -12,14 +12,14 @@ steps:
 - do: نغلي السكر بنوعيه مع الماء 15 دقيقة ونرفع رغوته.
   add: [brown-sugar 400 g, sugar 250 g, water 3 cup]
   timer: 15
-  skill: [sugar-stages]
-  cue: يمتد القطر خيطًا رفيعًا.
+  skill: [syrup]
+  cue: يصفو القطر ويثخن قليلًا.
 - do: نصب النشا ببطء ونحرك دون توقف على نار هادئة 30 دقيقة، ونحذر الرذاذ الساخن.
   timer: 30
   skill: [thicken]
   cue: يصير الخليط شفافًا.
 - do: نضيف السمن على دفعات ونواصل التحريك 45 دقيقة.
-  add: [ghee 150 g]
+  add: [ghee 150 g or coconut-oil]
   timer: 45
   skill: [sugar-stages]
   cue: تلمع الحلوى وتنفصل عن القدر كتلة مطاطة.

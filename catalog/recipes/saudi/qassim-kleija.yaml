@@ -19,7 +19,7 @@ steps:
   add: [sugar 150 g, date-molasses 3 tbsp, cinnamon 1 tbsp, ground-ginger 1 tsp, ground-cardamom 2 tsp, ground-dried-lime 2 tsp]
 - do: نجوّف كرات بحجم البيضة ونحشوها ونغلقها جيدًا، ثم نضغطها برفق على القالب لتنطبع النقشة دون أن تتشقق.
   skill: [stuff, mould-pastry]
-- do: ندهنها بالبيض ونخبزها في فرن على 220 درجة 12 دقيقة لكل صينية.
+- do: ندهنها بالبيض ونخبزها في فرن مسخَّن إلى 220 درجة 12 دقيقة لكل صينية.
   add: [egg 1 (مخفوقة)]
   timer: 12
   skill: [bake]

@@ -8,7 +8,7 @@ picture: fried-sweet golden ball
 steps:
 - do: نخفق البيض والماء مع دقيق الحمص والدقيق والخميرة والهيل والزعفران، ونتركه ساعة.
   group: للعجين
-  add: [egg 3, water 120 ml, chickpea-flour 120 g, flour 120 g, yeast 1.5 tsp, ground-cardamom 1 tsp, saffron pinch]
+  add: [egg 3, water 80 ml, chickpea-flour 120 g, flour 120 g, yeast 1.5 tsp, ground-cardamom 1 tsp, saffron pinch]
   wait: 60
   skill: [mix-batter, proof]
 - do: نغلي السكر والماء وعصير الليمون 8 دقائق ونبرّده.

@@ -11,7 +11,7 @@ steps:
   add: [flour 400 g, salt 1 tsp, vegetable-oil 4 tbsp, water 200 ml]
   wait: 60
   skill: [knead]
-- do: نقلّب اللحم والبصل والبهارات والملح 12 دقيقة، ونضيف البقدونس والبيض ونبرّده.
+- do: نقلّب اللحم والبصل والبهارات والملح في مقلاة على نار متوسطة 12 دقيقة، ونضيف البقدونس والبيض ونبرّده.
   group: للحشوة
   add: [minced-lamb 350 g, onion 2 (مفروم), black-pepper 1 tsp, cumin 1 tsp, salt 1 tsp, parsley 0.5, boiled-egg 2 optional (مفروم)]
   timer: 12

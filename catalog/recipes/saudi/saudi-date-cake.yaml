@@ -14,9 +14,10 @@ steps:
 - do: نخفق البيض والسكر والزيت، ونضيف التمر ثم الدقيق والبيكنج باودر والهيل والقرفة.
   add: [egg 3, brown-sugar 90 g, vegetable-oil 140 ml, flour 230 g or gluten-free-flour, baking-powder 1.5 tsp, ground-cardamom 1 tsp, cinnamon 1 tsp]
   skill: [mix-batter]
-- do: نخبزها في صينية مدهونة على 175 درجة 35 دقيقة.
+- do: نصب الخليط في صينية مدهونة بالزيت، ونخبزه في فرن مسخَّن إلى 175 درجة 35 دقيقة.
+  add: [vegetable-oil 2 tsp]
   timer: 35
   skill: [bake]
   cue: يخرج العود نظيفًا.
-- do: ندهن وجهها بالدبس وننثر السمسم.
+- do: ندهن وجه الكيكة بالدبس وننثر السمسم.
   add: [date-molasses 3 tbsp, sesame 1 tbsp optional]

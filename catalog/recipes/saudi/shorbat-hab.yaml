@@ -15,7 +15,7 @@ steps:
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.
-- do: نضيف القمح والطماطم والبهارات والشيبة والماء، ونطهو على نار هادئة ساعتين مع التحريك أحيانًا.
+- do: نضيف القمح والطماطم والبهارات والشيبة والماء، ونطهو تحت الغطاء على نار هادئة ساعتين مع التحريك أحيانًا.
   add: [tomato 3 (مبشورة), cumin 2 tsp, black-pepper 1 tsp, cinnamon-stick 1, cardamom 4, shaiba 1, water 2.5 l]
   timer: 120
   skill: [simmer]

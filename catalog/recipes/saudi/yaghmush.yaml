@@ -12,7 +12,7 @@ steps:
   add: [flour 500 g, yeast 2 tsp, salt 1 tsp, water 280 ml, vegetable-oil 4 tbsp]
   wait: 60
   skill: [knead, proof]
-- do: نقلّب اللحم مع البصل والطماطم والبهارات والملح 15 دقيقة ونبرّده.
+- do: نقلّب اللحم مع البصل والطماطم والبهارات والملح في مقلاة على نار متوسطة 15 دقيقة ونبرّده.
   group: للحشوة
   add: [minced-lamb 450 g, onion 3 (مفروم), tomato 1, cumin 2 tsp, black-pepper 1 tsp, salt 1.25 tsp]
   timer: 15
@@ -21,7 +21,7 @@ steps:
 - do: نفرد كرات صغيرة ونحشوها، ونجمع أطرافها ثنيات كالصرة، ونتركها 15 دقيقة.
   wait: 15
   skill: [roll-dough, pleat-dumplings]
-- do: ندهنها بالبيض وننثر حبة البركة، ونخبزها على 200 درجة 22 دقيقة.
+- do: ندهنها بالبيض وننثر حبة البركة، ونخبزها في فرن مسخَّن إلى 200 درجة 22 دقيقة.
   add: [egg 1 or vegetable-oil 1 tbsp, nigella 2 tsp]
   timer: 22
   skill: [bake]
