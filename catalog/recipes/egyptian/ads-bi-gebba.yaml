@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 10, cook: 55}
 picture: beans brown
 steps:
-- do: ننقّي العدس ونغسله، ونسلقه في الماء 25 دقيقة.
+- do: ننقّي العدس ونغسله، ونسلقه في الماء مغطى على نار متوسطة 25 دقيقة.
   add: [brown-lentil 1.5 cup, water 5 cup]
   timer: 25
   skill: [boil]

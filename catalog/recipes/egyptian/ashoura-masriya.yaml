@@ -10,12 +10,12 @@ steps:
   add: [wheat 1 cup (مقشور)]
   wait: 480
   skill: [soak]
-- do: نسلقه في الماء على نار هادئة 80 دقيقة.
+- do: نسلقه في الماء مغطى على نار هادئة 80 دقيقة، ونزيده ماءً ساخنًا إن جف.
   add: [water 5 cup]
   timer: 80
   skill: [simmer]
   cue: يتفتح ويثخن ماؤه.
-- do: نذيب النشا والسكر في الحليب ونصبه عليه، ونقلّب 12 دقيقة ثم نضيف ماء الورد.
+- do: نذيب النشا والسكر في الحليب البارد ونصبه عليه، ونقلّب 12 دقيقة ثم نضيف ماء الورد.
   add: [cornstarch 5 tbsp, sugar 180 g, milk 1 l or oat-milk, rose-water 1 tbsp]
   timer: 12
   skill: [thicken]

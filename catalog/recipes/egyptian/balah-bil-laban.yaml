@@ -10,7 +10,7 @@ steps:
   add: [date 200 g (جاف)]
   skill: [chop]
 - do: ندفئ الحليب 4 دقائق ونصبه عليه.
-  add: [milk 3 cup or almond-milk]
+  add: [milk 3 cup or almond-milk or rice-milk]
   timer: 4
   cue: يسخن دون غليان.
 - do: ننقعه في الثلاجة 4 ساعات، ونقدّمه بقطعه.

@@ -17,7 +17,7 @@ steps:
   group: للبسيمة
   add: [desiccated-coconut 180 g, semolina 120 g, flour 120 g, sugar 160 g, baking-powder 2 tsp, ghee 130 g or coconut-oil, milk 240 ml or coconut-milk, vanilla 1 tsp]
   skill: [mix-batter]
-- do: نفردها في الصينية ونخبزها على 180 درجة 30 دقيقة.
+- do: نفردها في الصينية ونخبزها في فرن مسخّن مسبقًا على 180 درجة 30 دقيقة.
   timer: 30
   skill: [bake]
   cue: تصير ذهبية فاتحة.

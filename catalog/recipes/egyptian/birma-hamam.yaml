@@ -8,7 +8,7 @@ equipment: [فرن, برام]
 picture: tagine golden
 steps:
 - do: نحمّر الحمام مع البصل في السمن 8 دقائق.
-  add: [pigeon 3 (أنصاف), onion 1 (مبشورة), ghee 3 tbsp]
+  add: [pigeon 3 (أنصاف), onion 1 (مبشورة), ghee 3 tbsp or vegetable-oil]
   timer: 8
   skill: [brown]
   cue: يصفرّ الجلد.
@@ -18,8 +18,8 @@ steps:
   skill: [simmer]
   cue: يبدأ يلين.
 - do: نضع الأرز المغسول في البرام وندفن فيه الحمام، ونصب مرقه والحليب ونوزع القشطة.
-  add: [short-grain-rice 2 cup, milk 2.5 cup, qishta 4 tbsp optional]
-- do: نخبزه على 190 درجة 55 دقيقة.
+  add: [short-grain-rice 2 cup, milk 2.5 cup or chicken-stock 2 cup, qishta 4 tbsp optional]
+- do: نخبزه في فرن مسخّن مسبقًا على 190 درجة 55 دقيقة.
   timer: 55
   skill: [bake]
   cue: يتحمر الوجه والحمام ينفصل عن العظم.

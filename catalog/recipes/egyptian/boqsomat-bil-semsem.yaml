@@ -12,10 +12,10 @@ steps:
   wait: 40
   skill: [knead, proof]
 - do: نفتله أصابع، ونبللها وندحرجها في السمسم، ونتركها 20 دقيقة.
-  add: [sesame 80 g]
+  add: [sesame 80 g optional]
   wait: 20
   skill: [shape-dough]
-- do: نخبزها على 190 درجة 18 دقيقة.
+- do: نخبزها في فرن مسخّن مسبقًا على 190 درجة 18 دقيقة.
   timer: 18
   skill: [bake]
   cue: تصير ذهبية.

@@ -12,7 +12,7 @@ steps:
   skill: [simmer]
   cue: يصير الماء بنيًا محمرًا.
 - do: نضيف الحليب والسكر ونسخّنه 4 دقائق.
-  add: [milk 1.5 cup or oat-milk, sugar 4 tsp]
+  add: [milk 1.5 cup or oat-milk or rice-milk, sugar 4 tsp]
   timer: 4
   cue: يرتفع وجهه.
 - do: نصفيه في الأكواب وننثر الفول السوداني.

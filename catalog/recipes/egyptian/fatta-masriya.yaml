@@ -18,7 +18,7 @@ steps:
   timer: 20
   skill: [absorb-rice]
   cue: يجف الماء وينضج الأرز.
-- do: نقطّع الخبز مربعات ونقلّبه بالسمن، ونحمّصه في الفرن على 190 درجة 12 دقيقة.
+- do: نقطّع الخبز مربعات ونقلّبه بالسمن، ونحمّصه في فرن مسخّن مسبقًا على 190 درجة 12 دقيقة.
   add: [baladi-bread 3 or gluten-free-bread 6, ghee 2 tbsp or vegetable-oil]
   timer: 12
   skill: [toast]

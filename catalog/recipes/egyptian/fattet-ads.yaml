@@ -12,7 +12,7 @@ steps:
   timer: 25
   skill: [simmer, skim]
   cue: يذوب العدس ويلين الجزر.
-- do: نحمّص الخبز مقطعًا في الفرن على 190 درجة 10 دقائق.
+- do: نحمّص الخبز مقطعًا في فرن مسخّن مسبقًا على 190 درجة 10 دقائق.
   add: [baladi-bread 3 or gluten-free-bread 6]
   timer: 10
   skill: [toast]

@@ -25,7 +25,7 @@ steps:
   timer: 20
   skill: [absorb-rice]
   cue: ينضج الأرز ويجف.
-- do: نحمّص الخبز مقطعًا في الفرن على 190 درجة 10 دقائق.
+- do: نحمّص الخبز مقطعًا في فرن مسخّن مسبقًا على 190 درجة 10 دقائق.
   add: [baladi-bread 3 or gluten-free-bread 6]
   timer: 10
   cue: يقرمش.

@@ -14,14 +14,14 @@ steps:
   add: [vegetable-oil 3 tbsp]
   wait: 60
 - do: نذيب السمن والزبدة، وندهن سطحًا واسعًا، ونمط عليه كرة من أطرافها حتى تشف.
-  add: [ghee 150 g, butter 80 g]
+  add: [ghee 150 g or vegetable-oil 130 ml, butter 80 g or vegan-butter]
   skill: [stretch-dough]
 - do: ندهنها ونطويها مربعًا مع الدهن بين الطيات، ثم نمط التالية ونغلّف بها الأولى، وهكذا إلى آخرها.
   skill: [laminate]
 - do: نريح الفطيرة في الصينية 20 دقيقة، ثم نبسطها بالكفين وندهنها بالقشطة.
   add: [qishta 2 tbsp optional]
   wait: 20
-- do: نخبزها على 250 درجة 22 دقيقة، ونقدّمها مع العسل الأسود.
+- do: نخبزها في فرن مسخّن مسبقًا على 250 درجة 22 دقيقة، ونقدّمها مع العسل الأسود.
   add: [molasses 6 tbsp optional]
   timer: 22
   skill: [bake]

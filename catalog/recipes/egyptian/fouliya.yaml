@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 25, wait: 30}
 equipment: [فرن, ميزان حرارة للسكر]
 picture: sweet-bites golden disc
 steps:
-- do: نحمّص الفول السوداني على 170 درجة 12 دقيقة، ثم نفركه من قشره ونفلقه.
+- do: نحمّص الفول السوداني في فرن مسخّن مسبقًا على 170 درجة 12 دقيقة، ثم نفركه من قشره ونفلقه.
   add: [peanut 400 g]
   timer: 12
   skill: [toast]

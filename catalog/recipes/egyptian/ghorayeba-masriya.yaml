@@ -8,7 +8,7 @@ equipment: [فرن, خفاقة]
 picture: biscuits cream dome
 steps:
 - do: نخفق السمن المتماسك مع السكر البودرة حتى يبيضّ ويخف.
-  add: [ghee 200 g, powdered-sugar 85 g]
+  add: [ghee 200 g or vegan-butter 220 g, powdered-sugar 85 g]
   skill: [cream-butter]
 - do: نضيف الدقيق بالتدريج حتى يتجمع عجين ناعم، ونبرّده 30 دقيقة.
   add: [flour 320 g]
@@ -16,7 +16,7 @@ steps:
 - do: نكوّره صغيرًا، ونضغط في وسط كل كرة حبة من الفستق.
   add: [pistachio 25 g optional]
   skill: [shape-balls]
-- do: نخبزها على 160 درجة 13 دقيقة.
+- do: نخبزها في فرن مسخّن مسبقًا على 160 درجة 13 دقيقة.
   timer: 13
   skill: [bake]
   cue: يجف وجهها وتبقى بيضاء.

@@ -17,7 +17,7 @@ steps:
   skill: [filo]
 - do: نقطّعه مربعات، ونخفق البيض بالحليب والملح ونصبه عليه.
   add: [egg 1 optional, milk 1 cup or meat-stock, salt 0.25 tsp]
-- do: نخبزه على 185 درجة 35 دقيقة.
+- do: نخبزه في فرن مسخّن مسبقًا على 185 درجة 35 دقيقة.
   timer: 35
   skill: [bake]
   cue: ينتفخ ويصير ذهبيًا.

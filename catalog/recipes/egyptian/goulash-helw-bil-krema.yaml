@@ -7,15 +7,15 @@ minutes: {prep: 30, cook: 32}
 equipment: [فرن]
 picture: layered-pastry golden triangle
 steps:
-- do: نذيب النشا والسكر والفانيليا في الحليب، ونقلّبه على النار 7 دقائق ثم نبرّده.
-  add: [cornstarch 45 g, sugar 3 tbsp, vanilla 1 tsp, milk 500 ml]
+- do: نذيب النشا والسكر والفانيليا في الحليب البارد، ونقلّبه على النار 7 دقائق ثم نبرّده.
+  add: [cornstarch 45 g, sugar 3 tbsp, vanilla 1 tsp, milk 500 ml or coconut-milk]
   timer: 7
   skill: [thicken]
   cue: يغلي ويثقل.
 - do: نقطّع الجلاش شرائط وندهنها بالسمن، ونضع الحشو على طرف كل شريطين ونطويهما مثلثًا.
-  add: [filo 350 g, ghee 120 g]
+  add: [filo 350 g, ghee 120 g or vegetable-oil 100 ml]
   skill: [filo]
-- do: نخبزها على 185 درجة 25 دقيقة.
+- do: نخبزها في فرن مسخّن مسبقًا على 185 درجة 25 دقيقة.
   timer: 25
   skill: [bake]
   cue: تصير ذهبية هشة.

@@ -8,11 +8,11 @@ picture: roast golden
 steps:
 - do: ننقّي الفريك ونغسله، وننقعه 30 دقيقة ثم نصفيه.
   group: للحشو
-  add: [freekeh 1.5 cup or short-grain-rice]
+  add: [freekeh 1 cup or short-grain-rice]
   wait: 30
   skill: [soak]
 - do: نشوّح البصل والكبدة في السمن، ونضيف الفريك والماء والملح والبهارات، ونطبخه 12 دقيقة.
-  add: [onion 2 (مفرومة), chicken-liver 100 g (مفرومة), ghee 2 tbsp or vegetable-oil, water 1 cup, salt 1 tsp, black-pepper 1 tsp, cinnamon 0.5 tsp]
+  add: [onion 1 (مفرومة), chicken-liver 100 g (مفرومة), ghee 2 tbsp or vegetable-oil, water 1 cup, salt 0.75 tsp, black-pepper 1 tsp, cinnamon 0.5 tsp]
   timer: 12
   skill: [saute]
   cue: يجف الماء والحبة في نصف نضجها.

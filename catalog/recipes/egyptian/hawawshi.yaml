@@ -14,7 +14,7 @@ steps:
   add: [minced-beef 500 g (بدهنه), salt 1.25 tsp, meat-spice 2 tsp, paprika 1 tsp, black-pepper 0.5 tsp]
 - do: نفتح الخبز من جانب، ونفرد فيه اللحم طبقة رقيقة حتى الأطراف، وندهن وجهيه بالسمن.
   add: [baladi-bread 4 or pita, ghee 2 tbsp or vegetable-oil]
-- do: نخبزه على شبكة فوق صينية على 210 درجات 25 دقيقة، ونقلبه في منتصفها.
+- do: نخبزه على شبكة فوق صينية في فرن مسخّن مسبقًا على 210 درجات 25 دقيقة، ونقلبه في منتصفها.
   timer: 25
   skill: [bake]
   cue: يقرمش الخبز ولا أثر للون الوردي في اللحم.

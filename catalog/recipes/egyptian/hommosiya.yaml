@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 20, wait: 25}
 equipment: [فرن, ميزان حرارة للسكر]
 picture: sweet-bites yellow disc
 steps:
-- do: ننخل الحمص من فتاته، وندفئه في الفرن على 120 درجة 8 دقائق.
+- do: ننخل الحمص من فتاته، وندفئه في فرن مسخّن مسبقًا على 120 درجة 8 دقائق.
   add: [roasted-chickpea 300 g (أصفر غير مملح)]
   timer: 8
   cue: يسخن دون أن يتلون.

@@ -13,8 +13,8 @@ steps:
 - do: ننخل فوقه الدقيق والبيكنج باودر والملح، ونقلّب حتى يختفي الدقيق.
   add: [flour 320 g, baking-powder 1 tbsp, salt pinch]
   skill: [mix-batter]
-- do: نصبه في قالب مدهون بالزيت، ونخبزه على 175 درجة 42 دقيقة.
-  add: [vegetable-oil 2 tsp]
+- do: نصبه في قالب مدهون بالزيت ومرشوش بالدقيق، ونخبزه في فرن مسخّن مسبقًا على 175 درجة 42 دقيقة.
+  add: [vegetable-oil 2 tsp, flour 1 tbsp]
   timer: 42
   skill: [bake]
   cue: يخرج العود من وسطه نظيفًا.

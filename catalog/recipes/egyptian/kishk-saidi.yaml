@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 35, wait: 120}
 equipment: [خلاط]
 picture: porridge cream
 steps:
-- do: نشطف الكشك، وننقعها في الماء الدافئ ساعتين.
+- do: نشطف الكشك، وننقعه في الماء الدافئ ساعتين.
   add: [kishk 200 g (صعيدي), water 2 cup]
   wait: 120
   skill: [soak]

@@ -13,12 +13,12 @@ steps:
   skill: [syrup]
   cue: يغلف الملعقة.
 - do: نقطّع الكنافة ونفركها بالسمن المذاب حتى تلمع كل خيوطها.
-  add: [kunafa 500 g, ghee 200 g]
+  add: [kunafa 500 g, ghee 200 g or coconut-oil]
   skill: [rub-in]
 - do: نكبس نصفها في الصينية، وننثر الجوز والزبيب والقرفة بعيدًا عن الحواف، ثم نكبس الباقي فوقها.
-  add: [walnut 150 g or peanut (مجروش), raisin 50 g, cinnamon 1 tsp]
+  add: [walnut 150 g or peanut or sunflower-seed (مجروش), raisin 50 g, cinnamon 1 tsp]
   skill: [layer]
-- do: نخبزها على 190 درجة 40 دقيقة.
+- do: نخبزها في فرن مسخّن مسبقًا على 190 درجة 40 دقيقة.
   timer: 40
   skill: [bake]
   cue: تصير ذهبية غامقة من الجوانب والوجه.

@@ -11,7 +11,7 @@ steps:
   timer: 10
   skill: [blanch]
   cue: تطفو الرغوة.
-- do: نسلقه في الماء مع البصل والهيل وورق الغار والملح على نار هادئة 160 دقيقة.
+- do: نسلقه في الماء مع البصل والهيل وورق الغار والملح مغطى على نار هادئة 160 دقيقة.
   add: [water 3 l, onion 2, cardamom 6, bay-leaf 3, salt 1 tbsp]
   timer: 160
   skill: [simmer]

@@ -9,7 +9,7 @@ steps:
 - do: نكسّر البسكويت قطعًا ونخلطه بالفول السوداني.
   add: [tea-biscuit 300 g or gluten-free-biscuit, peanut 60 g optional]
 - do: نقلّب الزبدة والحليب والسكر والكاكاو على نار هادئة 5 دقائق.
-  add: [butter 100 g, milk 170 ml, sugar 110 g, cocoa 45 g]
+  add: [butter 100 g or vegan-butter, milk 170 ml or coconut-milk, sugar 110 g, cocoa 45 g]
   timer: 5
   skill: [melt]
   cue: تصير صلصة لامعة.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 12}
 equipment: [فرن]
 picture: porridge golden
 steps:
-- do: نسخّن الفطير في الفرن على 180 درجة 8 دقائق.
+- do: نسخّن الفطير في فرن مسخّن مسبقًا على 180 درجة 8 دقائق.
   add: [feteer 400 g]
   timer: 8
   cue: يلين قلبه وتقرمش أطرافه.

@@ -16,7 +16,7 @@ steps:
   add: [short-grain-rice 1.5 cup, passata 1 cup, parsley 0.5, dill 0.5, vegetable-oil 3 tbsp, salt 1.5 tsp, cumin 1 tsp]
 - do: نلف كل طبقة على قليل من الخلطة، ونرصّها في الطاجن وفتحتها إلى أسفل.
   skill: [stuff]
-- do: نصب المرق الساخن والسمن، ونغطيه ونخبزه على 190 درجة 45 دقيقة.
+- do: نصب المرق الساخن والسمن، ونغطيه ونخبزه في فرن مسخّن مسبقًا على 190 درجة 45 دقيقة.
   add: [meat-stock 2 cup or water, ghee 1 tbsp or vegetable-oil]
   timer: 45
   skill: [bake]

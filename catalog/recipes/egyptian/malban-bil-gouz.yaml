@@ -21,7 +21,7 @@ steps:
   timer: 40
   cue: يصير شفافًا مطاطًا ويترك قاع القدر.
 - do: نضيف المستكة وماء الورد والجوز، ونصبه في قالب مدهون بالزيت، ونتركه 12 ساعة.
-  add: [mastic 3 (مدقوقة), rose-water 1 tbsp, walnut 120 g, vegetable-oil 2 tsp]
+  add: [mastic 3 (مدقوقة), rose-water 1 tbsp, walnut 120 g optional, vegetable-oil 2 tsp]
   wait: 720
 - do: نقطّعه ونقلّبه في النشا والسكر البودرة.
   add: [cornstarch 40 g, powdered-sugar 40 g]

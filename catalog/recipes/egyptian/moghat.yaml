@@ -7,7 +7,7 @@ minutes: {prep: 5, cook: 12}
 picture: hot-drink golden
 steps:
 - do: نقلّب السمسم في السمن على نار هادئة دقيقتين.
-  add: [sesame 2 tbsp optional, ghee 2 tbsp]
+  add: [sesame 2 tbsp optional, ghee 2 tbsp or coconut-oil]
   timer: 2
   skill: [toast]
   cue: يبدأ يصفرّ.

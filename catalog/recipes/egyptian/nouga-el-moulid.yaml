@@ -19,6 +19,6 @@ steps:
   skill: [cooked-meringue]
   cue: يثقل الخليط ويفقد بعض لمعانه.
 - do: نقلّب فيه الفانيليا والفول السوداني، ونكبسه في قالب مبطن بورق الزبدة ومرشوش بالنشا.
-  add: [vanilla 1 tsp, peanut 200 g or almond (محمص), baking-paper 2, cornstarch 3 tbsp]
+  add: [vanilla 1 tsp, peanut 200 g or almond or sunflower-seed (محمص), baking-paper 2, cornstarch 3 tbsp]
 - do: نتركه 6 ساعات في مكان جاف ثم نقطّعه أصابع.
   wait: 360

@@ -7,7 +7,7 @@ minutes: {prep: 12, cook: 40}
 equipment: [فرن, طاجن]
 picture: pudding golden
 steps:
-- do: نخبز البف باستري على 200 درجة 18 دقيقة.
+- do: نخبز البف باستري في فرن مسخّن مسبقًا على 200 درجة 18 دقيقة.
   add: [puff-pastry 350 g]
   timer: 18
   skill: [bake]

@@ -20,7 +20,7 @@ steps:
   add: [white-cheese 250 g]
   wait: 60
   skill: [proof]
-- do: ندهنه بالبيض ونخبزه على 200 درجة 20 دقيقة.
+- do: ندهنه بالبيض ونخبزه في فرن مسخّن مسبقًا على 200 درجة 20 دقيقة.
   add: [egg 1 or milk 3 tbsp]
   timer: 20
   skill: [bake]

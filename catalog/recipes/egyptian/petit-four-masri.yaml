@@ -8,11 +8,11 @@ equipment: [فرن, خفاقة, كيس حلواني]
 picture: biscuits cream spiral
 steps:
 - do: نخفق الزبدة اللينة والسكر البودرة حتى تبيضّ، ثم نضيف البيض والفانيليا.
-  add: [butter 250 g, powdered-sugar 125 g, egg 1, vanilla 1 tsp]
+  add: [butter 250 g or vegan-butter, powdered-sugar 125 g, egg 1, vanilla 1 tsp]
   skill: [cream-butter]
 - do: نقلّب فيها الدقيق برفق، ونخلط نصف العجين بالكاكاو.
   add: [flour 360 g, cocoa 1.5 tbsp]
-- do: نشكّله بالكيس وردات صغيرة، ونخبزه على 175 درجة 14 دقيقة.
+- do: نشكّله بالكيس وردات صغيرة، ونخبزه في فرن مسخّن مسبقًا على 175 درجة 14 دقيقة.
   timer: 14
   skill: [shape-dough, bake]
   cue: يصفرّ أسفله فقط.

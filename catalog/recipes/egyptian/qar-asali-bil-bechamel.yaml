@@ -7,8 +7,8 @@ minutes: {prep: 20, cook: 65}
 equipment: [فرن, صينية]
 picture: tray-sweet orange square
 steps:
-- do: نطبخ القرع مع السكر مغطى على نار هادئة 30 دقيقة.
-  add: [pumpkin 1.2 kg (مقشر ومقطع), sugar 180 g]
+- do: نطبخ القرع مع السكر والماء مغطى على نار هادئة 30 دقيقة.
+  add: [pumpkin 1.2 kg (مقشر ومقطع), sugar 180 g, water 0.25 cup]
   timer: 30
   skill: [simmer]
   cue: يلين في مائه.
@@ -20,7 +20,7 @@ steps:
   timer: 8
   skill: [roux]
   cue: يصير ثخينًا ناعمًا.
-- do: نغطي به القرع ونخبزه على 200 درجة 25 دقيقة.
+- do: نغطي به القرع ونخبزه في فرن مسخّن مسبقًا على 200 درجة 25 دقيقة.
   timer: 25
   skill: [bake]
   cue: يتبقع الوجه بالبني.

@@ -14,7 +14,7 @@ steps:
   cue: يغلف الملعقة.
 - do: نخلط الفول السوداني والزبيب وجوز الهند والسكر والقرفة.
   group: للقطايف
-  add: [peanut 120 g or hazelnut (محمص مجروش), raisin 40 g, desiccated-coconut 3 tbsp, sugar 2 tbsp, cinnamon 0.5 tsp]
+  add: [peanut 120 g or hazelnut or sunflower-seed (محمص مجروش), raisin 40 g, desiccated-coconut 3 tbsp, sugar 2 tbsp, cinnamon 0.5 tsp]
 - do: نضع الحشو على الوجه المثقب للقطايف، ونطويها ونضغط حوافها جيدًا.
   add: [qatayef 500 g]
   skill: [seal-pastry]

@@ -11,12 +11,12 @@ steps:
   timer: 5
   cue: يذوب السكر.
 - do: نقلّب الدقيق في السمن على نار متوسطة 9 دقائق.
-  add: [flour 150 g, ghee 100 g]
+  add: [flour 150 g, ghee 100 g or coconut-oil]
   timer: 9
   skill: [roux]
   cue: يصير بلون البسكويت.
 - do: نصب السائل بالتدريج وبحذر، ونقلّب بقوة 5 دقائق.
   timer: 5
   cue: يتجمع ويترك جوانب القدر.
-- do: نشكّله قطعًا بيضاوية وننثر جوز الهند.
+- do: حين يفتر نشكّله بالملعقة قطعًا بيضاوية وننثر جوز الهند.
   add: [desiccated-coconut 2 tbsp optional]

@@ -7,7 +7,7 @@ minutes: {prep: 5, cook: 9}
 picture: hot-drink white
 steps:
 - do: نذيب النشا والسكر في الحليب البارد.
-  add: [cornstarch 3 tbsp, sugar 4 tbsp, milk 4 cup or oat-milk]
+  add: [cornstarch 5 tbsp, sugar 4 tbsp, milk 4 cup or oat-milk or rice-milk]
   skill: [whisk]
 - do: نقلّبه على نار متوسطة 9 دقائق، ثم نضيف الفانيليا.
   add: [vanilla 0.5 tsp]

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 10}
 equipment: [فرن]
 picture: salad brown
 steps:
-- do: نسخّن الرنجة في الفرن على 200 درجة 10 دقائق.
+- do: نسخّن الرنجة في فرن مسخّن مسبقًا على 200 درجة 10 دقائق.
   add: [herring 500 g (مدخنة)]
   timer: 10
   cue: ينتفخ جلدها وتسخن حتى وسطها.

@@ -14,7 +14,7 @@ steps:
   add: [garlic 8 (مهروس), cumin 1 tbsp, lemon-juice 4 tbsp, salt 1.5 tsp]
 - do: نخلط البصل والطماطم والفلفل الرومي والفلفل الحار والكرفس بالزيت والملح، ونفردها عليه في الصينية.
   add: [onion 1 (شرائح رفيعة), tomato 2 (مفرومة), green-bell-pepper 1 (مفروم), green-chili 2, celery 2 (مفروم), olive-oil 4 tbsp, salt 0.5 tsp]
-- do: نخبزه على 220 درجة 30 دقيقة.
+- do: نخبزه في فرن مسخّن مسبقًا على 220 درجة 30 دقيقة.
   timer: 30
   skill: [bake]
   cue: يبيضّ السمك ويتفتت وتتحمر الخضار.

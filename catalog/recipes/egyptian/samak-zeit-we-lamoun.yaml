@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 45}
 equipment: [فرن, صينية]
 picture: whole-fish yellow
 steps:
-- do: نقلّب البطاطس والبصل بزيت الزيتون والملح، ونخبزهما على 210 درجات 18 دقيقة.
+- do: نقلّب البطاطس والبصل بزيت الزيتون والملح، ونخبزهما في فرن مسخّن مسبقًا على 210 درجات 18 دقيقة.
   add: [potato 3 (حلقات رقيقة), onion 1 (حلقات), olive-oil 2 tbsp, salt 0.5 tsp]
   timer: 18
   skill: [bake]

@@ -16,7 +16,7 @@ steps:
   group: للسمان
   add: [quail 8, lemon-juice 2 tbsp, salt 1.25 tsp, black-pepper 1 tsp, toothpick 8]
   skill: [stuff-whole]
-- do: نرصّه في الصينية مع المرق ونغطيه بورق الألمنيوم، ونخبزه على 190 درجة 35 دقيقة.
+- do: نرصّه في الصينية مع المرق ونغطيه بورق الألمنيوم، ونخبزه في فرن مسخّن مسبقًا على 190 درجة 35 دقيقة.
   add: [chicken-stock 1.5 cup, foil 1]
   timer: 35
   skill: [roast]

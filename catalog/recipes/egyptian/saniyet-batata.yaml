@@ -15,7 +15,7 @@ steps:
 - do: نهرسها مع السمن والحليب والسكر والفانيليا، ونضيف الزبيب.
   add: [ghee 2 tbsp or coconut-oil, milk 1 cup or coconut-milk, sugar 4 tbsp, vanilla 1 tsp, raisin 3 tbsp optional]
   skill: [mash]
-- do: نفردها في الطاجن ونغطيها بالقشطة، ونخبزها على 200 درجة 25 دقيقة.
+- do: نفردها في الطاجن ونغطيها بالقشطة، ونخبزها في فرن مسخّن مسبقًا على 200 درجة 25 دقيقة.
   add: [qishta 170 g or coconut-cream]
   timer: 25
   skill: [bake]

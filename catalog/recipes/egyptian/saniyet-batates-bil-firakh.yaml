@@ -12,7 +12,7 @@ steps:
   skill: [chop]
 - do: نضيف الدجاج وندعك الجميع بالزيت والملح والبهارات.
   add: [chicken-pieces 1.2 kg, vegetable-oil 3 tbsp, salt 2.5 tsp, mixed-spice 2 tsp, black-pepper 0.5 tsp]
-- do: نصب الطماطم والماء، ونغطيها بورق الألمنيوم ونخبزها على 200 درجة 60 دقيقة.
+- do: نصب الطماطم والماء، ونغطيها بورق الألمنيوم ونخبزها في فرن مسخّن مسبقًا على 200 درجة 60 دقيقة.
   add: [tomato 5 (معصورة), water 1 cup, foil 1]
   timer: 60
   skill: [bake]

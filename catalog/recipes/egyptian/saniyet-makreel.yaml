@@ -15,7 +15,7 @@ steps:
   add: [onion 2 (حلقات), green-bell-pepper 2 (حلقات)]
 - do: نخلط الطماطم بالزيت وعصير الليمون والشطة والملح ونصبها عليه.
   add: [tomato 4 (مبشورة), vegetable-oil 2 tbsp, lemon-juice 2 tbsp, chili-powder 0.5 tsp, salt 0.5 tsp]
-- do: نخبزه على 210 درجات 35 دقيقة.
+- do: نخبزه في فرن مسخّن مسبقًا على 210 درجات 35 دقيقة.
   timer: 35
   skill: [bake]
   cue: يفارق شوكه وتثخن الصلصة.

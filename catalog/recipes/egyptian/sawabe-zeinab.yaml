@@ -17,7 +17,8 @@ steps:
   add: [flour 250 g, fine-semolina 160 g, salt pinch, ghee 80 g or vegetable-oil, yeast 1 tsp, sugar 1 tbsp, water 170 ml]
   wait: 45
   skill: [rub-in, proof]
-- do: نضغط قطعًا صغيرة على ظهر مبشرة مدهونة وندحرجها لتلتف على نفسها.
+- do: نضغط قطعًا صغيرة على ظهر مبشرة مدهونة بالزيت وندحرجها لتلتف على نفسها.
+  add: [vegetable-oil 1 tsp]
   skill: [shape-dough]
 - do: نقليها في زيت غزير على 165 درجة 6 دقائق لكل دفعة، ثم نغمسها في القطر.
   add: [vegetable-oil]

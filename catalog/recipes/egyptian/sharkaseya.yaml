@@ -12,7 +12,7 @@ steps:
   timer: 45
   skill: [simmer]
   cue: ينفصل عن العظم.
-- do: نقلّب الأرز في السمن، ونضيف من المرق ما يعلوه قليلًا، ونغطيه على نار هادئة 20 دقيقة.
+- do: نقلّب الأرز في السمن، ونضيف من المرق ما يعلوه بسنتيمتر، ونغطيه على نار هادئة 20 دقيقة.
   add: [short-grain-rice 2 cup, ghee 1 tbsp or vegetable-oil]
   timer: 20
   skill: [absorb-rice]

@@ -6,8 +6,8 @@ serves: 5
 minutes: {prep: 20, cook: 35}
 picture: soup white
 steps:
-- do: نشوّح البصل والجزر والكرفس في الزبدة، ثم نقلّب معها الدقيق، في 7 دقائق.
-  add: [onion 1 (مفرومة), carrot 1 (مبشورة), celery 1 (مفروم), butter 40 g, flour 3 tbsp or rice-flour]
+- do: نشوّح البصل والجزر والكرفس في الزبدة 7 دقائق، ونقلّب معها الدقيق في آخرها.
+  add: [onion 1 (مفرومة), carrot 1 (مبشورة), celery 1 (مفروم), butter 40 g or olive-oil 3 tbsp, flour 3 tbsp or rice-flour]
   timer: 7
   skill: [roux]
   cue: تلين الخضار دون أن تتلون.
@@ -17,7 +17,7 @@ steps:
   skill: [simmer]
   cue: يحمرّ الصدف ويلين الحبار.
 - do: نضيف السمك والجمبري والكريمة، ونتركها على نار هادئة 6 دقائق.
-  add: [white-fish-fillet 250 g (مكعبات), shrimp 250 g (مقشر), cooking-cream 200 ml]
+  add: [white-fish-fillet 250 g (مكعبات), shrimp 250 g (مقشر), cooking-cream 200 ml or coconut-cream]
   timer: 6
   cue: يبيضّ السمك ويتقوس الجمبري.
 - do: ننثر الشبت ونقدّمها مع الليمون.

@@ -18,7 +18,7 @@ steps:
   cue: يذبل البصل.
 - do: ننقله إلى الطاجن مع الطماطم والفلفل الحار والخل والماء والملح والبهارات.
   add: [tomato 2 (مفرومة), green-chili 2, vinegar 1 tbsp, water 2 cup, salt 2 tsp, cumin 1 tsp, coriander 2 tsp, black-pepper 1 tsp]
-- do: نغطيه ونخبزه على 170 درجة 170 دقيقة، ونزيده ماءً إن جف.
+- do: نغطيه ونخبزه في فرن مسخّن مسبقًا على 170 درجة 170 دقيقة، ونزيده ماءً إن جف.
   timer: 170
   skill: [braise]
   cue: يتفتت اللحم بالشوكة.

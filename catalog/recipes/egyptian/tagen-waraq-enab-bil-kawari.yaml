@@ -12,7 +12,7 @@ steps:
   timer: 10
   skill: [blanch]
   cue: تطفو الرغوة.
-- do: نسلقها في الماء مع البصل والهيل والملح على نار هادئة 200 دقيقة.
+- do: نسلقها في الماء مع البصل والهيل والملح مغطاة على نار هادئة 200 دقيقة.
   add: [water 3 l, onion 1, cardamom 5, salt 2 tsp]
   timer: 200
   skill: [simmer]
@@ -22,7 +22,7 @@ steps:
 - do: نخلط الأرز بالبصل والطماطم والبقدونس والنعناع والزيت والملح والفلفل الأسود، ونلف عليه ورق العنب.
   add: [short-grain-rice 2 cup, onion 2 (مبشورة), passata 1.25 cup, parsley 1, dried-mint 2 tsp, vegetable-oil 3 tbsp, salt 1.5 tsp, black-pepper 1 tsp, vine-leaf 400 g (مسلوق قليلًا)]
   skill: [roll-leaves]
-- do: نرصّه في الطاجن مع الكوارع والثوم، ونصب عصير الليمون ومن المرق ما يبلغ وجهه، ونخبزه مغطى على 190 درجة 65 دقيقة.
+- do: نرصّه في الطاجن مع الكوارع والثوم، ونصب عصير الليمون ومن المرق ما يبلغ وجهه، ونخبزه مغطى في فرن مسخّن مسبقًا على 190 درجة 65 دقيقة.
   add: [garlic 8, lemon-juice 4 tbsp]
   timer: 65
   skill: [bake]

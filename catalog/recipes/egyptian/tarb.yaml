@@ -4,7 +4,7 @@ about: كفتة تُلف في منديل الضأن، فيذوب عليها فو
 course: main
 serves: 5
 minutes: {prep: 35, cook: 20, wait: 30}
-equipment: [شواية]
+equipment: [شواية, أسياخ]
 picture: grill brown finger
 steps:
 - do: ندعك اللحم بالبصل والبقدونس والملح والبهارات، ونبرّده 30 دقيقة.

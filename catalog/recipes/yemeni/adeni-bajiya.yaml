@@ -5,7 +5,7 @@ course: side
 serves: 6
 minutes: {prep: 25, cook: 20, wait: 480}
 equipment: [مفرمة]
-picture: fritters brown ball
+picture: fritters brown disc
 steps:
 - do: ننقع اللوبيا 8 ساعات ونصفيها جيدًا.
   add: [black-eyed-pea 350 g]
@@ -14,7 +14,7 @@ steps:
 - do: نفرمها مع البصل والثوم والكزبرة الخضراء والفلفل الحار والكمون والملح فرمًا ناعمًا.
   add: [onion 1, garlic 4, cilantro 0.5, green-chili 2, cumin 2 tsp, salt 1.5 tsp]
   skill: [blend]
-- do: نشكلها أقراصًا صغيرة رقيقة، ونقليها في زيت على 170 درجة 6 دقائق لكل دفعة.
+- do: نشكلها أقراصًا صغيرة رقيقة، ونقليها في زيت غزير على 170 درجة 6 دقائق لكل دفعة.
   add: [vegetable-oil]
   timer: 6
   skill: [deep-fry]

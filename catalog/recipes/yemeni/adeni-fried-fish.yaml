@@ -8,7 +8,7 @@ picture: whole-fish red
 steps:
 - do: نخلط الفلفل الأحمر والثوم والكمون والملح بالخل.
   add: [kashmiri-chili 2 tbsp, garlic 5 (مهروس), cumin 2 tsp, salt 1.5 tsp, vinegar 3 tbsp]
-- do: نشرّح السمك ونطليه بالخليط، ونتركه في الثلاجة 30 دقيقة.
+- do: نشرّط السمك ونطليه بالخليط، ونتركه في الثلاجة 30 دقيقة.
   add: [mackerel 1 kg (منظف)]
   wait: 30
   skill: [marinate]

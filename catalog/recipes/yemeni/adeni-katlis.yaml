@@ -7,7 +7,7 @@ minutes: {prep: 40, cook: 45}
 picture: cutlet golden oval
 steps:
 - do: نسلق البطاطس في ماء يغمرها 20 دقيقة، ونصفيها ونهرسها بالملح.
-  add: [potato 800 g (مقشرة), water, salt 1 tsp]
+  add: [potato 800 g (مقشرة ومقطعة), water, salt 1 tsp]
   timer: 20
   skill: [boil, mash]
   cue: تنهرس بسهولة.
@@ -16,10 +16,10 @@ steps:
   timer: 12
   skill: [brown]
   cue: يجف ولا أثر للون الوردي.
-- do: نحشو قطع البطاطس باللحم ونشكلها بيضاوية، ونغمسها في البيض ثم البقسماط.
+- do: حين تبرد البطاطس نبسط قطعة منها في الكف، ونحشوها باللحم ونغلقها بيضاوية، ثم نغمسها في البيض المخفوق ثم البقسماط.
   add: [egg 2, breadcrumb 120 g or gluten-free-breadcrumb]
   skill: [stuff, bread-coat]
-- do: نقليها في زيت على 180 درجة 4 دقائق لكل دفعة.
+- do: نقليها في زيت غزير على 180 درجة 4 دقائق لكل دفعة.
   add: [vegetable-oil]
   timer: 4
   skill: [deep-fry]

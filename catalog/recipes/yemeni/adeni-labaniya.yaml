@@ -15,7 +15,7 @@ steps:
   add: [ghee 2 tbsp, ground-cardamom 1 tsp, milk-powder 300 g]
   timer: 4
   cue: تصير عجينة ملساء.
-- do: نفردها في صينية مدهونة وننثر الفستق الحلبي، ونتركها ساعتين ثم نقطعها.
-  add: [pistachio 30 g optional]
+- do: نفردها في صينية مدهونة بالسمن وننثر الفستق الحلبي، ونتركها ساعتين ثم نقطعها.
+  add: [ghee 1 tsp, pistachio 30 g optional]
   wait: 120
   skill: [set]

@@ -10,7 +10,7 @@ steps:
   add: [cracked-wheat 200 g]
   wait: 120
   skill: [soak]
-- do: نطهوه مع اللحم والماء والقرفة والفلفل الأسود على نار هادئة 90 دقيقة، ونرفع الرغوة.
+- do: نطهوه مع اللحم والماء والقرفة والفلفل الأسود مغطى جزئيًا على نار هادئة 90 دقيقة، ونرفع الرغوة ونحركه أحيانًا كي لا يلتصق.
   add: [lamb 400 g (مكعبات), water 2.25 l, cinnamon-stick 1, black-peppercorn 1 tsp]
   timer: 90
   skill: [simmer, skim]

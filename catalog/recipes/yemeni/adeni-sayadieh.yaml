@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 25, cook: 55}
 picture: rice-platter brown
 steps:
-- do: ندهن السمك بنصف الثوم والكمون والفلفل الأحمر والملح، ونقليه في الزيت 3 دقائق لكل وجه ثم نرفعه.
+- do: نخلط الثوم والكمون والفلفل الأحمر والملح، ونرفع نصف التتبيلة جانبًا. ندهن السمك بالنصف الآخر، ونقليه في الزيت 3 دقائق لكل وجه ثم نرفعه.
   add: [kingfish 700 g or fresh-tuna, garlic 6 (مهروس), cumin 1 tbsp, kashmiri-chili 1 tbsp, salt 1 tbsp, vegetable-oil 6 tbsp]
   timer: 3
   skill: [pan-fry]
@@ -16,7 +16,7 @@ steps:
   timer: 18
   skill: [caramelise-onions]
   cue: يصير بنيًا غامقًا.
-- do: نضيف باقي التتبيلة والطماطم والبطاطس والهيل والماء ونغلي 10 دقائق.
+- do: نضيف باقي التتبيلة والطماطم والبطاطس والهيل والماء، ونغطي ونغلي 10 دقائق.
   add: [tomato 2 (مفرومة), potato 2 (أرباع), cardamom 4, water 900 ml]
   timer: 10
   skill: [simmer]

@@ -17,7 +17,7 @@ steps:
   add: [egg-yolk 1, nigella 1 tbsp]
   wait: 20
   skill: [shape-dough]
-- do: نخبزها على 190 درجة 22 دقيقة.
+- do: نخبزها في فرن مسخّن مسبقًا على 190 درجة 22 دقيقة.
   timer: 22
   skill: [bake]
   cue: تصير ذهبية.

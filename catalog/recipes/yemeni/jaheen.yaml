@@ -8,7 +8,7 @@ equipment: [صاج]
 picture: flatbread brown disc
 steps:
 - do: نصب الماء المغلي على دقيق الذرة الرفيعة والملح ونقلب، ثم نغطيه 20 دقيقة.
-  add: [water 320 ml, sorghum-flour 400 g, salt 1 tsp]
+  add: [water 400 ml, sorghum-flour 400 g, salt 1 tsp]
   wait: 20
 - do: ندعك العجينة حتى تتماسك، ونربّتها أقراصًا بسمك نصف سنتيمتر بيد مبللة.
   skill: [shape-dough]

@@ -11,11 +11,11 @@ steps:
   add: [flour 450 g, sugar 3 tbsp, yeast 2 tsp, salt 0.5 tsp, milk 270 ml, butter 70 g]
   wait: 60
   skill: [knead, proof]
-- do: نحشو كرات بحجم الجوزة بالجبن، ونرصها في صينية مستديرة ونتركها 30 دقيقة.
-  add: [kiri 10]
+- do: نحشو كرات بحجم الجوزة بالجبن، ونرصها في صينية مستديرة مدهونة بالزيت ونتركها 30 دقيقة.
+  add: [kiri 10, vegetable-oil 2 tsp]
   wait: 30
   skill: [stuff]
-- do: ندهنها بالحليب وننثر حبة البركة والسمسم، ونخبزها على 180 درجة 25 دقيقة.
+- do: ندهنها بالحليب وننثر حبة البركة والسمسم، ونخبزها في فرن مسخّن مسبقًا على 180 درجة 25 دقيقة.
   add: [milk 2 tbsp, nigella 1 tsp, sesame 2 tsp optional]
   timer: 25
   skill: [bake]

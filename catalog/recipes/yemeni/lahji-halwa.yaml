@@ -14,7 +14,7 @@ steps:
   timer: 12
   skill: [sugar-stages]
   cue: يمتد خيطًا.
-- do: نصب النشا ببطء ونحرك على نار هادئة 20 دقيقة.
+- do: نقلّب النشا المذاب ونصبه على القطر ببطء، ونحرك على نار هادئة 20 دقيقة.
   timer: 20
   skill: [thicken]
   cue: يصير شفافًا.
@@ -22,6 +22,7 @@ steps:
   add: [sesame-oil 100 ml or vegetable-oil (غير محمص), ground-cardamom 1.5 tsp]
   timer: 30
   cue: تنفصل الحلوى عن القدر.
-- do: نفردها في صينية ونتركها 3 ساعات ثم نقطعها.
+- do: نفردها في صينية مدهونة بالزيت ونتركها 3 ساعات ثم نقطعها.
+  add: [vegetable-oil 1 tsp]
   wait: 180
   skill: [set]

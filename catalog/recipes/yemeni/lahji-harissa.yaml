@@ -21,6 +21,7 @@ steps:
   add: [vegetable-oil 4 tbsp, ground-cardamom 1 tsp]
   timer: 5
   cue: تترك جوانب القدر.
-- do: نكبسها في صينية مدهونة ونتركها ساعتين ثم نقطعها.
+- do: نكبسها في صينية مدهونة بالزيت ونتركها ساعتين ثم نقطعها.
+  add: [vegetable-oil 1 tsp]
   wait: 120
   skill: [set]

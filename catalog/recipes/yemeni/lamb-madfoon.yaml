@@ -12,7 +12,7 @@ steps:
   add: [bone-in-lamb 1.6 kg, onion 2 (شرائح), garlic 6, tomato-paste 2 tbsp, hawaij 2 tbsp, paprika 2 tsp, salt 1 tbsp, vegetable-oil 3 tbsp]
   wait: 180
   skill: [marinate]
-- do: نلفه مع البطاطس والفلفل الحار بورق الزبدة ثم بورق الألمنيوم لفًا محكمًا، ونطهوه في قدر مغطى في فرن على 170 درجة 3 ساعات.
+- do: نلفه مع البطاطس والفلفل الحار بورق الزبدة ثم بورق الألمنيوم لفًا محكمًا، ونطهوه في قدر مغطى في فرن مسخّن مسبقًا على 170 درجة 3 ساعات.
   add: [potato 3 (أنصاف), green-chili 2, baking-paper 2, foil 3]
   timer: 180
   skill: [sealed-roast]

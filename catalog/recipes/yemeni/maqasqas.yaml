@@ -14,7 +14,7 @@ steps:
   skill: [proof]
 - do: نبرمها حبالًا بسمك الإصبع ونقصها قطعًا مائلة.
   skill: [shape-dough]
-- do: نقليها في زيت على 165 درجة 5 دقائق لكل دفعة.
+- do: نقليها في زيت غزير على 165 درجة 5 دقائق لكل دفعة.
   add: [vegetable-oil]
   timer: 5
   skill: [deep-fry]

@@ -14,7 +14,7 @@ steps:
   add: [kashmiri-chili 2 tbsp or paprika, garlic 5 (مهروس), cumin 2 tsp, lemon-juice 3 tbsp, vegetable-oil 3 tbsp]
   wait: 30
   skill: [marinate]
-- do: نضعه وجلده إلى أسفل على صينية محمّاة، ونشويه في فرن على 250 درجة 15 دقيقة.
+- do: نضعه وجلده إلى أسفل على صينية محمّاة، ونشويه في فرن مسخّن مسبقًا على 250 درجة 15 دقيقة.
   timer: 15
   skill: [roast]
   cue: يبيض داخله ويتفتت بالشوكة.

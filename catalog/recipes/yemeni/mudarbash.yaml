@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 35}
 picture: fritters yellow ball
 steps:
 - do: نسلق البطاطس في ماء يغمرها 20 دقيقة ونصفيها.
-  add: [potato 600 g (مقشرة), water]
+  add: [potato 600 g (مقشرة ومقطعة), water]
   timer: 20
   skill: [boil]
   cue: تنهرس بالشوكة.
@@ -17,7 +17,7 @@ steps:
 - do: نخلط الدقيق والكركم والملح بالماء خليطًا ثخينًا.
   add: [flour 120 g or chickpea-flour, turmeric 0.5 tsp, salt 0.25 tsp, water 160 ml]
   skill: [mix-batter]
-- do: نغمس الكرات ونقليها في زيت على 180 درجة 4 دقائق.
+- do: نغمس الكرات ونقليها في زيت غزير على 180 درجة 4 دقائق.
   add: [vegetable-oil]
   timer: 4
   skill: [deep-fry]

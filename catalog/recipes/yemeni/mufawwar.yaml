@@ -12,7 +12,7 @@ steps:
   skill: [boil]
   cue: تهبط رغوته.
 - do: نضيف الحليب ونتركه يفور على نار هادئة 4 دقائق، ثم نصفيه.
-  add: [evaporated-milk 180 ml or oat-milk]
+  add: [evaporated-milk 180 ml or oat-milk or coconut-milk]
   timer: 4
   skill: [simmer]
   cue: يرتفع ويتجانس لونه.

@@ -16,7 +16,7 @@ steps:
   add: [garlic 6 (مهروس), mandi-spice 1.5 tbsp, salt 2 tsp, vegetable-oil 2 tbsp]
   wait: 60
   skill: [marinate]
-- do: نضعه على شبك فوق البصل والماء، ونسد الصينية بورق الألمنيوم، ونطهوه على 170 درجة 210 دقائق.
+- do: نضعه على شبك فوق البصل والماء، ونسد الصينية بورق الألمنيوم، ونطهوه في فرن مسخّن مسبقًا على 170 درجة 210 دقائق.
   add: [onion 2, water 3 cup, foil 3]
   timer: 210
   skill: [sealed-roast]

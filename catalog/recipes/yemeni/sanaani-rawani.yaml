@@ -20,7 +20,7 @@ steps:
 - do: نقلب فيه الدقيق والسميد والبيكنج باودر برفق، ونصبه في صينية مدهونة بالزيت.
   add: [flour 120 g, fine-semolina 60 g, baking-powder 1 tsp, vegetable-oil 1 tbsp]
   skill: [fold]
-- do: نخبزه على 175 درجة 30 دقيقة.
+- do: نخبزه في فرن مسخّن مسبقًا على 175 درجة 30 دقيقة.
   timer: 30
   skill: [bake]
   cue: يرتد سطحه عند لمسه.

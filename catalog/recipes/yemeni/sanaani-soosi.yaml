@@ -14,7 +14,7 @@ steps:
   add: [ghee 4 tbsp or vegetable-oil, saj-bread 200 g]
   wait: 10
   skill: [layer]
-- do: نوزع باقي السمن وحبة البركة، ونخبزه على 200 درجة 22 دقيقة.
+- do: نوزع باقي السمن وحبة البركة، ونخبزه في فرن مسخّن مسبقًا على 200 درجة 22 دقيقة.
   add: [nigella 1 tsp]
   timer: 22
   skill: [bake]

@@ -10,7 +10,7 @@ steps:
   add: [cracked-wheat 200 g]
   wait: 120
   skill: [soak]
-- do: نطهوه في الماء مع القرفة والملح على نار هادئة 55 دقيقة.
+- do: نطهوه في الماء مع القرفة والملح مغطى على نار هادئة 55 دقيقة، ونحركه أحيانًا.
   add: [water 1.25 l, cinnamon-stick 1, salt 0.5 tsp]
   timer: 55
   skill: [simmer]

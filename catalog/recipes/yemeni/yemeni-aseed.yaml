@@ -13,7 +13,7 @@ steps:
   timer: 10
   skill: [brown]
   cue: يتحمر البصل.
-- do: نضيف الثوم والحوائج ومعجون الطماطم والملح والماء، ونطهو على نار هادئة 90 دقيقة.
+- do: نضيف الثوم والحوائج ومعجون الطماطم والملح والماء، ونطهو مغطى على نار هادئة 90 دقيقة.
   add: [garlic 4, hawaij 1 tbsp, tomato-paste 1 tbsp, salt 2 tsp, water 1.5 l]
   timer: 90
   skill: [simmer]

@@ -10,7 +10,7 @@ steps:
   add: [black-eyed-pea 300 g]
   wait: 360
   skill: [soak]
-- do: نغليها في الماء 45 دقيقة.
+- do: نغليها في الماء مغطاة جزئيًا 45 دقيقة، ونزيدها ماءً ساخنًا إن انكشفت.
   add: [water 1.25 l]
   timer: 45
   skill: [boil]

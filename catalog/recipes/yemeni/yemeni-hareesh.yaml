@@ -6,11 +6,11 @@ serves: 4
 minutes: {prep: 15, cook: 60, wait: 60}
 picture: porridge golden dome
 steps:
-- do: نغسل الجريش وننقعه ساعة.
+- do: نغسل الجريش وننقعه ساعة ثم نصفيه.
   add: [cracked-wheat 350 g]
   wait: 60
   skill: [soak]
-- do: نطهوه في الماء والملح على نار هادئة 45 دقيقة مع التحريك أحيانًا.
+- do: نطهوه في الماء والملح مغطى على نار هادئة 45 دقيقة مع التحريك أحيانًا.
   add: [water 1.5 l, salt 1.25 tsp]
   timer: 45
   skill: [simmer]

@@ -14,7 +14,7 @@ steps:
   add: [nigella 2 tsp]
   wait: 45
   skill: [proof]
-- do: نخبزه على 190 درجة 30 دقيقة.
+- do: نخبزه في فرن مسخّن مسبقًا على 190 درجة 30 دقيقة.
   timer: 30
   skill: [bake]
   cue: يتحمر ويخرج العود جافًا.

@@ -7,11 +7,11 @@ minutes: {prep: 20, cook: 195}
 picture: soup yellow
 steps:
 - do: نغلي الكوارع في ماء وفير مع الخل 15 دقيقة، ثم نرمي الماء ونغسلها.
-  add: [trotters 8 (غنم منظفة), water, vinegar 3 tbsp]
+  add: [trotters 1.5 kg (غنم منظفة), water, vinegar 3 tbsp]
   timer: 15
   skill: [blanch]
   cue: تخرج الرغوة.
-- do: نطهوها في الماء مع البصل والثوم والطماطم والحوائج على نار هادئة 3 ساعات.
+- do: نطهوها في الماء مع البصل والثوم والطماطم والحوائج مغطاة على نار هادئة 3 ساعات.
   add: [water 2.5 l, onion 2, garlic 6, tomato 1, hawaij 1 tbsp]
   timer: 180
   skill: [simmer]

@@ -3,7 +3,7 @@ aliases: [قلّا, فول محمص يمني, Yemeni Roasted Fava Beans]
 about: فول محمّص مملح يحمله الناس في جيوبهم، ويُقدَّم مع الزبيب في جعالة العيد.
 course: side
 serves: 6
-minutes: {prep: 5, cook: 65, wait: 720}
+minutes: {prep: 5, cook: 80, wait: 720}
 equipment: [فرن]
 picture: beans brown
 steps:
@@ -11,12 +11,12 @@ steps:
   add: [fava-bean 400 g (حب صغير)]
   wait: 720
   skill: [soak]
-- do: نغليه في ماء وفير 35 دقيقة، ثم نصفيه ونجففه.
+- do: نغليه في ماء وفير 50 دقيقة، ثم نصفيه ونجففه.
   add: [water]
-  timer: 35
+  timer: 50
   skill: [boil]
-  cue: تُهرس الحبة بسهولة.
-- do: نقلبه بالزيت والملح والكمون، ونحمّصه على 200 درجة 30 دقيقة مع التقليب.
+  cue: الفول ناضج من الداخل وحباته صحيحة.
+- do: نقلبه بالزيت والملح والكمون، ونحمّصه في فرن مسخّن مسبقًا على 200 درجة 30 دقيقة مع التقليب.
   add: [vegetable-oil 1 tbsp, salt 1.25 tsp, cumin 1 tsp]
   timer: 30
   skill: [roast]

@@ -13,7 +13,7 @@ steps:
   wait: 30
   skill: [knead]
 - do: نفردها أقراصًا صغيرة، ونرص كل أربعة وبينها زيت ورشة دقيق، ثم نفردها معًا رقيقة جدًا.
-  add: [vegetable-oil 3 tbsp]
+  add: [vegetable-oil 3 tbsp, flour 3 tbsp (للرش)]
   skill: [roll-dough, laminate]
 - do: نسخنها على الصاج دقيقة لكل وجه، ثم نفصل الطبقات ونقصها شرائط ونغطيها.
   timer: 1
@@ -21,14 +21,14 @@ steps:
   cue: تنفصل الطبقات دون أن تتحمر.
 - do: نقلّب اللحم مع البصل والحوائج والملح 12 دقيقة، ونضيف الكراث والكزبرة الخضراء ونبرّده.
   group: للحشوة
-  add: [minced-beef 350 g, onion 2 (مفروم), hawaij 2 tsp, salt 1 tsp, leek 4, cilantro 0.5]
+  add: [minced-beef 350 g, onion 2 (مفروم), hawaij 2 tsp, salt 1 tsp, leek 80 g (مفروم), cilantro 0.5]
   timer: 12
   skill: [brown]
   cue: يجف ولا أثر للون الوردي.
 - do: نطوي الشرائط مثلثات ونحشوها، ونلصقها بالدقيق المعجون بالماء.
   add: [flour 2 tbsp, water 3 tbsp]
   skill: [stuff, seal-pastry]
-- do: نقليها في زيت على 175 درجة 4 دقائق لكل دفعة.
+- do: نقليها في زيت غزير على 175 درجة 4 دقائق لكل دفعة.
   add: [vegetable-oil]
   timer: 4
   skill: [deep-fry]

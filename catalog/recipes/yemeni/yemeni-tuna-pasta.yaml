@@ -16,8 +16,8 @@ steps:
   timer: 6
   skill: [saute]
   cue: يصفر البصل.
-- do: نضيف الطماطم ومعجونها والحوائج ونسبّكها 10 دقائق.
-  add: [tomato 3 (مفرومة), tomato-paste 2 tbsp, hawaij 2 tsp]
+- do: نضيف الطماطم ومعجونها والحوائج والملح ونسبّكها 10 دقائق.
+  add: [tomato 3 (مفرومة), tomato-paste 2 tbsp, hawaij 2 tsp, salt 0.5 tsp]
   timer: 10
   skill: [reduce]
   cue: تثخن.
