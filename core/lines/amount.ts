@@ -1,4 +1,5 @@
 import type { Food, FoodKind } from '../foods/dictionary';
+import { foodCalled } from '../foods/phrases';
 import type { Unit } from '../recipe/vocabulary';
 import { adjustmentAt } from '../text/numbers';
 import { foldWord, wordMap, wordSet } from '../text/tokens';
@@ -44,7 +45,7 @@ export function ownCount(layout: Layout, at: number): 1 | 2 | undefined {
   const collective = written.replace(/(اي)?ه$/, '');
   const names = [food.name, ...(food.names ?? [])].flatMap((name) => foldWord(name).split(' ', 2));
   const isOne =
-    (food.count !== undefined && span.to - span.from === 1) || (!food.counter && names.includes(collective));
+    (span.from === at && foodCalled(written)?.count !== undefined) || (!food.counter && names.includes(collective));
   return isOne || (!food.counter && SIZED.has(layout.tokens[span.to]?.key ?? '')) ? 1 : undefined;
 }
 

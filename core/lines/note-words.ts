@@ -75,7 +75,7 @@ const PURPOSE = `
   عبارة يعنى أقصد نفسه نفسها ذاته كذا كلها كله لكم لك لي لنا عندكم عندنا متوفرة متواجد موجودة أمكن توفرت تتوفر يتوفر حال حالة عدم
   سوق محل بيت منزل عطار ماركت جزار معروف يسمى تسمى يعرف اسمه اسمها يقال وهو وهي اختيارك اختياركم اختياريا رغبتك ذوقك ذوقكم
   ملء ملئ حفنة قبضة كف رأس طرف نقطة رشات لمسة تحلى تزين يزين يقدم تقدم يرش ترش يدهن تدهن نزين ندهن نرش
-  عنبة إلا نمرة بمي تعسيل حبك رقم نسبة بالمئة مئوية سعرة سعرات مكونات مقادير دون انظر أنظري شاهد رابط ملاحظة هنا
+  مدعبل مكعبل مفرفط مكركب مشرمل عنبة إلا نمرة بمي تعسيل حبك رقم نسبة بالمئة مئوية سعرة سعرات مكونات مقادير دون انظر أنظري شاهد رابط ملاحظة هنا
   taste needed required desired optional optionally preferred preferably preference choice favorite favourite liking
   garnish garnishing serve serving frying deep shallow greasing grease brushing dusting drizzling drizzle sprinkling
   decorating decoration cooking baking coating dredging rolling kneading soaking finishing finish cover pan tray tin

@@ -1,10 +1,12 @@
 import { isNumberWord, numberWords } from '../text/numbers';
 import { readingsOf, stemOf } from '../text/stems';
 import { keysOf } from '../text/tokens';
+import { EVERYDAY_WORDS } from './everyday-words';
 import { HINT_WORDS } from './hints';
 import { NOTE_WORDS } from './note-words';
 import { DISH_WORDS, QUALITY_WORDS } from './quality-words';
 import { MEASURE_LEADS, MEASURE_SIZES, SPOON_SIZES, UNIT_WORDS } from './units';
+import { verbForms } from './verb-forms';
 
 /** What a word that is not a food does in a line. */
 export type Role =
@@ -32,7 +34,8 @@ export interface RoleReading {
 }
 
 /** Later rows win. */
-const ROWS: readonly (readonly [Role, string])[] = [
+const rows = (): readonly (readonly [Role, string])[] => [
+  ['note', `${verbForms().join(' ')} ${EVERYDAY_WORDS}`],
   ['dish', `${DISH_WORDS} ${HINT_WORDS}`],
   ['note', NOTE_WORDS],
   ['quality', QUALITY_WORDS],
@@ -48,7 +51,7 @@ const ROWS: readonly (readonly [Role, string])[] = [
   [
     'or',
     `أو او ولا والا أم إما بدل بدلا بديل عوض عوضا استبدال استبداله استبدالها يستبدل تستبدل نستبدل تعويض تعويضه تعويضها نعوض
-    مثل متل زي كـ or ou instead either alternatively replace sub like such eg`,
+    مثل متل زي كـ or ou instead either alternatively replace swap alternative sub like such eg`,
   ],
   ['without', 'بدون دون بلا بلاش خال خالي خالية ليس وليس مش مو without no sans'],
   ['free', 'free'],
@@ -65,7 +68,7 @@ export function roleTable(): ReadonlyMap<string, Role> {
   if (table) return table;
   const measures = [...UNIT_WORDS.keys(), ...numberWords(), ...SPOON_SIZES.keys(), ...MEASURE_SIZES, ...MEASURE_LEADS];
   table = new Map(measures.map((key) => [stemOf(key), 'measure']));
-  for (const [role, words] of ROWS) for (const key of keysOf(words)) table.set(stemOf(key), role);
+  for (const [role, words] of rows()) for (const key of keysOf(words)) table.set(stemOf(key), role);
   return table;
 }
 

@@ -78,7 +78,7 @@ const ROWS: Row[] = [
     two: 'باقتين ضمتين جرزتين',
     many: 'باقات حزمات bunches',
   },
-  { counter: 'can', one: 'قوطية حكة حك تنكة can tin boite', two: 'علبتي علبتا', many: 'علبات قواطي cans tins' },
+  { counter: 'can', one: 'قوطية قوطي حكة حك تنكة can tin boite', two: 'علبتي علبتا', many: 'علبات قواطي cans tins' },
   {
     counter: 'glass',
     one: 'كاسة كلاص قلاص glass verre',
@@ -99,12 +99,12 @@ const ROWS: Row[] = [
   { counter: 'ear', one: 'ear', many: 'كيزان ears' },
   {
     counter: 'pack',
-    one: 'pack package container tub box carton pot',
+    one: 'كرتون كرتونة pack package container tub box carton pot',
     many: 'pkg packs packages containers tubs boxes cartons pots',
   },
   {
     counter: 'demitasse',
-    one: 'فنجال استكانة استكان بيالة',
+    one: 'فنجانة فنجال استكانة استكان بيالة',
     two: 'فنجالين استكانتين بيالتين',
     many: 'فناجيل استكانات',
   },
@@ -123,7 +123,7 @@ const ROWS: Row[] = [
   { counter: 'finger', one: 'صباع', many: 'صوابع' },
   { counter: 'pod', many: 'pods' },
   { counter: 'drop', one: 'نقطة drop', two: 'نقطتين نقطتان', many: 'نقط نقاط drops' },
-  { counter: 'bottle', one: 'قنينة قارورة bottle', many: 'bottles' },
+  { counter: 'bottle', one: 'قنينة قارورة غرشة قزازة bottle', many: 'bottles' },
   { counter: 'jar', one: 'مرطبان jar', many: 'jars' },
   { counter: 'plate', one: 'طبق' },
   { counter: 'scoop', one: 'كيلة عبار سكوب بولة scoop', two: 'كيلتين', many: 'كيلات عبارات بولات scoops' },

@@ -28,6 +28,9 @@ const PREFIXES: readonly (readonly [prefix: string, particle: string, shortest: 
   ['عال', 'ع', 3],
 ];
 
+/** Two-letter nouns that are safe to read through any particle. */
+const SHORT_NOUNS = ['خل', 'رز'];
+
 const ENGLISH_PLURALS: readonly (readonly [RegExp, string])[] = [
   [/(ss|us)$/, '$1'],
   [/(lea|loa|hal)ves$/, '$1f'],
@@ -51,7 +54,10 @@ export function readingsOf(key: string): Reading[] {
   if (stem !== key) return [...readings, { stem: key, particle: '' }];
   for (const [prefix, particle, shortest] of PREFIXES) {
     if (particle === 'لل' && !key.startsWith('لل')) continue;
-    if (key.startsWith(prefix) && key.length - prefix.length >= shortest) {
+    if (
+      key.startsWith(prefix) &&
+      (key.length - prefix.length >= shortest || SHORT_NOUNS.includes(key.slice(prefix.length)))
+    ) {
       readings.push({ stem: key.slice(prefix.length), particle });
     }
   }
