@@ -2,7 +2,7 @@ import type { Canvas } from './canvas';
 import * as lighting from './light';
 
 const { tone } = lighting;
-const { ceil, max, min } = Math;
+const { abs, ceil, max, min } = Math;
 
 /** What an angled view does to depth and to height. */
 export const FORESHORTENING = 0.72;
@@ -13,6 +13,15 @@ export const ANGLED_DEPTH = 1300;
 const TABLE_RELIEF = 4;
 /** A drop of more table units than this is a side, not a slope. */
 const CLIFF = 5;
+
+/** The colour around a pixel, averaged along its row so that a speck does not become a streak. */
+function groundAt({ z: heights }: Canvas, lit: Uint8Array, pixel: number): number[] {
+  const beside = [-12, -8, -4, 0, 4, 8, 12].map((offset) => pixel + offset);
+  const level = beside.filter((other) => abs(heights[other]! - heights[pixel]!) < CLIFF);
+  return [0, 1, 2].map(
+    (channel) => level.reduce((total, other) => total + lit[other * 3 + channel]!, 0) / level.length,
+  );
+}
 
 /** Redraws a lit canvas as seen from the front, far rows first, filling each drop with its wall. */
 export function viewAtAngle(canvas: Canvas, lit: Uint8Array, frameHeight: number): Uint8Array {
@@ -26,17 +35,14 @@ export function viewAtAngle(canvas: Canvas, lit: Uint8Array, frameHeight: number
       const top = row * FORESHORTENING - (z + TABLE_RELIEF) * scale * STANDING;
       const span = FORESHORTENING + drop * scale * STANDING;
       const wall = drop > CLIFF ? walls[material[pixel * 4 + 3]! - 1] : undefined;
+      const ground = wall && groundAt(canvas, lit, min(height - 1, row + 4) * width + column);
       const end = min(frameHeight, ceil(top + span));
       for (let line = max(0, ceil(top)); line < end; line++) {
         const down = (line - top) / span;
         const target = (line * width + column) * 3;
-        if (wall) {
+        if (wall && ground) {
           // The table under a tapering glass was never painted, so the ground at its foot stands in for it.
-          if (line >= paintedTo[column]!) {
-            const foot = (min(height - 1, row + 3) * width + column) * 3;
-            for (let channel = 0; channel < 3; channel++)
-              out[target + channel] = lit[foot + channel]! * (0.9 + 0.1 * down);
-          }
+          if (line >= paintedTo[column]!) out.set(ground, target);
           const opacity = wall(column / scale, row / scale, z - drop * down);
           out[target]! += (tone(ink.r) - out[target]!) * opacity;
           out[target + 1]! += (tone(ink.g) - out[target + 1]!) * opacity;

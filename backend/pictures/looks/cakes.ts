@@ -100,8 +100,8 @@ const stack: Look = (canvas, placed, color, { extras = [], finish = 'baked' }) =
     rough: index === 0 ? 1 : 0.25,
     frill: index === 0 ? 0.02 : 0.06,
   }));
-  const plain = { tones: own, thickness: isBun ? 0.26 : 0.15, rough: 0.15, frill: 0.012 };
-  const layers = isBun ? [plain, ...fillings, { ...plain, thickness: 0.12 }] : Array.from({ length: 6 }, () => plain);
+  const plain = { tones: own, thickness: isBun ? 0.26 : 0.21, rough: 0.15, frill: 0.02 };
+  const layers = isBun ? [plain, ...fillings, { ...plain, thickness: 0.12 }] : Array.from({ length: 4 }, () => plain);
   const height = layers.reduce((total, layer) => total + layer.thickness, 0);
 
   /** The number of the layer at a height, with the share of it that lies below as the fraction. */
@@ -117,7 +117,7 @@ const stack: Look = (canvas, placed, color, { extras = [], finish = 'baked' }) =
   };
   const profile = (up: number, x: number): number => {
     const position = layerAt(up, x);
-    return position > layers.length - 0.5 ? 1 : 1 - 0.07 * ((position % 1) * 2 - 1) ** 2;
+    return position > layers.length - 0.5 ? 1 : 1 - 0.085 * ((position % 1) * 2 - 1) ** 2;
   };
   const wall = turnedWall(spot, foot, height * spot.size, profile, (x, y, up) => {
     const position = layerAt(up, x);
@@ -126,7 +126,7 @@ const stack: Look = (canvas, placed, color, { extras = [], finish = 'baked' }) =
     const grain = (noise(x * 26, up * 34) + speck(x * 90, up * 110) * 0.4) * rough;
     const underside = position > layers.length - 0.5 ? 0 : smooth(0.45, 0, within) * 0.5 + smooth(0.8, 1, within) * 0.3;
     ink
-      .along(tones, 0.14 + abs(within - 0.5) * 0.3 + grain * 0.2 + rough * 0.1)
+      .along(tones, 0.1 + abs(within - 0.5) * 0.62 + grain * 0.2 + rough * 0.1)
       .scale(sideLight(x, y) * (1 - underside));
     return 1;
   });

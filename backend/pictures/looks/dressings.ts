@@ -28,7 +28,7 @@ const drizzle: Look = (canvas, spot, color) => {
     const width = (0.2 + 0.1 * noise(u * 5, v * 4 + shift)) * smooth(1, 0.8, out);
     const inside = 1 - (1 - zigzag(lane)) / (width + 1e-4);
     if (inside < 0) return OUTSIDE;
-    canvas.ink.mix(color, smooth(0, 0.3, inside) * 0.92).gloss = 0.92;
+    canvas.ink.mix(color, smooth(0, 0.2, inside)).gloss = 0.92;
     return (rounded(inside) * 4) / spot.size;
   });
 };

@@ -221,6 +221,17 @@ export const FINISHES = {
       return thread * 1.5 + patch * 1.5;
     },
   },
+  /** Rice pressed into a shape. */
+  pressed: {
+    gloss: 0.45,
+    soft: 1,
+    ragged: 0.03,
+    paint(ink, tones, x, y) {
+      const grain = cells(x / 15 + noise(x / 30, y / 30), y / 9);
+      ink.along(tones, 0.22);
+      return 3 - grain * grain * 9;
+    },
+  },
   scooped: {
     gloss: 0.35,
     soft: 1,

@@ -39,6 +39,7 @@ function sunburst({ random }: Plating, well: Well, shape: ShapeHint, size: numbe
   const step = size * (shape === 'triangle' ? 1.6 : shape === 'crescent' ? 1.25 : WIDTHS[shape]! * 1.15);
   const count = Math.round((Math.PI * 2 * radius * well.size * Math.sqrt(well.stretch ?? 1)) / step);
   const outer = ring(random, well, count, radius, size, shape === 'crescent' || shape === 'triangle' ? 0.6 : 0.12);
+  if (shape === 'boat') return outer;
   if (shape !== 'finger') return [...outer, ...packed(random, shrunk(well, 0.5), radius > 0.7 ? 3 : 1, size)];
   return [...outer, ...[-1, 0, 1].map((row) => within(well, 0, (row * size * 0.62) / well.size, size))];
 }
@@ -50,6 +51,17 @@ function logPile({ random }: Plating, well: Well, size: number): Spot[] {
   const lower = grid({ ...slanted, size: well.size * 1.02 }, length * 2.02, length * 0.6, length);
   const upper = [-1.5, -0.5, 0.5, 1.5].map((row) => within(slanted, 0, (row * length * 0.62) / well.size, length));
   return [...loosened(random, lower, 0.06), ...loosened(random, upper, 0.16)];
+}
+
+/** Squares on a round plate: three by three if they are large, and otherwise five by five without the corners. */
+function squares(well: Well, size: number): Spot[] {
+  const places = size > 96 ? [-1, 0, 1] : [-2, -1, 0, 1, 2];
+  const step = size > 96 ? 0.52 : 0.37;
+  return places.flatMap((row) =>
+    places
+      .filter((column) => Math.abs(row * column) < 4)
+      .map((column) => within(well, column * step, row * step, (step * well.size) / 1.68)),
+  );
 }
 
 /** Tipped onto the plate as they came from the pan. */
@@ -66,16 +78,16 @@ function heap({ random }: Plating, well: Well, shape: ShapeHint, size: number): 
 export function arrange(plating: Plating, well: Well, shape: ShapeHint, bulk: number): Spot[] {
   const { random } = plating;
   const size = bulk * REACH[shape];
-  if (shape === 'diamond') return well.stretch ? grid(well, size * 2.14, size * 0.62, size, true) : star(well);
+  if (shape === 'diamond')
+    return well.stretch ? grid({ ...well, size: well.size * 1.1 }, size * 2.14, size * 0.62, size, true) : star(well);
   const step = shape === 'square' || shape === 'triangle' ? 1.72 : 2.06;
   if (well.boxy) return loosened(random, rows(well, size, step, WIDTHS[shape] ?? step), 0.1);
-  if (shape === 'square')
-    return loosened(random, grid({ ...well, size: well.size * 1.04 }, size * step, size * step, size), 0.12);
-  if (shape === 'finger' && random.chance(0.6)) return logPile(plating, well, size);
+  if (shape === 'square') return loosened(random, squares(well, size), 0.12);
+  if (shape === 'finger' && random.chance(0.55)) return logPile(plating, well, size);
   if (shape in WIDTHS || shape === 'triangle') {
-    return shape !== 'boat' && random.chance(0.45)
-      ? heap(plating, well, shape, size)
-      : sunburst(plating, well, shape, size);
+    // Dark fingers in a heap are not a pretty sight.
+    const mayHeap = shape !== 'boat' && !(shape === 'finger' && ['brown', 'dark'].includes(plating.brief.color ?? ''));
+    return mayHeap && random.chance(0.45) ? heap(plating, well, shape, size) : sunburst(plating, well, shape, size);
   }
   const misfit = (share: number): number => Math.abs(share * well.size - size);
   const [count, share] = NEAT_PACKINGS.reduce((best, packing) =>

@@ -43,7 +43,7 @@ export const HUES = {
     pink: '#e9a0a0',
     purple: '#8a4560',
     green: '#7c8a38',
-    brown: '#b2742f',
+    brown: '#b97c34',
     dark: '#5e3620',
   },
   meat: {

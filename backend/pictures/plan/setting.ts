@@ -19,7 +19,7 @@ const spiceBowl: Prop = (plating, corner) => {
     : 'paprika turmeric sumac zaatar chili-powder kashmiri-chili cumin curry-powder';
   const spice = plating.pantry.find(spices);
   if (!spice) return false;
-  plating.fill('grains', spice, plating.place('bowl', { ...corner, size: 84 }), { gauge: 2.6, rise: 1.4 });
+  plating.fill('grains', spice, plating.place('bowl', { ...corner, size: 84 }), { gauge: 1.8, rise: 1.4 });
   return true;
 };
 

@@ -8,6 +8,8 @@ import type { Plating } from './plating';
 import { CITRUS, SYRUP } from './queries';
 
 const MOST_PIECES = 900;
+/** These cover far less than a circle of their size, so it takes more of them. */
+const THIN_LOOKS: LookName[] = ['baton', 'shred', 'strip', 'sliver', 'pod'];
 
 export interface Mix {
   /** How many times over the pieces cover the area. */
@@ -62,9 +64,17 @@ export function mixIn(plating: Plating, area: Spot, mix: Mix): void {
   for (let round = 0; round < rounds; round++) {
     for (const food of layered) {
       const size = food.foodLook.size * (food.foodLook.size > 25 ? scale : 1);
-      const count = Math.min(MOST_PIECES, Math.ceil((room * weight(food)) / total / size ** 2)) / rounds;
-      const spots = scatter(plating.random, area, { count, size, to: 1 - round * 0.08, avoid: coat ? taken : avoid });
-      if (size > 25) taken.push(...spots);
+      const isThin = THIN_LOOKS.includes(food.foodLook.look);
+      const count =
+        Math.min(MOST_PIECES, Math.ceil((room * weight(food) * (isThin ? 2.4 : 1)) / total / size ** 2)) / rounds;
+      const spots = scatter(plating.random, area, {
+        count,
+        size,
+        to: 1 - round * 0.05,
+        gap: isThin ? 0.6 : 1.5,
+        avoid: coat ? taken : avoid,
+      });
+      if (size > 25 && !isThin) taken.push(...spots);
       addPieces(plating, food, spots, coat);
     }
   }
@@ -113,7 +123,7 @@ const WHOLE_SPICES: [id: string, look: LookName, size: number, count: number, co
   ['cinnamon-stick', 'quill', 76, 2, '#8a4a22'],
   ['bay-leaf', 'leaf', 44, 2, '#7a7c38'],
   ['dried-chili', 'pod', 48, 3, '#8e1c10'],
-  ['cardamom', 'almond', 14, 7, '#93984c'],
+  ['cardamom', 'bean', 13, 7, '#869440'],
   ['fresh-rosemary', 'shred', 18, 26, '#4a642c'],
 ];
 

@@ -59,7 +59,7 @@ const trayBake: FormPlan = (plating) => {
     const tomato = pantry.find(TOMATO);
     if (tomato) plating.fill('sauce', tomato, well, { color: HUES.sauce.red });
     const top = cheese ?? pantry.body('@dairy');
-    if (tomato && brief.color === 'red')
+    if (cheese && tomato && brief.color === 'red')
       plating.add('melt', top, [shrunk(well, 0.95)], { color: '#f5d88a', rise: 1.1 });
     else
       plating.add('morsel', top, [{ ...well, size: well.size * (tomato ? 0.96 : 1), z: well.level }], {
@@ -126,7 +126,7 @@ const pie: FormPlan = (plating) => {
 
 /** Chopped nuts in a ring and at the middle, as on a round of kunafa. */
 function nutWreath(plating: Plating, area: Spot): void {
-  decorate(plating, [{ ...shrunk(area, 0.62), stretch: undefined }, ...ring(plating.random, area, 8, 0.68, 92)]);
+  decorate(plating, [{ ...shrunk(area, 0.62), stretch: undefined }, ...ring(plating.random, area, 8, 0.68, 112)]);
 }
 
 const traySweet: FormPlan = (plating) => {
@@ -204,7 +204,7 @@ const tart: FormPlan = (plating) => {
   const isSavoury = pantry.find('@sweetener @sweet') === undefined;
   const filling = pantry.body(`${CHOCOLATE} jam`, `${WHIPPED} @dairy @egg`, '@fruit');
   const isBaked = filling.kind !== 'sweet' && ['golden', 'brown', undefined].includes(plating.brief.color);
-  if (isSavoury) plating.add('melt', filling, [shrunk(well, 0.92)], { color: '#f2d078', rise: 2 });
+  if (isSavoury) plating.add('morsel', filling, [top], { color: '#eec66c', finish: 'gratin', rise: 0.14 });
   else if (isBaked)
     plating.add('morsel', filling, [top], { color: '#e6b058', finish: 'griddled', trim: 'sliced', rise: 0.16 });
   else

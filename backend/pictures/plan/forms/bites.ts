@@ -51,11 +51,17 @@ export function openFilling(plating: Plating, spots: Spot[]): void {
   const color = isRed
     ? HUES.sauce.red
     : filling.kind === 'minced-meat'
-      ? '#94482a'
+      ? '#a85826'
       : isCheese
         ? '#f6e4ac'
         : filling.color;
   plating.add('dollop', filling, spots, { color, rise: 0.25, finish: isCheese ? 'smooth' : undefined });
+  if (filling.kind === 'minced-meat') {
+    const crumbs = spots.flatMap((spot) =>
+      scatter(plating.random, spot, { count: (spot.size ** 2 * (spot.stretch ?? 1)) / 170, size: 10, gap: 0 }),
+    );
+    plating.add('mince', filling, crumbs, { color: '#8e5224' });
+  }
   if (isCheese) plating.add('melt', filling, spots, { color, rise: 1.6 });
 }
 
@@ -132,8 +138,15 @@ const rolls: FormPlan = (plating) => {
   const cooked = isMeat ? plating.hue('meat', 'brown') : plating.hue('crust', isSteamed ? 'white' : 'golden');
   const color = isGreen ? '#5c6a26' : sauce ? blend(isMeat ? HUES.meat.brown : HUES.crust.golden, cooked, 0.2) : cooked;
   const finish = isLeaf ? 'wrinkled' : isSteamed ? 'smooth' : isMeat ? 'seared' : 'fried';
-  const spots = arrange(plating, well, 'finger', isLeaf ? 74 : 88);
-  plating.add('morsel', wrapper, spots, { shape: 'finger', color, finish, trim: 'wrapped', rise: 1.1 });
+  const shape = brief.shape === 'spiral' || brief.shape === 'triangle' ? brief.shape : 'finger';
+  const spots = arrange(plating, well, shape, isLeaf ? 74 : 88);
+  plating.add('morsel', wrapper, spots, {
+    shape,
+    color,
+    finish,
+    trim: shape === 'finger' ? 'wrapped' : undefined,
+    rise: 1.1,
+  });
   garnish(plating, well, { amount: 0.5, only: '@herb pomegranate sesame green-onion' });
   citrus(plating, well);
   crown(plating, well, 50);

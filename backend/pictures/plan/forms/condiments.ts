@@ -16,11 +16,11 @@ function spiceBlend(plating: Plating): void {
   const spices = pantry.ingredients.slice(0, 8);
   const heaps = ring(random, well, spices.length, 0.74, 84);
   spices.forEach((spice, index) =>
-    plating.add('grains', spice, [heaps[index]!], { gauge: matches(spice, '@seed') ? 5 : 2.8, rise: 2.2 }),
+    plating.add('grains', spice, [heaps[index]!], { gauge: matches(spice, '@seed') ? 5 : 2.2, rise: 2.2 }),
   );
   plating.add('grains', pantry.body(), [shrunk(well, 0.5)], {
     color: blend(plating.hue('sauce'), '#b47a34', 0.45),
-    gauge: 2.8,
+    gauge: 2.2,
     rise: 2.2,
   });
   wholeSpices(plating, shrunk(well, 0.6), []);

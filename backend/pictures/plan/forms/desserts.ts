@@ -1,8 +1,8 @@
-import { blend } from '../../canvas/color';
+import { blend, brightness } from '../../canvas/color';
 import { WEDGE } from '../../looks/cakes';
 import type { Spot, Swatch } from '../../scene';
 import { HUES } from '../hues';
-import { packed, ring, scatter, shrunk, within } from '../layouts';
+import { ring, scatter, shrunk, within } from '../layouts';
 import { swatch, type FormPlan, type Plating } from '../plating';
 import { CHOCOLATE, DOUGH, WHIPPED } from '../queries';
 import { addPieces, crown, decorate, dust, garnish, mixIn, syrup, visible } from '../toppings';
@@ -60,8 +60,10 @@ const cake: FormPlan = (plating) => {
       turn: shape === 'finger' ? 0.7 : Math.PI / 2 - 0.3,
     };
     plating.add('cake', body, [whole], { shape, color, extras, rise: extras.length > 1 ? 1.1 : 0.85 });
-    const isOnCake = ({ x, y }: Spot): boolean =>
-      Math.abs(Math.atan2(y - whole.y, x - whole.x) - whole.turn) > WEDGE + 0.14;
+    const isOnCake = ({ x, y, size }: Spot): boolean => {
+      const clearance = Math.asin(Math.min(1, Math.min(size, 60) / Math.hypot(x - whole.x, y - whole.y)));
+      return Math.abs(Math.atan2(y - whole.y, x - whole.x) - whole.turn) > WEDGE + clearance;
+    };
     const border = (count: number, radius: number, size: number): Spot[] =>
       shape === 'finger' ? [] : ring(random, whole, count, radius, size).filter(isOnCake);
     const piped = extras[1] && pantry.find(WHIPPED);
@@ -130,8 +132,14 @@ const pudding: FormPlan = (plating) => {
     if (pastry)
       plating.add('morsel', pastry, [{ ...area, z: well.level + 6 }], {
         color: '#edc678',
-        finish: 'gratin',
+        finish: brief.shape === 'threads' ? 'threads' : 'gratin',
         rise: 0.24,
+      });
+    else if (!isWhipped && !grain)
+      plating.add('morsel', body, [shrunk(area, 0.97)], {
+        color,
+        finish: brightness(color) > 0.75 ? 'smooth' : 'glazed',
+        rise: 0.32,
       });
     if (grain)
       plating.add('bean', grain, scatter(random, area, { count: area.size ** 2 / 170, size: 9, gap: 0 }), {
@@ -152,13 +160,13 @@ const iceCream: FormPlan = (plating) => {
   const well = plating.serve('bowl', 'coupe');
   const color = blend(plating.hue('sweet', 'cream'), HUES.sweet.white, 0.16);
   const body = pantry.body('ice-cream @dairy', '@fruit');
-  plating.add('liquid', body, [{ ...shrunk(well, 0.86), z: well.z + 4 }], { color, rise: 0.2 });
-  const scoops = [...packed(random, shrunk(well, 0.98), 4, 168), within(well, 0, 0, 160)];
+  plating.add('liquid', body, [{ ...shrunk(well, 0.7), z: well.z }], { color, rise: 0.2 });
+  const scoops = [...ring(random, well, 3, 0.54, 166), within(well, 0, 0, 150)];
   plating.add(
     'morsel',
     body,
-    scoops.map((scoop, index) => ({ ...scoop, z: well.z + (index === 4 ? 95 : 10) })),
-    { shape: 'ball', finish: 'scooped', color, rise: 0.85 },
+    scoops.map((scoop, index) => ({ ...scoop, z: well.z + (index === 3 ? 120 : 14) })),
+    { shape: 'ball', finish: 'scooped', color, rise: 1 },
   );
   const sauce = pantry.find(`${CHOCOLATE} caramel-sauce`);
   if (sauce) plating.add('drizzle', sauce, [{ ...shrunk(well, 0.7), turn: 0.6 }]);

@@ -221,18 +221,32 @@ const shortPasta: FormPlan = (plating) => {
 
 const sushi: FormPlan = (plating) => {
   const { pantry, random } = plating;
-  const well = plating.serve('slate', 'plank', 'oblong');
+  const well = plating.serve('plank', 'oblong');
   const rice = pantry.body('@grain');
   const nori = pantry.find('nori');
+  if (plating.brief.shape === 'triangle') {
+    const cakes = [-0.78, 0, 0.78].map((u, index) =>
+      within(well, u, index === 1 ? 0.3 : -0.3, 190, index === 1 ? Math.PI / 2 : -Math.PI / 2),
+    );
+    plating.add('morsel', rice, cakes, { shape: 'triangle', finish: 'pressed', color: HUES.grain.white });
+    if (nori)
+      plating.add(
+        'morsel',
+        nori,
+        cakes.map((cake) => within(cake, -0.32, 0, 76)),
+        { shape: 'square', finish: 'wrinkled', color: '#1f2a1a', rise: 0.1 },
+      );
+    return;
+  }
   const fillings = visible(plating, ['meat', 'piece', 'small'], 'raw').slice(0, 3);
-  const pieces = [-0.62, 0, 0.62].flatMap((v) =>
-    [-0.96, -0.32, 0.32, 0.96].map((u) => within(well, u + random.jitter(0.02), v, 100, random.angle())),
+  const pieces = [-0.66, 0, 0.66].flatMap((v) =>
+    [-1, -0.335, 0.335, 1].map((u) => within(well, u + random.jitter(0.02), v, 110, random.angle())),
   );
   if (nori) plating.add('noriBand', nori, pieces);
   plating.add(
     'grains',
     rice,
-    pieces.map((piece) => ({ ...piece, size: nori ? 82 : 96, z: well.z + (nori ? 46 : 22) })),
+    pieces.map((piece) => ({ ...piece, size: nori ? 91 : 104, z: well.z + (nori ? 50 : 22) })),
     { color: HUES.grain.white, gauge: 7.5, rise: 0.3 },
   );
   fillings.forEach(({ ingredient }, index) => {
@@ -241,7 +255,7 @@ const sushi: FormPlan = (plating) => {
     plating.add(
       'dice',
       ingredient,
-      pieces.map((piece) => within(piece, Math.cos(angle) * offset, Math.sin(angle) * offset, index === 0 ? 36 : 26)),
+      pieces.map((piece) => within(piece, Math.cos(angle) * offset, Math.sin(angle) * offset, index === 0 ? 44 : 32)),
     );
   });
   garnish(plating, well, { only: '@seed' });

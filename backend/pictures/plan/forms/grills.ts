@@ -38,7 +38,7 @@ function trimmings(plating: Plating, well: Well): void {
   if (onion && !grain) {
     const heaps = [-1, 1].map((end) => within(well, end * 0.62 * (well.stretch ?? 1), end * 0.52, 105));
     const slices = heaps.flatMap((heap) => scatter(random, heap, { count: 30, size: 42, gap: 0 }));
-    plating.add('sliver', onion, slices, { color: onion.id === 'red-onion' ? '#b05a88' : '#ddb06a' });
+    plating.add('shred', onion, slices, { color: onion.id === 'red-onion' ? '#b05a88' : '#e8cc98' });
   }
   const tomato = pantry.all('tomato').find(({ id }) => id === 'tomato');
   if (tomato) plating.add('tomatoSlice', tomato, scatter(random, well, { count: 5, size: 56, from: 0.72 }));
@@ -205,9 +205,12 @@ const flatPieces: FormPlan = (plating) => {
   const sauce = sauceUnder(plating, well);
   if (!sauce) trimmings(plating, well);
   const isCrumbed = pantry.find('breadcrumb cornflake') !== undefined || (brief.form === 'cutlet' && !sauce);
-  const color = isCrumbed ? HUES.crust.golden : blend(meatColor(plating, meat), HUES.meat.golden, 0.4);
-  const spots = abreast(plating.random, well, 3, well.stretch ? 255 : 215, well.stretch ? 270 : 240, 1.25);
-  plating.add(meat.kind === 'fish' ? 'fillet' : 'slab', meat, spots, {
+  const color = isCrumbed ? '#dc9e44' : blend(meatColor(plating, meat), HUES.meat.golden, 0.4);
+  const onTheBone = ['chicken', 'chicken-pieces', 'chicken-drumstick', 'chicken-wing'].includes(meat.id);
+  const spots = onTheBone
+    ? ring(plating.random, well, 6, 0.46, 215, 0.6)
+    : abreast(plating.random, well, 3, well.stretch ? 275 : 228, well.stretch ? 245 : 215, 1.25);
+  plating.add(onTheBone ? 'drumstick' : meat.kind === 'fish' ? 'fillet' : 'slab', meat, spots, {
     color,
     finish: isCrumbed ? 'crumbed' : 'seared',
   });

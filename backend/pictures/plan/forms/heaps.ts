@@ -4,6 +4,7 @@ import { blend } from '../../canvas/color';
 import type { LookName } from '../../looks';
 import { arrange } from '../arrange';
 import { boiledEggs } from '../centrepieces';
+import { lookOf } from '../food-looks';
 import { HUES } from '../hues';
 import { packed, scatter, shrunk } from '../layouts';
 import { matches } from '../pantry';
@@ -58,10 +59,10 @@ const salad: FormPlan = (plating) => {
 const fruit: FormPlan = (plating) => {
   const well = plating.serve('bowl', 'coupe');
   const area = plating.fill('liquid', plating.pantry.body('@fruit @dried-fruit'), well, {
-    color: plating.hue('sweet', 'orange'),
+    color: blend(plating.hue('sweet', 'orange'), '#e8c078', 0.4),
     rise: 0.3,
   });
-  mixIn(plating, area, { cover: 1.9, scale: 1.25 });
+  mixIn(plating, area, { cover: 3, scale: 1.3 });
   syrup(plating, area);
   garnish(plating, area);
   crown(plating, area);
@@ -74,7 +75,13 @@ const pickles: FormPlan = (plating) => {
   const color = plating.hue('sauce', 'yellow');
   const area = plating.fill('liquid', pantry.body('@liquid'), well, { color, rise: 0.2 });
   const chief = pantry.body('@vegetable @fruit @pickle');
-  if (pantry.find('lemon lime') === chief)
+  if (plating.brief.shape === 'ball')
+    plating.add('morsel', pantry.body(), packed(random, shrunk(area, 0.96), 14, 80), {
+      shape: 'ball',
+      finish: 'sandy',
+      color: blend(pantry.body().color, color, 0.3),
+    });
+  else if (matches(chief, 'lemon lime'))
     plating.add('wedge', chief, scatter(random, area, { count: 36, size: 96, gap: 0.7 }), {
       color: blend(chief.color, color, 0.3),
       coat: color,
@@ -90,6 +97,8 @@ const pickles: FormPlan = (plating) => {
     plating.add('baton', chief, scatter(random, area, { count: 90, size: 110, gap: 0.3 }), {
       color: plating.hue('sweet', 'pink'),
     });
+  else if (lookOf(chief, 'raw') === undefined)
+    plating.add('chunk', chief, scatter(random, area, { count: 70, size: 52, gap: 1.1 }), { coat: color });
   else mixIn(plating, area, { cover: 2, scale: 1.25, state: chief.id === 'carrot' ? 'cooked' : 'raw' });
   garnish(plating, area);
   plating.cutlery = 'fork';
@@ -138,6 +147,7 @@ const FRIED_CUTS: Partial<Record<ShapeHint, LookName>> = {
   ball: 'chunk',
   disc: 'shard',
   ring: 'ring',
+  threads: 'sliver',
 };
 
 const fries: FormPlan = (plating) => {
@@ -151,7 +161,12 @@ const fries: FormPlan = (plating) => {
     plating.add(
       look,
       body,
-      scatter(random, well, { count: 36, size, to: size > 100 ? to : to + 0.1, gap: size > 100 ? 0.45 : 1.2 }),
+      scatter(random, well, {
+        count: look === 'sliver' ? 260 : 36,
+        size,
+        to: size > 100 ? to : to + 0.1,
+        gap: look === 'sliver' ? 0 : size > 100 ? 0.45 : 1.2,
+      }),
       { color, finish: 'fried' },
     );
   }

@@ -17,7 +17,7 @@ function shapedPieces(plating: Plating, area: Spot, coat: string, count: number)
   // Squares are cubes of the recipe's own cheese or meat, which are painted as loose pieces.
   if (!shape || shape === 'threads' || shape === 'square' || !food) return [];
   const isMeat = matches(food, `${FLESH} bulgur`);
-  const spots = packed(plating.random, shrunk(area, 0.86), count, shape === 'ball' ? 56 : 84);
+  const spots = packed(plating.random, shrunk(area, 0.86), count, 54 * REACH[shape]);
   plating.add('morsel', food, spots, {
     shape,
     coat,
@@ -40,7 +40,7 @@ function braise(plating: Plating, well: Well, cover: number): void {
   if (plating.brief.form === 'curry') creamSwirl(plating, area, color);
   const onion = plating.pantry.all('onion').find(({ grams }) => grams >= 250);
   if (onion && plating.brief.form !== 'curry')
-    plating.add('sliver', onion, scatter(plating.random, area, { count: 90, size: 40, gap: 0 }), {
+    plating.add('shred', onion, scatter(plating.random, area, { count: 90, size: 40, gap: 0 }), {
       color: blend(color, '#c8863a', 0.45),
     });
   const shaped = shapedPieces(plating, area, color, 12);
@@ -191,11 +191,17 @@ const meatballs: FormPlan = (plating) => {
   const color = plating.hue('sauce');
   const area = plating.fill('sauce', pantry.body(SAUCY, '@liquid'), well, { color });
   const shape = brief.shape ?? 'ball';
-  const spots = packed(plating.random, shrunk(area, 0.92), shape === 'ball' ? 14 : 13, shape === 'ball' ? 74 : 108);
-  plating.add('morsel', pantry.body('@minced-meat', FLESH), spots, {
+  const spots = packed(
+    plating.random,
+    shrunk(area, 0.92),
+    shape === 'finger' ? 14 : 12,
+    (shape === 'ball' ? 78 : 68) * REACH[shape],
+  );
+  const meat = pantry.body('@minced-meat', FLESH);
+  plating.add('morsel', meat, spots, {
     shape,
     finish: 'seared',
-    color: '#a8683a',
+    color: matches(meat, '@poultry minced-chicken @fish @seafood') ? '#d09a50' : '#a86c38',
     coat: color,
   });
   mixIn(plating, area, { cover: 0.2, coat: color, avoid: spots, except: FLESH });

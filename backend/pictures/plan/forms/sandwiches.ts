@@ -10,7 +10,11 @@ export function heapFilling(plating: Plating, opening: Spot): void {
   const { pantry, random } = plating;
   const leaves = pantry.find(LEAFY);
   const chief = pantry.body(FLESH, `${PULSES} @egg @cheese`, '@vegetable');
-  const color = matches(chief, '@meat @minced-meat') ? '#86502c' : chief.kind === 'poultry' ? '#d9a254' : chief.color;
+  const color = matches(chief, '@meat @minced-meat')
+    ? '#86502c'
+    : matches(chief, '@poultry @fish chicken')
+      ? '#d9a862'
+      : chief.color;
   if (leaves)
     plating.add('lettuce', leaves, scatter(random, opening, { count: 12, size: 58, gap: 0.7 }), { color: '#7ab43c' });
   plating.add('dollop', chief, [shrunk(opening, 0.86)], { color, rise: 0.6 });
@@ -49,7 +53,7 @@ const sandwich: FormPlan = (plating) => {
   const well = plating.serve('plank', 'oval', 'oblong');
   if (!bread) return heapFilling(plating, shrunk(well, 0.8));
   if (bread.id === 'toast') {
-    for (const half of [-0.78, 0.02, 0.82].map((u) => within(well, u, random.jitter(0.05), 270))) {
+    for (const half of [-0.84, -0.14, 0.56].map((u) => within(well, u, random.jitter(0.05), 270))) {
       heapFilling(plating, { ...within(half, -0.56, 0, 56, Math.PI / 2), stretch: 4 });
       plating.add('morsel', bread, [{ ...half, z: well.z + 34 }], {
         shape: 'triangle',
@@ -94,7 +98,7 @@ const wrap: FormPlan = (plating) => {
       trim: 'wrapped',
       rise: 1,
     });
-    heapFilling(plating, { ...within(roll, -0.62, 0, 98), stretch: 1.05 });
+    heapFilling(plating, { ...within(roll, -0.6, 0, 108), stretch: 1.15 });
   }
 };
 
