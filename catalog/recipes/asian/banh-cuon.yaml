@@ -1,0 +1,23 @@
+title: بان كوون
+aliases: [رقائق الأرز الفيتنامية المحشوة, Banh Cuon]
+about: فطور شمال فيتنام، رقائق أرز طرية تكاد تشف عن حشوتها.
+course: breakfast
+serves: 4
+minutes: {prep: 35, cook: 28, wait: 30}
+picture: rolls white finger
+steps:
+- do: نخفق دقيق الأرز ونشا التابيوكا والماء والملح، وننقع فطر أذن الخشب وحده، ونتركهما 30 دقيقة.
+  add: [rice-flour 130 g, tapioca-starch 90 g, water 620 ml, salt 0.25 tsp, wood-ear 10 g]
+  wait: 30
+- do: نشوّح الشالوت والدجاج المفروم والفطر مفرومًا في الزيت مع صلصة السمك 7 دقائق.
+  add: [shallot 3, minced-chicken 280 g, vegetable-oil 1 tbsp, fish-sauce 1 tbsp or salt 0.5 tsp]
+  timer: 7
+  skill: [saute]
+  cue: لا أثر للون الوردي.
+- do: نمسح مقلاة غير لاصقة بالزيت، ونصب طبقة رقيقة جدًا ونغطيها على نار متوسطة دقيقة.
+  add: [vegetable-oil 2 tbsp]
+  timer: 1
+  skill: [thin-batter]
+  cue: تشف دون أن تتحمر.
+- do: نقلبها على صينية مدهونة ونحشوها ونلفها، ونكرر ونقدمها بالكزبرة الخضراء.
+  add: [cilantro 0.25]
