@@ -13,9 +13,9 @@ steps:
   skill: [caramel]
   cue: يصير بلون العنبر.
 - do: نخفق البيض والسكر والكاكاو، ثم نضيف الحليب الدافئ والإسبريسو وبسكويت اللوز.
-  add: [egg 5, sugar 100 g, cocoa 45 g, milk 500 ml or almond-milk, espresso 30 ml, amaretti 100 g (مطحون)]
+  add: [egg 5, sugar 100 g, cocoa 45 g, milk 500 ml or almond-milk, espresso 30 ml, amaretti 100 g optional (مطحون)]
   skill: [whisk]
-- do: نصبه في القالب، ونخبزه في صينية ماء ساخن على 160 درجة 55 دقيقة.
+- do: نصبه في القالب، ونخبزه في صينية ماء ساخن في فرن مسخّن مسبقًا على 160 درجة 55 دقيقة.
   timer: 55
   skill: [water-bath]
   cue: يتماسك ويرتج وسطه قليلًا.

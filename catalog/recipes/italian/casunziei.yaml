@@ -7,7 +7,7 @@ minutes: {prep: 70, cook: 65, wait: 30}
 equipment: [نشّابة أو آلة باستا]
 picture: dumplings pink crescent
 steps:
-- do: نسلق الشمندر والبطاطس بقشرهما 45 دقيقة، ثم نقشرهما ونهرسهما.
+- do: نسلق الشمندر والبطاطس بقشرهما في قدر مغطى 45 دقيقة، ثم نقشرهما ونهرسهما.
   add: [beet 450 g (حبات صغيرة), potato 150 g, water]
   timer: 45
   skill: [boil, mash]

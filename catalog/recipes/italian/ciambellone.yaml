@@ -13,7 +13,8 @@ steps:
 - do: نضيف الزيت والزبادي، ثم الدقيق والبيكنج باودر، ونخلط حتى يختفي الدقيق.
   add: [sunflower-oil 130 ml, yogurt 250 g or soy-yogurt, flour 300 g or gluten-free-flour, baking-powder 3 tsp]
   skill: [mix-batter]
-- do: نصب الخليط في قالب مدهون، ونخبزه على 175 درجة 42 دقيقة.
+- do: نصب الخليط في قالب مدهون بالزيت، ونخبزه في فرن مسخّن مسبقًا على 175 درجة 42 دقيقة.
+  add: [sunflower-oil 2 tsp]
   timer: 42
   skill: [bake]
   cue: يخرج العود نظيفًا.

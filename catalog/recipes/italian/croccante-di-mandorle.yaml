@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 22, wait: 30}
 equipment: [فرن]
 picture: sweet-bites golden diamond
 steps:
-- do: نحمّص اللوز على 170 درجة 10 دقائق ونبقيه دافئًا.
+- do: نحمّص اللوز في فرن مسخّن مسبقًا على 170 درجة 10 دقائق ونبقيه دافئًا.
   add: [almond 300 g (مقشر)]
   timer: 10
   skill: [toast]

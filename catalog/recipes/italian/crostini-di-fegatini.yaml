@@ -11,8 +11,8 @@ steps:
   timer: 6
   skill: [saute]
   cue: يلين البصل.
-- do: نضيف الكبدة ونقلّبها، ثم نصب الخل والمرق ونطهو 15 دقيقة.
-  add: [chicken-liver 350 g (منظفة), grape-vinegar 1 tbsp, chicken-stock 120 ml]
+- do: نضيف الكبدة ونقلّبها، ثم نصب الخل والمرق ونضيف الملح، ونطهو على نار هادئة 15 دقيقة.
+  add: [chicken-liver 350 g (منظفة), grape-vinegar 1 tbsp, chicken-stock 120 ml, salt 0.25 tsp]
   timer: 15
   skill: [simmer]
   cue: لا أثر للون الوردي في قلبها.

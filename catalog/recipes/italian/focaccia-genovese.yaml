@@ -19,7 +19,7 @@ steps:
   group: للوجه
   add: [water 80 ml, salt 0.75 tsp, olive-oil 3 tbsp, fresh-rosemary 2]
   wait: 45
-- do: نخبزها على 230 درجة 20 دقيقة، وننقلها إلى شبك.
+- do: نخبزها في فرن مسخّن مسبقًا على 230 درجة 20 دقيقة، وننقلها إلى شبك.
   timer: 20
   skill: [bake]
   cue: يتحمر الوجه وتبقى الحفر فاتحة.

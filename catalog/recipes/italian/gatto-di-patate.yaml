@@ -14,10 +14,10 @@ steps:
   cue: تدخلها السكين بسهولة.
 - do: نخلطها بالزبدة والحليب والبيض والبارميزان والسلامي والملح.
   add: [butter 50 g, milk 80 ml, egg 2, parmesan 70 g, salami 100 g optional (مكعبات), salt 1 tsp]
-- do: نفرد نصفها في صينية مدهونة، ثم الموزاريلا، ثم الباقي، ونرش البقسماط وزيت الزيتون.
-  add: [mozzarella 250 g, breadcrumb 30 g or gluten-free-breadcrumb, olive-oil 1 tbsp]
+- do: نفرد نصفها في صينية مدهونة بالزبدة، ثم الموزاريلا، ثم الباقي، ونرش البقسماط وزيت الزيتون.
+  add: [butter 10 g or olive-oil 2 tsp, mozzarella 250 g, breadcrumb 30 g or gluten-free-breadcrumb, olive-oil 1 tbsp]
   skill: [layer]
-- do: نخبزها على 190 درجة 35 دقيقة، ونقطعها حين تفتر.
+- do: نخبزها في فرن مسخّن مسبقًا على 190 درجة 35 دقيقة، ونقطعها حين تفتر.
   timer: 35
   skill: [bake]
   cue: تتكون قشرة ذهبية.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 10, wait: 300}
 equipment: [خلاط]
 picture: pudding red dome
 steps:
-- do: نقطع البطيخ وننقيه، ثم نطحنه ونصفيه.
+- do: نقطع البطيخ وننزع بذوره، ثم نطحنه ونصفيه.
   add: [watermelon 1.3 kg (بلا قشر)]
   skill: [blend, drain]
 - do: نذيب فيه النشا والسكر والقرفة، ونحرك على نار متوسطة 10 دقائق.

@@ -17,7 +17,7 @@ steps:
   timer: 2
   skill: [boil]
   cue: يطفو على السطح.
-- do: نضعه في طاجن طبقتين مع الموزاريلا والبارميزان، ونخبز على 230 درجة 12 دقيقة.
+- do: نضعه في طاجن طبقتين مع الموزاريلا والبارميزان، ونخبز في فرن مسخّن مسبقًا على 230 درجة 12 دقيقة.
   add: [fresh-mozzarella 250 g or vegan-cheese (مصفاة), parmesan 50 g optional]
   timer: 12
   skill: [bake]

@@ -16,7 +16,7 @@ steps:
   skill: [mash]
 - do: نفتل العجين حبالًا بسمك 2 سم على سطح مرشوش بالسميد، ونقطعها وندحرج كل قطعة على ظهر شوكة.
   add: [fine-semolina 40 g]
-  skill: [fresh-pasta]
+  skill: [shape-dough]
 - do: نسلقها على دفعات في ماء مغلي مملح دقيقتين.
   timer: 2
   skill: [boil]

@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 15, cook: 70, wait: 30}
 picture: salad pink
 steps:
-- do: نغمر الأخطبوط في ماء مغلي مع الغار، ونطهوه على نار هادئة 50 دقيقة.
+- do: نغمر الأخطبوط في ماء مغلي مع الغار، ونطهوه مغطى على نار هادئة 50 دقيقة.
   add: [octopus 1 kg (منظف), water, bay-leaf 2]
   timer: 50
   skill: [simmer]

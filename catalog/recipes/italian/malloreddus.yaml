@@ -17,8 +17,8 @@ steps:
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.
-- do: نضيف الطماطم المصفاة والملح ونطهو على نار هادئة 35 دقيقة.
-  add: [passata 500 g, salt 1 tsp]
+- do: نضيف الطماطم المصفاة والماء والملح ونطهو على نار هادئة 35 دقيقة والقدر نصف مغطى.
+  add: [passata 500 g, water 120 ml, salt 1 tsp]
   timer: 35
   skill: [simmer]
   cue: تثخن الصلصة.

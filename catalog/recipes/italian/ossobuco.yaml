@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 20, cook: 130}
 picture: stew brown disc
 steps:
-- do: نشق غشاء اللحم من الأطراف، ونملّحه ونمرره في الدقيق، ونحمّره في زيت الزيتون 4 دقائق لكل وجه ونرفعه.
+- do: نشق غشاء اللحم من الأطراف، ونملّحه ونمرره في الدقيق، ونحمّره في زيت الزيتون على نار متوسطة عالية 4 دقائق لكل وجه ونرفعه.
   add: [beef-shank 1.3 kg (شرائح عجل بالعظم), salt 1.5 tsp, flour 30 g or rice-flour, olive-oil 4 tbsp]
   timer: 4
   skill: [sear]

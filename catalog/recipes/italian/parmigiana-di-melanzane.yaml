@@ -11,8 +11,8 @@ steps:
   add: [eggplant 1.3 kg (شرائح طولية), salt 2 tsp]
   wait: 30
   skill: [drain]
-- do: نقلّب الثوم في زيت الزيتون، ونضيف الطماطم المصفاة ونطهو على نار هادئة 20 دقيقة.
-  add: [garlic 2, olive-oil 2 tbsp, passata 800 g]
+- do: نقلّب الثوم في زيت الزيتون، ونضيف الطماطم المصفاة والملح ونطهو على نار هادئة 20 دقيقة.
+  add: [garlic 2, olive-oil 2 tbsp, passata 800 g, salt 0.5 tsp]
   timer: 20
   skill: [reduce]
   cue: تثخن الصلصة.
@@ -21,7 +21,7 @@ steps:
   timer: 2
   skill: [deep-fry]
   cue: يصير ذهبيًا.
-- do: نرتب طبقات من الصلصة والباذنجان والموزاريلا والريحان والبارميزان، ونخبز على 190 درجة 35 دقيقة.
+- do: نرتب طبقات من الصلصة والباذنجان والموزاريلا والريحان والبارميزان، ونخبز في فرن مسخّن مسبقًا على 190 درجة 35 دقيقة.
   add: [mozzarella 350 g or vegan-cheese, basil 15 g, parmesan 100 g optional]
   timer: 35
   skill: [layer, bake]

@@ -15,8 +15,8 @@ steps:
   timer: 8
   skill: [pan-fry]
   cue: يصير ذهبيًا طريًا.
-- do: نقلّب الثوم في المقلاة، ونضيف الطماطم ونطهوها 15 دقيقة.
-  add: [garlic 2 (مفروم), canned-tomato 600 g (مهروسة)]
+- do: نقلّب الثوم في زيت الزيتون في المقلاة نفسها، ونضيف الطماطم والملح ونطهوها 15 دقيقة.
+  add: [garlic 2 (مفروم), olive-oil 1 tbsp, canned-tomato 600 g (مهروسة), salt 0.5 tsp]
   timer: 15
   skill: [reduce]
   cue: تثخن الصلصة.

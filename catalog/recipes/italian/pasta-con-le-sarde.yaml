@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 20, cook: 40}
 picture: long-pasta golden
 steps:
-- do: نسلق الشمر في ماء مملح 10 دقائق، ثم نرفعه ونفرمه ونحتفظ بمائه.
+- do: نسلق الشمر في ماء وفير مملح 10 دقائق، ثم نرفعه ونفرمه ونحتفظ بمائه.
   add: [fennel 250 g (بأوراقه), water, salt]
   timer: 10
   skill: [boil]

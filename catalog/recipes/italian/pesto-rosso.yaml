@@ -14,5 +14,5 @@ steps:
 - do: نطحنها مع اللوز والثوم والريحان طحنًا خشنًا.
   add: [almond 40 g or sunflower-seed, garlic 1, basil 15 g]
   skill: [blend]
-- do: نخلط زيت الزيتون والبيكورينو، ونحفظها في الثلاجة.
+- do: نخلط زيت الزيتون والبيكورينو، ونحفظها مغطاة في الثلاجة ونستعملها خلال أيام قليلة.
   add: [olive-oil 120 ml, pecorino 40 g optional]

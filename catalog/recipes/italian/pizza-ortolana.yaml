@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 40}
 equipment: [فرن]
 picture: pizza green
 steps:
-- do: نقلّب الباذنجان والكوسا والفلفل الرومي بزيت الزيتون والملح، ونشويها على 230 درجة 18 دقيقة.
+- do: نقلّب الباذنجان والكوسا والفلفل الرومي بزيت الزيتون والملح، ونشويها في فرن مسخّن مسبقًا على 230 درجة 18 دقيقة.
   add: [eggplant 200 g (شرائح), zucchini 1 (شرائح), red-bell-pepper 1 (شرائح), olive-oil 3 tbsp, salt 0.5 tsp]
   timer: 18
   skill: [roast]

@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 30, cook: 35}
 picture: rice-bowl orange
 steps:
-- do: نفرك بلح البحر وننزع خيوطه، ونطهوه مغطى على نار عالية 5 دقائق. نصفي ماءه فوق مرق السمك الساخن.
+- do: نفرك بلح البحر وننزع خيوطه ونرمي المكسور، ونطهوه مغطى على نار عالية 5 دقائق. نصفي ماءه فوق مرق السمك الساخن.
   add: [mussel 500 g, fish-stock 1 l or vegetable-stock]
   timer: 5
   skill: [clean-seafood, steam]

@@ -21,7 +21,7 @@ steps:
   skill: [simmer]
   cue: تغلف الصلصة الملعقة.
 - do: نسلق المعكرونة في ماء مغلي مملح 7 دقائق، ونقلّبها في الصلصة مع البقدونس والبارميزان.
-  add: [fettuccine 350 g or gluten-free-pasta, salt, parsley 2 tbsp, parmesan 40 g optional]
+  add: [fettuccine 350 g or gluten-free-pasta (أو تالياتيلي), salt, parsley 2 tbsp, parmesan 40 g optional]
   timer: 7
   skill: [boil-pasta]
   cue: تلين الشرائط وتبقى متماسكة.

@@ -7,7 +7,7 @@ minutes: {prep: 30, cook: 35, wait: 480}
 equipment: [فرن, عجّانة, ميزان حرارة للسكر]
 picture: sweet-bites white square
 steps:
-- do: نحمّص اللوز والفستق الحلبي على 160 درجة 12 دقيقة ونبقيهما دافئين.
+- do: نحمّص اللوز والفستق الحلبي في فرن مسخّن مسبقًا على 160 درجة 12 دقيقة ونبقيهما دافئين.
   add: [almond 300 g, pistachio 80 g]
   timer: 12
   skill: [toast]

@@ -7,7 +7,7 @@ minutes: {prep: 70, cook: 60, wait: 30}
 equipment: [فرن, نشّابة أو آلة باستا]
 picture: dumplings orange square
 steps:
-- do: نشوي القرع في الفرن على 200 درجة 40 دقيقة.
+- do: نشوي القرع في فرن مسخّن مسبقًا على 200 درجة 40 دقيقة.
   add: [pumpkin 800 g (شرائح)]
   timer: 40
   skill: [roast]

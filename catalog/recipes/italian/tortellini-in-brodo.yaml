@@ -14,7 +14,7 @@ steps:
   skill: [brown]
   cue: ينضج من الداخل.
 - do: حين يبرد نفرمه ناعمًا مع المرتديلا والبارميزان والبيض وجوزة الطيب.
-  add: [mortadella 100 g or veal (بقرية), parmesan 90 g, egg 1, nutmeg 0.25 tsp]
+  add: [mortadella 100 g optional (بقرية), parmesan 90 g, egg 1, nutmeg 0.25 tsp]
   skill: [blend]
 - do: نعجن الدقيق والبيض حتى تنعم العجينة، ونغطيها 30 دقيقة.
   group: للعجين

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 60, wait: 180}
 equipment: [خلاط]
 picture: cutlet cream
 steps:
-- do: نغمر اللحم بالماء مع البصل والجزر والغار والملح، ونطهوه دون غليان 50 دقيقة.
+- do: نغمر اللحم بالماء مع البصل والجزر والغار والملح، ونطهوه دون غليان 50 دقيقة والقدر نصف مغطى.
   add: [veal 800 g (عرق كامل), water, onion 1, carrot 1, bay-leaf 2, salt 1.5 tsp]
   timer: 50
   skill: [poach]

@@ -11,7 +11,7 @@ steps:
   timer: 7
   skill: [saute]
   cue: تلين الخضار.
-- do: نضيف العدس والماء والغار وإكليل الجبل، ونطهو على نار هادئة 30 دقيقة.
+- do: نضيف العدس والماء والغار وإكليل الجبل، ونغطي القدر ونطهو على نار هادئة 30 دقيقة.
   add: [brown-lentil 280 g (مغسول), water 1.4 l, bay-leaf 2, fresh-rosemary 1]
   timer: 30
   skill: [simmer]
