@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 16, wait: 20}
 equipment: [خلاط]
 picture: curry yellow
 steps:
-- do: ننقع بذور الخردل في الماء 20 دقيقة، ثم نطحنها بمائها مع نصف الفلفل الأخضر ونصف الملح طحنًا قصيرًا كي لا تمرّ.
+- do: ننقع بذور الخردل في الماء 20 دقيقة، ثم نطحنها بمائها مع نصف الفلفل الأخضر ونصف الملح طحنًا قصيرًا كي لا تشتد مرارتها.
   add: [mustard-seed 3 tbsp, water 0.5 cup, green-chili 6, salt 1.25 tsp]
   wait: 20
   skill: [soak, blend]
