@@ -15,7 +15,7 @@ steps:
 - do: نخلط الدجاج بالبصل والزنجبيل والثوم والكزبرة الخضراء والزيت والفلفل الأسود والملح.
   group: للحشوة
   add: [minced-chicken 400 g, onion 2 (مفروم ناعمًا), ginger 20 g (مبشور), garlic 3, cilantro 15 g, vegetable-oil 3 tbsp, black-pepper 0.5 tsp, salt 1 tsp]
-- do: نفرد العجين دوائر بقطر 8 سم، حوافها أرق من وسطها.
+- do: نفرد العجين دوائر بعرض 8 سم، حوافها أرق من وسطها.
   skill: [roll-dough]
 - do: نضع الحشوة في الوسط، ونثني إحدى الحافتين ثنيات متتابعة نلصقها بالأخرى.
   skill: [pleat-dumplings]

@@ -1,5 +1,5 @@
 title: لاتشا براتا
-aliases: [براتا مورقة, لچھا براتا, Laccha Paratha]
+aliases: [براتا مورقة, لاشا باراثا, Laccha Paratha]
 about: خبز قمح كامل تظهر طبقاته حلقات، تصنعها ثنيات كثنيات المروحة.
 course: bread
 serves: 4

@@ -10,6 +10,7 @@ steps:
 - do: ننقع الزعفران في الحليب الساخن ونتركه جانبًا للدهن.
   add: [saffron pinch, milk 3 tbsp]
   skill: [infuse]
+  cue: يصير الحليب برتقاليًا.
 - do: نعجن الدقيق والسكر والملح والهيل بالحليب الدافئ، ثم ندخل السمن شيئًا فشيئًا، ونغطي العجين ساعتين.
   add: [flour 400 g, sugar 2 tbsp, salt 1 tsp, ground-cardamom 0.5 tsp, milk 220 ml, ghee 100 g]
   wait: 120

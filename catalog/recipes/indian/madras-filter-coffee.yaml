@@ -11,6 +11,7 @@ steps:
   add: [coffee 4 tbsp (محمص غامق), water 150 ml]
   wait: 15
   skill: [infuse]
+  cue: تتجمع في الأسفل قهوة داكنة مركّزة.
 - do: نسخّن الحليب مع السكر 5 دقائق.
   add: [milk 300 ml or oat-milk, sugar 3 tsp]
   timer: 5
