@@ -17,7 +17,7 @@ const grains: Look = (canvas, spot, color, { gauge = 12, rise = 1 }) => {
   const tones = shades(color);
   const girth = gauge > 6 ? 3.1 : gauge * 0.8;
   // Long rice takes its colour in streaks, while short grains are cooked through in it.
-  const streaks = gauge > 10 && color.r > 0.55 && color.b < 0.25 ? 0.62 : 0.08;
+  const streaks = gauge > 10 && color.r > 0.66 && color.b < 0.25 ? 0.62 : 0.08;
   canvas.stamp({ ...spot, z: floor }, { gloss: 0, soft: 1 }, (u, v) => {
     const out = outward(spot, u, v);
     ink.along(tones, 0.6);

@@ -167,7 +167,7 @@ export const BITS = {
   strip: strip(0.17, 0.3, 0.8),
   shred: strip(0.095, 0.35, 0.5),
   ring: hoop(0.27),
-  hoop: hoop(0.1),
+  hoop: hoop(0.125),
   quill: strip(0.11, 0.02, 0.15),
   shard,
   chickpea,

@@ -46,13 +46,14 @@ const pool: Look = (canvas, spot, color) => {
   });
 };
 
-/** A ground spice, cocoa or icing sugar, thickest in the middle of its spot. */
+/** A ground spice, cocoa or icing sugar, even over an oblong and thickest in the middle of a circle. */
 const dust: Look = (canvas, spot, color) => {
   const shift = canvas.offset();
   canvas.glaze(spot, 1, (u, v) => {
     const x = u * spot.size;
     const y = v * spot.size;
-    const density = smooth(1, 0.1, outward(spot, u, v)) * (0.85 + 0.35 * noise(x / 26 + shift, y / 26));
+    const density =
+      smooth(1, spot.boxy ? 0.8 : 0.1, outward(spot, u, v)) * (0.85 + 0.35 * noise(x / 26 + shift, y / 26));
     const cover = clamp((density * 1.05 - 0.5 - noise(x / 2.3 + shift, y / 2.3) * 0.75) * 3) * smooth(0, 0.08, density);
     canvas.ink.mix(color, cover * 0.75 + density * 0.15).gloss *= 1 - cover;
     return (cover * 0.4) / spot.size;

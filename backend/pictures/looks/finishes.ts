@@ -38,6 +38,18 @@ export const FINISHES = {
       return bump - bar * 1.4;
     },
   },
+  /** Red meat cooked until its fibres part. */
+  braised: {
+    gloss: 0.7,
+    soft: 0.4,
+    ragged: 0.07,
+    paint(ink, tones, x, y, crown) {
+      const patch = cloud(x / 44, y / 36);
+      const fibre = abs(noise(x / 60, y / 9 + patch * 0.7));
+      ink.along(tones, 0.3 + crown * 0.1 + patch * 0.2 - fibre * 0.34);
+      return patch * 4 + fibre * 3.6;
+    },
+  },
   crumbed: {
     gloss: 0.35,
     soft: 0.5,
@@ -214,11 +226,11 @@ export const FINISHES = {
     ragged: 0.015,
     paint(ink, tones, x, y) {
       const patch = noise(x / 60, y / 60);
-      const first = 1 - zigzag((y + patch * 34 + noise(x / 21, y / 14) * 7) / 5.5);
-      const second = 1 - zigzag((x * 0.8 + y * 0.6 + noise(x / 34 + 9, y / 34) * 22) / 5.5);
-      const thread = noise(x / 19, y / 19 + 40) > 0 ? first : second;
-      ink.along(tones, 0.4 - thread * 0.26 + patch * 0.12);
-      return thread * 1.5 + patch * 1.5;
+      const first = 1 - zigzag((y + patch * 34 + noise(x / 21, y / 14) * 7) / 8.5);
+      const second = 1 - zigzag((x * 0.8 + y * 0.6 + noise(x / 34 + 9, y / 34) * 22) / 8.5);
+      const thread = noise(x / 30, y / 30 + 40) > 0 ? first : second;
+      ink.along(tones, 0.52 - thread * 0.4 + patch * 0.17);
+      return thread * 2.4 + patch * 1.5;
     },
   },
   /** Rice pressed into a shape. */

@@ -23,6 +23,8 @@ export function joints(plating: Plating, area: Spot, color: string | undefined, 
   else if (matches(meat, 'chicken-drumstick chicken-wing')) look = 'drumstick';
   else if (meat.kind === 'poultry' || meat.id === 'rabbit') look = random.pick(['leg', 'leg', 'drumstick']);
   else if (matches(meat, ON_THE_BONE)) look = 'shank';
+  else if (brief.form === 'rice-platter' && matches(meat, 'lamb goat') && meat.grams >= 900 && random.chance(0.7))
+    look = 'shank';
   else return [];
   // Boneless thighs go into curries in bite-sized pieces.
   if (meat.id === 'chicken-thigh' && ['indian', 'asian'].includes(brief.cuisine)) return [];
@@ -38,6 +40,15 @@ export function joints(plating: Plating, area: Spot, color: string | undefined, 
 /** Halves of egg, where the recipe has enough to be served whole and not only to bind. */
 export function boiledEggs(plating: Plating, area: Spot, avoid: Spot[] = []): void {
   const egg = plating.pantry.all('egg').find(({ id, grams }) => id === 'egg' && grams >= 150);
+  const isChief = egg === plating.pantry.body();
   if (egg)
-    plating.add('boiledEgg', egg, scatter(plating.random, area, { count: 4, size: 64, from: 0.45, gap: 3.4, avoid }));
+    plating.add(
+      'boiledEgg',
+      egg,
+      scatter(
+        plating.random,
+        area,
+        isChief ? { count: 8, size: 84, gap: 2 } : { count: 4, size: 64, from: 0.45, gap: 3.4, avoid },
+      ),
+    );
 }

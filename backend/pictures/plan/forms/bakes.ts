@@ -72,6 +72,8 @@ const trayBake: FormPlan = (plating) => {
     const color = brief.color === 'brown' ? '#a56a36' : plating.hue('crust');
     decorate(plating, portions(plating, well, pantry.body(`bulgur ${FLESH}`), color, 'crumbed'), '@nut');
     return;
+  } else if (visible(plating, ['meat', 'piece', 'small']).length === 0) {
+    sheet(plating, well, pantry.body(), plating.hue('crust', 'golden'), 'griddled', !well.boxy);
   } else {
     const color = plating.hue('sauce');
     const area = plating.fill('sauce', pantry.body(SAUCY, '@vegetable'), well, { color });

@@ -49,13 +49,12 @@ const dip: FormPlan = (plating) => {
   crown(plating, within(area, 0.14, -0.16, 60), 46);
 };
 
-/** Syrups, jams and clarified fats are seen through the side of a jar. */
+/** Syrups and clarified fats are seen through the side of a jar. */
 function jars(plating: Plating, body: Ingredient): void {
   plating.view = 'angled';
   const jar = { x: 600, y: 870, size: 275, turn: 0 };
   plating.place('saucer', { ...jar, size: 350 });
   plating.add('jar', body, [jar], { color: plating.hue('sweet'), finish: 'glazed' });
-  mixIn(plating, shrunk(jar, 0.85), { cover: 0.6, only: '@fruit @dried-fruit', coat: plating.hue('sweet') });
   plating.cutlery = 'spoon';
 }
 
@@ -63,13 +62,19 @@ const sauce: FormPlan = (plating) => {
   const body = plating.pantry.body();
   if (isSpiceBlend(plating)) return spiceBlend(plating);
   const isSweet = plating.pantry.all('@sweetener').some(({ grams }) => grams >= body.grams * 0.5);
-  if (isSweet || matches(body, 'butter ghee')) return jars(plating, body);
+  const isJam = isSweet && plating.pantry.all('@fruit @dried-fruit @vegetable').some(({ grams }) => grams >= 200);
+  if ((isSweet && !isJam) || matches(body, 'butter ghee')) return jars(plating, body);
   const well = plating.serve('bowl', 'bowl', 'stonepot');
-  const color = plating.hue('sauce');
-  const isThin = matches(body, '@liquid soy-sauce');
-  const isPulpy = !isThin && brightness(color) < 0.7;
+  const color = plating.hue(isJam ? 'sweet' : 'sauce');
+  const isThin = !isJam && matches(body, '@liquid soy-sauce');
+  const isPulpy = isJam || (!isThin && brightness(color) < 0.7);
   plating.fill(isThin ? 'liquid' : isPulpy ? 'sauce' : 'dip', body, well, { color, rise: 0.4 });
-  mixIn(plating, well, { cover: 0.14, only: 'tomato @minced-meat @fruit', coat: color, scale: 0.6 });
+  mixIn(plating, well, {
+    cover: isJam ? 0.6 : 0.14,
+    only: 'tomato @minced-meat @fruit @dried-fruit',
+    coat: color,
+    scale: isJam ? 1 : 0.6,
+  });
   garnish(plating, well, { amount: 1.5 });
   crown(plating, well);
   plating.cutlery = 'spoon';

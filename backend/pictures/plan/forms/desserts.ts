@@ -27,7 +27,7 @@ const cake: FormPlan = (plating) => {
   const well = plating.serve('plate');
   const body = pantry.body(DOUGH);
   const extras = icing(plating);
-  const isDark = brief.color === 'dark' || (brief.color === 'brown' && pantry.find('cocoa') !== undefined);
+  const isDark = brief.color === 'dark' || (brief.color === 'brown' && pantry.all('cocoa').some(({ last }) => !last));
   const color = isDark
     ? '#5c3420'
     : brief.color === 'red'
@@ -43,6 +43,12 @@ const cake: FormPlan = (plating) => {
       [0.36, 0.48],
     ].map(([u, v]) => within({ ...well, turn: 0 }, u!, v!, 185, 0.35 + random.jitter(0.12)));
     plating.add('cake', body, pieces, { shape, color, extras });
+    if (extras.length > 1)
+      dust(
+        plating,
+        pieces.map((piece) => ({ ...shrunk(piece, 0.76), boxy: true })),
+        'cocoa',
+      );
     if (fruit)
       addPieces(
         plating,

@@ -9,7 +9,7 @@ import { loosened, packed, ring, scatter, shrunk, within } from '../layouts';
 import { matches, type Ingredient, type Query } from '../pantry';
 import type { FormPlan, Plating } from '../plating';
 import { FLESH, TOMATO } from '../queries';
-import { citrus, crown, garnish, grindPepper, mixIn, visible, wholeSpices } from '../toppings';
+import { citrus, crown, dust, garnish, grindPepper, mixIn, visible, wholeSpices } from '../toppings';
 
 /** Half the length of one grain. */
 const GRAIN_SIZES: [Query, number][] = [
@@ -137,6 +137,7 @@ const couscous: FormPlan = (plating) => {
   mixIn(plating, shrunk(area, 0.85), { cover: 0.1, roles: ['small'], avoid: meat, except: 'tomato' });
   friedOnions(plating, shrunk(area, 0.3), 50);
   if (!plating.pantry.find(FLESH) && vegetables.length === 0) {
+    dust(plating, [shrunk(area, 0.7)], 'powdered-sugar');
     const cinnamon = plating.pantry.find('cinnamon');
     if (cinnamon)
       plating.add(

@@ -37,8 +37,8 @@ function trimmings(plating: Plating, well: Well): void {
   const onion = pantry.find('red-onion', 'onion');
   if (onion && !grain) {
     const heaps = [-1, 1].map((end) => within(well, end * 0.62 * (well.stretch ?? 1), end * 0.52, 105));
-    const slices = heaps.flatMap((heap) => scatter(random, heap, { count: 30, size: 42, gap: 0 }));
-    plating.add('shred', onion, slices, { color: onion.id === 'red-onion' ? '#b05a88' : '#e8cc98' });
+    const slices = heaps.flatMap((heap) => scatter(random, heap, { count: 7, size: 48, gap: 0.45 }));
+    plating.add('hoop', onion, slices, { color: onion.id === 'red-onion' ? '#b05a88' : '#e8cc98' });
   }
   const tomato = pantry.all('tomato').find(({ id }) => id === 'tomato');
   if (tomato) plating.add('tomatoSlice', tomato, scatter(random, well, { count: 5, size: 56, from: 0.72 }));

@@ -15,13 +15,13 @@ import { citrus, crown, dust, garnish, grindPepper, mixIn, oilDrops, syrup, visi
 const salad: FormPlan = (plating) => {
   const { pantry, random, brief } = plating;
   const well = plating.serve('bowl', 'coupe', 'coupe');
-  const leaves = pantry.find(LEAFY);
+  const starch = pantry.all('@pasta rice couscous quinoa bulgur freekeh').find(({ grams }) => grams >= 150);
+  const leaves = starch ? undefined : pantry.find(LEAFY);
   const herb = pantry.all('@herb').find(({ grams }) => grams >= (brief.color === 'green' ? 60 : 150));
   const chief = visible(plating, ['meat', 'piece', 'small'], 'raw')[0];
-  const starch = pantry.all('@pasta rice couscous quinoa').find(({ grams }) => grams >= 150);
-  const base = leaves ?? herb ?? chief?.ingredient ?? pantry.body();
+  const base = leaves ?? herb ?? starch ?? chief?.ingredient ?? pantry.body();
   const area = plating.fill('bed', base, well, {
-    color: leaves || herb ? '#4f8028' : (chief?.foodLook.color ?? base.color),
+    color: leaves || herb ? '#4f8028' : (lookOf(base, 'raw')?.color ?? base.color),
   });
   const isMinced = herb !== undefined && !leaves;
   if (leaves)
@@ -30,15 +30,19 @@ const salad: FormPlan = (plating) => {
     plating.add('fleck', herb, scatter(random, area, { count: 3200, size: 15, gap: 0 }), { color: '#5a8a2a' });
   if (starch?.kind === 'pasta')
     plating.add('fusilli', starch, scatter(random, area, { count: 130, size: 50, gap: 0.8 }));
-  else if (starch) plating.add('grains', starch, [area], { gauge: 4.5 });
+  else if (starch && !isMinced)
+    plating.add('grains', starch, [area], { gauge: 5, color: plating.hue('grain', 'golden') });
   const isSliced = brief.shape === 'disc' && base.id === 'tomato';
   if (isSliced) plating.add('tomatoSlice', base, packed(random, area, 22, 92));
-  const cover = isSliced ? 0.3 : isMinced ? 0.4 : starch ? 0.6 : leaves ? 1.1 : 2.4;
+  const isRings = brief.shape === 'ring' && matches(base, 'onion');
+  if (isRings)
+    plating.add('hoop', base, scatter(random, area, { count: 130, size: 74, gap: 0.3 }), { color: '#dcaac0' });
+  const cover = isSliced || isRings ? 0.3 : isMinced ? 0.4 : starch ? 0.6 : leaves ? 1.1 : 2.4;
   mixIn(plating, shrunk(area, 0.96), {
     cover,
     state: 'raw',
     scale: isMinced ? 0.55 : 1.1,
-    except: isSliced ? 'tomato' : undefined,
+    except: isSliced || isRings ? base.id : '@grain',
   });
   const dressing = pantry.find('mayonnaise yogurt tahini caesar-dressing ranch-dressing');
   if (dressing)
@@ -62,7 +66,9 @@ const fruit: FormPlan = (plating) => {
     color: blend(plating.hue('sweet', 'orange'), '#e8c078', 0.4),
     rise: 0.3,
   });
-  mixIn(plating, area, { cover: 3, scale: 1.3 });
+  const chief = plating.pantry.body('@fruit @dried-fruit');
+  if (lookOf(chief, 'cooked')) mixIn(plating, area, { cover: 3, scale: 1.3 });
+  else plating.add('segment', chief, scatter(plating.random, area, { count: 60, size: 84, gap: 0.6 }));
   syrup(plating, area);
   garnish(plating, area);
   crown(plating, area);
@@ -121,6 +127,9 @@ const saute: FormPlan = (plating) => {
     plating.add('sliver', onion, scatter(random, area, { count: 130, size: 44, gap: 0 }), {
       color: blend('#e8c078', color, 0.35),
     });
+  const greens = pantry.all(LEAFY).find(({ grams }) => grams >= 300);
+  if (greens)
+    plating.add('lettuce', greens, scatter(random, area, { count: 110, size: 66, gap: 0.6 }), { color: '#527c28' });
   const { shape } = brief;
   const shaped = (shape === 'finger' || shape === 'oval') && pantry.find(FLESH, '@vegetable korean-rice-cake');
   if (shaped) {
@@ -131,9 +140,10 @@ const saute: FormPlan = (plating) => {
       color: own,
     });
   }
-  const except = shaped ? `${FLESH} ${shaped.id}` : undefined;
-  mixIn(plating, shrunk(area, 0.97), { cover: shaped ? 0.2 : 0.7, coat: color, scale: 1.1, except });
-  if (!shaped) mixIn(plating, shrunk(area, 0.9), { cover: 0.7, coat: blend(color, '#d89a48', 0.25), scale: 1.1 });
+  const except = shaped ? `${FLESH} ${shaped.id}` : greens && LEAFY;
+  mixIn(plating, shrunk(area, 0.97), { cover: shaped || greens ? 0.2 : 0.7, coat: color, scale: 1.1, except });
+  if (!shaped && !greens)
+    mixIn(plating, shrunk(area, 0.9), { cover: 0.7, coat: blend(color, '#d89a48', 0.25), scale: 1.1 });
   garnish(plating, area, { amount: 1.2 });
   citrus(plating, area, 1);
   crown(plating, area, 52);

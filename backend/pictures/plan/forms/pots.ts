@@ -13,7 +13,7 @@ import { strandSize } from './grains';
 /** Meatballs, kibbeh or dumplings, where the recipe gives its pieces a shape. Returns where they lie. */
 function shapedPieces(plating: Plating, area: Spot, coat: string, count: number): Spot[] {
   const { shape } = plating.brief;
-  const food = plating.pantry.find('@minced-meat', `bulgur ${DOUGH}`, FLESH, '@cheese @vegetable');
+  const food = plating.pantry.find('@minced-meat', 'bulgur', FLESH, 'eggplant zucchini', `${DOUGH} @cheese`);
   // Squares are cubes of the recipe's own cheese or meat, which are painted as loose pieces.
   if (!shape || shape === 'threads' || shape === 'square' || !food) return [];
   const isMeat = matches(food, `${FLESH} bulgur`);
@@ -22,7 +22,7 @@ function shapedPieces(plating: Plating, area: Spot, coat: string, count: number)
     shape,
     coat,
     finish: isMeat ? 'seared' : 'smooth',
-    color: isMeat ? '#a5663a' : '#ecd29a',
+    color: isMeat ? '#a5663a' : food.kind === 'vegetable' ? food.color : '#ecd29a',
   });
   return spots.map((spot) => ({ ...spot, size: spot.size * 1.3 }));
 }
@@ -40,8 +40,9 @@ function braise(plating: Plating, well: Well, cover: number): void {
   if (plating.brief.form === 'curry') creamSwirl(plating, area, color);
   const onion = plating.pantry.all('onion').find(({ grams }) => grams >= 250);
   if (onion && plating.brief.form !== 'curry')
-    plating.add('shred', onion, scatter(plating.random, area, { count: 90, size: 40, gap: 0 }), {
-      color: blend(color, '#c8863a', 0.45),
+    plating.add('curd', onion, scatter(plating.random, area, { count: 130, size: 15, gap: 0 }), {
+      color: blend(color, '#d89c48', 0.5),
+      coat: color,
     });
   const shaped = shapedPieces(plating, area, color, 12);
   const placed = shaped.length > 0 ? shaped : joints(plating, area, blend('#d48c38', color, 0.15), color);
