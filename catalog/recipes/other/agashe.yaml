@@ -9,7 +9,7 @@ picture: skewers orange
 steps:
 - do: نطحن الفول السوداني دون أن يتعجن، ونخلطه بالبابريكا والشطة والزنجبيل والثوم والقرفة والملح.
   add: [peanut 150 g (محمص), paprika 1 tbsp, chili-powder 2 tsp, ground-ginger 2 tsp, garlic-powder 2 tsp, cinnamon 0.5 tsp, salt 1.5 tsp]
-- do: نشك اللحم في الأعواد وندهنه بالزيت ونكبسه في الخلطة، ونبرّده ساعة.
+- do: نشك اللحم في الأعواد المبللة وندهنه بالزيت ونكبسه في الخلطة، ونبرّده ساعة.
   add: [beef-steak 700 g (رقيقة جدًا), skewer 12, vegetable-oil 4 tbsp]
   wait: 60
   skill: [skewer]

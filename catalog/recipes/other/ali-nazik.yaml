@@ -13,9 +13,9 @@ steps:
   skill: [roast]
   cue: يسودّ قشره ويلين.
 - do: نقشّره ونفرمه، ونخلطه دافئًا بالزبادي والثوم والملح.
-  add: [greek-yogurt 350 g, garlic 2, salt 0.75 tsp]
+  add: [greek-yogurt 350 g or soy-yogurt, garlic 2, salt 0.75 tsp]
 - do: نحمّر اللحم في الزبدة مع معجون الفلفل والفلفل الحلبي والملح 12 دقيقة.
-  add: [minced-lamb 400 g, butter 30 g, pepper-paste 1 tbsp, aleppo-pepper 1 tsp, salt 0.5 tsp]
+  add: [minced-lamb 400 g, butter 30 g or olive-oil, pepper-paste 1 tbsp, aleppo-pepper 1 tsp, salt 0.5 tsp]
   timer: 12
   skill: [brown]
   cue: لا أثر للون الوردي.

@@ -10,12 +10,12 @@ steps:
   add: [onion 3, vegetable-oil 6 tbsp, garlic 4, turmeric 1 tsp, dried-mint 2 tbsp]
   timer: 18
   cue: يصير ذهبيًا غامقًا.
-- do: نضيف العدس والماء والسبانخ والبقدونس والكزبرة الخضراء والبصل الأخضر، ونطبخها 45 دقيقة.
+- do: نضيف العدس والماء والسبانخ والبقدونس والكزبرة الخضراء والبصل الأخضر، ونغطيها بعد الغليان على نار هادئة 45 دقيقة.
   add: [brown-lentil 120 g, water 2.25 l, spinach 300 g, parsley 1, cilantro 1, green-onion 6]
   timer: 45
   skill: [simmer]
   cue: تُهرس الحبة بسهولة.
-- do: نضيف الحمص والفاصوليا والرشتة والملح ونحرّك 15 دقيقة.
+- do: نضيف الحمص والفاصوليا والرشتة والملح ونحرّك 15 دقيقة، ونزيد ماء مغليًا إن ثقل الحساء.
   add: [cooked-chickpea 200 g, cooked-kidney-bean 200 g, rechta 180 g or rice-noodle, salt 2.5 tsp]
   timer: 15
   cue: تلين الرشتة ويثخن الحساء.

@@ -15,7 +15,7 @@ steps:
   skill: [thicken]
   cue: تترك الملعقة أثرًا فيه.
 - do: نخفق الحليب والصفار والنشا والسكر، ونحرّكها على نار هادئة 10 دقائق ثم نضيف ماء الزهر.
-  add: [milk 600 ml or rice-milk, egg-yolk 2, cornstarch 45 g, sugar 80 g, orange-blossom-water 1 tbsp]
+  add: [milk 600 ml or rice-milk, egg-yolk 2 optional, cornstarch 45 g, sugar 80 g, orange-blossom-water 1 tbsp]
   timer: 10
   skill: [custard]
   cue: تثخن الكريمة وتظهر أول فقاعة.

@@ -15,7 +15,7 @@ steps:
   skill: [simmer]
   cue: تُهرس الحبة بسهولة.
 - do: نغمس قطع الخبز في ماء السلق ونفرشها في صحن، ونغرف الفول فوقها.
-  add: [tannour-bread 3]
+  add: [tannour-bread 3 or gluten-free-bread 8]
 - do: نحمّر البصل في السمن، ثم نكسر البيض فوقه ونقليه 4 دقائق.
   add: [onion 1 (شرائح), ghee 4 tbsp or vegetable-oil, egg 4 optional]
   timer: 4

@@ -11,7 +11,7 @@ steps:
   add: [olive-oil 2 tbsp, garlic 2, lemon-juice 2 tbsp, dill 0.25, salt 1 tsp, black-pepper 0.25 tsp]
 - do: نضع السلمون على جلده في صينية وندهنه بالخليط.
   add: [salmon 700 g]
-- do: نخبزه على 200 درجة 14 دقيقة.
+- do: نخبزه في فرن مسخّن على 200 درجة 14 دقيقة.
   timer: 14
   skill: [roast]
   cue: تنفصل طبقاته بالشوكة.

@@ -12,7 +12,8 @@ steps:
   skill: [mash]
 - do: نقلّب فيه الدقيق والبيكربونات والقرفة والملح والجوز.
   add: [flour 220 g or gluten-free-flour, baking-soda 1 tsp, cinnamon 1 tsp, salt 0.25 tsp, walnut 60 g optional]
-- do: نخبزه في القالب المدهون على 175 درجة 55 دقيقة.
+- do: ندهن القالب بالزيت ونصب فيه الخليط، ونخبزه في فرن مسخّن على 175 درجة 55 دقيقة.
+  add: [vegetable-oil 1 tsp]
   timer: 55
   skill: [bake]
   cue: يتشقق وجهه ويخرج العود نظيفًا.

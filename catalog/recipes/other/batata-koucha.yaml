@@ -11,7 +11,7 @@ steps:
   add: [garlic 6, paprika 1 tbsp, cumin 1 tsp, salt 2 tsp, olive-oil 4 tbsp, tomato-paste 1 tbsp]
 - do: نقلّب فيه الدجاج والبطاطس، ونرصّهما في صينية مع الغار والماء.
   add: [chicken-thigh 900 g, potato 900 g (أرباع), bay-leaf 2, water 1.25 cup]
-- do: نغطيها بورق الألمنيوم ونخبزها على 200 درجة 45 دقيقة.
+- do: نغطيها بورق الألمنيوم ونخبزها في فرن مسخّن على 200 درجة 45 دقيقة.
   add: [foil]
   timer: 45
   skill: [roast]

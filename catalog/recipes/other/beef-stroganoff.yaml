@@ -12,7 +12,7 @@ steps:
   skill: [sear]
   cue: يتحمر سطحه.
 - do: نشوّح البصل والفطر في الزبدة 8 دقائق.
-  add: [onion 1, mushroom 300 g, butter 30 g]
+  add: [onion 1, mushroom 300 g, butter 30 g or vegetable-oil]
   timer: 8
   cue: يصيران ذهبيين.
 - do: نرش الدقيق، ونضيف المرق والخردل والملح والفلفل الأسود ونحرّك 5 دقائق.
@@ -20,6 +20,6 @@ steps:
   timer: 5
   cue: تثخن الصلصة.
 - do: نضيف الكريمة الحامضة واللحم ونسخّنه دقيقتين.
-  add: [sour-cream 160 g]
+  add: [sour-cream 160 g or oat-cream]
   timer: 2
   cue: يسخن دون أن يغلي.

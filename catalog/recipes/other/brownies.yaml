@@ -16,7 +16,7 @@ steps:
   add: [egg 3, sugar 220 g]
 - do: نقلّب فيه الدقيق والكاكاو والملح والجوز.
   add: [flour 90 g or gluten-free-flour, cocoa 25 g, salt 0.25 tsp, walnut 70 g optional]
-- do: نخبزه في القالب المبطّن بورق زبدة على 175 درجة 28 دقيقة.
+- do: نخبزه في القالب المبطّن بورق زبدة في فرن مسخّن على 175 درجة 28 دقيقة.
   add: [baking-paper]
   timer: 28
   skill: [bake]

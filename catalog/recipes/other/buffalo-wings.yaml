@@ -9,7 +9,7 @@ picture: grill orange
 steps:
 - do: نجفف الأجنحة جيدًا ونقلّبها بالنشا والثوم والملح.
   add: [chicken-wing 1.2 kg, cornstarch 2 tbsp, garlic-powder 1 tsp, salt 1 tsp]
-- do: نشويها على الشبك على 220 درجة 45 دقيقة، ونقلبها في منتصف المدة.
+- do: نشويها على الشبك في فرن مسخّن على 220 درجة 45 دقيقة، ونقلبها في منتصف المدة.
   timer: 45
   skill: [roast]
   cue: يقرمش جلدها وتبلغ 74 درجة.

@@ -6,7 +6,7 @@ serves: 10
 minutes: {prep: 5, cook: 13}
 picture: sauce brown
 steps:
-- do: نغلي السكر والماء في قدر عميق دون تحريك نحو 11 دقيقة.
+- do: نغلي السكر والماء في قدر عميق على نار متوسطة دون تحريك نحو 11 دقيقة.
   add: [sugar 200 g, water 60 ml]
   timer: 11
   skill: [caramel]

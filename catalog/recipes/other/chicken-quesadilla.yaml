@@ -12,7 +12,7 @@ steps:
   skill: [saute]
   cue: يجف ولا أثر للون الوردي.
 - do: نضع الجبن والدجاج والذرة على نصف كل تورتيلا ونطويها.
-  add: [tortilla 4, cheddar 200 g or vegan-cheese, corn 80 g]
-- do: نحمّصها في مقلاة جافة 3 دقائق لكل وجه ونقطعها مثلثات.
+  add: [tortilla 4 or corn-tortilla 8, cheddar 200 g or vegan-cheese, corn 80 g]
+- do: نحمّصها في مقلاة جافة على نار متوسطة 3 دقائق لكل وجه ونقطعها مثلثات.
   timer: 3
   cue: تقرمش ويذوب الجبن.

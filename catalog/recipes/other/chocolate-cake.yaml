@@ -12,7 +12,7 @@ steps:
 - do: نخفق فيها البيض والحليب والزيت والفانيليا، ثم الماء الساخن، فيصير الخليط سائلًا.
   add: [egg 2, milk 240 ml or rice-milk, vegetable-oil 120 ml, vanilla 2 tsp, water 200 ml]
   skill: [mix-batter]
-- do: نخبزه في القالب المبطّن بورق زبدة على 175 درجة 40 دقيقة.
+- do: نخبزه في القالب المبطّن بورق زبدة في فرن مسخّن على 175 درجة 40 دقيقة.
   add: [baking-paper]
   timer: 40
   skill: [bake]

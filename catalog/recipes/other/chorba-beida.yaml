@@ -10,7 +10,7 @@ steps:
   add: [chicken-thigh 500 g, onion 1 (مبشورة), smen 1 tbsp or olive-oil, cinnamon-stick 1, black-pepper 0.5 tsp]
   timer: 8
   cue: يذبل البصل دون أن يتلون.
-- do: نضيف الماء والملح والحمص ونطبخه 40 دقيقة، ثم نفتت الدجاج ونعيده.
+- do: نضيف الماء والملح والحمص ونغطيه على نار هادئة 40 دقيقة، ثم نفتت الدجاج ونعيده.
   add: [water 1.75 l, salt 1.75 tsp, cooked-chickpea 150 g]
   timer: 40
   skill: [simmer]
@@ -20,6 +20,6 @@ steps:
   timer: 5
   cue: تلين.
 - do: نخفق الصفار وعصير الليمون والبقدونس مع مغرفة مرق، ونصبه في القدر ونحرّك على أهدأ نار دقيقتين.
-  add: [egg-yolk 1, lemon-juice 2 tbsp, parsley 0.25]
+  add: [egg-yolk 1 optional, lemon-juice 2 tbsp, parsley 0.25]
   timer: 2
   cue: يبيضّ الحساء دون أن يغلي.

@@ -13,7 +13,7 @@ steps:
   add: [chicken-pieces 1 kg, vegetable-oil 3 tbsp, tomato-paste 1 tbsp]
   timer: 8
   cue: يحمرّ الدجاج دون أن يحترق الثوم.
-- do: نضيف الماء والغار والحمص ونغطيه 40 دقيقة، ثم ننثر البقدونس.
+- do: نضيف الماء والغار والحمص ونغطيه على نار هادئة 40 دقيقة، ثم ننثر البقدونس.
   add: [water 2 cup, bay-leaf 1, cooked-chickpea 240 g, parsley 0.25]
   timer: 40
   skill: [stew]

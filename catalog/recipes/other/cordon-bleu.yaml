@@ -10,7 +10,7 @@ steps:
 - do: نفتح الصدور وندقها بسمك نصف سنتيمتر، ونتبّلها بالملح والفلفل الأسود.
   add: [chicken-breast 700 g, salt 0.75 tsp, black-pepper 0.5 tsp]
 - do: نضع عليها الديك الرومي والجبن، ونطوي الجانبين ونلفها بإحكام ونبرّدها 30 دقيقة.
-  add: [smoked-turkey 4, emmental 140 g]
+  add: [smoked-turkey 4 optional, emmental 140 g]
   wait: 30
   skill: [stuff]
 - do: نغلّفها بالدقيق ثم البيض ثم البقسماط.
@@ -20,6 +20,6 @@ steps:
   add: [vegetable-oil 0.5 cup]
   timer: 6
   cue: تصير ذهبية.
-- do: نكملها في الفرن على 190 درجة 18 دقيقة.
+- do: نكملها في فرن مسخّن على 190 درجة 18 دقيقة.
   timer: 18
   cue: يبلغ وسطها 74 درجة.

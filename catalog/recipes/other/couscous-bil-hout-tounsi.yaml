@@ -13,8 +13,8 @@ steps:
   add: [onion 2, olive-oil 6 tbsp, tomato-paste 3 tbsp, harissa 1 tbsp, turmeric 0.5 tsp]
   timer: 8
   cue: يغمق لون الصلصة.
-- do: نضيف الماء والملح والجزر، ونفوّر فوقها الكسكس المبلل 20 دقيقة.
-  add: [water 1.5 l, salt 2 tsp, carrot 2, couscous 500 g]
+- do: نضيف الماء والملح والجزر. نبلل الكسكس بماء بارد ونفركه، ونفوّره في الكسكاس فوق المرق 20 دقيقة.
+  add: [water 1.5 l, salt 2 tsp, carrot 2, couscous 500 g, water 0.75 cup (لتبليل الكسكس)]
   timer: 20
   skill: [steam-couscous]
   cue: يتخلله البخار.

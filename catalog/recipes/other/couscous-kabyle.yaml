@@ -7,7 +7,7 @@ minutes: {prep: 35, cook: 100}
 equipment: [كسكاس]
 picture: couscous red
 steps:
-- do: نحمّر اللحم والبصل في الزيت مع البابريكا ورأس الحانوت، ثم نضيف الطماطم والماء والملح ونطبخه 50 دقيقة.
+- do: نحمّر اللحم والبصل في الزيت مع البابريكا ورأس الحانوت، ثم نضيف الطماطم والماء والملح ونغطيه على نار هادئة 50 دقيقة.
   add: [bone-in-lamb 900 g, onion 2, olive-oil 3 tbsp, paprika 1 tbsp, ras-el-hanout 1 tsp, tomato 3 (مبشورة), water 2 l, salt 2.5 tsp]
   timer: 50
   cue: يبدأ اللحم يلين.

@@ -6,7 +6,7 @@ serves: 5
 minutes: {prep: 15, cook: 42}
 picture: soup white
 steps:
-- do: نسلق الدجاج في الماء مع الغار والملح 25 دقيقة، ثم نفتته ونصفي المرق.
+- do: نسلق الدجاج في الماء مع الغار والملح مغطى على نار هادئة 25 دقيقة، ثم نفتته ونصفي المرق.
   add: [chicken-breast 400 g, water 1.25 l, bay-leaf 1, salt 1.5 tsp]
   timer: 25
   cue: لا أثر للون الوردي.

@@ -21,4 +21,4 @@ steps:
   skill: [absorb-rice]
   cue: تتفلفل الحبات.
 - do: نقطّع الخبز في صينية ونشبعه بالمرق، ونغطيه بالأرز ثم البصل والحمص واللحم.
-  add: [tannour-bread 4]
+  add: [tannour-bread 4 or gluten-free-bread 10]

@@ -15,7 +15,7 @@ steps:
   add: [chicken-pieces 1 kg, cardamom 4, cinnamon-stick 1, salt 1.5 tsp]
   timer: 7
   cue: يتغير لونه.
-- do: نضيف الطماطم ومعجون الطماطم والماء ونغطيه 35 دقيقة.
+- do: نضيف الطماطم ومعجون الطماطم والماء ونغطيه على نار هادئة 35 دقيقة.
   add: [tomato 3 (معصورة), tomato-paste 2 tbsp, water 1.5 cup]
   timer: 35
   skill: [stew]

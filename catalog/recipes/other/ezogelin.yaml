@@ -10,7 +10,7 @@ steps:
   add: [onion 1, garlic 2, olive-oil 2 tbsp, tomato-paste 1 tbsp, pepper-paste 1 tbsp]
   timer: 6
   cue: يذبل البصل.
-- do: نضيف العدس والبرغل والأرز والماء والملح، ونطبخها على نار هادئة 35 دقيقة.
+- do: نضيف العدس والبرغل والأرز والماء والملح، ونطبخها نصف مغطاة على نار هادئة 35 دقيقة.
   add: [red-lentil 1 cup, bulgur 3 tbsp or quinoa, short-grain-rice 2 tbsp, water 2 l, salt 2 tsp]
   timer: 35
   skill: [simmer]

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 45, wait: 180}
 equipment: [فرن, أوعية فخار]
 picture: pudding golden
 steps:
-- do: نسلق الأرز في الماء على نار هادئة 15 دقيقة.
+- do: نسلق الأرز في الماء مغطى على نار هادئة 15 دقيقة.
   add: [short-grain-rice 70 g, water 1.5 cup]
   timer: 15
   cue: يلين ويشرب الماء.

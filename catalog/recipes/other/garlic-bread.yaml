@@ -11,7 +11,7 @@ steps:
   add: [butter 70 g (لينة) or olive-oil 4 tbsp, garlic 4 (مهروس), parsley 0.25, salt 0.25 tsp]
 - do: نقطّع الخبز شرائح مائلة وندهنها وننثر الجبن.
   add: [baguette 1 or gluten-free-bread 8, mozzarella 100 g optional]
-- do: نخبزها على 200 درجة 10 دقائق.
+- do: نخبزها في فرن مسخّن على 200 درجة 10 دقائق.
   timer: 10
   skill: [bake]
   cue: تتحمر الحواف.

@@ -15,7 +15,7 @@ steps:
   add: [spinach 250 g (مفرومة), onion 1, white-cheese 200 g or vegan-cheese, aleppo-pepper 1 tsp]
 - do: نفرد العجين أقراصًا رقيقة جدًا، ونحشوها ونطويها كالظرف.
   skill: [roll-dough]
-- do: نخبزها في مقلاة واسعة 3 دقائق لكل وجه، وندهنها بالزبدة.
+- do: نخبزها في مقلاة واسعة على نار متوسطة 3 دقائق لكل وجه، وندهنها بالزبدة.
   add: [butter 30 g or olive-oil]
   timer: 3
   skill: [griddle]

@@ -8,7 +8,7 @@ equipment: [شوبك, عجلة تقطيع]
 picture: fried-sweet golden spiral
 steps:
 - do: نفرك الدقيق بالزبدة والملح والبيكنج باودر، ونعجنه بالبيض والخل وماء الزهر والماء.
-  add: [flour 500 g, butter 110 g (مذابة), salt 0.25 tsp, baking-powder 1 tsp, egg 1, vinegar 1 tbsp, orange-blossom-water 3 tbsp, water 100 ml]
+  add: [flour 500 g, butter 110 g (مذابة) or vegetable-oil 90 ml, salt 0.25 tsp, baking-powder 1 tsp, egg 1, vinegar 1 tbsp, orange-blossom-water 3 tbsp, water 100 ml]
   skill: [knead]
 - do: نغطي العجينة 40 دقيقة.
   wait: 40

@@ -10,7 +10,7 @@ steps:
   add: [onion 1, olive-oil 4 tbsp, tomato-paste 2 tbsp, harissa 2 tsp, tabil 2 tsp]
   timer: 6
   cue: يذبل البصل.
-- do: نضيف الماء والعدس والحمص والفول الأخضر والسلق والكرفس والبقدونس والملح، ونطبخها 35 دقيقة.
+- do: نضيف الماء والعدس والحمص والفول الأخضر والسلق والكرفس والبقدونس والملح، ونغطيها على نار هادئة 35 دقيقة.
   add: [water 2 l, brown-lentil 80 g, cooked-chickpea 150 g, fresh-fava 150 g, chard 0.5, celery 2, parsley 0.5, salt 2 tsp]
   timer: 35
   skill: [simmer]

@@ -13,4 +13,4 @@ steps:
   timer: 6
   cue: يبدأ يغلي ويثخن قليلًا.
 - do: نطفئ النار ونذيب فيه الشوكولاتة.
-  add: [dark-chocolate 50 g]
+  add: [dark-chocolate 50 g optional]

@@ -10,7 +10,8 @@ steps:
 - do: نخفق البيض والسكر حتى يفتح لونهما، ونضيف الحليب والزيت ثم الدقيق والكاكاو والبيكنج باودر.
   add: [egg 3, sugar 180 g, milk 200 ml or rice-milk, vegetable-oil 120 ml, flour 220 g, cocoa 30 g, baking-powder 2.5 tsp]
   skill: [mix-batter]
-- do: نخبزها في صينية مدهونة على 175 درجة 30 دقيقة.
+- do: ندهن صينية بالزيت ونصب فيها الخليط، ونخبزه في فرن مسخّن على 175 درجة 30 دقيقة.
+  add: [vegetable-oil 2 tsp]
   timer: 30
   skill: [bake]
   cue: يخرج العود نظيفًا.

@@ -8,7 +8,7 @@ equipment: [فرن, شوبك]
 picture: biscuits white ring
 steps:
 - do: نعجن الدقيق والزبدة والماء طويلًا حتى تنعم العجينة، ونغطيها ساعتين.
-  add: [flour 350 g, butter 130 g, water 90 ml]
+  add: [flour 350 g, butter 130 g or vegan-butter, water 90 ml]
   wait: 120
   skill: [knead]
 - do: نعجن دقيق اللوز والسكر بماء الورد، ونبرمه حبالًا بسمك القلم.
@@ -17,6 +17,6 @@ steps:
   skill: [roll-dough]
 - do: نبرم الحبل حتى يختفي اللحام، ونقطعه بطول 12 سم ونصل طرفيه حلقة.
   skill: [shape-dough, seal-pastry]
-- do: نخبزه على 150 درجة 20 دقيقة.
+- do: نخبزه في فرن مسخّن على 150 درجة 20 دقيقة.
   timer: 20
   cue: يجف قاعه ويبقى وجهه أبيض.

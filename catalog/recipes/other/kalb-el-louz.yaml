@@ -17,9 +17,9 @@ steps:
   skill: [syrup]
   cue: يصير قطرًا خفيفًا جدًا.
 - do: نرطّب السميد بماء الزهر والماء، ونفرش نصفه في صينية، ثم اللوز المطحون مع القرفة، ثم الباقي بلا كبس.
-  add: [orange-blossom-water 3 tbsp, water 70 ml, almond-flour 100 g, cinnamon 0.5 tsp]
-- do: نقطّعه مربعات وندهنه بالزبدة ونزيّنه باللوز، ونخبزه على 190 درجة 55 دقيقة.
-  add: [butter 30 g or vegan-butter, almond 12]
+  add: [orange-blossom-water 3 tbsp, water 70 ml, almond-flour 100 g optional, cinnamon 0.5 tsp]
+- do: نقطّعه مربعات وندهنه بالزبدة ونزيّنه باللوز، ونخبزه في فرن مسخّن على 190 درجة 55 دقيقة.
+  add: [butter 30 g or vegan-butter, almond 12 optional]
   timer: 55
   skill: [bake]
   cue: يصير ذهبيًا غامقًا.

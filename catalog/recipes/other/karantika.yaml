@@ -11,9 +11,9 @@ steps:
   add: [chickpea-flour 250 g, water 1 l, vegetable-oil 80 ml, salt 1.5 tsp]
   wait: 60
   skill: [blend]
-- do: نخفق فيه البيض ونصبه في صينية بارتفاع 3 سم.
-  add: [egg 1 optional]
-- do: نخبزه على 220 درجة 45 دقيقة.
+- do: نخفق فيه البيض ونصبه في صينية مدهونة بالزيت بارتفاع 3 سم.
+  add: [egg 1 optional, vegetable-oil 1 tbsp]
+- do: نخبزه في فرن مسخّن على 220 درجة 45 دقيقة.
   timer: 45
   skill: [bake]
   cue: يتبقع وجهه بالبني ويبقى قلبه طريًا.

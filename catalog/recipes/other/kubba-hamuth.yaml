@@ -12,7 +12,7 @@ steps:
   add: [minced-lamb 300 g, onion 1 (مفرومة ومعصورة), parsley 0.5, mixed-spice 2 tsp, salt 0.5 tsp]
 - do: نجوّف قطعًا بحجم الجوزة ونحشوها ونغلقها كرات، ونبقي قطعة عجين للحساء.
   skill: [shape-kibbeh]
-- do: نشوّح البصل واللفت في الزيت، ونضيف معجون الطماطم والماء والملح ونغليها 25 دقيقة.
+- do: نشوّح البصل واللفت في الزيت، ونضيف معجون الطماطم والماء والملح ونغطيها على نار هادئة 25 دقيقة.
   add: [onion 1, turnip 4 (شرائح), vegetable-oil 2 tbsp, tomato-paste 4 tbsp, water 2.25 l, salt 2 tsp]
   timer: 25
   cue: يلين اللفت.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 75}
 equipment: [فرن]
 picture: stuffed yellow boat
 steps:
-- do: نغسل البطاطس ونثقبها، ونخبزها على 210 درجات 75 دقيقة.
+- do: نغسل البطاطس ونثقبها، ونخبزها في فرن مسخّن على 210 درجات 75 دقيقة.
   add: [potato 1.4 kg (حبات كبيرة جدًا)]
   timer: 75
   skill: [bake]

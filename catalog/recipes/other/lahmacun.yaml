@@ -15,7 +15,7 @@ steps:
   add: [onion 1, tomato 2, red-bell-pepper 1, garlic 3, parsley 0.5, minced-lamb 350 g, pepper-paste 1.5 tbsp, urfa-pepper 2 tsp, salt 1 tsp]
 - do: نفرد العجين أقراصًا بسمك 2 مم، ونمد عليها طبقة رقيقة حتى الحافة.
   skill: [roll-dough]
-- do: نخبز كل دفعة على صينية محمّاة على 260 درجة 6 دقائق.
+- do: نحمّي الفرن وفيه صينية على 260 درجة، ونخبز عليها كل دفعة 6 دقائق.
   timer: 6
   cue: تتحمر الحافة ولا أثر للون الوردي.
 - do: نلفها على البقدونس مع عصرة ليمون.

@@ -17,7 +17,7 @@ steps:
   add: [onion 2, garlic 6, vegetable-oil 2 tbsp, turmeric 1.5 tsp, mixed-spice 2 tsp]
   timer: 6
   cue: يذبل البصل.
-- do: نضيف السمك واللومي والماء ونطبخه على نار هادئة 30 دقيقة، وننتبه للحسك عند الأكل.
+- do: نضيف السمك واللومي والماء ونغطيه على نار هادئة 30 دقيقة، وننتبه للحسك عند الأكل.
   add: [dried-lime 3, water 1.25 l]
   timer: 30
   cue: ينفصل السمك عن عظمه.

@@ -16,7 +16,7 @@ steps:
   add: [onion 4 (شرائح), vegetable-oil 3 tbsp, tomato 3, tomato-paste 1 tbsp, harissa 2 tsp, salt 0.75 tsp]
   timer: 25
   cue: تجف الحشوة.
-- do: نمط كل كرة على سطح مدهون حتى تشف، ونحشو وسطها ونطويها مربعًا.
+- do: نمط كل كرة على سطح مدهون بالزيت حتى تشف، ونحشو وسطها ونطويها مربعًا.
   skill: [stretch-dough]
 - do: نخبزها في مقلاة ثقيلة على نار متوسطة 3 دقائق لكل وجه.
   timer: 3

@@ -9,7 +9,7 @@ steps:
 - do: ندق الثوم مع الكمون والبابريكا والملح.
   add: [garlic 10, cumin 1 tbsp, paprika 2 tsp, salt 1.75 tsp]
   skill: [pound]
-- do: نقلّب قطع اللحم في الزيت مع نصف الثوم، ونضيف معجون الطماطم والماء ونغطيها 60 دقيقة.
+- do: نقلّب قطع اللحم في الزيت مع نصف الثوم، ونضيف معجون الطماطم والماء ونغطيها على نار هادئة 60 دقيقة.
   add: [lamb 400 g, vegetable-oil 3 tbsp, tomato-paste 1 tbsp, water 900 ml]
   timer: 60
   skill: [stew]

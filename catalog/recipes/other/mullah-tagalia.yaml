@@ -15,7 +15,7 @@ steps:
   add: [minced-beef 350 g]
   timer: 8
   cue: لا أثر للون الوردي.
-- do: نضيف الطماطم ومعجون الطماطم والماء والكزبرة والملح، ونطبخه 30 دقيقة.
+- do: نضيف الطماطم ومعجون الطماطم والماء والكزبرة والملح، ونطبخه نصف مغطى على نار هادئة 30 دقيقة.
   add: [tomato 3 (معصورة), tomato-paste 3 tbsp, water 3 cup, coriander 2 tsp, salt 1.5 tsp]
   timer: 30
   skill: [simmer]

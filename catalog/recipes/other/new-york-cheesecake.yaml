@@ -11,7 +11,7 @@ steps:
   add: [digestive-biscuit 200 g or gluten-free-biscuit, butter 85 g (مذابة), foil]
 - do: نخلط الجبن والسكر والنشا ببطء، ثم الكريمة الحامضة والفانيليا، ثم البيض واحدة واحدة.
   add: [cream-cheese 750 g (بحرارة الغرفة), sugar 190 g, cornstarch 2 tbsp, sour-cream 200 g, vanilla 2 tsp, egg 3]
-- do: نصبه في القالب ونضعه في صينية ماء ساخن، ونخبزه على 160 درجة 70 دقيقة.
+- do: نصبه في القالب ونضعه في صينية ماء ساخن، ونخبزه في فرن مسخّن على 160 درجة 70 دقيقة.
   timer: 70
   skill: [water-bath]
   cue: تثبت الحواف ويرتج الوسط قليلًا.

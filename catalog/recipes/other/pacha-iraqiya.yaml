@@ -10,7 +10,7 @@ steps:
   add: [sheep-head 1 (منظف), trotters 4, tripe 700 g, vinegar 0.5 cup]
   timer: 15
   cue: تطفو رغوة كثيفة.
-- do: نغمر الرأس والكوارع بماء جديد مع البصل والثوم واللومي والهيل، ونطبخها على نار هادئة 90 دقيقة.
+- do: نغمر الرأس والكوارع بماء جديد مع البصل والثوم واللومي والهيل، ونغطيها على نار هادئة 90 دقيقة.
   add: [onion 2, garlic 8, dried-lime 3, cardamom 8]
   timer: 90
   skill: [skim, simmer]

@@ -13,7 +13,7 @@ steps:
   add: [milk 350 ml, cooking-cream 300 ml, garlic 2, salt 1.5 tsp, nutmeg pinch]
   timer: 10
   cue: يثخن السائل قليلًا.
-- do: ننقلها إلى صينية وننثر الجبن، ونخبزها على 180 درجة 45 دقيقة.
+- do: ننقلها إلى صينية وننثر الجبن، ونخبزها في فرن مسخّن على 180 درجة 45 دقيقة.
   add: [emmental 100 g]
   timer: 45
   skill: [bake]

@@ -11,7 +11,7 @@ steps:
   add: [potato 900 g]
 - do: نقلّبها بالزيت والنشا والبابريكا والثوم والملح.
   add: [olive-oil 3 tbsp, cornstarch 1 tbsp, paprika 2 tsp, garlic-powder 1 tsp, salt 1 tsp]
-- do: نخبزها طبقة واحدة على 220 درجة 40 دقيقة، ونقلبها مرة.
+- do: نخبزها طبقة واحدة في فرن مسخّن على 220 درجة 40 دقيقة، ونقلبها مرة.
   timer: 40
   skill: [roast]
   cue: تتحمر حوافها ويلين قلبها.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 45}
 equipment: [فرن, خلاط يدوي]
 picture: soup orange
 steps:
-- do: نقلّب القرع والجزر والبصل والثوم بالزيت، ونشويها على 210 درجات 35 دقيقة.
+- do: نقلّب القرع والجزر والبصل والثوم بالزيت، ونشويها في فرن مسخّن على 210 درجات 35 دقيقة.
   add: [pumpkin 900 g (مكعبات), carrot 1, onion 1, garlic 3, olive-oil 3 tbsp]
   timer: 35
   skill: [roast]

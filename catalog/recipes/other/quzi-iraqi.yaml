@@ -9,7 +9,7 @@ picture: rice-platter yellow
 steps:
 - do: نفرك الكتف بالبهارات والكركم والملح، ونضعه في صينية مع البصل واللومي والهيل والماء.
   add: [lamb-shoulder 2 kg, mixed-spice 1 tbsp, turmeric 1 tsp, salt 2.5 tsp, onion 2, dried-lime 3, cardamom 6, water 2 cup]
-- do: نحكم إغلاقها بطبقتين من ورق الألمنيوم ونكمرها على 160 درجة 210 دقائق.
+- do: نحكم إغلاقها بطبقتين من ورق الألمنيوم ونكمرها في فرن مسخّن على 160 درجة 210 دقائق.
   add: [foil]
   timer: 210
   skill: [sealed-roast]
@@ -22,7 +22,7 @@ steps:
   timer: 20
   skill: [absorb-rice]
   cue: تتفلفل الحبات.
-- do: نحمّر الشعيرية واللوز في الزيت، ونضيف الزبيب والماء ونغطيها 6 دقائق.
+- do: نحمّر الشعيرية واللوز في الزيت، ونضيف الزبيب والماء ونغطيها على نار هادئة 6 دقائق. إن تركنا الشعيرية صفّينا ما بقي من الماء.
   add: [vermicelli 100 g optional, almond 60 g optional, vegetable-oil 2 tbsp, raisin 60 g, water 0.75 cup]
   timer: 6
   cue: يجف الماء وينتفخ الزبيب.

@@ -18,7 +18,7 @@ steps:
   add: [chicken-pieces 1.3 kg, onion 2 (مبشورة), vegetable-oil 3 tbsp, cinnamon 1 tsp, black-pepper 0.5 tsp, salt 2 tsp]
   timer: 10
   cue: يذوب البصل.
-- do: نضيف الماء واللفت والحمص ونطبخها 25 دقيقة.
+- do: نضيف الماء واللفت والحمص ونغطيها على نار هادئة 25 دقيقة.
   add: [water 1.5 l, turnip 500 g (أصابع), cooked-chickpea 240 g]
   timer: 25
   cue: يبدأ اللفت يلين.

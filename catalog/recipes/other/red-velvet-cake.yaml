@@ -11,7 +11,8 @@ steps:
   add: [egg 2, sugar 280 g, vegetable-oil 200 ml, buttermilk 240 ml, vinegar 2 tsp, vanilla 2 tsp, food-colouring 2 tsp (أحمر)]
 - do: ننخل فوقها الدقيق والكاكاو والبيكربونات والملح ونخلط برفق.
   add: [flour 300 g, cocoa 2 tbsp, baking-soda 1 tsp, salt 0.5 tsp]
-- do: نخبزها في القالبين المدهونين على 175 درجة 30 دقيقة.
+- do: ندهن القالبين بالزيت ونوزع فيهما الخليط، ونخبزه في فرن مسخّن على 175 درجة 30 دقيقة.
+  add: [vegetable-oil 1 tbsp]
   timer: 30
   cue: يخرج العود نظيفًا.
 - do: نبرّدها ساعتين، ونسوّي وجهها ونحتفظ بالفتات.

@@ -11,7 +11,7 @@ steps:
   add: [flour 500 g, salt 1 tsp, water 230 ml]
   wait: 30
   skill: [knead]
-- do: نحمّر اللحم في الزيت مع معجون الطماطم والكركم والشطة، ونضيف الماء والملح ونطبخه 60 دقيقة.
+- do: نحمّر اللحم في الزيت مع معجون الطماطم والكركم والشطة، ونضيف الماء والملح ونغطيه على نار هادئة 60 دقيقة.
   add: [bone-in-lamb 1 kg, olive-oil 4 tbsp, tomato-paste 3 tbsp, turmeric 1 tsp, chili-powder 1 tsp, water 1.75 l, salt 2 tsp]
   timer: 60
   cue: يقارب اللحم النضج.
@@ -22,7 +22,7 @@ steps:
   add: [olive-oil 2 tbsp]
   timer: 30
   cue: تلين ولا يبقى فيها طعم العجين.
-- do: نطبخ البصل والحمص مع مغرفتين من وجه المرق 25 دقيقة.
+- do: نطبخ البصل والحمص مع مغرفتين من وجه المرق في قدر مغطى على نار هادئة 25 دقيقة.
   add: [onion 5 (أهلّة), cooked-chickpea 240 g]
   timer: 25
   cue: يذبل البصل تمامًا.

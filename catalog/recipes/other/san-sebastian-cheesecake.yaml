@@ -12,7 +12,7 @@ steps:
 - do: نذيب النشا في الكريمة ونضيفها مع الملح.
   add: [cornstarch 25 g, whipping-cream 300 ml, salt pinch]
   skill: [mix-batter]
-- do: نصبه في القالب المبطّن بورق زبدة، ونخبزه على 220 درجة 40 دقيقة.
+- do: نصبه في القالب المبطّن بورق زبدة، ونخبزه في فرن مسخّن على 220 درجة 40 دقيقة.
   add: [baking-paper]
   timer: 40
   skill: [bake]

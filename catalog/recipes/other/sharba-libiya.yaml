@@ -3,7 +3,7 @@ aliases: [شوربة ليبية, شربة عربية, Libyan Sharba]
 about: حساء الإفطار اليومي في ليبيا، وعلامته النعناع اليابس المفروك في آخره.
 course: soup
 serves: 6
-minutes: {prep: 15, cook: 75}
+minutes: {prep: 15, cook: 80}
 picture: soup red
 steps:
 - do: نقلّب اللحم والبصل في الزيت 8 دقائق.
@@ -15,9 +15,9 @@ steps:
   timer: 55
   skill: [simmer]
   cue: يلين اللحم.
-- do: نضيف لسان العصفور والحمص والبقدونس ونطبخها 12 دقيقة.
+- do: نضيف لسان العصفور والحمص والبقدونس ونطبخها 15 دقيقة.
   add: [orzo 90 g or short-grain-rice 70 g, cooked-chickpea 150 g, parsley 0.5]
-  timer: 12
+  timer: 15
   cue: تلين الحبات.
 - do: نفرك النعناع فوقها ونقدّمها بالليمون.
   add: [dried-mint 1 tbsp, lemon 1]

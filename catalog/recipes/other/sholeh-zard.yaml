@@ -6,7 +6,7 @@ serves: 8
 minutes: {prep: 10, cook: 70, wait: 120}
 picture: pudding yellow
 steps:
-- do: نغسل الأرز ونطبخه في الماء على نار هادئة 45 دقيقة.
+- do: نغسل الأرز ونطبخه في الماء نصف مغطى على نار هادئة 45 دقيقة، ونحرّكه بين حين وآخر.
   add: [short-grain-rice 1 cup, water 7 cup]
   timer: 45
   skill: [simmer]

@@ -6,11 +6,11 @@ serves: 5
 minutes: {prep: 10, cook: 70}
 picture: soup green
 steps:
-- do: نغسل الماش ونغليه في الماء 35 دقيقة.
-  add: [mung-bean 1.5 cup, water 2 l]
+- do: نغسل الماش ونغليه في الماء، ثم نغطيه على نار هادئة 35 دقيقة.
+  add: [mung-bean 1.5 cup, water 2.25 l]
   timer: 35
   cue: تبدأ قشوره تتفتح.
-- do: نضيف الأرز والكركم والكمون والملح، ونطبخه على نار هادئة 25 دقيقة.
+- do: نضيف الأرز والكركم والكمون والملح، ونطبخه نصف مغطى على نار هادئة 25 دقيقة ونحرّك القاع.
   add: [short-grain-rice 0.5 cup, turmeric 0.5 tsp, cumin 1 tsp, salt 2 tsp]
   timer: 25
   skill: [simmer]

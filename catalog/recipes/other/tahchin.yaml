@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 105}
 equipment: [فرن, قالب زجاجي]
 picture: pie golden
 steps:
-- do: نسلق الدجاج مع البصل والكركم والملح 25 دقيقة ثم نفتته.
+- do: نسلق الدجاج مع البصل والكركم والملح في ماء يغمره 25 دقيقة ثم نفتته.
   add: [chicken-breast 500 g, onion 1, turmeric 0.5 tsp, salt 0.75 tsp]
   timer: 25
   cue: لا أثر للون الوردي.
@@ -19,7 +19,7 @@ steps:
   add: [greek-yogurt 350 g, egg-yolk 3, vegetable-oil 100 ml, saffron 0.5 tsp (مطحون ومنقوع), salt 2 tsp]
 - do: نكبس نصفه في قالب مدهون بالزبدة، ثم الدجاج والزرشك، ثم الباقي، ونغطيه بورق الألمنيوم.
   add: [butter 30 g, barberry 30 g, foil]
-- do: نخبزه في أسفل الفرن على 200 درجة 70 دقيقة ثم نقلبه.
+- do: نخبزه على الرف الأسفل في فرن مسخّن على 200 درجة 70 دقيقة ثم نقلبه.
   timer: 70
   skill: [flip-pot]
   cue: يظهر القاع ذهبيًا غامقًا.

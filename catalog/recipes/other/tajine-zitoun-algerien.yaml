@@ -15,7 +15,7 @@ steps:
   add: [chicken-pieces 1 kg, onion 1, garlic 2, vegetable-oil 3 tbsp, turmeric 0.5 tsp, black-pepper 0.5 tsp, salt 0.5 tsp]
   timer: 10
   cue: يصير ذهبيًا.
-- do: نضيف الماء والجزر والفطر والزيتون والغار، ونغطيه 40 دقيقة.
+- do: نضيف الماء والجزر والفطر والزيتون والغار، ونغطيه على نار هادئة 40 دقيقة.
   add: [water 2.5 cup, carrot 3 (حلقات), mushroom 150 g, bay-leaf 1]
   timer: 40
   skill: [stew]

@@ -6,7 +6,7 @@ serves: 5
 minutes: {prep: 25, cook: 120}
 picture: rice-platter green
 steps:
-- do: نسلق الموزات مع البصل والهيل والملح في ماء يغمرها 90 دقيقة، ونصفي المرق.
+- do: نسلق الموزات مع البصل والهيل والملح في ماء يغمرها، مغطاة على نار هادئة 90 دقيقة، ونصفي المرق.
   add: [lamb-shank 1.2 kg, onion 1, cardamom 5, salt 1 tsp]
   timer: 90
   skill: [simmer]

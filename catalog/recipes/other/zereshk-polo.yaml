@@ -10,7 +10,7 @@ steps:
   add: [chicken-thigh 1 kg, onion 1, vegetable-oil 2 tbsp, turmeric 0.5 tsp]
   timer: 10
   cue: يصير ذهبيًا.
-- do: نضيف معجون الطماطم والماء وعصير الليمون والملح، ونغطيه 45 دقيقة.
+- do: نضيف معجون الطماطم والماء وعصير الليمون والملح، ونغطيه على نار هادئة 45 دقيقة.
   add: [tomato-paste 2 tbsp, water 1.5 cup, lemon-juice 2 tbsp, salt 1.25 tsp]
   timer: 45
   skill: [stew]

@@ -11,11 +11,11 @@ steps:
   wait: 120
   skill: [marinate]
 - do: نخلط الدقيق والنشا والشطة والملح، ونغلّف الدجاج ثم نغمسه في ماء مثلج ونغلّفه ثانية وننفضه.
-  add: [flour 220 g, cornstarch 60 g, chili-powder 1.5 tsp, salt 0.75 tsp]
+  add: [flour 220 g or gluten-free-flour, cornstarch 60 g, chili-powder 1.5 tsp, salt 0.75 tsp]
 - do: نقليه على دفعتين في زيت غزير على 175 درجة 7 دقائق.
   add: [vegetable-oil]
   timer: 7
   skill: [deep-fry]
   cue: يقرمش ويبلغ 74 درجة.
 - do: نضعه في الخبز مع المايونيز والخس.
-  add: [burger-bun 4, mayonnaise 4 tbsp or vegan-mayonnaise, iceberg-lettuce 0.25]
+  add: [burger-bun 4 or gluten-free-bread 8, mayonnaise 4 tbsp or vegan-mayonnaise, iceberg-lettuce 0.25]
