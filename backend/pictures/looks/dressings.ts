@@ -48,6 +48,7 @@ const pool: Look = (canvas, spot, color) => {
 
 /** A ground spice, cocoa or icing sugar, even over an oblong and thickest in the middle of a circle. */
 const dust: Look = (canvas, spot, color) => {
+  const tint = deepen(color, 0.4);
   const shift = canvas.offset();
   canvas.glaze(spot, 1, (u, v) => {
     const x = u * spot.size;
@@ -55,7 +56,8 @@ const dust: Look = (canvas, spot, color) => {
     const density =
       smooth(1, spot.boxy ? 0.8 : 0.1, outward(spot, u, v)) * (0.85 + 0.35 * noise(x / 26 + shift, y / 26));
     const cover = clamp((density * 1.05 - 0.5 - noise(x / 2.3 + shift, y / 2.3) * 0.75) * 3) * smooth(0, 0.08, density);
-    canvas.ink.mix(color, cover * 0.75 + density * 0.15).gloss *= 1 - cover;
+    canvas.ink.stain(tint, Math.min(1, cover + density * 0.7)).mix(color, cover * 0.8 + density * 0.12).gloss *=
+      1 - cover;
     return (cover * 0.4) / spot.size;
   });
 };

@@ -226,8 +226,8 @@ export const FINISHES = {
     ragged: 0.015,
     paint(ink, tones, x, y) {
       const patch = noise(x / 60, y / 60);
-      const first = 1 - zigzag((y + patch * 34 + noise(x / 21, y / 14) * 7) / 8.5);
-      const second = 1 - zigzag((x * 0.8 + y * 0.6 + noise(x / 34 + 9, y / 34) * 22) / 8.5);
+      const first = 1 - zigzag((y + patch * 34 + noise(x / 46, y / 12) * 6) / 8.5);
+      const second = 1 - zigzag((x * 0.8 + y * 0.6 + noise(x / 64 + 9, y / 64) * 20) / 8.5);
       const thread = noise(x / 30, y / 30 + 40) > 0 ? first : second;
       ink.along(tones, 0.52 - thread * 0.4 + patch * 0.17);
       return thread * 2.4 + patch * 1.5;

@@ -54,7 +54,12 @@ const trayBake: FormPlan = (plating) => {
     pantry.find('milk cooking-cream') !== undefined &&
     ['golden', 'cream', 'white', 'yellow', undefined].includes(brief.color);
   const isCut = brief.shape === 'diamond' || brief.shape === 'square';
-  const well = isCut ? plating.serve('baker', 'baker', 'tin') : plating.serve('baker', 'baker', 'tin', 'claypot');
+  const well =
+    isCut && cheese
+      ? plating.serve('baker')
+      : isCut
+        ? plating.serve('baker', 'tin')
+        : plating.serve('baker', 'baker', 'tin', 'claypot');
   if (cheese || isCreamy) {
     const tomato = pantry.find(TOMATO);
     if (tomato) plating.fill('sauce', tomato, well, { color: HUES.sauce.red });

@@ -56,7 +56,7 @@ function friedOnions(plating: Plating, area: Spot, count: number): void {
 
 /** The meat on a mound of grain: joints if it has them, and otherwise a pile of pieces. Returns where it lies. */
 function meatOnTop(plating: Plating, area: Spot): Spot[] {
-  const placed = joints(plating, area, plating.random.pick([HUES.meat.golden, HUES.meat.orange]));
+  const placed = joints(plating, area, plating.random.pick(['#d18632', '#cc7426']));
   if (placed.length > 0 || visible(plating, ['meat']).length === 0) return placed;
   mixIn(plating, shrunk(area, 0.72), { cover: 0.7, roles: ['meat'], scale: 1.35 });
   return [shrunk(area, 0.8)];

@@ -34,11 +34,11 @@ function trimmings(plating: Plating, well: Well): void {
     plating.add('sprig', herb, scatter(random, well, { count: 22, size: 56, from: 0.6, gap: 0.8 }), {
       color: '#478424',
     });
-  const onion = pantry.find('red-onion', 'onion');
+  const onion = pantry.find('red-onion');
   if (onion && !grain) {
     const heaps = [-1, 1].map((end) => within(well, end * 0.62 * (well.stretch ?? 1), end * 0.52, 105));
     const slices = heaps.flatMap((heap) => scatter(random, heap, { count: 7, size: 48, gap: 0.45 }));
-    plating.add('hoop', onion, slices, { color: onion.id === 'red-onion' ? '#b05a88' : '#e8cc98' });
+    plating.add('hoop', onion, slices, { color: '#b05a88' });
   }
   const tomato = pantry.all('tomato').find(({ id }) => id === 'tomato');
   if (tomato) plating.add('tomatoSlice', tomato, scatter(random, well, { count: 5, size: 56, from: 0.72 }));

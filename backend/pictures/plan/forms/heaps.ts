@@ -36,13 +36,13 @@ const salad: FormPlan = (plating) => {
   if (isSliced) plating.add('tomatoSlice', base, packed(random, area, 22, 92));
   const isRings = brief.shape === 'ring' && matches(base, 'onion');
   if (isRings)
-    plating.add('hoop', base, scatter(random, area, { count: 130, size: 74, gap: 0.3 }), { color: '#dcaac0' });
+    plating.add('hoop', base, scatter(random, area, { count: 34, size: 88, gap: 0.8 }), { color: '#ecd2d8' });
   const cover = isSliced || isRings ? 0.3 : isMinced ? 0.4 : starch ? 0.6 : leaves ? 1.1 : 2.4;
   mixIn(plating, shrunk(area, 0.96), {
     cover,
     state: 'raw',
     scale: isMinced ? 0.55 : 1.1,
-    except: isSliced || isRings ? base.id : '@grain',
+    except: isSliced || isRings ? base.id : starch && `@grain ${LEAFY}`,
   });
   const dressing = pantry.find('mayonnaise yogurt tahini caesar-dressing ranch-dressing');
   if (dressing)

@@ -33,7 +33,8 @@ function creamSwirl(plating: Plating, area: Spot, color: string): void {
 }
 
 function braise(plating: Plating, well: Well, cover: number): void {
-  const color = plating.hue('sauce');
+  // Brown meat is lost in a sauce of its own colour.
+  const color = blend(plating.hue('sauce'), HUES.sauce.golden, plating.brief.color === 'brown' ? 0.42 : 0);
   const area = plating.fill(brightness(color) > 0.8 ? 'liquid' : 'sauce', plating.pantry.body(SAUCY, '@liquid'), well, {
     color,
   });
