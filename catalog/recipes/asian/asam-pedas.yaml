@@ -10,7 +10,7 @@ steps:
 - do: نطحن الشالوت والثوم والفلفل الأحمر والزنجبيل والكركم ومعجون الروبيان.
   add: [shallot 7, garlic 3, red-chili 7, ginger 15 g, turmeric 1 tsp, shrimp-paste 1 tsp optional]
   skill: [blend]
-- do: نشوّحه في الزيت مع عشبة الليمون 9 دقائق.
+- do: نشوّحه في الزيت مع عشبة الليمون على نار متوسطة 9 دقائق.
   add: [vegetable-oil 4 tbsp, lemongrass 2]
   timer: 9
   skill: [saute]

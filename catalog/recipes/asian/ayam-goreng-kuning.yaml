@@ -9,7 +9,7 @@ steps:
 - do: ندق الشالوت والثوم والخولنجان والكركم والكزبرة المطحونة والملح.
   add: [shallot 5, garlic 5, galangal 40 g, turmeric 2 tsp, coriander 1 tbsp, salt 2 tsp]
   skill: [pound]
-- do: نطهو الدجاج مع المعجون وعشبة الليمون والماء بغطاء موارب 35 دقيقة، ثم نصفيه حتى يجف.
+- do: نطهو الدجاج مع المعجون وعشبة الليمون والماء بغطاء موارب على نار هادئة 35 دقيقة ونقلبه مرة، ثم نصفيه ونجففه جيدًا.
   add: [chicken-pieces 1.1 kg, lemongrass 2, water 400 ml]
   timer: 35
   skill: [simmer]

@@ -9,7 +9,7 @@ steps:
 - do: نخفق دقيق الأرز والكركم والملح وحليب جوز الهند والماء والبصل الأخضر، ونتركه 30 دقيقة.
   add: [rice-flour 200 g, turmeric 1 tsp, salt 0.75 tsp, coconut-milk 120 ml, water 380 ml, green-onion 2]
   wait: 30
-- do: لكل رقاقة نشوّح بعض الروبيان والبصل في الزيت دقيقة.
+- do: لكل رقاقة نشوّح بعض الروبيان والبصل في قليل من الزيت في مقلاة غير لاصقة على نار فوق المتوسطة دقيقة.
   add: [shrimp 300 g or mushroom, onion 1 (شرائح), vegetable-oil 5 tbsp]
   timer: 1
   cue: يبدأ لونه يتغير.

@@ -20,8 +20,8 @@ steps:
   add: [minced-beef 250 g, garlic 2, soy-sauce 1.5 tbsp or coconut-aminos, sugar 2 tsp]
   timer: 6
   cue: لا أثر للون الوردي.
-- do: نقلي البيض عيونًا 3 دقائق.
-  add: [egg 4 optional]
+- do: نقلي البيض عيونًا في الزيت 3 دقائق.
+  add: [egg 4 optional, vegetable-oil 1 tbsp]
   timer: 3
   cue: يجمد البياض.
 - do: نرص كل صنف فوق الأرز المطبوخ، وفي الوسط البيض ومعجون الفلفل الكوري.

@@ -6,7 +6,7 @@ serves: 8
 minutes: {prep: 10, cook: 45, wait: 45}
 picture: tray-sweet brown square
 steps:
-- do: نغسل الأرز الدبق ونطهوه في الماء مغطى على نار هادئة 15 دقيقة.
+- do: نغسل الأرز الدبق ونغليه في الماء، ثم نطهوه مغطى على نار هادئة 15 دقيقة.
   add: [glutinous-rice 380 g, water 400 ml]
   timer: 15
   skill: [absorb-rice]

@@ -11,7 +11,7 @@ steps:
   timer: 10
   skill: [brown]
   cue: يتحمر من كل جهة.
-- do: نضيف معجون الطماطم وعشبة الليمون واليانسون النجمي وصلصة السمك وماء جوز الهند والماء، ونطهو مغطى 100 دقيقة.
+- do: نضيف معجون الطماطم وعشبة الليمون واليانسون النجمي وصلصة السمك وماء جوز الهند والماء، ونطهو مغطى على نار هادئة 100 دقيقة.
   add: [tomato-paste 3 tbsp, lemongrass 3, star-anise 3, fish-sauce 3 tbsp or salt 1.5 tsp, coconut-water 450 ml, water 600 ml]
   timer: 100
   skill: [stew]

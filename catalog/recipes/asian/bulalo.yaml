@@ -11,7 +11,7 @@ steps:
   timer: 8
   skill: [blanch]
   cue: تخرج الرغوة.
-- do: نطهوها في الماء مع البصل والفلفل الأسود والملح على نار هادئة 145 دقيقة.
+- do: نطهوها في الماء مع البصل والفلفل الأسود والملح مغطاة على نار هادئة 145 دقيقة.
   add: [water 2.4 l, onion 2, black-peppercorn 2 tsp, salt 2.5 tsp]
   timer: 145
   skill: [simmer]

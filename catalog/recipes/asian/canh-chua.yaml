@@ -19,4 +19,4 @@ steps:
   add: [garlic 4, vegetable-oil 1 tbsp, thai-basil 0.25]
   timer: 2
   skill: [tasha]
-  cue: يذهب الثوم.
+  cue: يصير الثوم ذهبيًا.

@@ -16,6 +16,6 @@ steps:
   timer: 4
   skill: [thin-batter, steam]
   cue: تنتفخ الرقاقة ويتورد الروبيان.
-- do: نلفها بمكشطة مدهونة ونكرر مع الباقي.
+- do: نلفها بمكشطة مدهونة بالزيت ونكرر مع الباقي.
 - do: نذيب السكر في الماء الساخن وصلصة الصويا ونسكبها على اللفائف.
   add: [sugar 2 tsp, water 3 tbsp, soy-sauce 2 tbsp or coconut-aminos]

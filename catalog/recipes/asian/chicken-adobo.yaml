@@ -10,8 +10,8 @@ steps:
   add: [chicken-thigh 1 kg, vegetable-oil 1 tbsp, garlic 10 (مدقوق)]
   timer: 4
   skill: [brown]
-  cue: يذهب الجلد.
-- do: نضيف الخل وصلصة الصويا والماء والغار والفلفل الأسود والسكر، ونطهو مغطى 30 دقيقة.
+  cue: يصير الجلد ذهبيًا.
+- do: نضيف الخل وصلصة الصويا والماء والغار والفلفل الأسود والسكر، ونطهو مغطى على نار هادئة 30 دقيقة.
   add: [vinegar 90 ml, soy-sauce 75 ml or coconut-aminos, water 220 ml, bay-leaf 3, black-peppercorn 2 tsp, sugar 2 tsp]
   timer: 30
   skill: [stew]

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 25}
 equipment: [خلاط]
 picture: soup yellow
 steps:
-- do: نسلق الدجاج في المرق مع الزنجبيل 15 دقيقة، ثم نفتته.
+- do: نسلق الدجاج في المرق مع الزنجبيل مغطى على نار هادئة 15 دقيقة، ثم نفتته.
   add: [chicken-breast 250 g, chicken-stock 1 l, ginger 10 g]
   timer: 15
   skill: [boil]

@@ -15,7 +15,7 @@ steps:
   timer: 10
   skill: [bhuna]
   cue: ينفصل الزيت.
-- do: نضيف المرق وحليب جوز الهند والدجاج والملح والسكر ونطهو 15 دقيقة.
+- do: نضيف المرق وحليب جوز الهند والدجاج والملح والسكر ونطهو على نار هادئة 15 دقيقة.
   add: [chicken-stock 900 ml, coconut-milk 400 ml, chicken-thigh 350 g (شرائح بلا عظم), salt 1.5 tsp, sugar 2 tsp]
   timer: 15
   cue: لا أثر للون الوردي.

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 26}
 equipment: [خلاط]
 picture: rolls green
 steps:
-- do: نطهو جوز الهند وسكر النخيل والماء 7 دقائق.
+- do: نطهو جوز الهند وسكر النخيل والماء على نار هادئة 7 دقائق.
   add: [coconut 180 g (طازج مبشور), palm-sugar 100 g, water 70 ml]
   timer: 7
   cue: يتشرب القطر.

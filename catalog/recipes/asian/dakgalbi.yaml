@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 20, cook: 20, wait: 30}
 picture: saute red
 steps:
-- do: نتبل الدجاج بمعجون الفلفل الكوري والفلفل المجروش وصلصة الصويا والسكر والثوم والكاري 30 دقيقة.
+- do: نتبل الدجاج بمعجون الفلفل الكوري والفلفل المجروش وصلصة الصويا والسكر والثوم والكاري في الثلاجة 30 دقيقة.
   add: [chicken-thigh 600 g (لقم بلا عظم), gochujang 3 tbsp, gochugaru 1 tbsp, soy-sauce 2 tbsp, sugar 1 tbsp, garlic 4, curry-powder 1 tsp]
   wait: 30
   skill: [marinate]

@@ -15,12 +15,12 @@ steps:
   add: [garlic 6, ginger 20 g, star-anise 2, sichuan-pepper 2 tsp, dried-chili 6, tomato-paste 2 tbsp]
   timer: 2
   cue: يحمر الزيت.
-- do: نضيف البطاطس وصلصة الصويا والملح والماء، ونطهو مغطى 30 دقيقة.
+- do: نضيف البطاطس وصلصة الصويا والملح والماء، ونطهو مغطى على نار هادئة 30 دقيقة.
   add: [potato 3 (قطع كبيرة), soy-sauce 2 tbsp or coconut-aminos, salt 1 tsp, water 600 ml]
   timer: 30
   skill: [stew]
   cue: الدجاج ينفصل عن العظم.
-- do: نضيف الفلفل الرومي والبصل ونكمل 5 دقائق، ونغرفها فوق النودلز المسلوقة.
+- do: نضيف الفلفل الرومي والبصل ونكمل دون غطاء 5 دقائق، ونسلق النودلز وحدها حتى تلين ونغرف اليخنة فوقها.
   add: [bell-pepper 2, onion 1, noodle 250 g optional]
   timer: 5
   cue: تثخن الصلصة.

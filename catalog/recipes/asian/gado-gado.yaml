@@ -18,7 +18,7 @@ steps:
   skill: [pan-fry]
   cue: يصير ذهبيًا.
 - do: نطحن الفول السوداني والثوم والفلفل الأحمر وسكر النخيل والملح مع الماء الساخن وعصير الليمون الأخضر.
-  add: [peanut 180 g (محمص), garlic 2, red-chili 2, palm-sugar 40 g, salt 1 tsp, water 230 ml, lime-juice 2 tbsp]
+  add: [peanut 180 g or sunflower-seed (محمص), garlic 2, red-chili 2, palm-sugar 40 g, salt 1 tsp, water 230 ml, lime-juice 2 tbsp]
   skill: [blend]
 - do: نرتب الخضار والتوفو والخيار والبيض المسلوق ونغطيها بالصلصة.
   add: [cucumber 1, boiled-egg 2 optional]

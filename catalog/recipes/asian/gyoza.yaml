@@ -15,7 +15,7 @@ steps:
   add: [vegetable-oil 2 tbsp]
   timer: 2
   skill: [pan-fry]
-  cue: يذهب أسفلها.
+  cue: يصير أسفلها ذهبيًا.
 - do: نصب نصف الماء ونغطيها 6 دقائق، ثم نكشفها حتى تجف، ونكرر مع الباقي.
   add: [water 180 ml]
   timer: 6

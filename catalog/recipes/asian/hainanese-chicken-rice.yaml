@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 25, cook: 70}
 picture: rice-platter cream
 steps:
-- do: نغمر الدجاج بالماء مع الزنجبيل والبصل الأخضر والملح، ونطهوه بعد الغليان على أهدأ نار 45 دقيقة، ثم ننقله إلى ماء بارد.
+- do: نغمر الدجاج بالماء مع الزنجبيل والبصل الأخضر والملح، ونطهوه بعد الغليان مغطى على أهدأ نار 45 دقيقة، ثم ننقله إلى ماء بارد ونحتفظ بمرقه.
   add: [chicken 1.3 kg, ginger 30 g, green-onion 3, salt 2 tsp]
   timer: 45
   skill: [poach]
@@ -15,8 +15,8 @@ steps:
   add: [garlic 4, jasmine-rice 380 g, poultry-fat 2 tbsp or vegetable-oil]
   timer: 3
   cue: يلمع الحب.
-- do: نضيف المرق وورق الباندان ونغطيه على نار هادئة 17 دقيقة.
-  add: [chicken-stock 540 ml (من السلق), pandan-leaf 2 optional]
+- do: نضيف المرق وورق الباندان والملح، وحين يغلي نغطيه على نار هادئة 17 دقيقة.
+  add: [chicken-stock 540 ml (من السلق), pandan-leaf 2 optional, salt 0.5 tsp]
   timer: 17
   skill: [absorb-rice]
   cue: يجف المرق.

@@ -10,8 +10,8 @@ steps:
   add: [chicken-thigh 500 g (مكعبات بلا عظم), onion 2 (فصوص), vegetable-oil 1 tbsp]
   timer: 8
   skill: [brown]
-  cue: يذهب البصل.
-- do: نضيف الجزر والبطاطس والتفاح والماء، ونطهو مغطى 20 دقيقة.
+  cue: يصير البصل ذهبيًا.
+- do: نضيف الجزر والبطاطس والتفاح والماء، ونطهو مغطى على نار هادئة 20 دقيقة.
   add: [carrot 2 (قطع), potato 2 (قطع), apple 0.5 (مبشور), water 750 ml]
   timer: 20
   skill: [stew]

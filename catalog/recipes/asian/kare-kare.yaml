@@ -6,7 +6,7 @@ serves: 5
 minutes: {prep: 25, cook: 175}
 picture: stew orange
 steps:
-- do: نطهو العكاوي مع البصل والثوم والملح في الماء مغطاة 150 دقيقة، ونزيل الرغوة.
+- do: نطهو العكاوي مع البصل والثوم والملح في الماء مغطاة على نار هادئة 150 دقيقة، ونزيل الرغوة.
   add: [oxtail 1.3 kg, onion 1, garlic 5, salt 2 tsp, water 1.6 l]
   timer: 150
   skill: [simmer, skim]

@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 60, cook: 32, wait: 30}
 picture: turnovers golden crescent
 steps:
-- do: نشوّح البصل والبطاطس والكاري والملح في الزيت، ونضيف الماء ونغطيها 15 دقيقة، ثم نبرّدها.
+- do: نشوّح البصل والبطاطس والكاري والملح في الزيت، ونضيف الماء ونغطيها على نار هادئة 15 دقيقة، ثم نبرّدها.
   group: للحشوة
   add: [onion 1, potato 400 g (مكعبات صغيرة), curry-powder 2 tbsp, salt 0.75 tsp, vegetable-oil 2 tbsp, water 160 ml]
   timer: 15

@@ -10,7 +10,7 @@ steps:
   add: [red-curry-paste 3 tbsp, turmeric 1.5 tsp, ginger 20 g (مبشور), black-cardamom 1, vegetable-oil 2 tbsp]
   timer: 3
   cue: يفوح المعجون.
-- do: نضيف الدجاج وحليب جوز الهند والماء وصلصة الصويا والسكر، ونطهو 40 دقيقة.
+- do: نضيف الدجاج وحليب جوز الهند والماء وصلصة الصويا والسكر، ونطهو بغطاء موارب على نار هادئة 40 دقيقة.
   add: [chicken-drumstick 8, coconut-milk 500 ml, water 600 ml, soy-sauce 2.5 tbsp or coconut-aminos, sugar 1 tbsp]
   timer: 40
   skill: [simmer]

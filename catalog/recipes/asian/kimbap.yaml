@@ -8,13 +8,13 @@ equipment: [حصيرة سوشي]
 picture: sushi dark
 steps:
 - do: نقلّب الأرز المطبوخ دافئًا بزيت السمسم والملح.
-  add: [cooked-rice 650 g (قصير الحبة), sesame-oil 1 tbsp, salt 0.5 tsp]
+  add: [cooked-rice 650 g (قصير الحبة), sesame-oil 1 tbsp or vegetable-oil, salt 0.5 tsp]
 - do: نطهو البيض في الزيت قرصًا 3 دقائق ونقطعه شرائط.
   add: [egg 3 optional (مخفوق), vegetable-oil 1 tbsp]
   timer: 3
   cue: يتماسك.
-- do: نشوّح الجزر ثم السبانخ دقيقتين لكل منهما ونرفعهما.
-  add: [carrot 1 (عيدان), spinach 200 g]
+- do: نشوّح الجزر ثم السبانخ في الزيت دقيقتين لكل منهما ونرفعهما.
+  add: [carrot 1 (عيدان), spinach 200 g, vegetable-oil 2 tsp]
   timer: 2
   cue: يذبلان.
 - do: نحمّر اللحم بصلصة الصويا والسكر 4 دقائق.

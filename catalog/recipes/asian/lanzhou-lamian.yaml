@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 50, cook: 180, wait: 120}
 picture: noodle-soup golden
 steps:
-- do: نغلي اللحم والعظام في الماء ونزيل الرغوة كلها، ونضيف الزنجبيل والبهارات والملح ونطهو بأهدأ نار 150 دقيقة.
+- do: نغلي اللحم والعظام في الماء ونزيل الرغوة كلها، ونضيف الزنجبيل والبهارات والملح ونطهو بغطاء موارب على أهدأ نار 150 دقيقة.
   group: للمرق
   add: [beef-shank 600 g, bones 700 g, water 3 l, ginger 30 g, star-anise 2, sichuan-pepper 1 tsp, black-cardamom 1, salt 2.5 tsp]
   timer: 150

@@ -10,8 +10,8 @@ steps:
   add: [beef 300 g (مكعبات صغيرة), onion 1, carrot 1, vegetable-oil 3 tbsp, tomato 2]
   timer: 10
   skill: [brown]
-  cue: يذهب البصل.
-- do: نضيف الماش والماء ونغليه، ثم نطهوه على نار هادئة 45 دقيقة.
+  cue: يصير البصل ذهبيًا.
+- do: نضيف الماش والماء ونغليه، ثم نطهوه بغطاء موارب على نار هادئة 45 دقيقة.
   add: [mung-bean 180 g, water 2.2 l]
   timer: 45
   skill: [simmer]

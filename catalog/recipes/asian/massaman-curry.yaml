@@ -15,7 +15,7 @@ steps:
   timer: 95
   skill: [braise]
   cue: يكاد اللحم يطرى.
-- do: نضيف البطاطس والبصل والفول السوداني وصلصة السمك وسكر النخيل ونقيع التمر الهندي المصفى، ونكمل 25 دقيقة.
-  add: [potato 3, onion 1, peanut 50 g optional, fish-sauce 2 tbsp or salt 1 tsp, palm-sugar 2 tbsp, tamarind 25 g]
+- do: نمرس التمر الهندي في الماء الساخن ونصفيه في القدر، ونضيف البطاطس والبصل والفول السوداني وصلصة السمك وسكر النخيل، ونكمل مغطى 25 دقيقة.
+  add: [potato 3, onion 1, peanut 50 g optional, fish-sauce 2 tbsp or salt 1 tsp, palm-sugar 2 tbsp, tamarind 25 g, water 100 ml]
   timer: 25
   cue: تلين البطاطس ويطفو الدهن.

@@ -15,7 +15,7 @@ steps:
   timer: 5
   skill: [saute]
   cue: يتغير لون اللحم.
-- do: نضيف الماء وصلصة الصويا والملح ونطهو مغطى 30 دقيقة.
+- do: نضيف الماء وصلصة الصويا والملح ونطهو مغطى على نار هادئة 30 دقيقة.
   add: [water 1.4 l, soy-sauce 1.5 tbsp or coconut-aminos, salt 0.75 tsp]
   timer: 30
   skill: [simmer]

@@ -17,8 +17,8 @@ steps:
   timer: 5
   skill: [pan-fry]
   cue: يتقرمشان.
-- do: نليّن الفلفل المجفف بماء مغلي ونطحنه مع البصل والثوم، ونطهوه في الزيت نفسه مع السكر والملح ونقيع التمر الهندي 15 دقيقة.
-  add: [dried-chili 12, onion 2, garlic 3, sugar 2 tbsp, salt 0.5 tsp, tamarind 15 g]
+- do: نليّن الفلفل المجفف بماء مغلي ونطحنه مع البصل والثوم، ونمرس التمر الهندي في الماء ونصفيه، ثم نطهو الكل في الزيت نفسه مع السكر والملح على نار هادئة 15 دقيقة.
+  add: [dried-chili 12, onion 2, garlic 3, sugar 2 tbsp, salt 0.5 tsp, tamarind 15 g, water 100 ml]
   timer: 15
   skill: [blend, reduce]
   cue: يغمق ويطفو زيته.

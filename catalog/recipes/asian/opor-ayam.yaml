@@ -15,7 +15,7 @@ steps:
   timer: 6
   skill: [saute]
   cue: يفوح دون أن يسمر.
-- do: نضيف الدجاج والماء والملح والسكر ونطهو 30 دقيقة.
+- do: نضيف الدجاج والماء والملح والسكر ونطهو مغطى على نار هادئة 30 دقيقة.
   add: [chicken-pieces 1 kg, water 450 ml, salt 1.75 tsp, sugar 2 tsp]
   timer: 30
   skill: [stew]

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 20}
 picture: saute orange
 steps:
 - do: نخفق البيض والنشا والدقيق والماء والملح، ونغمس الدجاج في الخليط.
-  add: [egg 1, cornstarch 70 g, flour 50 g or rice-flour, water 80 ml, salt 0.5 tsp, chicken-thigh 600 g (مكعبات بلا عظم)]
+  add: [egg 1 or water 3 tbsp, cornstarch 70 g, flour 50 g or rice-flour, water 80 ml, salt 0.5 tsp, chicken-thigh 600 g (مكعبات بلا عظم)]
   skill: [mix-batter]
 - do: نقلي القطع متفرقة في الزيت على 175 درجة 6 دقائق لكل دفعة.
   add: [vegetable-oil (للقلي)]

@@ -21,7 +21,8 @@ steps:
 - do: نخلطه فاترًا بالبيض ونحشو به الجلد، وندهنه بصلصة الصويا والزيت.
   add: [egg 1 optional, soy-sauce 1 tbsp optional, vegetable-oil 1 tbsp]
   skill: [stuff]
-- do: نخبزه على 190 درجة 35 دقيقة ونقطعه حلقات.
+- do: نخبزه على ورق زبدة في فرن محمّى على 190 درجة 35 دقيقة ونقطعه حلقات.
+  add: [baking-paper 1]
   timer: 35
   skill: [bake]
   cue: يتحمر الجلد ويبلغ القلب 74 درجة.

@@ -16,7 +16,8 @@ steps:
   add: [ghee 3 tbsp or vegetable-oil]
   wait: 10
   skill: [stretch-dough, laminate]
-- do: نبسطها ونخبزها على صاج مدهون دقيقتين لكل وجه، ثم نصفقها بين اليدين بفوطة لتنفش.
+- do: نبسطها ونخبزها على صاج متوسط السخونة مدهون بالزيت دقيقتين لكل وجه، ثم نصفقها بين اليدين بفوطة لتنفش.
+  add: [vegetable-oil 1 tbsp]
   timer: 2
   skill: [griddle]
   cue: تظهر بقع بنية وتنفصل الطبقات.

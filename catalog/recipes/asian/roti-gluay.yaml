@@ -10,8 +10,8 @@ steps:
   add: [flour 260 g, water 155 ml, sugar 1 tbsp, salt 0.5 tsp, vegetable-oil 3 tbsp]
   wait: 120
   skill: [knead]
-- do: نخلط الموز بالبيض، ونمط كل كرة على سطح مدهون حتى تشف.
-  add: [banana 4 (دوائر), egg 2 optional]
+- do: نخلط الموز بالبيض، ونمط كل كرة على سطح مدهون بالزيت حتى تشف.
+  add: [banana 4 (دوائر), egg 2 optional, vegetable-oil 1 tbsp]
   skill: [stretch-dough]
 - do: نضع الحشوة في وسطها ونطويها مربعًا، ونقليها في الزبدة دقيقتين لكل وجه.
   add: [butter 50 g or coconut-oil]

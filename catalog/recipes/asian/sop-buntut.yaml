@@ -6,7 +6,7 @@ serves: 5
 minutes: {prep: 20, cook: 175}
 picture: soup golden
 steps:
-- do: نغلي العكاوي في الماء ونزيل الرغوة، ونضيف الزنجبيل والبهارات والملح ونطهوها مغطاة 150 دقيقة.
+- do: نغلي العكاوي في الماء ونزيل الرغوة، ونضيف الزنجبيل والبهارات والملح ونطهوها مغطاة على نار هادئة 150 دقيقة.
   add: [oxtail 1.1 kg, water 2.3 l, ginger 20 g, nutmeg 0.5 tsp, clove 4, white-pepper 1 tsp, salt 2.5 tsp]
   timer: 150
   skill: [skim, simmer]

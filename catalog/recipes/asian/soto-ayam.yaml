@@ -11,7 +11,7 @@ steps:
   timer: 5
   skill: [pound, saute]
   cue: تذهب الرائحة النيئة.
-- do: نضيف الدجاج والماء والملح ونطهو 40 دقيقة، ثم ننسّل اللحم.
+- do: نضيف الدجاج والماء والملح ونطهو مغطى على نار هادئة 40 دقيقة، ثم ننسّل اللحم.
   add: [chicken-pieces 800 g, water 1.8 l, salt 2.5 tsp]
   timer: 40
   skill: [simmer]

@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 8, cook: 40, wait: 180}
 picture: cold-drink brown
 steps:
-- do: نغلي القرفة والزنجبيل في الماء على نار هادئة 40 دقيقة.
+- do: نغلي القرفة والزنجبيل في الماء بغطاء موارب على نار هادئة 40 دقيقة.
   add: [cinnamon-stick 5, ginger 50 g (شرائح), water 1.6 l]
   timer: 40
   skill: [infuse]

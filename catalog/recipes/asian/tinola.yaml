@@ -11,7 +11,7 @@ steps:
   timer: 7
   skill: [saute]
   cue: يبيضّ سطح الدجاج.
-- do: نضيف الماء ونطهو مغطى 28 دقيقة.
+- do: نضيف الماء ونطهو مغطى على نار هادئة 28 دقيقة.
   add: [water 1.3 l]
   timer: 28
   skill: [simmer]

@@ -7,7 +7,7 @@ minutes: {prep: 12, cook: 27}
 equipment: [فرن]
 picture: omelette golden oval
 steps:
-- do: نثقب الباذنجان ونضعه تحت شواية الفرن 15 دقيقة مع التقليب.
+- do: نثقب الباذنجان ونضعه تحت شواية الفرن الحامية 15 دقيقة مع التقليب.
   add: [asian-eggplant 2 (طويل)]
   timer: 15
   skill: [broil]

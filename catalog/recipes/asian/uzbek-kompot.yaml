@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 5, cook: 25, wait: 180}
 picture: cold-drink golden
 steps:
-- do: نغسل المشمش المجفف والبرقوق المجفف ونغليهما في الماء على نار هادئة 20 دقيقة.
+- do: نغسل المشمش المجفف والبرقوق المجفف ونغليهما في الماء بغطاء موارب على نار هادئة 20 دقيقة.
   add: [dried-apricot 160 g, prune 70 g, water 1.8 l]
   timer: 20
   skill: [simmer]

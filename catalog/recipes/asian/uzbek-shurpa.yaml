@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 20, cook: 125}
 picture: soup golden
 steps:
-- do: نغلي لحم الغنم في الماء ونزيل الرغوة، ونضيف البصل ونطهو على نار هادئة 80 دقيقة.
+- do: نغلي لحم الغنم في الماء ونزيل الرغوة، ونضيف البصل ونطهو بغطاء موارب على نار هادئة 80 دقيقة.
   add: [bone-in-lamb 900 g, water 2.5 l, onion 2 (شرائح)]
   timer: 80
   skill: [skim, simmer]

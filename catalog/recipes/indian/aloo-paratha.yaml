@@ -20,7 +20,8 @@ steps:
   add: [whole-wheat-flour 300 g, salt 0.5 tsp, water 200 ml]
   wait: 20
   skill: [knead]
-- do: نبسط كرة من العجين ونغلقها على كرة مثلها من الحشوة، ثم نفردها برفق قرصًا بعرض 18 سم.
+- do: نبسط كرة من العجين ونغلقها على كرة مثلها من الحشوة، ثم نعفّرها بالدقيق ونفردها برفق قرصًا بعرض 18 سم.
+  add: [whole-wheat-flour 30 g (للفرد)]
   skill: [stuff, roll-dough]
 - do: نخبزها على صاج متوسط السخونة دقيقتين لكل وجه وندهنها بالسمن.
   add: [ghee 4 tbsp or vegetable-oil]

@@ -9,11 +9,11 @@ picture: flatbread golden disc
 steps:
 - do: نعجن الدقيق والبيكنج باودر والملح مع الزبادي والماء عجينة طرية، ونغطيها ساعة.
   group: للعجين
-  add: [flour 400 g, baking-powder 1 tsp, salt 1 tsp, yogurt 80 g, water 190 ml]
+  add: [flour 400 g, baking-powder 1 tsp, salt 1 tsp, yogurt 80 g or coconut-yogurt, water 190 ml]
   wait: 60
   skill: [knead]
 - do: نفردها مستطيلًا وندهنه بمعظم الزبدة، ونطويه أثلاثًا ونفرده ونلفه أسطوانة، ونبرّدها 30 دقيقة.
-  add: [butter 100 g (لينة)]
+  add: [butter 100 g or vegan-butter (لينة)]
   wait: 30
   skill: [laminate]
 - do: نسلق البطاطس 25 دقيقة، ونهرسها باردة مع البصل والفلفل الأخضر وحب الرمان المجفف والملح.
@@ -25,7 +25,7 @@ steps:
 - do: نقطع الأسطوانة قطعًا ونحشوها ونغلقها، ونبسطها بالأصابع ونضغط على وجهها الكزبرة الحب.
   add: [coriander-seed 1 tbsp (مجروشة)]
   skill: [stuff]
-- do: نخبزها على صينية محمّاة على 250 درجة 8 دقائق لكل دفعة، وندهنها بباقي الزبدة.
+- do: نحمّي الفرن وفيه صينية على 250 درجة، ونخبزها عليها 8 دقائق لكل دفعة، وندهنها بباقي الزبدة.
   timer: 8
   skill: [bake]
   cue: تقرمش وتتبقّع بالبني.

@@ -16,7 +16,7 @@ steps:
   timer: 3
   skill: [pan-fry]
   cue: تظهر عليه فقاعات ذهبية.
-- do: نحمّر البصل، ثم نضيف معجون الزنجبيل والثوم والطماطم والبهارات والملح ونسبّك، في 16 دقيقة.
+- do: نحمّر البصل، ثم نضيف معجون الزنجبيل والثوم والطماطم والبهارات والملح ونسبّك، ويستغرق ذلك كله 16 دقيقة.
   add: [onion 2 (مفروم), ginger-garlic-paste 1 tbsp, tomato 3 (مبشورة), coriander 2 tsp, kashmiri-chili 1.5 tsp, garam-masala 0.75 tsp, salt 1.25 tsp]
   timer: 16
   skill: [saute, reduce]

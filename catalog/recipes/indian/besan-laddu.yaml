@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 25, wait: 25}
 picture: sweet-bites golden ball
 steps:
 - do: نقلّب دقيق الحمص في السمن على نار هادئة 25 دقيقة دون توقف.
-  add: [chickpea-flour 250 g, ghee 125 g]
+  add: [chickpea-flour 250 g, ghee 125 g or coconut-oil 110 g]
   timer: 25
   skill: [toast]
   cue: يرتخي ويصير ذهبيًا غامقًا زكي الرائحة.

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 60}
 equipment: [مطحنة بهارات]
 picture: porridge orange
 steps:
-- do: نغسل العدس والأرز ونطهوهما في الماء مع الكركم على نار هادئة 45 دقيقة، ونحرّك أحيانًا.
+- do: نغسل العدس والأرز ونطهوهما في الماء مع الكركم بغطاء موارب على نار هادئة 45 دقيقة، ونحرّك أحيانًا ونزيد ماء ساخنًا إن جف.
   add: [toor-dal 150 g, rice 200 g, water 1.6 l, turmeric 0.5 tsp]
   timer: 45
   skill: [simmer]

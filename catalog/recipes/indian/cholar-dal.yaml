@@ -10,12 +10,12 @@ steps:
   add: [chana-dal 250 g]
   wait: 120
   skill: [soak]
-- do: نسلقه في الماء مع الكركم على نار هادئة 50 دقيقة.
+- do: نسلقه في الماء مع الكركم بغطاء موارب على نار هادئة 50 دقيقة.
   add: [water 1.1 l, turmeric 0.5 tsp]
   timer: 50
   skill: [simmer]
   cue: تُهرس الحبة بسهولة وتبقى على شكلها.
-- do: نحمّر جوز الهند في زيت الخردل، ثم نضيف البهارات الصحيحة والزنجبيل والزبيب، في 4 دقائق.
+- do: نحمّر جوز الهند في زيت الخردل، ثم نضيف البهارات الصحيحة والزنجبيل والزبيب، ويستغرق ذلك كله 4 دقائق.
   add: [coconut 50 g (قطع صغيرة), mustard-oil 2 tbsp, cumin-seed 1 tsp, bay-leaf 2, dried-chili 2, cardamom 3, ginger 15 g (مبشور), raisin 2 tbsp]
   timer: 4
   skill: [tasha]

@@ -12,7 +12,7 @@ steps:
   add: [toor-dal 80 g, chana-dal 60 g, moong-dal 80 g]
   wait: 60
   skill: [soak]
-- do: نسلقها في الماء مع الكركم والملح 50 دقيقة على نار هادئة.
+- do: نسلقها في الماء مع الكركم والملح بغطاء موارب على نار هادئة 50 دقيقة، ونزيد ماء ساخنًا إن جفت.
   add: [water 1.2 l, turmeric 0.5 tsp, salt 1.25 tsp]
   timer: 50
   skill: [simmer]
@@ -21,11 +21,11 @@ steps:
   group: للباتي
   add: [whole-wheat-flour 300 g, semolina 60 g, ajwain 0.5 tsp, salt 0.75 tsp, ghee 140 g, water 150 ml]
   skill: [rub-in, knead]
-- do: نخبزها على 200 درجة 35 دقيقة ونقلبها مرة.
+- do: نخبزها في فرن محمّى على 200 درجة 35 دقيقة ونقلبها مرة.
   timer: 35
   skill: [bake]
   cue: تتشقق وتصير ذهبية جافة القلب.
-- do: نقلي الكمون والثوم في قليل من السمن، ثم الطماطم والشطة، في 7 دقائق، ونخلطها بالدال.
+- do: نقلي الكمون والثوم في قليل من السمن، ثم الطماطم والشطة، ويستغرق ذلك كله 7 دقائق، ونخلطها بالدال.
   group: للطشة
   add: [cumin-seed 1 tsp, garlic 4, tomato 2 (مفرومة), chili-powder 1 tsp]
   timer: 7

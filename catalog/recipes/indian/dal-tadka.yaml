@@ -10,7 +10,7 @@ steps:
   add: [toor-dal 250 g]
   wait: 30
   skill: [soak]
-- do: نسلقه في الماء مع الكركم على نار هادئة 40 دقيقة ونزيل رغوته.
+- do: نسلقه في الماء مع الكركم بغطاء موارب على نار هادئة 40 دقيقة ونزيل رغوته.
   add: [water 1.2 l, turmeric 0.5 tsp]
   timer: 40
   skill: [simmer, skim]

@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 20, cook: 70}
 picture: pudding orange
 steps:
-- do: نبشر الجزر ونطهوه مع الحليب في قدر واسعة على نار متوسطة 45 دقيقة، ونحرّك كثيرًا.
+- do: نبشر الجزر ونطهوه مع الحليب في قدر واسعة دون غطاء على نار متوسطة 45 دقيقة، ونحرّك كثيرًا.
   add: [carrot 800 g, milk 800 ml or coconut-milk]
   timer: 45
   skill: [grate, reduce]

@@ -10,7 +10,7 @@ steps:
   group: للمرق
   add: [yogurt 400 g (حامض), chickpea-flour 60 g, turmeric 0.75 tsp, salt 1.25 tsp, water 1 l]
   skill: [whisk]
-- do: نحرّكه على نار متوسطة حتى يغلي، ثم نتركه على نار هادئة 35 دقيقة.
+- do: نحرّكه على نار متوسطة حتى يغلي، ثم نتركه دون غطاء على نار هادئة 35 دقيقة ونحرّكه أحيانًا.
   timer: 35
   skill: [cook-yogurt]
   cue: يثخن ويزول طعم الدقيق النيء.

@@ -7,8 +7,8 @@ minutes: {prep: 15, cook: 23, wait: 10}
 equipment: [قدر بخار, قالب 18 سم]
 picture: cake yellow square
 steps:
-- do: نخفق دقيق الحمص والسكر وملح الليمون والملح والزنجبيل والزيت مع الماء، وندهن القالب ونغلي ماء القدر.
-  add: [chickpea-flour 180 g, sugar 1 tbsp, citric-acid 0.75 tsp, salt 0.75 tsp, ginger 5 g (مهروس), vegetable-oil 1.5 tbsp, water 210 ml]
+- do: نخفق دقيق الحمص والسكر وملح الليمون والملح والزنجبيل والزيت مع الماء، وندهن القالب بالزيت ونغلي ماء قدر البخار.
+  add: [chickpea-flour 180 g, sugar 1 tbsp, citric-acid 0.75 tsp, salt 0.75 tsp, ginger 5 g (مهروس), vegetable-oil 1.5 tbsp, water 210 ml, vegetable-oil 1 tsp (للقالب)]
   skill: [mix-batter]
 - do: نخلط البيكربونات سريعًا حتى يرغو الخليط، ونصبه فورًا ونطهوه بالبخار 20 دقيقة.
   add: [baking-soda 0.75 tsp]

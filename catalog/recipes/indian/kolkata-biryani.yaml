@@ -33,8 +33,8 @@ steps:
   add: [salt (لماء السلق)]
   timer: 6
   cue: يبقى في قلب الحبة قليل من الصلابة.
-- do: نضع فوق اللحم البيض المسلوق والأرز وباقي البصل والسمن والزعفران وماء الكادي، ونحكم الغطاء على نار هادئة 20 دقيقة.
-  add: [boiled-egg 6 optional, ghee 3 tbsp or vegetable-oil, saffron pinch, kewra-water 1 tbsp]
+- do: نضع فوق اللحم البيض المسلوق والأرز وباقي البصل والسمن والزعفران المنقوع في الماء الساخن وماء الكادي، ونحكم الغطاء على نار هادئة 20 دقيقة.
+  add: [boiled-egg 6 optional, ghee 3 tbsp or vegetable-oil, saffron pinch, kewra-water 1 tbsp, water 4 tbsp]
   timer: 20
   skill: [layer, dum]
   cue: ينضج الأرز ويصعد البخار من وسطه.

@@ -7,12 +7,12 @@ minutes: {prep: 45, cook: 125, wait: 30}
 picture: rice-platter yellow
 steps:
 - do: نقلي البصل في السمن 15 دقيقة ونرفع نصفه.
-  add: [onion 2 (شرائح رفيعة), ghee 100 g]
+  add: [onion 2 (شرائح رفيعة), ghee 100 g or vegetable-oil]
   timer: 15
   skill: [caramelise-onions]
   cue: يصير ذهبيًا.
 - do: نضيف اللحم ومعجون الزنجبيل والثوم والبهارات والملح، ثم الزبادي على دفعات، ونقلّب 12 دقيقة.
-  add: [bone-in-lamb 1 kg, ginger-garlic-paste 2 tbsp, cardamom 8, clove 5, cinnamon-stick 1, mace 0.5 tsp, white-pepper 1 tsp, salt 2 tsp, yogurt 200 g]
+  add: [bone-in-lamb 1 kg, ginger-garlic-paste 2 tbsp, cardamom 8, clove 5, cinnamon-stick 1, mace 0.5 tsp, white-pepper 1 tsp, salt 2 tsp, yogurt 200 g or coconut-yogurt]
   timer: 12
   skill: [bhuna]
   cue: ينفصل السمن.
@@ -31,7 +31,7 @@ steps:
   skill: [boil]
   cue: يلين ظاهر الحبة دون قلبها.
 - do: نضع اللحم ومرقه في القدر وفوقه الأرز، ونسقيه الحليب مع الزعفران وماء الكادي وماء الورد وننثر البصل. نحكم الغطاء على نار هادئة 25 دقيقة.
-  add: [milk 100 ml, saffron pinch, kewra-water 2 tsp, rose-water 1 tsp]
+  add: [milk 100 ml or water, saffron pinch, kewra-water 2 tsp, rose-water 1 tsp]
   timer: 25
   skill: [layer, dum]
   cue: يتشرب الأرز المرق وتتفرق حباته.

@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 10, cook: 30}
 picture: curry yellow
 steps:
-- do: نغسل العدس ونسلقه في الماء مع الكركم والفلفل الأخضر 20 دقيقة، ونزيل الرغوة.
+- do: نغسل العدس ونسلقه في الماء مع الكركم والفلفل الأخضر بغطاء موارب على نار هادئة 20 دقيقة، ونزيل الرغوة.
   add: [red-lentil 250 g, water 1.1 l, turmeric 0.5 tsp, green-chili 2]
   timer: 20
   skill: [simmer, skim]

@@ -16,7 +16,7 @@ steps:
   skill: [saute]
   cue: يصير البصل ذهبيًا.
 - do: نضيف الحلبة الخضراء والبهارات ونقلّب 4 دقائق.
-  add: [fresh-fenugreek 120 g (أوراق مفرومة) , coriander 2 tsp, garam-masala 1 tsp]
+  add: [fresh-fenugreek 120 g (أوراق مفرومة), coriander 2 tsp, garam-masala 1 tsp]
   timer: 4
   cue: تذبل الأوراق ويجف ماؤها.
 - do: نضيف الدجاج بتتبيلته والماء ونقلّب حتى يغلي، ثم نغطي على نار هادئة 30 دقيقة.

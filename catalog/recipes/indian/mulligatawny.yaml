@@ -12,7 +12,7 @@ steps:
   timer: 7
   skill: [saute]
   cue: يلين البصل.
-- do: نضيف البهارات والعدس والمرق والملح، ونطهو على نار هادئة 25 دقيقة.
+- do: نضيف البهارات والعدس والمرق والملح، ونطهو مغطى على نار هادئة 25 دقيقة.
   add: [coriander 2 tsp, cumin 1 tsp, turmeric 0.5 tsp, black-pepper 1 tsp, red-lentil 150 g, chicken-stock 1.1 l, salt 1.25 tsp]
   timer: 25
   skill: [simmer]

@@ -11,7 +11,7 @@ steps:
   timer: 6
   skill: [saute]
   cue: يشقرّ البصل.
-- do: نضيف الدجاج والكركم والملح والماء، ونزيل الرغوة ونطهو على نار هادئة 50 دقيقة.
+- do: نضيف الدجاج والكركم والملح والماء، ونزيل الرغوة ونطهو مغطى على نار هادئة 50 دقيقة.
   add: [chicken-pieces 600 g, turmeric 0.25 tsp, salt 1.5 tsp, water 1.5 l]
   timer: 50
   skill: [skim, simmer]

@@ -19,7 +19,7 @@ steps:
   timer: 7
   skill: [deep-fry]
   cue: تصير بنية ولا أثر للون الوردي في اللحم.
-- do: نحمّر البصل في الزيت، ثم نضيف الطماطم والبهارات والملح ونقلّب، في 18 دقيقة.
+- do: نحمّر البصل في الزيت، ثم نضيف الطماطم والبهارات والملح ونقلّب، ويستغرق ذلك كله 18 دقيقة.
   group: للصلصة
   add: [onion 2 (مبشور), vegetable-oil 3 tbsp, tomato 3 (مبشورة), coriander 2 tsp, kashmiri-chili 2 tsp, turmeric 0.5 tsp, salt 0.75 tsp]
   timer: 18

@@ -12,7 +12,7 @@ steps:
   timer: 2
   skill: [blanch, blend]
   cue: تذبل الأوراق وتبقى خضراء.
-- do: نشوّح الكمون والثوم والبصل في السمن، ثم الطماطم، في 12 دقيقة.
+- do: نشوّح الكمون والثوم والبصل في السمن، ثم الطماطم، ويستغرق ذلك كله 12 دقيقة.
   add: [cumin-seed 1 tsp, garlic 6 (مفروم), onion 1 (مفرومة), ghee 2 tbsp or vegetable-oil, tomato 1 (مفرومة)]
   timer: 12
   skill: [saute]

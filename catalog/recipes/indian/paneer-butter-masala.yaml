@@ -15,11 +15,11 @@ steps:
 - do: نتركها تفتر ثم نطحنها ونصفيها.
   skill: [blend]
 - do: نذيب الزبدة مع الفلفل الكشميري والهيل، ونصب الصلصة مع السكر والملح ونطهو 10 دقائق.
-  add: [butter 50 g, kashmiri-chili 2 tsp, ground-cardamom 0.25 tsp, sugar 1.5 tsp, salt 1.25 tsp]
+  add: [butter 50 g or vegan-butter, kashmiri-chili 2 tsp, ground-cardamom 0.25 tsp, sugar 1.5 tsp, salt 1.25 tsp]
   timer: 10
   skill: [reduce]
   cue: تغطي الصلصة ظهر الملعقة.
 - do: نضيف البانير والكريمة وورق الحلبة المجفف والغارام ماسالا، ونسخّن 3 دقائق.
-  add: [paneer 400 g (مكعبات), cooking-cream 80 ml, kasuri-methi 2 tsp, garam-masala 0.5 tsp]
+  add: [paneer 400 g or tofu (مكعبات), cooking-cream 80 ml or coconut-cream, kasuri-methi 2 tsp, garam-masala 0.5 tsp]
   timer: 3
   cue: يسخن البانير ويبقى طريًا.

@@ -11,7 +11,8 @@ steps:
   add: [whole-wheat-flour 260 g, fine-semolina 1 tbsp, salt 0.5 tsp, vegetable-oil 1 tbsp, water 145 ml]
   wait: 15
   skill: [knead]
-- do: نقسمها كرات صغيرة مدهونة، ونفردها أقراصًا بعرض 11 سم دون رش.
+- do: نقسمها كرات صغيرة ندهنها بالزيت، ونفردها أقراصًا بعرض 11 سم دون تعفير بالدقيق.
+  add: [vegetable-oil 2 tsp]
   skill: [roll-dough]
 - do: نقلي كل قرص في زيت غزير على 190 درجة دقيقة، ونضغطه برفق حتى ينتفخ ثم نقلبه.
   add: [vegetable-oil (للقلي)]

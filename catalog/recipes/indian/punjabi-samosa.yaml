@@ -18,7 +18,7 @@ steps:
   timer: 25
   skill: [boil]
   cue: تلين حتى قلبها.
-- do: نشوّح الزنجبيل والفلفل الأخضر والبهارات والبازلاء في الزيت، ثم البطاطس والملح، في 7 دقائق، ونبرّد الحشوة.
+- do: نشوّح الزنجبيل والفلفل الأخضر والبهارات والبازلاء في الزيت، ثم البطاطس والملح، ويستغرق ذلك كله 7 دقائق، ونبرّد الحشوة.
   add: [ginger 15 g (مفروم), green-chili 2, coriander-seed 2 tsp (مجروشة), cumin-seed 1 tsp, garam-masala 1 tsp, amchur 1.5 tsp, green-pea 100 g, vegetable-oil 2 tbsp, salt 1.25 tsp]
   timer: 7
   skill: [saute]

@@ -10,7 +10,7 @@ steps:
   add: [dried-apricot 350 g, water 3 cup]
   wait: 480
   skill: [soak]
-- do: نطهوه بمائه على نار هادئة 25 دقيقة، ونهرس نصفه.
+- do: نطهوه بمائه مغطى على نار هادئة 25 دقيقة، ونهرس نصفه.
   timer: 25
   skill: [simmer, mash]
   cue: يتفكك.

@@ -20,7 +20,7 @@ steps:
   timer: 70
   skill: [simmer]
   cue: تُهرس الحبة بسهولة.
-- do: نحمّر البصل في الزيت، ثم نضيف معجون الزنجبيل والثوم والطماطم والبهارات ونسبّك، في 18 دقيقة.
+- do: نحمّر البصل في الزيت، ثم نضيف معجون الزنجبيل والثوم والطماطم والبهارات ونسبّك، ويستغرق ذلك كله 18 دقيقة.
   add: [onion 2 (مبشور), vegetable-oil 4 tbsp, ginger-garlic-paste 1.5 tbsp, tomato 4 (مبشورة), coriander 1 tbsp, cumin 1 tsp, kashmiri-chili 2 tsp, garam-masala 1 tsp]
   timer: 18
   skill: [saute, reduce]

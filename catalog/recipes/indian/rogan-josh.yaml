@@ -3,7 +3,7 @@ aliases: [روجان جوش, لحم كشميري, Rogan Josh]
 about: لحم كشمير الأحمر، يُطبخ على طريقة البانديت بالشمر والزنجبيل الجاف بلا بصل ولا طماطم.
 course: main
 serves: 4
-minutes: {prep: 15, cook: 105}
+minutes: {prep: 15, cook: 105, wait: 10}
 picture: curry red
 steps:
 - do: نسخّن زيت الخردل مع البهارات الصحيحة، ونحمّر اللحم مع الحلتيت على نار عالية 12 دقيقة.

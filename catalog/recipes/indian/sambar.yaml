@@ -6,7 +6,7 @@ serves: 5
 minutes: {prep: 20, cook: 55, wait: 15}
 picture: soup orange
 steps:
-- do: نسلق العدس المغسول في الماء مع الكركم على نار هادئة 45 دقيقة ثم نهرسه.
+- do: نسلق العدس المغسول في الماء مع الكركم بغطاء موارب على نار هادئة 45 دقيقة، ونزيد ماء ساخنًا إن جف، ثم نهرسه.
   add: [toor-dal 200 g, water 1 l, turmeric 0.5 tsp]
   timer: 45
   skill: [simmer, mash]

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 45}
 equipment: [فرن]
 picture: salad orange square
 steps:
-- do: نثقب البطاطا الحلوة ونشويها بقشرها على 210 درجات 45 دقيقة.
+- do: نثقب البطاطا الحلوة ونشويها بقشرها في فرن محمّى على 210 درجات 45 دقيقة.
   add: [sweet-potato 700 g]
   timer: 45
   skill: [roast]

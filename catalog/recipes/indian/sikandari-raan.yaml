@@ -13,7 +13,7 @@ steps:
   add: [greek-yogurt 250 g or coconut-yogurt, kashmiri-chili 1.5 tbsp, garam-masala 1 tbsp, cumin 2 tsp, saffron pinch]
   wait: 720
   skill: [marinate]
-- do: نضعه في الصينية فوق البصل والقرفة والماء، ونغلقها بورق الزبدة ثم ورق الألمنيوم بإحكام، ونطهوه على 160 درجة 210 دقائق دون فتح.
+- do: نضعه في الصينية فوق البصل والقرفة والماء، ونغلقها بورق الزبدة ثم ورق الألمنيوم بإحكام، ونطهوه في فرن محمّى على 160 درجة 210 دقائق دون فتح.
   add: [onion 2 (حلقات), cinnamon-stick 2, water 1.5 cup, baking-paper 1, foil 2]
   timer: 210
   skill: [sealed-roast]

@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 20, cook: 35}
 picture: noodle-soup golden
 steps:
-- do: نشوّح البصل والثوم والزنجبيل في الزيت، ثم الطماطم والبهارات، في 8 دقائق.
+- do: نشوّح البصل والثوم والزنجبيل في الزيت، ثم الطماطم والبهارات، ويستغرق ذلك كله 8 دقائق.
   add: [onion 1 (شرائح), garlic 4, ginger 20 g, vegetable-oil 2 tbsp, tomato 2 (مفرومة), cumin 1 tsp, turmeric 0.25 tsp, sichuan-pepper 0.25 tsp]
   timer: 8
   skill: [saute]

@@ -11,7 +11,7 @@ steps:
   timer: 5
   skill: [toast]
   cue: تفوح رائحته دون أن يتلوّن.
-- do: نقلي بذور الخردل والكاجو في السمن، ثم البصل والزنجبيل والفلفل الأخضر وورق الكاري، في 6 دقائق.
+- do: نقلي بذور الخردل والكاجو في السمن، ثم البصل والزنجبيل والفلفل الأخضر وورق الكاري، ويستغرق ذلك كله 6 دقائق.
   add: [mustard-seed 1 tsp, cashew 25 g optional, ghee 3 tbsp or vegetable-oil, onion 1 (مفرومة), ginger 10 g, green-chili 2, curry-leaf 10]
   timer: 6
   skill: [saute]
