@@ -5,7 +5,6 @@ import grains from '@catalog/ingredients/grains.json';
 import meat from '@catalog/ingredients/meat.json';
 import nuts from '@catalog/ingredients/nuts.json';
 import pulses from '@catalog/ingredients/pulses.json';
-import regional from '@catalog/ingredients/regional.json';
 import sauces from '@catalog/ingredients/sauces.json';
 import seafood from '@catalog/ingredients/seafood.json';
 import spices from '@catalog/ingredients/spices.json';
@@ -83,7 +82,6 @@ export const FOODS = [
   spices,
   sauces,
   sweets,
-  regional,
 ].flat() as Food[];
 
 const BY_ID = new Map(FOODS.map((food) => [food.id, food]));

@@ -1,6 +1,7 @@
+import { tokenize } from '../text/tokens';
 import { FOODS } from './dictionary';
 import { findFoods } from './mentions';
-import { namesOf, stemsOf } from './phrases';
+import { namesOf, phrasesAt, stemsOf } from './phrases';
 
 describe('findFoods', () => {
   test.each([
@@ -15,8 +16,62 @@ describe('findFoods', () => {
     ['نشكّل كرات بحجم الجوز ونتركها دقيقتين', []],
     ['نضيف الكمية ونقطعها تقطيعًا دقيقًا', []],
     ['نضيف الحلبب', []],
+    ['ندهن كل ورقة بالزبدة', ['butter بالزبدة']],
+    ['ندهن كل ورقة زبدة', ['butter زبدة']],
+    ['ندهن الورق زبدة', ['butter زبدة']],
+    ['نفردها بين ورقتي زبدة', []],
+    ['نبطن القالب بورق الزبدة', ['baking-paper بورق الزبدة']],
+    ['نخفق بالمضرب البيض', ['egg البيض']],
+    ['نخفق بمضرب البيض', []],
+    ['نضع في قدر البيض', ['egg البيض']],
+    ['نعدّل القوام بالكريمة', ['cooking-cream بالكريمة']],
+    ['نبطن الصينية بالخبز', ['bread بالخبز']],
+    ['نضع في منخل الدقيق', ['flour الدقيق']],
+    ['نصفيه بمنخل دقيق', []],
+    ['نقلي السمك نصف ساعة', ['fish السمك']],
+    ['نشوي السمك نحو 10 دقائق', ['fish السمك']],
+    ['نضيف للسمك الخليط', ['fish للسمك']],
+    ['سمك ربع كيلو', ['fish سمك']],
+    ['نضيف للدقيق بيضًا', ['flour للدقيق', 'egg بيضًا']],
+    ['نضيف إلى الجبنة بيضة', ['cheese الجبنة', 'egg بيضة']],
+    ['نضيف كريمة بيضا', ['cooking-cream كريمة']],
+    ['نرش الجوز هند', ['coconut الجوز هند']],
+    ['نرش السوداني', ['peanut السوداني']],
+    ['من المطبخ السوداني', []],
+    ['ندهن الوجه بالبياض', ['egg-white بالبياض']],
+    ['نضيف التن', ['canned-tuna التن']],
+    ['ندهنها بالزبد', ['butter بالزبد']],
+    ['نزيل الزبد', []],
+    ['نرش دقيقًا', ['flour دقيقًا']],
+    ['Whip the sugar and cream together', ['sugar sugar', 'cooking-cream cream']],
+    ['Cream together well', []],
+    ['بسمك 1 سم', []],
+    ['بسُمك ١ سم', []],
+    ['شرائح بسمك واحد', []],
+    ['حتى السمك المطلوب', []],
+    ['بقطر 20 سم', []],
+    ['أقراص بقطر المقلاة', []],
+    ['نسقيها بالقطر', ['sugar-syrup بالقطر']],
+    ['وهو قاسٍ', []],
+    ['تمرّ الملعقة بسهولة', []],
+    ['كي لا تمر', []],
+    ['نضيف التمر', ['date التمر']],
+    ['نتركه ملفوفًا', []],
+    ['نضيف ملفوفًا', ['cabbage ملفوفًا']],
   ])('%s', (text, expected) => {
     expect(findFoods(text).map(({ food, start, end }) => `${food.id} ${text.slice(start, end)}`)).toEqual(expected);
+  });
+
+  test.each([
+    ['عكاوي', 'dairy'],
+    ['عظم', 'eggs'],
+    ['سكالوب', 'shellfish'],
+    ['دهن حيواني', 'dairy'],
+    ['قزحة', 'sesame'],
+    ['ريحة الكعك', 'sesame'],
+  ])('%s, which means two foods, warns of %s', (name, allergen) => {
+    const food = phrasesAt(tokenize(name), 0)[0]?.food;
+    expect([...(food?.allergens ?? []), ...(food?.maybe ?? [])]).toContain(allergen);
   });
 
   test('no two entries with different allergens have names that match alike', () => {

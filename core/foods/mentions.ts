@@ -1,6 +1,6 @@
 import { tokenize } from '../text/tokens';
 import type { Food } from './dictionary';
-import { isEveryday, isFigurative } from './false-friends';
+import { hidesAllergen, isEveryday, isFigurative, isSpeltOtherwise } from './false-friends';
 import { phrasesAt } from './phrases';
 
 export interface Mention {
@@ -16,9 +16,9 @@ export function findFoods(text: string): Mention[] {
   const mentions: Mention[] = [];
   let next = 0;
   tokens.forEach((token, at) => {
-    const [phrase] = at < next ? [] : phrasesAt(tokens, at);
-    if (!phrase) return;
-    if (phrase.length === 1 && (isEveryday(token, phrase) || isFigurative(tokens, at, phrase))) return;
+    const phrase = at < next ? undefined : phrasesAt(tokens, at).find((name) => !hidesAllergen(tokens, at, name));
+    if (!phrase || isSpeltOtherwise(text.slice(token.start, token.end))) return;
+    if (phrase.length === 1 && (isEveryday(tokens, at, phrase) || isFigurative(tokens, at, phrase))) return;
     next = at + phrase.length;
     mentions.push({ food: phrase.food, start: token.start, end: tokens[next - 1]?.end ?? token.end });
   });

@@ -8,7 +8,7 @@ equipment: [مرطبان معقم]
 picture: pickles green oval
 steps:
 - do: نرصّ كل حبة زيتون بضربة تشقها دون كسر نواتها.
-  add: [green-olive 1.5 kg (طازج غير مخلل)]
+  add: [raw-olive 1.5 kg]
   skill: [pound]
 - do: ننقعه في الماء 3 أيام ونبدّله كل يوم.
   add: [water]

@@ -19,7 +19,7 @@ steps:
   skill: [brown]
   cue: لا أثر للون الوردي.
 - do: نخفق الطحينة بالخل والماء، ونخلطها باللحم والكراث.
-  add: [tahini 120 g or sunflower-seed-butter, vinegar 2 tbsp, water 100 ml, leek 200 g (مفروم)]
+  add: [tahini 120 g or sunflower-seed-butter, vinegar 2 tbsp, water 100 ml, baladi-leek 200 g (مفروم)]
   skill: [whisk]
 - do: نفرد العجين في صينية مدهونة بالزيت ونرفع حافته، ونوزع الخليط ونتركه 20 دقيقة.
   add: [vegetable-oil 2 tsp]
