@@ -7,7 +7,7 @@ const mapValues = (table, convert) =>
 
 module.exports = {
   darkMode: 'class',
-  content: ['./src/**/*.tsx'],
+  content: ['./src/{app,components}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   theme: {
     // In pixels, so that a browser's larger text grows only the text, as a phone's does.

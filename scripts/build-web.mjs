@@ -1,19 +1,14 @@
-import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
 
+import { run } from './shell.mjs';
+
 const OUT = 'dist/web';
 
-execSync(`npx expo export --platform web --output-dir ${OUT}`, {
-  stdio: ['ignore', process.stderr, process.stderr],
-  env: {
-    ...process.env,
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_OFFLINE: '1',
-    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-    EXPO_UNSTABLE_TREE_SHAKING: '1',
-  },
+run(`npx expo export --platform web --output-dir ${OUT}`, {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
 });
 
 const paths = readdirSync(OUT, { recursive: true }).filter(

@@ -1,4 +1,4 @@
-/* global self, caches, SHELL */
+/* global SHELL */
 // The web build prepends SHELL: its version and the list of its files.
 
 self.addEventListener('install', (event) => {

@@ -1,4 +1,4 @@
-import { lineage, type Food } from '../foods/dictionary';
+import { foodById, lineage, type Food } from '../foods/dictionary';
 import { findFoods } from '../foods/mentions';
 import type { Step } from '../recipe/schema';
 import type { FittedIngredient } from './fit';
@@ -24,7 +24,8 @@ function meant(food: Food, candidates: readonly FittedIngredient[]): FittedIngre
     ) ??
     candidates.find(
       ({ original }) =>
-        original.name.split(' ')[0] === food.name && food.allergens?.some((tag) => original.allergenTags.includes(tag)),
+        foodById(original.foodId)?.kind === food.kind &&
+        food.allergens?.some((tag) => original.allergenTags.includes(tag)),
     )
   );
 }

@@ -7,7 +7,7 @@ import { NO_TAG_CHANGES, photoNameSchema, tagChangesSchema, type OwnRecipe } fro
 import { changesFor } from './tags';
 
 /** These keep the largest recipe well under the 2 MB that Android can read back as one row. */
-export const OWN_LIMITS = { title: 120, about: 10_000, name: 300, step: 4000, ingredients: 150, steps: 100 };
+export const OWN_LIMITS = { title: 120, about: 10_000, name: 300, step: 3000, ingredients: 200, steps: 200 };
 
 const ingredientDraft = z.object({
   name: z.string(),

@@ -48,15 +48,11 @@ function respace(terms: string[], index: SearchIndex): string[] {
     else result.push(term);
   }
   return result.flatMap((term) => {
-    if (
-      term.length < 5 ||
-      isWord(term) ||
-      index.terms.some((known) => known.startsWith(term) || oneTypoApart(known, term))
-    )
+    if (term.length < 5 || index.terms.some((known) => known.startsWith(term) || oneTypoApart(known, term)))
       return term;
     for (let cut = 2; cut <= term.length - 3; cut++) {
       const halves = [termOf(term.slice(0, cut)), termOf(term.slice(cut))];
-      if (halves.every(isWord)) return halves;
+      if (halves.every((half) => index.names.has(half) || (!isWord(term) && isWord(half)))) return halves;
     }
     return term;
   });

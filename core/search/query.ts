@@ -1,11 +1,15 @@
 import { judge } from '../allergens/verdict';
 import type { Summary } from '../recipe/schema';
+import type { Cuisine } from '../recipe/vocabulary';
 import { sortsOf, type SearchIndex } from './index';
 import { matchWord } from './match';
 import { parseQuery, type QueryWord } from './parse';
 
 /** For a name that is all query and nothing else, for one that begins with a query word, and for the title. */
 const BONUS = { coverage: 24, leading: 4, title: 3 };
+/** Among equal matches, دجاج more likely means مندي الدجاج than a curry. */
+const HOME_CUISINES: readonly Cuisine[] = ['yemeni', 'saudi', 'egyptian', 'levantine', 'moroccan'];
+const HOME_BONUS = 2;
 const TOP_SCORE = 1023;
 const MAX_RECIPES = 2 ** 21;
 
@@ -62,10 +66,10 @@ function rank(words: QueryWord[], index: SearchIndex): Summary[] {
   // One word that fits nothing (كبسة سهلة) should not lose the dish that the others name.
   if (hits.length === 0)
     hits = found.filter((recipe) => wordsMatched[recipe] === words.length - 1 && bonus[recipe]! > 0);
+  const total = (recipe: number): number =>
+    score[recipe]! + bonus[recipe]! + (HOME_CUISINES.includes(index.summaries[recipe]!.cuisine) ? HOME_BONUS : 0);
   // Score and position packed in one integer sort natively, many times faster than a comparator without a JIT.
-  const keys = new Uint32Array(
-    hits.map((recipe) => (TOP_SCORE - score[recipe]! - bonus[recipe]!) * MAX_RECIPES + recipe),
-  ).sort();
+  const keys = new Uint32Array(hits.map((recipe) => (TOP_SCORE - total(recipe)) * MAX_RECIPES + recipe)).sort();
   const ranked: Summary[] = [];
   for (let at = 0; at < keys.length; at++) ranked.push(index.summaries[keys[at]! % MAX_RECIPES]!);
   return ranked;

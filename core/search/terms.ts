@@ -19,7 +19,8 @@ const LOOSE_LETTERS: Record<string, string> = {
   '’': '',
 };
 const LOOSE = /[ؤئڤچگپéèàùìòç'’]/g;
-const ARTICLE = /^(?:و?[بفك]?ال|و?لل)(?=..)/;
+/** A second ال goes too, since ألبان folds to look as if it had one and must meet الألبان. */
+const ARTICLE = /^(?:و?[بفك]?ال|و?لل)(?:ال)?(?=..)/;
 
 /** Search runs on every key press over the same few thousand words. */
 const known = new Map<string, string>();
@@ -42,7 +43,7 @@ const termSet = (words: string): Set<string> => new Set(words.split(' ').map(ter
 
 /** Words that tell no dish from another. على is missing because it folds to علي, of أم علي. */
 const FILLERS = termSet(
-  'و ب ال بال مع في من او طريقة عمل تحضير وصفة وصفات كيف كيفية with and in of the al el recipe how to make',
+  'و ب ال بال مع في من او طريقة عمل تحضير وصفة وصفات كيف كيفية ازاي كيفاش شلون اعمل اسوي ندير طبخ طبق اكلة احلى اسهل افضل with and in of the al el recipe how to make',
 );
 
 export function termsOf(text: string): string[] {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MAX_QUERY_LENGTH } from '@core/search/parse';
@@ -7,7 +7,6 @@ import { Input } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { CarrotIcon, SearchIcon, SlidersHorizontalIcon, XIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
-import { CARD } from '@/components/ui/tones';
 import { t } from '@/i18n';
 
 interface SearchBarProps {
@@ -27,9 +26,12 @@ export function SearchBar({
   onSubmit,
   onFilters,
 }: SearchBarProps): ReactElement {
+  const [focused, setFocused] = useState(false);
   return (
     <View className="flex-row gap-2">
-      <View className={`flex-1 flex-row items-center gap-1 ps-3 ${CARD}`}>
+      <View
+        className={`flex-1 flex-row items-center gap-1 rounded-2xl border bg-card ps-3 shadow-sm ${focused ? 'border-accent' : 'border-line'}`}
+      >
         <Icon of={byIngredients ? CarrotIcon : SearchIcon} tone="muted" />
         <Input
           role="searchbox"
@@ -40,7 +42,9 @@ export function SearchBar({
           autoCorrect={false}
           enterKeyHint={byIngredients ? 'done' : 'search'}
           blurOnSubmit={!byIngredients}
-          style={{ flex: 1, paddingHorizontal: 6, borderRadius: 14 }}
+          style={{ flex: 1, paddingHorizontal: 6, outlineStyle: 'solid', outlineWidth: 0 }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           onChangeText={onText}
           onSubmitEditing={onSubmit}
         />

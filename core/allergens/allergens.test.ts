@@ -1,0 +1,127 @@
+import fc from 'fast-check';
+
+import { ALLERGENS, type Allergen } from '../recipe/vocabulary';
+import { portion, recipe, step } from '../testing/recipes';
+import { findings } from './findings';
+import { choiceOf, choicesInForce, fitIngredients, waysRound } from './fit';
+import { markStep } from './step-changes';
+import { admit, judge, warnOfBoth } from './verdict';
+
+const EVERY_SET = Array.from({ length: 512 }, (_, bits) => ALLERGENS.filter((__, position) => bits & (1 << position)));
+const facts = (allergens: string[], more = {}) => ({ allergens, dependsOnBrand: [] as string[], ...more });
+const tags = fc.subarray([...ALLERGENS], { maxLength: 3 });
+
+describe('the rule', () => {
+  test.each<[string, ReturnType<typeof facts>, Allergen[], string]>([
+    ['a shared allergen', facts(['nuts', 'dairy']), ['dairy'], 'blocked'],
+    ['one that depends on the brand', facts(['soy'], { dependsOnBrand: ['soy'] }), ['soy'], 'blocked'],
+    ['peanuts are not nuts', facts(['peanuts']), ['nuts'], 'clear'],
+    ['an unchecked name', facts([], { unchecked: true }), ['eggs'], 'unchecked'],
+    ['blocked comes before unchecked', facts(['eggs'], { unchecked: true }), ['eggs'], 'blocked'],
+    ['a tag from a newer catalogue', facts(['wheat']), ['gluten'], 'unchecked'],
+    ['no allergies', facts(['eggs'], { unchecked: true }), [], 'clear'],
+  ])('%s', (_, item, declared, verdict) => expect(judge(item, declared)).toBe(verdict));
+
+  test('for all 512 sets, hide mode and recommendations hold exactly what is not blocked', () => {
+    const dishes = fc
+      .sample(fc.tuple(tags, fc.boolean()), { seed: 7, numRuns: 150 })
+      .map(([allergens, unchecked]) => facts(allergens, { unchecked })) as (ReturnType<typeof facts> & {
+      unchecked: boolean;
+    })[];
+    for (const allergens of EVERY_SET) {
+      const free = dishes.filter((dish) => !dish.allergens.some((tag) => allergens.includes(tag as Allergen)));
+      expect(admit(dishes, { allergens, allergyMode: 'hide' }, 'browse')).toEqual(free);
+      expect(admit(dishes, { allergens, allergyMode: 'warn' }, 'recommend')).toEqual(
+        free.filter((dish) => !dish.unchecked || allergens.length === 0),
+      );
+      expect(admit(dishes, { allergens, allergyMode: 'warn' }, 'browse')).toHaveLength(dishes.length);
+      expect(admit(dishes, { allergens, allergyMode: 'hide' }, 'kept')).toHaveLength(dishes.length);
+    }
+  });
+
+  test('two copies that disagree warn of both, and certain beats by-brand', () => {
+    const merged = warnOfBoth(
+      facts(['soy', 'dairy'], { dependsOnBrand: ['soy', 'dairy'] }),
+      facts(['gluten', 'dairy']),
+    );
+    expect(merged).toEqual({ allergens: ['gluten', 'dairy', 'soy'], dependsOnBrand: ['soy'] });
+  });
+});
+
+describe('making it fit', () => {
+  const dish = recipe(
+    'أرز',
+    [
+      { ...portion('ghee', 2, 'tbsp'), swaps: [portion('sesame-oil', 2, 'tbsp'), portion('olive-oil', 1.5, 'tbsp')] },
+      { ...portion('almond', 40, 'g'), optional: true },
+      portion('soy-sauce', 1, 'tbsp'),
+    ],
+    {
+      steps: [
+        step('نسخن السمن ونضيف صلصة الصويا', { ingredientIds: ['i1', 'i3'] }),
+        step('ندهن الوجه بباقي السمن وننثر المكسرات', { ingredientIds: ['i2'] }),
+      ],
+    },
+  );
+  const [ghee, almond] = dish.ingredients;
+  const choices = [choiceOf(ghee, ghee.swaps[0]), choiceOf(almond, null)];
+
+  test('offers only what is free of all the allergens, and only for what is blocked', () => {
+    expect(waysRound(ghee, ['dairy', 'sesame']).map((way) => way?.foodId)).toEqual(['olive-oil']);
+    expect(waysRound(almond, ['nuts'])).toEqual([null]);
+    expect(waysRound(ghee, ['nuts'])).toEqual([]);
+  });
+
+  test('a choice lapses with a new allergy, or when the line becomes another food', () => {
+    expect(choicesInForce(fitIngredients(dish, choices, ['dairy', 'nuts']))).toEqual(choices);
+    expect(choicesInForce(fitIngredients(dish, choices, ['dairy', 'nuts', 'sesame']))).toEqual([choices[1]]);
+    const rewritten = recipe('أرز', [{ ...portion('butter'), swaps: ghee.swaps }, portion('almond')]);
+    expect(choicesInForce(fitIngredients(rewritten, choices, ['dairy', 'nuts']))).toEqual([]);
+  });
+
+  test('for all 512 sets, no stored choice brings in a declared allergen', () => {
+    const lines = fc.sample(fc.tuple(tags, tags), { seed: 11, numRuns: 60 });
+    const random = recipe(
+      'طبق',
+      lines.map(([own, swap]) => ({
+        ...portion('rice'),
+        allergenTags: own,
+        swaps: [{ ...portion('water'), allergenTags: swap }],
+      })),
+    );
+    const all = random.ingredients.map((ingredient) => choiceOf(ingredient, ingredient.swaps[0]));
+    let taken = 0;
+    for (const declared of EVERY_SET) {
+      const changed = fitIngredients(random, all, declared).filter((item) => item.changed);
+      taken += changed.length;
+      expect(
+        changed.flatMap(({ used }) => used!.allergenTags).filter((tag) => declared.includes(tag as Allergen)),
+      ).toEqual([]);
+    }
+    expect(taken).toBeGreaterThan(0);
+  });
+
+  test('the banner tells contains from by-brand, and still names what was replaced', () => {
+    const declared: Allergen[] = ['gluten', 'dairy', 'soy', 'fish'];
+    const found = findings(
+      { ...dish, allergens: [...dish.allergens, 'fish'] },
+      fitIngredients(dish, choices, declared),
+      declared,
+    );
+    expect(found).toMatchObject([
+      { allergen: 'gluten', contains: [], dependsOnBrand: ['صلصة صويا'] },
+      { allergen: 'dairy', contains: [], changed: [{ original: ghee }] },
+      { allergen: 'fish', contains: [], dependsOnBrand: [], changed: [] },
+      { allergen: 'soy', contains: ['صلصة صويا'] },
+    ]);
+  });
+
+  test('every step that adds or names a changed ingredient is marked', () => {
+    const fitted = fitIngredients(dish, choices, ['dairy', 'nuts']);
+    const [first, second] = dish.steps.map((each) => markStep(each, fitted));
+    expect(first.runs.filter(({ change }) => change).map(({ text }) => text)).toEqual(['السمن']);
+    expect(second.runs.filter(({ change }) => change).map(({ text }) => text)).toEqual(['السمن', 'المكسرات']);
+    expect(second.runs.map(({ text }) => text).join('')).toBe(dish.steps[1].text);
+    expect(second.changes.map(({ original }) => original.foodId).sort()).toEqual(['almond', 'ghee']);
+  });
+});

@@ -1,0 +1,163 @@
+import { portion, recipe, step } from '../testing/recipes';
+import { alertsOf } from './alerts';
+import { hasForgottenTimer, hasProgress, newSession, timerOf, withCorrection, withTimer } from './session';
+import { actOnTimer, clockText, idleTimer, isRinging, secondsLeft, type TimerAction } from './timer';
+
+const NOON = Date.parse('2027-01-06T12:00:00Z');
+const at = (minutes: number) => NOON + minutes * 60_000;
+
+describe('a 10-minute timer', () => {
+  test.each<[[TimerAction, number][], number, number, string, boolean]>([
+    [[['start', 0]], 7, 180, 'running', false],
+    [[['start', 0]], 11, 0, 'running', true],
+    [
+      [
+        ['start', 0],
+        ['start', 5],
+      ],
+      7,
+      180,
+      'running',
+      false,
+    ],
+    [
+      [
+        ['start', 0],
+        ['pause', 4],
+      ],
+      60,
+      360,
+      'paused',
+      false,
+    ],
+    [
+      [
+        ['start', 0],
+        ['pause', 4],
+        ['start', 60],
+      ],
+      61,
+      300,
+      'running',
+      false,
+    ],
+    [
+      [
+        ['start', 0],
+        ['pause', 11],
+      ],
+      12,
+      0,
+      'running',
+      true,
+    ],
+    [
+      [
+        ['start', 0],
+        ['reset', 4],
+      ],
+      60,
+      600,
+      'idle',
+      false,
+    ],
+    [[['add-minute', 0]], 5, 660, 'idle', false],
+    [
+      [
+        ['start', 0],
+        ['add-minute', 4],
+      ],
+      5,
+      360,
+      'running',
+      false,
+    ],
+    [
+      [
+        ['start', 0],
+        ['add-minute', 15],
+      ],
+      15,
+      60,
+      'running',
+      false,
+    ],
+    [
+      [
+        ['start', 0],
+        ['dismiss', 4],
+      ],
+      5,
+      300,
+      'running',
+      false,
+    ],
+    [
+      [
+        ['start', 0],
+        ['dismiss', 11],
+      ],
+      12,
+      0,
+      'finished',
+      false,
+    ],
+    [
+      [
+        ['start', 0],
+        ['dismiss', 11],
+        ['start', 20],
+      ],
+      21,
+      540,
+      'running',
+      false,
+    ],
+  ])('after %j, at minute %i has %i s left and is %s', (actions, minute, left, state, ringing) => {
+    const timer = actions.reduce((each, [action, when]) => actOnTimer(each, action, at(when)), idleTimer(0, 600));
+    expect([secondsLeft(timer, at(minute)), timer.state, isRinging(timer, at(minute))]).toEqual([left, state, ringing]);
+  });
+
+  test.each([
+    [330, '05:30'],
+    [0, '00:00'],
+    [3930, '1:05:30'],
+  ])('%i s reads %s', (seconds, text) => expect(clockText(seconds)).toBe(text));
+});
+
+describe('a dish on the stove', () => {
+  const steps = [step('نقطع'), step('نغلي', { timerSeconds: 600 }), step('نخبز', { timerSeconds: 1200 })];
+  const dish = recipe('حساء', [portion('rice'), portion('onion')], { steps });
+  const fresh = newSession({ id: 's', recipe: dish, people: 4, view: 'pages', openedAt: new Date(NOON).toISOString() });
+  const running = withTimer(fresh, actOnTimer(timerOf(fresh, 1)!, 'start', NOON));
+
+  test('has one alert for each running timer, naming its step', () => {
+    expect(alertsOf([fresh])).toEqual([]);
+    expect(alertsOf([running])).toMatchObject([{ at: at(10), stepIndex: 1, stepText: 'نغلي', dish: 'حساء' }]);
+  });
+
+  test('offers a timer that was never started, unless the step is done', () => {
+    expect([0, 1, 2].map((index) => hasForgottenTimer(running, index))).toEqual([false, false, true]);
+    expect(hasForgottenTimer({ ...running, doneSteps: [2] }, 2)).toBe(false);
+  });
+
+  test('counts as begun once anything is marked or started', () => {
+    expect([fresh, running, { ...fresh, gathered: ['i1'] }].map(hasProgress)).toEqual([false, true, true]);
+  });
+
+  const corrected = [{ ...portion('rice'), allergenTags: ['gluten'] }, portion('onion'), portion('butter')];
+
+  test('takes a correction whole when the steps still line up, and keeps its running timer', () => {
+    const latest = recipe('حساء', corrected, { steps: [steps[0], steps[1], step('نخبز', { timerSeconds: 900 })] });
+    const session = withCorrection(running, latest);
+    expect(session.recipe).toBe(latest);
+    expect(session.timers).toEqual([timerOf(running, 1), idleTimer(2, 900)]);
+  });
+
+  test('keeps its steps but takes the allergens when they do not', () => {
+    const { recipe: kept } = withCorrection(running, recipe('حساء', corrected));
+    expect(kept.steps).toEqual(dish.steps);
+    expect(kept.allergens).toEqual(['gluten', 'dairy']);
+    expect(kept.ingredients[0].allergenTags).toEqual(['gluten']);
+  });
+});

@@ -1,0 +1,105 @@
+import { readRecipe } from '../import/read-recipe';
+import { summarise } from '../recipe/summary';
+import { asRecipe } from './as-recipe';
+import { BLANK_DRAFT, BLANK_INGREDIENT, draftOf, draftOfImport, recipeFormSchema, type Draft } from './form';
+import { ownRecipeSchema } from './schema';
+import { changesFor } from './tags';
+
+const line = (name: string, fields = {}) => ({ ...BLANK_INGREDIENT, name, ...fields });
+const VALID: Draft = {
+  ...BLANK_DRAFT,
+  title: 'طبقي',
+  ingredients: [line('أرز', { amount: '٢' })],
+  steps: [{ text: 'نطبخه', minutes: '' }],
+};
+const saved = (draft: Partial<Draft>) =>
+  ownRecipeSchema.parse({
+    ...recipeFormSchema.parse({ ...VALID, ...draft }),
+    id: 'own_1',
+    updatedAt: '2027-01-06T00:00:00.000Z',
+  });
+
+test.each<[Partial<Draft>, string]>([
+  [{ title: ' ك ' }, 'title'],
+  [{ title: 'ك'.repeat(121) }, 'title'],
+  [{ baseServings: '' }, 'baseServings'],
+  [{ baseServings: '51' }, 'baseServings'],
+  [{ baseServings: '2.5' }, 'baseServings'],
+  [{ ingredients: [] }, 'ingredients'],
+  [{ ingredients: [line(' ')] }, 'ingredients.0.name'],
+  [{ ingredients: [line('أرز', { amount: '0' })] }, 'ingredients.0.amount'],
+  [{ steps: [] }, 'steps'],
+  [{ steps: [{ text: 'ننتظر', minutes: '0' }] }, 'steps.0.minutes'],
+  [{ steps: [{ text: 'ننتظر', minutes: '601' }] }, 'steps.0.minutes'],
+])('the Editor refuses %j in Arabic, at its field', (draft, path) => {
+  const issues = recipeFormSchema.safeParse({ ...VALID, ...draft }).error?.issues ?? [];
+  expect(issues.map((issue) => [issue.path.join('.'), /^[^a-z]+$/i.test(issue.message)])).toEqual([[path, true]]);
+});
+
+test('opening and saving a recipe changes nothing', () => {
+  const first = saved({
+    baseServings: '٥٠',
+    ingredients: [line('حليب', { amount: '1½', unit: 'cup', note: 'دافئ' })],
+    steps: [{ text: 'نغلي', minutes: '600' }],
+  });
+  expect(first).toMatchObject({ baseServings: 50, ingredients: [{ amount: 1.5 }], steps: [{ timerSeconds: 36_000 }] });
+  expect(saved(draftOf(first))).toEqual(first);
+});
+
+test.each<[string, Partial<Draft>, string[], boolean]>([
+  ['a known name', { ingredients: [line('طحينة')] }, ['sesame'], false],
+  ['an unknown name', { ingredients: [line('خلطة جدتي السرية')] }, [], true],
+  [
+    'an unknown name that the cook confirmed',
+    { ingredients: [line('خلطة جدتي السرية', { tags: { added: ['nuts'], removed: [], confirmed: true } })] },
+    ['nuts'],
+    false,
+  ],
+  [
+    'a tag that the cook removed',
+    {
+      ingredients: [line('دقيق', { tags: { added: [], removed: ['gluten'], confirmed: false } })],
+      steps: [{ text: 'ننخل الدقيق', minutes: '' }],
+    },
+    [],
+    false,
+  ],
+  ['the note', { ingredients: [line('أرز', { note: 'مع الشعيرية' })] }, ['gluten'], false],
+  ['the title alone', { title: 'أرز باللوز' }, ['nuts'], false],
+  ['a step alone', { steps: [{ text: 'ندهن الصينية بالزبدة', minutes: '' }] }, ['dairy'], false],
+  ['a title that says without', { title: 'أرز بدون بيض' }, [], false],
+])('allergens from %s', (_, draft, allergens, unchecked) => {
+  const read = summarise(asRecipe(saved(draft)));
+  expect([read.allergens.filter((tag) => !read.dependsOnBrand.includes(tag)), read.unchecked]).toEqual([
+    allergens,
+    unchecked,
+  ]);
+});
+
+test('only the cook’s changes are stored', () => {
+  expect(changesFor(line('طحينة'), ['sesame', 'peanuts'])).toEqual({
+    added: ['peanuts'],
+    removed: [],
+    confirmed: false,
+  });
+  expect(changesFor(line('طحينة'), [])).toEqual({ added: [], removed: ['sesame'], confirmed: false });
+});
+
+test('each ingredient shows at the first step that names it', () => {
+  const steps = ['نقلي البصل', 'نضيف الأرز إلى البصل'].map((text) => ({ text, minutes: '' }));
+  expect(
+    asRecipe(saved({ ingredients: [line('أرز'), line('بصل')], steps })).steps.map(({ ingredientIds }) => ingredientIds),
+  ).toEqual([['i2'], ['i1']]);
+});
+
+test('an imported tag that the name does not give is kept, and missing servings are asked for', () => {
+  const result = readRecipe(
+    JSON.stringify({
+      title: 'Rice',
+      ingredients: [{ name: 'Rice', amount: 1, unit: 'cup', allergenTags: ['soy'] }],
+      steps: [{ text: 'Cook' }],
+    }),
+  );
+  const draft = 'recipe' in result && draftOfImport(result.recipe);
+  expect(draft).toMatchObject({ source: 'external', baseServings: '', ingredients: [{ tags: { added: ['soy'] } }] });
+});

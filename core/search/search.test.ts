@@ -1,0 +1,127 @@
+import fc from 'fast-check';
+
+import { summary } from '../testing/recipes';
+import { passes } from './filters';
+import { buildIndex } from './index';
+import { pantryItem, pantryScorer, searchPantry, suggestFoods } from './pantry';
+import { searchText } from './query';
+import { similarDishes } from './similar';
+
+const DISHES = [
+  summary('شوربة الخضار', 'chicken potato onion', { course: 'soup' }),
+  summary('مندي الدجاج', 'chicken basmati-rice ghee', { aliases: ['Chicken Mandi'] }),
+  summary('دجاج مقرمش', 'chicken egg flour', { difficulty: 'intermediate' }),
+  summary('سلطة دجاج', 'chicken mayonnaise', { course: 'salad' }),
+  summary('أَرُزّ بالحليب', 'rice milk sugar', { course: 'sweet' }),
+  summary('كبسة لحم', 'lamb basmati-rice tomato', { cuisine: 'saudi', waitMinutes: 60 }),
+  summary('فطيرة جبن', 'flour cheese'),
+  summary('خيار باللبن', 'cucumber yogurt'),
+  summary('شكشوكة', 'tomato egg onion salt vegetable-oil'),
+  summary('سلطة طماطم بزيت الزيتون', 'tomato olive-oil bell-pepper sesame-oil', { course: 'salad' }),
+  summary('بقلاوة', 'pistachio ghee sugar', { aliases: ['Baklava'], course: 'sweet' }),
+  summary('بابا غنوج', 'eggplant tahini'),
+  summary('كفتة مشوية', 'minced-beef parsley'),
+];
+const index = buildIndex(DISHES);
+const titles = (query: string) => searchText(index, query).map(({ title }) => title);
+
+describe('search by words', () => {
+  test.each([
+    ['ارز', 'أَرُزّ بالحليب'],
+    ['رز بحليب', 'أَرُزّ بالحليب'],
+    ['كبسه', 'كبسة لحم'],
+    ['الكبـــسة', 'كبسة لحم'],
+    ['كبسة سعودية', 'كبسة لحم'],
+    ['طريقة عمل كبسة سهلة', 'كبسة لحم'],
+    ['دجاج مندي', 'مندي الدجاج'],
+    ['مندي فراخ', 'مندي الدجاج'],
+    ['MANDI', 'مندي الدجاج'],
+    ['baklava', 'بقلاوة'],
+    ['baklawa', 'بقلاوة'],
+    ['بقلاوا', 'بقلاوة'],
+    ['شكش', 'شكشوكة'],
+    ['شكشوقة', 'شكشوكة'],
+    ['ششكوكة', 'شكشوكة'],
+    ['سلطة بندورة', 'سلطة طماطم بزيت الزيتون'],
+    ['حساء خضار', 'شوربة الخضار'],
+    ['باباغنوج', 'بابا غنوج'],
+    ['باذنجان', 'بابا غنوج'],
+    ['كفتا', 'كفتة مشوية'],
+  ])('%s finds %s first', (query, title) => expect(titles(query)[0]).toBe(title));
+
+  test('a dish named for the word ranks above one that only contains it', () => {
+    expect(titles('دجاج').slice(0, 3).sort()).toEqual(['دجاج مقرمش', 'سلطة دجاج', 'مندي الدجاج']);
+    expect(titles('دجاج')[3]).toBe('شوربة الخضار');
+  });
+
+  test('لبن does not find جبن', () => expect(titles('لبن')).toEqual(['خيار باللبن']));
+
+  test.each([
+    ['دجاج بدون بيض', ['شوربة الخضار', 'مندي الدجاج']],
+    ['دجاج من غير بصل وبيض', ['مندي الدجاج']],
+    ['دجاج خالي من الجلوتين والألبان والبيض', ['شوربة الخضار']],
+    ['chicken without eggs', ['شوربة الخضار', 'مندي الدجاج']],
+  ])('%s leaves the food out, hidden sources included', (query, expected) =>
+    expect(titles(query).sort()).toEqual(expected),
+  );
+
+  test('nonsense finds nothing, and no words find everything', () => {
+    expect(titles('ظغظغظغ')).toEqual([]);
+    expect(titles(' ، ')).toHaveLength(DISHES.length);
+  });
+
+  test('any text gives distinct recipes of the index', () => {
+    const word = fc.oneof(
+      fc.string({ unit: 'grapheme' }),
+      fc.constantFrom('بدون', 'ال', 'و', 'دجاج', '__proto__', 'constructor', '('),
+    );
+    const property = fc.property(fc.array(word, { maxLength: 14 }), (words) => {
+      const found = searchText(index, words.join(' '));
+      expect(new Set(found).size).toBe(found.length);
+      expect(DISHES).toEqual(expect.arrayContaining(found));
+    });
+    fc.assert(property, { seed: 3, numRuns: 300 });
+  });
+
+  test('filters combine, and waiting counts in the time', () => {
+    const kept = (filters: Parameters<typeof passes>[1]) =>
+      DISHES.filter((dish) => passes(dish, filters)).map(({ title }) => title);
+    expect(kept({ cuisine: 'saudi', maxMinutes: 90 })).toEqual(['كبسة لحم']);
+    expect(kept({ cuisine: 'saudi', maxMinutes: 60 })).toEqual([]);
+    expect(kept({ difficulty: 'intermediate', course: 'main' })).toEqual(['دجاج مقرمش']);
+  });
+});
+
+describe('search by ingredients', () => {
+  const have = ['بندورة', 'بيض'].map(pantryItem);
+
+  test('synonyms match, staples leave both sides, and the missing are named', () => {
+    expect(pantryScorer([...have, pantryItem('ملح')])(DISHES[8])).toEqual({ matched: 2, total: 3, missing: ['بصل'] });
+  });
+
+  test('bell pepper and sesame oil are not staples', () =>
+    expect(pantryScorer(have)(DISHES[9])).toMatchObject({ matched: 1, total: 3 }));
+
+  test('sorts by score and then by fewest missing, without those that match nothing', () => {
+    const dishes = [
+      summary('أربعة', 'tomato egg onion milk'),
+      summary('لا شيء', 'rice'),
+      summary('اثنان', 'tomato onion'),
+      summary('كامل', 'egg salt'),
+    ];
+    expect(searchPantry(dishes, have).map(({ title }) => title)).toEqual(['كامل', 'اثنان', 'أربعة']);
+  });
+
+  test('suggests foods that recipes use, by any of their names', () => {
+    expect(suggestFoods('بندو', (id) => index.foods.get(id)?.length ?? 0, 5).map(({ id }) => id)).toEqual(['tomato']);
+  });
+});
+
+test('similar dishes share the course, the most alike first', () => {
+  const dishes = [
+    summary('سلطة', 'chicken basmati-rice', { course: 'salad' }),
+    summary('فول', 'tomato'),
+    summary('مندي اللحم', 'lamb basmati-rice'),
+  ];
+  expect(similarDishes(DISHES[1], [DISHES[1], ...dishes], 5).map(({ title }) => title)).toEqual(['مندي اللحم', 'فول']);
+});

@@ -1,0 +1,115 @@
+import fc from 'fast-check';
+
+import { choiceOf, fitIngredients } from '../allergens/fit';
+import { showAmount } from '../quantity/show';
+import type { Portion } from '../recipe/schema';
+import type { Unit } from '../recipe/vocabulary';
+import { portion, recipe } from '../testing/recipes';
+import { addPurchases, itemAmountText, recipePurchases, typedPurchase, type Purchase, type ShoppingItem } from './list';
+import { shareText } from './share-text';
+
+let ids = 0;
+const add = (list: ShoppingItem[], purchases: Purchase[]) => {
+  const touched = addPurchases(list, purchases, () => String(++ids), '2027-01-06T00:00:00.000Z');
+  return [...list.filter(({ id }) => !touched.some((item) => item.id === id)), ...touched];
+};
+const oneByOne = (purchases: Purchase[]) =>
+  purchases.reduce<ShoppingItem[]>((list, purchase) => add(list, [purchase]), []);
+const typed = (name: string, amount: number | null, unit: Unit | null = null) =>
+  typedPurchase(name, amount, unit, 'other');
+const bought = (title: string, parts: Portion[], people: number) => {
+  const dish = recipe(title, parts);
+  return recipePurchases(dish, fitIngredients(dish, [], []), people);
+};
+
+test.each<[string, Purchase[], string[]]>([
+  ['pieces and a bare number', [typed('ليمون', 2, 'piece'), typed('لَيْمُون', 3)], ['5 حبات']],
+  [
+    'ml and l, but not cups',
+    [typed('حليب', 750, 'ml'), typed('حليب', 0.5, 'l'), typed('حليب', 1, 'cup')],
+    ['1.25 لتر', 'كوب'],
+  ],
+  ['spellings', [typed(' أرز  بسمتى', 0.1, 'kg'), typed('\u200fارز بسمـتي', 0.2, 'kg')], ['300 غ']],
+  ['ة and ه, and case', [typed('زبدة Lurpak', 1, 'cup'), typed('زبده lurpak', 1, 'cup')], ['كوبان']],
+  [
+    'no amounts',
+    [typed('ملح', null), ...bought('أ', [portion('salt', null, 'pinch'), portion('salt', null, 'to_taste')], 4)],
+    [''],
+  ],
+  [
+    'cloves and heads',
+    [
+      { ...typed('ثوم', 2, 'piece'), countedAs: 'فص' },
+      { ...typed('ثوم', 1, 'piece'), countedAs: 'رأس' },
+    ],
+    ['فصان', 'رأس'],
+  ],
+  ['a typed amount, unrounded', [typed('جبن', 123, 'g')], ['123 غ']],
+  [
+    '400 g for 4, planned for 6 and 10',
+    [...bought('أ', [portion('rice', 400, 'g')], 6), ...bought('أ', [portion('rice', 400, 'g')], 10)],
+    ['1.6 كغ'],
+  ],
+  ['amounts that only add up unrounded', [1, 2, 3, 4].flatMap(() => bought('أ', [portion('egg', 1)], 1)), ['بيضة']],
+  ['tap water', bought('أ', [portion('water', 1, 'l')], 4), []],
+])('merging %s', (_, purchases, rows) => {
+  expect(oneByOne(purchases).map(itemAmountText)).toEqual(rows);
+  expect(add([], purchases).map(itemAmountText)).toEqual(rows);
+});
+
+test('a merged item records each source once', () => {
+  const flour = [portion('flour', 1, 'cup')];
+  expect(oneByOne([...bought('أ', flour, 4), ...bought('ب', flour, 4), ...bought('أ', flour, 4)])).toMatchObject([
+    { amount: 3, sourceRecipeIds: ['أ', 'ب'] },
+  ]);
+});
+
+test('a checked item never merges', () => {
+  const [item] = add([], [typed('خبز', 2)]);
+  expect(add([{ ...item, checked: true }], [typed('خبز', 3)]).map(({ amount }) => amount)).toEqual([2, 3]);
+});
+
+test('swaps are bought in place of the allergen, and omissions not at all', () => {
+  const dish = recipe('أ', [
+    { ...portion('ghee', 2, 'tbsp'), swaps: [portion('olive-oil', 1, 'tbsp')] },
+    { ...portion('almond'), optional: true },
+  ]);
+  const choices = [choiceOf(dish.ingredients[0], dish.ingredients[0].swaps[0]), choiceOf(dish.ingredients[1], null)];
+  expect(recipePurchases(dish, fitIngredients(dish, choices, ['dairy', 'nuts']), 8)).toMatchObject([
+    { foodId: 'olive-oil', amount: 2 },
+  ]);
+});
+
+test('an item reads as it does in the recipe', () => {
+  const units = fc.constantFrom<Unit>('g', 'kg', 'ml', 'l', 'tsp', 'tbsp', 'cup', 'piece');
+  const property = fc.property(
+    fc.integer({ min: 1, max: 4000 }),
+    units,
+    fc.integer({ min: 1, max: 50 }),
+    (quarters, unit, people) => {
+      const part = portion('rice', quarters / 4, unit);
+      expect(itemAmountText(add([], bought('أ', [part], people))[0])).toBe(showAmount(part, 4, people).text);
+    },
+  );
+  fc.assert(property, { seed: 5 });
+});
+
+test('shared text is grouped, right to left, and without checked items', () => {
+  const [milk, ...rest] = add(
+    [],
+    [
+      typedPurchase('حليب', 1, 'l', 'dairy'),
+      typedPurchase('سكر', 2.5, 'cup', 'pantry'),
+      typedPurchase('نعناع', null, null, 'produce'),
+    ],
+  );
+  expect(shareText([{ ...milk, checked: true }, ...rest], 'قائمة', (category) => category).split('\n')).toEqual([
+    '\u200fقائمة',
+    '',
+    '\u200fproduce:',
+    '\u200f• نعناع',
+    '',
+    '\u200fpantry:',
+    '\u200f• سكر: كوبان ونصف',
+  ]);
+});

@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumPath } from './scripts/browser';
+
+const PORT = process.env.E2E_PORT ?? '4310';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'ar',
+    timezoneId: 'Asia/Riyadh',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    channel: 'chromium',
+    launchOptions: { executablePath: chromiumPath() },
+  },
+  webServer: {
+    command: 'node --import tsx backend/main.ts --web --publish',
+    url: `http://127.0.0.1:${PORT}/health`,
+    env: { PORT, HOST: '127.0.0.1', DATA_DIR: '.cache/e2e', DATABASE_URL: '' },
+    reuseExistingServer: !!process.env.E2E_PORT,
+    timeout: 180_000,
+  },
+});
