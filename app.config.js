@@ -24,16 +24,11 @@ module.exports = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: light.accent },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.POST_NOTIFICATIONS'],
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.RECORD_AUDIO',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
   },
   web: { output: 'single', lang: 'ar', favicon: './assets/images/favicon.png' },
   plugins: [
     './plugins/android-limits',
+    './plugins/android-permissions',
     './plugins/ios-privacy',
     ['expo-router', { sitemap: false }],
     ['expo-localization', { ...rightToLeft, supportedLocales: ['ar'] }],
