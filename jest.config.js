@@ -19,15 +19,24 @@ const node = {
   modulePathIgnorePatterns,
 };
 
+/** Expo's list of the packages that need Babel, with ours that ship only as ES modules. */
+const transformIgnorePatterns = require('jest-expo/jest-preset').transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(make-plural|@shopify/flash-list|'),
+);
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['<rootDir>/src/testing/setup.js'],
+  transformIgnorePatterns,
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/src/testing/empty.js',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    // Metro takes the source, in which the worklets plugin can see the gesture's callbacks.
+    '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/$1',
     ...aliases,
   },
   modulePathIgnorePatterns,

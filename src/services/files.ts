@@ -16,6 +16,7 @@ export const writeBase64 = (name: string, base64: string): Promise<number> =>
   write(name, base64, { encoding: 'base64' });
 
 export const readText = async (name: string): Promise<string> => fileNamed(name).text();
+export const readBytes = async (name: string): Promise<Uint8Array<ArrayBuffer>> => fileNamed(name).bytes();
 export const readBase64 = async (name: string): Promise<string> => fileNamed(name).base64();
 
 /** An address that an image can show, or null if the file is gone. */

@@ -24,9 +24,12 @@ export const writeBase64 = async (name: string, base64: string): Promise<number>
 
 export const readText = async (name: string): Promise<string> => (await read(name)).text();
 
+export async function readBytes(name: string): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await (await read(name)).arrayBuffer());
+}
+
 export async function readBase64(name: string): Promise<string> {
-  const bytes = new Uint8Array(await (await read(name)).arrayBuffer());
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  return btoa(Array.from(await readBytes(name), (byte) => String.fromCharCode(byte)).join(''));
 }
 
 export const fileUri = (name: string): Promise<string | null> => read(name).then(URL.createObjectURL, () => null);

@@ -5,7 +5,8 @@ import { API_ADDRESS, mediaAddress } from '@/config/api-address';
 const TIMEOUT_MS = 10_000;
 const RETRY_DELAYS_MS = [500, 1500];
 
-export const http = create({ baseURL: API_ADDRESS, timeout: TIMEOUT_MS });
+// React Native keeps and sends cookies by default, and one set by a proxy would tell this phone from others.
+export const http = create({ baseURL: API_ADDRESS, timeout: TIMEOUT_MS, withCredentials: false });
 
 export function statusOf(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;

@@ -48,6 +48,8 @@ export const notifier: Notifier = {
   },
 
   async schedule({ id, at, title, body, target }) {
+    // iOS drops the milliseconds, which would ring early or be refused as a date in the past.
+    const date = Math.ceil(at / 1000) * 1000;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
@@ -58,8 +60,10 @@ export const notifier: Notifier = {
         interruptionLevel: 'timeSensitive',
         priority: Notifications.AndroidNotificationPriority.MAX,
       },
-      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
     });
+    // It may have been shown already, before the clock was put back.
+    await Notifications.dismissNotificationAsync(id);
   },
 
   async cancel(id) {

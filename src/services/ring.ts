@@ -12,15 +12,20 @@ export function startRinging(): () => void {
   player.loop = true;
   void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).catch(() => undefined);
   const sound = (): void => {
-    // Asked again each time, since a phone call or a browser's autoplay rule may have stopped it.
-    if (!player.playing) player.play();
     Vibration.vibrate(VIBRATION_MS);
+    try {
+      // Asked again each time, since a phone call or a browser's autoplay rule may have stopped it.
+      if (!player.playing) player.play();
+    } catch {
+      // iOS refuses the audio session during a call.
+    }
   };
   sound();
   const interval = setInterval(sound, VIBRATION_EVERY_MS);
   return () => {
     clearInterval(interval);
     player.pause();
-    player.remove();
+    // `remove` only unlists it, and would leave the native player to the garbage collector.
+    player.release();
   };
 }

@@ -2,7 +2,8 @@ import * as z from 'zod';
 
 import type { Snapshot } from '@core/sync/snapshot';
 
-import { listFiles, readText, removeFile, writeText } from './files';
+import { discardFiles } from './discard-files';
+import { listFiles, readText, writeText } from './files';
 
 /** Change it with the summary's shape: the app then syncs afresh. */
 const PREFIX = 'summaries-1-';
@@ -39,6 +40,12 @@ export async function readSnapshot(): Promise<Snapshot | null> {
 /** Overwriting is not atomic, so the old file goes only once the new one is complete. */
 export async function writeSnapshot(snapshot: Snapshot): Promise<void> {
   const older = await newestFirst();
-  await writeText(`${PREFIX}${older[0] ? serialOf(older[0]) + 1 : 1}.json`, JSON.stringify(snapshot));
-  for (const name of older) await removeFile(name);
+  const name = `${PREFIX}${older[0] ? serialOf(older[0]) + 1 : 1}.json`;
+  try {
+    await writeText(name, JSON.stringify(snapshot));
+  } catch (error) {
+    await discardFiles([name]);
+    throw error;
+  }
+  await discardFiles(older);
 }

@@ -1,10 +1,13 @@
 import * as z from 'zod';
 
 import { photoNameSchema } from '@core/own/schema';
+import { slotId } from '@core/plan/week';
 import { sortTags } from '@core/recipe/vocabulary';
+import { discardFiles } from '@/services/discard-files';
 import { listFiles, readBase64, writeBase64 } from '@/services/files';
 
 import { commit, useKitchen } from './kitchen';
+import { photosInUse } from './own-recipes';
 import { FORMAT_VERSION, NewerFormatError, nothingSaved, readRecord, SETTINGS_ID, type Saved } from './saved';
 import { settingsOf } from './settings';
 
@@ -26,15 +29,22 @@ export async function backupText(): Promise<string> {
   const saved = useKitchen.getState();
   const present = await listFiles();
   const photos: Record<string, string> = {};
-  for (const { photo } of [...Object.values(saved.recipes), ...Object.values(saved.drafts)]) {
-    if (photo && present.includes(photo)) photos[photo] = await readBase64(photo);
-  }
+  for (const photo of photosInUse(saved)) if (present.includes(photo)) photos[photo] = await readBase64(photo);
   return JSON.stringify({
     format: FORMAT,
     version: FORMAT_VERSION,
     data: Object.fromEntries(BACKED_UP.map((name) => [name, saved[name]])),
     photos,
   });
+}
+
+/** A record under another id than its own would be listed, and could never be changed or deleted. */
+function isFiledRight({ recipes, history, shopping, favorites, plan }: Saved): boolean {
+  return (
+    [recipes, history, shopping].every((records) => Object.entries(records).every(([key, { id }]) => key === id)) &&
+    Object.entries(favorites).every(([key, { recipeId }]) => key === recipeId) &&
+    Object.entries(plan).every(([key, slot]) => key === slotId(slot))
+  );
 }
 
 function readBackup(text: string): { saved: Saved; photos: Record<string, string> } {
@@ -45,23 +55,46 @@ function readBackup(text: string): { saved: Saved; photos: Record<string, string
   const saved = nothingSaved();
   for (const name of BACKED_UP)
     for (const [id, record] of Object.entries(data[name])) saved[name][id] = readRecord(name, version, record) as never;
+  if (!isFiledRight(saved)) throw new Error('A record is under the id of another');
   return { saved, photos };
 }
 
-/** A restore only adds. What is on the phone stays, unless the file has a later edit of a recipe; allergies are joined. */
+/**
+ * A restore only adds. What is on the phone stays, unless the file has a later edit of a recipe. Settings come from the
+ * file, but allergies are joined and hide mode is kept.
+ */
 function additions(backup: Saved, here: Saved): Saved {
   const added = nothingSaved();
   for (const name of BACKED_UP)
     for (const [id, record] of Object.entries(backup[name])) if (!here[name][id]) added[name][id] = record as never;
   for (const [id, recipe] of Object.entries(backup.recipes))
     if (recipe.updatedAt > (here.recipes[id]?.updatedAt ?? '')) added.recipes[id] = recipe;
+  // The Editor opens a draft in preference to its recipe, so an old one would hide the recipe that is here.
+  for (const id of Object.keys(backup.drafts)) if (here.recipes[id] && !added.recipes[id]) delete added.drafts[id];
   const settings = backup.settings[SETTINGS_ID];
+  const { allergens, allergyMode, onboarded } = settingsOf(here);
   if (settings)
     added.settings[SETTINGS_ID] = {
       ...settings,
-      allergens: sortTags([...settings.allergens, ...settingsOf(here).allergens]),
+      allergens: sortTags([...settings.allergens, ...allergens]),
+      allergyMode: allergyMode === 'hide' ? 'hide' : settings.allergyMode,
+      onboarded: onboarded || settings.onboarded,
     };
   return added;
+}
+
+/** Writes those that are needed and missing, or none. A file that no record names may be left from a write cut short. */
+async function restorePhotos(photos: Record<string, string>, added: Saved): Promise<void> {
+  const inUse = photosInUse(useKitchen.getState());
+  const whole = (await listFiles()).filter((name) => inUse.includes(name));
+  const needed = [...inUse, ...photosInUse(added)];
+  const missing = Object.entries(photos).filter(([name]) => needed.includes(name) && !whole.includes(name));
+  try {
+    for (const [name, base64] of missing) await writeBase64(name, base64);
+  } catch (error) {
+    await discardFiles(missing.map(([name]) => name));
+    throw error;
+  }
 }
 
 /** The whole file is checked before anything is written. */
@@ -74,9 +107,7 @@ export async function restoreBackup(text: string): Promise<RestoreResult> {
   }
   const added = additions(backup.saved, useKitchen.getState());
   try {
-    for (const { photo } of [...Object.values(added.recipes), ...Object.values(added.drafts)]) {
-      if (photo && backup.photos[photo]) await writeBase64(photo, backup.photos[photo]);
-    }
+    await restorePhotos(backup.photos, added);
   } catch {
     return 'not-saved';
   }

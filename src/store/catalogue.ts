@@ -8,7 +8,7 @@ import { recipeApi } from '@/services/recipe-api';
 import { readSnapshot, writeSnapshot } from '@/services/snapshot-file';
 
 import { changeSession } from './cooking';
-import { downloadRecipe } from './downloads';
+import { correctDownload } from './downloads';
 import { useKitchen } from './kitchen';
 
 const CATALOGUE_KEY = ['catalogue'];
@@ -52,7 +52,7 @@ async function correctStoredCopies({ summaries }: Snapshot): Promise<void> {
     const latest = await recipeApi.get(id).catch(() => null);
     if (!latest) continue;
     if (isOld(stored.sessions[id]?.recipe)) changeSession(id, (session) => withCorrection(session, latest));
-    if (isOld(useKitchen.getState().downloads[id]?.summary)) await downloadRecipe(latest).catch(() => undefined);
+    if (isOld(useKitchen.getState().downloads[id]?.summary)) await correctDownload(latest).catch(() => undefined);
   }
 }
 
@@ -75,6 +75,7 @@ export const catalogueQuery = queryOptions<Snapshot>({
 
 /** Shows the saved summaries at once, marked stale so that the first screen brings them up to date. */
 export async function loadCatalogue(): Promise<void> {
+  if (savedSnapshot()) return;
   onFile = await readSnapshot();
   if (onFile) queryClient.setQueryData(CATALOGUE_KEY, onFile, { updatedAt: 1 });
 }

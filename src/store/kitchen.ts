@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import type { RowAddress } from './rows';
-import { COLLECTIONS, nothingSaved, type Changes, type Saved } from './saved';
+import { COLLECTIONS, newCollection, nothingSaved, type Changes, type Saved } from './saved';
 import { useStorageStatus } from './status';
 import { saveRows } from './writer';
 
@@ -15,7 +15,7 @@ export function apply(changes: Changes): RowAddress[] {
   for (const name of COLLECTIONS) {
     const entries = Object.entries(changes[name] ?? {});
     if (entries.length === 0) continue;
-    const records: Record<string, unknown> = { ...useKitchen.getState()[name] };
+    const records = newCollection(useKitchen.getState()[name]);
     for (const [id, record] of entries) {
       if (record === null) delete records[id];
       else records[id] = record;

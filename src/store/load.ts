@@ -6,6 +6,7 @@ import { NewerFormatError, nothingSaved, SETTINGS_ID } from './saved';
 import { useStorageStatus } from './status';
 
 const SETTINGS_KEY = rowKey({ name: 'settings', id: SETTINGS_ID });
+const ASIDE = 'aside/';
 
 type Row = readonly [key: string, text: string | null];
 
@@ -21,14 +22,15 @@ async function readRows(keys: string[]): Promise<readonly Row[]> {
 
 /** Keeps damaged text under another key, where a later save cannot overwrite it. */
 async function setAside(key: string, text: string): Promise<void> {
-  await AsyncStorage.setItem(`aside/${Date.now()}/${key}`, text);
+  await AsyncStorage.setItem(`${ASIDE}${Date.now()}/${key}`, text);
   await AsyncStorage.removeItem(key);
 }
 
 async function load(): Promise<void> {
   const saved = nothingSaved();
   const unread: Row[] = [];
-  for (const [key, text] of await readRows((await AsyncStorage.getAllKeys()).filter(rowAddress))) {
+  const keys = await AsyncStorage.getAllKeys();
+  for (const [key, text] of await readRows(keys.filter(rowAddress))) {
     const { name, id } = rowAddress(key)!;
     // A read that failed may work next time, so it is no reason to ask for the allergies again.
     if (text === null && key === SETTINGS_KEY) throw new Error('The settings could not be read');
@@ -41,18 +43,25 @@ async function load(): Promise<void> {
   }
   for (const [key, text] of unread) if (text !== null) await setAside(key, text).catch(() => undefined);
   useKitchen.setState(saved, true);
+  // Settings that an earlier start set aside count too, until the cook has given them again.
+  const settingsLost = !saved.settings[SETTINGS_ID] && keys.some((key) => key.endsWith(SETTINGS_KEY));
   useStorageStatus.setState({
     phase: 'ready',
-    setAside: unread.length,
-    settingsLost: unread.some(([key]) => key === SETTINGS_KEY),
+    setAside: unread.filter(([key]) => key !== SETTINGS_KEY).length + Number(settingsLost),
+    settingsLost,
   });
 }
 
-export async function loadKitchen(): Promise<void> {
+async function reload(): Promise<void> {
   useStorageStatus.setState({ phase: 'loading' });
   await load().catch((error: unknown) =>
     useStorageStatus.setState({ phase: error instanceof NewerFormatError ? 'too-new' : 'unreadable' }),
   );
+}
+
+/** Reads storage once. From then on memory leads, and may hold changes that storage has yet to take. */
+export async function loadKitchen(): Promise<void> {
+  if (useStorageStatus.getState().phase !== 'ready') await reload();
 }
 
 /** Takes in a row that another browser tab wrote. One that this release cannot read is met as at a start. */
@@ -62,6 +71,6 @@ export function takeForeignRow(key: string, text: string | null): void {
   try {
     apply({ [row.name]: { [row.id]: text === null ? null : decodeRow(row.name, text) } });
   } catch {
-    void loadKitchen();
+    void reload();
   }
 }

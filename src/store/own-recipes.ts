@@ -1,21 +1,28 @@
 import type { Draft, RecipeValues } from '@core/own/form';
 import { OWN_ID_PREFIX } from '@core/own/schema';
-import { removeFile } from '@/services/files';
+import { discardFiles } from '@/services/discard-files';
 import { newId } from '@/services/ids';
 
 import { commit, deletions, useKitchen } from './kitchen';
 import type { Changes, Saved } from './saved';
 
-function photosInUse({ recipes, drafts }: Saved): (string | null)[] {
-  return [...Object.values(recipes), ...Object.values(drafts)].map(({ photo }) => photo);
+export function photosInUse({ recipes, drafts }: Saved): string[] {
+  return [...Object.values(recipes), ...Object.values(drafts)].flatMap(({ photo }) => photo ?? []);
+}
+
+function notInUse(photos: readonly string[]): string[] {
+  const inUse = new Set(photosInUse(useKitchen.getState()));
+  return photos.filter((photo) => !inUse.has(photo));
 }
 
 /** A photo's file goes only after storage has let go of its name. */
 async function commitAndTidy(changes: Changes): Promise<boolean> {
   const before = photosInUse(useKitchen.getState());
-  if (!(await commit(changes))) return false;
-  const after = new Set(photosInUse(useKitchen.getState()));
-  for (const photo of before) if (photo && !after.has(photo)) await removeFile(photo).catch(() => undefined);
+  const stored = commit(changes);
+  // Found now, since a later change may let go of other photos and not be stored.
+  const released = notInUse(before);
+  if (!(await stored)) return false;
+  await discardFiles(notInUse(released));
   return true;
 }
 

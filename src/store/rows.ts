@@ -7,6 +7,9 @@ export interface RowAddress {
   id: string;
 }
 
+/** Android writes a row over 2 MB, and then fails to read it. */
+const MAX_ROW_BYTES = 2_000_000;
+
 const rowSchema = z.object({ version: z.int().positive(), data: z.unknown() });
 
 export function rowKey({ name, id }: RowAddress): string {
@@ -21,7 +24,11 @@ export function rowAddress(key: string): RowAddress | undefined {
 }
 
 export function encodeRow(data: unknown): string {
-  return JSON.stringify({ version: FORMAT_VERSION, data });
+  const text = JSON.stringify({ version: FORMAT_VERSION, data });
+  // A character takes three bytes at most, so only a long text needs measuring.
+  if (text.length * 3 > MAX_ROW_BYTES && new TextEncoder().encode(text).length > MAX_ROW_BYTES)
+    throw new Error('The record is too large to be read back');
+  return text;
 }
 
 export function decodeRow(name: Collection, text: string): RecordOf<Collection> {

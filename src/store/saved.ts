@@ -59,8 +59,13 @@ export type HistoryEntry = RecordOf<'history'>;
 export const COLLECTIONS = Object.keys(RECORD_SCHEMAS) as Collection[];
 export const SETTINGS_ID = 'main';
 
+/** Ids come from links, so a collection has no prototype in which "constructor" would find something. */
+export function newCollection(records?: object): Record<string, unknown> {
+  return Object.assign(Object.create(null), records);
+}
+
 export function nothingSaved(): Saved {
-  return Object.fromEntries(COLLECTIONS.map((name) => [name, {}])) as Saved;
+  return Object.fromEntries(COLLECTIONS.map((name) => [name, newCollection()])) as Saved;
 }
 
 /** Thrown for data from a later release, which this one must leave alone. */
