@@ -3,6 +3,9 @@ import type { Fault } from './problem';
 import type { RecipeFile } from './recipe-file';
 import { findRepeats } from './repeats';
 import { checkAmountsInText, checkSpoons } from './rules/amounts';
+import { checkGreasing } from './rules/greasing';
+import { checkLongSimmers } from './rules/long-simmer';
+import { checkOven } from './rules/oven';
 import { checkProportions } from './rules/proportions';
 import { checkCues, checkExcluded, checkSafeSigns } from './rules/safety';
 import { checkTimers, checkTotals } from './rules/timing';
@@ -18,6 +21,9 @@ const RULES: ((written: RecipeFile) => Fault[])[] = [
   checkCues,
   checkSafeSigns,
   checkProportions,
+  checkGreasing,
+  checkOven,
+  checkLongSimmers,
 ];
 
 export function checkRecipe(written: RecipeFile): Fault[] {

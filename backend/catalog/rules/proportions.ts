@@ -1,5 +1,6 @@
 import type { Food } from '@core/foods/dictionary';
 
+import type { IngredientLine } from '../ingredient-line';
 import type { Fault } from '../problem';
 import type { FileStep, RecipeFile } from '../recipe-file';
 import { roughGrams } from '../weight';
@@ -44,10 +45,15 @@ function isDiscarded({ do: text, skill }: FileStep): boolean {
   return skill.some((id) => DISCARDING_SKILLS.includes(id)) || DISCARDING_WORDS.test(plain(text));
 }
 
+/** A line noted "للقشرة" is a crust that is cracked off, when its food is salt. */
+function isSaltCrust({ food, note = '' }: IngredientLine): boolean {
+  return food.kind === 'salt' && plain(note).includes('للقشره');
+}
+
 function weigh(steps: readonly FileStep[], covers: Limit['covers'] = () => true): number {
   return steps
     .flatMap(({ add }) => add)
-    .filter(({ food }) => covers(food))
+    .filter((line) => covers(line.food) && !isSaltCrust(line))
     .reduce((sum, line) => sum + roughGrams(line), 0);
 }
 

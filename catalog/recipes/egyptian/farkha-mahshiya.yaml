@@ -21,7 +21,7 @@ steps:
   group: للدجاجة
   add: [chicken 1.5 kg, twine]
   skill: [stuff-whole]
-- do: نسلقها في الماء مع البصل والهيل والملح على نار هادئة 65 دقيقة.
+- do: نسلقها في الماء مع البصل والهيل والملح في قدر مغطاة على نار هادئة 65 دقيقة.
   add: [water 2.5 l, onion 1, cardamom 4, salt 2 tsp]
   timer: 65
   skill: [simmer]

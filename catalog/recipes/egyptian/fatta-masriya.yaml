@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 145}
 equipment: [فرن]
 picture: fatteh red
 steps:
-- do: نغلي اللحم في الماء ونزيل الرغوة، ونضيف البصل والهيل وورق الغار والملح، ونسلقه على نار هادئة 90 دقيقة.
+- do: نغلي اللحم في الماء ونزيل الرغوة، ونضيف البصل والهيل وورق الغار والملح، ونسلقه مغطى على نار هادئة 90 دقيقة.
   add: [beef-shank 1 kg (قطع كبيرة), water 2.5 l, onion 1, cardamom 5, bay-leaf 2, salt 2 tsp]
   timer: 90
   skill: [skim, simmer]

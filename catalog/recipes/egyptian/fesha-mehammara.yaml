@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 20, cook: 65}
 picture: saute dark
 steps:
-- do: نسلق الفشة في ماء وفير مع البصل وورق الغار 50 دقيقة، ونزيل الرغوة.
+- do: نسلق الفشة في ماء وفير مع البصل وورق الغار 50 دقيقة، ونزيل الرغوة ونزيد الماء كلما نقص.
   add: [lung 800 g, onion 1, bay-leaf 2]
   timer: 50
   skill: [boil, skim]

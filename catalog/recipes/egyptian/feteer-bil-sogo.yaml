@@ -19,7 +19,7 @@ steps:
   skill: [brown]
   cue: السجق ناضج من الداخل.
 - do: نمط كل كرة على سطح مدهون بالسمن حتى تشف، ونرشها منه.
-  add: [ghee 80 g]
+  add: [ghee 80 g or vegetable-oil]
   skill: [stretch-dough]
 - do: نضع في وسطها الجبن الرومي والموزاريلا والحشو، ونطوي الأطراف الأربعة وندهن الوجه بالبيض.
   add: [roumi 100 g (مبشور), mozzarella 150 g, egg 1 optional]

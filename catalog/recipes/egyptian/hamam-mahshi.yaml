@@ -20,7 +20,7 @@ steps:
   group: للحمام
   add: [pigeon 4 (منظف), toothpick 8]
   skill: [stuff-whole]
-- do: نغلي الماء مع البصل والهيل وورق الغار والملح، ونسلق فيه الحمام على نار هادئة 45 دقيقة.
+- do: نغلي الماء مع البصل والهيل وورق الغار والملح، ونسلق فيه الحمام نصف مغطى على نار هادئة 45 دقيقة.
   add: [water 2 l, onion 1, cardamom 4, bay-leaf 2, salt 2 tsp]
   timer: 45
   skill: [simmer]

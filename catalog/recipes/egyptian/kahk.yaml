@@ -9,7 +9,7 @@ picture: biscuits white dome
 steps:
 - do: نقلّب الدقيق في السمن على نار هادئة حتى يصفرّ، ونضيف السمسم والعسل ونقلّب دقيقتين، ثم نبرّده ونكوّره صغيرًا.
   group: للعجمية
-  add: [flour 2 tbsp, ghee 2 tbsp, sesame 1 tbsp optional, honey 120 g]
+  add: [flour 2 tbsp, ghee 2 tbsp or vegan-butter, sesame 1 tbsp optional, honey 120 g]
   timer: 2
   cue: يتماسك الخليط ويبقى لينًا.
 - do: نخلط الدقيق وبهارات الكعك والسمسم والملح، ونصب السمن الساخن ونقلّب بملعقة، ثم نبسّه باليد حين يفتر.

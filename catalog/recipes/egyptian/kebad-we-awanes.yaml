@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 15, cook: 65}
 picture: saute brown
 steps:
-- do: نسلق القوانص مع ورق الغار في ماء يغمرها 45 دقيقة، ثم نقطّعها.
+- do: نسلق القوانص مع ورق الغار في ماء يغمرها 45 دقيقة والقدر مغطاة، ثم نقطّعها.
   add: [chicken-gizzard 300 g (منظفة), bay-leaf 2]
   timer: 45
   skill: [simmer]

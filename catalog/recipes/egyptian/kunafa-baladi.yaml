@@ -11,11 +11,11 @@ steps:
   add: [flour 250 g, cornstarch 60 g, salt 0.25 tsp, water 400 ml, vegetable-oil 1 tbsp]
   wait: 30
   skill: [mix-batter]
-- do: نرشه خيوطًا دائرية على مقلاة متوسطة الحرارة، ونجمعها متى جفت ونغطيها بفوطة، ونكرر حتى ينفد.
+- do: نُنزل الخليط خيوطًا دائرية على مقلاة متوسطة الحرارة، ونجمعها متى جفت ونغطيها بفوطة، ونكرر حتى ينفد.
   skill: [thin-batter]
   cue: تنفصل الخيوط وحدها وهي بيضاء.
 - do: نقلّب الخيوط في السمن على نار متوسطة 8 دقائق.
-  add: [ghee 70 g]
+  add: [ghee 70 g or vegan-butter]
   timer: 8
   skill: [toast]
   cue: تصفرّ أطرافها.

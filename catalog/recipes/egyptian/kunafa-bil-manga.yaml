@@ -8,7 +8,7 @@ equipment: [خفاقة]
 picture: pudding orange threads
 steps:
 - do: نفتت الكنافة ونقلّبها في السمن على نار متوسطة 14 دقيقة.
-  add: [kunafa 300 g, ghee 90 g]
+  add: [kunafa 300 g, ghee 90 g or vegan-butter]
   timer: 14
   skill: [toast]
   cue: تصير ذهبية مقرمشة.

@@ -12,7 +12,7 @@ steps:
   wait: 15
   skill: [soak]
 - do: ندهن البرام بالسمن، ونقلّب فيه الأرز مع الملح والفلفل الأسود.
-  add: [ghee 2 tbsp, salt 1.5 tsp, black-pepper 0.25 tsp]
+  add: [ghee 2 tbsp or vegetable-oil, salt 1.5 tsp, black-pepper 0.25 tsp]
 - do: نصب الحليب الدافئ، ونوزع القشطة على الوجه دون تقليب.
   add: [milk 4.5 cup, qishta 150 g or whipping-cream]
 - do: نخبزه مكشوفًا في فرن مسخّن مسبقًا على 190 درجة 55 دقيقة، ونقدّمه في برامه.

@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 10, cook: 45, wait: 30}
 picture: salad purple
 steps:
-- do: نسلق الشمندر بقشره 45 دقيقة.
+- do: نسلق الشمندر بقشره في ماء يغمره والقدر مغطاة 45 دقيقة.
   add: [beet 600 g]
   timer: 45
   skill: [boil]

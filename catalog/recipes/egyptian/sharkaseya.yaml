@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 80}
 equipment: [خلاط]
 picture: rice-platter cream
 steps:
-- do: نسلق الدجاج في الماء مع البصل والهيل والملح 45 دقيقة، ثم نقطّع لحمه ونصفي المرق.
+- do: نسلق الدجاج في الماء مع البصل والهيل والملح في قدر مغطاة على نار هادئة 45 دقيقة، ثم نقطّع لحمه ونصفي المرق.
   add: [chicken 1.3 kg, water 2 l, onion 1, cardamom 4, salt 1 tbsp]
   timer: 45
   skill: [simmer]

@@ -11,7 +11,7 @@ steps:
   timer: 8
   skill: [saute]
   cue: يتحمر اللحم.
-- do: نضيف معجون الطماطم والكركم والشطة والملح والماء، ونتركها على نار هادئة 50 دقيقة.
+- do: نضيف معجون الطماطم والكركم والشطة والملح والماء، ونتركها مغطاة على نار هادئة 50 دقيقة.
   add: [tomato-paste 3 tbsp, turmeric 0.5 tsp, chili-powder 0.5 tsp, salt 1.75 tsp, water 1.7 l]
   timer: 50
   skill: [simmer]

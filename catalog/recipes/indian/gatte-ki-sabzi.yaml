@@ -17,7 +17,7 @@ steps:
   cue: تطفو وتظهر عليها فقاعات.
 - do: نقلي الكمون ومعجون الزنجبيل والثوم في السمن، ونصب الزبادي المخفوق بالبهارات ونحرّك 7 دقائق.
   group: للمرق
-  add: [cumin-seed 1 tsp, ginger-garlic-paste 2 tsp, ghee 3 tbsp, yogurt 300 g, coriander 1 tbsp, kashmiri-chili 2 tsp, turmeric 0.5 tsp]
+  add: [cumin-seed 1 tsp, ginger-garlic-paste 2 tsp, ghee 3 tbsp or vegetable-oil, yogurt 300 g, coriander 1 tbsp, kashmiri-chili 2 tsp, turmeric 0.5 tsp]
   timer: 7
   skill: [cook-yogurt]
   cue: يغلي ويظهر السمن.

@@ -24,7 +24,7 @@ steps:
   skill: [cook-yogurt]
   cue: يغلي وينقص ثلثه.
 - do: نضيف السمن والثوم والبهارات والملح والكرات ونصف مرقها، ونطهو دون غطاء على نار هادئة 30 دقيقة ثم ننثر النعناع المجفف.
-  add: [ghee 3 tbsp, garlic 3 (مهروس), fennel-seed 1 tbsp (مطحونة), ground-ginger 2 tsp, black-cardamom 2, salt 0.75 tsp, dried-mint 1 tsp]
+  add: [ghee 3 tbsp or vegetable-oil, garlic 3 (مهروس), fennel-seed 1 tbsp (مطحونة), ground-ginger 2 tsp, black-cardamom 2, salt 0.75 tsp, dried-mint 1 tsp]
   timer: 30
   skill: [simmer]
   cue: تصير الكرات إسفنجية ولا أثر للون الوردي فيها.

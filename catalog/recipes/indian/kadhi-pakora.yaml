@@ -25,7 +25,7 @@ steps:
   cue: تلين وتنتفخ.
 - do: نقلي الكمون والحلبة والفلفل المجفف في السمن دقيقة ونصبها على الوجه.
   group: للطشة
-  add: [cumin-seed 1 tsp, fenugreek-seed 0.25 tsp, dried-chili 2, ghee 2 tbsp]
+  add: [cumin-seed 1 tsp, fenugreek-seed 0.25 tsp, dried-chili 2, ghee 2 tbsp or vegetable-oil]
   timer: 1
   skill: [tasha]
   cue: يطقطق الكمون.

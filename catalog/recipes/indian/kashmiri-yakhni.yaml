@@ -17,7 +17,7 @@ steps:
   skill: [cook-yogurt]
   cue: يغلي ويثخن دون أن يتكتل.
 - do: نضيف اللحم ومرقه المصفى والسمن، ونطهو دون غطاء 15 دقيقة، ثم نفرك فوقه النعناع المجفف.
-  add: [ghee 2 tbsp, dried-mint 1 tsp]
+  add: [ghee 2 tbsp or vegetable-oil, dried-mint 1 tsp]
   timer: 15
   skill: [simmer]
   cue: يصير المرق كريميًا خفيفًا.

@@ -23,7 +23,7 @@ steps:
   cue: تصير ذهبية.
 - do: نطحن البصل والطماطم والكاجو، ونحمّر الخليط في الزبدة مع معجون الزنجبيل والثوم والبهارات 18 دقيقة.
   group: للصلصة
-  add: [onion 2, tomato 3, cashew 50 g or melon-seed, butter 40 g, ginger-garlic-paste 1 tbsp, kashmiri-chili 1.5 tsp, garam-masala 1 tsp, ground-cardamom 0.25 tsp]
+  add: [onion 2, tomato 3, cashew 50 g or melon-seed, butter 40 g or vegetable-oil, ginger-garlic-paste 1 tbsp, kashmiri-chili 1.5 tsp, garam-masala 1 tsp, ground-cardamom 0.25 tsp]
   timer: 18
   skill: [blend, bhuna]
   cue: ينفصل الدهن عنه.

@@ -17,7 +17,7 @@ steps:
   skill: [syrup]
   cue: يصير لزجًا.
 - do: نزيل حواف التوست ونقطعه مثلثات، ونحمّره في السمن دقيقتين لكل وجه.
-  add: [toast 6 or gluten-free-bread, ghee 5 tbsp]
+  add: [toast 6 or gluten-free-bread, ghee 5 tbsp or vegetable-oil]
   timer: 2
   skill: [pan-fry]
   cue: يصير ذهبيًا مقرمشًا.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 27}
 picture: pudding cream threads
 steps:
 - do: نقلّب اللوز والفستق والتمر في السمن 3 دقائق ونرفعها.
-  add: [sliced-almond 30 g optional, pistachio 25 g optional, date 8 (شرائح), ghee 2.5 tbsp]
+  add: [sliced-almond 30 g optional, pistachio 25 g optional, date 8 (شرائح), ghee 2.5 tbsp or vegetable-oil]
   timer: 3
   skill: [toast]
   cue: يلين التمر.

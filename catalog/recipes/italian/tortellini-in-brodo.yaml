@@ -9,7 +9,7 @@ picture: noodle-soup golden ring
 steps:
 - do: نحمّر لحم العجل في الزبدة على نار متوسطة 10 دقائق.
   group: للحشوة
-  add: [veal 200 g (مكعبات صغيرة), butter 15 g]
+  add: [veal 200 g (مكعبات صغيرة), butter 15 g or olive-oil]
   timer: 10
   skill: [brown]
   cue: ينضج من الداخل.

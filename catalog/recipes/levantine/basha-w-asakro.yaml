@@ -38,7 +38,7 @@ steps:
   skill: [simmer]
   cue: يطرى العجين ولا أثر للون الوردي في الكبة.
 - do: نقلّب الثوم والكزبرة في السمن دقيقة ونسكبهما فوقها.
-  add: [garlic 6 (مهروس), cilantro 0.5 (مفرومة), ghee 2 tbsp]
+  add: [garlic 6 (مهروس), cilantro 0.5 (مفرومة), ghee 2 tbsp or olive-oil]
   timer: 1
   skill: [tasha]
   cue: تفوح الرائحة.

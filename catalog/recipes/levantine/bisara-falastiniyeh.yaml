@@ -11,7 +11,7 @@ steps:
   add: [split-fava-bean 300 g, water]
   wait: 480
   skill: [soak]
-- do: نغليه في ماء جديد وننزع الرغوة، ونطهوه 55 دقيقة ثم نطحنه.
+- do: نغليه في ماء جديد وننزع الرغوة، ونطهوه نصف مغطى على نار هادئة 55 دقيقة ثم نطحنه.
   add: [water 1.5 l]
   timer: 55
   skill: [boil, blend]

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 85}
 equipment: [فرن]
 picture: rice-platter white
 steps:
-- do: نسلق الدجاج في الماء مع البصل والهيل والقرفة والملح 45 دقيقة.
+- do: نسلق الدجاج في الماء مع البصل والهيل والقرفة والملح، مغطى على نار هادئة، 45 دقيقة.
   add: [chicken 1.6 kg (أرباع), water 2.25 l, onion 1, cardamom 8, cinnamon-stick 1, salt 1 tbsp]
   timer: 45
   skill: [simmer, skim]

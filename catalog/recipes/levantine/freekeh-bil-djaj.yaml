@@ -6,7 +6,7 @@ serves: 5
 minutes: {prep: 20, cook: 100}
 picture: rice-platter green
 steps:
-- do: نسلق الدجاج في الماء مع الهيل والقرفة والغار والملح 45 دقيقة وننزع الرغوة.
+- do: نسلق الدجاج في الماء مع الهيل والقرفة والغار والملح وننزع الرغوة، ثم نغطيه على نار هادئة 45 دقيقة.
   add: [chicken-pieces 1.3 kg, water 1.5 l, cardamom 5, cinnamon-stick 1, bay-leaf 2, salt 1.5 tsp]
   timer: 45
   skill: [simmer, skim]

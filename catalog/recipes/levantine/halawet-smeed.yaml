@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 18}
 picture: porridge golden
 steps:
 - do: نحمّص السميد في السمن على نار متوسطة 10 دقائق.
-  add: [semolina 250 g, ghee 90 g]
+  add: [semolina 250 g, ghee 90 g or vegan-butter]
   timer: 10
   skill: [toast]
   cue: يصير بنيًا ذهبيًا.

@@ -29,7 +29,7 @@ steps:
   skill: [simmer]
   cue: تنضج حتى قلبها.
 - do: نحمّر الثوم في السمن دقيقة ونسكبه فوقها.
-  add: [garlic 4 (مهروس), ghee 2 tbsp]
+  add: [garlic 4 (مهروس), ghee 2 tbsp or olive-oil]
   timer: 1
   skill: [tasha]
   cue: يصير ذهبيًا.

@@ -7,7 +7,7 @@ minutes: {prep: 70, cook: 145, wait: 20}
 equipment: [فرن, محضّرة طعام]
 picture: stew cream oval
 steps:
-- do: نسلق الموزات في الماء مع القرفة على نار هادئة 90 دقيقة، ثم نقطّع لحمها.
+- do: نسلق الموزات في الماء مع القرفة في قدر مغطاة على نار هادئة 90 دقيقة، ثم نقطّع لحمها.
   add: [lamb-shank 800 g, water 1.75 l, cinnamon-stick 1]
   timer: 90
   skill: [simmer]

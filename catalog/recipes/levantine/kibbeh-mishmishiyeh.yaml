@@ -17,7 +17,7 @@ steps:
   skill: [shape-kibbeh]
 - do: نقلّب الفول في السمن، ثم نضيف الماء ونطهوه 18 دقيقة.
   group: للمرق
-  add: [fresh-fava 450 g (حب), ghee 1 tbsp, water 2.5 cup]
+  add: [fresh-fava 450 g (حب), ghee 1 tbsp or olive-oil, water 2.5 cup]
   timer: 18
   skill: [simmer]
   cue: يطرى الفول.
@@ -30,7 +30,7 @@ steps:
   timer: 18
   cue: لا أثر للون الوردي في الكبة.
 - do: نقلّب الثوم والكزبرة في السمن دقيقة ونضيفهما.
-  add: [garlic 4 (مهروس), cilantro 0.5 (مفرومة), ghee 1 tbsp]
+  add: [garlic 4 (مهروس), cilantro 0.5 (مفرومة), ghee 1 tbsp or olive-oil]
   timer: 1
   skill: [tasha]
   cue: تفوح الرائحة.

@@ -13,7 +13,7 @@ steps:
   skill: [mix-batter]
 - do: نصبّ مغرفة على صاج ساخن ونبسطها سريعًا رقيقة جدًا، ونخبزها دقيقتين ونكرر.
   timer: 2
-  skill: [thin-batter]
+  skill: [griddle]
   cue: تجف وتنفصل أطرافها.
 - do: نسخّن السمن والحليب والسكر 3 دقائق.
   add: [ghee 100 g or vegan-butter, milk 200 ml or oat-milk, sugar 130 g]

@@ -12,7 +12,7 @@ steps:
   add: [jameed 400 g, water 1 l]
   wait: 720
   skill: [soak, blend]
-- do: نغلي اللحم في الماء وننزع الرغوة، ثم نضيف البصل والهيل والغار ونطهوه على نار هادئة 90 دقيقة.
+- do: نغلي اللحم في الماء وننزع الرغوة، ثم نضيف البصل والهيل والغار ونطهوه مغطى على نار هادئة 90 دقيقة.
   add: [bone-in-lamb 1.8 kg, water 2 l, onion 1, cardamom 6, bay-leaf 2]
   timer: 90
   skill: [simmer, skim]
@@ -23,13 +23,13 @@ steps:
   cue: يكاد اللحم ينفصل عن العظم.
 - do: نغسل الأرز ونقلّبه بالسمن والكركم والملح، ونضيف الماء المغلي ونطهوه مغطى على نار هادئة 20 دقيقة.
   group: للأرز
-  add: [short-grain-rice 700 g, ghee 4 tbsp, turmeric 1 tsp, salt 1.5 tsp, water 1 l]
+  add: [short-grain-rice 700 g, ghee 4 tbsp or vegetable-oil, turmeric 1 tsp, salt 1.5 tsp, water 1 l]
   timer: 20
   skill: [absorb-rice]
   cue: يجف الماء وتنضج الحبة.
 - do: نحمّص اللوز في السمن على نار متوسطة 3 دقائق.
   group: للتقديم
-  add: [almond 80 g optional, ghee 1 tbsp]
+  add: [almond 80 g optional, ghee 1 tbsp or vegetable-oil]
   timer: 3
   skill: [toast]
   cue: يصير ذهبيًا.

@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 30, cook: 140, wait: 10}
 picture: rice-platter brown dome
 steps:
-- do: نغلي اللحم في الماء وننزع الرغوة، ثم نضيف البصل والهيل والملح ونطهوه على نار هادئة 80 دقيقة.
+- do: نغلي اللحم في الماء وننزع الرغوة، ثم نضيف البصل والهيل والملح ونطهوه مغطى على نار هادئة 80 دقيقة.
   add: [bone-in-lamb 1.2 kg, water 2 l, onion 1, cardamom 5, salt 1.5 tsp]
   timer: 80
   skill: [simmer, skim]

@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 25, cook: 65}
 picture: stew green
 steps:
-- do: نسلق الدجاج في الماء مع القرفة والغار والملح 45 دقيقة، ثم نفتته ونصفي ماءه.
+- do: نسلق الدجاج في الماء مع القرفة والغار والملح في قدر مغطاة على نار هادئة 45 دقيقة، ثم نفتته ونصفي ماءه.
   add: [chicken 1.4 kg, water 1.75 l, cinnamon-stick 1, bay-leaf 2, salt 2 tsp]
   timer: 45
   skill: [simmer, skim]

@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 25, cook: 100}
 picture: stew green
 steps:
-- do: نسلق الدجاج في الماء مع البصل والهيل والملح 45 دقيقة، ثم نفتته ونصفي ماءه.
+- do: نسلق الدجاج في الماء مع البصل والهيل والملح في قدر مغطاة على نار هادئة 45 دقيقة، ثم نفتته ونصفي ماءه.
   add: [chicken 1.4 kg, water 2 l, onion 1, cardamom 4, salt 2 tsp]
   timer: 45
   skill: [simmer, skim]

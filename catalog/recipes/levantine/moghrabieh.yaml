@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 30, cook: 100}
 picture: couscous brown ball
 steps:
-- do: نسلق الدجاج في الماء مع القرفة والملح 45 دقيقة، ثم نرفعه وننزع عظمه.
+- do: نسلق الدجاج في الماء مع القرفة والملح في قدر مغطاة على نار هادئة 45 دقيقة، ثم نرفعه وننزع عظمه.
   add: [chicken 1.5 kg, water 2 l, cinnamon-stick 2, salt 2 tsp]
   timer: 45
   skill: [simmer, skim]

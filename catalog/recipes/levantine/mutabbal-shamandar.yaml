@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 12, cook: 45, wait: 20}
 picture: dip pink
 steps:
-- do: نسلق الشمندر في الماء 45 دقيقة.
+- do: نسلق الشمندر في ماء يغمره والقدر مغطاة 45 دقيقة.
   add: [beet 500 g, water]
   timer: 45
   skill: [boil]

@@ -11,7 +11,7 @@ steps:
   add: [jameed 200 g, water 3 cup]
   wait: 480
   skill: [soak, blend]
-- do: نسلق الجريش والعدس في الماء على نار هادئة 45 دقيقة.
+- do: نسلق الجريش والعدس في الماء على نار هادئة 45 دقيقة والقدر نصف مغطاة، ونحرّكهما أحيانًا.
   add: [cracked-wheat 170 g, brown-lentil 150 g, water 1.5 l]
   timer: 45
   skill: [simmer]
@@ -22,7 +22,7 @@ steps:
   skill: [cook-yogurt]
   cue: يثخن الحساء.
 - do: نحمّر البصل في السمن 12 دقيقة ونسكبه على الوجه.
-  add: [onion 2 (مفروم), ghee 3 tbsp]
+  add: [onion 2 (مفروم), ghee 3 tbsp or olive-oil]
   timer: 12
   skill: [tasha]
   cue: يصير ذهبيًا.

@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 20, cook: 85}
 picture: rice-platter brown
 steps:
-- do: نسلق الدجاج في الماء مع البصل والغار والملح 45 دقيقة، ثم نفتته قطعًا كبيرة.
+- do: نسلق الدجاج في الماء مع البصل والغار والملح في قدر مغطاة على نار هادئة 45 دقيقة، ثم نفتته قطعًا كبيرة.
   add: [chicken 1.4 kg, water 1.75 l, onion 1, bay-leaf 2, salt 1.5 tsp]
   timer: 45
   skill: [simmer, skim]

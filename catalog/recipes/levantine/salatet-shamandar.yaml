@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 10, cook: 45, wait: 20}
 picture: salad purple
 steps:
-- do: نسلق الشمندر بقشره في الماء 45 دقيقة.
+- do: نسلق الشمندر بقشره في ماء يغمره والقدر مغطاة 45 دقيقة.
   add: [beet 700 g, water]
   timer: 45
   skill: [boil]

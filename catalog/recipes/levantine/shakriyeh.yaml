@@ -6,7 +6,7 @@ serves: 5
 minutes: {prep: 20, cook: 120}
 picture: stew white
 steps:
-- do: نغلي اللحم في الماء وننزع الرغوة، ثم نضيف الغار والهيل ونطهوه على نار هادئة 75 دقيقة.
+- do: نغلي اللحم في الماء وننزع الرغوة، ثم نضيف الغار والهيل ونطهوه مغطى على نار هادئة 75 دقيقة.
   add: [lamb 800 g (مكعبات), water 1.25 l, bay-leaf 2, cardamom 4]
   timer: 75
   skill: [simmer, skim]

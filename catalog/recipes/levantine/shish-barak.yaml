@@ -35,7 +35,7 @@ steps:
   skill: [simmer]
   cue: تطفو وتطرى.
 - do: نشوّح الثوم والكزبرة في السمن دقيقة ونسكبهما في القدر.
-  add: [garlic 5 (مهروس), cilantro 0.5 (مفرومة), ghee 2 tbsp]
+  add: [garlic 5 (مهروس), cilantro 0.5 (مفرومة), ghee 2 tbsp or olive-oil]
   timer: 1
   skill: [tasha]
   cue: تفوح رائحة الثوم.

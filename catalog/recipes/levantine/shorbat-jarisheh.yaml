@@ -15,7 +15,7 @@ steps:
   add: [cracked-wheat 170 g, tomato 4 (مبشورة), tomato-paste 1 tbsp]
   timer: 5
   cue: تغمق الطماطم.
-- do: نضيف المرق والكمون والملح، ونطهو على نار هادئة 45 دقيقة مع التحريك أحيانًا.
+- do: نضيف المرق والكمون والملح، ونطهو والقدر نصف مغطاة على نار هادئة 45 دقيقة مع التحريك أحيانًا.
   add: [meat-stock 1.75 l or water, cumin 1 tsp, salt 1.5 tsp]
   timer: 45
   skill: [simmer]

@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 20, cook: 125}
 picture: soup orange
 steps:
-- do: نغلي الموزات في الماء وننزع الرغوة، ثم نضيف البصل والقرفة والغار ونطهو على نار هادئة 95 دقيقة.
+- do: نغلي الموزات في الماء وننزع الرغوة، ثم نضيف البصل والقرفة والغار ونغطي القدر ونطهو على نار هادئة 95 دقيقة.
   add: [lamb-shank 800 g, water 2.5 l, onion 1, cinnamon-stick 1, bay-leaf 2]
   timer: 95
   skill: [simmer, skim]

@@ -10,7 +10,7 @@ steps:
   add: [wheat 350 g (مقشور), water]
   wait: 480
   skill: [soak]
-- do: نطهوه في الماء مع القرفة على نار هادئة 75 دقيقة.
+- do: نطهوه في الماء مع القرفة على نار هادئة 75 دقيقة والقدر نصف مغطاة، ونزيد الماء إن جف.
   add: [water 2 l, cinnamon-stick 2]
   timer: 75
   skill: [simmer]

@@ -23,5 +23,5 @@ steps:
   skill: [deep-fry]
   cue: تصير بنية ذهبية.
 - do: نغمرها فورًا في العسل الدافئ 6 دقائق، ثم نصفيها ونرشها بالسمسم.
-  add: [honey 800 g, sesame 3 tbsp]
+  add: [honey 800 g, sesame 3 tbsp optional]
   wait: 6

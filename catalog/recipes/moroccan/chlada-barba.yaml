@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 10, cook: 45, wait: 30}
 picture: salad purple
 steps:
-- do: نسلق الشمندر بقشره في ماء يغمره 45 دقيقة.
+- do: نسلق الشمندر بقشره في ماء يغمره 45 دقيقة والقدر مغطاة.
   add: [beet 600 g, water]
   timer: 45
   skill: [boil]

@@ -6,7 +6,7 @@ serves: 5
 minutes: {prep: 20, cook: 120}
 picture: stew yellow
 steps:
-- do: نسلق اللوز في ماء يغمره على نار هادئة 50 دقيقة ثم نصفيه.
+- do: نسلق اللوز في ماء يغمره على نار هادئة 50 دقيقة، ونزيد الماء كلما نقص، ثم نصفيه.
   add: [almond 120 g optional (مقشر), water]
   timer: 50
   skill: [boil]

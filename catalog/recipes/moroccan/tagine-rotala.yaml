@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 15, cook: 85}
 picture: tagine red
 steps:
-- do: نسلق الأخطبوط مع ورق الغار في ماء يغمره على نار هادئة 50 دقيقة، ثم نقطعه.
+- do: نسلق الأخطبوط مع ورق الغار في ماء يغمره على نار هادئة 50 دقيقة والقدر مغطاة، ثم نقطعه.
   add: [octopus 1.2 kg (منظف), bay-leaf 2, water]
   timer: 50
   skill: [boil]

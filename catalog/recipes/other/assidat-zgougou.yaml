@@ -20,5 +20,5 @@ steps:
   skill: [custard]
   cue: تثخن الكريمة وتظهر أول فقاعة.
 - do: نصب الكريمة فوق العصيدة ونبرّدها 3 ساعات، ونزيّنها بالفستق واللوز.
-  add: [pistachio 40 g, almond 40 g]
+  add: [pistachio 40 g optional, almond 40 g optional]
   wait: 180

@@ -9,7 +9,7 @@ picture: sauce dark
 steps:
 - do: ننقع الزبيب في الماء الساخن ريثما نفرم البصل.
   add: [raisin 500 g, water 3 cup, red-onion 1 kg]
-- do: نطبخ البصل في الزيت على نار هادئة 80 دقيقة مع التقليب.
+- do: نطبخ البصل في الزيت دون غطاء على نار هادئة 80 دقيقة مع التقليب.
   add: [olive-oil 180 ml]
   timer: 80
   skill: [caramelise-onions]

@@ -11,20 +11,21 @@ steps:
   add: [lamb 600 g (قطع), smen 1 tbsp or vegetable-oil, cinnamon-stick 1, saffron pinch, salt 0.25 tsp]
   timer: 7
   cue: يتغير لونه.
-- do: نضيف الماء ونغطيه على نار هادئة 75 دقيقة.
-  add: [water 1 l]
+- do: نضيف الماء، وحين يغلي نغطيه على نار هادئة 75 دقيقة.
+  add: [water 750 ml]
   timer: 75
   skill: [simmer]
   cue: يلين اللحم تمامًا.
-- do: نضيف السكر وماء الزهر، ونطبخه مكشوفًا على نار هادئة 15 دقيقة.
+- do: نضيف السكر وماء الزهر، ونطبخه مكشوفًا على نار متوسطة 15 دقيقة.
   add: [sugar 180 g, orange-blossom-water 2 tbsp]
   timer: 15
   cue: يصير المرق كالقطر الخفيف.
 - do: نخلط دقيق اللوز والسكر والصفار، ونضيف ماء الزهر تدريجيًا حتى تتماسك عجينة. نبسطها بسمك سنتيمتر ونقطعها معيّنات.
+  cue: تتماسك في الكف دون أن تتشقق أو تلتصق.
   group: لقطع اللوز
-  add: [almond-flour 250 g, sugar 60 g, egg-yolk 2, orange-blossom-water 1 tbsp]
+  add: [almond-flour 250 g, sugar 60 g, egg-yolk 2, orange-blossom-water 2 tbsp]
 - do: نخفق البياض حتى يرغي ونغمس فيه القطع، ونقليها على دفعات في زيت يبلغ نصفها على نار متوسطة دقيقة لكل وجه، ثم نصفيها.
-  add: [egg-white 2, vegetable-oil]
+  add: [egg-white 2, vegetable-oil (للقلي)]
   timer: 1
   skill: [pan-fry]
   cue: تصير ذهبية فاتحة.

@@ -14,6 +14,6 @@ steps:
   skill: [poach]
   cue: يتماسك البياض، وللحامل والطفل ننتظر تماسك الصفار.
 - do: نسخّن الزبدة مع الفلفل الحلبي دقيقة ونصبها فوقه مع الشبت.
-  add: [butter 30 g, aleppo-pepper 1 tsp, dill 0.25]
+  add: [butter 30 g or olive-oil, aleppo-pepper 1 tsp, dill 0.25]
   timer: 1
   cue: ترغي وتحمرّ.

@@ -12,7 +12,7 @@ steps:
   wait: 30
 - do: نصب مغرفة صغيرة في مقلاة ساخنة لا تلصق ونديرها فورًا لتغطي القاع، ونطهوها دقيقة لكل وجه.
   timer: 1
-  skill: [thin-batter]
+  skill: [griddle]
   cue: ترتفع حوافها وتتبقع بالذهبي.
 - do: نحشوها بشوكولاتة الدهن والموز ونطويها.
   add: [chocolate-spread 100 g or strawberry-jam, banana 2]

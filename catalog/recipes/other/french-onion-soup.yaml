@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 75}
 equipment: [فرن, زبديات للفرن]
 picture: soup brown
 steps:
-- do: نطبخ البصل في الزبدة على نار دون المتوسطة 50 دقيقة مع التقليب.
+- do: نطبخ البصل في الزبدة مكشوفًا على نار دون المتوسطة 50 دقيقة مع التقليب.
   add: [onion 900 g (شرائح), butter 50 g or olive-oil]
   timer: 50
   skill: [caramelise-onions]

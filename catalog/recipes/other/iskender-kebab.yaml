@@ -10,7 +10,7 @@ steps:
   add: [beef-steak 600 g, onion 1 (مبشورة), olive-oil 2 tbsp, dried-thyme 1 tsp, salt 1.25 tsp]
   wait: 240
 - do: نقلّب معجون الطماطم في الزبدة، ونضيف الماء والملح ونغليه 8 دقائق.
-  add: [tomato-paste 3 tbsp, butter 20 g, water 1.5 cup, salt 0.25 tsp]
+  add: [tomato-paste 3 tbsp, butter 20 g or olive-oil, water 1.5 cup, salt 0.25 tsp]
   timer: 8
   cue: تثخن الصلصة قليلًا.
 - do: نقطّع اللحم رقائق، ونحمّره على دفعات في مقلاة شديدة الحرارة 3 دقائق.

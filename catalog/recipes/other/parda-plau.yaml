@@ -16,11 +16,11 @@ steps:
   wait: 30
   skill: [knead]
 - do: نقلّب الأرز المغسول والبازلاء والبهارات والملح في السمن، ونغمرها بمرق السلق بقدر سنتيمتر ونغطيها على نار هادئة 15 دقيقة.
-  add: [basmati-rice 2 cup, green-pea 150 g, biryani-spice 1 tbsp, salt 1 tsp, ghee 2 tbsp]
+  add: [basmati-rice 2 cup, green-pea 150 g, biryani-spice 1 tbsp, salt 1 tsp, ghee 2 tbsp or vegetable-oil]
   timer: 15
   cue: يجف المرق وتكاد الحبة تنضج.
 - do: ندهن القالب بالزبدة ونلصق به اللوز، ونفرد العجينة رقيقة ونبطّنه بها وأطرافها متدلية.
-  add: [butter 30 g, almond 60 g optional]
+  add: [butter 30 g or vegan-butter, almond 60 g optional]
   skill: [roll-dough]
 - do: نملؤه بالأرز والدجاج والزبيب، ونطوي الأطراف ونلحمها.
   add: [raisin 60 g]

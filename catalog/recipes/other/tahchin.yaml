@@ -18,7 +18,7 @@ steps:
 - do: نخفق الزبادي والصفار والزيت والزعفران والملح، ونقلّب فيها الأرز.
   add: [greek-yogurt 350 g, egg-yolk 3, vegetable-oil 100 ml, saffron 0.5 tsp (مطحون ومنقوع), salt 2 tsp]
 - do: نكبس نصفه في قالب مدهون بالزبدة، ثم الدجاج والزرشك، ثم الباقي، ونغطيه بورق الألمنيوم.
-  add: [butter 30 g, barberry 30 g, foil]
+  add: [butter 30 g or vegetable-oil, barberry 30 g, foil]
 - do: نخبزه على الرف الأسفل في فرن مسخّن على 200 درجة 70 دقيقة ثم نقلبه.
   timer: 70
   skill: [flip-pot]

@@ -18,6 +18,6 @@ steps:
   skill: [cook-yogurt]
   cue: يغلي بهدوء ويثخن.
 - do: نسخّن النعناع في الزبدة دقيقة ونصبه على الوجه.
-  add: [dried-mint 1 tbsp, butter 30 g]
+  add: [dried-mint 1 tbsp, butter 30 g or olive-oil]
   timer: 1
   cue: ترغي الزبدة.

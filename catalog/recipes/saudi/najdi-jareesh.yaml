@@ -16,7 +16,7 @@ steps:
   skill: [simmer]
   cue: تتفتح الحبات والدجاج ناضج من الداخل.
 - do: نضيف اللبن والكمون والملح والسمن، ونضربه بملعقة خشبية على نار هادئة 30 دقيقة.
-  add: [buttermilk 750 ml, cumin 2 tsp, salt 1 tbsp, ghee 2 tbsp]
+  add: [buttermilk 750 ml, cumin 2 tsp, salt 1 tbsp, ghee 2 tbsp or vegetable-oil]
   timer: 30
   skill: [beat-porridge]
   cue: يتجانس ويختفي الدجاج فيه.

@@ -6,7 +6,7 @@ serves: 6
 minutes: {prep: 25, cook: 130}
 picture: rice-platter white
 steps:
-- do: نسلق اللحم في ماء يغمره مع الهيل والقرفة 80 دقيقة، ثم نصفيه ونحتفظ بمرقه.
+- do: نسلق اللحم في ماء يغمره مع الهيل والقرفة، مغطى على نار هادئة، 80 دقيقة، ثم نصفيه ونحتفظ بمرقه.
   add: [bone-in-lamb 1.2 kg, water, cardamom 5, cinnamon-stick 1]
   timer: 80
   skill: [boil]
