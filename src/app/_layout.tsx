@@ -10,6 +10,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { Crashed } from '@/components/shell/Crashed';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { Frame } from '@/components/shell/Frame';
 import { Themed } from '@/components/ui/Themed';
@@ -18,10 +19,14 @@ import { persistOptions, queryClient, useStartup } from '@/hooks/useStartup';
 import { SchemeContext, useChosenScheme, useColors } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
-export { Crashed as ErrorBoundary } from '@/components/shell/Crashed';
+export const ErrorBoundary = Crashed;
 
-/** A link straight to a recipe still has Home behind it. */
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // A link straight to a recipe still has Home behind it.
+  anchor: '(tabs)',
+  // A screen crashes alone, so the navigator that leads home and the ringing of timers outlive it.
+  screenErrorBoundary: Crashed,
+};
 
 const FONTS = { PlexArabic: IBMPlexSansArabic_400Regular, PlexArabicSemiBold: IBMPlexSansArabic_600SemiBold };
 

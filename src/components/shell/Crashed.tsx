@@ -5,7 +5,14 @@ import { t } from '@/i18n';
 
 import { DeadEnd } from './DeadEnd';
 
+/** Not `dismissTo`, which does nothing from one tab to another. */
+function goHome(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
+
 export function Crashed({ retry }: ErrorBoundaryProps): ReactElement {
-  const goHome = (): void => void retry().then(() => router.dismissTo('/'));
-  return <DeadEnd title={t('crashed')} hint={t('crashedHint')} way={t('goHome')} onWay={goHome} />;
+  return (
+    <DeadEnd title={t('crashed')} hint={t('crashedHint')} way={t('goHome')} onWay={() => void retry().then(goHome)} />
+  );
 }
