@@ -89,13 +89,12 @@ export function buildRecipe(id: string, cuisine: Cuisine, written: RecipeFile): 
 
 export function buildBrief(recipeId: string, cuisine: Cuisine, { picture, steps }: RecipeFile): PictureBrief {
   const foods = steps.flatMap(({ add }, index) =>
-    add
-      .filter(({ optional }) => !optional)
-      .map((line) => ({
-        id: line.food.id,
-        grams: Math.max(1, Math.round(roughGrams(line))),
-        last: index === steps.length - 1,
-      })),
+    add.map((line) => ({
+      id: line.food.id,
+      grams: Math.max(1, Math.round(roughGrams(line))),
+      last: index === steps.length - 1,
+      ...(line.optional && { optional: true }),
+    })),
   );
   return { recipeId, cuisine, ...picture, foods };
 }

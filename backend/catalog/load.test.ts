@@ -48,8 +48,14 @@ test('a file becomes a recipe and a picture brief', () => {
   expect(brief).toMatchObject({
     form: 'soup',
     color: 'orange',
-    foods: [{ id: 'garlic', last: false }, { id: 'soy-sauce' }, { id: 'butter', grams: 100, last: true }],
+    foods: [
+      { id: 'garlic', last: false },
+      { id: 'soy-sauce' },
+      { id: 'butter', grams: 100, last: true },
+      { id: 'almond', grams: 40, optional: true },
+    ],
   });
+  expect(brief.foods.filter(({ optional }) => optional)).toHaveLength(1);
 });
 
 test.each([

@@ -103,6 +103,9 @@ export interface PictureBrief {
   form: PictureForm;
   color?: ColorHint;
   shape?: ShapeHint;
-  /** In order of use, each with its rough weight and whether it goes in at the last step. Optional ones are left out. */
-  foods: { id: string; grams: number; last: boolean }[];
+  /**
+   * In order of use, each with its rough weight and whether it goes in at the last step. An optional food counts for the
+   * recipe's allergens, so it may be painted, but only as a garnish or a side dish.
+   */
+  foods: { id: string; grams: number; last: boolean; optional?: boolean }[];
 }

@@ -9,7 +9,7 @@ const { abs, max, min, sin, smooth, sqrt } = maths;
 const TONE_CURVE = Uint8Array.from({ length: 4096 }, (_, index) => {
   const linear = index / 1024;
   const value = (linear < 0.62 ? linear : 0.62 + 0.38 * Math.tanh((linear - 0.62) / 0.38)) ** (1 / 2.2);
-  return 255 * (value + 0.22 * (value * value * (3 - 2 * value) - value)) + 0.5;
+  return 255 * (value + 0.34 * (value * value * (3 - 2 * value) - value)) + 0.5;
 });
 
 /** The byte that shows an amount of light. */
@@ -90,7 +90,7 @@ function lightRow({ canvas, shadows, near, wide, facing, shadowDepth, pixels }: 
       0.6 * hollowness((around * 0.25 - z) * 0.4) +
       1.1 * hollowness((nearHeights[column]! - z) / 7) +
       1.25 * hollowness((wideHeights[column]! - z) / 24);
-    const open = 1 / (1 + hollow * (1.6 + hollow * 1.6));
+    const open = 1 / (1 + hollow * (2 + hollow * 2.2));
 
     const gloss = material[pixel * 4]! / 255;
     const soft = material[pixel * 4 + 1]! / 255;
@@ -100,13 +100,14 @@ function lightRow({ canvas, shadows, near, wide, facing, shadowDepth, pixels }: 
     const blue = color[pixel * 3 + 2]!;
 
     const sun = 1 - shades[column]! * shadowDepth;
-    const direct = max(0, (0.72 - 0.55 * normalX - 0.58 * normalY + 0.6 * (normalZ - 1)) / 1.12) * sun;
+    const direct =
+      max(0, (0.72 - 0.55 * normalX - 0.58 * normalY + 0.6 * (normalZ - 1)) / 1.12) * sun * (0.72 + 0.28 * open);
     // Light that enters food comes out on its shaded side, reddened.
-    const glow = max(0, 0.6 - direct) * soft * 0.27 * (0.4 + 0.6 * open);
+    const glow = max(0, 0.6 - direct) * soft * 0.24 * (0.25 + 0.75 * open);
     const frameX = column / width - 0.5;
-    const falloff = 1.03 - 0.22 * frameX - 0.17 * frameY - 0.34 * (frameX * frameX + frameY * frameY);
-    const ambient = (0.17 + 0.13 * normalZ) * falloff;
-    const key = 1.12 * falloff;
+    const falloff = 1.06 - 0.26 * frameX - 0.2 * frameY - 0.5 * (frameX * frameX + frameY * frameY);
+    const ambient = (0.13 + 0.13 * normalZ) * falloff;
+    const key = 1.17 * falloff;
     const bounce = (1 - open) * soft;
 
     const mirrorX = 2 * normalZ * normalX - frameX * 0.22;
@@ -117,7 +118,7 @@ function lightRow({ canvas, shadows, near, wide, facing, shadowDepth, pixels }: 
     const glint = gloss * gloss * 0.62 * smooth(0.9 + 0.04 * gloss, 0.985, toWindow);
     const shine =
       (glint + gloss * 0.035 * smooth(0.6, 1, toWindow)) * sun * sun +
-      0.004 +
+      0.003 +
       gloss * gloss * 0.03 * smooth(0.75, 1, toFill) * open;
 
     let outRed = red * (key * 1.03 * (direct + glow) + ambient * (1 + 0.4 * soft * red) * (open + bounce * red * 1.1));

@@ -5,8 +5,8 @@ const { floor, max, min, round, sqrt } = Math;
 /** Columns that the light moves for each row. Several directions make a window's soft shadow. */
 const DIRECTIONS = [0.55, 0.85, 1.15, 1.5];
 /** The slopes of the window's sill and lintel as the table sees them. */
-const LOWEST_SLOPE = 0.42;
-const HIGHEST_SLOPE = 1.25;
+const LOWEST_SLOPE = 0.36;
+const HIGHEST_SLOPE = 1.05;
 const MARGIN = 3;
 
 /** Sweeps light across the canvas a row at a time, remembering how high the shade lies and how far it has come. */

@@ -1,9 +1,27 @@
-import { ramp, rgb, shades } from '../canvas/color';
+import { ramp, rgb, shades, type Rgb } from '../canvas/color';
 import * as maths from '../canvas/maths';
 import type { Look } from './look';
 
-const { abs, atan2, cells, cloud, cos, exp, max, noise, outward, rounded, sin, smooth, speck, sqrt, OUTSIDE, PI, TAU } =
-  maths;
+const {
+  abs,
+  atan2,
+  cells,
+  cloud,
+  cos,
+  exp,
+  max,
+  min,
+  noise,
+  outward,
+  rounded,
+  sin,
+  smooth,
+  speck,
+  sqrt,
+  OUTSIDE,
+  PI,
+  TAU,
+} = maths;
 
 const OIL = ramp('#e6c846', '#cfa81a', '#a88c12');
 const RICE_WHITE = rgb('#fbf3dd');
@@ -15,13 +33,13 @@ const grains: Look = (canvas, spot, color, { gauge = 12, rise = 1 }) => {
   const floor = spot.z ?? canvas.restingHeight(spot);
   const mound = (out: number): number => size * 0.22 * rise * (1 - out * out);
   const tones = shades(color);
-  const girth = gauge > 6 ? 3.1 : gauge * 0.8;
+  const girth = gauge > 6 ? 3.3 : gauge * 0.8;
   // Long rice takes its colour in streaks, while short grains are cooked through in it.
   const streaks = gauge > 10 && color.r > 0.66 && color.b < 0.25 ? 0.62 : 0.08;
   canvas.stamp({ ...spot, z: floor }, { gloss: 0, soft: 1 }, (u, v) => {
     const out = outward(spot, u, v);
-    ink.along(tones, 0.6);
-    return out < 0.94 ? max(0, mound(out) - 4) / size : OUTSIDE;
+    ink.along(tones, 0.7);
+    return out < 0.94 ? max(0, mound(out) - 7) / size : OUTSIDE;
   });
   ink.gloss = 0.42;
   const count = (size * size * stretch * 4.4) / (gauge * girth);
@@ -33,7 +51,7 @@ const grains: Look = (canvas, spot, color, { gauge = 12, rise = 1 }) => {
     if (out > 0.96 + 0.035 * noise(u * 5, v * 5) + (grain % 70 === 0 ? 0.07 : 0)) continue;
     const x = spot.x + (u * cos(spot.turn) - v * sin(spot.turn)) * size;
     const y = spot.y + (u * sin(spot.turn) + v * cos(spot.turn)) * size;
-    const z = floor + max(1, mound(out) + random.between(-2, 6) + noise(x / 36, y / 36) * 7);
+    const z = floor + max(1, mound(out) + random.between(-2, 6) + noise(x / 44, y / 44) * 10);
     const turn = noise(x / 30, y / 30) * 2 + random.jitter(1.3);
     const tilt = random.jitter(0.25);
     const patch = noise(x / 80 + 9, y / 80) + random.jitter(0.55);
@@ -52,53 +70,59 @@ const grains: Look = (canvas, spot, color, { gauge = 12, rise = 1 }) => {
   }
 };
 
+/** The colour of the fat that rises from a sauce: its own, warmer and clearer. */
+function fatOf({ r, g, b }: Rgb): Rgb {
+  const warmth = max(r, g);
+  return { r: warmth * 0.75 + 0.2, g: g * 0.62 + warmth * 0.08 + 0.03, b: b * 0.15 };
+}
+
 /** A level liquid. `rise` is its roughness: near 0 for cream, 1 for a blended soup, more for porridge. */
 const liquid: Look = (canvas, spot, color, { rise = 1 }) => {
   const tones = shades(color);
   const shift = canvas.offset();
-  canvas.stamp(spot, { gloss: 0.72, soft: 0.9, long: (spot.stretch ?? 1) * 1.04, wide: 1.04 }, (u, v) => {
+  const body = min(1, rise);
+  canvas.stamp(spot, { gloss: 0.74, soft: 0.9, long: (spot.stretch ?? 1) * 1.04, wide: 1.04 }, (u, v) => {
     const out = outward(spot, u, v);
     if (out > 1.04) return OUTSIDE;
     const x = u * spot.size;
     const y = v * spot.size;
     const ripple = noise(x / 22 + shift, y / 22) + 0.45 * noise(x / 8, y / 8 + shift);
     const swell = noise(x / 95 + shift, y / 95);
+    // The ladle leaves rings that die away towards the rim.
+    const wake = noise(out * 8 + swell * 0.7 + shift, u * 1.1 + v * 0.7) * body;
     const fleck = speck(x / 2.2, y / 2.2) * 0.04;
     canvas.ink.along(
       tones,
-      0.42 +
-        swell * 0.12 +
-        out ** 4 * 0.12 +
-        (ripple * 0.07 + fleck + smooth(0.88, 1.02, out) * 0.2) * Math.min(1, rise),
+      0.38 +
+        swell * 0.1 -
+        wake * 0.13 +
+        out ** 4 * 0.14 +
+        (ripple * 0.07 + fleck + smooth(0.9, 1.02, out) * 0.3) * body,
     );
-    return (
-      max(
-        0,
-        8 + (ripple * rise * 0.8 + swell * (3 + rise * 1.5)) * smooth(1.02, 0.85, out) + smooth(0.94, 1.04, out) * 3,
-      ) / spot.size
-    );
+    const relief = ripple * rise * 0.8 + swell * (3 + rise * 1.5) + wake * 4.5;
+    return max(0, 8 + relief * smooth(1.02, 0.85, out) + smooth(0.94, 1.04, out) * 3) / spot.size;
   });
 };
 
-/** A thick sauce that fills its vessel, with fat shining in its hollows. */
+/** A thick sauce that fills its vessel: pulpy where it stands proud, with fat in its hollows and a dark edge. */
 const sauce: Look = (canvas, spot, color) => {
+  const { ink } = canvas;
   const tones = shades(color);
-  const fat = { r: max(color.r, color.g) * 1.05, g: color.g * 0.8 + color.r * 0.16, b: color.b * 0.4 };
+  const fat = fatOf(color);
   const shift = canvas.offset();
-  canvas.stamp(spot, { gloss: 0.74, soft: 0.85, long: (spot.stretch ?? 1) * 1.04, wide: 1.04 }, (u, v) => {
+  canvas.stamp(spot, { gloss: 0.78, soft: 0.85, long: (spot.stretch ?? 1) * 1.04, wide: 1.04 }, (u, v) => {
     const out = outward(spot, u, v);
     if (out > 1.04) return OUTSIDE;
     const x = u * spot.size;
     const y = v * spot.size;
-    const swell = cloud(x / 62 + shift, y / 62);
-    const lump = max(0, 0.6 - cells(x / 42 + swell * 0.5, y / 42 + shift)) * smooth(-0.3, 0.6, swell);
-    const pulp = noise(x / 7, y / 7);
-    canvas.ink.along(
-      tones,
-      0.56 + swell * 0.2 - lump * 0.5 + pulp * 0.08 + smooth(0.62, 0.8, pulp) * 0.4 + smooth(0.86, 1, out) * 0.35,
-    );
-    canvas.ink.mix(fat, smooth(-0.25, -0.7, swell) * 0.5);
-    return (7 + (max(swell, -0.45) * 3.6 + lump * 10) * smooth(1.02, 0.88, out)) / spot.size;
+    const swell = cloud(x / 70 + shift, y / 70);
+    const pooled = smooth(-0.28, -0.52, swell - smooth(0.8, 0.97, out) * 0.3);
+    const lump = max(0, 0.62 - cells(x / 30 + swell * 0.6, y / 30 + shift)) * smooth(-0.4, 0.5, swell);
+    const pulp = noise(x / 8, y / 8) * (1 - pooled);
+    ink.along(tones, 0.62 - swell * 0.12 - lump * 0.7 + pulp * 0.1 + smooth(0.6, 0.8, pulp) * 0.4);
+    ink.mix(fat, pooled * 0.5).scale(1 - smooth(0.92, 1.02, out + swell * 0.04) * 0.45);
+    ink.gloss += pooled * 0.2;
+    return (7 + (max(swell, -0.4) * 5.5 + lump * 11 + pulp * 0.5) * smooth(1.02, 0.88, out)) / spot.size;
   });
 };
 
@@ -148,11 +172,11 @@ const dip: Look = (canvas, spot, color, { extras = [], rise = 1 }) => {
     const drag = noise(out * 46, u * 2 + v * 2);
     let z =
       14 +
-      outer * (ridge * 25 + out * out * 8 + drag * 0.35) +
+      outer * (ridge * 29 + out * out * 8 + drag * 0.35) +
       texture * 0.9 * rise -
       smooth(0.92, 1.03, out) ** 2 * 36;
-    ink.along(tones, 0.46 + texture * 0.06 * rise + speck(u * 170, v * 170) * 0.03);
-    const level = 26 + out * 4 + noise(u * 2.2 + 4, v * 2.2) * 4;
+    ink.along(tones, 0.66 - ridge * outer * 0.24 + texture * 0.07 * rise + speck(u * 170, v * 170) * 0.03);
+    const level = 27 + out * 4 + noise(u * 2.2 + 4, v * 2.2) * 4;
     const depth = level - z;
     if (extras.length > 0 && depth > -1 && out < 0.86) {
       ink

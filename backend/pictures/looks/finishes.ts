@@ -20,7 +20,7 @@ const SUGAR = rgb('#fdfaf3');
 function seared(ink: Ink, tones: Ramp, x: number, y: number, crown: number): number {
   const patch = cloud(x / 30, y / 24);
   const grain = noise(x / 5, y / 8);
-  ink.along(tones, 0.15 + crown * 0.16 + patch * 0.2 + grain * 0.08 + smooth(0.15, 0.8, patch) * 0.28 * crown);
+  ink.along(tones, 0.13 + crown * 0.18 + patch * 0.2 + grain * 0.09 + smooth(0.05, 0.75, patch) * 0.34 * crown);
   return patch * 2.6 + grain * 0.8;
 }
 
@@ -46,7 +46,7 @@ export const FINISHES = {
     paint(ink, tones, x, y, crown) {
       const patch = cloud(x / 44, y / 36);
       const fibre = abs(noise(x / 60, y / 9 + patch * 0.7));
-      ink.along(tones, 0.3 + crown * 0.1 + patch * 0.2 - fibre * 0.34);
+      ink.along(tones, 0.34 + crown * 0.16 + patch * 0.26 - fibre * 0.44);
       return patch * 4 + fibre * 3.6;
     },
   },
@@ -88,7 +88,7 @@ export const FINISHES = {
     ragged: 0.02,
     paint(ink, tones, x, y, crown) {
       const patch = cloud(x / 70, y / 55);
-      ink.along(tones, smooth(0.35, 1, crown) * (0.45 + patch * 0.13) + speck(x / 1.6, y / 1.6) * 0.03);
+      ink.along(tones, smooth(0.35, 1, crown) * (0.48 + patch * 0.16) + speck(x / 1.6, y / 1.6) * 0.03);
       ink.gloss *= 0.4 + 0.6 * clamp(crown);
       return patch * 1.3 + noise(x / 5, y / 9) * 0.16;
     },
@@ -100,12 +100,25 @@ export const FINISHES = {
     ragged: 0.035,
     paint(ink, tones, x, y) {
       const swell = cloud(x / 74, y / 74);
-      const blister =
-        smooth(0.62, 0.05, cells(x / 52 + swell * 0.3, y / 52 + swell * 0.2)) *
-        smooth(-0.5, 0.5, noise(x / 80, y / 80));
+      const heat = smooth(-0.55, 0.45, noise(x / 90, y / 90));
+      const blister = smooth(0.62, 0.05, cells(x / 58 + swell * 0.35, y / 58 + swell * 0.25)) * heat;
+      const freckle = smooth(0.4, 0.05, cells(x / 19 + swell * 0.5, y / 19)) * smooth(-0.1, 0.7, swell);
       const grain = noise(x / 5, y / 5);
-      ink.along(tones, 0.17 + swell * 0.13 + blister * 0.68 * (1 + grain * 0.3));
-      return swell * 3.4 + blister * 7 + grain * 0.2;
+      ink.along(tones, 0.13 + swell * 0.13 + heat * 0.1 + (blister * 0.66 + freckle * 0.3) * (1 + grain * 0.3));
+      return swell * 4.6 + blister * 10 + freckle * 2 + grain * 0.25;
+    },
+  },
+  /** Dough folded with fat and fried on an iron, so that it parts in thin, shining leaves. */
+  laminated: {
+    gloss: 0.68,
+    soft: 0.7,
+    ragged: 0.04,
+    paint(ink, tones, x, y) {
+      const swell = cloud(x / 95, y / 70);
+      const leaf = swell * 2.2 - Math.floor(swell * 2.2);
+      const toast = smooth(-0.1, 0.75, cloud(x / 34 + 5, y / 30) + swell * 0.4);
+      ink.along(tones, 0.12 + toast * 0.48 + (1 - leaf) * 0.1);
+      return swell * 3 + leaf * 3.2 + toast * 2.5;
     },
   },
   /** Set in a pan: pancakes and omelettes. */
@@ -166,7 +179,7 @@ export const FINISHES = {
     paint(ink, tones, x, y, crown) {
       const grain = noise(x / 3.4, y / 3.4);
       const patch = noise(x / 45, y / 45);
-      ink.along(tones, 0.05 + smooth(0.6, 1, crown) * (0.28 + patch * 0.12) + grain * 0.07);
+      ink.along(tones, 0.05 + smooth(0.6, 1, crown) * (0.33 + patch * 0.16) + grain * 0.07);
       return grain * 0.5 + patch;
     },
   },
@@ -215,7 +228,7 @@ export const FINISHES = {
       const leaves = zigzag(crown * crown * 5 + patch * 0.4) * smooth(1, 0.9, crown);
       ink.along(
         tones,
-        0.1 + smooth(0.8, 1, crown) * 0.27 + patch * 0.12 + noise(x / 90, y / 90) * 0.1 - torn * 0.15 + leaves * 0.2,
+        0.1 + smooth(0.8, 1, crown) * 0.31 + patch * 0.16 + noise(x / 90, y / 90) * 0.1 - torn * 0.15 + leaves * 0.2,
       );
       return abs(noise(x / 26, y / 11)) * 1.5 - torn * 1.5 + patch - leaves * 1.2;
     },

@@ -56,12 +56,14 @@ function joint({ limbs, wide, bone, fibrous }: Joint): Look {
       if (crust) {
         bump = crust.paint(ink, tones, x, y, crown);
       } else {
-        const patch = cloud(x / 42, y / 36);
-        const pores = fibrous ? abs(noise(x / 38, y / 5 + patch)) : cells(x / 6, y / 6);
-        const char = smooth(0.05, 0.9, cloud(x / 24 + 9, y / 17));
-        ink.along(tones, 0.2 + crown * 0.22 + patch * 0.18 + char * 0.24 + (0.45 - pores) * 0.13);
-        if (speck(x / 2.2, y / 2.2) > 0.997) ink.scale(0.45);
-        bump = patch * 2.2 + (fibrous ? pores * 2 : -pores * pores * 1.1);
+        const patch = cloud(x / 52, y / 42);
+        const pores = fibrous ? abs(noise(x / 44, y / 7 + patch)) : cells(x / 7, y / 7);
+        const crease = smooth(0.2, 0, abs(noise(x / 34 + patch * 0.6, y / 75)));
+        // The oven darkens what stands highest, and leaves the creases and flanks golden.
+        const char = smooth(0, 0.85, cloud(x / 27 + 9, y / 18) + patch * 0.5) * crown;
+        ink.along(tones, 0.18 + crown * 0.27 + patch * 0.17 + char * 0.36 - crease * 0.1 + (0.45 - pores) * 0.16);
+        if (speck(x / 2.8, y / 2.8) > 0.994) ink.scale(0.35);
+        bump = patch * 3.4 + char * 1.5 - crease * 1.3 + (fibrous ? pores * 3 : -pores * pores * 1.7);
       }
       ink.mix(BONE, smooth(bone, bone + 0.07, u + warp * 2) * 0.75);
       return max(0, height * 0.68 + bump / size);

@@ -13,7 +13,7 @@ const STALK = rgb('#4f7a26');
 
 function citrus(isWedge: boolean): Look {
   return (canvas, spot, color) => {
-    const pulp = shades(deepen(color, 0.8));
+    const pulp = shades(deepen(color, 0.9));
     const shift = canvas.offset();
     canvas.stamp(spot, { gloss: 0.75, soft: 1, lift: 4, drape: true }, (u, side) => {
       const v = isWedge ? (side + 0.3) * 1.3 : side;

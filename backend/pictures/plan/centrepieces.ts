@@ -39,7 +39,9 @@ export function joints(plating: Plating, area: Spot, color: string | undefined, 
 
 /** Halves of egg, where the recipe has enough to be served whole and not only to bind. */
 export function boiledEggs(plating: Plating, area: Spot, avoid: Spot[] = []): void {
-  const egg = plating.pantry.all('egg').find(({ id, grams }) => id === 'egg' && grams >= 150);
+  const egg =
+    plating.pantry.all('egg').find(({ id, grams }) => id === 'egg' && grams >= 150) ??
+    (plating.pantry.find('boiled-egg') ? undefined : plating.garnishes.find('boiled-egg'));
   const isChief = egg === plating.pantry.body();
   if (egg)
     plating.add(

@@ -23,7 +23,7 @@ function glaze(pattern: PatternName, body: string, ink: string, accent: string, 
 const WALNUT = surface('wood', '#7a5334', '#553520', '#2e1c12');
 const OAK = surface('wood', '#d4b286', '#b89064', '#8f6a46');
 const WHITEWASH = surface('wood', '#f0ebe0', '#ddd6c8', '#bdb4a4');
-const LIMESTONE = surface('plaster', '#f1ece3', '#e4ddd1', '#cfc6b8');
+const LIMESTONE = surface('plaster', '#ebe3d6', '#d9cfbf', '#bfb3a0');
 const SAND = surface('plaster', '#ecd9b8', '#dcc29a', '#c4a67c');
 const TEAL = surface('plaster', '#55858a', '#3b6c74', '#27505a');
 const SAGE = surface('plaster', '#aebca4', '#93a58c', '#788c74');
@@ -86,7 +86,7 @@ const STYLES: Record<Cuisine, TableStyle> = {
   },
   levantine: {
     surfaces: [LIMESTONE, TEAL, OAK, MARBLE, SAGE, WALNUT],
-    glazes: [HEBRON, BLUE_FEZ, COBALT, STONEWARE, MOSS],
+    glazes: [HEBRON, BLUE_FEZ, GREEN_FEZ, COBALT, STONEWARE, MOSS],
     cloths: [LINEN, OLIVE, MADDER, SEA],
     weaves: ['striped', 'banded'],
     cutlery: GOLD,

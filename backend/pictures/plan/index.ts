@@ -40,7 +40,7 @@ export function planScene(brief: PictureBrief): Scene {
   const cloth = setTable(plating);
   const { view, utensils, vessels, parts } = plating;
   const surface = plating.pickContrasting(plating.style.surfaces, ({ colors }) => colors[1]!);
-  const closest = vessels[0]?.spot.stretch ? 1.1 : 1.18;
-  const zoom = view === 'above' ? plating.random.between(1.02, closest) : 1;
+  const closest = vessels[0]?.spot.stretch ? 1.06 : 1.1;
+  const zoom = view === 'above' ? plating.random.between(1, closest) : 1;
   return { seed: hashText(brief.recipeId), view, zoom, surface, cloth, utensils, vessels, parts };
 }

@@ -1,6 +1,6 @@
 import type { ColorHint, PictureBrief } from '@core/recipe/picture-forms';
 
-import { blend, contrast } from '../canvas/color';
+import { blend, brightness, contrast } from '../canvas/color';
 import type { LookName } from '../looks';
 import { hashText, Random } from '../random';
 import type { Glaze, Part, Spot, Styling, Swatch, Utensil, Vessel, View } from '../scene';
@@ -28,6 +28,8 @@ const REGIONAL_VESSELS: Partial<Record<VesselName, string[]>> = {
 
 /** Patterns are drawn around a circle, and would be smeared under a glass. */
 const UNPATTERNED: VesselName[] = ['baker', 'oblong', 'saucer'];
+const PALE_HUES: ColorHint[] = ['white', 'cream', 'golden'];
+const QUIET_PATTERNS: Glaze['pattern'][] = ['plain', 'line'];
 const LEAST_CONTRAST = 0.17;
 
 export function swatch(ingredient: Ingredient, color = ingredient.color): Swatch {
@@ -36,7 +38,10 @@ export function swatch(ingredient: Ingredient, color = ingredient.color): Swatch
 
 /** A scene being planned: what the forms add to. */
 export class Plating {
+  /** The foods that the dish cannot do without. Its body comes from these. */
   readonly pantry: Pantry;
+  /** Those and the optional foods, for garnishes and side dishes. */
+  readonly garnishes: Pantry;
   readonly random: Random;
   readonly style: TableStyle;
   /** The side of the table, -1 or 1, that has the cloth, the cutlery and any long handle. */
@@ -49,7 +54,9 @@ export class Plating {
   cutlery: Utensil['name'] | undefined;
 
   constructor(readonly brief: PictureBrief) {
-    this.pantry = new Pantry(brief.foods);
+    this.pantry = new Pantry(brief.foods.filter(({ optional }) => !optional));
+    // Cooks list a food as optional when it goes on top or alongside, whichever step names it.
+    this.garnishes = new Pantry(brief.foods.map((food) => (food.optional ? { ...food, last: true } : food)));
     this.random = new Random(hashText(brief.recipeId));
     this.style = tableStyle(brief.cuisine);
     this.side = this.random.pick([-1, 1]);
@@ -110,7 +117,12 @@ export class Plating {
 
   private glazeFor(name: VesselName): Glaze {
     const { colors, material } = VESSEL_SHAPES[name];
-    const glaze = this.pickContrasting(this.style.glazes, ({ body }) => body);
+    // Pale food is lost on a pale plate without a pattern.
+    const isPale = PALE_HUES.includes(overallHue(this.brief));
+    const glazes = this.style.glazes.filter(
+      ({ body, pattern }) => !isPale || brightness(body) < 0.8 || !QUIET_PATTERNS.includes(pattern),
+    );
+    const glaze = this.pickContrasting(glazes, ({ body }) => body);
     if (!colors) return UNPATTERNED.includes(name) ? { ...glaze, pattern: 'line' } : glaze;
     const body = this.pickContrasting(colors, (color) => color);
     if (material === 'wicker') return { ...glaze, body, ink: this.random.pick(['#9a3324', '#2c5f56']) };

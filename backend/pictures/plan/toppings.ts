@@ -29,9 +29,10 @@ interface Visible {
   foodLook: FoodLook;
 }
 
-/** The recipe's foods that show as loose pieces in one of these roles, heaviest first. */
+/** The recipe's foods that show as loose pieces in one of these roles, heaviest first. Garnishes may be optional. */
 export function visible(plating: Plating, roles: Role[], state: 'raw' | 'cooked' = 'cooked'): Visible[] {
-  return plating.pantry.ingredients.flatMap((ingredient) => {
+  const { ingredients } = roles.includes('garnish') ? plating.garnishes : plating.pantry;
+  return ingredients.flatMap((ingredient) => {
     const foodLook = lookOf(ingredient, state);
     return foodLook && roles.includes(foodLook.role) ? [{ ingredient, foodLook }] : [];
   });
@@ -97,20 +98,16 @@ export function garnish(plating: Plating, area: Spot, { amount = 1, only, except
   const room = (area.size / 350) ** 2 * (area.stretch ?? 1) * amount;
   for (const food of foods) {
     const { size, look } = food.foodLook;
-    const usual =
-      look === 'leaf' ? 5 : look === 'ring' ? 170 / size : look === 'shred' ? 2200 / size : 4200 / size ** 1.8;
+    const isGrated = look === 'shred' || look === 'sliver';
+    const usual = look === 'leaf' ? 7 : look === 'ring' ? 170 / size : isGrated ? 2200 / size : 5200 / size ** 1.8;
     const count = Math.ceil((usual * room) / Math.sqrt(Math.max(1, foods.length - 1)));
-    addPieces(
-      plating,
-      food,
-      scatter(plating.random, area, { count, size, from, to: 0.9, gap: look === 'shred' ? 0 : 1.3 }),
-    );
+    addPieces(plating, food, scatter(plating.random, area, { count, size, from, to: 0.9, gap: isGrated ? 0 : 1.3 }));
   }
 }
 
 /** A sprig of the recipe's fresh herb. */
 export function crown(plating: Plating, at: Spot, size = 62): void {
-  const herb = plating.pantry.find('basil mint', 'parsley cilantro');
+  const herb = plating.garnishes.find('basil mint', 'parsley cilantro');
   if (!herb) return;
   const broad = matches(herb, 'basil mint');
   const spot = within(at, plating.random.jitter(0.08), plating.random.jitter(0.08), size, plating.random.angle());
@@ -118,38 +115,17 @@ export function crown(plating: Plating, at: Spot, size = 62): void {
   plating.add(broad ? 'rosette' : 'sprig', herb, spots, { color: '#478424' });
 }
 
-const WHOLE_SPICES: [id: string, look: LookName, size: number, count: number, color: string][] = [
-  ['dried-lime', 'berry', 32, 2, '#5e4226'],
-  ['cinnamon-stick', 'quill', 76, 2, '#8a4a22'],
-  ['bay-leaf', 'leaf', 44, 2, '#7a7c38'],
-  ['dried-chili', 'pod', 48, 3, '#8e1c10'],
-  ['cardamom', 'bean', 13, 7, '#869440'],
-  ['fresh-rosemary', 'shred', 18, 26, '#4a642c'],
-];
-
-/** The whole spices that were cooked with the dish, left on it as cooks do. */
-export function wholeSpices(plating: Plating, area: Spot, avoid: readonly Spot[]): void {
-  const taken = [...avoid];
-  for (const [id, look, size, count, color] of WHOLE_SPICES) {
-    const spice = plating.pantry.ingredients.find((ingredient) => ingredient.id === id);
-    if (!spice) continue;
-    const spots = scatter(plating.random, area, { count, size, to: 0.85, gap: 3, avoid: taken });
-    plating.add(look, spice, spots, { color });
-    taken.push(...spots);
-  }
-}
-
 export function citrusColor(ingredient: Ingredient): string {
   return matches(ingredient, 'lime lime-juice')
     ? '#8cb83a'
     : matches(ingredient, 'orange orange-juice')
       ? '#f5921e'
-      : '#f2cc1e';
+      : '#e6bc24';
 }
 
 /** Wedges or slices of the recipe's lemon, at the edge of the dish. */
 export function citrus(plating: Plating, area: Spot, count = 2): void {
-  const lemon = plating.pantry.find(CITRUS);
+  const lemon = plating.garnishes.find(CITRUS);
   if (!lemon) return;
   const start = plating.random.pick([0.75, 2.3, 3.9, 5.4]);
   const spots = Array.from({ length: count }, (_, index) => {
@@ -159,20 +135,9 @@ export function citrus(plating: Plating, area: Spot, count = 2): void {
   plating.add(plating.random.pick(['wedge', 'citrus']), lemon, spots, { color: citrusColor(lemon) });
 }
 
-/** A pinch of a ground spice on each spot. */
-export function dust(plating: Plating, spots: Spot[], spices: Query = 'paprika sumac chili-powder zaatar cumin'): void {
-  const spice = plating.pantry.findLast(spices) ?? plating.pantry.find(spices);
-  if (spice) plating.add('dust', spice, spots);
-}
-
-export function grindPepper(plating: Plating, area: Spot): void {
-  const pepper = plating.pantry.find('black-pepper');
-  if (pepper) plating.add('fleck', pepper, scatter(plating.random, area, { count: 150, size: 2.8, to: 0.78, gap: 0 }));
-}
-
 /** Drops of the recipe's oil or ghee. */
 export function oilDrops(plating: Plating, area: Spot, color?: string): void {
-  const fat = plating.pantry.find('olive-oil ghee butter chili-oil sesame-oil');
+  const fat = plating.garnishes.find('olive-oil ghee butter chili-oil sesame-oil');
   if (!fat) return;
   const spots = [16, 7].flatMap((size) =>
     scatter(plating.random, area, { count: 170 / size, size, from: 0.2, to: 0.85, gap: 3 }),
@@ -181,7 +146,7 @@ export function oilDrops(plating: Plating, area: Spot, color?: string): void {
 }
 
 export function syrup(plating: Plating, area: Spot): void {
-  const sweetener = plating.pantry.findLast(SYRUP);
+  const sweetener = plating.garnishes.findLast(SYRUP);
   if (sweetener && sweetener.id !== 'sugar-syrup')
     plating.add('drizzle', sweetener, [{ ...shrunk(area, 0.8), turn: 0.6 }], {
       color: blend(sweetener.color, '#8a4410', 0.22),

@@ -97,20 +97,19 @@ export function paintCloth(canvas: Canvas, cloth: Cloth): void {
   ink.metal = 0;
   canvas.visit(cloth.spot, 2, 1.12, (u, v, pixel) => {
     if (heights[pixel]! > 0) return;
-    const fold = noise((u * size) / 330 + shift, (v * size) / 70 + noise(u + shift, v) * 0.9);
+    // The folds fan out from one end, as they do where a cloth has been gathered in the hand.
+    const fold = noise((u * size) / 380 + shift, (v * size) / (58 + u * 9) + u * 0.7 + noise(u + shift, v) * 0.8);
+    const crest = 1 - min(1, Math.sqrt(fold * fold + 0.006) * 1.7);
     const x = u * size + sin(v * 3 + shift) * 7;
-    const y = v * size + fold * 13;
+    const y = v * size + fold * 15 + crest * 9;
     const inside = min(size * 1.9 - abs(x), size - abs(y));
     if (inside < 0) return;
     const thread = speck(x / 9, y / 1.5) + speck(x / 1.5, y / 9);
     ink
       .set(color)
       .mix(stripe, weave(x, y))
-      .scale(1 + thread * 0.05);
+      .scale(0.84 + crest * 0.2 + thread * 0.05);
     const hem = inside < 11 ? 1.4 * sin((inside / 11) * PI) : 0;
-    canvas.put(
-      pixel,
-      3 + (1.25 - Math.sqrt(fold * fold + 0.01) * 1.3 + fold * 0.3) * 11 * (0.4 + 0.6 * smooth(0, 60, inside)) + hem,
-    );
+    canvas.put(pixel, 3 + crest * crest * 20 * (0.4 + 0.6 * smooth(0, 60, inside)) + hem);
   });
 }

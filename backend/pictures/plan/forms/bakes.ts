@@ -10,7 +10,8 @@ import { ring, shrunk, within } from '../layouts';
 import { matches, type Ingredient } from '../pantry';
 import type { FormPlan, Plating, Well } from '../plating';
 import { CHOCOLATE, DOUGH, FLESH, MELTING_CHEESE, SAUCY, TOMATO, WHIPPED } from '../queries';
-import { addPieces, crown, decorate, dust, garnish, mixIn, syrup, visible } from '../toppings';
+import { dust } from '../spices';
+import { addPieces, crown, decorate, garnish, mixIn, syrup, visible } from '../toppings';
 
 /** One sheet that fills its tin. */
 function sheet(

@@ -22,16 +22,14 @@ const flatbread: FormPlan = (plating) => {
     ...spot,
     z: well.level + 6 + index * 24,
   }));
-  const isRich = pantry.all('ghee butter').some(({ grams }) => grams >= 60);
+  const isRich = pantry.all('ghee butter').some(({ grams }) => grams >= 50);
   plating.add('morsel', pantry.body(DOUGH), spots, {
     shape,
     color: doughColor(plating),
-    finish: 'blistered',
-    rise: 0.22,
+    finish: isRich ? 'laminated' : 'blistered',
+    rise: 0.26,
   });
-  const fat = pantry.find('ghee butter');
-  if (fat && isRich)
-    plating.add('pool', fat, scatter(random, spots[2]!, { count: 4, size: 70, to: 0.55 }), { color: '#ecc060' });
+  syrup(plating, spots[2]!);
   garnish(plating, spots[2]!, { only: '@seed nigella @herb', amount: 1.6 });
 };
 

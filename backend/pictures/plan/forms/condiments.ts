@@ -3,7 +3,8 @@ import { ring, shrunk, within } from '../layouts';
 import { matches, type Ingredient } from '../pantry';
 import { swatch, type FormPlan, type Plating } from '../plating';
 import { FLESH, PULSES } from '../queries';
-import { crown, dust, garnish, mixIn, wholeSpices } from '../toppings';
+import { season, spiceArcs, wholeSpices } from '../spices';
+import { crown, garnish, mixIn, oilDrops } from '../toppings';
 
 function isSpiceBlend({ pantry }: Plating): boolean {
   return pantry.ingredients.every((ingredient) => matches(ingredient, '@spice @salt @seed @nut'));
@@ -28,21 +29,18 @@ function spiceBlend(plating: Plating): void {
 }
 
 const dip: FormPlan = (plating) => {
-  const { pantry, random } = plating;
+  const { pantry } = plating;
   if (isSpiceBlend(plating)) return spiceBlend(plating);
   const well = plating.serve('coupe', 'bowl', 'claypot');
   const body = pantry.body(`${PULSES} @vegetable @dairy @cheese`);
-  const oil = pantry.find('olive-oil', 'ghee');
+  const oil = plating.garnishes.find('olive-oil', 'ghee');
   const color = blend(plating.hue('sauce', 'cream'), '#ecd9b0', plating.brief.color === 'red' ? 0.08 : 0.36);
   const area = plating.fill('dip', body, well, {
     color,
     extras: oil ? [swatch(oil)] : [],
     rise: body.kind === 'vegetable' ? 2.4 : 1,
   });
-  dust(
-    plating,
-    ring(random, area, random.pick([3, 4, 5]), 0.72, 30, Math.PI / 2).map((spot) => ({ ...spot, stretch: 3 })),
-  );
+  spiceArcs(plating, area, 0.72);
   mixIn(plating, shrunk(area, 0.3), { cover: 1, only: `chickpea olive cucumber ${FLESH}`, scale: 0.55 });
   mixIn(plating, shrunk(area, 0.8), { cover: 0.022, only: 'chickpea olive' });
   garnish(plating, shrunk(area, 0.75), { amount: 1.2 });
@@ -75,6 +73,10 @@ const sauce: FormPlan = (plating) => {
     coat: color,
     scale: isJam ? 1 : 0.6,
   });
+  if (!isJam) {
+    oilDrops(plating, well, blend(color, '#e09a1a', 0.6));
+    season(plating, well);
+  }
   garnish(plating, well, { amount: 1.5 });
   crown(plating, well);
   plating.cutlery = 'spoon';

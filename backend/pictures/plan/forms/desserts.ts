@@ -5,7 +5,8 @@ import { HUES } from '../hues';
 import { ring, scatter, shrunk, within } from '../layouts';
 import { swatch, type FormPlan, type Plating } from '../plating';
 import { CHOCOLATE, DOUGH, WHIPPED } from '../queries';
-import { addPieces, crown, decorate, dust, garnish, mixIn, syrup, visible } from '../toppings';
+import { dust, saffron } from '../spices';
+import { addPieces, crown, decorate, garnish, mixIn, syrup, visible } from '../toppings';
 
 const CREAM_WHITE = '#faf3e0';
 const SWEET_GARNISHES = '@nut @seed coconut raisin pomegranate dried-rose sprinkles chocolate-chips nigella';
@@ -154,6 +155,7 @@ const pudding: FormPlan = (plating) => {
       });
     dust(plating, [shrunk(area, 0.55)], 'cinnamon cocoa');
     syrup(plating, area);
+    saffron(plating, area);
     decorate(plating, [area]);
     mixIn(plating, shrunk(area, 0.5), { cover: 0.7, only: '@fruit @dried-fruit' });
     garnish(plating, shrunk(area, 0.7), { only: SWEET_GARNISHES, amount: 2 });

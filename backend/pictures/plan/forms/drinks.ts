@@ -6,7 +6,8 @@ import type { Spot } from '../../scene';
 import { scatter, shrunk, within } from '../layouts';
 import type { FormPlan, Plating } from '../plating';
 import { CITRUS } from '../queries';
-import { citrusColor, crown, dust, garnish } from '../toppings';
+import { dust } from '../spices';
+import { citrusColor, crown, garnish } from '../toppings';
 
 /** Infusions are ambers, whatever they are called. */
 const BREWS: Partial<Record<ColorHint, string>> = {

@@ -9,7 +9,8 @@ import { loosened, packed, ring, scatter, shrunk, within } from '../layouts';
 import { matches, type Ingredient, type Query } from '../pantry';
 import type { FormPlan, Plating } from '../plating';
 import { FLESH, TOMATO } from '../queries';
-import { citrus, crown, dust, garnish, grindPepper, mixIn, visible, wholeSpices } from '../toppings';
+import { dust, grindPepper, wholeSpices } from '../spices';
+import { citrus, crown, garnish, mixIn, visible } from '../toppings';
 
 /** Half the length of one grain. */
 const GRAIN_SIZES: [Query, number][] = [
@@ -41,7 +42,7 @@ const FILMS: Partial<Record<ColorHint, string>> = { green: '#86a038', brown: '#c
 const PASTA = '#f1cf7c';
 
 export function grainSize(grain: Ingredient): number {
-  return GRAIN_SIZES.find(([query]) => matches(grain, query))?.[1] ?? 13;
+  return GRAIN_SIZES.find(([query]) => matches(grain, query))?.[1] ?? 16;
 }
 
 export function strandSize(noodle: Ingredient): number {
@@ -156,7 +157,7 @@ function dress(plating: Plating, area: Spot): void {
   const sauce = pantry.body(`${TOMATO} pesto`, '@sauce @dairy', '@fat');
   const color = plating.hue('sauce');
   const thick = pantry.find(`${TOMATO} @minced-meat`) && ['red', 'brown', 'orange', undefined].includes(brief.color);
-  const film = (brief.color && FILMS[brief.color]) ?? blend(color, PASTA, 0.36);
+  const film = (brief.color && FILMS[brief.color]) ?? blend(color, PASTA, 0.46);
   plating.add('tossed', sauce, [{ ...area, z: undefined }], { color: film });
   const ladled = thick && brief.cuisine !== 'asian' && !pantry.find('@seafood');
   const ragu = blend(color, HUES.sauce.red, 0.45);

@@ -6,6 +6,7 @@ import { abreast, packed, ring, scatter, shrunk, within } from '../layouts';
 import { matches, type Ingredient } from '../pantry';
 import type { FormPlan, Plating, Well } from '../plating';
 import { CREAM, FLESH, LEAFY, TOMATO } from '../queries';
+import { season } from '../spices';
 import { citrus, crown, garnish, mixIn } from '../toppings';
 
 const SLANT = -0.45;
@@ -52,7 +53,8 @@ function trimmings(plating: Plating, well: Well): void {
 }
 
 function finish(plating: Plating, well: Well): void {
-  garnish(plating, well, { amount: 0.7 });
+  season(plating, shrunk(well, 0.85));
+  garnish(plating, well, { amount: 0.9 });
   citrus(plating, well);
   plating.cutlery = 'fork';
 }

@@ -10,7 +10,8 @@ import { packed, scatter, shrunk } from '../layouts';
 import { matches } from '../pantry';
 import type { FormPlan } from '../plating';
 import { CREAM, FLESH, LEAFY, MELTING_CHEESE, PULSES, SAUCY, TOMATO } from '../queries';
-import { citrus, crown, dust, garnish, grindPepper, mixIn, oilDrops, syrup, visible } from '../toppings';
+import { dust, grindPepper, season } from '../spices';
+import { citrus, crown, garnish, mixIn, oilDrops, syrup, visible } from '../toppings';
 
 const salad: FormPlan = (plating) => {
   const { pantry, random, brief } = plating;
@@ -44,7 +45,7 @@ const salad: FormPlan = (plating) => {
     scale: isMinced ? 0.55 : 1.1,
     except: isSliced || isRings ? base.id : starch && `@grain ${LEAFY}`,
   });
-  const dressing = pantry.find('mayonnaise yogurt tahini caesar-dressing ranch-dressing');
+  const dressing = plating.garnishes.find('mayonnaise yogurt tahini caesar-dressing ranch-dressing');
   if (dressing)
     plating.add(
       brief.color === 'white' || brief.color === 'cream' ? 'tossed' : 'drizzle',
@@ -144,6 +145,7 @@ const saute: FormPlan = (plating) => {
   mixIn(plating, shrunk(area, 0.97), { cover: shaped || greens ? 0.2 : 0.7, coat: color, scale: 1.1, except });
   if (!shaped && !greens)
     mixIn(plating, shrunk(area, 0.9), { cover: 0.7, coat: blend(color, '#d89a48', 0.25), scale: 1.1 });
+  season(plating, area);
   garnish(plating, area, { amount: 1.2 });
   citrus(plating, area, 1);
   crown(plating, area, 52);
@@ -243,7 +245,7 @@ const eggs: FormPlan = (plating) => {
     mixIn(plating, area, { cover: 0.4, coat: color, scale: 0.8, avoid: spots, except: '@egg' });
     plating.add(isBoiled ? 'boiledEgg' : 'friedEgg', egg, spots);
   }
-  const cream = pantry.findLast(CREAM);
+  const cream = plating.garnishes.findLast(CREAM);
   if (cream) plating.add('drizzle', cream, [shrunk(well, 0.7)]);
   garnish(plating, well, { amount: 1.2 });
   grindPepper(plating, well);

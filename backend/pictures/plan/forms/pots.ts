@@ -7,7 +7,8 @@ import { packed, ring, scatter, shrunk, within } from '../layouts';
 import { matches } from '../pantry';
 import type { FormPlan, Plating, Well } from '../plating';
 import { CREAM, DOUGH, FLESH, PULSES, SAUCY, SYRUP } from '../queries';
-import { addPieces, citrus, crown, dust, garnish, mixIn, oilDrops, syrup, visible, wholeSpices } from '../toppings';
+import { dust, saffron, season, spiceArcs, wholeSpices } from '../spices';
+import { addPieces, citrus, crown, garnish, mixIn, oilDrops, syrup, visible } from '../toppings';
 import { strandSize } from './grains';
 
 /** Meatballs, kibbeh or dumplings, where the recipe gives its pieces a shape. Returns where they lie. */
@@ -28,13 +29,14 @@ function shapedPieces(plating: Plating, area: Spot, coat: string, count: number)
 }
 
 function creamSwirl(plating: Plating, area: Spot, color: string): void {
-  const cream = plating.pantry.find(CREAM);
+  const cream = plating.garnishes.find(CREAM);
   if (cream && brightness(color) < 0.8) plating.add('swirl', cream, [shrunk(area, 0.72)], { color: '#faeed2' });
 }
 
 function braise(plating: Plating, well: Well, cover: number): void {
   // Brown meat is lost in a sauce of its own colour.
-  const color = blend(plating.hue('sauce'), HUES.sauce.golden, plating.brief.color === 'brown' ? 0.42 : 0);
+  const color =
+    plating.brief.color === 'brown' ? blend(plating.hue('sauce'), HUES.sauce.orange, 0.4) : plating.hue('sauce');
   const area = plating.fill(brightness(color) > 0.8 ? 'liquid' : 'sauce', plating.pantry.body(SAUCY, '@liquid'), well, {
     color,
   });
@@ -57,7 +59,8 @@ function braise(plating: Plating, well: Well, cover: number): void {
   });
   if (shaped.length === 0 && !plating.pantry.find('@minced-meat')) boiledEggs(plating, area, placed);
   wholeSpices(plating, area, placed);
-  garnish(plating, area, { except: '@cheese' });
+  season(plating, area);
+  garnish(plating, area, { except: '@cheese', amount: 1.3 });
   crown(plating, area, 54);
   plating.cutlery = 'spoon';
 }
@@ -66,7 +69,8 @@ const soup: FormPlan = (plating) => {
   const well = plating.serve('bowl');
   const color = plating.hue('sauce');
   const area = plating.fill('liquid', plating.pantry.body(PULSES, '@vegetable', '@liquid'), well, { color });
-  const grain = plating.pantry.find('@grain orzo red-lentil', '@pasta');
+  const blended = plating.pantry.find('red-lentil pumpkin') && !plating.pantry.find(FLESH);
+  const grain = blended ? plating.pantry.find('@pasta') : plating.pantry.find('@grain orzo', '@pasta');
   if (grain) {
     const isThread = matches(grain, 'vermicelli noodle');
     const spots = scatter(plating.random, area, { count: isThread ? 200 : 420, size: isThread ? 24 : 9, gap: 0 });
@@ -81,9 +85,25 @@ const soup: FormPlan = (plating) => {
   oilDrops(plating, area, plating.brief.color === 'green' ? '#a89a20' : blend(color, '#d8800e', 0.6));
   creamSwirl(plating, area, color);
   const shaped = shapedPieces(plating, shrunk(area, 0.9), color, 8);
-  const blended = plating.pantry.find('red-lentil pumpkin') && !plating.pantry.find(FLESH);
   if (!blended) mixIn(plating, shrunk(area, 0.9), { cover: 0.5, coat: color, scale: 0.9, avoid: shaped });
-  if (blended) dust(plating, [shrunk(area, 0.34)]);
+  if (blended) {
+    const oil = plating.garnishes.find('olive-oil ghee butter');
+    if (oil && !plating.garnishes.find(CREAM))
+      plating.add('swirl', oil, [shrunk(area, 0.7)], { color: blend(color, '#f6d24a', 0.7) });
+    spiceArcs(plating, area, 0.52);
+  }
+  const toast = plating.garnishes.findLast('@bread');
+  if (toast)
+    plating.add(
+      'shard',
+      toast,
+      scatter(plating.random, within(area, -0.3, 0.25, 130), { count: 13, size: 34, gap: 1 }),
+      {
+        color: '#e5b05c',
+      },
+    );
+  wholeSpices(plating, area, shaped);
+  season(plating, area);
   garnish(plating, shrunk(area, 0.75), { amount: 1.4 });
   citrus(plating, shrunk(area, 0.8), 1);
   crown(plating, area, 50);
@@ -141,6 +161,7 @@ const beans: FormPlan = (plating) => {
   mixIn(plating, area, { cover: 1.25, coat: color, only: `${PULSES} green-pea fresh-fava` });
   oilDrops(plating, area);
   mixIn(plating, shrunk(area, 0.6), { cover: 0.25, except: `${PULSES} green-pea fresh-fava`, scale: 0.7 });
+  spiceArcs(plating, area, 0.62);
   garnish(plating, shrunk(area, 0.7), { amount: 2 });
   citrus(plating, area, 1);
   crown(plating, area);
@@ -174,9 +195,10 @@ const porridge: FormPlan = (plating) => {
       color,
       coat: color,
     });
-  const fat = pantry.find('ghee butter olive-oil');
+  const fat = plating.garnishes.find('ghee butter olive-oil');
   if (fat) plating.add('pool', fat, [shrunk(area, 0.3)], { color: '#dc9c14' });
   syrup(plating, area);
+  saffron(plating, area);
   dust(
     plating,
     ring(plating.random, area, 6, 0.62, 24).map((spot) => ({ ...spot, stretch: 3.6 })),
