@@ -120,6 +120,10 @@ test('an alert that the cook has cleared does not come again', async () => {
   expect([...tray.scheduled(), ...tray.shown()]).toEqual([]);
 });
 
+test('in front, where the app rings by itself, an alert joins the list without a second sound', async () => {
+  expect(await tray.handler?.handleNotification()).toMatchObject({ shouldShowList: true, shouldPlaySound: false });
+});
+
 test('deleting a recipe cancels its timers', async () => {
   store.beginCooking({ ...SOUP, id: 'own_a' }, 2);
   store.changeTimer('own_a', 0, 'start');

@@ -75,6 +75,7 @@ export const catalogueQuery = queryOptions<Snapshot>({
 
 /** Shows the saved summaries at once, marked stale so that the first screen brings them up to date. */
 export async function loadCatalogue(): Promise<void> {
+  // After a crash the screens start again, and memory may be ahead of the file.
   if (savedSnapshot()) return;
   onFile = await readSnapshot();
   if (onFile) queryClient.setQueryData(CATALOGUE_KEY, onFile, { updatedAt: 1 });

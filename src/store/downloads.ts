@@ -64,7 +64,7 @@ export async function readDownload({ recipeFile, imageFile }: Download): Promise
   return { ...recipeSchema.parse(JSON.parse(await readText(recipeFile))), localImagePath: imageFile };
 }
 
-export function deleteDownload({ recipeId }: Pick<Download, 'recipeId'>): Promise<void> {
+export function deleteDownload({ recipeId }: Download): Promise<void> {
   return inTurn(async () => {
     const { recipeFile, imageFile } = downloadOf(recipeId) ?? {};
     if (await commit({ downloads: { [recipeId]: null } })) await discardFiles([recipeFile, imageFile]);

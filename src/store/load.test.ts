@@ -1,9 +1,10 @@
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+
 import { OWN_LIMITS } from '@core/own/form';
 import storeV1 from '@/testing/fixtures/store-v1.json';
 import { disk, files, finished, server, storage } from '@/testing/phone';
 import { favorite, lunch, MANDI, OWN_VALUES, ownRecipe, SETTINGS } from '@/testing/samples';
 import { settle, startStore } from '@/testing/store';
-import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 const ALLERGIC = { ...SETTINGS, allergens: ['nuts'] };
 const setAside = () => [...storage.rows].filter(([key]) => key.startsWith('aside/')).map(([, text]) => text);

@@ -1,4 +1,3 @@
-/* global jest, beforeEach, afterEach, expect */
 const { format } = require('util');
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/async-storage'));

@@ -6,6 +6,7 @@ interface Request {
   content: NotificationContentInput;
   trigger: { type?: string; date: number; channelId?: string };
 }
+type Handler = { handleNotification: () => Promise<object> };
 type Response = { notification: { request: Request } };
 
 /** The system's side of local notifications, which outlives the app's process. */
@@ -20,13 +21,15 @@ export const tray = {
   deliveries: 0,
   lastResponse: null as Response | null,
   listeners: new Set<(response: Response) => void>(),
+  /** Says how to show a notification that comes while the app is in front. Without one, nothing shows. */
+  handler: null as Handler | null,
   refuses: (_request: Request) => false,
   /** Awaited by every call, so that a test can make them overtake each other. */
   lag: async () => {},
 
   reset() {
     Object.assign(tray, { status: 'undetermined', answer: 'granted', cancelled: [], deliveries: 0 });
-    Object.assign(tray, { lastResponse: null, refuses: () => false, lag: async () => {} });
+    Object.assign(tray, { lastResponse: null, handler: null, refuses: () => false, lag: async () => {} });
     for (const part of [tray.channels, tray.waiting, tray.showing, tray.listeners]) part.clear();
   },
 
@@ -64,7 +67,9 @@ export const AndroidAudioUsage = { ALARM: 4 };
 export const AndroidNotificationPriority = { MAX: 'max' };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
-export function setNotificationHandler() {}
+export function setNotificationHandler(handler: Handler) {
+  tray.handler = handler;
+}
 
 export async function setNotificationChannelAsync(id: string, channel: { name: string; importance: number }) {
   tray.channels.set(id, channel);

@@ -1,0 +1,102 @@
+import { screen, within } from 'expo-router/testing-library';
+
+import { t } from '@/i18n';
+import { happen, launch, onboard, pass, press, type, visit } from '@/testing/app';
+import { network, server, storage, system } from '@/testing/phone';
+import { BAKLAVA, favorite, FATTOUSH, HUMMUS, MANDI, RECIPES, SOUP, withAllergen } from '@/testing/samples';
+
+const CONTAINS_NUTS = t('badgeContains', { names: t('allergen.nuts') });
+const banner = () => within(screen.getByTestId('allergy-banner'));
+const rowOf = (title: string) =>
+  within(screen.getAllByTestId('recipe-row').find((row) => within(row).queryByText(title))!);
+
+async function returnLater() {
+  await happen(() => system.moveTo('background'));
+  jest.setSystemTime(Date.now() + 120_000);
+  await happen(() => system.moveTo('active'));
+}
+
+describe('hide mode', () => {
+  beforeEach(() => onboard({ allergens: ['nuts'], allergyMode: 'hide' }));
+
+  test('leaves blocked recipes out of Home and Search', async () => {
+    await launch();
+    expect([BAKLAVA, MANDI].flatMap(({ title }) => screen.queryAllByText(title))).toEqual([]);
+    await press(t('tab.search'), 'tab');
+    expect(screen.getAllByTestId('recipe-row')).toHaveLength(RECIPES.length - 2);
+    await type(t('searchField'), 'baklava');
+    expect(screen.getByText(t('noRecipes'))).toBeOnTheScreen();
+  });
+
+  test('keeps a favourite, with its warning', async () => {
+    storage.put('favorites', BAKLAVA.id, favorite(BAKLAVA.id)[BAKLAVA.id]);
+    await launch('/me/favorites');
+    expect(rowOf(BAKLAVA.title).getByText(CONTAINS_NUTS)).toBeOnTheScreen();
+  });
+
+  test('a recipe leaves the list when its allergens are corrected', async () => {
+    await launch('/search');
+    expect(screen.getByText(FATTOUSH.title)).toBeOnTheScreen();
+    server.catalogue.publish([withAllergen(FATTOUSH, 'nuts')]);
+    await returnLater();
+    expect(screen.queryByText(FATTOUSH.title)).toBeNull();
+  });
+
+  test('an allergen that this release does not know never looks free', async () => {
+    server.catalogue.publish([withAllergen(HUMMUS, 'pistachio')]);
+    await launch();
+    expect(screen.queryByText(HUMMUS.title)).toBeNull();
+    await press(t('tab.search'), 'tab');
+    expect(rowOf(HUMMUS.title).getByText(t('notChecked'))).toBeOnTheScreen();
+    await press(new RegExp(HUMMUS.title));
+    expect(banner().getByText(t('uncheckedTags'))).toBeOnTheScreen();
+  });
+});
+
+describe('warn mode', () => {
+  beforeEach(() => onboard({ allergens: ['nuts'] }));
+
+  test('finds a blocked recipe, with a badge, and its banner names the allergen', async () => {
+    await launch('/search');
+    await type(t('searchField'), 'baklava');
+    expect(rowOf(BAKLAVA.title).getByText(CONTAINS_NUTS)).toBeOnTheScreen();
+    await press(new RegExp(BAKLAVA.title));
+    expect(banner().getByText(t('allergen.nuts'))).toBeOnTheScreen();
+    expect(banner().queryByText(t('allergen.dairy'))).toBeNull();
+  });
+
+  test('a correction reaches a detail that is open', async () => {
+    await launch(`/recipe/${SOUP.id}`);
+    expect(banner().getByText(t('noneFound'))).toBeOnTheScreen();
+    server.catalogue.publish([withAllergen(SOUP, 'nuts')]);
+    await returnLater();
+    expect(banner().getByText(t('foundIn', { names: 'بصل' }))).toBeOnTheScreen();
+  });
+
+  test('a cached detail that cannot be fetched again still warns of a correction', async () => {
+    await launch(`/recipe/${SOUP.id}`);
+    await pass(2000);
+    server.catalogue.publish([withAllergen(SOUP, 'nuts')]);
+    server.faultFor = ({ pathname }) => (pathname.endsWith(SOUP.id) ? 500 : null);
+    await launch(`/recipe/${SOUP.id}`);
+    expect(banner().getByText(t('allergen.nuts'))).toBeOnTheScreen();
+    expect(banner().getByText(t('foundElsewhere'))).toBeOnTheScreen();
+  });
+
+  test('a correction reaches a dish being cooked, and its download', async () => {
+    await launch(`/recipe/${SOUP.id}`);
+    await press(t('download'), 'switch');
+    await press(t('startCooking'));
+    await press(t('firstStep'));
+    await press(t('next'));
+    server.catalogue.publish([withAllergen(SOUP, 'nuts')]);
+    await returnLater();
+    expect(screen.getByText(CONTAINS_NUTS)).toBeOnTheScreen();
+    expect(screen.getByText(t('stepOf', { step: 2, total: 3 }))).toBeOnTheScreen();
+
+    network.isConnected = false;
+    await launch();
+    await visit(`/recipe/${SOUP.id}`);
+    expect(banner().getByText(t('foundIn', { names: 'بصل' }))).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,59 @@
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+
+import { t } from '@/i18n';
+import { back, happen, launch, pathname, press, visit } from '@/testing/app';
+import { cook, startTimer, stepShown, timerStrip, turnTo } from '@/testing/cooking';
+import { network, storage, system, tray } from '@/testing/phone';
+import { HUMMUS, MANDI, SOUP, withFirstStep } from '@/testing/samples';
+
+test('a step uses 2 tbsp for 4; cooking for 8, its page shows 4 tbsp, and 180° and 20 minutes stay', async () => {
+  const text = 'يُدهن الدجاج بالزيت ويُشوى على 180° مدة 20 دقيقة.';
+  await cook(withFirstStep(MANDI, { text, ingredientIds: ['i2'], timerSeconds: 1200 }), 8);
+  expect(within(screen.getByTestId('ingredient')).getByText('4 ملاعق كبيرة')).toBeOnTheScreen();
+  expect(screen.getByText(/180°.* 20 دقيقة/)).toBeOnTheScreen();
+  expect(screen.getByText('20:00')).toBeOnTheScreen();
+});
+
+test('a swipe turns the page', async () => {
+  await cook(SOUP);
+  await happen(() => fireEvent(screen.getByTestId('pager'), 'pageSelected', { nativeEvent: { position: 2 } }));
+  expect(stepShown()).toBe(2);
+});
+
+test('after a kill, with no network, the same step, marks, people and timers come back', async () => {
+  await cook(SOUP, 7);
+  await press(t('done'), 'checkbox');
+  await turnTo(2);
+  await startTimer();
+
+  network.isConnected = false;
+  await launch();
+  await press(t('resumeDish', { dish: SOUP.title }));
+  expect(stepShown()).toBe(2);
+  expect(screen.getByLabelText(t('progress', { done: 1, total: 3 }))).toBeOnTheScreen();
+  expect(screen.getByLabelText(`${t('peopleCount')}: 7`)).toBeOnTheScreen();
+  expect(timerStrip().getByText('28:00')).toBeOnTheScreen();
+});
+
+test('finishing asks first while a timer runs, then cancels it and writes one History entry', async () => {
+  await cook(SOUP);
+  await startTimer();
+  await turnTo(3);
+  await press(t('done'), 'checkbox');
+  expect(storage.records('history')).toEqual([]);
+  await press(t('finishAnyway'));
+  expect(pathname()).toBe(`/recipe/${SOUP.id}`);
+  expect(storage.records('history')).toMatchObject([{ recipeId: SOUP.id, people: 4 }]);
+  expect(tray.cancelled).toHaveLength(1);
+  expect(tray.scheduled()).toEqual([]);
+});
+
+test('the screen stays awake only while Cooking Mode is in front', async () => {
+  await cook(SOUP);
+  const awake = [system.awakeTags.size];
+  for (const move of [() => visit(`/recipe/${HUMMUS.id}`), back, () => press(t('leaveCooking'))]) {
+    await move();
+    awake.push(system.awakeTags.size);
+  }
+  expect(awake).toEqual([1, 0, 1, 0]);
+});
