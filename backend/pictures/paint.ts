@@ -13,8 +13,8 @@ const SIZES: Record<
   PictureSize,
   { width: number; height: number; oversampling: number; quality: number; effort: number }
 > = {
-  full: { width: 1200, height: 900, oversampling: 1.25, quality: 82, effort: 2 },
-  card: { width: 480, height: 360, oversampling: 1.5, quality: 64, effort: 4 },
+  full: { width: 1200, height: 900, oversampling: 1.2, quality: 82, effort: 2 },
+  card: { width: 480, height: 360, oversampling: 1.5, quality: 56, effort: 4 },
 };
 
 /** A dish's picture as WebP. The same brief always gives the same picture. It holds the thread while it paints. */

@@ -15,8 +15,8 @@ const TABLE_RELIEF = 4;
 const CLIFF = 5;
 
 /** The colour around a pixel, averaged along its row so that a speck does not become a streak. */
-function groundAt({ z: heights }: Canvas, lit: Uint8Array, pixel: number): number[] {
-  const beside = [-12, -8, -4, 0, 4, 8, 12].map((offset) => pixel + offset);
+function groundAt({ z: heights, scale }: Canvas, lit: Uint8Array, pixel: number): number[] {
+  const beside = Array.from({ length: 41 }, (_, step) => pixel + Math.round((step - 20) * 2.5 * scale));
   const level = beside.filter((other) => abs(heights[other]! - heights[pixel]!) < CLIFF);
   return [0, 1, 2].map(
     (channel) => level.reduce((total, other) => total + lit[other * 3 + channel]!, 0) / level.length,

@@ -31,6 +31,7 @@ export interface StampOptions {
 
 const MATERIAL_STEPS = 255;
 const REST_SAMPLES = 8;
+const STEEPED: Rgb = { r: 1, g: 0.92, b: 0.5 };
 
 /** The table as a height field with a colour and a material at each pixel. It is lit once, when all is painted. */
 export class Canvas {
@@ -200,9 +201,12 @@ export class Canvas {
   /** Sauce gathers at a piece's foot and clings to its top in patches. */
   private wet(sauce: Rgb, clearance: number, x: number, y: number): void {
     // A veil of white over browned meat turns it a raw pink, so pale sauces keep to the foot.
-    const veil = (0.1 + max(-0.1, noise(x / 24, y / 24) * 0.36)) * (sauce.b > 0.3 ? 0.1 : 1);
+    const isPale = sauce.b > 0.3;
+    const veil = (0.1 + max(-0.1, noise(x / 24, y / 24) * 0.36)) * (isPale ? 0.1 : 1);
     const cling = clamp(veil + max(0, 1 - clearance / 6) * 0.7);
-    this.ink.stain(sauce, 0.24).mix(sauce, cling);
+    // White food steeps to gold in a coloured sauce, where mixing alone would make it pink.
+    if (!isPale) this.ink.stain(STEEPED, 1);
+    this.ink.stain(sauce, 0.22).mix(sauce, cling);
     this.ink.gloss = max(this.ink.gloss, 0.78);
   }
 }

@@ -35,11 +35,11 @@ const grains: Look = (canvas, spot, color, { gauge = 12, rise = 1 }) => {
   const tones = shades(color);
   const girth = gauge > 6 ? 3.3 : gauge * 0.8;
   // Long rice takes its colour in streaks, while short grains are cooked through in it.
-  const streaks = gauge > 10 && color.r > 0.66 && color.b < 0.25 ? 0.62 : 0.08;
+  const streaks = gauge > 10 && color.r > 0.66 && color.b < 0.25 ? min(0.6, color.g * 1.15) : 0.08;
   canvas.stamp({ ...spot, z: floor }, { gloss: 0, soft: 1 }, (u, v) => {
     const out = outward(spot, u, v);
-    ink.along(tones, 0.7);
-    return out < 0.94 ? max(0, mound(out) - 7) / size : OUTSIDE;
+    ink.along(tones, 0.55);
+    return out < 0.94 ? max(0, mound(out) - 4 + noise(u * 8, v * 8) * 3) / size : OUTSIDE;
   });
   ink.gloss = 0.42;
   const count = (size * size * stretch * 4.4) / (gauge * girth);
@@ -51,7 +51,7 @@ const grains: Look = (canvas, spot, color, { gauge = 12, rise = 1 }) => {
     if (out > 0.96 + 0.035 * noise(u * 5, v * 5) + (grain % 70 === 0 ? 0.07 : 0)) continue;
     const x = spot.x + (u * cos(spot.turn) - v * sin(spot.turn)) * size;
     const y = spot.y + (u * sin(spot.turn) + v * cos(spot.turn)) * size;
-    const z = floor + max(1, mound(out) + random.between(-2, 6) + noise(x / 44, y / 44) * 10);
+    const z = floor + max(1, mound(out) + random.between(-2, 6) + noise(x / 44, y / 44) * 8);
     const turn = noise(x / 30, y / 30) * 2 + random.jitter(1.3);
     const tilt = random.jitter(0.25);
     const patch = noise(x / 80 + 9, y / 80) + random.jitter(0.55);
@@ -101,6 +101,21 @@ const liquid: Look = (canvas, spot, color, { rise = 1 }) => {
     );
     const relief = ripple * rise * 0.8 + swell * (3 + rise * 1.5) + wake * 4.5;
     return max(0, 8 + relief * smooth(1.02, 0.85, out) + smooth(0.94, 1.04, out) * 3) / spot.size;
+  });
+};
+
+/** A clear stock: darkest where it is deepest, with beads of fat drifting in shoals. */
+const broth: Look = (canvas, spot, color) => {
+  const tones = shades(color);
+  const fat = fatOf(tones[0]!);
+  const shift = canvas.offset();
+  canvas.stamp(spot, { gloss: 0.95, soft: 1, long: 1.04, wide: 1.04 }, (u, v) => {
+    const out = outward(spot, u, v);
+    if (out > 1.04) return OUTSIDE;
+    const shoal = noise(u * 3 + shift, v * 3);
+    const bead = smooth(0, 0.09, 0.12 + shoal * 0.3 + out * 0.1 - cells(u * 13 + shift, v * 13));
+    canvas.ink.along(tones, 0.88 - out ** 3 * 0.6 + shoal * 0.1 - u * 0.08).mix(fat, bead * 0.55);
+    return (8 + bead * 1.1 + shoal + smooth(0.95, 1.04, out) * 3) / spot.size;
   });
 };
 
@@ -190,6 +205,22 @@ const dip: Look = (canvas, spot, color, { extras = [], rise = 1 }) => {
   });
 };
 
+/** A coarse mash heaped with a spoon, with a hollow at its middle. `rise` is how coarse it is. */
+const mash: Look = (canvas, spot, color, { rise = 1 }) => {
+  const tones = shades(color);
+  const shift = canvas.offset();
+  canvas.stamp(spot, { gloss: 0.62, soft: 0.9, long: 1.08, wide: 1.08 }, (u, v) => {
+    const swell = cloud(u * 4 + shift, v * 4);
+    const out = outward(spot, u, v) + swell * 0.035;
+    if (out > 1.01) return OUTSIDE;
+    const lump = (0.5 - cells(u * 13 + swell, v * 13 + shift)) * rise;
+    const pulp = noise(u * 42, v * 42) * rise;
+    canvas.ink.along(tones, 0.5 - lump * 0.45 + noise(u * 17 + shift, v * 17) * 0.2 * rise + pulp * 0.1 - swell * 0.1);
+    const heap = rounded((1.01 - out) / 0.45) * 44 - smooth(0.4, 0.1, out) * 20;
+    return max(0, heap + swell * 8 + lump * 9 + pulp * 0.8) / 350;
+  });
+};
+
 /** The shaded body of a heap, so that the plate does not show between the pieces on it. */
 const bed: Look = (canvas, spot, color, { rise = 1 }) => {
   const tones = shades(color);
@@ -202,4 +233,4 @@ const bed: Look = (canvas, spot, color, { rise = 1 }) => {
   });
 };
 
-export const BASES = { grains, liquid, sauce, dollop, dip, bed };
+export const BASES = { grains, liquid, broth, sauce, dollop, dip, mash, bed };

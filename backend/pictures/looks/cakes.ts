@@ -8,7 +8,8 @@ import { FINISHES } from './finishes';
 import { turnedWall } from './lathe';
 import type { Look } from './look';
 
-const { abs, atan2, cos, floor, insideBox, length, max, min, noise, rounded, sin, smooth, speck, OUTSIDE } = maths;
+const { abs, atan2, cos, floor, insideBox, length, max, min, noise, rounded, sin, smooth, speck, sqrt, zigzag } = maths;
+const { OUTSIDE, TAU } = maths;
 const { sideLight } = angle;
 
 /** Distances inside a cake's baked edge and inside its cut faces, for a radius of 1. */
@@ -21,6 +22,8 @@ interface Footprint {
 
 /** Half the angle of the wedge that is taken from a round cake, on the side that it is turned to. */
 export const WEDGE = 0.55;
+/** The height of a roll's middle, for a radius of 1. It sags a little under its own weight. */
+const ROLL_AXIS = 0.8;
 const round = (u: number, v: number): number => 1 - length(u, v);
 const wedgeTaken = (u: number, v: number): number => abs(v) * cos(WEDGE) - u * sin(WEDGE);
 const uncut = (): number => 9;
@@ -34,6 +37,7 @@ const FOOTPRINTS: Partial<Record<ShapeHint, Footprint>> = {
     bevel: 0.3,
   },
   dome: { crust: round, cut: uncut, height: 0.55, bevel: 0.12 },
+  ball: { crust: (u, v) => round(u, v) + 0.015 * cos(atan2(v, u) * 22), cut: uncut, height: 1.35, bevel: 0.8 },
   square: { crust: uncut, cut: (u, v) => insideBox(u, v, 0.74, 0.74, 0.04), height: 0.9, bevel: 0.06 },
   finger: { crust: (u, v) => insideBox(u - 0.2, v, 1.2, 0.5, 0.1), cut: (u) => 0.9 - u, height: 0.72, bevel: 0.3 },
 };
@@ -141,4 +145,35 @@ const stack: Look = (canvas, placed, color, { extras = [], finish = 'baked' }) =
   });
 };
 
-export const CAKES = { cake, stack };
+/** A rolled sponge lying along u, with its coil showing at the cut ends. The extras are its filling and its coating. */
+const roll: Look = (canvas, spot, color, { extras = [] }) => {
+  const { ink } = canvas;
+  const { size, stretch = 1 } = spot;
+  const foot = canvas.restingHeight(spot);
+  const tones = browning(color);
+  const [filling = tones, coating] = extras.map((extra) => shades(rgb(extra.color)));
+  const cosine = cos(spot.turn);
+  const sine = sin(spot.turn);
+  const wall: Wall = (x, y, z) => {
+    const u = ((x - spot.x) * cosine + (y - spot.y) * sine) / size;
+    const v = ((y - spot.y) * cosine - (x - spot.x) * sine) / size;
+    const up = (z - foot) / size - ROLL_AXIS;
+    const out = length(v, up);
+    const isEnd = stretch - abs(u) < 1 - abs(v) && out < 0.94;
+    const pores = noise(x / 4, z / 5);
+    if (isEnd && zigzag(out * 2.3 + atan2(up, v) / TAU) > 0.64 && out < 0.84) ink.along(filling, 0.45 + pores * 0.05);
+    else if (isEnd) ink.along(tones, 0.16 + pores * 0.09);
+    else ink.along(coating ?? tones, 0.42 + pores * 0.05);
+    ink.scale(isEnd ? sideLight(cosine, sine) : 0.6 + 0.3 * min(0, up));
+    return 1;
+  };
+  canvas.stamp({ ...spot, z: foot }, { gloss: coating ? 0.6 : 0.25, soft: 0.8, wall }, (u, v) => {
+    if (abs(v) >= 1) return OUTSIDE;
+    const bark = noise(u * 1.2, v * 12);
+    if (coating) ink.along(coating, 0.45 + bark * 0.2);
+    const bump = coating ? bark * 3 : FINISHES.soaked.paint(ink, tones, u * size, v * size, 1);
+    return ROLL_AXIS + sqrt(1 - v * v) + bump / size;
+  });
+};
+
+export const CAKES = { cake, roll, stack };

@@ -47,7 +47,7 @@ export const FINISHES = {
       const patch = cloud(x / 44, y / 36);
       const fibre = abs(noise(x / 60, y / 9 + patch * 0.7));
       ink.along(tones, 0.34 + crown * 0.16 + patch * 0.26 - fibre * 0.44);
-      return patch * 4 + fibre * 3.6;
+      return patch * 4.5 + fibre * 2.6;
     },
   },
   crumbed: {
@@ -57,7 +57,7 @@ export const FINISHES = {
     paint(ink, tones, x, y, crown) {
       const crumb = 0.5 - cells(x / 7, y / 7);
       const patch = noise(x / 28, y / 28);
-      ink.along(tones, 0.22 + crown * 0.14 + patch * 0.17 - crumb * 0.24 + speck(x / 2, y / 2) * 0.05);
+      ink.along(tones, 0.23 + crown * 0.17 + patch * 0.2 - crumb * 0.28 + speck(x / 2, y / 2) * 0.05);
       return crumb * 3 + patch * 2 + noise(x / 12, y / 12) * 1.5;
     },
   },
@@ -68,7 +68,7 @@ export const FINISHES = {
     paint(ink, tones, x, y, crown) {
       const patch = cloud(x / 52, y / 52);
       const blister = smooth(0.42, 0.05, cells(x / 12, y / 12)) * smooth(-0.3, 0.4, patch);
-      ink.along(tones, 0.16 + crown * 0.12 + patch * 0.13 + blister * 0.1 + smooth(0.5, 0.1, crown) * 0.24);
+      ink.along(tones, 0.17 + crown * 0.15 + patch * 0.17 + blister * 0.14 + smooth(0.5, 0.1, crown) * 0.24);
       return blister * 1.4 + patch * 1.8;
     },
   },
@@ -78,7 +78,7 @@ export const FINISHES = {
     ragged: 0.04,
     paint(ink, tones, x, y, crown) {
       const patch = cloud(x / 40, y / 40);
-      ink.along(tones, 0.17 + crown * 0.14 + patch * 0.13);
+      ink.along(tones, 0.17 + crown * 0.19 + patch * 0.15);
       return patch * 1.5 + noise(x / 6, y / 6) * 0.22;
     },
   },
@@ -116,8 +116,8 @@ export const FINISHES = {
     paint(ink, tones, x, y) {
       const swell = cloud(x / 95, y / 70);
       const leaf = swell * 2.2 - Math.floor(swell * 2.2);
-      const toast = smooth(-0.1, 0.75, cloud(x / 34 + 5, y / 30) + swell * 0.4);
-      ink.along(tones, 0.12 + toast * 0.48 + (1 - leaf) * 0.1);
+      const toast = smooth(-0.1, 0.75, cloud(x / 58 + 5, y / 50) + swell * 0.5);
+      ink.along(tones, 0.17 + toast * 0.42 + (1 - leaf) * 0.1);
       return swell * 3 + leaf * 3.2 + toast * 2.5;
     },
   },
@@ -246,6 +246,18 @@ export const FINISHES = {
       return thread * 2.4 + patch * 1.5;
     },
   },
+  /** A sweet that is set and not baked, so nothing browns it. */
+  grainy: {
+    gloss: 0.4,
+    soft: 0.9,
+    ragged: 0.03,
+    paint(ink, tones, x, y) {
+      const grain = noise(x / 5, y / 5);
+      const patch = noise(x / 20, y / 20);
+      ink.along(tones, 0.2 + grain * 0.08 + patch * 0.05);
+      return grain * 0.9 + patch * 1.4;
+    },
+  },
   /** Rice pressed into a shape. */
   pressed: {
     gloss: 0.45,
@@ -264,7 +276,7 @@ export const FINISHES = {
     paint(ink, tones, x, y, crown) {
       const drag = cloud(x / 56, y / 20);
       ink.along(tones, 0.22 + drag * 0.05);
-      return drag * 2.6 + smooth(0.6, 0.3, crown) * noise(x / 13, y / 13) * 8;
+      return drag * 3.6 + smooth(0.7, 0.35, crown) * noise(x / 15, y / 15) * 13;
     },
   },
 } satisfies Record<string, Finish>;

@@ -1,17 +1,17 @@
-import { browning } from '../canvas/color';
+import { browning, rgb } from '../canvas/color';
 import * as maths from '../canvas/maths';
 import { FINISHES } from './finishes';
 import type { Look } from './look';
 import { OUTLINES, TRIMS } from './outlines';
 
-const { insideBox, max, min, noise, rounded, OUTSIDE } = maths;
+const { insideBox, max, min, noise, rounded, smooth, OUTSIDE } = maths;
 
-/** Anything shaped by hand, from a falafel to a loaf: an outline, a finish and perhaps a trim. */
+/** Anything shaped by hand, from a falafel to a loaf: an outline, a finish and perhaps a trim. A coil's extra is its filling. */
 export const morsel: Look = (
   canvas,
   spot,
   color,
-  { shape = 'disc', finish: finishName = 'baked', trim: trimName, rise = 1 },
+  { shape = 'disc', finish: finishName = 'baked', trim: trimName, rise = 1, extras },
 ) => {
   const { ink } = canvas;
   const { size, stretch = 1 } = spot;
@@ -19,6 +19,7 @@ export const morsel: Look = (
   const finish = FINISHES[finishName];
   const trim = trimName && TRIMS[trimName];
   const tones = browning(color);
+  const filling = shape === 'spiral' && extras?.[0] ? rgb(extras[0].color) : undefined;
   const shift = canvas.offset();
   const textureShift = shift * 30;
   const height = outline.height * rise;
@@ -45,6 +46,7 @@ export const morsel: Look = (
     const swell = rounded(inside / bevel);
     const crown = max(0, swell - min(0.6, (cut * 1.6) / height));
     const bump = finish.paint(ink, tones, along * size + textureShift, v * size + textureShift, crown);
+    if (filling) ink.mix(filling, smooth(0.005, 0.04, cut));
     ink.scale(doneness);
     return max(0.004, swell * height - cut + (bump + 2) / size);
   });

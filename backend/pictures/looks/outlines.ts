@@ -2,7 +2,7 @@ import type { ShapeHint } from '@core/recipe/picture-forms';
 
 import * as maths from '../canvas/maths';
 
-const { abs, atan2, exp, insideBox, length, max, min, rounded, sin, smooth, sqrt, zigzag, TAU } = maths;
+const { abs, atan2, cells, exp, insideBox, length, max, min, rounded, sin, smooth, sqrt, zigzag, TAU } = maths;
 
 export interface Outline {
   /** The distance inside the edge, for a piece of radius 1; negative outside it. */
@@ -107,6 +107,11 @@ export const TRIMS = {
   fluted: (u, v, inside) =>
     0.08 * smooth(0.07, 0.13, inside) +
     0.022 * (1 + sin(atan2(v, u) * 34)) * smooth(0.13, 0.05, inside) * rounded(inside / 0.03),
+  /** Pressed in a waffle iron. */
+  pockets: (u, v, inside) =>
+    0.1 * smooth(0.72, 0.52, max(zigzag(u * 3.6), zigzag(v * 3.6))) * smooth(0.06, 0.12, inside),
+  /** Poked with the fingertips, as focaccia is. */
+  dimples: (u, v, inside) => 0.07 * smooth(0.36, 0.05, cells(u * 3.4 + 9, v * 3.4 + 9)) * smooth(0.06, 0.16, inside),
   /** Cut into wedges. */
   sliced(u, v) {
     const fromCut = (1 - zigzag((atan2(v, u) / TAU) * 8)) * length(u, v) * 0.39;

@@ -4,7 +4,7 @@ import * as maths from '../canvas/maths';
 import type { Spot } from '../scene';
 import type { Look } from './look';
 
-const { abs, cos, insideBox, length, max, noise, rounded, sin, smooth, sqrt, zigzag, OUTSIDE } = maths;
+const { abs, cos, insideBox, length, max, min, noise, rounded, sin, smooth, sqrt, zigzag, OUTSIDE } = maths;
 
 interface Arc {
   x: number;
@@ -63,6 +63,26 @@ const strands: Look = (canvas, spot, color, { gauge = 5.6, rise = 1 }) => {
   }
 };
 
+/** Batter piped round and round into hot oil, as jalebi is. */
+const piped: Look = (canvas, spot, color) => {
+  const { ink } = canvas;
+  const tones = shades(color);
+  const shift = canvas.offset();
+  const girth = spot.size * 0.085;
+  const level = canvas.restingHeight(spot) + girth;
+  ink.gloss = 0.95;
+  ink.soft = 1;
+  ink.metal = 0;
+  for (let angle = 0; angle < 27; angle += 0.02) {
+    // Three turns outwards, then a loop back across the middle that holds them together.
+    const across = smooth(21, 27, angle);
+    const radius = spot.size * (min(0.9, 0.1 + angle * 0.042) - across * 1.7 + noise(angle * 0.7, shift) * 0.06);
+    const turn = spot.turn + min(angle, 22 + angle * 0.03);
+    ink.along(tones, 0.5 + noise(angle * 1.6, shift + 5) * 0.3);
+    canvas.bead(spot.x + cos(turn) * radius, spot.y + sin(turn) * radius, level + across * girth, girth);
+  }
+};
+
 /** Makes a look of a pasta shape, given its height at each point. */
 function pastaShape(wide: number, relief: (u: number, v: number) => number): Look {
   return (canvas, spot, color) => {
@@ -77,6 +97,7 @@ function pastaShape(wide: number, relief: (u: number, v: number) => number): Loo
 }
 
 export const PASTA = {
+  piped,
   strands,
   penne: pastaShape(0.3, (u, v) => {
     const along = u + v * 0.8;

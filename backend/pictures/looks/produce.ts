@@ -112,8 +112,8 @@ const floret: Look = (canvas, spot, color) => {
       return stem < 0 ? OUTSIDE : 0.3 * rounded(stem / 0.2);
     }
     const buds = cells(u * 10, v * 10 + shift);
-    canvas.ink.along(tones, 0.15 + lobe * 0.6 + buds * 0.4);
-    return max(0, 0.3 + 0.5 * rounded(inside / 0.7) - lobe * lobe * 0.4 - buds * 0.07);
+    canvas.ink.along(tones, 0.2 + lobe * 0.3 + buds * 0.5);
+    return max(0, 0.3 + 0.5 * rounded(inside / 0.7) - lobe * lobe * 0.2 - buds * 0.09);
   });
 };
 
@@ -156,7 +156,24 @@ const whole: Look = (canvas, spot, color) => {
   });
 };
 
+/** An ear of maize, charred in patches. */
+const cob: Look = (canvas, spot, color) => {
+  const tones = browning(color);
+  const shift = canvas.offset();
+  canvas.stamp(spot, { gloss: 0.7, soft: 0.8, lift: 3, wide: 0.28 }, (u, v) => {
+    const across = v / ((0.25 - u * 0.03) * rounded((1 - abs(u)) / 0.25) + 1e-6);
+    if (abs(across) > 1) return OUTSIDE;
+    const row = Math.asin(across) * 2.8 + 9;
+    const along = u * 15 + Math.floor(row) * 0.4;
+    const kernel = rounded((1 - max(zigzag(row), zigzag(along))) * 1.6);
+    const char = smooth(0, 0.8, noise(Math.floor(along) / 4.3 + shift, Math.floor(row) / 2.3));
+    canvas.ink.along(tones, 0.36 - kernel * 0.16 + char * kernel * 0.62);
+    return 0.22 * sqrt(1 - across * across) + kernel * 0.018;
+  });
+};
+
 export const PRODUCE = {
+  cob,
   citrus: citrus(false),
   wedge: citrus(true),
   tomatoSlice,

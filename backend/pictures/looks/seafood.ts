@@ -3,13 +3,30 @@ import * as maths from '../canvas/maths';
 import { FINISHES } from './finishes';
 import type { Look } from './look';
 
-const { abs, atan2, cloud, insideBox, length, max, noise, rounded, sin, smooth, sqrt, zigzag, OUTSIDE, PI } = maths;
+const { abs, atan2, clamp, cloud, insideBox, length, max, noise, rounded, sin, smooth, sqrt, zigzag, OUTSIDE, PI } =
+  maths;
 
 const BELLY = rgb('#eadfc6');
 const FLESH = rgb('#f8ecd2');
 const PUPIL = rgb('#2a211c');
 const SHELL = shades(rgb('#2b2a35'));
 const NORI = rgb('#1c2418');
+
+type Segment = readonly [fromU: number, fromV: number, toU: number, toV: number, girth: number, tip: number];
+
+/** One side of a crab: the arm, the claw and its two fingers, then three legs of two joints each. */
+const CRAB_LIMBS: Segment[] = [
+  [0.35, -0.12, 0.64, -0.36, 0.07, 0.08],
+  [0.62, -0.4, 0.42, -0.62, 0.09, 0.12],
+  [0.4, -0.68, 0.12, -0.74, 0.06, 0.015],
+  [0.38, -0.57, 0.15, -0.6, 0.05, 0.015],
+  [0.4, 0.02, 0.76, -0.04, 0.06, 0.05],
+  [0.76, -0.04, 0.97, 0.18, 0.05, 0.015],
+  [0.36, 0.12, 0.7, 0.22, 0.06, 0.05],
+  [0.7, 0.22, 0.84, 0.5, 0.05, 0.015],
+  [0.26, 0.2, 0.54, 0.42, 0.06, 0.05],
+  [0.54, 0.42, 0.56, 0.7, 0.05, 0.015],
+];
 
 /** A whole fish, scored and roasted, with its head at -1. */
 const fish: Look = (canvas, spot, color) => {
@@ -55,14 +72,17 @@ const fillet: Look = (canvas, spot, color, { finish = 'seared' }) => {
   const tones = browning(color);
   const { gloss, paint } = FINISHES[finish];
   const shift = canvas.offset();
-  canvas.stamp(spot, { gloss, soft: 0.8, lift: 3, drape: !canvas.coat, long: 1.05, wide: 0.52 }, (u, v) => {
-    const inside = insideBox(u + v * 0.15, v, 0.95, 0.41 - u * 0.06, 0.16) + noise(u * 3 + shift, v * 3) * 0.025;
+  canvas.stamp(spot, { gloss, soft: 0.8, lift: 3, drape: !canvas.coat, long: 1.1, wide: 0.62 }, (u, v) => {
+    // Thick at the shoulder, and tapering towards the tail.
+    const across = v + 0.1 * u * u - 0.04;
+    const inside =
+      insideBox(u + v * 0.3, across, 0.93, 0.38 - u * 0.13, 0.24) + noise(u * 2.4 + shift, v * 2.4) * 0.045;
     if (inside < 0) return OUTSIDE;
     const swell = rounded(inside / 0.17);
     const bump = paint(ink, tones, (u + shift) * spot.size, v * spot.size, swell * 0.8);
     const flake = finish === 'crumbed' ? 0 : smooth(0.72, 1, zigzag(u * 5 + sqrt(v * v + 0.01) * 4 + bump * 0.06));
-    ink.mix(FLESH, flake * 0.16 * smooth(2, -2, bump));
-    return max(0, swell * 0.2 - flake * 0.012 + (bump * 0.6) / spot.size);
+    ink.mix(FLESH, flake * 0.4 * smooth(3, -2, bump) + smooth(0.75, 0.3, swell) * (finish === 'crumbed' ? 0 : 0.3));
+    return max(0, swell * 0.2 - flake * 0.02 + (bump * 0.6) / spot.size);
   });
 };
 
@@ -95,6 +115,30 @@ const shell: Look = (canvas, spot, color) => {
   });
 };
 
+/** The distance inside a tapering limb that runs from one point to another. */
+function limb(u: number, v: number, [fromU, fromV, toU, toV, girth, tip]: Segment): number {
+  const runU = toU - fromU;
+  const runV = toV - fromV;
+  const along = clamp(((u - fromU) * runU + (v - fromV) * runV) / (runU * runU + runV * runV));
+  return girth + (tip - girth) * along - length(u - fromU - runU * along, v - fromV - runV * along);
+}
+
+/** A whole crab, facing -v. */
+const crab: Look = (canvas, spot, color) => {
+  const tones = shades(color);
+  const shift = canvas.offset();
+  canvas.stamp(spot, { gloss: 0.8, soft: 0.5, lift: 4, drape: true }, (side, v) => {
+    const u = abs(side);
+    const shell = 1 - length(u / 0.52, v / (0.36 - u * 0.12));
+    let leg = -1;
+    for (const segment of CRAB_LIMBS) leg = max(leg, limb(u, v, segment));
+    if (shell < 0 && leg < 0) return OUTSIDE;
+    const mottle = cloud(side * 7 + shift, v * 7);
+    canvas.ink.along(tones, 0.45 + mottle * 0.22 + max(0, shell) * 0.4).mix(FLESH, smooth(0.7, 1, length(u, v)) * 0.35);
+    return shell > 0 ? 0.08 + 0.2 * rounded(shell) + mottle * 0.008 : 0.1 * rounded(leg / 0.1);
+  });
+};
+
 /** The seaweed around a slice of sushi roll. */
 const noriBand: Look = (canvas, spot) => {
   canvas.stamp(spot, { gloss: 0.55, soft: 0.1 }, (u, v) => {
@@ -104,4 +148,4 @@ const noriBand: Look = (canvas, spot) => {
   });
 };
 
-export const SEAFOOD = { fish, fillet, shrimp, shell, noriBand };
+export const SEAFOOD = { fish, fillet, shrimp, shell, crab, noriBand };

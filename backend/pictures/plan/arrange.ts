@@ -83,10 +83,13 @@ export function arrange(plating: Plating, well: Well, shape: ShapeHint, bulk: nu
   const step = shape === 'square' || shape === 'triangle' ? 1.72 : 2.06;
   if (well.boxy) return loosened(random, rows(well, size, step, WIDTHS[shape] ?? step), 0.1);
   if (shape === 'square') return loosened(random, squares(well, size), 0.12);
-  if (shape === 'finger' && random.chance(0.55)) return logPile(plating, well, size);
+  if (shape === 'finger' && !well.stretch && random.chance(0.7)) return logPile(plating, well, size);
   if (shape in WIDTHS || shape === 'triangle') {
-    // Dark fingers in a heap are not a pretty sight.
-    const mayHeap = shape !== 'boat' && !(shape === 'finger' && ['brown', 'dark'].includes(plating.brief.color ?? ''));
+    // Dark fingers in a heap are not a pretty sight, and heaped crescents read as a knot.
+    const mayHeap =
+      shape !== 'boat' &&
+      shape !== 'crescent' &&
+      !(shape === 'finger' && ['brown', 'dark'].includes(plating.brief.color ?? ''));
     return mayHeap && random.chance(0.45) ? heap(plating, well, shape, size) : sunburst(plating, well, shape, size);
   }
   const misfit = (share: number): number => Math.abs(share * well.size - size);

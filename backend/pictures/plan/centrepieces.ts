@@ -1,12 +1,12 @@
 import type { Spot } from '../scene';
 import { lookOf } from './food-looks';
-import { packed, scatter, shrunk, within } from './layouts';
+import { abreast, packed, scatter, shrunk, within } from './layouts';
 import { matches, type Query } from './pantry';
 import type { Plating } from './plating';
 
 const ON_THE_BONE: Query = 'lamb-shank lamb-leg lamb-shoulder lamb-chop beef-shank';
 const BONELESS: Query =
-  'chicken-breast chicken-tender chicken-liver chicken-gizzard chicken-bones turkey-breast duck-breast';
+  'dried-fish salted-fish chicken-breast chicken-tender chicken-liver chicken-gizzard chicken-bones turkey-breast duck-breast';
 
 /** Sets the recipe's joints or fish on the dish and returns where they lie: nowhere if its meat is in small pieces. */
 export function joints(plating: Plating, area: Spot, color: string | undefined, coat?: string): Spot[] {
@@ -31,9 +31,15 @@ export function joints(plating: Plating, area: Spot, color: string | undefined, 
   const several = look === 'drumstick' || (look === 'leg' && random.chance(0.4));
   const spots = several
     ? packed(random, shrunk(area, 0.92), look === 'leg' ? 3 : 5, area.size * (look === 'leg' ? 0.54 : 0.46))
-    : pair(area.size * (look === 'bird' ? 0.46 : 0.66));
-  const usual = look === 'shank' ? '#a96634' : meat.id === 'salmon' ? '#ee9458' : '#dc963c';
-  plating.add(look, meat, spots, { color: look === 'shank' || meat.id === 'salmon' ? usual : (color ?? usual), coat });
+    : look === 'fillet'
+      ? abreast(random, area, 3, area.size * 0.5, area.size * 0.54, 1.1)
+      : pair(area.size * (look === 'bird' ? 0.46 : 0.66));
+  const usual =
+    look === 'shank' ? '#a96634' : meat.id === 'salmon' ? '#ee9458' : look === 'fillet' && coat ? '#e4a850' : '#dc963c';
+  plating.add(look, meat, spots, {
+    color: look === 'shank' || meat.id === 'salmon' || (look === 'fillet' && coat) ? usual : (color ?? usual),
+    coat,
+  });
   return spots.flatMap((spot) => [within(spot, -0.35, 0, spot.size * 0.7), within(spot, 0.3, 0, spot.size * 0.5)]);
 }
 

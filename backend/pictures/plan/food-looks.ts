@@ -1,3 +1,4 @@
+import { blend, brightness } from '../canvas/color';
 import type { LookName } from '../looks';
 import type { Styling } from '../scene';
 import { matches, type Ingredient, type Query } from './pantry';
@@ -29,6 +30,8 @@ const RAW: Row[] = [
   ['red-onion', as('small', 'sliver', 46, { color: '#a8507e' })],
   ['green-onion', as('garnish', 'ring', 10, { color: '#6fae3c' })],
   ['onion', as('small', 'sliver', 38, { color: '#f0e4d4' })],
+  ['cauliflower', as('piece', 'floret', 54)],
+  ['crab', as('meat', 'shred', 50, { color: '#f0a488' })],
   ['cabbage carrot green-papaya', as('piece', 'shred', 56)],
   [LEAFY, as('piece', 'lettuce', 62, { color: '#74a23a' })],
   ['pita baladi-bread saj-bread', as('piece', 'shard', 44, { color: '#e5b468' })],
@@ -37,7 +40,7 @@ const RAW: Row[] = [
 ];
 
 const ANY: Row[] = [
-  ['chicken-bones bones fish-bones casing caul-fat dried-shrimp anchovy bonito-flakes dried-fish squid-ink fish-roe'],
+  ['chicken-bones bones fish-bones casing caul-fat dried-shrimp anchovy bonito-flakes squid-ink fish-roe'],
   [
     'aquafaba red-bean-paste red-lentil split-fava-bean moong-dal toor-dal urad-dal sunflower-seed-butter psyllium candlenut',
   ],
@@ -45,17 +48,22 @@ const ANY: Row[] = [
     'peanut-butter almond-butter cashew-butter hazelnut-butter nut-butter pistachio-paste marzipan amlou chestnut-puree',
   ],
   ['lemongrass pandan-leaf green-papaya date-paste qamar-al-din tamarind baobab kokum applesauce'],
+  ['candied-fruit dried-okra'],
+  ['korean-rice-cake', as('piece', 'olive', 52, { color: '#f0dcb4' })],
+  ['corn-on-the-cob', as('piece', 'cob', 90, { color: '#f0c23c' })],
+  ['octopus', as('meat', 'chunk', 42, { color: '#c9805e', finish: 'seared' })],
+  ['crab', as('meat', 'crab', 120, { color: '#e0662a' })],
   ['shrimp lobster mixed-seafood', as('meat', 'shrimp', 64, { color: '#f08650' })],
   ['mussel clam oyster snail', as('meat', 'shell', 74, { color: '#eba552' })],
   ['squid', as('meat', 'ring', 40, { color: '#f0d39a' })],
-  ['canned-tuna canned-sardine salted-fish crab', as('small', 'mince', 22, { color: '#d6ae7c' })],
-  ['@fish @seafood', as('meat', 'chunk', 56, { finish: 'seared' })],
+  ['canned-tuna canned-sardine salted-fish dried-fish', as('small', 'mince', 22, { color: '#d6ae7c' })],
+  ['@fish @seafood', as('meat', 'chunk', 56, { color: '#ecc888', finish: 'seared' })],
   ['sausage hot-dog sujuk merguez pepperoni salami', as('meat', 'coin', 36, { color: '#a8432a' })],
   ['pastirma beef-bacon smoked-turkey luncheon mortadella qadid khlii qawarma', as('small', 'strip', 30)],
   ['@minced-meat', as('small', 'mince', 14, { color: '#86502c' })],
   ['liver chicken-liver kidney heart spleen', as('meat', 'chunk', 38, { color: '#7c452c', finish: 'seared' })],
   ['chicken @poultry', as('meat', 'chunk', 50, { color: '#e2b066', finish: 'seared' })],
-  ['@meat', as('meat', 'chunk', 58, { color: '#a2652f', finish: 'braised' })],
+  ['@meat', as('meat', 'chunk', 58, { color: '#9e6230', finish: 'braised' })],
   ['tofu paneer halloumi tempeh', as('meat', 'dice', 40, { color: '#f2dfb0', finish: 'griddled' })],
   ['boiled-egg', as('piece', 'boiledEgg', 62)],
   ['chickpea', as('small', 'chickpea', 16, { color: '#e0b264' })],
@@ -69,7 +77,8 @@ const ANY: Row[] = [
   ['tomato', as('small', 'dice', 15)],
   ['green-onion chive', as('garnish', 'ring', 10, { color: '#6fae3c' })],
   ['onion garlic ginger galangal fresh-turmeric horseradish molokhia vine-leaf kombu'],
-  ['potato sweet-potato taro cassava turnip pumpkin quince', as('piece', 'chunk', 44, { finish: 'glazed' })],
+  ['turnip taro', as('piece', 'chunk', 44, { color: '#ecd6a4', finish: 'glazed' })],
+  ['potato sweet-potato cassava pumpkin quince', as('piece', 'chunk', 44, { finish: 'glazed' })],
   ['carrot', as('piece', 'coin', 33, { color: '#e07c26' })],
   ['eggplant', as('piece', 'slice', 60, { color: '#41203a', finish: 'seared' })],
   ['zucchini bottle-gourd', as('piece', 'slice', 44, { color: '#5c8a2e' })],
@@ -77,7 +86,8 @@ const ANY: Row[] = [
   ['green-bean long-bean asparagus snow-pea cardoon drumstick-pod', as('piece', 'baton', 52)],
   ['bell-pepper', as('piece', 'strip', 46)],
   ['green-chili red-chili birds-eye-chili habanero', as('garnish', 'ring', 13)],
-  ['cauliflower broccoli', as('piece', 'floret', 54)],
+  ['cauliflower', as('piece', 'floret', 54, { color: '#eed8a4' })],
+  ['broccoli', as('piece', 'floret', 54)],
   ['mushroom', as('piece', 'mushroom', 38, { color: '#d4b484' })],
   ['bean-sprout soybean-sprout cabbage leek bamboo-shoot kimchi sauerkraut', as('piece', 'shred', 46)],
   [`${LEAFY} wakame seaweed`, as('small', 'fleck', 26)],
@@ -85,9 +95,9 @@ const ANY: Row[] = [
   ['celery', as('small', 'dice', 12)],
   ['nori', as('garnish', 'shred', 24)],
   ['@vegetable', as('piece', 'dice', 30)],
-  ['olive', as('small', 'olive', 23)],
+  ['olive raw-olive', as('small', 'olive', 23)],
   ['caper', as('garnish', 'pea', 8)],
-  ['preserved-lemon', as('small', 'strip', 42)],
+  ['preserved-lemon', as('small', 'segment', 40)],
   ['@pickle', as('piece', 'baton', 44)],
   ['sliced-almond', as('garnish', 'seed', 17, { color: '#ecce98' })],
   ['almond mixed-nut', as('garnish', 'almond', 22, { color: '#c27c36' })],
@@ -134,3 +144,10 @@ export function lookOf(ingredient: Ingredient, state: 'raw' | 'cooked'): FoodLoo
 
 /** The foods that the table names, so that a test can hold them to the dictionary. */
 export const NAMED_FOODS = [...RAW, ...ANY].flatMap(([foods]) => foods.split(' '));
+
+/** The colour of a vegetable's skin once it is cooked whole. */
+export function cookedSkin(vegetable: Ingredient): string {
+  if (matches(vegetable, 'eggplant')) return '#4e2a30';
+  if (matches(vegetable, 'zucchini armenian-cucumber')) return '#8a9c44';
+  return brightness(vegetable.color) > 0.78 ? blend(vegetable.color, '#d99c48', 0.55) : vegetable.color;
+}

@@ -8,6 +8,7 @@ import type { LookName } from '../looks';
 import type { Scene } from '../scene';
 import { planScene } from '.';
 import { NAMED_FOODS } from './food-looks';
+import { distance } from './layouts';
 import { matches, Pantry } from './pantry';
 import * as queries from './queries';
 
@@ -33,6 +34,7 @@ const briefs: fc.Arbitrary<PictureBrief> = fc.record(
         ),
         grams: fc.integer({ min: 0, max: 1500 }),
         last: fc.boolean(),
+        optional: fc.constantFrom(false, false, true),
       }),
       { maxLength: 16, size: 'max' },
     ),
@@ -53,7 +55,9 @@ const TELLTALES: Partial<Record<LookName, string>> = {
   cashew: '@nut',
   chickpea: 'chickpea',
   melt: '@cheese bechamel',
-  swirl: queries.CREAM,
+  swirl: `${queries.CREAM} @fat tahini`,
+  crab: 'crab',
+  cob: 'corn-on-the-cob',
   noriBand: 'nori',
   citrus: '@fruit',
   strawberry: 'strawberry',
@@ -61,6 +65,31 @@ const TELLTALES: Partial<Record<LookName, string>> = {
   tomatoSlice: 'tomato',
   iceCube: 'ice',
 };
+
+/** Looks that make up the bulk of a dish. */
+const BODIES: LookName[] = [
+  'grains',
+  'liquid',
+  'broth',
+  'sauce',
+  'dip',
+  'mash',
+  'bed',
+  'strands',
+  'morsel',
+  'cake',
+  'roll',
+  'stack',
+  'chunk',
+  'leg',
+  'drumstick',
+  'bird',
+  'shank',
+  'slab',
+  'fish',
+  'fillet',
+  'shrimp',
+];
 
 function paintedFoods(scene: Scene): string[] {
   return scene.parts.flatMap((part) => [part.food, ...(part.extras ?? []).map((extra) => extra.food)]);
@@ -104,6 +133,39 @@ describe('planScene', () => {
       }),
       RUNS,
     );
+  });
+
+  it('never makes the body of a dish of an optional food', () => {
+    fc.assert(
+      fc.property(briefs, (brief) => {
+        const needed = new Set(brief.foods.filter(({ optional }) => !optional).map(({ id }) => id));
+        const { parts, vessels } = planScene(brief);
+        const dish = vessels[0]!.spot;
+        const bodies = parts.filter(
+          ({ look, spots }) => BODIES.includes(look) && spots.some((spot) => distance(spot, dish) < dish.size),
+        );
+        expect(bodies.filter(({ food }) => !needed.has(food)).map(({ look, food }) => `${food} as ${look}`)).toEqual(
+          [],
+        );
+      }),
+      RUNS,
+    );
+  });
+
+  it('garnishes with optional nuts, serves optional bread alongside, and leaves optional meat out', () => {
+    const brief = briefOf('stew', ['potato', 'tomato']);
+    const extras = ['almond', 'pita', 'lamb'].map((id) => ({ id, grams: 900, last: false, optional: true }));
+    const painted = paintedFoods(planScene({ ...brief, foods: [...brief.foods, ...extras] }));
+    expect(new Set(painted)).toEqual(new Set(['potato', 'tomato', 'almond', 'pita']));
+  });
+
+  it.each([
+    ['threads', 'red', 'curd'],
+    ['disc', 'yellow', 'friedEgg'],
+    ['oval', 'brown', 'boiledEgg'],
+  ] as const)('draws eggs of the shape %s, in a %s dish, as %s', (shape, color, look) => {
+    const { parts } = planScene({ ...briefOf('eggs', ['egg', 'tomato']), shape, color });
+    expect(new Set(parts.filter(({ food }) => food === 'egg').map((part) => part.look))).toEqual(new Set([look]));
   });
 
   it('puts every piece at a real place, in a real colour', () => {

@@ -116,7 +116,10 @@ const relish: Prop = (plating, corner) => {
   if (!food || plating.brief.form === 'sauce' || plating.view !== 'above') return false;
   const well = plating.place('bowl', { ...corner, size: 104 });
   const isRunny = matches(food, 'honey date-molasses soy-sauce olive-oil');
-  const area = plating.fill(isRunny ? 'liquid' : 'dip', food, well, { rise: 0.3 });
+  const area = plating.fill(isRunny ? 'liquid' : 'dip', food, well, {
+    rise: 0.3,
+    color: food.id === 'honey' ? '#c8841a' : food.color,
+  });
   if (!matches(food, '@sweetener')) garnish(plating, shrunk(area, 0.7), { only: '@herb', amount: 4 });
   return true;
 };

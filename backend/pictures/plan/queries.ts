@@ -12,6 +12,6 @@ export const SYRUP =
 export const MELTING_CHEESE =
   'mozzarella cheddar kashkaval akkawi gouda emmental provolone roumi halloumi nabulsi cheese-slices vegan-cheese';
 export const LEAFY =
-  'lettuce arugula watercress mixed-greens purslane spinach kale chard mallow dandelion-greens water-spinach bok-choy mustard-greens';
+  'lettuce arugula watercress mixed-greens purslane spinach kale chard mallow dandelion-greens water-spinach bok-choy mustard-greens sorrel fresh-fenugreek';
 export const CITRUS = 'lemon lime lemon-juice lime-juice';
 export const SAUCY = `${TOMATO} ${CREAM} @sauce`;

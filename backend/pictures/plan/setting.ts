@@ -1,6 +1,7 @@
 import { FORESHORTENING } from '../canvas/angle';
+import { contrast } from '../canvas/color';
 import { outward } from '../canvas/maths';
-import type { Cloth, Spot } from '../scene';
+import type { Cloth, Spot, Surface } from '../scene';
 import { VESSEL_SHAPES } from '../table/vessel-shapes';
 import { scatter } from './layouts';
 import { matches } from './pantry';
@@ -33,6 +34,13 @@ function strays(plating: Plating): void {
       ),
     );
   }
+}
+
+/** The cuisine's tables that the main vessel stands out against: a board is lost on wood, and a slate on charcoal. */
+export function surfacesFor({ style, vessels }: Plating): Surface[] {
+  const body = vessels[0]?.glaze.body;
+  const unlike = style.surfaces.filter(({ colors }) => !body || contrast(colors[1]!, body) > 0.16);
+  return unlike.length > 0 ? unlike : style.surfaces;
 }
 
 /** Fills the corners that the dish leaves, with the recipe's own foods and with things that are not food. */

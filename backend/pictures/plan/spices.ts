@@ -12,11 +12,11 @@ const SPRINKLED: Query[] = [
 ];
 
 const WHOLE_SPICES: [id: string, look: LookName, size: number, count: number, color: string][] = [
-  ['dried-lime', 'raisin', 38, 2, '#6e4c28'],
+  ['dried-lime', 'berry', 33, 2, '#6e4c28'],
   ['cinnamon-stick', 'quill', 76, 2, '#8a4a22'],
   ['bay-leaf', 'leaf', 44, 2, '#7a7c38'],
   ['dried-chili', 'pod', 48, 3, '#8e1c10'],
-  ['cardamom', 'seed', 16, 7, '#8c9248'],
+  ['cardamom', 'pod', 20, 7, '#7c8040'],
   ['fresh-rosemary', 'shred', 18, 26, '#4a642c'],
 ];
 

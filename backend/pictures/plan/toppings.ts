@@ -145,11 +145,27 @@ export function oilDrops(plating: Plating, area: Spot, color?: string): void {
   plating.add('pool', fat, spots, { color: color ?? '#dcae22' });
 }
 
+/** Onions fried brown, where the recipe has enough of them to spare some for the top. */
+export function friedOnions(plating: Plating, area: Spot, count: number): void {
+  const onion = plating.pantry.all('onion').find(({ id, grams }) => id !== 'green-onion' && grams >= 280);
+  if (onion)
+    plating.add('sliver', onion, scatter(plating.random, area, { count, size: 30, gap: 0 }), { color: '#8a4616' });
+}
+
+/** Slices of garlic fried golden, where the recipe has a good deal of it. */
+export function garlicChips(plating: Plating, area: Spot): void {
+  const garlic = plating.pantry.all('garlic').find(({ id, grams }) => id === 'garlic' && grams >= 20);
+  if (garlic)
+    plating.add('lentil', garlic, scatter(plating.random, area, { count: 46, size: 10, to: 0.7 }), {
+      color: '#dca650',
+    });
+}
+
 export function syrup(plating: Plating, area: Spot): void {
   const sweetener = plating.garnishes.findLast(SYRUP);
   if (sweetener && sweetener.id !== 'sugar-syrup')
     plating.add('drizzle', sweetener, [{ ...shrunk(area, 0.8), turn: 0.6 }], {
-      color: blend(sweetener.color, '#8a4410', 0.22),
+      color: blend(sweetener.color, '#8a4410', 0.3),
     });
 }
 

@@ -101,7 +101,7 @@ export function paintCloth(canvas: Canvas, cloth: Cloth): void {
     const fold = noise((u * size) / 380 + shift, (v * size) / (58 + u * 9) + u * 0.7 + noise(u + shift, v) * 0.8);
     const crest = 1 - min(1, Math.sqrt(fold * fold + 0.006) * 1.7);
     const x = u * size + sin(v * 3 + shift) * 7;
-    const y = v * size + fold * 15 + crest * 9;
+    const y = v * size + fold * 15;
     const inside = min(size * 1.9 - abs(x), size - abs(y));
     if (inside < 0) return;
     const thread = speck(x / 9, y / 1.5) + speck(x / 1.5, y / 9);
@@ -110,6 +110,6 @@ export function paintCloth(canvas: Canvas, cloth: Cloth): void {
       .mix(stripe, weave(x, y))
       .scale(0.84 + crest * 0.2 + thread * 0.05);
     const hem = inside < 11 ? 1.4 * sin((inside / 11) * PI) : 0;
-    canvas.put(pixel, 3 + crest * crest * 20 * (0.4 + 0.6 * smooth(0, 60, inside)) + hem);
+    canvas.put(pixel, 3 + crest * crest * 20 * (0.15 + 0.85 * smooth(0, 70, inside)) + hem);
   });
 }

@@ -39,8 +39,21 @@ const SHAPES = {
   },
   skillet: { material: 'iron', size: 415, well: 0.9, depth: 44, handle: 'long', colors: ['#2d2b2a'] },
   stonepot: { material: 'stone', size: 415, well: 0.86, depth: 60, handle: 'ears', colors: ['#3f3c39', '#4a4440'] },
-  claypot: { material: 'clay', size: 415, well: 0.86, depth: 62, handle: 'ears', colors: ['#a9562e', '#8c4526'] },
-  tagine: { material: 'clay', size: 440, well: 0.8, depth: 40, colors: ['#b35f32', '#a04a26', '#c17440'] },
+  claypot: {
+    material: 'clay',
+    size: 415,
+    well: 0.86,
+    depth: 62,
+    handle: 'ears',
+    colors: ['#a9562e', '#8c4526', '#3a2820', '#dcbf94'],
+  },
+  tagine: {
+    material: 'clay',
+    size: 440,
+    well: 0.8,
+    depth: 40,
+    colors: ['#b35f32', '#a04a26', '#2c6a60', '#e6d3a8', '#2f5788'],
+  },
   board: {
     material: 'wood',
     size: 430,

@@ -6,7 +6,7 @@ import type { Spot } from '../../scene';
 import { arrange } from '../arrange';
 import { joints } from '../centrepieces';
 import { HUES } from '../hues';
-import { ring, shrunk, within } from '../layouts';
+import { packed, ring, shrunk, within } from '../layouts';
 import { matches, type Ingredient } from '../pantry';
 import type { FormPlan, Plating, Well } from '../plating';
 import { CHOCOLATE, DOUGH, FLESH, MELTING_CHEESE, SAUCY, TOMATO, WHIPPED } from '../queries';
@@ -107,15 +107,21 @@ const trayBake: FormPlan = (plating) => {
 
 const pie: FormPlan = (plating) => {
   const { pantry, brief } = plating;
-  const well = plating.serve('plate', 'board', 'tray');
+  const well = plating.serve('plate', 'plate', 'tray');
   const crust = pantry.body('@dough', DOUGH);
   const isLeaves = pantry.find('filo puff-pastry brik-pastry yufka') !== undefined;
-  const finish = isLeaves ? 'flaky' : 'baked';
+  const isLayered = pantry.all('ghee').some(({ grams }) => grams >= 100);
+  const finish = isLeaves ? 'flaky' : isLayered ? 'laminated' : 'baked';
   const color = blend(plating.hue('crust', 'golden'), HUES.crust.golden, 0.45);
   const shape = brief.shape ?? 'disc';
   const whole = shrunk(well, 0.96);
   if (shape === 'disc')
-    plating.add('morsel', crust, [whole], { color, finish, trim: isLeaves ? 'sliced' : 'lattice', rise: 0.5 });
+    plating.add('morsel', crust, [whole], {
+      color,
+      finish,
+      trim: finish === 'baked' ? plating.random.pick(['lattice', 'sliced'] as const) : 'sliced',
+      rise: 0.5,
+    });
   else if (shape === 'spiral' || shape === 'ring')
     plating.add('morsel', crust, [whole], { shape, color, finish, rise: 0.7 });
   else plating.add('morsel', crust, arrange(plating, well, shape, 112), { shape, color, finish });
@@ -176,15 +182,17 @@ const layeredPastry: FormPlan = (plating) => {
     garnish(plating, well, { only: '@nut @seed nigella', amount: 2 });
     return;
   }
-  const spots = arrange(plating, well, shape, 74);
+  // A coil of brik pastry is made whole, and broken up at the table.
+  const isWhole = shape === 'spiral' && body.id === 'brik-pastry';
+  const spots = isWhole ? [shrunk(well, 0.96)] : arrange(plating, well, shape, shape === 'square' ? 80 : 74);
   plating.add('morsel', body, spots, {
     shape,
     color,
     finish,
-    rise: 1.2,
+    rise: isWhole ? 0.7 : 1.2,
     trim: shape === 'finger' ? 'wrapped' : undefined,
   });
-  if (brief.color === 'white') dust(plating, spots, 'powdered-sugar');
+  if (brief.color === 'white' || plating.garnishes.findLast('powdered-sugar')) dust(plating, spots, 'powdered-sugar');
   decorate(
     plating,
     spots.map((spot) => shrunk(spot, 0.8)),
@@ -205,8 +213,19 @@ function lattice(top: Spot): Spot[] {
 
 const tart: FormPlan = (plating) => {
   const { pantry, random } = plating;
-  const well = plating.serve('plate', 'board');
+  const well = plating.serve('plate');
   const crust = pantry.body(`${DOUGH} tea-biscuit digestive-biscuit`);
+  if (plating.brief.shape === 'ball') {
+    const cases = packed(random, well, 7, 120);
+    plating.add('morsel', crust, cases, { color: '#e6b466', finish: 'sandy', trim: 'fluted' });
+    plating.add(
+      'morsel',
+      pantry.body('@nut', '@egg'),
+      cases.map((spot) => shrunk(spot, 0.78)),
+      { color: plating.hue('sweet', 'golden'), finish: 'glazed', rise: 0.3 },
+    );
+    return decorate(plating, cases);
+  }
   plating.add('morsel', crust, [shrunk(well, 1)], { color: '#e6b466', finish: 'sandy', trim: 'fluted', rise: 0.45 });
   const top = shrunk(well, 0.86);
   const isSavoury = pantry.find('@sweetener @sweet') === undefined;

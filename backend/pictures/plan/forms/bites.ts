@@ -1,35 +1,16 @@
 import type { ShapeHint } from '@core/recipe/picture-forms';
 
-import { blend, brightness } from '../../canvas/color';
+import { blend } from '../../canvas/color';
 import type { TrimName } from '../../looks/outlines';
-import type { Spot } from '../../scene';
+import type { Spot, Swatch } from '../../scene';
 import { arrange, REACH } from '../arrange';
+import { cookedSkin } from '../food-looks';
 import { HUES } from '../hues';
 import { packed, ring, scatter, shrunk } from '../layouts';
 import { matches } from '../pantry';
-import type { FormPlan, Plating } from '../plating';
-import { CHOCOLATE, DOUGH, FLESH, MELTING_CHEESE, PULSES, SAUCY, TOMATO } from '../queries';
+import { swatch, type FormPlan, type Plating } from '../plating';
+import { CHOCOLATE, DOUGH, FLESH, MELTING_CHEESE, SAUCY, TOMATO } from '../queries';
 import { citrus, crown, decorate, garnish, oilDrops, syrup } from '../toppings';
-
-const fritters: FormPlan = (plating) => {
-  const { pantry, brief } = plating;
-  const well = plating.serve('plate', 'coupe', 'oval', 'board');
-  const shape = brief.shape ?? 'disc';
-  const leaves = pantry.find('lettuce arugula');
-  if (leaves) plating.add('lettuce', leaves, ring(plating.random, well, 12, 0.7, 105));
-  const spots = arrange(plating, well, shape, 78);
-  const isDough = pantry.body().kind === 'flour' && !pantry.find('breadcrumb @vegetable');
-  plating.add('morsel', pantry.body(`${PULSES} ${FLESH} ${DOUGH} @vegetable @grain`), spots, {
-    shape,
-    color: plating.hue('crust', 'golden'),
-    finish: isDough ? 'fried' : 'crumbed',
-    rise: 1.15,
-  });
-  decorate(plating, spots, 'sesame nigella');
-  garnish(plating, well, { only: '@herb', amount: 0.5 });
-  citrus(plating, well);
-  crown(plating, well);
-};
 
 const PASTRY_TRIMS: Partial<Record<ShapeHint, TrimName>> = {
   crescent: 'crimp',
@@ -74,12 +55,15 @@ function fillBoats(plating: Plating, boats: Spot[]): void {
 
 const turnovers: FormPlan = (plating) => {
   const { pantry, brief } = plating;
-  const well = plating.serve('plate', 'board', 'basket', 'oval', 'tray');
+  const well = plating.serve('plate', 'plate', 'basket', 'oval', 'tray');
   const shape = brief.shape ?? 'triangle';
   const spots = arrange(plating, well, shape, 88);
   const isLeavened = pantry.find('yeast') !== undefined;
-  const finish = pantry.find('puff-pastry filo') ? 'flaky' : isLeavened ? 'baked' : 'fried';
-  const trim = shape === 'triangle' && isLeavened ? 'seams' : PASTRY_TRIMS[shape];
+  const isPuff = pantry.find('puff-pastry filo') !== undefined;
+  // A square that is not puff pastry is a thin sheet, folded over its filling and cooked on an iron.
+  const isFolded = shape === 'square' && !isPuff && !isLeavened;
+  const finish = isPuff ? 'flaky' : isFolded ? 'laminated' : isLeavened ? 'baked' : 'fried';
+  const trim = shape === 'triangle' && isLeavened ? 'seams' : isFolded ? undefined : PASTRY_TRIMS[shape];
   plating.add('morsel', pantry.body('@dough', DOUGH), spots, {
     shape,
     finish,
@@ -147,7 +131,7 @@ const rolls: FormPlan = (plating) => {
     trim: shape === 'finger' ? 'wrapped' : undefined,
     rise: 1.1,
   });
-  garnish(plating, well, { amount: 0.5, only: '@herb pomegranate sesame green-onion' });
+  garnish(plating, well, { amount: 0.7, only: '@herb pomegranate sesame green-onion pistachio dried-rose' });
   citrus(plating, well);
   crown(plating, well, 50);
   plating.cutlery = 'fork';
@@ -156,28 +140,29 @@ const rolls: FormPlan = (plating) => {
 const stuffed: FormPlan = (plating) => {
   const { pantry, random, brief } = plating;
   const well = plating.serve('coupe', 'baker', 'casserole', 'oval');
-  const shell = pantry.body(
-    'zucchini eggplant bell-pepper artichoke squid turnip potato carrot cabbage mushroom',
-    'tomato onion',
-    FLESH,
-  );
+  const shells =
+    'zucchini armenian-cucumber eggplant bell-pepper artichoke squid turnip potato carrot cabbage mushroom';
+  const shell = matches(pantry.body(), 'tomato tripe') ? pantry.body() : pantry.body(shells, 'tomato onion', FLESH);
   const filling = pantry.body('rice bulgur freekeh', '@minced-meat', '@cheese @bread');
   const sauce = pantry.find(SAUCY);
-  const coat = plating.hue('sauce');
+  // The dish is named for the colour of its shells, which is seldom that of its sauce.
+  const coat =
+    sauce && matches(sauce, TOMATO)
+      ? blend(HUES.sauce.red, HUES.sauce.golden, shell === sauce ? 0.7 : 0)
+      : plating.hue('sauce');
   if (sauce) plating.fill('sauce', sauce, well, { color: coat });
   const isLong = brief.shape
     ? ['finger', 'oval', 'boat'].includes(brief.shape)
-    : matches(shell, 'zucchini eggplant carrot squid');
+    : matches(shell, 'zucchini armenian-cucumber eggplant carrot squid');
   const inner = { ...well, size: well.size * 0.95 };
-  const spots = (isLong ? arrange(plating, inner, 'oval', 88) : packed(random, inner, well.stretch ? 8 : 7, 112)).map(
-    (spot) => (isLong ? { ...spot, size: spot.size * 0.8, stretch: 1.35 } : spot),
-  );
-  const color =
-    shell.id === 'zucchini'
-      ? '#8a9c44'
-      : brightness(shell.color) > 0.78
-        ? blend(shell.color, '#d99c48', 0.55)
-        : shell.color;
+  const spots = (
+    isLong
+      ? inner.boxy
+        ? arrange(plating, inner, 'oval', 88)
+        : ring(random, inner, 9, 0.58, 150)
+      : packed(random, inner, well.stretch ? 8 : 7, 112)
+  ).map((spot) => (isLong ? { ...spot, size: spot.size * 0.8, stretch: 1.35 } : spot));
+  const color = shell.id === 'tripe' ? HUES.meat.golden : cookedSkin(shell);
   plating.add('morsel', shell, spots, {
     shape: isLong ? 'oval' : 'disc',
     color,
@@ -210,27 +195,42 @@ const stuffed: FormPlan = (plating) => {
   plating.cutlery = 'fork';
 };
 
+/** What shows between the turns of a coil. */
+export function coilFilling({ pantry }: Plating): Swatch[] {
+  const filling = pantry.find('date-paste cinnamon cocoa');
+  return filling ? [swatch(filling, '#5e3014')] : [];
+}
+
 const buns: FormPlan = (plating) => {
   const well = plating.serve('basket', 'board', 'tin', 'plank');
   const shape = plating.brief.shape ?? 'dome';
-  const spots = arrange(plating, well, shape, shape === 'ring' || shape === 'spiral' ? 88 : 104);
+  const spots = arrange(plating, well, shape, shape === 'spiral' ? 88 : 104);
   const isSteamed = plating.brief.color === 'white';
-  const trim = isSteamed
-    ? 'pleats'
-    : shape === 'oval' || shape === 'finger'
-      ? 'slashes'
-      : shape === 'crescent'
-        ? 'dents'
-        : undefined;
+  const trim =
+    isSteamed && shape !== 'disc'
+      ? 'pleats'
+      : shape === 'oval' || shape === 'finger'
+        ? 'slashes'
+        : shape === 'crescent'
+          ? 'dents'
+          : undefined;
   plating.add('morsel', plating.pantry.body(DOUGH), spots, {
     shape,
     trim,
     color: plating.hue('crust', 'golden'),
     finish: isSteamed ? 'smooth' : 'baked',
     rise: 1.1,
+    extras: coilFilling(plating),
   });
+  const icing = plating.garnishes.findLast('powdered-sugar');
+  if (icing)
+    plating.add(
+      shape === 'spiral' ? 'drizzle' : 'dust',
+      icing,
+      spots.map((spot) => shrunk(spot, 0.8)),
+    );
   decorate(plating, spots, '@seed nigella');
   syrup(plating, well);
 };
 
-export const BITES = { fritters, turnovers, dumplings, rolls, stuffed, buns };
+export const BITES = { turnovers, dumplings, rolls, stuffed, buns };

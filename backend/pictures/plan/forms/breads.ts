@@ -1,10 +1,11 @@
 import { blend } from '../../canvas/color';
+import type { Styling } from '../../scene';
 import { joints } from '../centrepieces';
 import { HUES } from '../hues';
 import { abreast, packed, ring, scatter, shrunk, within } from '../layouts';
 import { matches, type Ingredient } from '../pantry';
 import type { FormPlan, Plating, Well } from '../plating';
-import { DOUGH, MELTING_CHEESE, SYRUP, TOMATO } from '../queries';
+import { CHOCOLATE, DOUGH, FLESH, MELTING_CHEESE, SYRUP, TOMATO } from '../queries';
 import { crown, garnish, mixIn, oilDrops, syrup } from '../toppings';
 import { openFilling } from './bites';
 import { heapFilling } from './sandwiches';
@@ -13,31 +14,52 @@ function doughColor(plating: Plating): string {
   return blend(plating.hue('crust', 'golden'), '#efd39a', 0.5);
 }
 
+/** How a flat bread was cooked, as far as its ingredients tell. */
+function flatbreadStyle({ pantry, brief }: Plating): Styling {
+  const isLeavened = pantry.find('yeast') !== undefined;
+  const isRich = pantry.all('ghee butter').some(({ grams }) => grams >= 50);
+  if (brief.shape === 'dome') return { finish: 'fried', rise: 0.8 };
+  if (isLeavened && pantry.all('olive-oil').some(({ grams }) => grams >= 80))
+    return { finish: 'baked', trim: 'dimples', rise: 0.45 };
+  if (isRich && matches(pantry.body(DOUGH, '@grain'), 'semolina') && !isLeavened && brief.shape === 'disc')
+    return { finish: 'sandy', rise: 0.5 };
+  return {
+    finish: (isRich && brief.shape !== 'oval') || brief.shape === 'spiral' ? 'laminated' : 'blistered',
+    rise: brief.shape === 'spiral' ? 0.2 : 0.26,
+  };
+}
+
 const flatbread: FormPlan = (plating) => {
   const { pantry, random, brief } = plating;
-  const well = plating.serve('basket', 'board', 'tray');
+  const well = plating.serve('basket', 'board', 'tray', 'plate', 'plate');
   const shape = brief.shape ?? 'disc';
-  const size = shape === 'disc' ? 262 : shape === 'spiral' ? 220 : 290;
-  const spots = ring(random, well, 3, shape === 'oval' ? 0.36 : 0.32, size, 1.3).map((spot, index) => ({
-    ...spot,
-    z: well.level + 6 + index * 24,
-  }));
-  const isRich = pantry.all('ghee butter').some(({ grams }) => grams >= 50);
+  const styling = flatbreadStyle(plating);
+  const isSmall = styling.finish === 'fried' || styling.finish === 'sandy';
+  const size = shape === 'oval' ? 300 : shape === 'disc' ? 250 : 235;
+  const spots = isSmall
+    ? [...ring(random, well, 5, 0.58, 160), within(well, 0, 0, 160)]
+    : ring(random, well, 3, 0.38, size, 1.3).map((spot, index) => ({ ...spot, z: well.level + 6 + index * 32 }));
   plating.add('morsel', pantry.body(DOUGH), spots, {
+    ...styling,
     shape,
-    color: doughColor(plating),
-    finish: isRich ? 'laminated' : 'blistered',
-    rise: 0.26,
+    color: styling.finish === 'blistered' ? doughColor(plating) : blend(doughColor(plating), HUES.crust.golden, 0.6),
   });
-  syrup(plating, spots[2]!);
-  garnish(plating, spots[2]!, { only: '@seed nigella @herb', amount: 1.6 });
+  const top = spots.at(-1)!;
+  syrup(plating, top);
+  garnish(plating, top, { only: '@seed nigella @herb', amount: 1.6 });
 };
 
 /** Slices of a loaf, toasted and heaped. */
 function toasts(plating: Plating, well: Well, loaf: Ingredient): void {
   const slices = ring(plating.random, well, 5, 0.56, 195, 0.9);
   plating.add('morsel', loaf, slices, { shape: 'oval', color: '#eac078', finish: 'baked', rise: 0.4 });
-  for (const slice of slices) heapFilling(plating, { ...slice, size: 84, stretch: 1.7 });
+  const tops = slices.map((slice) => ({ ...slice, size: 84, stretch: 1.7 }));
+  const butter = plating.pantry.find(`${FLESH} tomato @cheese`) ? undefined : plating.pantry.find('butter');
+  if (butter) plating.add('pool', butter, tops, { color: '#ecc450' });
+  for (const top of tops) {
+    if (butter) garnish(plating, top, { only: '@herb', amount: 4 });
+    else heapFilling(plating, top);
+  }
 }
 
 const toppedBread: FormPlan = (plating) => {
@@ -46,7 +68,8 @@ const toppedBread: FormPlan = (plating) => {
   const isBoat = brief.shape === 'boat' || brief.shape === 'oval';
   const loaf = pantry.find('baguette country-bread toast');
   if (loaf) return toasts(plating, well, loaf);
-  const isSmall = !isBoat && pantry.find('@minced-meat') !== undefined && random.chance(0.6);
+  const isSmall =
+    !isBoat && pantry.find('@minced-meat') !== undefined && (brief.shape === 'ball' || random.chance(0.6));
   const spots = isBoat
     ? abreast(random, well, 2, 300, 350, -0.5)
     : isSmall
@@ -133,12 +156,13 @@ const loaf: FormPlan = (plating) => {
     shape,
     color,
     finish: 'baked',
-    trim: shape === 'ring' ? undefined : 'slashes',
+    trim: shape === 'ring' ? undefined : shape === 'disc' ? random.pick(['dimples', 'lattice'] as const) : 'slashes',
     rise: shape === 'finger' ? 1 : 0.75,
   });
   for (const spot of spots) {
     const top = shape === 'finger' ? { ...shrunk(spot, 0.2), stretch: 5 } : shrunk(spot, 0.6);
-    garnish(plating, top, { only: '@seed nigella fresh-rosemary', amount: 4 });
+    if (!pantry.find('egg')) plating.add('dust', pantry.body(DOUGH), [top], { color: '#f0e2c4' });
+    garnish(plating, top, { only: '@seed nigella fresh-rosemary raisin', amount: 4 });
   }
 };
 
@@ -157,25 +181,35 @@ const pancakes: FormPlan = (plating) => {
   const middle = shrunk(well, isFluffy ? 0.8 : 0.9);
   if (isFluffy) {
     plating.add('stack', batter, [middle], { color, finish: 'griddled' });
-    const sweetener = pantry.find(SYRUP);
+    const sweetener = plating.garnishes.find(SYRUP);
     if (sweetener) plating.add('pool', sweetener, [shrunk(well, 0.5)], { color: '#c47a1c' });
     const butter = pantry.find('butter');
     if (butter) plating.add('dice', butter, [shrunk(well, 0.16)], { color: '#f8e28c' });
   } else {
     const shape = brief.shape ?? 'disc';
-    const spots = ring(random, well, 5, 0.46, shape === 'disc' ? 190 : 210).map((spot, index) => ({
+    // Folded ones lie in a row like fallen dominoes: in a ring their points would make a star.
+    const isFolded = shape === 'triangle' || shape === 'crescent';
+    const places = isFolded
+      ? abreast(random, well, shape === 'triangle' ? 3 : 4, shape === 'triangle' ? 175 : 128, 235, 1.2)
+      : shape === 'square'
+        ? ring(random, well, 3, 0.42, 215, 0.5)
+        : ring(random, well, 5, 0.46, 190);
+    const spots = places.map((spot, index) => ({
       ...spot,
-      z: well.z + 6 + index * 11,
+      z: well.z + 6 + index * (shape === 'disc' ? 14 : 26),
     }));
     plating.add('morsel', batter, spots, {
       shape,
       color,
       finish: isLeavened ? 'holey' : 'griddled',
+      trim: shape === 'square' ? 'pockets' : undefined,
       rise: shape === 'disc' ? 0.22 : 0.5,
     });
     syrup(plating, well);
+    const sauce = plating.garnishes.findLast(`tonkatsu-sauce ${CHOCOLATE}`);
+    if (sauce) plating.add('drizzle', sauce, [shrunk(well, 0.75)]);
   }
-  mixIn(plating, shrunk(middle, 0.7), { cover: 0.22, only: '@fruit' });
+  mixIn(plating, shrunk(middle, 0.7), { cover: 0.22, only: '@fruit', roles: ['piece', 'small', 'garnish'] });
   garnish(plating, middle);
   plating.cutlery = 'fork';
 };

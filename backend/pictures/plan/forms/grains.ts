@@ -1,16 +1,14 @@
-import type { ColorHint } from '@core/recipe/picture-forms';
-
 import { blend } from '../../canvas/color';
-import type { LookName } from '../../looks';
 import type { Spot } from '../../scene';
 import { boiledEggs, joints } from '../centrepieces';
 import { HUES } from '../hues';
-import { loosened, packed, ring, scatter, shrunk, within } from '../layouts';
+import { loosened, ring, scatter, shrunk } from '../layouts';
 import { matches, type Ingredient, type Query } from '../pantry';
 import type { FormPlan, Plating } from '../plating';
 import { FLESH, TOMATO } from '../queries';
-import { dust, grindPepper, wholeSpices } from '../spices';
-import { citrus, crown, garnish, mixIn, visible } from '../toppings';
+import { dust, saffron, wholeSpices } from '../spices';
+import { citrus, crown, friedOnions, garlicChips, garnish, mixIn, visible } from '../toppings';
+import { PASTA } from './pasta';
 
 /** Half the length of one grain. */
 const GRAIN_SIZES: [Query, number][] = [
@@ -20,44 +18,13 @@ const GRAIN_SIZES: [Query, number][] = [
   ['short-grain-rice arborio-rice sushi-rice glutinous-rice freekeh wheat barley oat', 7.5],
 ];
 
-const STRAND_SIZES: [Query, number][] = [
-  ['vermicelli rice-vermicelli glass-noodle rechta', 3.2],
-  ['fettuccine udon', 9],
-  ['linguine rice-noodle @flour', 7],
-];
-
-const PASTA_SHAPES: [Query, LookName, number][] = [
-  ['fusilli', 'fusilli', 52],
-  ['farfalle', 'bow', 48],
-  ['elbow-macaroni shell-pasta', 'elbow', 36],
-  ['ditalini', 'ring', 17],
-  ['orzo', 'seed', 16],
-  ['ravioli', 'pillow', 64],
-  ['gnocchi @flour', 'olive', 34],
-];
-
-/** Sauces that would turn muddy if they were only thinned with the pasta's colour. */
-const FILMS: Partial<Record<ColorHint, string>> = { green: '#86a038', brown: '#c0802f', dark: '#8a5020' };
-
-const PASTA = '#f1cf7c';
-
 export function grainSize(grain: Ingredient): number {
   return GRAIN_SIZES.find(([query]) => matches(grain, query))?.[1] ?? 16;
 }
 
-export function strandSize(noodle: Ingredient): number {
-  return STRAND_SIZES.find(([query]) => matches(noodle, query))?.[1] ?? 5.8;
-}
-
-function friedOnions(plating: Plating, area: Spot, count: number): void {
-  const onion = plating.pantry.all('onion').find(({ id, grams }) => id !== 'green-onion' && grams >= 280);
-  if (onion)
-    plating.add('sliver', onion, scatter(plating.random, area, { count, size: 27, gap: 0 }), { color: '#96501c' });
-}
-
 /** The meat on a mound of grain: joints if it has them, and otherwise a pile of pieces. Returns where it lies. */
 function meatOnTop(plating: Plating, area: Spot): Spot[] {
-  const placed = joints(plating, area, plating.random.pick(['#d18632', '#cc7426']));
+  const placed = joints(plating, area, plating.random.pick(['#cc7e2c', '#c46c22']));
   if (placed.length > 0 || visible(plating, ['meat']).length === 0) return placed;
   mixIn(plating, shrunk(area, 0.72), { cover: 0.7, roles: ['meat'], scale: 1.35 });
   return [shrunk(area, 0.8)];
@@ -68,12 +35,15 @@ const ricePlatter: FormPlan = (plating) => {
   const grain = plating.pantry.body('@grain', '@pasta');
   const rise = plating.brief.shape === 'dome' ? 1.9 : 1;
   plating.add('grains', grain, [well], { color: plating.hue('grain'), gauge: grainSize(grain), rise });
-  const meat = meatOnTop(plating, well);
+  const eggplant = rise > 1 ? plating.pantry.find('eggplant') : undefined;
+  if (eggplant)
+    plating.add('slice', eggplant, ring(plating.random, well, 11, 0.72, 76), { color: '#41203a', finish: 'seared' });
+  const meat = meatOnTop(plating, eggplant ? shrunk(well, 0.74) : well);
   mixIn(plating, shrunk(well, 0.92), {
     cover: meat.length > 0 ? 0.1 : 0.22,
     roles: ['piece', 'small'],
     avoid: meat,
-    except: 'tomato',
+    except: eggplant ? 'tomato eggplant' : 'tomato',
   });
   boiledEggs(plating, well, meat);
   wholeSpices(plating, well, meat);
@@ -96,17 +66,26 @@ const riceBowl: FormPlan = (plating) => {
     gauge: grainSize(grain),
     rise: grain.id === 'arborio-rice' ? 0.5 : 0.9,
   });
-  const pasta = pantry.find('elbow-macaroni ditalini pasta');
+  const vermicelli = pantry.find('vermicelli');
+  if (vermicelli)
+    plating.add('shred', vermicelli, scatter(plating.random, area, { count: 260, size: 26, gap: 0 }), {
+      color: '#b8742c',
+    });
+  const pasta = vermicelli ? undefined : pantry.find('elbow-macaroni ditalini pasta');
   if (pasta) plating.add('elbow', pasta, scatter(plating.random, area, { count: 70, size: 24 }), { color: PASTA });
-  mixIn(plating, shrunk(area, 0.94), { cover: 0.32, roles: ['piece', 'small'], scale: 0.8 });
+  mixIn(plating, shrunk(area, 0.94), { cover: 0.36, roles: ['piece', 'small'], scale: 0.9 });
   const tomato = pasta && pantry.find(TOMATO);
   if (tomato) plating.add('dollop', tomato, [shrunk(area, 0.5)], { color: HUES.sauce.red, rise: 0.5 });
   mixIn(plating, shrunk(area, 0.68), { cover: 0.6, roles: ['meat'] });
   wholeSpices(plating, area, []);
-  const egg = plating.brief.cuisine === 'asian' ? pantry.find('egg') : undefined;
-  if (egg)
+  const egg = plating.brief.cuisine === 'asian' ? plating.garnishes.find('egg') : undefined;
+  // An egg that can be left out is fried and laid on top, and one that cannot is stirred through.
+  if (egg && !pantry.find('egg')) plating.add('friedEgg', egg, [shrunk(area, 0.42)]);
+  else if (egg)
     plating.add('curd', egg, scatter(plating.random, area, { count: 26, size: 22, to: 0.85 }), { color: '#f6d050' });
-  friedOnions(plating, shrunk(area, 0.42), 130);
+  garlicChips(plating, area);
+  saffron(plating, area);
+  friedOnions(plating, shrunk(area, 0.5), 150);
   garnish(plating, area);
   crown(plating, area);
   plating.cutlery = plating.brief.cuisine === 'asian' ? 'fork' : 'spoon';
@@ -151,124 +130,8 @@ const couscous: FormPlan = (plating) => {
   plating.cutlery = 'spoon';
 };
 
-/** Dresses pasta: tossed in its sauce, with more on top if that is a tomato or meat sauce. */
-function dress(plating: Plating, area: Spot): void {
-  const { pantry, brief } = plating;
-  const sauce = pantry.body(`${TOMATO} pesto`, '@sauce @dairy', '@fat');
-  const color = plating.hue('sauce');
-  const thick = pantry.find(`${TOMATO} @minced-meat`) && ['red', 'brown', 'orange', undefined].includes(brief.color);
-  const film = (brief.color && FILMS[brief.color]) ?? blend(color, PASTA, 0.46);
-  plating.add('tossed', sauce, [{ ...area, z: undefined }], { color: film });
-  const ladled = thick && brief.cuisine !== 'asian' && !pantry.find('@seafood');
-  const ragu = blend(color, HUES.sauce.red, 0.45);
-  if (ladled) plating.add('dollop', sauce, [shrunk(area, 0.5)], { color: ragu, rise: 0.55 });
-  const mince = pantry.find('@minced-meat');
-  if (mince && brief.shape === 'ball') {
-    plating.add('morsel', mince, packed(plating.random, shrunk(area, 0.55), 7, 52), {
-      shape: 'ball',
-      finish: 'seared',
-      color: '#9a5a30',
-      coat: ragu,
-    });
-  } else if (mince) {
-    mixIn(plating, shrunk(area, ladled ? 0.5 : 0.8), {
-      cover: ladled ? 0.8 : 0.15,
-      only: '@minced-meat',
-      coat: ladled ? ragu : undefined,
-    });
-  }
-  mixIn(plating, shrunk(area, 0.86), {
-    cover: brief.cuisine === 'asian' ? 0.42 : 0.26,
-    scale: 0.9,
-    except: ladled ? '@minced-meat tomato carrot celery' : '@minced-meat',
-  });
-  garnish(plating, shrunk(area, 0.4), { only: '@cheese', amount: 6 });
-  garnish(plating, area, { except: '@cheese', amount: 0.7 });
-  grindPepper(plating, area);
-  crown(plating, area);
-  plating.cutlery = 'fork';
-}
-
-const longPasta: FormPlan = (plating) => {
-  const well = plating.brief.form === 'noodles' ? plating.serve('bowl', 'coupe') : plating.serve('plate', 'coupe');
-  const noodle = plating.pantry.body('@pasta', '@flour');
-  const gauge = plating.brief.shape === 'threads' ? 3.2 : strandSize(noodle);
-  const area = plating.fill('strands', noodle, well, {
-    color: matches(noodle, 'rice-noodle glass-noodle udon') ? '#f3e6c6' : PASTA,
-    gauge,
-  });
-  dress(plating, area);
-};
-
-const shortPasta: FormPlan = (plating) => {
-  const well = plating.serve('coupe', 'plate', 'bowl');
-  const pasta = plating.pantry.body('@pasta', '@flour');
-  const hinted = plating.brief.shape === 'spiral' ? 'fusilli' : undefined;
-  const [, look, size] = PASTA_SHAPES.find(([query]) => (hinted ? query === hinted : matches(pasta, query))) ?? [
-    '',
-    'penne',
-    58,
-  ];
-  const area = plating.fill('bed', pasta, well, { color: PASTA });
-  for (const to of [0.96, 0.9, 0.7]) {
-    plating.add(
-      look,
-      pasta,
-      scatter(plating.random, area, { count: Math.min(500, (area.size / size) ** 2 * 2.2), size, to, gap: 0.95 }),
-      { color: PASTA },
-    );
-  }
-  dress(plating, area);
-};
-
-const sushi: FormPlan = (plating) => {
-  const { pantry, random } = plating;
-  const well = plating.serve('plank', 'oblong');
-  const rice = pantry.body('@grain');
-  const nori = pantry.find('nori');
-  if (plating.brief.shape === 'triangle') {
-    const cakes = [-0.78, 0, 0.78].map((u, index) =>
-      within(well, u, index === 1 ? 0.3 : -0.3, 190, index === 1 ? Math.PI / 2 : -Math.PI / 2),
-    );
-    plating.add('morsel', rice, cakes, { shape: 'triangle', finish: 'pressed', color: HUES.grain.white });
-    if (nori)
-      plating.add(
-        'morsel',
-        nori,
-        cakes.map((cake) => within(cake, -0.32, 0, 76)),
-        { shape: 'square', finish: 'wrinkled', color: '#1f2a1a', rise: 0.1 },
-      );
-    return;
-  }
-  const fillings = visible(plating, ['meat', 'piece', 'small'], 'raw').slice(0, 3);
-  const pieces = [-0.66, 0, 0.66].flatMap((v) =>
-    [-1, -0.335, 0.335, 1].map((u) => within(well, u + random.jitter(0.02), v, 110, random.angle())),
-  );
-  if (nori) plating.add('noriBand', nori, pieces);
-  plating.add(
-    'grains',
-    rice,
-    pieces.map((piece) => ({ ...piece, size: nori ? 91 : 104, z: well.z + (nori ? 50 : 22) })),
-    { color: HUES.grain.white, gauge: 7.5, rise: 0.3 },
-  );
-  fillings.forEach(({ ingredient }, index) => {
-    const angle = (index / fillings.length) * Math.PI * 2;
-    const offset = fillings.length > 1 ? 0.2 : 0;
-    plating.add(
-      'dice',
-      ingredient,
-      pieces.map((piece) => within(piece, Math.cos(angle) * offset, Math.sin(angle) * offset, index === 0 ? 44 : 32)),
-    );
-  });
-  garnish(plating, well, { only: '@seed' });
-};
-
 export const GRAINS = {
   'rice-platter': ricePlatter,
   'rice-bowl': riceBowl,
   couscous,
-  'long-pasta': longPasta,
-  noodles: longPasta,
-  'short-pasta': shortPasta,
-  sushi,
 };

@@ -2,16 +2,16 @@ import type { ShapeHint } from '@core/recipe/picture-forms';
 
 import { blend } from '../../canvas/color';
 import type { LookName } from '../../looks';
-import { arrange } from '../arrange';
+import type { Spot } from '../../scene';
 import { boiledEggs } from '../centrepieces';
-import { lookOf } from '../food-looks';
+import { cookedSkin, lookOf } from '../food-looks';
 import { HUES } from '../hues';
-import { packed, scatter, shrunk } from '../layouts';
-import { matches } from '../pantry';
-import type { FormPlan } from '../plating';
-import { CREAM, FLESH, LEAFY, MELTING_CHEESE, PULSES, SAUCY, TOMATO } from '../queries';
-import { dust, grindPepper, season } from '../spices';
-import { citrus, crown, garnish, mixIn, oilDrops, syrup, visible } from '../toppings';
+import { abreast, packed, scatter, shrunk, within } from '../layouts';
+import { matches, type Ingredient } from '../pantry';
+import type { FormPlan, Plating } from '../plating';
+import { FLESH, LEAFY, MELTING_CHEESE, SAUCY } from '../queries';
+import { dust, season } from '../spices';
+import { citrus, crown, friedOnions, garlicChips, garnish, mixIn, syrup, visible } from '../toppings';
 
 const salad: FormPlan = (plating) => {
   const { pantry, random, brief } = plating;
@@ -53,6 +53,8 @@ const salad: FormPlan = (plating) => {
       [shrunk(area, 0.85)],
       { color: '#f4ead0' },
     );
+  if (dressing && (brief.color === 'white' || brief.color === 'cream'))
+    mixIn(plating, shrunk(area, 0.85), { cover: 0.3, state: 'raw', except: base.id });
   boiledEggs(plating, area);
   dust(plating, [shrunk(area, 0.25)], 'sumac');
   garnish(plating, area, { amount: 1.4 });
@@ -61,6 +63,16 @@ const salad: FormPlan = (plating) => {
   plating.cutlery = 'fork';
 };
 
+/** Small aubergines, figs or onions, kept whole in their syrup or oil. */
+function wholePieces(plating: Plating, area: Spot, food: Ingredient, shape: ShapeHint = 'oval'): void {
+  const spots = packed(plating.random, shrunk(area, 0.96), shape === 'oval' ? 12 : 27, shape === 'oval' ? 112 : 58);
+  plating.add('morsel', food, spots, {
+    shape,
+    finish: shape === 'oval' ? 'wrinkled' : 'glazed',
+    color: cookedSkin(food),
+  });
+}
+
 const fruit: FormPlan = (plating) => {
   const well = plating.serve('bowl', 'coupe');
   const area = plating.fill('liquid', plating.pantry.body('@fruit @dried-fruit'), well, {
@@ -68,7 +80,15 @@ const fruit: FormPlan = (plating) => {
     rise: 0.3,
   });
   const chief = plating.pantry.body('@fruit @dried-fruit');
-  if (lookOf(chief, 'cooked')) mixIn(plating, area, { cover: 3, scale: 1.3 });
+  const rice = plating.pantry.find('rice');
+  if (rice)
+    plating.add('grains', rice, [within(area, -0.42, 0, 190)], { color: HUES.grain.white, gauge: 7.5, rise: 2.4 });
+  if (rice) plating.add('segment', chief, abreast(plating.random, within(area, 0.42, 0, 200), 6, 62, 150, 0.1));
+  else if (plating.brief.shape === 'oval')
+    wholePieces(plating, area, plating.pantry.body('@vegetable', '@fruit @dried-fruit'));
+  else if (chief.id === 'pomegranate')
+    plating.add('aril', chief, scatter(plating.random, area, { count: 1300, size: 15, gap: 0 }), { color: '#b8142e' });
+  else if (lookOf(chief, 'cooked')) mixIn(plating, area, { cover: 3, scale: 1.3 });
   else plating.add('segment', chief, scatter(plating.random, area, { count: 60, size: 84, gap: 0.6 }));
   syrup(plating, area);
   garnish(plating, area);
@@ -79,14 +99,24 @@ const fruit: FormPlan = (plating) => {
 const pickles: FormPlan = (plating) => {
   const { pantry, random } = plating;
   const well = plating.serve('bowl', 'claypot');
-  const color = plating.hue('sauce', 'yellow');
+  const isOiled = pantry.all('olive-oil').some(({ grams }) => grams >= 200);
+  const color = isOiled
+    ? '#d4a824'
+    : blend(plating.hue('sauce', 'yellow'), HUES.sauce.cream, plating.brief.color === 'green' ? 0.55 : 0);
   const area = plating.fill('liquid', pantry.body('@liquid'), well, { color, rise: 0.2 });
   const chief = pantry.body('@vegetable @fruit @pickle');
   if (plating.brief.shape === 'ball')
     plating.add('morsel', pantry.body(), packed(random, shrunk(area, 0.96), 14, 80), {
       shape: 'ball',
-      finish: 'sandy',
+      finish: 'grainy',
       color: blend(pantry.body().color, color, 0.3),
+    });
+  else if (matches(chief, 'eggplant')) wholePieces(plating, area, chief);
+  else if (plating.brief.shape === 'square')
+    plating.add('dice', pantry.body(), scatter(random, area, { count: 34, size: 70, gap: 1.2 }));
+  else if (matches(chief, 'napa-cabbage ginger'))
+    plating.add('lettuce', chief, scatter(random, area, { count: 70, size: 84, gap: 0.6 }), {
+      color: blend('#f0c060', color, 0.72),
     });
   else if (matches(chief, 'lemon lime'))
     plating.add('wedge', chief, scatter(random, area, { count: 36, size: 96, gap: 0.7 }), {
@@ -100,9 +130,9 @@ const pickles: FormPlan = (plating) => {
       scatter(random, area, { count: 50, size: 66, gap: 1 }),
       { coat: color },
     );
-  else if (chief.id === 'turnip')
+  else if (chief.id === 'turnip' && pantry.find('beet'))
     plating.add('baton', chief, scatter(random, area, { count: 90, size: 110, gap: 0.3 }), {
-      color: plating.hue('sweet', 'pink'),
+      color: '#dc4a82',
     });
   else if (lookOf(chief, 'raw') === undefined)
     plating.add('chunk', chief, scatter(random, area, { count: 70, size: 52, gap: 1.1 }), { coat: color });
@@ -112,13 +142,20 @@ const pickles: FormPlan = (plating) => {
 };
 
 /** Pieces cooked together with little sauce. */
-const saute: FormPlan = (plating) => {
+export const saute: FormPlan = (plating) => {
   const { pantry, random, brief } = plating;
   const well =
     brief.form === 'saute'
       ? plating.serve('skillet', 'coupe', 'karahi', 'plate')
       : plating.serve('coupe', 'oval', 'skillet', 'claypot');
-  const color = plating.hue('sauce');
+  const cob = pantry.find('corn-on-the-cob');
+  if (cob) return plating.add('cob', cob, abreast(random, well, 4, 148, 285, -0.4), { color: '#f0c23c' });
+  // Green beans are lost on green, and what they lie in is only their oil.
+  const color = blend(
+    plating.hue('sauce'),
+    HUES.sauce.yellow,
+    brief.color === 'green' ? 0.75 : brief.color === 'brown' ? 0.15 : 0,
+  );
   const sauce = pantry.find(SAUCY);
   const area = sauce
     ? plating.fill('sauce', sauce, well, { color })
@@ -130,20 +167,31 @@ const saute: FormPlan = (plating) => {
     });
   const greens = pantry.all(LEAFY).find(({ grams }) => grams >= 300);
   if (greens)
-    plating.add('lettuce', greens, scatter(random, area, { count: 110, size: 66, gap: 0.6 }), { color: '#527c28' });
+    plating.add('lettuce', greens, scatter(random, area, { count: 110, size: 66, gap: 0.6 }), { color: '#4c7022' });
+  if (greens) {
+    friedOnions(plating, shrunk(area, 0.55), 110);
+    garlicChips(plating, area);
+  }
   const { shape } = brief;
-  const shaped = (shape === 'finger' || shape === 'oval') && pantry.find(FLESH, '@vegetable korean-rice-cake');
+  const chief = pantry.body();
+  if (shape === 'ball') wholePieces(plating, area, chief, 'ball');
+  if (shape === 'threads')
+    plating.add('shred', chief, scatter(random, area, { count: 520, size: 76, gap: 0 }), {
+      color: blend(chief.color, '#ecc460', 0.5),
+    });
+  const shaped =
+    (shape === 'finger' || shape === 'oval') && pantry.find(FLESH, 'tempeh korean-rice-cake', '@vegetable');
   if (shaped) {
-    const own = matches(shaped, FLESH) ? '#a85a30' : blend(shaped.color, '#c88a3a', 0.25);
+    const own = matches(shaped, FLESH) ? '#a85a30' : blend(cookedSkin(shaped), '#c88a3a', 0.25);
     plating.add('morsel', shaped, scatter(random, area, { count: 28, size: 96, gap: 0.85 }), {
       shape,
       finish: 'seared',
       color: own,
     });
   }
-  const except = shaped ? `${FLESH} ${shaped.id}` : greens && LEAFY;
+  const except = shaped ? `${FLESH} ${shaped.id}` : shape === 'threads' ? chief.id : greens && LEAFY;
   mixIn(plating, shrunk(area, 0.97), { cover: shaped || greens ? 0.2 : 0.7, coat: color, scale: 1.1, except });
-  if (!shaped && !greens)
+  if (!shaped && !greens && shape !== 'threads')
     mixIn(plating, shrunk(area, 0.9), { cover: 0.7, coat: blend(color, '#d89a48', 0.25), scale: 1.1 });
   season(plating, area);
   garnish(plating, area, { amount: 1.2 });
@@ -187,95 +235,4 @@ const fries: FormPlan = (plating) => {
   garnish(plating, well);
 };
 
-const fatteh: FormPlan = (plating) => {
-  const { pantry, random } = plating;
-  const well = plating.serve('coupe', 'bowl', 'claypot');
-  const bread = pantry.body('@bread', '@flour @dough');
-  const area = plating.fill('bed', bread, well, { color: '#d9a862', rise: 0.6 });
-  const topping = pantry.find('yogurt labneh tahini', 'rice');
-  const color = topping ? '#e8bc72' : blend(plating.hue('crust'), '#e8bc72', 0.45);
-  plating.add('shard', bread, scatter(random, area, { count: 150, size: 48, gap: 0.75, from: topping ? 0.6 : 0 }), {
-    color,
-  });
-  if (topping?.kind === 'grain')
-    plating.add('grains', topping, [{ ...shrunk(area, 0.8), z: well.level + 36 }], {
-      color: HUES.grain.white,
-      gauge: 8,
-      rise: 0.7,
-    });
-  else if (topping)
-    plating.add('dollop', topping, [shrunk(area, 0.78)], { color: '#f7f0de', finish: 'smooth', rise: 0.29 });
-  const tomato = topping?.kind === 'grain' && pantry.find(TOMATO);
-  if (tomato) plating.add('dollop', tomato, [shrunk(area, 0.46)], { color: HUES.sauce.red, rise: 0.4 });
-  if (topping && !tomato) oilDrops(plating, shrunk(area, 0.8));
-  mixIn(plating, shrunk(area, 0.55), {
-    cover: 0.62,
-    only: `${FLESH} ${PULSES} eggplant @fruit @dried-fruit`,
-    scale: 1.1,
-  });
-  syrup(plating, area);
-  garnish(plating, shrunk(area, 0.8), { amount: 1.6 });
-  crown(plating, area, 48);
-  plating.cutlery = 'spoon';
-};
-
-const eggs: FormPlan = (plating) => {
-  const { pantry, random, brief } = plating;
-  const egg = pantry.find('@egg');
-  if (!egg) return saute(plating);
-  const well = plating.serve('skillet', 'skillet', 'claypot', 'coupe');
-  const isScrambled = ['yellow', 'orange', 'golden'].includes(brief.color ?? '') && !brief.shape;
-  const sauce = pantry.find(SAUCY, PULSES, LEAFY, 'date-paste');
-  if (isScrambled) {
-    const color = blend(plating.hue('grain'), '#f8d25c', 0.5);
-    const area = plating.fill('bed', egg, well, { color, rise: 0.6 });
-    for (const size of [44, 28])
-      plating.add('curd', egg, scatter(random, area, { count: 150, size, gap: 0.9 }), { color });
-    mixIn(plating, shrunk(area, 0.9), { cover: 0.22, scale: 0.75 });
-  } else {
-    const color = plating.hue('sauce');
-    const area = sauce ? plating.fill('sauce', sauce, well, { color }) : well;
-    const isBoiled = brief.shape === 'oval' || brief.shape === 'ball' || egg.id === 'boiled-egg';
-    const spots = packed(
-      random,
-      shrunk(area, 0.84),
-      isBoiled ? 7 : random.pick([4, 5]),
-      isBoiled ? 92 : sauce ? 118 : 150,
-    );
-    mixIn(plating, area, { cover: 0.4, coat: color, scale: 0.8, avoid: spots, except: '@egg' });
-    plating.add(isBoiled ? 'boiledEgg' : 'friedEgg', egg, spots);
-  }
-  const cream = plating.garnishes.findLast(CREAM);
-  if (cream) plating.add('drizzle', cream, [shrunk(well, 0.7)]);
-  garnish(plating, well, { amount: 1.2 });
-  grindPepper(plating, well);
-  plating.cutlery = 'fork';
-};
-
-const omelette: FormPlan = (plating) => {
-  const well = plating.serve('skillet', 'plate', 'board');
-  const isFolded = plating.brief.shape === 'crescent' || plating.brief.shape === 'finger';
-  const color = blend(plating.hue('crust', 'yellow'), '#f3c850', 0.5);
-  const body = plating.pantry.body('@egg');
-  if (plating.brief.shape === 'spiral') {
-    plating.add('morsel', body, arrange(plating, well, 'spiral', 84), { shape: 'spiral', color, finish: 'smooth' });
-    garnish(plating, well);
-    return;
-  }
-  const area = { ...shrunk(well, 0.98), z: well.z + 6 };
-  plating.add(
-    'morsel',
-    body,
-    [area],
-    isFolded
-      ? { color, shape: 'crescent', finish: 'griddled', rise: 0.6 }
-      : { color, finish: 'griddled', trim: 'sliced', rise: 0.3 },
-  );
-  const top = shrunk(well, isFolded ? 0.4 : 0.88);
-  mixIn(plating, top, { cover: 0.26, scale: 0.8, coat: color, except: '@egg' });
-  garnish(plating, top, { amount: 2 });
-  crown(plating, well);
-  plating.cutlery = 'fork';
-};
-
-export const HEAPS = { salad, fruit, pickles, saute, vegetables: saute, fries, fatteh, eggs, omelette };
+export const HEAPS = { salad, fruit, pickles, saute, vegetables: saute, fries };

@@ -9,7 +9,7 @@ import { decorate, garnish, mixIn } from '../toppings';
 export function heapFilling(plating: Plating, opening: Spot): void {
   const { pantry, random } = plating;
   const leaves = pantry.find(LEAFY);
-  const chief = pantry.body(FLESH, `${PULSES} @egg @cheese`, '@vegetable');
+  const chief = pantry.body(FLESH, 'potato', `${PULSES} @egg @cheese labneh`, '@vegetable');
   const color = matches(chief, '@meat @minced-meat')
     ? '#86502c'
     : matches(chief, '@poultry @fish chicken')
@@ -87,14 +87,14 @@ const sandwich: FormPlan = (plating) => {
 
 const wrap: FormPlan = (plating) => {
   const well = plating.serve('plank', 'oval', 'slate');
-  const bread = plating.pantry.find('@bread', DOUGH, 'lettuce');
+  const bread = plating.pantry.find('@bread', DOUGH, 'lettuce', '@grain');
   if (!bread) return heapFilling(plating, shrunk(well, 0.8));
   for (const roll of abreast(plating.random, well, 3, 262, 300, 1.2)) {
     const body = { ...within(roll, 0.14, 0, 112), stretch: 2.2, boxy: true, z: well.z };
     plating.add('morsel', bread, [body], {
       shape: 'ball',
       color: bread.kind === 'vegetable' ? bread.color : '#edcb8c',
-      finish: 'blistered',
+      finish: bread.kind === 'grain' ? 'griddled' : 'blistered',
       trim: 'wrapped',
       rise: 1,
     });

@@ -5,7 +5,9 @@ import { packed, scatter, shrunk } from '../layouts';
 import { matches } from '../pantry';
 import { swatch, type FormPlan } from '../plating';
 import { CHOCOLATE, DOUGH } from '../queries';
+import { dust } from '../spices';
 import { decorate, garnish, mixIn, syrup } from '../toppings';
+import { coilFilling } from './bites';
 
 const biscuits: FormPlan = (plating) => {
   const { pantry, brief } = plating;
@@ -15,7 +17,8 @@ const biscuits: FormPlan = (plating) => {
   const sugar =
     brief.color === 'white' || pantry.findLast('powdered-sugar') ? pantry.find('powdered-sugar') : undefined;
   const isMoulded =
-    (shape === 'dome' || shape === 'disc') && pantry.find('date-paste semolina mahlab kaak-spice') !== undefined;
+    (shape === 'dome' || shape === 'disc') &&
+    pantry.find('red-bean-paste date-paste semolina mahlab kaak-spice') !== undefined;
   const trim = isMoulded ? 'moulded' : shape === 'finger' ? 'ridges' : undefined;
   const color = sugar
     ? HUES.crust.golden
@@ -25,10 +28,11 @@ const biscuits: FormPlan = (plating) => {
     trim,
     color,
     finish: sugar ? 'powdered' : 'sandy',
-    extras: sugar && [swatch(sugar)],
+    extras: shape === 'spiral' ? coilFilling(plating) : sugar && [swatch(sugar)],
     rise: 0.85,
   });
-  const jam = pantry.find('jam');
+  const jam = pantry.all('jam').find(({ grams }) => grams >= 80);
+  const sesame = pantry.all('sesame').find(({ grams }) => grams >= 120);
   if (jam && shape === 'disc')
     plating.add(
       'dollop',
@@ -36,6 +40,7 @@ const biscuits: FormPlan = (plating) => {
       spots.map((spot) => shrunk(spot, 0.4)),
       { finish: 'smooth', rise: 0.29 },
     );
+  else if (sesame && shape === 'disc') decorate(plating, spots, 'sesame');
   else if (!isMoulded && shape !== 'ring')
     decorate(
       plating,
@@ -53,9 +58,25 @@ const sweetBites: FormPlan = (plating) => {
   plating.add('morsel', body, spots, {
     shape,
     color: plating.hue('sweet', 'golden'),
-    finish: isBrittle ? 'glazed' : matches(body, CHOCOLATE) ? 'smooth' : 'soaked',
+    finish: isBrittle
+      ? 'glazed'
+      : shape === 'threads'
+        ? 'threads'
+        : pantry.find(CHOCOLATE)
+          ? 'smooth'
+          : matches(body, 'date') && shape === 'oval'
+            ? 'wrinkled'
+            : 'grainy',
   });
-  if (isBrittle) {
+  const coconut = shape === 'ball' && plating.garnishes.findLast('coconut');
+  if (coconut) {
+    plating.add(
+      'crumb',
+      coconut,
+      spots.flatMap((spot) => scatter(random, spot, { count: 130, size: 4.5, gap: 0 })),
+      { color: '#fbf6ea' },
+    );
+  } else if (isBrittle) {
     const size = body.kind === 'seed' ? 6 : 15;
     const tops = spots.map((spot) =>
       shape === 'finger' ? { ...shrunk(spot, 0.28), stretch: 3.4, boxy: true } : shrunk(spot, 0.85),
@@ -78,15 +99,25 @@ const friedSweet: FormPlan = (plating) => {
   const shape = brief.shape ?? 'ball';
   const sweetener = pantry.find('@sweetener');
   if (sweetener) plating.add('pool', sweetener, [shrunk(well, 0.82)], { color: '#dca030' });
-  const spots = arrange(plating, well, shape, shape === 'ball' ? 58 : 76);
+  const dough = pantry.body(DOUGH);
+  const color = plating.hue('crust', 'golden');
+  const spots = arrange(plating, well, shape, shape === 'ball' ? 58 : shape === 'ring' ? 90 : 80);
   if (shape === 'ball') spots.push(...packed(plating.random, shrunk(well, 0.55), 7, 58));
-  const trim = shape === 'finger' ? 'ridges' : shape === 'crescent' ? 'crimp' : undefined;
-  plating.add('morsel', pantry.body(DOUGH), spots, {
-    shape,
-    trim,
-    color: plating.hue('crust', 'golden'),
-    finish: 'glazed',
-  });
+  const isFilled = pantry.find('ricotta qishta filo banana plantain') !== undefined;
+  const trim = shape === 'finger' ? (isFilled ? 'wrapped' : 'ridges') : shape === 'crescent' ? 'crimp' : undefined;
+  if (shape === 'threads')
+    plating.add(
+      'baton',
+      dough,
+      [0.9, 0.7, 0.45].flatMap((to) => scatter(plating.random, well, { count: 260 * to, size: 56, to, gap: 0 })),
+      { color, finish: 'fried' },
+    );
+  else if (shape === 'spiral')
+    plating.add('piped', dough, [...spots, ...packed(plating.random, shrunk(well, 0.7), 3, 125)], {
+      color: blend(color, '#d8801c', 0.4),
+    });
+  else plating.add('morsel', dough, spots, { shape, trim, color, finish: 'glazed' });
+  if (plating.garnishes.findLast('powdered-sugar')) dust(plating, spots, 'powdered-sugar');
   syrup(plating, well);
   garnish(plating, well, { amount: 1.6, only: '@nut @seed coconut' });
   mixIn(plating, well, { cover: 0.04, only: 'strawberry raspberry blueberry' });
