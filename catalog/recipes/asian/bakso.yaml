@@ -5,7 +5,7 @@ course: soup
 serves: 5
 minutes: {prep: 30, cook: 20}
 equipment: [محضرة طعام]
-picture: noodle-soup cream ball
+picture: noodle-soup golden ball
 steps:
 - do: نطحن اللحم باردًا مع الثلج والثوم والملح والفلفل الأبيض حتى ينعم، ثم نضيف نشا التابيوكا.
   add: [minced-beef 500 g (قليل الدهن), ice 90 g, garlic 3, salt 1.5 tsp, white-pepper 0.5 tsp, tapioca-starch 70 g]

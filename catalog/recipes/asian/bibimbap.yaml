@@ -4,7 +4,7 @@ about: معناه الأرز المخلوط، تُرص خضاره منفصلة �
 course: main
 serves: 4
 minutes: {prep: 35, cook: 18}
-picture: rice-bowl red
+picture: rice-bowl white
 steps:
 - do: نسلق براعم الماش والسبانخ كلًا وحده دقيقتين، ونعصرهما ونتبلهما بزيت السمسم والملح.
   add: [bean-sprout 200 g optional, spinach 250 g, sesame-oil 1 tbsp or vegetable-oil, salt 0.5 tsp]

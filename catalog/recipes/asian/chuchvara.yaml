@@ -4,7 +4,7 @@ about: عجائن أوزبكية دقيقة تُسلق في المرق، وصغ�
 course: soup
 serves: 5
 minutes: {prep: 70, cook: 22, wait: 30}
-picture: noodle-soup orange
+picture: noodle-soup orange crescent
 steps:
 - do: نعجن الدقيق والبيض والماء والملح ونريح العجين 30 دقيقة.
   add: [flour 260 g, egg 1 or water 40 ml, water 80 ml, salt 0.5 tsp]

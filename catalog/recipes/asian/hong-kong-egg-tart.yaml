@@ -5,7 +5,7 @@ course: sweet
 serves: 6
 minutes: {prep: 30, cook: 25, wait: 30}
 equipment: [فرن, قوالب تارت صغيرة]
-picture: tart yellow disc
+picture: tart yellow ball
 steps:
 - do: نفرك الدقيق والسكر البودرة بالزبدة، ونجمعها بصفار البيض والماء، ونبرّدها 30 دقيقة.
   group: للعجين

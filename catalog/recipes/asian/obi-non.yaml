@@ -5,7 +5,7 @@ course: bread
 serves: 6
 minutes: {prep: 30, cook: 16, wait: 110}
 equipment: [فرن]
-picture: flatbread golden ring
+picture: loaf golden disc
 steps:
 - do: نعجن الدقيق والخميرة والملح والماء الدافئ، ونخمّر العجين 90 دقيقة.
   add: [flour 500 g, yeast 1.5 tsp, salt 1.5 tsp, water 310 ml]

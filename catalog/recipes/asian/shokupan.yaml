@@ -5,7 +5,7 @@ course: bread
 serves: 8
 minutes: {prep: 35, cook: 33, wait: 130}
 equipment: [فرن, قالب توست]
-picture: loaf golden
+picture: cake cream finger
 steps:
 - do: نطهو الدقيق والماء مع التحريك 3 دقائق ونتركه يفتر.
   add: [bread-flour 20 g, water 100 ml]

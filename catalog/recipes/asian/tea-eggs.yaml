@@ -4,7 +4,7 @@ about: يتسرب النقيع من شقوق القشرة فيرسم على ال
 course: breakfast
 serves: 4
 minutes: {prep: 10, cook: 20, wait: 720}
-picture: eggs brown
+picture: eggs brown oval
 steps:
 - do: نسلق البيض 9 دقائق ونبرّده بالماء.
   add: [egg 8]

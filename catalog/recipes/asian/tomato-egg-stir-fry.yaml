@@ -4,7 +4,7 @@ about: من أول ما يتعلمه الصغار في مطابخ الصين، �
 course: main
 serves: 2
 minutes: {prep: 5, cook: 7}
-picture: eggs red
+picture: eggs red threads
 steps:
 - do: نخفق البيض مع الملح.
   add: [egg 4, salt 0.5 tsp]

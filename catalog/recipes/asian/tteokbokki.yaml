@@ -4,7 +4,7 @@ about: أكلة عربات سيول، أصابع أرز مطاطية في صلص
 course: main
 serves: 3
 minutes: {prep: 8, cook: 15, wait: 15}
-picture: stew red finger
+picture: saute red finger
 steps:
 - do: ننقع أصابع الأرز الكورية في ماء دافئ 15 دقيقة.
   add: [korean-rice-cake 450 g]

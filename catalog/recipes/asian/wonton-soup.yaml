@@ -4,7 +4,7 @@ about: صرر رقيقة محشوة تُسلق وحدها كي يبقى مرقه
 course: soup
 serves: 4
 minutes: {prep: 45, cook: 100}
-picture: noodle-soup golden
+picture: noodle-soup golden dome
 steps:
 - do: نغسل عظام الدجاج بماء مغلي، ثم نطهوها في الماء مع الزنجبيل والملح بغطاء موارب على نار هادئة 90 دقيقة، ونزيل الرغوة ونصفي المرق.
   group: للمرق

@@ -4,7 +4,7 @@ about: فطور شتوي حلو من رشيد والواحات، تُليَّن 
 course: breakfast
 serves: 3
 minutes: {prep: 5, cook: 7}
-picture: eggs brown
+picture: eggs brown threads
 steps:
 - do: نفتت العجوة في السمن على نار هادئة، وندعكها بالملعقة 4 دقائق.
   add: [date-paste 150 g, ghee 2 tbsp or coconut-oil]

@@ -4,7 +4,7 @@ about: بيض مسلوق يُدحرج في السمن حتى تتكون له ق�
 course: breakfast
 serves: 3
 minutes: {prep: 5, cook: 14}
-picture: eggs golden
+picture: eggs golden oval
 steps:
 - do: نسلق البيض في ماء يغلي 10 دقائق، ثم نبرّده بالماء.
   add: [egg 6]

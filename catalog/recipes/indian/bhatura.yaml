@@ -5,7 +5,7 @@ course: bread
 serves: 4
 minutes: {prep: 25, cook: 16, wait: 180}
 equipment: [نشابة]
-picture: flatbread golden oval
+picture: flatbread golden dome
 steps:
 - do: نعجن الدقيق والسميد والسكر والملح والبيكنج باودر مع الزبادي والزيت والماء حتى تنعم العجينة.
   add: [flour 320 g, fine-semolina 40 g, sugar 1 tsp, salt 0.75 tsp, baking-powder 1 tsp, yogurt 110 g or coconut-yogurt, vegetable-oil 1.5 tbsp, water 115 ml]

@@ -5,7 +5,7 @@ course: side
 serves: 6
 minutes: {prep: 30, cook: 20, wait: 380}
 equipment: [خلاط]
-picture: fatteh white ball
+picture: meatballs white ball
 steps:
 - do: ننقع العدس 5 ساعات ثم نصفيه.
   add: [urad-dal 200 g]

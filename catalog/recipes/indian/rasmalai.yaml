@@ -4,7 +4,7 @@ about: أقراص جبن إسفنجية بنغالية، تُنقع في حلي�
 course: sweet
 serves: 6
 minutes: {prep: 60, cook: 55, wait: 285}
-picture: pudding yellow disc
+picture: pudding yellow
 steps:
 - do: نسخّن الحليب 8 دقائق حتى يغلي، ثم نطفئ النار ونضيف الخل شيئًا فشيئًا.
   group: للأقراص

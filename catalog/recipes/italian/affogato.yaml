@@ -4,7 +4,7 @@ about: معناه الغريق، كرة مثلجات تغرق في إسبريس�
 course: sweet
 serves: 2
 minutes: {prep: 5, wait: 10}
-picture: ice-cream brown
+picture: ice-cream cream
 steps:
 - do: نبرّد الكؤوس في الثلاجة 10 دقائق، ثم نضع فيها الآيس كريم.
   add: [ice-cream 160 g (فانيليا)]

@@ -5,7 +5,7 @@ course: sweet
 serves: 8
 minutes: {prep: 20, cook: 65, wait: 360}
 equipment: [فرن, قالب مستطيل]
-picture: pudding dark
+picture: pudding dark disc
 steps:
 - do: نغلي السكر والماء دون تحريك 8 دقائق، ونصبه بحذر في القالب.
   add: [sugar 120 g, water 3 tbsp]

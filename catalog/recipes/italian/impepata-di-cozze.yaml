@@ -4,7 +4,7 @@ about: طبق نابولي ينضج فيه بلح البحر بمائه، ولا
 course: main
 serves: 4
 minutes: {prep: 20, cook: 8}
-picture: stew dark
+picture: stew golden
 steps:
 - do: نفرك بلح البحر وننزع خيوطه، ونرمي المكسور وما لا ينغلق عند نقره.
   add: [mussel 2 kg]

@@ -5,7 +5,7 @@ course: sweet
 serves: 12
 minutes: {prep: 70, cook: 50, wait: 1260}
 equipment: [فرن, عجّانة, قالب بانيتوني ورقي, سيخان طويلان]
-picture: loaf brown dome
+picture: cake brown
 steps:
 - do: نخلط الدقيق والماء والخميرة، ونغطي الخليط 12 ساعة.
   group: للبادئ

@@ -5,7 +5,7 @@ course: sweet
 serves: 8
 minutes: {prep: 50, cook: 40, wait: 45}
 equipment: [فرن, مفرش قماش]
-picture: layered-pastry golden
+picture: layered-pastry golden finger
 steps:
 - do: نعجن الدقيق والماء الدافئ والزيت والملح حتى تنعم العجينة جدًا، ونغطيها 45 دقيقة.
   group: للعجين

@@ -5,7 +5,7 @@ course: main
 serves: 8
 minutes: {prep: 40, cook: 100, wait: 20}
 equipment: [فرن, قالب 24 سم]
-picture: pie brown dome
+picture: tray-bake red
 steps:
 - do: نحمّر البصل واللحم في زيت الزيتون على نار عالية 10 دقائق.
   add: [onion 1 (مفرومة), minced-beef 400 g, olive-oil 2 tbsp]

@@ -4,7 +4,7 @@ about: فطور جبلي لبناني يُقلى فيه البيض بدهن ال
 course: breakfast
 serves: 3
 minutes: {prep: 5, cook: 8}
-picture: eggs golden
+picture: eggs golden disc
 steps:
 - do: نسخّن القاورما في مقلاة على نار متوسطة 3 دقائق.
   add: [qawarma 100 g]

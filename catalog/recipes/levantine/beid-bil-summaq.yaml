@@ -4,7 +4,7 @@ about: بيض بزيت الزيتون والسماق، يُقلى في القر�
 course: breakfast
 serves: 2
 minutes: {prep: 5, cook: 6}
-picture: eggs golden
+picture: eggs golden disc
 steps:
 - do: نسخّن زيت الزيتون ونقلّب فيه الثوم دقيقة.
   add: [olive-oil 3 tbsp, garlic 1 (مهروس)]

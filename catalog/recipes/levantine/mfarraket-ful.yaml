@@ -4,7 +4,7 @@ about: فطور ربيعي سوري من حب الفول الطري والكزب
 course: breakfast
 serves: 4
 minutes: {prep: 12, cook: 25}
-picture: eggs green
+picture: eggs green threads
 steps:
 - do: نقلّب الفول والبصل في زيت الزيتون 5 دقائق.
   add: [fresh-fava 400 g (حب), onion 1 (مفرومة), olive-oil 4 tbsp]

@@ -4,7 +4,7 @@ about: ماء ساخن بماء الزهر لا بن فيه، يُشرب في ب
 course: drink
 serves: 2
 minutes: {prep: 2, cook: 4}
-picture: hot-drink white
+picture: hot-drink yellow
 steps:
 - do: نسخّن الماء في الركوة 4 دقائق.
   add: [water 1.5 cup]

@@ -4,7 +4,7 @@ about: مازة مطاعم البحر في جبيل وصور.
 course: side
 serves: 4
 minutes: {prep: 12, cook: 6}
-picture: saute pink
+picture: saute golden
 steps:
 - do: نجفف الروبيان ونرشّه بالملح والفلفل الحلبي.
   add: [shrimp 500 g (مقشر), salt 0.75 tsp, aleppo-pepper 1 tsp]

@@ -5,7 +5,7 @@ course: main
 serves: 6
 minutes: {prep: 60, cook: 28, wait: 60}
 equipment: [فرن, شوبك]
-picture: turnovers golden square
+picture: topped-bread golden ball
 steps:
 - do: نعجن الدقيق والخميرة والسكر والملح بالماء والزيت، ونتركها تختمر ساعة.
   group: للعجين

@@ -5,7 +5,7 @@ course: side
 serves: 4
 minutes: {prep: 25, cook: 65}
 equipment: [فرن]
-picture: stuffed dark
+picture: roast dark
 steps:
 - do: نفتح في كل طحال جيبًا بسكين رفيعة دون أن نخرقه.
   add: [spleen 600 g (غنم)]

@@ -4,7 +4,7 @@ about: فطور فاس، يُقلى بيضه في دهن اللحم المقدد
 course: breakfast
 serves: 2
 minutes: {prep: 5, cook: 9}
-picture: eggs yellow
+picture: eggs yellow disc
 steps:
 - do: نسخّن الخليع بقليل من دهنه في مقلاة على نار هادئة 4 دقائق.
   add: [khlii 100 g]

@@ -5,7 +5,7 @@ course: main
 serves: 8
 minutes: {prep: 45, cook: 90, wait: 15}
 equipment: [فرن]
-picture: stuffed dark
+picture: roast dark
 steps:
 - do: نفتح في الطحال جيبًا من طرفه العريض دون أن نثقب جوانبه، ونكشط بعض لبّه ونفرمه.
   add: [spleen 1 kg (طحال بقر كامل)]

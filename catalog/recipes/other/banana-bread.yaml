@@ -5,7 +5,7 @@ course: sweet
 serves: 8
 minutes: {prep: 15, cook: 55, wait: 20}
 equipment: [فرن, قالب مستطيل]
-picture: loaf brown
+picture: cake brown finger
 steps:
 - do: نهرس الموز ونخلطه بالزبدة والسكر والبيض.
   add: [banana 3 (ناضج جدًا), butter 90 g (مذابة) or vegetable-oil 80 ml, brown-sugar 130 g, egg 2]

@@ -4,7 +4,7 @@ about: أقراص ذرة صغيرة تُملأ باللحم المتبل وتُ�
 course: main
 serves: 4
 minutes: {prep: 15, cook: 22}
-picture: wrap yellow
+picture: sandwich yellow triangle
 steps:
 - do: نحمّر اللحم والبصل 10 دقائق.
   add: [minced-beef 500 g, onion 1]

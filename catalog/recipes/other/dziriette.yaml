@@ -5,7 +5,7 @@ course: sweet
 serves: 12
 minutes: {prep: 75, cook: 25, wait: 30}
 equipment: [فرن, قوالب صغيرة, منقاش]
-picture: tart golden
+picture: tart golden ball
 steps:
 - do: نفرك الدقيق بالسمن والملح، ونعجنه بماء الزهر والماء ونغطيه 30 دقيقة.
   add: [flour 300 g, ghee 75 g or vegan-butter 90 g, salt pinch, orange-blossom-water 2 tbsp, water 90 ml]

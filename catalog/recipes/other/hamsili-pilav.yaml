@@ -5,7 +5,7 @@ course: main
 serves: 5
 minutes: {prep: 60, cook: 55}
 equipment: [فرن]
-picture: pie brown dome
+picture: rice-platter golden dome
 steps:
 - do: ننزع رؤوس السمك وأحشاءه، ونفتح كل سمكة ونسحب عظمها دون فصل شقيها، ونملّحه.
   add: [sardine 1 kg (صغير أو أنشوجة طازجة), salt 1 tsp]

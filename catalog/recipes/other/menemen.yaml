@@ -4,7 +4,7 @@ about: بيض يُقلّب طريًا مع الفلفل والطماطم، وي�
 course: breakfast
 serves: 2
 minutes: {prep: 10, cook: 17}
-picture: eggs red
+picture: eggs red threads
 steps:
 - do: نشوّح الفلفل في الزيت 5 دقائق.
   add: [green-bell-pepper 1 (مفروم), olive-oil 3 tbsp]

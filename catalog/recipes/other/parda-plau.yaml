@@ -5,7 +5,7 @@ course: main
 serves: 6
 minutes: {prep: 60, cook: 100, wait: 30}
 equipment: [فرن, قالب عميق, شوبك]
-picture: pie golden dome
+picture: pie golden disc
 steps:
 - do: نسلق الدجاج مع الهيل والملح في ماء يغمره 40 دقيقة، ثم نفتته.
   add: [chicken-thigh 800 g, cardamom 4, salt 1 tsp]

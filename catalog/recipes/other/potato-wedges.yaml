@@ -5,7 +5,7 @@ course: side
 serves: 4
 minutes: {prep: 10, cook: 40}
 equipment: [فرن]
-picture: fries orange
+picture: fries orange boat
 steps:
 - do: نفرك البطاطس ونقطعها أهلّة ونجففها.
   add: [potato 900 g]

@@ -4,7 +4,7 @@ about: شكشوكة يغلب فيها البصل المذبّل على الطم�
 course: main
 serves: 3
 minutes: {prep: 15, cook: 35}
-picture: eggs orange
+picture: eggs orange disc
 steps:
 - do: نذبّل البصل والفلفل في الزيت مغطّيين على نار هادئة 18 دقيقة.
   add: [onion 5 (شرائح), green-bell-pepper 1, olive-oil 4 tbsp]

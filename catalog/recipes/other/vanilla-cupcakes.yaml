@@ -5,7 +5,7 @@ course: sweet
 serves: 12
 minutes: {prep: 15, cook: 20}
 equipment: [فرن, صينية كب كيك]
-picture: cake yellow dome
+picture: cake yellow ball
 steps:
 - do: نخفق البيض والسكر والفانيليا، ثم الزبدة والحليب.
   add: [egg 2, sugar 150 g, vanilla 2 tsp, butter 110 g (مذابة) or vegetable-oil 90 ml, milk 120 ml or rice-milk]

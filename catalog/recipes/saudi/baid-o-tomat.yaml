@@ -4,7 +4,7 @@ about: ريوق البحرين والكويت، طماطم مسبّكة بالب
 course: breakfast
 serves: 3
 minutes: {prep: 5, cook: 13}
-picture: eggs red
+picture: eggs red threads
 steps:
 - do: نطهو الطماطم والثوم في الزيت على نار متوسطة 9 دقائق.
   add: [tomato 4 (مقشرة ومفرومة), garlic 1, vegetable-oil 3 tbsp]

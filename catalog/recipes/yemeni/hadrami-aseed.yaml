@@ -4,7 +4,7 @@ about: عصيدة داكنة من البر ومريس التمر، تُطبخ ل
 course: sweet
 serves: 8
 minutes: {prep: 25, cook: 90, wait: 60}
-picture: porridge dark
+picture: porridge brown dome
 steps:
 - do: ننقع التمر في الماء الساخن ساعة، ثم نمرسه ونصفيه.
   add: [date 600 g, water 1.6 l]

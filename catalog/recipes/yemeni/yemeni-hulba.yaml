@@ -4,7 +4,7 @@ about: رغوة تتوّج السلتة والفحسة، ويُذهب النقع
 course: sauce
 serves: 6
 minutes: {prep: 15, wait: 240}
-picture: dip green
+picture: dip cream
 steps:
 - do: ننثر الحلبة على الماء دون تحريك وننقعها 4 ساعات.
   add: [fenugreek 3 tbsp, water 2 cup]
