@@ -4,7 +4,7 @@ about: خبز ساخن مدهون بصلصة السمك المخمّر، فطو�
 course: breakfast
 serves: 2
 minutes: {prep: 5, cook: 8}
-picture: wrap brown
+picture: pancakes brown triangle
 steps:
 - do: نخفق البيض، ونضع الخبز رغيفًا رغيفًا في مقلاة مدهونة بالسمن.
   add: [egg 2 optional, saj-bread 2, ghee 1 tbsp or vegetable-oil]
