@@ -2,6 +2,7 @@ import type { Food, FoodKind } from '../foods/dictionary';
 import { foodCalled } from '../foods/phrases';
 import type { Unit } from '../recipe/vocabulary';
 import { adjustmentAt } from '../text/numbers';
+import { stemOf } from '../text/stems';
 import { foldWord, wordMap, wordSet } from '../text/tokens';
 import { indexes, textOf, type Layout } from './layout';
 import type { Measure } from './measure';
@@ -19,10 +20,15 @@ export interface Amount {
 }
 
 const DUAL = /ت[يا]ن$/;
+const NOT_DUAL = wordSet('غلوتين جلوتين قلوتين جيلاتين جلاتين بروتين بكتين تين سيتان');
 const SINGULATIVE = /ه$/;
+const EGYPTIAN_ONE = /..ايه$/;
 /** The number after one of these is the size of a piece: دجاجة وزن 1 كيلو. */
 const SIZING = wordSet('وزن بوزن وزنها وزنه تزن يزن زنة بحجم حجم سعة weighing');
-const SOLD_BY_WEIGHT: readonly FoodKind[] = ['meat', 'minced-meat', 'poultry', 'fish', 'seafood', 'vegetable', 'fruit'];
+const POURED: readonly FoodKind[] = ['liquid', 'dairy', 'sauce', 'sweetener'];
+/** A bare fraction of one of these is of a kilo: ربع لحمة مفرومة. */
+const SOLD_BY_WEIGHT: readonly FoodKind[] = ['minced-meat', 'cheese'];
+const PRODUCE: readonly FoodKind[] = ['vegetable', 'fruit'];
 const CUTS = wordMap<1 | 2>([
   ['صدر فخذ فخذة فخدة ورك كتف', 1],
   ['صدرين صدران صدرا فخذين فخذان فخدتين وركين كتفين صفارين صفاران بياضين', 2],
@@ -37,16 +43,19 @@ export function ownCount(layout: Layout, at: number): 1 | 2 | undefined {
   const written = foldWord(textOf(layout, at, at + 1)).replace(/^و(?=...)/, '');
   if (CUTS.has(written)) return CUTS.get(written);
   if (!span || !food || written.startsWith('ال') || written < '\u0250') return undefined;
-  if (DUAL.test(written)) return 2;
+  if (DUAL.test(written)) return NOT_DUAL.has(written) ? undefined : 2;
+  const isProduce = PRODUCE.includes(food.kind) && !UNIT_WORDS.has(written);
+  if (isProduce && EGYPTIAN_ONE.test(written) && written !== foldWord(food.name)) return 1;
   const isCountable = food.grams !== undefined || food.count !== undefined;
   const counter = UNIT_WORDS.get(written);
   if (counter?.unit === 'piece') return isCountable || span.to - span.from === 1 ? counter.implies : undefined;
   if (counter || !isCountable || food.kind === 'spice' || !SINGULATIVE.test(written)) return undefined;
   const collective = written.replace(/(اي)?ه$/, '');
   const names = [food.name, ...(food.names ?? [])].flatMap((name) => foldWord(name).split(' ', 2));
+  const isWhole = !food.counter || (food.counter === 'head' && isProduce);
   const isOne =
-    (span.from === at && foodCalled(written)?.count !== undefined) || (!food.counter && names.includes(collective));
-  return isOne || (!food.counter && SIZED.has(layout.tokens[span.to]?.key ?? '')) ? 1 : undefined;
+    (span.from === at && foodCalled(written)?.count !== undefined) || (isWhole && names.includes(collective));
+  return isOne || (isWhole && SIZED.has(layout.tokens[span.to]?.key ?? '')) ? 1 : undefined;
 }
 
 /** A unit with no number, after the food, is an amount only at the end: دقيق كوب, but not بصل قطعة قطعة. */
@@ -56,6 +65,12 @@ function isStated(layout: Layout, measure: Measure, firstFood: number): boolean 
   return (layout.tokens[measure.from]?.key ?? '') > '\u0250' && layout.spans[measure.from - 1]?.role !== 'note';
 }
 
+/** ك is a kilo of a solid and a cup of a liquid. Sugar, and several of flour, are cups too: a cake takes no kilos. */
+function unitOfKaf(food: Food | undefined, amount: number): Unit {
+  if (!food || POURED.includes(food.kind) || food.id.endsWith('-oil')) return 'cup';
+  return food.kind === 'flour' && amount >= 2 ? 'cup' : 'kg';
+}
+
 /** Finishes a measure with what stands after the food: ملعقة سكر كبيرة، كوب ماء ونصف، 2 ك لحم. */
 function completed(layout: Layout, part: Part, measure: Measure, food: Food | undefined): Amount {
   const { tokens } = layout;
@@ -63,11 +78,12 @@ function completed(layout: Layout, part: Part, measure: Measure, food: Food | un
   const rest = indexes(measure.to, part.to);
 
   if (!measure.hasUnit && tokens[measure.to]?.key === 'ك') {
-    const unit = food && SOLD_BY_WEIGHT.includes(food.kind) ? 'kg' : 'cup';
-    return { ...amount, unit, spent: [...amount.spent, measure.to] };
+    return { ...amount, unit: unitOfKaf(food, measure.amount), spent: [...amount.spent, measure.to] };
   }
-  const size = rest.find((at) => /^(كبير|صغير|كبار|صغار)/.test(tokens[at]?.key ?? ''));
-  const unit = size === undefined ? undefined : SPOON_SIZES.get(tokens[size]?.key ?? '');
+  const isWeighed = !measure.hasUnit && measure.amount < 1 && food && SOLD_BY_WEIGHT.includes(food.kind);
+  if (isWeighed && layout.spans[measure.to]?.food === food) return { ...amount, unit: 'kg' };
+  const size = rest.find((at) => /^(ال)?(كبير|صغير|كبار|صغار)/.test(tokens[at]?.key ?? ''));
+  const unit = size === undefined ? undefined : SPOON_SIZES.get(stemOf(tokens[size]?.key ?? ''));
   if (measure.counter === 'spoon' && size !== undefined && unit) {
     return { ...amount, unit, counter: undefined, spent: [...amount.spent, size] };
   }

@@ -20,6 +20,10 @@ const SLASHES = new Set(['/', '\\']);
 const FILLERS = wordSet('من أي إضافة added any');
 const COMPARING = wordSet('حسب حتى حجم size');
 const MAX_CLAUSE_WORDS = 3;
+const HEDGES = wordSet('لا ما مش مو ولا أو ممكن يمكن يمكنك ينفع تنفع حتى or not never');
+const MAX_HEDGE_WORDS = 4;
+const ORIGINS = wordSet('نابلسي نابلسية سوداني سودانية صول');
+const HAS_ORIGIN: readonly FoodKind[] = ['spice', 'herb', 'meat', 'vegetable', 'fat', 'additive'];
 const FREE_RANGE = wordSet('range run');
 const ORDINARY = wordSet('عادي عادية أبيض بقري حيواني حيوانية regular normal plain ordinary dairy');
 const SEASONINGS = wordSet('بهارات بهار توابل seasoning spice');
@@ -39,6 +43,19 @@ const NAMED_FOR_DISHES: readonly FoodKind[] = [
 
 function isDefinite(token: Token | undefined): boolean {
   return token?.key.startsWith('ال') === true;
+}
+
+/** "لا يصلح بدون سمن" and "ممكن بدون لوز" both leave the food in. */
+function isHedged(tokens: readonly Token[], at: number): boolean {
+  const before = tokens.slice(Math.max(0, at - MAX_HEDGE_WORDS), at);
+  const start = before.map(({ kind }) => kind).lastIndexOf('mark') + 1;
+  return before.slice(start).some(({ key }) => HEDGES.has(key));
+}
+
+/** The adjective in "زعتر نابلسي" is spelt as a cheese, which it is only by an outside chance. */
+function isOrigin({ tokens, spans }: Analysis, at: number, { from, to, particle }: Span): boolean {
+  const kind = spans[at - 1]?.food?.kind;
+  return to === from + 1 && particle === '' && isIn(ORIGINS, tokens[from]) && !!kind && HAS_ORIGIN.includes(kind);
 }
 
 function isAbsent({ tokens, spans }: Analysis, at: number): boolean {
@@ -95,10 +112,13 @@ export function readClauses(analysis: Analysis): Term[] {
     if (span.role === 'or' || (SLASHES.has(key) && before?.role !== 'number')) isAlternative = named !== undefined;
     else if (CLAUSE_ENDS.has(key)) isAlternative = false;
 
-    if (isAbsent(analysis, at)) return [{ ...span, bearing: 'absent' }];
+    if (isAbsent(analysis, at)) {
+      const isLeftIn = span.food?.allergens && before?.role === 'without' && isHedged(tokens, before.from);
+      return [{ ...span, bearing: isLeftIn ? 'alternative' : 'absent' }];
+    }
     if (named?.food && isPurpose(analysis, at, span, named.food)) return [{ ...span, bearing: 'purpose' }];
 
-    const bearing = isAlternative ? 'alternative' : 'present';
+    const bearing = isAlternative || isOrigin(analysis, at, span) ? 'alternative' : 'present';
     const borrowed = isAlternative && named && before?.role === 'or' ? borrowingHead(tokens, named, span) : undefined;
     if (span.food && !isAlternative) named = span;
     // The word's own food stays beside the borrowed one, as "دقيق أرز أو لوز" may mean either.

@@ -23,7 +23,7 @@ const OPENING = new Set(['(', '[', '{']);
 const CLOSING = new Set([')', ']', '}']);
 /** The number after one of these counts cuts or gives a size: مقطعة 8 قطع. */
 const DESCRIBING = wordSet(
-  'مقطع مقطعة متقطع متقطعة تقطع يقطع مقسم مقسمة مقسوم مقسومة إلى رقم مقاس سمك بسمك بطول لمدة نسبة بنسبة في into in no size',
+  'مقطع مقطعة متقطع متقطعة تقطع يقطع مقسم مقسمة مقسوم مقسومة إلى رقم مقاس سمك بسمك بطول لمدة نسبة بنسبة أبو في into in no size',
 );
 const PINCHED = wordSet('ملح فلفل قرفة فانيليا بهارات كمون من');
 

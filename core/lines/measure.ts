@@ -1,7 +1,8 @@
+import { phrasesAt } from '../foods/phrases';
 import type { Unit } from '../recipe/vocabulary';
-import { addendAt, adjustmentAt, isRangeLink, rangeAt } from '../text/numbers';
+import { addendAt, adjustmentAt, isNumberWord, isRangeLink, rangeAt } from '../text/numbers';
 import { wordSet, type Token } from '../text/tokens';
-import { MEASURE_SIZES, SPOON_SIZES, UNIT_TAILS, UNIT_WORDS, type UnitWord } from './units';
+import { LADLE_SIZES, MEASURE_SIZES, SPOON_SIZES, UNIT_TAILS, UNIT_WORDS, type UnitWord } from './units';
 
 /** An amount with its unit, as it stands in a line. */
 export interface Measure {
@@ -25,12 +26,14 @@ interface UnitReading extends UnitWord {
 
 const ARTICLES = wordSet('a an');
 const TIMES = wordSet('x × * عدد من of a an');
-const ABBREVIATION_MARKS = new Set(['.', '/', '\\']);
+const SIZE_LINKS = wordSet('. / \\ a تاع نتاع متاع');
 /** A number before one of these is a size, a time or a grade. */
 const NOT_COUNTED = wordSet(`
   % ٪ ° " سم سنتي سنتيمتر مم إنش بوصة دقيقة دقائق دقايق ساعة ساعات درجة أيام دسم الدسم استواء سوا سواء تسوية سلقة نضج مسلوق مطبوخ
   inch inches cm mm minutes minute mins hours hour percent degrees
 `);
+const DRINKS = wordSet('شاي شاهي جاي قهوة');
+const ITEM_BREAKS = wordSet('، , + و');
 const SMALL_UNITS: Partial<Record<Unit, Unit>> = { kg: 'g', l: 'ml' };
 const FLUID_OUNCE_ML = 29.57;
 const MAX_ASIDE_TOKENS = 8;
@@ -39,20 +42,28 @@ function bare(token: Token | undefined): string {
   return token?.key.replace(/^ال(?=..)/, '') ?? '';
 }
 
+/** In "ملعقة قهوة" with no other food after it or before it, the coffee is the ingredient. */
+function isDrink(tokens: readonly Token[], afterSpoon: number, at: number): boolean {
+  if (!DRINKS.has(bare(tokens[at]))) return false;
+  const [before, next] = [tokens[afterSpoon - 2], tokens[at + 1]];
+  const opensItem = !before || before.kind === 'number' || isNumberWord(before.key) || ITEM_BREAKS.has(before.key);
+  const endsItem = !next || ITEM_BREAKS.has(next.key) || (phrasesAt(tokens, at)[0]?.length ?? 0) > 1;
+  return opensItem && endsItem;
+}
+
 function spoonSizeAt(tokens: readonly Token[], at: number): { unit: Unit; next: number } | undefined {
-  const from = ABBREVIATION_MARKS.has(tokens[at]?.key ?? '') || tokens[at]?.key === 'a' ? at + 1 : at;
+  const from = SIZE_LINKS.has(tokens[at]?.key ?? '') ? at + 1 : at;
   const unit = SPOON_SIZES.get(bare(tokens[from]));
-  // In "ملعقة قهوة" with nothing after it, the coffee is the ingredient.
-  const isLastWord = from === tokens.length - 1 && at <= 2 && ['شاي', 'قهوه'].includes(bare(tokens[from]));
-  return unit && !isLastWord ? { unit, next: from + 1 } : undefined;
+  return unit && !isDrink(tokens, at, from) ? { unit, next: from + 1 } : undefined;
 }
 
 function unitAt(tokens: readonly Token[], at: number, key: string): UnitReading | undefined {
   const word = UNIT_WORDS.get(key);
   if (!word) return undefined;
-  if (word.counter === 'spoon') {
+  if (word.counter === 'spoon' || word.counter === 'ladle') {
     const size = spoonSizeAt(tokens, at + 1);
-    if (size) return { ...size, factor: 1, implies: word.implies ?? (key === 'م' ? 1 : undefined) };
+    if (size && (word.counter === 'spoon' || LADLE_SIZES.test(bare(tokens[size.next - 1]))))
+      return { ...size, factor: 1, implies: word.implies ?? (key === 'م' ? 1 : undefined) };
   }
   if (word.factor === 28.35 && ['fl', 'fluid'].includes(tokens[at - 1]?.key ?? '')) {
     return { unit: 'ml', factor: FLUID_OUNCE_ML, next: at + 1 };

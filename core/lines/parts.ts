@@ -1,7 +1,8 @@
 import { isIn } from '../text/stems';
-import { wordSet } from '../text/tokens';
+import { wordSet, type Token } from '../text/tokens';
 import { indexes, textOf, type Layout } from './layout';
 import { readName } from './read-name';
+import type { Span } from './spans';
 import { MEASURE_LEADS } from './units';
 
 /** The tokens of one ingredient. */
@@ -14,6 +15,9 @@ const SEPARATORS = new Set(['،', ',', '؛', ';', '+', '-', '–', '—', '_', '
 const TAKES_A_LIST = wordSet('محشو محشي محشوة محشية منقوع منقوعة متبل متبلة مكون مكونة stuffed');
 const LINKS = wordSet('/ في فيه فيها عليه عليها به بها مع من إلى ب in into from');
 const SMALL_AMOUNTS = wordSet('قليل شوية بعض of some fresh freshly finely');
+/** Foods that are also parts of a dish, whose own ingredients then follow: "العجينة: 3 أكواب دقيق". */
+const MADE_AT_HOME = wordSet('العجينة العجين الصلصة القطر الشيرة الشربات');
+const UNNAMED = ['unknown', 'vague', 'dish'];
 const MAX_LEAD_TOKENS = 4;
 
 /** Whether an ingredient of its own starts here: a food, with at most a measure and a few plain words before it. */
@@ -42,15 +46,28 @@ function opening({ spans, measures, tokens }: Layout, from: number): 'measured' 
   return undefined;
 }
 
+/** Whether a measure of something that is no known food starts here: "3 ملاعق معجون". */
+function opensUnnamed({ spans, measures, tokens }: Layout, from: number): boolean {
+  const measure = measures[from];
+  if (!measure?.hasUnit) return false;
+  return UNNAMED.includes(spans[measure.to]?.role ?? '') || tokens[measure.to]?.key === 'معجون';
+}
+
 /** Whether the word before a token ties it to what came earlier: مذاب في ربع كوب ماء. */
 function endsInLink({ tokens, spans }: Layout, at: number): boolean {
   return ['or', 'for', 'with'].includes(spans[at - 1]?.role ?? '') || LINKS.has(tokens[at - 1]?.key ?? '');
+}
+
+function isSlash(tokens: readonly Token[], at: number): boolean {
+  return tokens[at]?.key === '/' && tokens[at - 1]?.kind === 'word' && (tokens[at - 1]?.key.length ?? 0) > 1;
 }
 
 /** Splits a line that lists several ingredients. Brackets, alternatives and the objects of a clause stay whole. */
 export function splitParts(layout: Layout, start: number): Part[] {
   const { tokens, spans, measures, bracketed } = layout;
   const parts: Part[] = [];
+  // One slash offers an alternative, and several make a list.
+  const isSlashed = tokens.filter((_, at) => isSlash(tokens, at)).length > 1 && measures.filter(Boolean).length > 1;
   let from = start;
   let hasFood = false;
   let leadsWithMeasure = false;
@@ -59,14 +76,15 @@ export function splitParts(layout: Layout, start: number): Part[] {
   for (let at = start; at < tokens.length; at++) {
     const span = spans[at];
     if (!span || bracketed[at] || span.from < at) continue;
-    const isSeparator = SEPARATORS.has(tokens[at]?.key ?? '');
+    const isSeparator = SEPARATORS.has(tokens[at]?.key ?? '') || (isSlashed && isSlash(tokens, at));
     const isAttachedAnd = span.particle === 'و';
     const isNextMeasure = leadsWithMeasure && measures[at] !== undefined && !endsInLink(layout, at);
     const next = isSeparator ? at + 1 : at;
     const starts =
       hasFood && (isSeparator || isAttachedAnd || (isNextMeasure && !isInClause)) ? opening(layout, next) : undefined;
     const isStrong = isSeparator && span.role === 'mark';
-    if (starts === 'measured' || (starts === 'bare' && (!isInClause || isStrong))) {
+    const isUnnamedItem = hasFood && leadsWithMeasure && isStrong && opensUnnamed(layout, next);
+    if (isUnnamedItem || starts === 'measured' || (starts === 'bare' && (!isInClause || isStrong))) {
       parts.push({ from, to: at });
       from = next;
       hasFood = leadsWithMeasure = isInClause = false;
@@ -86,7 +104,7 @@ export function splitParts(layout: Layout, start: number): Part[] {
       ['ل', 'ب'].includes(span.particle) ||
       isIn(TAKES_A_LIST, tokens[at]);
     isInClause ||= hasFood && opensClause;
-    hasFood ||= span.food !== undefined;
+    hasFood ||= span.food !== undefined || (from > start && leadsWithMeasure && span.role !== 'mark');
   }
   return [...parts, { from, to: tokens.length }];
 }
@@ -100,9 +118,15 @@ export function groupLabel(layout: Layout): { group: string; next: number } | un
   if (label.some((at) => measures[at])) return undefined;
 
   const group = textOf(layout, 0, colon);
+  const isMadeOf = colon === 1 && MADE_AT_HOME.has(tokens[0]?.key ?? '') && opening(layout, 2) === 'measured';
+  if (isMadeOf) return { group, next: colon + 1 };
   const opensWithFor =
     spans[0]?.role === 'for' || spans[0]?.particle === 'لل' || (spans[0]?.particle === 'ل' && !spans[0].food);
-  const isPurpose = opensWithFor && label.every((at) => !spans[at]?.food || !spans[at].particle.endsWith('ب'));
+  // "لصوص الطحينة" says what the foods are for, but "للتزيين فستق" and "للدهن بالزبدة" name one of them.
+  const isAim = ({ food, particle, to }: Span): boolean =>
+    !food?.allergens ||
+    (!particle.endsWith('ب') && (/^(ال|لل)/.test(tokens[to - 1]?.key ?? '') || tokens[0]?.key === 'for'));
+  const isPurpose = opensWithFor && spans.slice(0, colon).every(isAim);
   const isPlain = label.every(
     (at) => spans[at]?.role !== 'unknown' && (!spans[at]?.food || spans[at].food.id === 'mixed-spice'),
   );

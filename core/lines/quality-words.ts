@@ -9,6 +9,7 @@ const LOOK_AND_TASTE = `
   أحمر أصهب رمادي عسلي سكري ذهبية فضي غامقة فاتحة ملونة ملونين حارة حراقة حامية لاسع معطر منكه مدعم مقوى عادية ممتازة
   شتوي صيفي موسمي زراعي مزارع عضوية بلدية ريفي عربية قروي لباني رضيع فتي بكري حبة مصرية وطني درجة أولى نخب إكسترا اكسترا فيرجن
   ميكس مكس دارك وايت سويت هوت سبايسي فريش بلين كريمي مقرمش كرنشي سموث زيرو لحمية مفلطح بيضاوي كروي حلزوني مضلع مموج
+  عجمي حيمي مشخاب بادرية سيسيليان عبيط جويد نتي نتاية دكر سنجاري قلم عمبري مبزر
   white black red green yellow brown golden purple pink blue dark light pale sweet sour spicy mild bitter salty plain
   natural pure real organic wild virgin unsalted salted sweetened unsweetened semisweet bittersweet semi smoked dried dry
   ground whole powdered granulated instant active quick rapid rise fast action rolled old fashioned long short grain flat
@@ -28,6 +29,8 @@ const ORIGIN = `
   إيراني هندي باكستاني صيني ياباني كوري تايلندي تايلاندي آسيوي إيطالي فرنسي إسباني يوناني أمريكي أميركي مكسيكي إنجليزي هولندي
   سويسري بلجيكي ألماني دنماركي أسترالي نيوزيلندي برازيلي حلبي دمشقي حجازي نجدي حساوي عدني حضرمي صعيدي فلاحي إسكندراني دمياطي
   أنطاكي حموي حمصي بغدادي موصلي بصراوي تهامي صنعاني لحجي قصيمي مديني طائفي فاسي مراكشي سوسي وهراني صفاقسي أسواني فيومي رشيدي أفغاني أندونيسي فلبيني فيتنامي ماليزي روسي نرويجي كندي إفريقي أوروبي أجنبي إسطنبولي بلغاري سيلاني كشميري شرقي غربي أفرنجي رومي جبلي صحراوي نعيمي نجدية هيمالايا هملايا
+  بلقاوي كركي عجلوني خليلي جوفي دوعني بحيري سواكني كرماني عداني نجفي كردي أربيلي حوراني بقاعي ساحلي بدوي جنوبي شمالي ظفاري جيزاني
+  حائلي مأربي تعزي سيناوي سيوي بورسعيدي قبائلي قسنطيني تلمساني نابلي جربي مكناسي طرابلسي صومالي حبشي إثيوبي أوكراني إيرلندي
   italian french greek spanish turkish indian chinese japanese korean thai mexican american asian arabic lebanese egyptian
   moroccan persian swiss dutch hungarian himalayan mediterranean middle eastern
 `;
@@ -41,13 +44,19 @@ const FORM = `
   shoulder loin meat heart crown tip spear blade shaving granule crystal crumb chip square ball bud petal rib
 `;
 
+export const DAIRY_BRANDS = `
+  المراعي نادك ندى جهينة لمار بخيرة بريزيدون بريزيدنت لونا بوني فيرن روابي دومتي عبور مزون بينار كالة صومام ديليس
+`;
+export const BAKERY_BRANDS = 'أولكر حلواني دريم لوزين سويتز';
+
 const BRANDS = `
-  ماركة نوعية المراعي نادك الصافي ندى السعودية جهينة لمار بخيرة عافية العربي كريستال حلواني هاينز أمريكانا ساديا الوطنية قودي
-  العلالي الوليمة الشعلان الضحى بريزيدون بريزيدنت لونا بوني أبو قوس الممتاز الطازج فيرن روابي جنة التاج هنادي
-  أولكر دريم فرشلي هيرمان الطيبات سيرين شمس مزارع رنا فوستر كلاركس الأمير السنبلة بيتي كروكر دومتي عبور لاند heinz kraft nestle hershey hellmann morton
+  ماركة نوعية الصافي السعودية عافية العربي كريستال هاينز أمريكانا ساديا الوطنية قودي العلالي الوليمة الشعلان الضحى أبو قوس الممتاز
+  الطازج جنة التاج هنادي فرشلي هيرمان الطيبات سيرين شمس مزارع رنا فوستر كلاركس الأمير السنبلة السنابل بيتي كروكر لاند الملكة حواء ريجينا
+  هارفست المدهش القمرية الغزالين سيقا ليبيز ريو ماري ساف ساسا رياض فود حدائق كاليفورنيا الكبوس الربيع سعيد زير الكسيح سعود ألتونسا
+  heinz kraft nestle hershey hellmann morton
 `;
 
-export const QUALITY_WORDS = `${LOOK_AND_TASTE} ${ORIGIN} ${FORM} ${BRANDS}`;
+export const QUALITY_WORDS = `${LOOK_AND_TASTE} ${ORIGIN} ${FORM} ${BRANDS} ${DAIRY_BRANDS} ${BAKERY_BRANDS}`;
 
 /** Dishes, which only say what a spice, a rice or a cheese is meant for: بهارات مقلوبة، جبن بيتزا. */
 export const DISH_WORDS = `

@@ -73,6 +73,10 @@ describe('readLine', () => {
     ['ملعقة نشا مذابة في ربع كوب ماء', ['cornstarch']],
     ['كوب زيت أو نصف كوب سمن', ['vegetable-oil']],
     ['مكسرات (لوز، كاجو)', ['mixed-nut']],
+    ['كوب ماء / ملعقة خل / بيضة', ['water', 'vinegar', 'egg']],
+    ['ملعقتين شاي، كوب حليب', ['tea', 'milk']],
+    ['العجينة: 3 أكواب دقيق، كوب ماء', ['flour', 'water']],
+    ['كوب رز، ملعقة خنفشار، ملح', ['rice', null, 'salt']],
     [' - ', []],
   ])('splits %s', (line, foodIds) => {
     expect(readLine(line).map(({ foodId }) => foodId)).toEqual(foodIds);

@@ -1,11 +1,12 @@
 import { foodById, type Food, type FoodKind } from '../foods/dictionary';
-import { dictionaryWords, foodCalled } from '../foods/phrases';
+import { dictionaryWords } from '../foods/phrases';
 import { sortTags, type Allergen, type Category } from '../recipe/vocabulary';
 import { isIn, lookUp, readingsOf } from '../text/stems';
 import { wordMap, wordSet, type Token } from '../text/tokens';
 import { readClauses, type Term } from './clauses';
 import { HINTS } from './hints';
-import { analyse, nearFoods } from './spelling';
+import { impliedBy, standsForProduct } from './implied';
+import { analyse, analyseAsSpelt, nearFoods, type Analysis } from './spelling';
 
 export interface NameReading {
   /** The first food named. Null unless the whole name is recognised. */
@@ -46,6 +47,7 @@ const remembered = new Map<string, NameReading>();
 function isUnderstood(terms: readonly Term[], at: number, tokens: readonly Token[]): boolean {
   const [before, term, after] = [terms[at - 1], terms[at] as Term, terms[at + 1]];
   if (term.bearing === 'absent' || term.bearing === 'purpose' || term.particle === 'لل') return true;
+  if (standsForProduct(terms, at, tokens)) return false;
   const isBeside = (kinds: readonly FoodKind[]): boolean =>
     [before, after].some((near) => near?.food && !near.particle && kinds.includes(near.food.kind));
   if (term.role === 'vague') return isBeside(PLAIN_SAUCES);
@@ -65,11 +67,11 @@ function lacksHead(terms: readonly Term[], first: Term): boolean {
 }
 
 /** What an unknown word may bring: the allergens common to all names that hold it, or those of a near spelling. */
-function suspicions(key: string, isAlone: boolean): Allergen[] {
+function suspicions(key: string, mayBeFood: boolean): Allergen[] {
   const foods = readingsOf(key)
     .map(({ stem }) => dictionaryWords().get(stem))
     .find((found) => found !== undefined);
-  if (!foods) return isAlone ? nearFoods(key).flatMap((stem) => foodCalled(stem)?.allergens ?? []) : [];
+  if (!foods) return mayBeFood ? nearFoods(key).flatMap((food) => food.allergens ?? []) : [];
   return (foods[0]?.allergens ?? []).filter((allergen) => foods.every((food) => food.allergens?.includes(allergen)));
 }
 
@@ -88,16 +90,28 @@ function allergensOf(used: readonly Term[], tokens: readonly Token[]): Found {
   const isHomeMade = tokens.some((token) => isIn(HOME_MADE, token));
   const isImitation = used.some(({ role }, at) => role === 'imitation' && !isUnderstood(used, at, tokens));
   const hasNoFood = !used.some(({ food }) => food);
-  const unknown = used.filter(({ role }) => role === 'unknown').slice(0, MAX_GUESSES);
   return {
     certain: used.flatMap(({ food, bearing }) => (bearing === 'present' ? (food?.allergens ?? []) : [])),
     possible: [
       ...used.flatMap(({ food }) => (food ? [...(food.allergens ?? []), ...maybeIn(food, isHomeMade)] : [])),
       ...(isImitation ? IMITATED_WITH : []),
-      ...unknown.flatMap(({ from }) => suspicions(tokens[from]?.key ?? '', hasNoFood)),
+      ...used.flatMap((_, at) => impliedBy(used, at, tokens)),
       ...used.flatMap(({ role, from }) => (role === 'dish' || hasNoFood ? (lookUp(HINTS, tokens[from]) ?? []) : [])),
     ],
   };
+}
+
+/** What the unknown words may bring. A short one straight after a food is more likely its make than a second food. */
+function suspected({ tokens, spans }: Analysis): Allergen[] {
+  const terms = readClauses({ tokens, spans });
+  return terms
+    .flatMap(({ role, bearing, from }, at) => {
+      const key = tokens[from]?.key ?? '';
+      const isUsed = role === 'unknown' && (bearing === 'present' || bearing === 'alternative');
+      return isUsed ? [{ key, mayBeFood: key.length > 4 || !terms[at - 1]?.food }] : [];
+    })
+    .slice(0, MAX_GUESSES)
+    .flatMap(({ key, mayBeFood }) => suspicions(key, mayBeFood));
 }
 
 /** "Free from" settles a doubt, and turns a certainty into one: that make's label has the last word. */
@@ -108,8 +122,12 @@ function freedFrom(absent: readonly Allergen[], { certain, possible }: Found): F
   };
 }
 
-function read(name: string): NameReading {
-  const analysis = analyse(name);
+interface Verdict extends Found {
+  first: Food | undefined;
+  recognised: boolean;
+}
+
+function judge(analysis: Analysis): Verdict {
   const { tokens } = analysis;
   const terms = readClauses(analysis);
   const used = terms.filter(({ bearing }) => bearing === 'present' || bearing === 'alternative');
@@ -121,10 +139,21 @@ function read(name: string): NameReading {
   const absent = terms.flatMap(({ bearing, from }) =>
     bearing === 'absent' && recognised && !second ? (lookUp(FREE_FROM, tokens[from]) ?? []) : [],
   );
-  const { certain, possible } = freedFrom(absent, allergensOf(used, tokens));
+  return { ...freedFrom(absent, allergensOf(used, tokens)), first: first?.food, recognised };
+}
+
+/** A guessed spelling may add allergens. One that would take an allergen away only raises a doubt: زبادي كابو. */
+function read(name: string): NameReading {
+  const [asSpelt, mended] = [analyseAsSpelt(name), analyse(name)];
+  const exact = judge(asSpelt);
+  const guessed = asSpelt.spans.some(({ role }) => role === 'unknown') ? judge(mended) : exact;
+  const isSafe = exact.certain.every((allergen) => guessed.certain.includes(allergen));
+  const { certain, first } = isSafe ? guessed : exact;
+  const recognised = isSafe && guessed.recognised;
+  const possible = [...exact.possible, ...guessed.possible, ...(recognised ? [] : suspected(mended))];
   return {
-    foodId: recognised ? (first.food?.id ?? null) : null,
-    category: first?.food?.category ?? 'other',
+    foodId: recognised ? (first?.id ?? null) : null,
+    category: first?.category ?? 'other',
     allergenTags: sortTags(possible),
     dependsOnBrand: sortTags(possible.filter((allergen) => !certain.includes(allergen))),
     recognised,

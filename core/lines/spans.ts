@@ -1,7 +1,7 @@
 import type { Food } from '../foods/dictionary';
 import { isFigurative } from '../foods/false-friends';
 import { phrasesAt, type Phrase } from '../foods/phrases';
-import type { Token } from '../text/tokens';
+import { wordSet, type Token } from '../text/tokens';
 import { roleOf, type Role, type RoleReading } from './roles';
 
 /** A run of tokens that means one thing. Only a food takes more than one. */
@@ -16,6 +16,8 @@ export interface Span {
 /** One name beats two, and any known reading beats an unknown word. */
 const COST = { food: 10, known: 11, unknown: 100 };
 const GRAMMAR: readonly Role[] = ['and', 'with', 'or', 'without', 'free', 'for'];
+/** After a food, the word that follows one of these is its maker's name: رز ماركة الوادي. */
+const NAMES_A_MAKE = wordSet('ماركة شركة');
 
 /** بدون is not ب + a food, and لوز is not ل + وز: the reading that strips less wins. */
 function outranks(role: RoleReading | undefined, phrase: Phrase, key: string): boolean {
@@ -39,7 +41,8 @@ function choicesAt(tokens: readonly Token[], from: number, token: Token): Span[]
     }
     choices.push({ from, to: from + phrase.length, role: 'food', food: phrase.food, particle: phrase.particle });
   }
-  const otherwise = token.kind !== 'word' ? token.kind : isFigure ? 'note' : 'unknown';
+  const isMake = NAMES_A_MAKE.has(tokens[from - 1]?.key ?? '') && from > 1;
+  const otherwise = token.kind !== 'word' ? token.kind : isFigure ? 'note' : isMake ? 'quality' : 'unknown';
   const known = token.kind === 'number' ? undefined : role;
   const particle = known?.particle ?? (token.key.startsWith('لل') ? 'لل' : '');
   return [...choices, { from, to: from + 1, role: known?.role ?? otherwise, particle }];

@@ -1,9 +1,9 @@
-import { distance } from 'fastest-levenshtein';
-
+import type { Food } from '../foods/dictionary';
 import { dictionaryWords, foodCalled, phrasesAt } from '../foods/phrases';
 import { readingsOf } from '../text/stems';
 import { tokenize, type Token } from '../text/tokens';
-import { roleOf, roleTable } from './roles';
+import { candidatesFor, isOneSlip } from './likeness';
+import { roleOf } from './roles';
 import { segment, type Span } from './spans';
 
 export interface Analysis {
@@ -14,115 +14,38 @@ export interface Analysis {
 /** Correcting is the costly stage, so a line of gibberish gets only so many. */
 const MAX_CORRECTIONS = 4;
 const MAX_WORD_LETTERS = 24;
-/** In a shorter word, one changed letter is as likely another word as a slip. */
-const SHORTEST_TYPO = 5;
 
 const ENDINGS: readonly (readonly [RegExp, string])[] = [
   [/(ايه|ايات|ايتين|ات|ه|تين|تان|ها)$/, ''],
-  [/(ات|ا|تها|ته|يه)$/, 'ه'],
+  [/(ات|ا|تها|ته|يه|ت)$/, 'ه'],
   [/ه$/, 'ا'],
   [/(ين|ان)$/, ''],
-  [/$/, 'ه'],
+  [/(...)$/, '$1ه'],
 ];
-
-/** Letters that dialects and loan words swap. */
-const SOUNDS: Record<string, string> = { ث: 'ت', ط: 'ت', ذ: 'ز', ظ: 'ض', ص: 'س', ق: 'ك', غ: 'ج', ء: '' };
-
-function soundOf(stem: string): string {
-  return stem
-    .replace(/[ثطذظصقغء]/g, (letter) => SOUNDS[letter] ?? letter)
-    .replace(/(.)\1+/g, '$1')
-    .replace(/ه$/, 'ا');
-}
-
-/** A loan word keeps its consonants, however its vowels are spelled. */
-function skeletonOf(sound: string): string {
-  return sound.replace(/[اوي]/g, '').replace(/تش/g, 'ش').replace(/ج/g, 'ك');
-}
-
-interface Entry {
-  stem: string;
-  sound: string;
-  skeleton: string;
-}
-
-let shelves: Map<string, Entry[]> | undefined;
-
-/** One slip leaves the first letter or the last two in place, so a word has few shelves to be looked for on. */
-function shelvesOf({ stem, skeleton }: Entry, length: number): string[] {
-  return [`=${skeleton}`, `${length}<${stem.charAt(0)}`, `${length}>${stem.slice(-2)}`];
-}
-
-function entryOf(stem: string): Entry {
-  const sound = soundOf(stem);
-  return { stem, sound, skeleton: skeletonOf(sound) };
-}
-
-function shelvedVocabulary(): Map<string, Entry[]> {
-  const shelved = new Map<string, Entry[]>();
-  for (const stem of new Set([...dictionaryWords().keys(), ...roleTable().keys()])) {
-    const entry = entryOf(stem);
-    for (const shelf of shelvesOf(entry, stem.length))
-      (shelved.get(shelf) ?? shelved.set(shelf, []).get(shelf))?.push(entry);
-  }
-  return shelved;
-}
-
-function neighboursOf(entry: Entry): Entry[] {
-  const shelved = (shelves ??= shelvedVocabulary());
-  const labels = [-1, 0, 1].flatMap((change) => shelvesOf(entry, entry.stem.length + change));
-  return [...new Set([...new Set(labels)].flatMap((shelf) => shelved.get(shelf) ?? []))];
-}
-
-function isOneSlip(a: string, b: string): boolean {
-  if (Math.abs(a.length - b.length) > 1) return false;
-  const edits = distance(a, b);
-  if (edits !== 2 || a.length !== b.length) return edits === 1;
-  const at = [...a].findIndex((letter, index) => letter !== b[index]);
-  return a[at] === b[at + 1] && a[at + 1] === b[at] && a.slice(at + 2) === b.slice(at + 2);
-}
-
-interface Candidate {
-  stem: string;
-  /** Whether the likeness is enough with no help from the words around it. */
-  standsAlone: boolean;
-}
-
-/** Known stems near this one, the most alike first, and among equals those with an allergen. */
-function candidatesFor(stem: string): Candidate[] {
-  const own = entryOf(stem);
-  const { sound, skeleton } = own;
-  const ranked = neighboursOf(own).flatMap((entry) => {
-    const likeness = [
-      entry.sound === sound && stem.length >= 3,
-      entry.skeleton === skeleton &&
-        skeleton.length >= 3 &&
-        distance(entry.sound, sound) <= (skeleton.length > 3 ? 3 : 1),
-      stem.length >= 3 && isOneSlip(stem, entry.stem),
-    ].indexOf(true);
-    if (likeness < 0 || entry.stem === stem) return [];
-    const allergens = foodCalled(entry.stem)?.allergens;
-    // Taking an unknown word for a harmless one could hide an allergen, so it needs the closer likeness.
-    const isClose =
-      allergens !== undefined || (entry.stem[0] === stem[0] && (likeness === 1 || stem.length > SHORTEST_TYPO));
-    const standsAlone = likeness === 0 || (stem.length >= SHORTEST_TYPO && isClose);
-    return [{ stem: entry.stem, standsAlone, rank: likeness * 2 + (allergens ? 0 : 1) }];
-  });
-  return ranked.sort((a, b) => a.rank - b.rank);
-}
 
 function isKnown(key: string): boolean {
   return roleOf(key) !== undefined || readingsOf(key).some(({ stem }) => foodCalled(stem));
 }
 
-/** Whether the word would complete a name of several words: جوز الهتد. */
-function completesName(tokens: readonly Token[], at: number, key: string): boolean {
+/** The name of several words that the word would complete: فول سوادني. */
+function completedName(tokens: readonly Token[], at: number, key: string): Food | undefined {
   const first = Math.max(0, at - 3);
   const near = tokens.slice(first, at + 4).map((token, index) => (first + index === at ? { ...token, key } : token));
-  return near.some((_, from) => {
-    const length = from <= at - first ? (phrasesAt(near, from)[0]?.length ?? 0) : 0;
-    return length > 1 && from + length > at - first;
-  });
+  return near.slice(0, at - first + 1).flatMap((_, from) => {
+    const [phrase] = phrasesAt(near, from);
+    return phrase && phrase.length > 1 && from + phrase.length > at - first ? [phrase.food] : [];
+  })[0];
+}
+
+/** Whether a food with an allergen that the guess lacks is only one slip from the word. */
+function hasRival(key: string, guess: readonly Token[], named: Food | undefined): boolean {
+  const foods = [named, ...segment(guess).map(({ food }) => food)];
+  const tags = foods.flatMap((food) => [...(food?.allergens ?? []), ...(food?.maybe ?? [])]);
+  return readingsOf(key).some(({ stem }) =>
+    candidatesFor(stem).some(
+      (near) => isOneSlip(stem, near.stem) && foodCalled(near.stem)?.allergens?.some((tag) => !tags.includes(tag)),
+    ),
+  );
 }
 
 function unglued(token: Token): Token[] | undefined {
@@ -154,30 +77,34 @@ function corrected(tokens: readonly Token[], at: number, token: Token): Token[] 
   // A word from a longer name is spelled right, and must not be turned into another.
   const isRealWord = readings.some(({ stem }) => dictionaryWords().has(stem));
   const choice =
-    [...inflections, ...slips].find(({ key }) => completesName(tokens, at, key)) ??
+    [...inflections, ...slips].find(({ key }) => completedName(tokens, at, key)) ??
     inflections.find(({ standsAlone }) => standsAlone) ??
     (isRealWord ? undefined : slips.find(({ key, standsAlone }) => standsAlone && isKnown(key)));
-  if (choice) return [{ ...token, key: choice.key }];
-  return isRealWord ? undefined : unglued(token);
+  const guess = choice ? [{ ...token, key: choice.key }] : isRealWord ? undefined : unglued(token);
+  return guess && !hasRival(token.key, guess, choice && completedName(tokens, at, choice.key)) ? guess : undefined;
 }
 
-/** The foods one slip away from a word that was too short to correct. */
-export function nearFoods(key: string): string[] {
-  const stem = readingsOf(key)[0]?.stem ?? key;
-  return stem.length < 4 || stem.length > MAX_WORD_LETTERS
-    ? []
-    : candidatesFor(stem).map((candidate) => candidate.stem);
+/** The foods that a word which was left uncorrected may well be a slip for. */
+export function nearFoods(key: string): Food[] {
+  return readingsOf(key)
+    .flatMap(({ stem }) => (stem.length < 4 || stem.length > MAX_WORD_LETTERS ? [] : candidatesFor(stem)))
+    .flatMap(({ stem, isLikely }) => (isLikely && foodCalled(stem)) || []);
+}
+
+/** Tokenises and segments a text with every word as it is spelt. */
+export function analyseAsSpelt(text: string): Analysis {
+  const tokens = tokenize(text);
+  return { tokens, spans: segment(tokens) };
 }
 
 /** Tokenises and segments a text, mending the unknown words that are inflections, slips or two words run together. */
 export function analyse(text: string): Analysis {
-  const tokens = tokenize(text);
-  const spans = segment(tokens);
+  const { tokens, spans } = analyseAsSpelt(text);
   const unknown = spans.filter((span) => span.role === 'unknown').slice(0, MAX_CORRECTIONS);
   let isChanged = false;
   for (const { from } of unknown.reverse()) {
     const token = tokens[from] as Token;
-    const isSettled = token.key.length > MAX_WORD_LETTERS || completesName(tokens, from, token.key);
+    const isSettled = token.key.length > MAX_WORD_LETTERS || completedName(tokens, from, token.key) !== undefined;
     const replacement = isSettled ? undefined : corrected(tokens, from, token);
     if (replacement) tokens.splice(from, 1, ...replacement);
     isChanged ||= replacement !== undefined;

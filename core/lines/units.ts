@@ -62,38 +62,48 @@ const ROWS: Row[] = [
   { factor: 12, one: 'درزن دزينة دستة dozen' },
   {
     counter: 'spoon',
-    one: 'معلقة ملعقه مغيرفة خاشوقة خاشوكة قفشة spoon spoonful cuillere',
-    two: 'معلقتين معلقتان ملعقتا ملعقتي معلقتي خاشوقتين',
-    many: 'م معالق معالك معيلقات ملعقات معلقات خواشيق spoons spoonfuls cuilleres',
+    one: 'معلقة ملعقه مغيرفة مغرف معيلقة معلكة ملعكة كاشيك كشيك خاشوقة خاشوكة خاشوق قفشة كفشة spoon spoonful cuillere',
+    two: 'معلقتين معلقتان ملعقتا ملعقتي معلقتي خاشوقتين خاشوكتين كاشيكين قفشتين مغرفين',
+    many: 'م معالق معالك معيلقات ملعقات معلقات خواشيق خواشيك كواشيك كاشيكات قفشات قفاش spoons spoonfuls cuilleres',
   },
   {
     counter: 'clove',
     one: 'سن سنة ضرس clove gousse',
     two: 'سنين سنان فصي فصا ضرسين',
-    many: 'أسنان سنون سنينات ضروس ضراس فصات cloves gousses',
+    many: 'أسنان سنات ضروسات ضرسات أضراس سنون سنينات ضروس ضراس فصات cloves gousses',
   },
   {
     counter: 'bunch',
-    one: 'باقة ضمة جرزة شدة صرة قبطة مشموم bunch botte',
-    two: 'باقتين ضمتين جرزتين',
-    many: 'باقات حزمات bunches',
+    one: 'باقة ضمة جرزة شدة صرة قبطة ربيعة مشيطة قتة مشموم bunch botte',
+    two: 'باقتين ضمتين جرزتين شدتين قبطتين قتتين',
+    many: 'باقات حزمات ضمات ضمم جرز شدات قبطات bunches',
   },
-  { counter: 'can', one: 'قوطية قوطي حكة حك تنكة can tin boite', two: 'علبتي علبتا', many: 'علبات قواطي cans tins' },
+  {
+    counter: 'can',
+    one: 'قوطية قوطي حكة حك تنكة can tin boite',
+    two: 'علبتي علبتا قوطيين قوطيتين حكتين',
+    many: 'حكك حكات علبات قواطي cans tins',
+  },
   {
     counter: 'glass',
-    one: 'كاسة كلاص قلاص glass verre',
-    two: 'كاستين كاستان كلاصين',
-    many: 'كاسات كئوس كوؤس كلاصات glasses verres',
+    one: 'كاسة كلاص مج ماغ قلاص قلص جلاص glass verre',
+    two: 'كاستين كاستان كلاصين قلاصين قلصين',
+    many: 'كاسات كئوس كوؤس كلاصات قلاصات قلصات أقلاص glasses verres',
   },
-  { counter: 'sprig', one: 'عرق فرع ساق ضلع sprig', two: 'عرقين فرعين ساقين', many: 'عروق فروع أفرع سيقان sprigs' },
+  {
+    counter: 'sprig',
+    one: 'عرق عرش عريش عرف فرع ساق ضلع sprig',
+    two: 'عرقين عرشين عرفين فرعين ساقين',
+    many: 'عروش أعراش عروق فروع أفرع سيقان sprigs',
+  },
   { counter: 'stick', one: 'stick stalk', many: 'عيدان sticks stalks ribs' },
   { counter: 'leaf', one: 'leaf', many: 'ورق أوراق وريقات leaves' },
-  { counter: 'slice', one: 'شرحة slice tranche', many: 'شرحات slices rashers' },
+  { counter: 'slice', one: 'شرحة حز slice tranche', many: 'شرحات slices rashers' },
   { counter: 'loaf', one: 'loaf', many: 'loaves' },
   { counter: 'cube', one: 'cube', many: 'cubes' },
-  { counter: 'sachet', one: 'ساشي صاشي كيسة خنشة sachet bag', two: 'كيستين', many: 'ساشيات sachets bags' },
+  { counter: 'sachet', one: 'ساشي صاشي كيسة خنشة خنيشة sachet bag', two: 'كيستين', many: 'ساشيات sachets bags' },
   { counter: 'head', one: 'head bulb', many: 'روس heads bulbs' },
-  { counter: 'piece', one: 'طرف حتة piece knob', two: 'حتتين', many: 'حتت أطراف pieces' },
+  { counter: 'piece', one: 'طرف حتة شقفة وصلة piece knob', two: 'حتتين شقفتين', many: 'حتت أطراف pieces' },
   { counter: 'sheet', one: 'sheet', many: 'sheets' },
   { counter: 'disc' },
   { counter: 'ear', one: 'ear', many: 'كيزان ears' },
@@ -108,9 +118,9 @@ const ROWS: Row[] = [
     two: 'فنجالين استكانتين بيالتين',
     many: 'فناجيل استكانات',
   },
-  { counter: 'bowl', one: 'طاسة سلطانية صحفة bowl bol', two: 'طاستين', many: 'زلايف زلائف bowls' },
+  { counter: 'bowl', one: 'طاسة كورة سلطانية صحفة bowl bol', two: 'طاستين', many: 'زلايف زلائف bowls' },
   { counter: 'handful', one: 'قبضة كمشة كبشة حفنه handful poignee', two: 'قبضتين كمشتين', many: 'handfuls' },
-  { counter: 'ladle', one: 'ladle', many: 'ladles' },
+  { counter: 'ladle', one: 'كفكير ladle', many: 'ladles' },
   { counter: 'envelope', one: 'مغلف envelope', two: 'مغلفين', many: 'ظروف مغلفات envelopes' },
   {
     counter: 'packet',
@@ -129,14 +139,14 @@ const ROWS: Row[] = [
   { counter: 'scoop', one: 'كيلة عبار سكوب بولة scoop', two: 'كيلتين', many: 'كيلات عبارات بولات scoops' },
   { counter: 'bar', one: 'bar', many: 'bars' },
   { counter: 'roll', one: 'رول' },
-  { counter: 'uqiyya', one: 'وقية', two: 'وقيتين', many: 'أواق' },
+  { counter: 'uqiyya', one: 'وقية', two: 'وقيتين', many: 'أواق أواقي وقيات' },
   { counter: 'ratl' },
   // Last, so that its كيسان wins over the dual of كيس.
   {
     unit: 'cup',
     one: 'كوب كوبا كوباية كباية كوبية كبايا cup',
     two: 'كوبان كوبين كوبايتين كبايتين كوبيتين',
-    many: 'أكواب كوبايات كبايات كوبات كاب كب كيسان cups c',
+    many: 'أكواب كوبايات كبايات كبابي كوبات كاب كب كيسان cups c',
   },
 ];
 
@@ -156,8 +166,11 @@ export const UNIT_WORDS: ReadonlyMap<string, UnitWord> = new Map(ROWS.flatMap(en
 /** Spellings that depend on case, punctuation or the article, which look-up ignores. */
 export const SHORTHANDS: readonly (readonly [RegExp, string])[] = [
   [/(^| )(د?)الما(?= |$)/, '$1$2الماء'],
+  [/(كيسان|كاس|كأس|لتر|كوب|واب) ما(?=$| (داف|بارد|سخ|مغل))/, '$1 ماء'],
+  [/^ك و ?(نص|نصف|ربع) /, '1 و$1 ك '],
   [/^\.(?=\d)/, '0.'],
   [/^(ر[أا]س|طرف) (ال)?(ملعق|معلق)[ةه]/, 'رشة'],
+  [/^((?:\d+ )?)زهر[ةه] (?=قرنبيط|بروكلي)/, '$1رأس '],
   [/^ك (?=[ء-ي])/, '1 ك '],
   [/([\d¼-¾]) ?T\.? (?=[a-zA-Z])/, '$1 tbsp '],
   [/([\d¼-¾]) ?t\.? (?=[a-zA-Z])/, '$1 tsp '],
@@ -167,8 +180,14 @@ export const SHORTHANDS: readonly (readonly [RegExp, string])[] = [
 
 export const SPOON_SIZES = wordMap<Unit>([
   ['ك ط كبيرة كبير كبار كبيرتان كبيرتين كبيرات كبيرا كبرى طعام أكل شوربة مائدة سفرة large big table soupe', 'tbsp'],
-  ['ص ش صغيرة صغير صغار صغيرتان صغيرتين صغيرات صغيرا صغرى زغيرة شاي قهوة كوب small tea cafe', 'tsp'],
+  [
+    'ص ش صغيرة صغير صغار صغيرتان صغيرتين صغيرات صغيرا صغرى زغيرة صغننة صغيرونة صغيورة شاي جاي شاهي قهوة كوب small tea cafe',
+    'tsp',
+  ],
 ]);
+
+/** In the Maghreb a مغرفة is a spoon, and is then nearly always given one of these sizes. */
+export const LADLE_SIZES = /^(كبير|صغير|كبار|صغار|قهوه|اكل)/;
 
 /** The second word of a unit written in two: كيلو غرام. */
 export const UNIT_TAILS: Partial<Record<Unit, ReadonlySet<string>>> = {

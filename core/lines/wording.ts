@@ -14,7 +14,7 @@ const EDGE_MARKS = new Set([...' :،,؛;.-–—_=/\\*•|+~!…']);
 const BRACKETS = /[()[\]{}]/g;
 const EACH = wordSet('كل لكل each');
 /** What a glass or a cup is the size of, when another food follows: كأس شاي زيت. */
-const VESSEL_KINDS = wordSet('شاي الشاي قهوة القهوة عنبة العنبة أتاي');
+const VESSEL_KINDS = wordSet('شاي الشاي قهوة القهوة عنبة العنبة أتاي تاي جاي شاهي');
 const STARTS_NOTE = ['note', 'or', 'for', 'and', 'without', 'mark', 'number'];
 
 function trimMarks(text: string): string {
