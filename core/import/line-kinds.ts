@@ -5,6 +5,7 @@ import { roleOf } from '../lines/roles';
 import { analyse } from '../lines/spelling';
 import { isIn } from '../text/stems';
 import { tokenize, wordSet, type Token } from '../text/tokens';
+import { isChatter } from './chatter';
 import { isVerb, opensWithUnlistedVerb, opensWithVerbalNoun } from './verbs';
 
 /** What a line looks like, before its place in the recipe is known. */
@@ -30,23 +31,11 @@ const DISH_PARTS = wordSet(`
   dough filling sauce topping marinade garnish syrup frosting dressing crust batter glaze
 `);
 const SUBHEADING_LEADS = wordSet('لتحضير لعمل لإعداد تحضير عمل إعداد بالنسبة for');
-const CHATTER = wordSet(`
-  بالهناء بالهنا بالعافية صحتين صحة بالصحة وبالهناء وبالهنا وبالعافية وصحتين وبالصحة هنا السلام مرحبا أهلا بسم اشتركوا اشترك اشتركي
-  تابعونا تابعوني تابعوا لايك شاركونا شاركوا جربوها أتمنى المصدر رابط حسابي انستقرام انستغرام للمزيد إعلان اقرأ إقرئي شاهدي طباعة
-  صلوا اللهم شكرا تنسوا تنسو تنسوش تنسي تنسى وألف ألف enjoy subscribe follow source advertisement print share hello hi jump
-`);
-const LINK = /https?:\/\/|www\.|^[#@][^\s#]/;
+/** "لتعسيل البرقوق": ل and a verbal noun. */
+const PURPOSE_LEAD = /^لت..ي.$/;
 const SHORT_LINE_WORDS = 6;
 /** No ingredient is written at greater length. */
 const LONG_LINE = { words: 42, letters: 600 };
-
-function isChatter(line: string): boolean {
-  const words = tokenize(line).filter(({ kind }) => kind === 'word');
-  if (LINK.test(line)) return !isVerb(words[0]);
-  const lead = words[0]?.key === 'لا' || words[0]?.key === 'ولا' || words[0]?.key === 'و' ? words[1] : words[0];
-  const isReminder = lead !== words[0] && words.some((word) => isVerb(word) || isIn(DISH_PARTS, word));
-  return lead !== undefined && CHATTER.has(lead.key) && !isReminder && findFoods(line).length === 0;
-}
 
 /** "صوص التقلية" names a part of the dish, where "صوص الصويا" is something to buy. */
 function isEmptyName(line: string): boolean {
@@ -64,6 +53,8 @@ function isSubheading(line: string, words: readonly Token[], hasOwnFood: boolean
   if (line.endsWith(':')) return true;
   if (SUBHEADING_LEADS.has(first.key))
     return !line.includes(':') && !(first.key === 'for' && hasOwnFood && words[1]?.key !== 'the');
+  if (PURPOSE_LEAD.test(first.key) && words.length === 2 && words[1]?.key.startsWith('ال'))
+    return readName(line).allergenTags.length === 0;
   if (first.key.startsWith('لل')) return !hasOwnFood;
   if (words.length <= 3 && DISH_PARTS.has(first.key) && isEmptyName(line)) return true;
   const isDefinite = first.key.startsWith('ال') || (first.key < 'z' && words.length === 1);

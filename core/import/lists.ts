@@ -2,14 +2,14 @@ import { readLine } from '../lines/read-line';
 import type { ImportedIngredient, ImportedRecipe } from '../own/imported';
 import { stepTimer } from '../text/durations';
 import type { Line } from './outline';
+import { sentencesOf, stepsOf } from './run-on';
+import { isCutShort } from './text-lines';
 
 export type ImportedStep = ImportedRecipe['steps'][number];
 
-/** Steps written as one paragraph are cut at its sentences once it is this long. */
-const LONG_PARAGRAPH_LETTERS = 120;
-const SENTENCE_END = /([^\d\s.][.!؟]|\d\.) (?=\D)/g;
-/** Hard-wrapped text breaks its lines about here or later. */
-const WRAPPED_LINE_LETTERS = 55;
+/** In a method with no list marks, a paragraph this long holds several steps. */
+const LONG_PARAGRAPH_LETTERS = 110;
+const MAX_PARAGRAPHS = 3;
 
 const ASIDE = /^(\([^()]*\)$|(أو|او|يمكن|ممكن|يمكنك|or) )/;
 
@@ -93,10 +93,6 @@ export function readIngredients(
   return { ingredients, remarks };
 }
 
-export function sentencesOf(paragraph: string): string[] {
-  return paragraph.length < LONG_PARAGRAPH_LETTERS ? [paragraph] : paragraph.replace(SENTENCE_END, '$1\n').split('\n');
-}
-
 /** Reads the method. A subheading leads the step after it, and an unnumbered line continues a numbered one. */
 export function readSteps(lines: readonly Line[], title: string): ImportedStep[] {
   const texts: string[] = [];
@@ -114,11 +110,7 @@ export function readSteps(lines: readonly Line[], title: string): ImportedStep[]
     } else if (/^\d{1,2}$/.test(line.text)) {
       isItem = false;
     } else {
-      const isWrapped =
-        previous !== undefined &&
-        previous.text.length >= WRAPPED_LINE_LETTERS &&
-        !/[.!؟:]$/.test(previous.text) &&
-        (isItem || line.kind !== 'instruction');
+      const isWrapped = previous !== undefined && isCutShort(previous) && (isItem || line.kind !== 'instruction');
       const isBetweenNumbers =
         number !== null && lines.slice(at + 1, at + 4).some((later) => later.number === (number ?? 0) + 1);
       const continues =
@@ -129,5 +121,9 @@ export function readSteps(lines: readonly Line[], title: string): ImportedStep[]
       label = '';
     }
   });
-  return (texts.length === 1 ? texts.flatMap(sentencesOf) : texts).map(stepOf);
+  if (texts.length === 1) return texts.flatMap(stepsOf).map(stepOf);
+  const isProse = texts.length <= MAX_PARAGRAPHS && !lines.some((line) => line.isItem && !line.heading);
+  return texts
+    .flatMap((text) => (isProse && text.length >= LONG_PARAGRAPH_LETTERS ? sentencesOf(text) : text))
+    .map(stepOf);
 }

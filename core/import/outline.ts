@@ -1,8 +1,10 @@
 import { readLine } from '../lines/read-line';
+import { isAfterword, leadsElsewhere, splitWish } from './chatter';
 import { factsIn, servingsIn, type Facts } from './facts';
 import { headingIn, type Heading, type Section } from './headings';
 import { kindOf, type LineKind } from './line-kinds';
-import type { TextLine } from './text-lines';
+import { withListFromMethod } from './narrative';
+import { isCutShort, type TextLine } from './text-lines';
 
 export interface Line extends TextLine {
   kind: LineKind | 'heading' | 'facts';
@@ -79,7 +81,10 @@ function startsIngredients(lines: readonly Line[], at: number): boolean {
   // A first line that names a food is the dish, unless it is measured.
   if (at === 0) return isWeighed(line) || (line.kind === 'measured' && /^\d/.test(line.text));
   if (line.kind === 'food')
-    return lines.slice(0, at).some(({ kind }) => kind !== 'chatter') && (isListed(next) || next?.kind !== 'other');
+    return (
+      lines.slice(0, at).some(({ kind, text }) => kind !== 'chatter' && !/[?؟]$/.test(text)) &&
+      (isListed(next) || next?.kind !== 'other')
+    );
   return isListed(line);
 }
 
@@ -126,22 +131,52 @@ function withClosingProseAsSteps(parts: Outline): Outline {
     : { ...parts, ingredients: parts.ingredients.slice(0, end), steps: parts.ingredients.slice(end) };
 }
 
+/** Moves what follows the method to the notes: wishes, credits, requests to share. */
+function withoutAfterwords(parts: Outline): Outline {
+  const { steps } = parts;
+  const isStep = ({ kind }: Line): boolean => kind !== 'heading' && kind !== 'subheading';
+  const items = steps.filter((line) => isStep(line) && line.isItem);
+  const first = steps.findIndex(isStep);
+  let end = steps.length;
+  for (; first >= 0 && end > first + 1; end--) {
+    const [previous, line] = [steps[end - 2] as Line, steps[end - 1] as Line];
+    const isWrapped = !line.isAfterGap && previous.isItem && isCutShort(previous);
+    if (line.isItem || isWrapped || !(line.heading || isAfterword(line.text, items.length > 1))) break;
+  }
+  const last = steps[end - 1];
+  const [text, wish] = (last && splitWish(last.text)) ?? [];
+  const closing = last && text && wish ? { step: [{ ...last, text }], wish: [{ ...last, text: wish }] } : undefined;
+  return {
+    ...parts,
+    steps: closing ? [...steps.slice(0, end - 1), ...closing.step] : steps.slice(0, end),
+    notes: [...(closing?.wish ?? []), ...steps.slice(end), ...parts.notes],
+  };
+}
+
 export function outline(textLines: readonly TextLine[]): Outline {
   const lines = textLines.map(classify);
   const ahead = sectionsAhead(lines);
   const parts: Outline = { opening: [], ingredients: [], steps: [], notes: [], facts: {} };
   let place: Place = 'opening';
+  let isPastEnd = false;
 
   lines.forEach((line, at) => {
     parts.facts = { ...line.facts, ...parts.facts };
     if (line.kind === 'facts') return;
     const isRemark = line.heading?.section === 'notes' && line.heading.rest !== '';
-    if (line.kind === 'chatter' || isRemark) {
+    isPastEnd ||=
+      parts.steps.length > 1 &&
+      leadsElsewhere(line.text) &&
+      ahead[at] !== 'ingredients' &&
+      place === 'steps' &&
+      !line.text.includes(':');
+    if (line.kind === 'chatter' || isRemark || isPastEnd) {
       parts[place === 'opening' ? 'opening' : 'notes'].push(line);
       return;
     }
     place = placeOf(lines, at, place, ahead[at]);
     parts[place].push(line);
   });
-  return parts.steps.length > 0 ? parts : withClosingProseAsSteps(parts);
+  if (parts.ingredients.length === 0) return withoutAfterwords(withListFromMethod(parts));
+  return withoutAfterwords(parts.steps.length > 0 ? parts : withClosingProseAsSteps(parts));
 }

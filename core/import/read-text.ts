@@ -1,3 +1,4 @@
+import { findFoods } from '../foods/mentions';
 import type { ImportResult } from '../own/imported';
 import { servingsIn, settleFacts } from './facts';
 import { readIngredients, readSteps } from './lists';
@@ -8,9 +9,15 @@ import { textLines } from './text-lines';
 const MAX_TITLE_LETTERS = 120;
 const TITLE_LEAD =
   /^(?:(?:اسم|عنوان) (?:الوصف|الطبق|الأكل|الاكل)[ةه]? ?:|العنوان ?:|الوصف[ةه] ?:|وصف[ةه] اليوم ?:?|title ?:|recipe ?:) ?/i;
+/** A series, a question, a time stamp or an announcement, which the dish's own name often follows. */
+const PREAMBLE = /^(وصفات|سلسل[ةه]|مطبخ|يوميات|بواسط[ةه]|رد:) |^الجواب|[?؟]$|^\d+ \S ·|جبت ?لكم/;
+const OFFERS_A_RECIPE = /^.{0,40}طريقت?[ةهي] .{1,60}$/;
+const ARABIC = /[ء-ي]/;
+const ONE_TAG = /^#[^\s#]+$/;
 const ONLY_A_LINK = /^https?:\/\/\S+$/;
 
 function titleOf(line: Line): string {
+  if (ONE_TAG.test(line.text)) return line.text.slice(1).replace(/_/g, ' ');
   return (line.heading?.subject ?? line.text).replace(TITLE_LEAD, '').replace(/[ :.!*#-]{1,8}$/, '');
 }
 
@@ -18,7 +25,11 @@ function titleLine(opening: readonly Line[]): Line | undefined {
   const candidates = opening.filter(
     (line) => line.kind !== 'chatter' && titleOf(line) !== '' && titleOf(line).length <= MAX_TITLE_LETTERS,
   );
-  return candidates.find(({ text }) => TITLE_LEAD.test(text)) ?? candidates[0];
+  const named = candidates.find(({ text }) => TITLE_LEAD.test(text));
+  const isArabic = candidates.some(({ text }) => ARABIC.test(text) && findFoods(text).length > 0);
+  const isDish = ({ text }: Line): boolean => !PREAMBLE.test(text) && (!isArabic || ARABIC.test(text.slice(0, 3)));
+  const mentioned = opening.find(({ text }) => ONE_TAG.test(text) || OFFERS_A_RECIPE.test(text));
+  return named ?? candidates.find(isDish) ?? candidates[0] ?? mentioned;
 }
 
 /** Reads a recipe as cooks write it. Every line ends up in the title, a fact, an ingredient, a step or `about`. */

@@ -1,6 +1,7 @@
 import { stripMarker, tidyLine } from '../text/tidy';
 import { factsIn, isFactLabel } from './facts';
 import { breakAtHeadings, headingIn } from './headings';
+import { withHeadingColon } from './run-on';
 
 export interface TextLine {
   text: string;
@@ -13,12 +14,21 @@ export interface TextLine {
 
 export const LINE_END = /\r\n|[\n\r\u0085\u2028\u2029\v\f]/;
 
+const WRAPPED_LINE_LETTERS = 55;
 const MAX_VALUE_LETTERS = 24;
 const INLINE_BULLET = /[•●▪◾🔸🔹]/u;
 const STEP_LABEL = /^(?:ال)?(?:خطو[ةه]|مرحل[ةه]|step) ?(?:رقم )?(\d{1,2}|ال[ء-ي]{4,6})(?: ?[:.)-] ?| |$)/i;
-const ORDINAL = /^(?:[أا]ولا|ثانيا|ثالثا|رابعا|خامسا|سادسا|سابعا|ثامنا) ?[:،-] ?/;
+const ORDINAL = /^(?:[أا]ولا|ثانيا|ثالثا|رابعا|خامسا|سادسا|سابعا|ثامنا)(?: ?[:،/-] ?| )/;
+/** What a chat app puts before a copied message: "[12/3, 4:15 م] سمر: " or "12/3/24, 16:15 - سمر: ". */
+const CHAT_STAMP =
+  /^(?:\[(?=[^\]]*\d:\d\d)[\d/.,،: صمapAPMm-]{4,32}\]|[\d/.]{6,10}[,،]? \d\d?:\d\d[ صمapAPMm]{0,4} -) [^:]{1,40}: ?/;
 const HAS_CONTENT = /[0-9a-zA-Z¼-¾⅐-⅞\u00c0-\u05ea\u0621-\u064a\u0671-\u06d3\u0900-\u0e7f\u3040-\ud7a3]/;
 const INLINE_NUMBER = /(?:^|[ .:،])(\d{1,2}) ?[-.)] ?(?=[^\d\s])/g;
+
+/** Whether a line ends in mid-sentence at about the width where hard-wrapped text breaks. */
+export function isCutShort({ text }: TextLine): boolean {
+  return text.length >= WRAPPED_LINE_LETTERS && !/[.!؟:]$/.test(text);
+}
 
 /** "1- نغسل الأرز 2- نسلق الدجاج" on one line. Only a count that starts at the line's head and goes up by one cuts it. */
 function breakAtNumbers(line: string): string[] {
@@ -67,7 +77,8 @@ export function textLines(text: string): TextLine[] {
         .map((piece, at) => (at > 0 ? `- ${piece}` : piece))
         .filter((piece, at, all) => all.length === 1 || at > 0 || piece.trim()),
     )
-    .map(tidyLine)
+    .map((line) => tidyLine(line).replace(CHAT_STAMP, ''))
+    .map(withHeadingColon)
     .flatMap(breakAtHeadings)
     .flatMap(breakAfterHeading)
     .flatMap(breakAtNumbers);
