@@ -4,7 +4,7 @@ import { overallHue } from './plan/usual-hues';
 import { hashText } from './random';
 
 /** Part of every painting's address: raise it whenever the same brief would paint differently. */
-export const PAINTER_VERSION = 4;
+export const PAINTER_VERSION = 5;
 
 /** Three tones of each hue: enough for neighbours to differ, and few enough to compress well. */
 const PLACEHOLDERS: Record<ColorHint, readonly [string, string, string]> = {

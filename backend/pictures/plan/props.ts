@@ -32,7 +32,7 @@ const nutBowl: Prop = (plating, corner) => {
   const well = plating.place('bowl', { ...corner, size: 100 });
   const whole =
     food.ingredient.id === 'pistachio'
-      ? { ...food, foodLook: { ...food.foodLook, look: 'raisin' as const, size: 17 } }
+      ? { ...food, foodLook: { ...food.foodLook, look: 'seed' as const, size: 19 } }
       : food;
   const { size } = whole.foodLook;
   for (const to of [1, 0.8, 0.5])

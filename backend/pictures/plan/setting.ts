@@ -25,7 +25,7 @@ function strays(plating: Plating): void {
   );
   for (const food of foods.slice(0, 2)) {
     const { size } = food.foodLook;
-    const spots = scatter(plating.random, TABLE, { count: size > 15 ? 22 : 60, size, from: 0.6, gap: 3 });
+    const spots = scatter(plating.random, TABLE, { count: size > 15 ? 16 : 40, size, from: 0.6, gap: 3 });
     addPieces(
       plating,
       food,

@@ -18,7 +18,8 @@ const BATTERED: [Query, LookName, number][] = [
 function tumble(plating: Plating, well: Well, color: string): boolean {
   const { pantry, random, brief } = plating;
   const chief = pantry.body();
-  const own = brief.shape === 'disc' ? undefined : BATTERED.find(([foods]) => matches(chief, foods));
+  const own =
+    brief.shape === 'disc' || brief.shape === 'finger' ? undefined : BATTERED.find(([foods]) => matches(chief, foods));
   if (!own && brief.shape && brief.shape !== 'threads') return false;
   const [look, size]: [LookName, number] = own ? [own[1], own[2]] : brief.shape ? ['shred', 60] : ['chunk', 76];
   for (const to of [1, 0.6]) {

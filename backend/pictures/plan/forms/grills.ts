@@ -250,7 +250,7 @@ const flatPieces: FormPlan = (plating) => {
   const meat = pantry.body(brief.form === 'fillet' ? '@fish' : FLESH, FLESH, '@vegetable');
   const sauce = sauceUnder(plating, well);
   const isBattered = pantry.all('@flour').some(({ grams }) => grams >= 90);
-  const isCrumbed = pantry.find('breadcrumb cornflake wheat-bran') !== undefined || (isBattered && !sauce);
+  const isCrumbed = pantry.find('breadcrumb cornflake bran') !== undefined || (isBattered && !sauce);
   const chips = isBattered && pantry.find('potato');
   if (!sauce && !isCrumbed) plating.add('pool', meat, [shrunk(well, 0.85)], { color: '#d09a30' });
   if (!sauce) trimmings(plating, well, chips ? 'potato' : '');

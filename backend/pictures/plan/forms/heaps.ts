@@ -150,16 +150,18 @@ export const saute: FormPlan = (plating) => {
       : plating.serve('coupe', 'oval', 'skillet', 'claypot');
   const cob = pantry.find('corn-on-the-cob');
   if (cob) return plating.add('cob', cob, abreast(random, well, 4, 148, 285, -0.4), { color: '#f0c23c' });
-  // Green beans are lost on green, and what they lie in is only their oil.
+  // Food is lost in a sauce of its own colour.
   const color = blend(
     plating.hue('sauce'),
     HUES.sauce.yellow,
     brief.color === 'green' ? 0.75 : brief.color === 'brown' ? 0.15 : 0,
   );
   const sauce = pantry.find(SAUCY);
-  const area = sauce
-    ? plating.fill('sauce', sauce, well, { color })
-    : plating.fill('bed', pantry.body(), well, { color, rise: 0.4 });
+  const area = { ...shrunk(well, 1), z: well.level };
+  if (sauce) plating.fill('sauce', sauce, well, { color });
+  else if (brief.form === 'vegetables')
+    plating.add('pool', pantry.body('@fat'), [shrunk(well, 0.8)], { color: '#cfa81a' });
+  else plating.fill('bed', pantry.body(), well, { color, rise: 0.4 });
   const onion = pantry.find('onion');
   if (onion)
     plating.add('sliver', onion, scatter(random, area, { count: 130, size: 44, gap: 0 }), {
@@ -182,17 +184,18 @@ export const saute: FormPlan = (plating) => {
   const shaped =
     (shape === 'finger' || shape === 'oval') && pantry.find(FLESH, 'tempeh korean-rice-cake', '@vegetable');
   if (shaped) {
+    const isChewy = shaped.id === 'korean-rice-cake';
     const own = matches(shaped, FLESH) ? '#a85a30' : blend(cookedSkin(shaped), '#c88a3a', 0.25);
     plating.add('morsel', shaped, scatter(random, area, { count: 28, size: 96, gap: 0.85 }), {
       shape,
-      finish: 'seared',
-      color: own,
+      finish: isChewy ? 'glazed' : 'seared',
+      color: isChewy ? blend(own, color, 0.6) : own,
     });
   }
   const except = shaped ? `${FLESH} ${shaped.id}` : shape === 'threads' ? chief.id : greens && LEAFY;
   mixIn(plating, shrunk(area, 0.97), { cover: shaped || greens ? 0.2 : 0.7, coat: color, scale: 1.1, except });
   if (!shaped && !greens && shape !== 'threads')
-    mixIn(plating, shrunk(area, 0.9), { cover: 0.7, coat: blend(color, '#d89a48', 0.25), scale: 1.1 });
+    mixIn(plating, shrunk(area, 0.9), { cover: sauce ? 0.7 : 1.4, coat: blend(color, '#d89a48', 0.25), scale: 1.1 });
   season(plating, area);
   garnish(plating, area, { amount: 1.2 });
   citrus(plating, area, 1);

@@ -98,7 +98,7 @@ const wrap: FormPlan = (plating) => {
       trim: 'wrapped',
       rise: 1,
     });
-    heapFilling(plating, { ...within(roll, -0.6, 0, 108), stretch: 1.15 });
+    heapFilling(plating, { ...within(roll, -0.64, 0, 58, Math.PI / 2), stretch: 1.75 });
   }
 };
 

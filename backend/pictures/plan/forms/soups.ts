@@ -17,7 +17,7 @@ const soup: FormPlan = (plating) => {
   const well = plating.serve('bowl');
   const isClear =
     !plating.pantry.all(THICKENERS).some(({ grams, last }) => grams >= 45 && !last) &&
-    !plating.pantry.find(CREAM) &&
+    !plating.garnishes.find(CREAM) &&
     !plating.pantry.findLast('@dairy');
   const stock = isClear && ['green', 'brown', 'dark', 'cream'].includes(plating.brief.color ?? '') ? 0.45 : 0.12;
   const color = blend(plating.hue('sauce'), HUES.sauce.golden, plating.brief.color === 'white' ? 0 : stock);

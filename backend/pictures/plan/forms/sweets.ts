@@ -1,7 +1,7 @@
 import { blend } from '../../canvas/color';
 import { arrange } from '../arrange';
 import { HUES } from '../hues';
-import { packed, scatter, shrunk } from '../layouts';
+import { abreast, packed, scatter, shrunk } from '../layouts';
 import { matches } from '../pantry';
 import { swatch, type FormPlan } from '../plating';
 import { CHOCOLATE, DOUGH } from '../queries';
@@ -54,6 +54,17 @@ const sweetBites: FormPlan = (plating) => {
   const shape = plating.brief.shape ?? 'ball';
   const spots = arrange(plating, well, shape, 72);
   const body = pantry.body(`@nut @seed @dried-fruit ${DOUGH} @sweet`);
+  const icing = shape === 'finger' && pantry.find('@flour') && pantry.findLast(CHOCOLATE);
+  if (icing) {
+    const fingers = abreast(random, well, 4, 158, 235, 1.2);
+    plating.add('morsel', pantry.body('@flour'), fingers, { shape, color: HUES.crust.golden, finish: 'baked' });
+    return plating.add(
+      'morsel',
+      icing,
+      fingers.map((finger) => ({ ...shrunk(finger, 0.72), stretch: 1.25 })),
+      { shape, finish: 'smooth', rise: 0.4 },
+    );
+  }
   const isBrittle = matches(body, 'sesame peanut roasted-chickpea') && shape !== 'ball';
   plating.add('morsel', body, spots, {
     shape,
