@@ -16,7 +16,7 @@ steps:
   skill: [saute]
   cue: يغمق لونه.
 - do: نمرس التمر الهندي في الماء ونصفيه فوقه، ونضيف البامية والطماطم والملح والسكر ونغلي 6 دقائق.
-  add: [tamarind 40 g, water 550 ml, okra 150 g, tomato 2, salt 1.5 tsp, sugar 2 tsp]
+  add: [tamarind 40 g, water 550 ml, okra 150 g, tomato 2 (أرباع), salt 1.5 tsp, sugar 2 tsp]
   timer: 6
   cue: تبدأ البامية تلين.
 - do: نضع الكنعد ونطهوه برفق 9 دقائق.

@@ -19,6 +19,6 @@ steps:
   timer: 2
   cue: يصير ذهبيًا.
 - do: نضيف مرق اللحم والملح، وحين يغلي نضيف الكرات وشعيرية الأرز والبوك تشوي 4 دقائق، ونختم بالكرفس.
-  add: [meat-stock 1.5 l, salt 1 tsp, rice-vermicelli 150 g, bok-choy 2, celery 1 (ورقه)]
+  add: [meat-stock 1.5 l, salt 1 tsp, rice-vermicelli 150 g, bok-choy 2 (أوراق مفصولة), celery 1 (ورقه)]
   timer: 4
   cue: تلين الشعيرية.

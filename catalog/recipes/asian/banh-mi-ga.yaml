@@ -19,4 +19,4 @@ steps:
   skill: [pan-fry]
   cue: لا أثر للون الوردي.
 - do: ندهن الخبز الفرنسي بالمايونيز، ونملؤه بالدجاج والخضار المصفاة والخيار والكزبرة الخضراء.
-  add: [baguette 2 or gluten-free-bread 8, mayonnaise 3 tbsp optional, cucumber 1, cilantro 0.5]
+  add: [baguette 2 or gluten-free-bread 8, mayonnaise 3 tbsp optional, cucumber 1 (شرائح طولية), cilantro 0.5]

@@ -16,4 +16,4 @@ steps:
   skill: [sear]
   cue: قشرته داكنة وقلبه طري.
 - do: نضعه على جرجير الماء والطماطم ونعصر عليه الليمون الأخضر.
-  add: [watercress 1, tomato 2, lime 1]
+  add: [watercress 1, tomato 2 (شرائح), lime 1]

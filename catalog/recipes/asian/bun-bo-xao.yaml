@@ -9,11 +9,11 @@ steps:
 - do: نذيب السكر في الماء مع صلصة السمك وعصير الليمون الأخضر.
   add: [sugar 3 tbsp, water 140 ml, fish-sauce 4 tbsp or soy-sauce, lime-juice 3 tbsp]
 - do: نسلق شعيرية الأرز 4 دقائق ونشطفها، ونوزعها فوق الخس والخيار والنعناع.
-  add: [rice-vermicelli 280 g, lettuce 0.5, cucumber 2, mint 0.5]
+  add: [rice-vermicelli 280 g, lettuce 0.5 (شرائط), cucumber 2 (عيدان), mint 0.5]
   timer: 4
   cue: تلين الشعيرية.
-- do: نقلّب اللحم وعشبة الليمون والثوم والبصل في الزيت على نار قوية 4 دقائق.
-  add: [beef-steak 450 g (شرائح رقيقة), lemongrass 2 (مفرومة), garlic 4, onion 1, vegetable-oil 2 tbsp]
+- do: نقلّب اللحم وعشبة الليمون والثوم والبصل والملح في الزيت على نار قوية 4 دقائق.
+  add: [beef-steak 450 g (شرائح رقيقة), lemongrass 2 (مفرومة), garlic 4, onion 1 (شرائح), salt 0.25 tsp, vegetable-oil 2 tbsp]
   timer: 4
   skill: [stir-fry]
   cue: تتحمر أطرافه.

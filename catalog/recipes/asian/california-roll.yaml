@@ -18,7 +18,7 @@ steps:
 - do: نقص النوري أنصافًا، ونغطي كل نصف بالأرز بيد مبللة ونرش السمسم، ونقلبه على حصيرة مكسوة بنايلون التغليف.
   add: [nori 3, sesame 2 tbsp optional, cling-film 1]
 - do: نصف السوريمي والمايونيز والأفوكادو والخيار، ونلف مع ضغط متساو.
-  add: [surimi 180 g, mayonnaise 2 tbsp optional, avocado 1, cucumber 1 (عيدان)]
+  add: [surimi 180 g, mayonnaise 2 tbsp optional, avocado 1 (شرائح طولية), cucumber 1 (عيدان)]
   skill: [roll-sushi]
 - do: نقطعها بسكين مبللة ونقدمها مع صلصة الصويا.
   add: [soy-sauce 3 tbsp optional]

@@ -11,7 +11,7 @@ steps:
   wait: 30
   skill: [marinate]
 - do: نضع الزيت والملفوف والبطاطا الحلوة والبصل في مقلاة واسعة، وفوقها الدجاج والماء، ونغطيها على نار متوسطة 10 دقائق.
-  add: [vegetable-oil 2 tbsp, cabbage 300 g, sweet-potato 200 g (شرائح رقيقة), onion 1, water 80 ml]
+  add: [vegetable-oil 2 tbsp, cabbage 300 g (مربعات), sweet-potato 200 g (شرائح رقيقة), onion 1 (شرائح), water 80 ml]
   timer: 10
   cue: يذبل الملفوف.
 - do: نكشفها ونقلّب 10 دقائق.

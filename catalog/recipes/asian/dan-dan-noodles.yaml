@@ -14,7 +14,7 @@ steps:
   skill: [brown]
   cue: يتقرمش ولا أثر للون الوردي.
 - do: نسلق النودلز والبوك تشوي 4 دقائق.
-  add: [noodle 320 g or rice-noodle, bok-choy 2]
+  add: [noodle 320 g or rice-noodle, bok-choy 2 (مشقوق طولًا)]
   timer: 4
   skill: [boil-pasta]
   cue: تلين النودلز.

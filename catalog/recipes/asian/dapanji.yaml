@@ -21,6 +21,6 @@ steps:
   skill: [stew]
   cue: الدجاج ينفصل عن العظم.
 - do: نضيف الفلفل الرومي والبصل ونكمل دون غطاء 5 دقائق، ونسلق النودلز وحدها حتى تلين ونغرف اليخنة فوقها.
-  add: [bell-pepper 2, onion 1, noodle 250 g optional]
+  add: [bell-pepper 2 (مربعات), onion 1, noodle 250 g optional]
   timer: 5
   cue: تثخن الصلصة.

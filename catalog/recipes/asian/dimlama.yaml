@@ -13,7 +13,7 @@ steps:
   skill: [brown]
   cue: يتحمر سطحه.
 - do: نرص فوقه البصل فالطماطم فالجزر فالفلفل الرومي والثوم فالبطاطس، ونرش باقي الملح والكمون، ونغطيها بالملفوف.
-  add: [onion 3, tomato 4, carrot 2, bell-pepper 2, garlic 8, potato 4, cabbage 450 g]
+  add: [onion 3 (حلقات), tomato 4 (شرائح), carrot 2 (دوائر سميكة), bell-pepper 2 (شرائح عريضة), garlic 8, potato 4 (أنصاف مقشرة), cabbage 450 g (قطع كبيرة مع أوراق كاملة للوجه)]
   skill: [layer]
 - do: نصب الماء من جانب القدر، ونحكم الغطاء ونطهوها على نار هادئة جدًا 110 دقائق دون تقليب.
   add: [water 120 ml]

@@ -8,7 +8,7 @@ equipment: [خلاط]
 picture: salad brown
 steps:
 - do: نسلق البطاطس 15 دقيقة، ونضيف الفاصوليا الخضراء في منتصفها والملفوف في آخرها.
-  add: [potato 2 (مكعبات), green-bean 200 g, cabbage 200 g]
+  add: [potato 2 (مكعبات), green-bean 200 g, cabbage 200 g (شرائط عريضة)]
   timer: 15
   skill: [boil]
   cue: تلين البطاطس.
@@ -21,4 +21,4 @@ steps:
   add: [peanut 180 g or sunflower-seed (محمص), garlic 2, red-chili 2, palm-sugar 40 g, salt 1 tsp, water 230 ml, lime-juice 2 tbsp]
   skill: [blend]
 - do: نرتب الخضار والتوفو والخيار والبيض المسلوق ونغطيها بالصلصة.
-  add: [cucumber 1, boiled-egg 2 optional]
+  add: [cucumber 1 (شرائح), boiled-egg 2 optional]

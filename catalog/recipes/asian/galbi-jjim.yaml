@@ -21,6 +21,6 @@ steps:
   skill: [braise]
   cue: يبدأ اللحم ينكمش عن العظم.
 - do: نضيف الجزر والفجل الأبيض ونكمل دون غطاء 30 دقيقة، ونختم بزيت السمسم.
-  add: [carrot 2, daikon 250 g, sesame-oil 2 tsp optional]
+  add: [carrot 2 (قطع كبيرة), daikon 250 g (قطع كبيرة), sesame-oil 2 tsp optional]
   timer: 30
   cue: يطرى اللحم تمامًا وتلمع الصلصة.

@@ -14,5 +14,5 @@ steps:
 - do: نخلط صلصة السمك وعصير الليمون الأخضر والسكر والثوم والفلفل الأحمر، وننقع فيها البصل.
   add: [fish-sauce 3 tbsp or coconut-aminos, lime-juice 4 tbsp, sugar 2 tbsp, garlic 1, red-chili 1, onion 0.5 (شرائح)]
 - do: نقلّبها مع الدجاج والملفوف والجزر والنعناع، وننثر الفول السوداني.
-  add: [cabbage 350 g (خيوط), carrot 1, mint 0.5, peanut 30 g optional]
+  add: [cabbage 350 g (خيوط), carrot 1 (عيدان رفيعة), mint 0.5, peanut 30 g optional]
   skill: [dress]

@@ -12,7 +12,7 @@ steps:
   skill: [boil-pasta]
   cue: تشف وتصير مطاطية.
 - do: نشوّح البصل والجزر والفطر في الزيت 4 دقائق ونرفعها.
-  add: [onion 1 (شرائح), carrot 1 (عيدان), mushroom 150 g, vegetable-oil 2 tbsp]
+  add: [onion 1 (شرائح), carrot 1 (عيدان), mushroom 150 g (شرائح), vegetable-oil 2 tbsp]
   timer: 4
   skill: [saute]
   cue: تلين دون أن تتحمر.

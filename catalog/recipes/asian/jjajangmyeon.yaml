@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 26}
 picture: noodles dark
 steps:
 - do: نشوّح اللحم والبصل والبطاطس والكوسا في الزيت 7 دقائق.
-  add: [beef-steak 250 g (مكعبات صغيرة), onion 2, potato 1 (مكعبات صغيرة), zucchini 1, vegetable-oil 3 tbsp]
+  add: [beef-steak 250 g (مكعبات صغيرة), onion 2 (مكعبات صغيرة), potato 1 (مكعبات صغيرة), zucchini 1 (مكعبات صغيرة), vegetable-oil 3 tbsp]
   timer: 7
   skill: [saute]
   cue: يشف البصل.

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 175}
 picture: stew orange
 steps:
 - do: نطهو العكاوي مع البصل والثوم والملح في الماء مغطاة على نار هادئة 150 دقيقة، ونزيل الرغوة.
-  add: [oxtail 1.3 kg, onion 1, garlic 5, salt 2 tsp, water 1.6 l]
+  add: [oxtail 1.3 kg (مقطعة عند المفاصل), onion 1 (مفرومة), garlic 5, salt 2 tsp, water 1.6 l]
   timer: 150
   skill: [simmer, skim]
   cue: يطرى اللحم حول العظم.
@@ -17,7 +17,7 @@ steps:
   skill: [toast]
   cue: يصفرّ الدقيق.
 - do: نصبه في القدر مع الباذنجان واللوبيا الطويلة ونطهو 15 دقيقة مع التحريك، ونضيف البوك تشوي في آخرها.
-  add: [asian-eggplant 250 g, long-bean 150 g, bok-choy 2]
+  add: [asian-eggplant 250 g (شرائح سميكة), long-bean 150 g (قطع بطول الإصبع), bok-choy 2 (مشقوق طولًا)]
   timer: 15
   skill: [thicken]
   cue: تثخن الصلصة وتلين الخضار.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 26}
 picture: soup red
 steps:
 - do: نشوّح الكيمتشي والبصل في الزيت 5 دقائق.
-  add: [kimchi 350 g, onion 0.5, vegetable-oil 1 tbsp]
+  add: [kimchi 350 g (مقطع), onion 0.5 (شرائح), vegetable-oil 1 tbsp]
   timer: 5
   skill: [saute]
   cue: يشف الكيمتشي.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 58}
 picture: saute brown
 steps:
 - do: نذيب اللية ونحمّر فيها لحم الغنم والبصل 15 دقيقة.
-  add: [tail-fat 70 g (مكعبات), lamb 500 g (مكعبات صغيرة), onion 2]
+  add: [tail-fat 70 g (مكعبات), lamb 500 g (مكعبات صغيرة), onion 2 (شرائح)]
   timer: 15
   skill: [brown]
   cue: يجف ماء اللحم ويتحمر.

@@ -16,12 +16,12 @@ steps:
   wait: 60
 - do: نقلّب لحم الغنم والبصل في الزيت على نار قوية 7 دقائق.
   group: للصلصة
-  add: [lamb 400 g (شرائح رقيقة), onion 1, vegetable-oil 4 tbsp]
+  add: [lamb 400 g (شرائح رقيقة), onion 1 (شرائح), vegetable-oil 4 tbsp]
   timer: 7
   skill: [stir-fry]
   cue: يتحمر اللحم.
 - do: نضيف الطماطم والفلفل الرومي والكرفس والثوم والكمون والملح والماء، ونطهو بغطاء موارب على نار هادئة 15 دقيقة.
-  add: [tomato 3, bell-pepper 2, celery 2, garlic 5, cumin 1 tsp, salt 1.25 tsp, water 250 ml]
+  add: [tomato 3 (مفرومة), bell-pepper 2 (شرائح), celery 2 (شرائح), garlic 5, cumin 1 tsp, salt 1.25 tsp, water 250 ml]
   timer: 15
   cue: تذوب الطماطم.
 - do: نسحب الحبال رفيعة ونلفها على اليدين ونمطها، ونسلقها في ماء وفير يغلي 3 دقائق ونغطيها بالصلصة.

@@ -16,6 +16,6 @@ steps:
   skill: [braise]
   cue: يكاد اللحم يطرى.
 - do: نمرس التمر الهندي في الماء الساخن ونصفيه في القدر، ونضيف البطاطس والبصل والفول السوداني وصلصة السمك وسكر النخيل، ونكمل مغطى 25 دقيقة.
-  add: [potato 3, onion 1, peanut 50 g optional, fish-sauce 2 tbsp or salt 1 tsp, palm-sugar 2 tbsp, tamarind 25 g, water 100 ml]
+  add: [potato 3 (قطع كبيرة), onion 1 (أرباع), peanut 50 g optional, fish-sauce 2 tbsp or salt 1 tsp, palm-sugar 2 tbsp, tamarind 25 g, water 100 ml]
   timer: 25
   cue: تلين البطاطس ويطفو الدهن.

@@ -16,7 +16,7 @@ steps:
   timer: 4
   cue: يتورد الروبيان وينعقد البيض.
 - do: نضيف الملفوف والبوك تشوي والنودلز والملح والفلفل الأبيض، ونقلّب على نار قوية 4 دقائق.
-  add: [cabbage 150 g, bok-choy 1, salt 0.5 tsp, white-pepper 0.5 tsp]
+  add: [cabbage 150 g (شرائط), bok-choy 1 (مقطع), salt 0.5 tsp, white-pepper 0.5 tsp]
   timer: 4
   skill: [stir-fry]
   cue: تذبل الخضار وتجف النودلز.

@@ -12,7 +12,7 @@ steps:
 - do: نكوّم فوقه الثوم والكزبرة الحب والشطة.
   add: [garlic 4 (مهروس), coriander-seed 2 tsp (مجروشة), chili-powder 0.5 tsp]
 - do: نحمّر البصل في الزيت 6 دقائق، ونصفي الزيت ساخنًا فوق البهارات ونستبعد البصل.
-  add: [onion 1, vegetable-oil 5 tbsp]
+  add: [onion 1 (شرائح), vegetable-oil 5 tbsp]
   timer: 6
   skill: [tasha]
   cue: يصير البصل بنيًا.

@@ -20,6 +20,6 @@ steps:
   skill: [stir-fry]
   cue: يسخن كله ويتكرمل قليلًا.
 - do: نقلي البيض في الزيت 3 دقائق ونضعه فوقه، وبجانبه الخيار.
-  add: [egg 3 optional, vegetable-oil 1 tbsp, cucumber 1]
+  add: [egg 3 optional, vegetable-oil 1 tbsp, cucumber 1 (شرائح)]
   timer: 3
   cue: يجمد البياض.

@@ -13,14 +13,14 @@ steps:
   skill: [absorb-rice]
   cue: يجف ويطرى.
 - do: نقلي السمك المجفف والفول السوداني في الزيت 5 دقائق ونرفعهما.
-  add: [dried-fish 50 g optional (صغير), peanut 60 g optional, vegetable-oil 5 tbsp]
+  add: [dried-fish 50 g optional (صغير), peanut 60 g optional, vegetable-oil 2 tbsp optional]
   timer: 5
   skill: [pan-fry]
   cue: يتقرمشان.
-- do: نليّن الفلفل المجفف بماء مغلي ونطحنه مع البصل والثوم، ونمرس التمر الهندي في الماء ونصفيه، ثم نطهو الكل في الزيت نفسه مع السكر والملح على نار هادئة 15 دقيقة.
-  add: [dried-chili 12, onion 2, garlic 3, sugar 2 tbsp, salt 0.5 tsp, tamarind 15 g, water 100 ml]
+- do: نليّن الفلفل المجفف بماء مغلي ونطحنه مع البصل والثوم، ونمرس التمر الهندي في الماء ونصفيه، ثم نطهو الكل في الزيت مع السكر والملح على نار هادئة 15 دقيقة.
+  add: [dried-chili 12, onion 2, garlic 3, sugar 2 tbsp, salt 0.5 tsp, tamarind 15 g, water 100 ml, vegetable-oil 4 tbsp]
   timer: 15
   skill: [blend, reduce]
   cue: يغمق ويطفو زيته.
 - do: نقدم الأرز وحوله صلصة الفلفل والمقليات والخيار والبيض المسلوق.
-  add: [cucumber 1, boiled-egg 2 optional]
+  add: [cucumber 1 (شرائح), boiled-egg 2 optional]

@@ -12,7 +12,7 @@ steps:
   skill: [saute]
   cue: يتغير لون اللحم.
 - do: نضيف البطاطس والجزر والداشي وصلصة الصويا والسكر، ونطهو بغطاء موارب 20 دقيقة.
-  add: [potato 600 g (قطع كبيرة), carrot 1, dashi 400 ml or water, soy-sauce 4 tbsp or coconut-aminos, sugar 2.5 tbsp]
+  add: [potato 600 g (قطع كبيرة), carrot 1 (قطع متوسطة), dashi 400 ml or water, soy-sauce 4 tbsp or coconut-aminos, sugar 2.5 tbsp]
   timer: 20
   skill: [stew]
   cue: تلين البطاطس ويقل المرق.

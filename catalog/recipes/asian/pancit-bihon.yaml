@@ -7,12 +7,12 @@ minutes: {prep: 20, cook: 16}
 picture: noodles golden
 steps:
 - do: نشوّح البصل والثوم والدجاج في الزيت 6 دقائق.
-  add: [onion 1, garlic 4, chicken-breast 300 g (شرائح), vegetable-oil 2 tbsp]
+  add: [onion 1 (شرائح), garlic 4, chicken-breast 300 g (شرائح), vegetable-oil 2 tbsp]
   timer: 6
   skill: [saute]
   cue: لا أثر للون الوردي.
 - do: نضيف الجزر والملفوف والفاصوليا الخضراء ونقلّب 4 دقائق، ثم نرفع الكل.
-  add: [carrot 1, cabbage 220 g, green-bean 100 g (شرائح رفيعة)]
+  add: [carrot 1 (عيدان), cabbage 220 g (شرائط), green-bean 100 g (شرائح رفيعة)]
   timer: 4
   cue: تلين قليلًا.
 - do: نغلي المرق وصلصة الصويا والفلفل الأسود، ونقلّب فيه شعيرية الأرز 5 دقائق.

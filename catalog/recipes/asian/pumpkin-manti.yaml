@@ -12,7 +12,7 @@ steps:
   wait: 30
   skill: [knead]
 - do: نخلط القرع والبصل واللية والكمون والملح والفلفل الأسود.
-  add: [pumpkin 600 g (مكعبات دقيقة), onion 2, tail-fat 70 g or vegetable-oil 50 ml, cumin-seed 1 tsp, salt 1 tsp, black-pepper 0.5 tsp]
+  add: [pumpkin 600 g (مكعبات دقيقة), onion 2 (مفروم ناعمًا), tail-fat 70 g or vegetable-oil 50 ml, cumin-seed 1 tsp, salt 1 tsp, black-pepper 0.5 tsp]
 - do: نفرد العجين رقيقًا ونقطعه مربعات ضلعها 10 سم، ونحشوها ونجمع زواياها في الأعلى ثم نلصق كل طرفين متجاورين.
   skill: [roll-dough, pleat-dumplings]
 - do: نغمس قواعدها في الزيت ونبخّرها 35 دقيقة، ونقدمها بالكريمة الحامضة.

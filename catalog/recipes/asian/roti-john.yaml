@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 18}
 picture: sandwich golden
 steps:
 - do: نشوّح اللحم المفروم والبصل والكاري والملح في نصف الزيت 6 دقائق.
-  add: [minced-beef 200 g, onion 1, curry-powder 2 tsp, salt 0.5 tsp, vegetable-oil 2 tbsp]
+  add: [minced-beef 200 g, onion 1 (مفرومة ناعمًا), curry-powder 2 tsp, salt 0.5 tsp, vegetable-oil 2 tbsp]
   timer: 6
   skill: [saute]
   cue: لا أثر للون الوردي.
@@ -17,4 +17,4 @@ steps:
   skill: [pan-fry]
   cue: ينعقد البيض ويلتصق بالخبز.
 - do: نضيف الخيار والصلصة الحارة والمايونيز ونغلقه.
-  add: [cucumber 1, hot-sauce 1 tbsp, mayonnaise 2 tbsp optional]
+  add: [cucumber 1 (شرائح رقيقة), hot-sauce 1 tbsp, mayonnaise 2 tbsp optional]

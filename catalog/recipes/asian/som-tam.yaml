@@ -14,4 +14,4 @@ steps:
   add: [garlic 2, birds-eye-chili 2, palm-sugar 1.5 tbsp, dried-shrimp 1 tbsp optional, fish-sauce 2 tbsp or coconut-aminos, lime-juice 3 tbsp]
   skill: [pound]
 - do: نضيف اللوبيا الطويلة والطماطم الكرزية والبابايا ونرضّها برفق، وننثر الفول السوداني.
-  add: [long-bean 40 g, cherry-tomato 8, peanut 30 g optional]
+  add: [long-bean 40 g (قطع قصيرة), cherry-tomato 8, peanut 30 g optional]

@@ -16,6 +16,6 @@ steps:
   timer: 5
   cue: يصيران ذهبيين.
 - do: نضيف الجزر والبطاطس ونكمل 20 دقيقة، ونختم بالطماطم والبصل الأخضر.
-  add: [carrot 2, potato 2, tomato 1, green-onion 2]
+  add: [carrot 2 (دوائر سميكة), potato 2 (مكعبات كبيرة), tomato 1 (أرباع), green-onion 2]
   timer: 20
   cue: تلين الخضار.

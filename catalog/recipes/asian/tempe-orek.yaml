@@ -12,7 +12,7 @@ steps:
   skill: [pan-fry]
   cue: يصير ذهبيًا.
 - do: نشوّح الشالوت والثوم والفلفل الأحمر والخولنجان 3 دقائق.
-  add: [shallot 4, garlic 3, red-chili 2, galangal 10 g]
+  add: [shallot 4, garlic 3, red-chili 2, galangal 10 g (شرائح)]
   timer: 3
   skill: [saute]
   cue: يذبل الشالوت.

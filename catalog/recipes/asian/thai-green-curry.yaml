@@ -17,7 +17,7 @@ steps:
   skill: [simmer]
   cue: لا أثر للون الوردي.
 - do: نضيف الباذنجان وصلصة السمك وسكر النخيل ونكمل 7 دقائق.
-  add: [asian-eggplant 250 g, fish-sauce 1.5 tbsp or salt 0.75 tsp, palm-sugar 1 tbsp]
+  add: [asian-eggplant 250 g (قطع متوسطة), fish-sauce 1.5 tbsp or salt 0.75 tsp, palm-sugar 1 tbsp]
   timer: 7
   cue: يلين الباذنجان.
 - do: نحرّك فيه الريحان التايلندي ونقدمه مع الأرز المطبوخ.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 47}
 picture: soup golden
 steps:
 - do: نشوّح الزنجبيل والبصل والثوم والدجاج في الزيت مع صلصة السمك 7 دقائق.
-  add: [ginger 40 g (عيدان), onion 1, garlic 3, chicken-pieces 800 g, vegetable-oil 1 tbsp, fish-sauce 3 tbsp or salt 1.5 tsp]
+  add: [ginger 40 g (عيدان), onion 1 (شرائح), garlic 3, chicken-pieces 800 g, vegetable-oil 1 tbsp, fish-sauce 3 tbsp or salt 1.5 tsp]
   timer: 7
   skill: [saute]
   cue: يبيضّ سطح الدجاج.
@@ -17,6 +17,6 @@ steps:
   skill: [simmer]
   cue: الدجاج ناضج من الداخل.
 - do: نضيف البابايا الخضراء 12 دقيقة، ثم السبانخ ونطفئ النار.
-  add: [green-papaya 350 g or bottle-gourd, spinach 100 g]
+  add: [green-papaya 350 g or bottle-gourd (مقشرة ومقطعة), spinach 100 g]
   timer: 12
   cue: تلين القطع.

@@ -12,7 +12,7 @@ steps:
   skill: [infuse]
   cue: يتعطر المرق.
 - do: نضيف الدجاج والفطر وحليب جوز الهند والفلفل الحار، ونطهو دون غليان قوي 12 دقيقة.
-  add: [chicken-thigh 400 g (لقم بلا عظم), mushroom 150 g, coconut-milk 400 ml, birds-eye-chili 2]
+  add: [chicken-thigh 400 g (لقم بلا عظم), mushroom 150 g (أنصاف), coconut-milk 400 ml, birds-eye-chili 2]
   timer: 12
   skill: [simmer]
   cue: لا أثر للون الوردي.

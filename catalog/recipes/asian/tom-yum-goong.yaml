@@ -12,7 +12,7 @@ steps:
   skill: [infuse]
   cue: يفوح المرق.
 - do: نضيف الفطر والطماطم ومعجون التوم يام ونطهو 4 دقائق.
-  add: [oyster-mushroom 180 g, tomato 1, tom-yum-paste 1 tbsp optional]
+  add: [oyster-mushroom 180 g (ممزق قطعًا), tomato 1 (أرباع), tom-yum-paste 1 tbsp optional]
   timer: 4
   cue: يلين الفطر.
 - do: نضيف الروبيان ونطهوه 3 دقائق.

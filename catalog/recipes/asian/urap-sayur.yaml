@@ -14,7 +14,7 @@ steps:
   skill: [toast]
   cue: يفوح ويبقى رطبًا.
 - do: نسلق اللوبيا الطويلة 5 دقائق، ومعها الملفوف والسبانخ في آخرها.
-  add: [long-bean 180 g, cabbage 180 g, spinach 180 g]
+  add: [long-bean 180 g (قطع قصيرة), cabbage 180 g (شرائط), spinach 180 g]
   timer: 5
   skill: [blanch]
   cue: تلين وتبقى زاهية.

@@ -12,10 +12,10 @@ steps:
   skill: [skim, simmer]
   cue: يذوب البصل.
 - do: نضيف الجزر واللفت والطماطم والكمون والملح ونطهو 20 دقيقة.
-  add: [carrot 3, turnip 1, tomato 2, cumin-seed 1 tsp, salt 3 tsp]
+  add: [carrot 3 (قطع كبيرة), turnip 1 (أرباع), tomato 2 (أرباع), cumin-seed 1 tsp, salt 3 tsp]
   timer: 20
   cue: يبدأ الجزر يلين.
 - do: نضيف البطاطس والفلفل الرومي ونكمل 25 دقيقة، وننثر الشبت.
-  add: [potato 4 (أنصاف), bell-pepper 1, dill 0.5]
+  add: [potato 4 (أنصاف), bell-pepper 1 (شرائح عريضة), dill 0.5]
   timer: 25
   cue: تنضج البطاطس ولا تتفتت.

@@ -7,7 +7,7 @@ minutes: {prep: 35, cook: 18, wait: 20}
 picture: rolls golden finger
 steps:
 - do: نقلّب الملفوف والجزر والفطر والثوم في الزيت على نار قوية 5 دقائق، ونتبلها بصلصة الصويا.
-  add: [cabbage 400 g (خيوط), carrot 2 (مبشور), mushroom 120 g, garlic 2, vegetable-oil 2 tbsp, soy-sauce 2 tbsp or coconut-aminos]
+  add: [cabbage 400 g (خيوط), carrot 2 (مبشور), mushroom 120 g (مفروم), garlic 2, vegetable-oil 2 tbsp, soy-sauce 2 tbsp or coconut-aminos]
   timer: 5
   skill: [stir-fry]
   cue: تذبل ويجف ماؤها.

@@ -11,7 +11,7 @@ steps:
   timer: 2
   cue: تتفكك وتبقى صلبة قليلًا.
 - do: نقلّب اللحم والبصل والجزر والملفوف في الزيت على نار قوية 6 دقائق.
-  add: [beef-steak 200 g (شرائح رقيقة), onion 1, carrot 1 (عيدان), cabbage 250 g (مربعات), vegetable-oil 2 tbsp]
+  add: [beef-steak 200 g (شرائح رقيقة), onion 1 (شرائح), carrot 1 (عيدان), cabbage 250 g (مربعات), vegetable-oil 2 tbsp]
   timer: 6
   skill: [stir-fry]
   cue: يتحمر اللحم ويذبل الملفوف.

@@ -18,5 +18,5 @@ steps:
 - do: نذيب السكر في صلصة السمك وعصير الليمون الأخضر مع الفلفل الحار.
   add: [sugar 1 tbsp, fish-sauce 2.5 tbsp or coconut-aminos, lime-juice 3 tbsp, birds-eye-chili 2 (مفروم)]
 - do: نقلّب الكل مع الطماطم والبصل والكرفس.
-  add: [tomato 1, onion 0.5 (شرائح), celery 2 (بورقه)]
+  add: [tomato 1 (شرائح), onion 0.5 (شرائح), celery 2 (بورقه)]
   skill: [dress]

@@ -12,7 +12,7 @@ steps:
   wait: 480
   skill: [marinate]
 - do: نضعه على البطاطس والجزر مع الماء، ونغطيه بورق الزبدة ثم نحكم حواف الصينية بورق الألمنيوم.
-  add: [potato 6 (أنصاف), carrot 3, water 1.5 cup, baking-paper 1, foil 3]
+  add: [potato 6 (أنصاف), carrot 3 (قطع كبيرة), water 1.5 cup, baking-paper 1, foil 3]
 - do: نطهوه في فرن مسخّن مسبقًا على 160 درجة 4 ساعات دون فتح.
   timer: 240
   skill: [sealed-roast]

@@ -12,12 +12,14 @@ steps:
   add: [bread-flour 350 g, salt 0.5 tsp, water 220 ml, vegetable-oil 2 tbsp]
   wait: 60
   skill: [knead]
-- do: نذيب النشا والسكر والفانيليا في الحليب البارد، ونقلّبه على النار 7 دقائق ثم نبرّده.
+- do: نذيب النشا والسكر والفانيليا في الحليب البارد، ونقلّبه على النار 7 دقائق.
   group: للحشو والوجه
   add: [cornstarch 4 tbsp, sugar 5 tbsp, vanilla 1 tsp, milk 2 cup]
   timer: 7
   skill: [thicken]
   cue: يغلي ويثخن.
+- do: نفرد الحشو في طبق، ونبرّده مغطى في الثلاجة 45 دقيقة ريثما ترتاح العجينة.
+  wait: 45
 - do: نمط كل كرة على سطح مدهون بالسمن حتى تشف، ونفرد الحشو في وسطها، ونطوي الأطراف مع دهن كل طية.
   add: [ghee 90 g]
   skill: [stretch-dough]

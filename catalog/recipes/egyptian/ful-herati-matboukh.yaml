@@ -18,7 +18,7 @@ steps:
   skill: [simmer]
   cue: تلين الحبات.
 - do: نشوّح السلق والكزبرة الخضراء والشبت والثوم في الزيت 6 دقائق.
-  add: [chard 1, cilantro 1, dill 0.5, garlic 6, vegetable-oil 2 tbsp]
+  add: [chard 1 (مفروم), cilantro 1, dill 0.5, garlic 6, vegetable-oil 2 tbsp]
   timer: 6
   cue: يجف ماء الورق.
 - do: نطحنها مع قليل من المرق ونقلّبها في الفول، ونغليه 3 دقائق.

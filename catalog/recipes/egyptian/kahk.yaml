@@ -3,7 +3,7 @@ aliases: [كحك, كعك العيد المصري, كحك بالعجمية, Kahk]
 about: كحك عيد الفطر الناعم، يُحشى بالعجمية ويُنقش بالمنقاش ليمسك السكر.
 course: sweet
 serves: 12
-minutes: {prep: 75, cook: 30, wait: 60}
+minutes: {prep: 75, cook: 30, wait: 120}
 equipment: [فرن, منقاش أو قالب]
 picture: biscuits white dome
 steps:
@@ -25,5 +25,6 @@ steps:
   timer: 22
   skill: [bake]
   cue: يصير أسفله ذهبيًا ووجهه فاتحًا.
-- do: نتركه يبرد تمامًا ثم نغمره بالسكر البودرة.
+- do: نتركه ساعة حتى يبرد تمامًا، ثم نغمره بالسكر البودرة.
   add: [powdered-sugar 100 g]
+  wait: 60

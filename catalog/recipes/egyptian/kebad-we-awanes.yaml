@@ -17,7 +17,7 @@ steps:
   skill: [saute]
   cue: يصير ذهبيًا.
 - do: نضيف الكبدة والقوانص والفلفل الرومي والثوم والملح والبهارات، ونقلّب 10 دقائق.
-  add: [chicken-liver 400 g, green-bell-pepper 1 (شرائح), garlic 3 (مهروس), salt 1.25 tsp, mixed-spice 1.5 tsp]
+  add: [chicken-liver 400 g (منظفة ومقطعة), green-bell-pepper 1 (شرائح), garlic 3 (مهروس), salt 1.25 tsp, mixed-spice 1.5 tsp]
   timer: 10
   cue: لا أثر للون الوردي في قلب الكبدة.
 - do: نطفئ النار ونضيف عصير الليمون.

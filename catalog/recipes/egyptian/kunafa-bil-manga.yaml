@@ -3,7 +3,7 @@ aliases: [كنافة بالمانجا والكريمة, Mango Kunafa]
 about: ظهرت عند حلوانيي القاهرة حين وافق رمضان موسم المانجو، وتؤكل باردة.
 course: sweet
 serves: 8
-minutes: {prep: 25, cook: 14, wait: 60}
+minutes: {prep: 25, cook: 14, wait: 90}
 equipment: [خفاقة]
 picture: pudding orange threads
 steps:
@@ -12,8 +12,9 @@ steps:
   timer: 14
   skill: [toast]
   cue: تصير ذهبية مقرمشة.
-- do: نقلّب فيها القطر ونتركها تبرد تمامًا.
+- do: نقلّب فيها القطر ونفردها 30 دقيقة حتى تبرد تمامًا.
   add: [sugar-syrup 6 tbsp]
+  wait: 30
 - do: نخفق الكريمة الباردة حتى تتماسك، ثم نضيف الحليب المكثف والقشطة.
   add: [whipping-cream 350 ml, condensed-milk 4 tbsp, qishta 150 g]
   skill: [whip-cream]

@@ -3,7 +3,7 @@ aliases: [ميلفيه الحلواني, Egyptian Jam Millefeuille]
 about: ملفيه محلات الجاتوه الشعبية، ورق هش بين طبقاته كريمة ومربى ووجهه سكر.
 course: sweet
 serves: 8
-minutes: {prep: 70, cook: 35, wait: 150}
+minutes: {prep: 70, cook: 35, wait: 240}
 equipment: [فرن, نشابة]
 picture: layered-pastry white square
 steps:
@@ -20,11 +20,13 @@ steps:
   timer: 25
   skill: [roll-dough, bake]
   cue: تصير ذهبية جافة حتى وسطها.
-- do: نخفق صفار البيض والسكر والنشا والفانيليا في الحليب، ونقلّبها على نار متوسطة 8 دقائق ثم نبرّدها مغطاة.
+- do: نخفق صفار البيض والسكر والنشا والفانيليا في الحليب، ونقلّبها على نار متوسطة 8 دقائق.
   group: للحشو
   add: [egg-yolk 3, sugar 100 g, cornstarch 45 g, vanilla 1 tsp, milk 500 ml]
   timer: 8
   skill: [custard]
   cue: تغلي وتثخن.
+- do: ننقل الحشو إلى طبق واسع ونبرّده مغطى في الثلاجة 90 دقيقة، ثم نخفقه حتى يعود أملس.
+  wait: 90
 - do: ندهن لوحًا بالمربى وآخر بالحشو ونرصّ الألواح، ونرش السكر البودرة ونقطّع بسكين مسنن.
   add: [apricot-jam 150 g, powdered-sugar 40 g]

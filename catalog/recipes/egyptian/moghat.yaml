@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 5, cook: 12}
 picture: hot-drink golden
 steps:
-- do: نقلّب السمسم في السمن على نار هادئة دقيقتين.
+- do: نذيب السمن على نار هادئة، ونقلّب فيه السمسم إن أردناه دقيقتين.
   add: [sesame 2 tbsp optional, ghee 2 tbsp or coconut-oil]
   timer: 2
   skill: [toast]

@@ -3,15 +3,17 @@ aliases: [قطايف بالسوداني وجوز الهند, Egyptian Fried Qata
 about: تُشترى أقراصها من الكنفاني، وتُحشى في البيت بالسوداني والزبيب وجوز الهند.
 course: sweet
 serves: 6
-minutes: {prep: 25, cook: 22}
+minutes: {prep: 25, cook: 22, wait: 20}
 picture: fried-sweet golden crescent
 steps:
-- do: نغلي السكر والماء وعصير الليمون 10 دقائق ونبرّده.
+- do: نغلي السكر والماء وعصير الليمون 10 دقائق.
   group: للقطر
   add: [sugar 300 g, water 180 ml, lemon-juice 1 tsp]
   timer: 10
   skill: [syrup]
   cue: يغلف الملعقة.
+- do: نصب القطر في وعاء واسع ونتركه 45 دقيقة حتى يبرد، ونحشو القطايف في الأثناء.
+  wait: 45
 - do: نخلط الفول السوداني والزبيب وجوز الهند والسكر والقرفة.
   group: للقطايف
   add: [peanut 120 g or hazelnut or sunflower-seed (محمص مجروش), raisin 40 g, desiccated-coconut 3 tbsp, sugar 2 tbsp, cinnamon 0.5 tsp]

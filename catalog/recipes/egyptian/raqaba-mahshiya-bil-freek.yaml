@@ -18,7 +18,7 @@ steps:
   add: [twine]
   skill: [stuff-whole]
 - do: نضعه مع الفقرات في الماء والبصل والهيل والملح، ونغطيه على نار هادئة 135 دقيقة.
-  add: [water 2 l, onion 1, cardamom 5, salt 1 tsp]
+  add: [water 2 l, onion 1 (أنصاف), cardamom 5, salt 1 tsp]
   timer: 135
   skill: [simmer]
   cue: تدخل الشوكة بلا مقاومة.

@@ -15,12 +15,12 @@ steps:
 - do: نطحنها مع الكمون والملح حتى تنعم.
   add: [cumin 2 tsp, salt 2 tsp]
   skill: [blend]
-- do: نحمّر الشعرية في السمن 3 دقائق.
+- do: نسخّن السمن في القدر، ونحمّر فيه الشعرية إن أردناها 3 دقائق.
   add: [vermicelli 4 tbsp optional, ghee 2 tbsp or vegetable-oil]
   timer: 3
   skill: [toast]
   cue: تصير ذهبية.
-- do: نصب عليها الشوربة ونغليها بهدوء 6 دقائق، ونقدّمها مع الليمون.
-  add: [lemon 1 optional]
+- do: نصب الشوربة في القدر ونغليها بهدوء 6 دقائق، ونقدّمها بالبقدونس ورشة كمون مع الليمون.
+  add: [parsley 2 tbsp optional (مفروم), cumin pinch optional, lemon 1 optional (أرباع)]
   timer: 6
   cue: تلين الشعرية.

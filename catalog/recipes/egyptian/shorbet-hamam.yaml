@@ -12,7 +12,7 @@ steps:
   skill: [brown]
   cue: يصفرّ الجلد.
 - do: نضيف الماء ونزيل الرغوة، ثم البصل والهيل والملح، ونتركه مغطى على نار هادئة 60 دقيقة.
-  add: [water 1.5 l, onion 1, cardamom 4, salt 1.5 tsp]
+  add: [water 1.5 l, onion 1 (أنصاف), cardamom 4, salt 1.5 tsp]
   timer: 60
   skill: [skim, simmer]
   cue: ينفصل عن العظم.

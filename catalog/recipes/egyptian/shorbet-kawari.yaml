@@ -12,7 +12,7 @@ steps:
   skill: [blanch]
   cue: تطفو رغوة رمادية.
 - do: نضيف الماء والبصل والكرفس والهيل والمستكة وورق الغار، ونتركها مغطاة على نار هادئة 210 دقائق.
-  add: [water 3 l, onion 2, celery 1, cardamom 6, mastic 2, bay-leaf 2]
+  add: [water 3 l, onion 2 (أنصاف), celery 1, cardamom 6, mastic 2, bay-leaf 2]
   timer: 210
   skill: [simmer, skim]
   cue: لحمها ينفصل عن العظم.

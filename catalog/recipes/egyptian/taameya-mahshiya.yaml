@@ -12,7 +12,7 @@ steps:
   wait: 600
   skill: [soak]
 - do: نفرمه ناعمًا مع الكراث والكزبرة الخضراء والثوم، ثم نخفقه مع الملح والكمون والبيكربونات.
-  add: [leek 130 g (ورق أخضر), cilantro 1, garlic 4, salt 1.5 tsp, cumin 1.5 tsp, baking-soda 0.5 tsp]
+  add: [baladi-leek 130 g, cilantro 1, garlic 4, salt 1.5 tsp, cumin 1.5 tsp, baking-soda 0.5 tsp]
   skill: [blend]
 - do: نخلط البصل والطماطم والفلفل الحار بالشطة والملح، ونصفيها من مائها.
   group: للحشو والقلي

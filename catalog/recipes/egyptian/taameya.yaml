@@ -12,7 +12,7 @@ steps:
   wait: 600
   skill: [soak]
 - do: نفرمه مع الكراث والكزبرة الخضراء والبقدونس والبصل والثوم حتى يصير عجينة ناعمة الحبيبات.
-  add: [leek 150 g (ورق أخضر), cilantro 1, parsley 0.5, onion 1, garlic 5]
+  add: [baladi-leek 150 g, cilantro 1, parsley 0.5, onion 1, garlic 5]
   skill: [blend]
 - do: نضيف الملح والكمون والبيكربونات، ونخفق العجينة حتى تخف ويفتح لونها.
   add: [salt 2 tsp, cumin 2 tsp, baking-soda 0.5 tsp]

@@ -10,7 +10,7 @@ steps:
   add: [basmati-rice 300 g]
   wait: 20
 - do: نحمّر البطاطس والقرنبيط والبصل مع الكمون في زيت الخردل 10 دقائق.
-  add: [potato 3 (أرباع صغيرة), cauliflower 200 g, onion 1 (شرائح), cumin-seed 1 tsp, mustard-oil 4 tbsp]
+  add: [potato 3 (أرباع صغيرة), cauliflower 200 g (زهرات), onion 1 (شرائح), cumin-seed 1 tsp, mustard-oil 4 tbsp]
   timer: 10
   skill: [brown]
   cue: تتنقّط الخضار بالذهبي.

@@ -7,8 +7,8 @@ minutes: {prep: 25, cook: 60}
 equipment: [مطحنة بهارات]
 picture: porridge orange
 steps:
-- do: نغسل العدس والأرز ونطهوهما في الماء مع الكركم بغطاء موارب على نار هادئة 45 دقيقة، ونحرّك أحيانًا ونزيد ماء ساخنًا إن جف.
-  add: [toor-dal 150 g, rice 200 g, water 1.6 l, turmeric 0.5 tsp]
+- do: ننقع التمر الهندي في ماء ساخن يغمره ونتركه جانبًا. نغسل العدس والأرز ونطهوهما في الماء مع الكركم بغطاء موارب على نار هادئة 45 دقيقة، ونحرّك أحيانًا ونزيد ماء ساخنًا إن جف.
+  add: [tamarind 25 g (لب بلا بذور), toor-dal 150 g, rice 200 g, water 1.6 l, turmeric 0.5 tsp]
   timer: 45
   skill: [simmer]
   cue: تُهرس الحبة بسهولة.
@@ -17,8 +17,8 @@ steps:
   timer: 4
   skill: [toast]
   cue: يشقرّ جوز الهند.
-- do: نسلق الجزر والفاصوليا الخضراء والبازلاء في الماء مع التمر الهندي والجاجري والملح 12 دقيقة.
-  add: [carrot 2 (مكعبات), green-bean 120 g, green-pea 100 g, water 2 cup, tamarind 25 g (لب بلا بذور), jaggery 2 tsp, salt 2.25 tsp]
+- do: نمرس التمر الهندي في نقيعه ونصفيه في قدر، ونسلق فيه الجزر والفاصوليا الخضراء والبازلاء مع الماء والجاجري والملح 12 دقيقة.
+  add: [carrot 2 (مكعبات), green-bean 120 g (مقطعة), green-pea 100 g, water 1.75 cup, jaggery 2 tsp, salt 2.25 tsp]
   timer: 12
   skill: [boil]
   cue: تلين الخضار.

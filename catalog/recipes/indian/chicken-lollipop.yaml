@@ -14,7 +14,7 @@ steps:
   wait: 60
   skill: [marinate]
 - do: نخفق البيض مع النشا والدقيق والماء خليطًا سميكًا، ونغمس فيه كرات اللحم ونحن نمسك العظمة.
-  add: [egg 1 or water 3 tbsp, cornstarch 5 tbsp, flour 4 tbsp or rice-flour, water 2 tbsp]
+  add: [egg 1 or water 2 tbsp, cornstarch 5 tbsp, flour 4 tbsp or rice-flour, water 2 tbsp]
   skill: [mix-batter]
 - do: نقليها في زيت غزير على 170 درجة 8 دقائق لكل دفعة.
   add: [vegetable-oil (للقلي)]

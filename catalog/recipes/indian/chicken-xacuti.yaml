@@ -7,8 +7,8 @@ minutes: {prep: 25, cook: 55}
 equipment: [خلاط]
 picture: curry brown
 steps:
-- do: نحمّص جوز الهند مع البهارات الصحيحة على نار هادئة 10 دقائق مع التقليب.
-  add: [coconut 150 g (مبشور), coriander-seed 2 tbsp, fennel-seed 1 tsp, black-peppercorn 1 tsp, dried-chili 5, clove 4, star-anise 1]
+- do: ننقع التمر الهندي في الماء الساخن ونتركه جانبًا. نحمّص جوز الهند مع البهارات الصحيحة على نار هادئة 10 دقائق مع التقليب.
+  add: [tamarind 15 g (لب بلا بذور), water 1 cup, coconut 150 g (مبشور), coriander-seed 2 tbsp, fennel-seed 1 tsp, black-peppercorn 1 tsp, dried-chili 5, clove 4, star-anise 1]
   timer: 10
   skill: [toast]
   cue: يصير جوز الهند بنيًا دون احتراق.
@@ -20,8 +20,8 @@ steps:
   timer: 14
   skill: [saute, brown]
   cue: يصير الدجاج ذهبيًا.
-- do: نضيف المعجون والماء والتمر الهندي وجوزة الطيب، ونطهو مغطى على نار هادئة 28 دقيقة.
-  add: [water 1 cup, tamarind 15 g (لب بلا بذور), nutmeg 0.25 tsp]
+- do: نمرس التمر الهندي في نقيعه ونصفيه في القدر، ونضيف المعجون وجوزة الطيب، ونطهو مغطى على نار هادئة 28 دقيقة.
+  add: [nutmeg 0.25 tsp]
   timer: 28
   skill: [simmer]
   cue: لا أثر للون الوردي عند العظم.

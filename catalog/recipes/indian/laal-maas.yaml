@@ -12,7 +12,7 @@ steps:
   wait: 20
   skill: [soak, blend]
 - do: نحمّر البصل واللحم والهيل الأسود في معظم السمن 18 دقيقة.
-  add: [onion 3 (شرائح), goat 1 kg or bone-in-lamb, black-cardamom 2, ghee 5 tbsp or mustard-oil]
+  add: [onion 3 (شرائح), goat 1 kg or bone-in-lamb (قطع بالعظم), black-cardamom 2, ghee 5 tbsp or mustard-oil]
   timer: 18
   skill: [brown]
   cue: يصير البصل واللحم بنيين.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 35}
 picture: curry red square
 steps:
 - do: نحمّر البانير في الزيت 4 دقائق ونرفعه.
-  add: [paneer 300 g or tofu (مكعبات), vegetable-oil 3 tbsp]
+  add: [paneer 300 g or tofu (مكعبات متماسكة), vegetable-oil 3 tbsp]
   timer: 4
   skill: [pan-fry]
   cue: تشقرّ جوانبه.

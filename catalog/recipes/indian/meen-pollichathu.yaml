@@ -16,7 +16,7 @@ steps:
   skill: [pan-fry]
   cue: يتحمّر الجلد.
 - do: نحمّر الشالوت ومعجون الزنجبيل والثوم وورق الكاري، ثم نضيف الطماطم والملح وحليب جوز الهند ونقلّب، ويستغرق ذلك كله 14 دقيقة.
-  add: [shallot 200 g (مفروم), ginger-garlic-paste 1 tbsp, curry-leaf 12, tomato 1, salt 0.25 tsp, coconut-milk 60 ml]
+  add: [shallot 200 g (مفروم), ginger-garlic-paste 1 tbsp, curry-leaf 12, tomato 1 (مفرومة), salt 0.25 tsp, coconut-milk 60 ml]
   timer: 14
   skill: [bhuna]
   cue: تصير معجونًا ينفصل زيته.

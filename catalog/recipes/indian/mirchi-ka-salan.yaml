@@ -7,8 +7,8 @@ minutes: {prep: 15, cook: 32}
 equipment: [خلاط]
 picture: curry brown
 steps:
-- do: نحمّص الفول السوداني والسمسم وجوز الهند 5 دقائق، ونطحنها مع الماء.
-  add: [peanut 60 g or sunflower-seed, sesame 2 tbsp or melon-seed, desiccated-coconut 2 tbsp, water 0.5 cup]
+- do: ننقع التمر الهندي في ماء ساخن يغمره ونتركه جانبًا. نحمّص الفول السوداني والسمسم وجوز الهند 5 دقائق، ونطحنها مع الماء.
+  add: [tamarind 25 g (لب بلا بذور), peanut 60 g or sunflower-seed, sesame 2 tbsp or melon-seed, desiccated-coconut 2 tbsp, water 0.5 cup]
   timer: 5
   skill: [toast, blend]
   cue: تشقرّ قبل طحنها.
@@ -22,8 +22,8 @@ steps:
   timer: 6
   skill: [saute]
   cue: يصير البصل ذهبيًا.
-- do: نضيف المعجون والتمر الهندي والماء والملح والفلفل، ونطهو على نار هادئة 16 دقيقة.
-  add: [tamarind 25 g (لب بلا بذور), water 1.75 cup, salt 1 tsp]
+- do: نمرس التمر الهندي في نقيعه ونصفيه في القدر، ونضيف المعجون والماء والملح والفلفل، ونطهو على نار هادئة 16 دقيقة.
+  add: [water 1.5 cup, salt 1 tsp]
   timer: 16
   skill: [simmer]
   cue: يطفو الزيت.

@@ -14,7 +14,7 @@ steps:
   add: [coconut 60 g (مبشور), fennel-seed 2 tsp, cumin-seed 1 tsp, black-peppercorn 2 tsp, water 1.25 cup]
   skill: [blend]
 - do: نشوّح البصل وورق الكاري ومعجون الزنجبيل والثوم في الزيت، ثم نضيف الطماطم والبهارات والملح، ويستغرق ذلك كله 15 دقيقة.
-  add: [onion 2 (مفروم), curry-leaf 15, ginger-garlic-paste 1.5 tbsp, vegetable-oil 4 tbsp, tomato 2, coriander 1 tbsp, turmeric 0.5 tsp, salt 1.25 tsp]
+  add: [onion 2 (مفروم), curry-leaf 15, ginger-garlic-paste 1.5 tbsp, vegetable-oil 4 tbsp, tomato 2 (مفرومة), coriander 1 tbsp, turmeric 0.5 tsp, salt 1.25 tsp]
   timer: 15
   skill: [bhuna]
   cue: ينفصل الزيت.

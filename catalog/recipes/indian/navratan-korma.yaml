@@ -13,7 +13,7 @@ steps:
   skill: [boil, blend]
   cue: يصير البصل شفافًا.
 - do: نسلق الجزر والبطاطس والقرنبيط والفاصوليا الخضراء والبازلاء 8 دقائق ونصفيها.
-  add: [carrot 1 (مكعبات), potato 1 (مكعبات), cauliflower 150 g, green-bean 100 g, green-pea 80 g]
+  add: [carrot 1 (مكعبات), potato 1 (مكعبات), cauliflower 150 g (زهرات صغيرة), green-bean 100 g, green-pea 80 g]
   timer: 8
   cue: تلين دون أن تتفتت.
 - do: نقلّب البهارات ومعجون الزنجبيل والثوم في السمن، ثم نضيف المطحون والملح ونحرّك على نار هادئة 8 دقائق.

@@ -12,7 +12,7 @@ steps:
   skill: [saute]
   cue: يلين البصل.
 - do: نضيف اللحم والطماطم والنعناع والكركم ونقلّب 6 دقائق.
-  add: [minced-lamb 200 g, tomato 1, mint 10 g, turmeric 0.25 tsp]
+  add: [minced-lamb 200 g, tomato 1 (مفرومة), mint 10 g, turmeric 0.25 tsp]
   timer: 6
   cue: لا أثر للون الوردي.
 - do: نضيف الأرز والماش مغسولين مع الماء والملح، ونطهو بغطاء موارب على نار هادئة 40 دقيقة ونحرّك أحيانًا.

@@ -23,6 +23,6 @@ steps:
   skill: [simmer]
   cue: تبقبق الصلصة.
 - do: نضيف البانير والكريمة ونسخّن 3 دقائق.
-  add: [paneer 300 g or tofu (مكعبات), cooking-cream 3 tbsp or coconut-cream]
+  add: [paneer 300 g or tofu (مكعبات متماسكة), cooking-cream 3 tbsp or coconut-cream]
   timer: 3
   cue: تطرى المكعبات.

@@ -8,7 +8,7 @@ equipment: [خلاط]
 picture: curry orange square
 steps:
 - do: نطهو الطماطم والبصل والثوم والزنجبيل والكاجو في الماء، مغطاة 15 دقيقة.
-  add: [tomato 500 g (مقطعة), onion 1, garlic 4, ginger 15 g, cashew 40 g or melon-seed, water 1 cup]
+  add: [tomato 500 g (مقطعة), onion 1 (أرباع), garlic 4, ginger 15 g, cashew 40 g or melon-seed, water 1 cup]
   timer: 15
   skill: [simmer]
   cue: يلين كل شيء.
@@ -20,6 +20,6 @@ steps:
   skill: [reduce]
   cue: تغطي الصلصة ظهر الملعقة.
 - do: نضيف البانير والكريمة وورق الحلبة المجفف والغارام ماسالا، ونسخّن 3 دقائق.
-  add: [paneer 400 g or tofu (مكعبات), cooking-cream 80 ml or coconut-cream, kasuri-methi 2 tsp, garam-masala 0.5 tsp]
+  add: [paneer 400 g or tofu (مكعبات متماسكة), cooking-cream 80 ml or coconut-cream, kasuri-methi 2 tsp, garam-masala 0.5 tsp]
   timer: 3
   cue: يسخن البانير ويبقى طريًا.

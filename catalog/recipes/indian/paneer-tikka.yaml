@@ -11,7 +11,7 @@ steps:
   add: [greek-yogurt 170 g or coconut-yogurt, chickpea-flour 1.5 tbsp, mustard-oil 2 tbsp, ginger-garlic-paste 1 tbsp, kashmiri-chili 2 tsp, ajwain 0.5 tsp, garam-masala 1 tsp, salt 1 tsp]
   skill: [whisk]
 - do: نقلّب فيه البانير والفلفل الرومي والبصل برفق، ونبرّدها ساعة.
-  add: [paneer 400 g or tofu (مكعبات كبيرة), bell-pepper 2 (مربعات), red-onion 1 (مربعات)]
+  add: [paneer 400 g or tofu (مكعبات كبيرة متماسكة), bell-pepper 2 (مربعات), red-onion 1 (مربعات)]
   wait: 60
   skill: [marinate]
 - do: نشكّها بالتناوب في الأسياخ ونسندها على حافتي صينية.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 18, wait: 15}
 picture: soup red
 steps:
 - do: ننقع التمر الهندي في الماء الدافئ 15 دقيقة، ثم نصفيه ونمرس فيه الطماطم.
-  add: [tamarind 25 g, water 2 cup, tomato 3]
+  add: [tamarind 25 g, water 2 cup, tomato 3 (مفرومة)]
   wait: 15
   skill: [soak]
 - do: ندق الفلفل الأسود والكمون والثوم دقًا خشنًا.

@@ -15,7 +15,7 @@ steps:
   add: [tamarind 30 g, water 2.5 cup]
   wait: 15
 - do: نسلق في النقيع الشالوت والمورينجا والجزر والطماطم مع بهارات السامبار والملح 18 دقيقة.
-  add: [shallot 120 g, drumstick-pod 150 g or green-bean (مقطعة), carrot 1, tomato 2, sambar-powder 2 tbsp, salt 2 tsp]
+  add: [shallot 120 g, drumstick-pod 150 g or green-bean (مقطعة), carrot 1 (دوائر سميكة), tomato 2 (أرباع), sambar-powder 2 tbsp, salt 2 tsp]
   timer: 18
   skill: [boil]
   cue: تلين الخضار.

@@ -15,7 +15,7 @@ steps:
   skill: [saute]
   cue: يصير بنيًا ذهبيًا.
 - do: نضيف البطاطس والجزر والقرنبيط والبازلاء مع معجون الزنجبيل والثوم والبهارات والملح والزبادي والماء، ونغطي على نار متوسطة هادئة 12 دقيقة.
-  add: [potato 1 (مكعبات), carrot 2 (مكعبات), cauliflower 250 g, green-pea 100 g, ginger-garlic-paste 1 tbsp, biryani-spice 1 tbsp, kashmiri-chili 1 tsp, salt 1.25 tsp, yogurt 150 g or coconut-milk, water 0.25 cup]
+  add: [potato 1 (مكعبات), carrot 2 (مكعبات), cauliflower 250 g (زهرات), green-pea 100 g, ginger-garlic-paste 1 tbsp, biryani-spice 1 tbsp, kashmiri-chili 1 tsp, salt 1.25 tsp, yogurt 150 g or coconut-milk, water 0.25 cup]
   timer: 12
   cue: تلين الخضار قليلًا.
 - do: نسلق الأرز في ماء وفير مع الملح 6 دقائق ونصفيه.

@@ -3,7 +3,7 @@ aliases: [ماريتوزو, بريوش بالكريمة, Maritozzi]
 about: فطور روما، خبزة حلوة تُشق وتُملأ بالكريمة حتى تستوي بحافتها.
 course: breakfast
 serves: 8
-minutes: {prep: 35, cook: 16, wait: 180}
+minutes: {prep: 35, cook: 16, wait: 240}
 equipment: [فرن, مضرب كهربائي]
 picture: buns golden oval
 steps:
@@ -14,10 +14,12 @@ steps:
 - do: نشكلها أرغفة بيضاوية صغيرة ونغطيها ساعة.
   wait: 60
   skill: [shape-dough]
-- do: نخبزها في فرن مسخّن مسبقًا على 180 درجة 16 دقيقة، ونتركها تبرد تمامًا.
+- do: نخبزها في فرن مسخّن مسبقًا على 180 درجة 16 دقيقة.
   timer: 16
   skill: [bake]
   cue: يتحمر وجهها.
+- do: نتركها على شبكة ساعة حتى تبرد تمامًا.
+  wait: 60
 - do: نخفق الكريمة مع سكر البودرة حتى تتماسك، ونشق الأرغفة طوليًا ونملؤها ونسوي السطح بسكين.
   add: [whipping-cream 400 ml (باردة), powdered-sugar 40 g]
   skill: [whip-cream]

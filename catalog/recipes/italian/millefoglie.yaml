@@ -3,7 +3,7 @@ aliases: [ميلفيه إيطالي, Millefoglie]
 about: كعكة الأعراس في إيطاليا، تُخفف حشوتها بالكريمة المخفوقة وتُجمع قبيل تقديمها.
 course: sweet
 serves: 10
-minutes: {prep: 80, cook: 60, wait: 210}
+minutes: {prep: 80, cook: 60, wait: 330}
 equipment: [فرن, نشّابة, مضرب كهربائي]
 picture: layered-pastry cream square
 steps:
@@ -21,12 +21,14 @@ steps:
   timer: 22
   skill: [roll-dough, bake]
   cue: تتحمر وتجف حتى قلبها.
-- do: نخفق الصفار والسكر والنشا والفانيليا مع الحليب، ونحرك على نار متوسطة 8 دقائق، ثم نبرّده تمامًا.
+- do: نخفق الصفار والسكر والنشا والفانيليا مع الحليب، ونحرك على نار متوسطة 8 دقائق.
   group: للحشوة
   add: [egg-yolk 4, sugar 120 g, cornstarch 45 g, vanilla 1 tsp, milk 500 ml]
   timer: 8
   skill: [custard]
   cue: يثخن وتظهر فقاعة.
-- do: نخفق الكريمة ونقلّبها فيه، ونوزعه بين الطبقات بعد أن تبرد، ونرش سكر البودرة.
+- do: ننقله إلى طبق واسع ونغطيه بغطاء يلامس سطحه، ونبرّده في الثلاجة ساعتين.
+  wait: 120
+- do: نخفقه حتى يعود أملس، ثم نخفق الكريمة ونقلّبها فيه، ونوزعه بين الطبقات بعد أن تبرد، ونرش سكر البودرة.
   add: [whipping-cream 200 ml, powdered-sugar 2 tbsp]
   skill: [whip-cream, fold, layer]

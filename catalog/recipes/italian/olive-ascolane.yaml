@@ -12,8 +12,8 @@ steps:
   timer: 20
   skill: [brown]
   cue: يجف ولا أثر للون الوردي.
-- do: نطحنه بعد أن يبرد مع البارميزان والصفار وبشر الليمون وجوزة الطيب.
-  add: [parmesan 50 g optional, egg-yolk 1, lemon-zest 1 tsp, nutmeg pinch]
+- do: نطحنه بعد أن يبرد مع البارميزان والصفار وبشر الليمون وجوزة الطيب والملح.
+  add: [parmesan 50 g optional, egg-yolk 1, lemon-zest 1 tsp, nutmeg pinch, salt 0.25 tsp]
   skill: [blend]
 - do: نقطع كل زيتونة حلزونًا حول نواتها، ونلف الشريط حول كرة صغيرة من الحشوة.
   add: [green-olive 400 g (كبير قليل الملح)]

@@ -10,12 +10,12 @@ steps:
   add: [chicken 1.6 kg, salt 1 tsp]
   skill: [debone]
 - do: نخلط اللحم المفروم والبيض والبارميزان والفستق الحلبي والجزر وجوزة الطيب والملح.
-  add: [minced-beef 400 g, egg 1, parmesan 50 g optional, pistachio 40 g optional, carrot 1 (مكعبات صغيرة), nutmeg 0.25 tsp, salt 0.75 tsp]
-- do: نضع الحشوة في الوسط ونضم الدجاج عليها، ونلفه بالشاش ونربطه بالخيط بإحكام.
-  add: [cheesecloth 1, twine]
+  add: [minced-beef 350 g, egg 1, parmesan 50 g optional, pistachio 40 g optional, carrot 1 (مكعبات صغيرة), nutmeg 0.25 tsp, salt 0.75 tsp]
+- do: نضع في الوسط من الحشوة ما يلتقي عليه الجلد دون شد، ونضم الدجاج ونلفه بالشاش ونربطه بالخيط بإحكام. نلف ما فاض منها أسطوانة في قطعة شاش أخرى لتُطهى وتُبرَّد معه.
+  add: [cheesecloth 2, twine]
   skill: [stuff-whole]
-- do: نغمره بماء مملح مع البصل والكرفس، ونطهوه مغطى على نار هادئة 90 دقيقة.
-  add: [water, onion 1, celery 2]
+- do: نغمره بالماء المملح مع البصل والكرفس، ونطهوه مغطى على نار هادئة 90 دقيقة.
+  add: [water, salt, onion 1 (أنصاف), celery 2]
   timer: 90
   skill: [poach]
   cue: تبلغ حرارة قلب الحشوة 74 درجة.

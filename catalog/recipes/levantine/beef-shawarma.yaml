@@ -18,4 +18,4 @@ steps:
   add: [tahini 5 tbsp or sunflower-seed-butter or yogurt 250 g, lemon-juice 3 tbsp, water 3 tbsp]
   skill: [whisk]
 - do: نلف اللحم في الخبز مع الصلصة والطماطم والبصل والبقدونس والسماق.
-  add: [pita 4, tomato 2, onion 1 (شرائح), parsley 0.5, sumac 2 tsp]
+  add: [pita 4, tomato 2 (شرائح), onion 1 (شرائح), parsley 0.5, sumac 2 tsp]

@@ -25,7 +25,7 @@ steps:
   add: [twine]
   skill: [stuff-whole]
 - do: نضعها في صينية مع الماء والبصل والغار، ونغلّفها بورق الألمنيوم ونخبزها في فرن مسخَّن إلى 170 درجة 200 دقيقة.
-  add: [water 3 cup, onion 2, bay-leaf 3, foil]
+  add: [water 3 cup, onion 2 (أرباع), bay-leaf 3, foil]
   timer: 200
   skill: [braise]
   cue: ينفصل عن العظم وينضج الأرز.

@@ -12,7 +12,7 @@ steps:
   wait: 480
   skill: [marinate]
 - do: نضعه في صينية مع البصل والغار والماء، ونغطيه بورق الألمنيوم ونخبزه في فرن مسخَّن إلى 165 درجة 200 دقيقة.
-  add: [onion 2, bay-leaf 3, water 1.25 l, foil]
+  add: [onion 2 (أرباع), bay-leaf 3, water 1.25 l, foil]
   timer: 200
   skill: [braise]
   cue: ينفصل عن العظم.

@@ -7,7 +7,7 @@ minutes: {prep: 35, cook: 12, wait: 60}
 equipment: [شوبك]
 picture: rolls white finger
 steps:
-- do: نغلي الماء والسكر 3 دقائق.
+- do: إن كان الجبن مالحًا قطّعناه شرائح ونقعناه مسبقًا في ماء بارد نبدّله حتى لا نجد فيه طعم الملوحة. نغلي الماء والسكر 3 دقائق.
   add: [water 1.25 cup, sugar 130 g]
   timer: 3
   cue: يذوب السكر.

@@ -10,7 +10,7 @@ steps:
 - do: نطحن الحمص مع الطحينة وعصير الليمون والثوم والملح والماء البارد حتى ينعم.
   add: [cooked-chickpea 480 g, tahini 100 g or sunflower-seed-butter, lemon-juice 4 tbsp, garlic 1, salt 0.75 tsp, water 5 tbsp]
   skill: [blend]
-- do: نحمّص الصنوبر في السمن دقيقتين ونرفعه.
+- do: نسخّن السمن في مقلاة، ونحمّص فيه الصنوبر إن أردناه دقيقتين ثم نرفعه.
   add: [pine-nut 30 g optional, ghee 2 tbsp or olive-oil]
   timer: 2
   skill: [toast]

@@ -21,5 +21,5 @@ steps:
   skill: [blend]
 - do: نضيف الطحينة والثلج ونتابع الطحن حتى يصير أملس فاتح اللون.
   add: [tahini 120 g or sunflower-seed-butter, ice 4]
-- do: نفرده في صحن ونزيّنه بالحبات وزيت الزيتون والكمون.
-  add: [olive-oil 3 tbsp, cumin 0.5 tsp optional]
+- do: نفرده في صحن ونزيّنه بالحبات وزيت الزيتون والبقدونس والبابريكا والكمون، ونقدّمه مع الليمون.
+  add: [olive-oil 3 tbsp, parsley 1 tbsp optional (مفروم), paprika 0.5 tsp optional, cumin 0.5 tsp optional, lemon 0.5 optional (أرباع)]

@@ -12,7 +12,7 @@ steps:
   skill: [sear]
   cue: تتحمر من كل جهة.
 - do: نضيف الماء والبصل والهيل والقرفة والملح، ونطهو مغطى على نار هادئة 120 دقيقة.
-  add: [water 2 l, onion 1, cardamom 6, cinnamon-stick 1, salt 2.5 tsp]
+  add: [water 2 l, onion 1 (أرباع), cardamom 6, cinnamon-stick 1, salt 2.5 tsp]
   timer: 120
   skill: [braise]
   cue: يكاد ينفصل عن العظم.

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 20, wait: 180}
 equipment: [فرن]
 picture: fried-sweet golden crescent
 steps:
-- do: ننقع الجبن في ماء بارد في الثلاجة 3 ساعات مع تبديله، ثم نعصره ونفتته.
+- do: نقطّع الجبن شرائح رقيقة وننقعه في ماء بارد في الثلاجة 3 ساعات، ونبدّل الماء كل 30 دقيقة. نذوقه ونطيل النقع إن بقي مالحًا، ثم نعصره ونفتته.
   add: [akkawi 350 g or nabulsi, water]
   wait: 180
   skill: [soak]

@@ -13,7 +13,7 @@ steps:
   skill: [brown]
   cue: يتحمر من كل جانب.
 - do: نضيف الماء والبصل والهيل والملح، ونطهو مغطى على نار هادئة 85 دقيقة ثم نصفي السائل ونحتفظ به.
-  add: [water 1.75 l, onion 1, cardamom 8, salt 1.5 tsp]
+  add: [water 1.75 l, onion 1 (أرباع), cardamom 8, salt 1.5 tsp]
   timer: 85
   skill: [simmer]
   cue: يطرى اللحم.

@@ -21,7 +21,7 @@ steps:
   skill: [sear]
   cue: تتحمر من كل جهة.
 - do: نضيف العظم والماء والبصل والهيل والملح، ونطهوها مغطاة على نار هادئة 165 دقيقة.
-  add: [water 2 l, onion 1, cardamom 6, salt 2 tsp]
+  add: [water 2 l, onion 1 (أنصاف), cardamom 6, salt 2 tsp]
   timer: 165
   skill: [braise]
   cue: تطرى تمامًا ولا أثر للون الوردي في الحشوة.

@@ -22,5 +22,5 @@ steps:
   timer: 3
   skill: [blend]
   cue: تصير ملساء.
-- do: نقدّمها مع الليمون.
-  add: [lemon 1]
+- do: نغرفها ونرشّها بالبقدونس والبابريكا، ونقدّمها مع الليمون.
+  add: [parsley 2 tbsp optional (مفروم), paprika 0.5 tsp optional, lemon 1 optional (أرباع)]

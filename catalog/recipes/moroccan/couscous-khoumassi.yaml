@@ -9,7 +9,7 @@ picture: couscous brown
 steps:
 - do: نطهو اللحم في قدر الكسكاس مع البصل والزيت والفلفل الأسود والملح والماء، مغطى على نار هادئة 90 دقيقة.
   group: للمرق
-  add: [camel 1 kg, onion 2, vegetable-oil 4 tbsp, black-pepper 1 tsp, salt 2.5 tsp, water 2.5 l]
+  add: [camel 1 kg (قطع كبيرة), onion 2 (شرائح), vegetable-oil 4 tbsp, black-pepper 1 tsp, salt 2.5 tsp, water 2.5 l]
   timer: 90
   skill: [simmer]
   cue: يبدأ اللحم يلين.
@@ -26,11 +26,11 @@ steps:
   skill: [steam-couscous]
   cue: يغمق لونها وينفذ البخار.
 - do: نضيف الجزر إلى المرق، ونرش الحبات بالماء ونفككها ونفوّرها 25 دقيقة، ونزيد القدر ماء مغليًا إن نقص مرقها.
-  add: [carrot 4, water 250 ml]
+  add: [carrot 4 (مشقوق طولًا), water 250 ml]
   timer: 25
   cue: تنتفخ الحبات.
 - do: نضيف القرع، ونفكك الحبات ونفوّرها 25 دقيقة أخيرة.
-  add: [pumpkin 500 g]
+  add: [pumpkin 500 g (قطع كبيرة)]
   timer: 25
   cue: يزول طعم الدقيق ويطرى اللحم.
 - do: نفركها بالسمن ونسقيها بالمرق، ونضع فوقها اللحم والخضر.

@@ -17,7 +17,7 @@ steps:
   skill: [boil]
   cue: يلين الحمص.
 - do: نضيف الجزر واللفت، ونفرك الكسكس بالزيت والماء ونفوّره فوق المرق الغالي 20 دقيقة.
-  add: [carrot 4, turnip 3, couscous 750 g, vegetable-oil 2 tbsp, water 250 ml]
+  add: [carrot 4 (مشقوق طولًا), turnip 3 (أنصاف مقشرة), couscous 750 g, vegetable-oil 2 tbsp, water 250 ml]
   timer: 20
   skill: [steam-couscous]
   cue: ينفذ البخار منه.
@@ -26,7 +26,7 @@ steps:
   timer: 20
   cue: تنتفخ الحبات.
 - do: نضيف القرع والفلفل الحار إلى المرق، ونرش الكسكس بالماء ونفوّره 20 دقيقة.
-  add: [pumpkin 500 g, green-chili 1, water 200 ml]
+  add: [pumpkin 500 g (قطع كبيرة), green-chili 1, water 200 ml]
   timer: 20
   cue: يطرى القديد وتُهرس الحبة بسهولة.
 - do: نذوق ملح المرق ونسقي به الكسكس، ونضع فوقه القديد والخضر.

@@ -19,7 +19,7 @@ steps:
   skill: [simmer]
   cue: يبدأ اللحم يلين.
 - do: نضيف الجزر واللفت والملفوف إلى المرق.
-  add: [carrot 4 (أنصاف), turnip 3 (أنصاف), cabbage 0.5]
+  add: [carrot 4 (أنصاف), turnip 3 (أنصاف), cabbage 0.5 (قطع كبيرة)]
 - do: نفرك الكسكس بالزيت والماء، ونفوّره مكشوفًا فوق القدر 20 دقيقة.
   group: للكسكس وبقية الخضر
   add: [couscous 750 g, vegetable-oil 2 tbsp, water 250 ml]
@@ -31,7 +31,7 @@ steps:
   timer: 20
   cue: تنتفخ الحبات.
 - do: نضيف إلى المرق القرع والكوسا والباذنجان والحمص، ونرش الكسكس بالماء ونفوّره 25 دقيقة.
-  add: [pumpkin 500 g, zucchini 3, eggplant 1 (أرباع), cooked-chickpea 250 g, water 200 ml]
+  add: [pumpkin 500 g (قطع كبيرة), zucchini 3 (مشقوقة طولًا), eggplant 1 (أرباع), cooked-chickpea 250 g, water 200 ml]
   timer: 25
   cue: تلين الخضر وينفصل اللحم عن العظم.
 - do: نفرك الكسكس بالسمن ونكوّمه ونسقيه بالمرق، ونضع اللحم في وسطه والخضر حوله.

@@ -15,7 +15,7 @@ steps:
   cue: يصير بلون العنبر ويجف ماؤه.
 - do: نقلّب الدجاج في قدر الكسكاس مع البصل والزيت والبهارات والملح 10 دقائق، ثم نصب الماء.
   group: للمرق
-  add: [chicken 1.6 kg (أرباع), onion 2, olive-oil 4 tbsp, ground-ginger 2 tsp, ras-el-hanout 2 tsp, saffron pinch, salt 2.5 tsp, water 1.6 l]
+  add: [chicken 1.6 kg (أرباع), onion 2 (شرائح), olive-oil 4 tbsp, ground-ginger 2 tsp, ras-el-hanout 2 tsp, saffron pinch, salt 2.5 tsp, water 1.6 l]
   timer: 10
   cue: يصفرّ الدجاج.
 - do: نفرك الكسكس بالزيت والماء، ونفوّره فوق المرق الغالي 20 دقيقة.

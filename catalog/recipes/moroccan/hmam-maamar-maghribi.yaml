@@ -15,7 +15,7 @@ steps:
   cue: ينفذ البخار من بين الحبات.
 - do: نخلطه بالزبدة والزبيب واللوز والقرفة.
   add: [butter 30 g or olive-oil 2 tbsp, raisin 60 g, almond 60 g optional (محمص مجروش), cinnamon 1 tsp]
-- do: نحشو الحمام دون ضغط ونخيط فتحاته بالخيط.
+- do: نحشو الحمام دون ضغط ونخيط فتحاته بالخيط. نحفظ ما فاض من الحشوة في الثلاجة، ونفوّره عند التقديم ليوضع حوله.
   group: للحمام
   add: [pigeon 4, twine]
   skill: [stuff-whole]

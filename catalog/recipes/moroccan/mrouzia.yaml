@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 175, wait: 480}
 picture: tagine dark
 steps:
 - do: ندلك اللحم برأس الحانوت وبقية البهارات والملح، ونتركه في الثلاجة 8 ساعات.
-  add: [lamb-neck 1.5 kg, ras-el-hanout 1.5 tbsp, ground-ginger 1 tsp, saffron pinch, black-pepper 0.5 tsp, salt 1.5 tsp]
+  add: [lamb-neck 1.5 kg (قطع بالعظم), ras-el-hanout 1.5 tbsp, ground-ginger 1 tsp, saffron pinch, black-pepper 0.5 tsp, salt 1.5 tsp]
   wait: 480
   skill: [marinate]
 - do: نحمّر اللحم مع البصل في الزيت والسمن على نار متوسطة 15 دقيقة.

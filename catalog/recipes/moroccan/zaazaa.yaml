@@ -8,7 +8,7 @@ equipment: [خلاط]
 picture: cold-drink green
 steps:
 - do: نخلط الأفوكادو والحليب والسكر حتى يصير كثيفًا أملس.
-  add: [avocado 2, milk 450 ml or oat-milk, sugar 2 tbsp]
+  add: [avocado 2 (مقشر بلا نواة), milk 450 ml or oat-milk, sugar 2 tbsp]
   skill: [blend]
 - do: نقطع الموز والتفاح والفراولة مكعبات صغيرة.
   add: [banana 2, apple 1, strawberry 150 g]

@@ -20,4 +20,4 @@ steps:
   skill: [grill]
   cue: يتحمر ولا أثر للون الوردي.
 - do: نقدّمه على الخبز مع البصل والسماق والبقدونس.
-  add: [saj-bread 4 optional, red-onion 1, sumac 2 tsp, parsley 0.5]
+  add: [saj-bread 4 optional, red-onion 1 (شرائح رقيقة), sumac 2 tsp, parsley 0.5]

@@ -18,4 +18,4 @@ steps:
   skill: [grill]
   cue: تتحمر القشرة وينضج اللحم.
 - do: نقدّمه مع البصل والليمون.
-  add: [red-onion 1, lime 2]
+  add: [red-onion 1 (حلقات), lime 2]

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 80}
 picture: noodle-soup green
 steps:
 - do: نحمّر البصل في الزيت 18 دقيقة، ونضيف الثوم والكركم والنعناع في آخرها، ونرفع نصفه للزينة.
-  add: [onion 3, vegetable-oil 6 tbsp, garlic 4, turmeric 1 tsp, dried-mint 2 tbsp]
+  add: [onion 3 (شرائح رقيقة), vegetable-oil 6 tbsp, garlic 4, turmeric 1 tsp, dried-mint 2 tbsp]
   timer: 18
   cue: يصير ذهبيًا غامقًا.
 - do: نضيف العدس والماء والسبانخ والبقدونس والكزبرة الخضراء والبصل الأخضر، ونغطيها بعد الغليان على نار هادئة 45 دقيقة.

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 90}
 picture: stew green
 steps:
 - do: نقلّب اللحم والبصل في الزيت، ونضيف الماء والملح ونغطيه على نار هادئة 70 دقيقة.
-  add: [bone-in-lamb 600 g, onion 2, vegetable-oil 2 tbsp, water 1 l, salt 1.5 tsp]
+  add: [bone-in-lamb 600 g, onion 2 (مفروم), vegetable-oil 2 tbsp, water 1 l, salt 1.5 tsp]
   timer: 70
   skill: [simmer]
   cue: يلين اللحم.

@@ -8,7 +8,7 @@ equipment: [مغرف خشبي]
 picture: porridge brown dome
 steps:
 - do: نحمّر اللحم والبصل في الزيت مع معجون الطماطم والكركم والشطة والحلبة 10 دقائق.
-  add: [bone-in-lamb 1 kg, onion 2, olive-oil 5 tbsp, tomato-paste 4 tbsp, turmeric 1 tsp, chili-powder 2 tsp, fenugreek-seed 1 tsp]
+  add: [bone-in-lamb 1 kg, onion 2 (مفروم), olive-oil 5 tbsp, tomato-paste 4 tbsp, turmeric 1 tsp, chili-powder 2 tsp, fenugreek-seed 1 tsp]
   timer: 10
   cue: يحمرّ الزيت.
 - do: نضيف الماء والملح ونغطيه على نار هادئة 90 دقيقة، ونضيف البطاطس في ثلثها الأخير.

@@ -18,4 +18,4 @@ steps:
   timer: 1
   cue: يتلون وجهه.
 - do: ندهنه بالمايونيز والكاتشب، ونرصّ الخس واللحم والطماطم والبصل والمخلل.
-  add: [mayonnaise 2 tbsp optional, ketchup 2 tbsp, lettuce 0.25, tomato 1, onion 0.5, pickled-cucumber 2]
+  add: [mayonnaise 2 tbsp optional, ketchup 2 tbsp, lettuce 0.25, tomato 1 (شرائح), onion 0.5 (حلقات), pickled-cucumber 2]

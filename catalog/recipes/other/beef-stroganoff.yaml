@@ -12,7 +12,7 @@ steps:
   skill: [sear]
   cue: يتحمر سطحه.
 - do: نشوّح البصل والفطر في الزبدة 8 دقائق.
-  add: [onion 1, mushroom 300 g, butter 30 g or vegetable-oil]
+  add: [onion 1 (شرائح), mushroom 300 g (شرائح), butter 30 g or vegetable-oil]
   timer: 8
   cue: يصيران ذهبيين.
 - do: نرش الدقيق، ونضيف المرق والخردل والملح والفلفل الأسود ونحرّك 5 دقائق.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 22}
 picture: sandwich yellow triangle
 steps:
 - do: نحمّر اللحم والبصل 10 دقائق.
-  add: [minced-beef 500 g, onion 1]
+  add: [minced-beef 500 g, onion 1 (مفرومة)]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.
@@ -16,4 +16,4 @@ steps:
   timer: 8
   cue: تغلّف الصلصة اللحم.
 - do: نسخّن التورتيلا في مقلاة جافة، ونملؤها باللحم والخس والطماطم والجبن ونعصر الليمون.
-  add: [corn-tortilla 8, iceberg-lettuce 0.25, tomato 2, cheddar 80 g optional, lime 1]
+  add: [corn-tortilla 8, iceberg-lettuce 0.25, tomato 2 (مكعبات صغيرة), cheddar 80 g optional, lime 1]

@@ -18,5 +18,5 @@ steps:
 - do: نهرس الثوم والأنشوجة، ونخفقهما مع المايونيز وعصير الليمون والخردل.
   add: [garlic 1, anchovy 3 optional, mayonnaise 100 g or vegan-mayonnaise, lemon-juice 2 tbsp, mustard 1 tsp optional]
 - do: نقلّب الخس في الصلصة، ونضع فوقه الدجاج والخبز والبارميزان.
-  add: [lettuce 1, parmesan 50 g or vegan-cheese]
+  add: [lettuce 1 (قطع كبيرة), parmesan 50 g or vegan-cheese]
   skill: [dress]

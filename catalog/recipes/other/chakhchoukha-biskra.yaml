@@ -12,11 +12,11 @@ steps:
   wait: 45
   skill: [knead]
 - do: نحمّر اللحم والبصل والثوم في الزيت مع معجون الطماطم ورأس الحانوت والبابريكا 10 دقائق.
-  add: [bone-in-lamb 1 kg, onion 2, garlic 4, vegetable-oil 3 tbsp, tomato-paste 3 tbsp, ras-el-hanout 1 tbsp, paprika 2 tsp]
+  add: [bone-in-lamb 1 kg, onion 2 (مبشور), garlic 4, vegetable-oil 3 tbsp, tomato-paste 3 tbsp, ras-el-hanout 1 tbsp, paprika 2 tsp]
   timer: 10
   cue: يحمرّ الزيت.
 - do: نضيف الماء والملح ونغطيه على نار هادئة 90 دقيقة، ونضيف الحمص والبطاطس والفلفل في ثلثها الأخير.
-  add: [water 2 l, salt 2 tsp, cooked-chickpea 240 g, potato 2, green-chili 4]
+  add: [water 2 l, salt 2 tsp, cooked-chickpea 240 g, potato 2 (أرباع), green-chili 4]
   timer: 90
   cue: يلين اللحم ويبقى المرق وفيرًا.
 - do: نمط كل كرة حتى تشف، ونخبزها على صاج حام دقيقة لكل وجه.

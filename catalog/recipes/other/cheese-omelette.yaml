@@ -10,7 +10,7 @@ steps:
   add: [egg 3, salt 0.25 tsp, black-pepper pinch]
   skill: [whisk]
 - do: نشوّح الفلفل والفطر في الزبدة 3 دقائق.
-  add: [bell-pepper 0.25 (مفروم), mushroom 40 g, butter 15 g or olive-oil]
+  add: [bell-pepper 0.25 (مفروم), mushroom 40 g (شرائح), butter 15 g or olive-oil]
   timer: 3
   cue: يذبلان.
 - do: نصب البيض ونسحب أطرافه إلى الوسط، ثم ننثر الجبن ونطويه، نحو 3 دقائق.

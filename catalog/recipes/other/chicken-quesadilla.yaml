@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 25}
 picture: turnovers golden triangle
 steps:
 - do: نقلّب الدجاج والبصل والفلفل في الزيت مع الكمون والبابريكا والملح 10 دقائق.
-  add: [chicken-breast 400 g (مكعبات صغيرة), onion 1, bell-pepper 1, vegetable-oil 2 tbsp, cumin 1 tsp, paprika 1 tsp, salt 0.75 tsp]
+  add: [chicken-breast 400 g (مكعبات صغيرة), onion 1 (شرائح), bell-pepper 1 (شرائح), vegetable-oil 2 tbsp, cumin 1 tsp, paprika 1 tsp, salt 0.75 tsp]
   timer: 10
   skill: [saute]
   cue: يجف ولا أثر للون الوردي.

@@ -8,7 +8,7 @@ equipment: [فرن, شوبك]
 picture: pie golden square
 steps:
 - do: نطبخ البصل والفلفل والطماطم في الزيت مع الملح 25 دقيقة، ونضيف الزيتون ونتركها تبرد.
-  add: [onion 3, bell-pepper 2, tomato 3, olive-oil 3 tbsp, salt 0.75 tsp, green-olive 60 g (شرائح)]
+  add: [onion 3 (شرائح رقيقة), bell-pepper 2 (مكعبات صغيرة), tomato 3 (مقشرة ومفرومة), olive-oil 3 tbsp, salt 0.75 tsp, green-olive 60 g (شرائح)]
   timer: 25
   cue: يجف ماؤها تمامًا.
 - do: نفرك الدقيق بالزيت والملح والبيكنج باودر، ونجمعه بالماء ونتركه 20 دقيقة.

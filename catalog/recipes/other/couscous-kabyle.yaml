@@ -8,11 +8,11 @@ equipment: [كسكاس]
 picture: couscous red
 steps:
 - do: نحمّر اللحم والبصل في الزيت مع البابريكا ورأس الحانوت، ثم نضيف الطماطم والماء والملح ونغطيه على نار هادئة 50 دقيقة.
-  add: [bone-in-lamb 900 g, onion 2, olive-oil 3 tbsp, paprika 1 tbsp, ras-el-hanout 1 tsp, tomato 3 (مبشورة), water 2 l, salt 2.5 tsp]
+  add: [bone-in-lamb 900 g, onion 2 (مفروم), olive-oil 3 tbsp, paprika 1 tbsp, ras-el-hanout 1 tsp, tomato 3 (مبشورة), water 2 l, salt 2.5 tsp]
   timer: 50
   cue: يبدأ اللحم يلين.
 - do: نضيف الفاصوليا والجزر واللفت. نبلل الكسكس بالماء ونفوّره فوق المرق 20 دقيقة.
-  add: [green-bean 300 g, carrot 2, turnip 1, couscous 600 g, water 1 cup]
+  add: [green-bean 300 g (قطع صغيرة), carrot 2 (مكعبات), turnip 1 (مكعبات), couscous 600 g, water 1 cup]
   timer: 20
   skill: [steam-couscous]
   cue: ينفذ البخار منه.

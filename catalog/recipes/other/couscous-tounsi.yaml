@@ -8,7 +8,7 @@ equipment: [كسكاس]
 picture: couscous red
 steps:
 - do: نحمّر اللحم والبصل في الزيت، ونضيف معجون الطماطم والهريسة والتابل والبابريكا ونقلّب 10 دقائق.
-  add: [bone-in-lamb 1 kg, onion 2, olive-oil 6 tbsp, tomato-paste 3 tbsp, harissa 1 tbsp, tabil 1 tbsp, paprika 2 tsp]
+  add: [bone-in-lamb 1 kg, onion 2 (مفروم), olive-oil 6 tbsp, tomato-paste 3 tbsp, harissa 1 tbsp, tabil 1 tbsp, paprika 2 tsp]
   timer: 10
   cue: يطفو الزيت أحمر.
 - do: نضيف الماء والملح ونغطيه على نار هادئة 45 دقيقة.
@@ -16,7 +16,7 @@ steps:
   timer: 45
   cue: يبدأ اللحم يلين.
 - do: نفرك الكسكس بالزيت والماء. نضيف الجزر والحمص إلى المرق، ونفوّر الكسكس فوقه 20 دقيقة.
-  add: [couscous 600 g, olive-oil 2 tbsp, water 1 cup, carrot 3, cooked-chickpea 240 g]
+  add: [couscous 600 g, olive-oil 2 tbsp, water 1 cup, carrot 3 (مشقوق طولًا), cooked-chickpea 240 g]
   timer: 20
   skill: [steam-couscous]
   cue: يخرج البخار من بين الحبات.

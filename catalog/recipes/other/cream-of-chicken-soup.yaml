@@ -11,7 +11,7 @@ steps:
   timer: 25
   cue: لا أثر للون الوردي.
 - do: نذبّل البصل والجزر في الزبدة، ونضيف الدقيق ونقلّب، نحو 7 دقائق.
-  add: [onion 1, carrot 1 (مكعبات صغيرة), butter 45 g or olive-oil, flour 40 g or rice-flour]
+  add: [onion 1 (مفرومة ناعمًا), carrot 1 (مكعبات صغيرة), butter 45 g or olive-oil, flour 40 g or rice-flour]
   timer: 7
   skill: [roux]
   cue: تزول رائحة الدقيق دون أن يسمرّ.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 28}
 picture: soup cream
 steps:
 - do: نحمّر الفطر والبصل في الزبدة 12 دقيقة.
-  add: [mushroom 450 g (شرائح), onion 1, butter 40 g or olive-oil]
+  add: [mushroom 450 g (شرائح), onion 1 (مفرومة), butter 40 g or olive-oil]
   timer: 12
   skill: [saute]
   cue: يجف ماؤه ويصير بنيًا.

@@ -15,4 +15,4 @@ steps:
   skill: [griddle]
   cue: ترتفع حوافها وتتبقع بالذهبي.
 - do: نحشوها بشوكولاتة الدهن والموز ونطويها.
-  add: [chocolate-spread 100 g or strawberry-jam, banana 2]
+  add: [chocolate-spread 100 g or strawberry-jam, banana 2 (دوائر)]

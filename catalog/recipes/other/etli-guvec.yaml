@@ -10,7 +10,7 @@ steps:
 - do: نخلط اللحم بالزيت ومعجون الفلفل والزعتر ونفرشه في قاع الفخار.
   add: [lamb 700 g (مكعبات), olive-oil 4 tbsp, pepper-paste 1.5 tbsp, dried-thyme 1 tsp]
 - do: نرصّ فوقه البصل والثوم والفلفل والباذنجان والبطاطس ثم الطماطم، ونضيف الملح والماء.
-  add: [onion 2, garlic 10, green-bell-pepper 2, eggplant 2, potato 1, tomato 4, salt 2 tsp, water 0.5 cup]
+  add: [onion 2 (مفروم), garlic 10, green-bell-pepper 2 (مربعات), eggplant 2 (مكعبات كبيرة), potato 1 (مكعبات), tomato 4 (مكعبات), salt 2 tsp, water 0.5 cup]
   skill: [layer]
 - do: نغطيه وندخله فرنًا باردًا، ثم نخبزه على 190 درجة 120 دقيقة.
   timer: 120

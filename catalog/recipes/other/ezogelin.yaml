@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 45}
 picture: soup orange
 steps:
 - do: نشوّح البصل والثوم في الزيت مع معجون الطماطم ومعجون الفلفل 6 دقائق.
-  add: [onion 1, garlic 2, olive-oil 2 tbsp, tomato-paste 1 tbsp, pepper-paste 1 tbsp]
+  add: [onion 1 (مفرومة ناعمًا), garlic 2, olive-oil 2 tbsp, tomato-paste 1 tbsp, pepper-paste 1 tbsp]
   timer: 6
   cue: يذبل البصل.
 - do: نضيف العدس والبرغل والأرز والماء والملح، ونطبخها نصف مغطاة على نار هادئة 35 دقيقة.
@@ -15,8 +15,8 @@ steps:
   timer: 35
   skill: [simmer]
   cue: يذوب العدس.
-- do: نسخّن النعناع والفلفل الحلبي في الزبدة دقيقة ونصبها فوقه، ونقدّمه بالليمون.
-  add: [dried-mint 1 tbsp, aleppo-pepper 1 tsp, butter 30 g or olive-oil, lemon 1]
+- do: نسخّن النعناع والفلفل الحلبي في الزبدة دقيقة ونصبها فوقه، ونقدّمه بالبقدونس والليمون.
+  add: [dried-mint 1 tbsp, aleppo-pepper 1 tsp, butter 30 g or olive-oil, parsley 2 tbsp optional (مفروم), lemon 1 optional (أرباع)]
   timer: 1
   skill: [tasha]
   cue: تفوح رائحة النعناع.

@@ -12,5 +12,5 @@ steps:
   add: [apple 1, mango 1, strawberry 200 g, grape 150 g]
   skill: [chop]
 - do: نبرّدها 30 دقيقة، ونضيف الموز عند التقديم.
-  add: [banana 2]
+  add: [banana 2 (دوائر)]
   wait: 30

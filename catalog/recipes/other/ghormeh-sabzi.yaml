@@ -7,11 +7,11 @@ minutes: {prep: 30, cook: 170}
 picture: stew green
 steps:
 - do: نحمّر البصل واللحم في الزيت مع الكركم 10 دقائق.
-  add: [onion 1, lamb 700 g (مكعبات), vegetable-oil 2 tbsp, turmeric 1 tsp]
+  add: [onion 1 (مفرومة), lamb 700 g (مكعبات), vegetable-oil 2 tbsp, turmeric 1 tsp]
   timer: 10
   cue: يتحمر اللحم.
 - do: نفرم البقدونس والكزبرة الخضراء والكراث ناعمًا، ونقليها في الزيت 20 دقيقة ونضيف ورق الحلبة في آخرها.
-  add: [parsley 3, cilantro 2, leek 2, vegetable-oil 5 tbsp, kasuri-methi 1 tbsp]
+  add: [parsley 3, cilantro 2, baladi-leek 2, vegetable-oil 5 tbsp, kasuri-methi 1 tbsp]
   timer: 20
   skill: [chop, saute]
   cue: تصير خضراء داكنة.

@@ -11,7 +11,7 @@ steps:
   add: [sardine 1 kg (صغير أو أنشوجة طازجة), salt 1 tsp]
   skill: [clean-seafood, debone]
 - do: نشوّح البصل والصنوبر في الزيت 8 دقائق.
-  add: [onion 2, pine-nut 30 g optional, olive-oil 5 tbsp]
+  add: [onion 2 (مفروم ناعمًا), pine-nut 30 g optional, olive-oil 5 tbsp]
   timer: 8
   cue: يصير ذهبيًا فاتحًا.
 - do: نضيف الأرز والزبيب والبهار والنعناع والملح والماء، ونغطيه على نار هادئة 12 دقيقة.

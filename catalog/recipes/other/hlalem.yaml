@@ -7,11 +7,11 @@ minutes: {prep: 20, cook: 55}
 picture: noodle-soup red
 steps:
 - do: نشوّح البصل في الزيت مع معجون الطماطم والهريسة والتابل 6 دقائق.
-  add: [onion 1, olive-oil 4 tbsp, tomato-paste 2 tbsp, harissa 2 tsp, tabil 2 tsp]
+  add: [onion 1 (مفرومة), olive-oil 4 tbsp, tomato-paste 2 tbsp, harissa 2 tsp, tabil 2 tsp]
   timer: 6
   cue: يذبل البصل.
 - do: نضيف الماء والعدس والحمص والفول الأخضر والسلق والكرفس والبقدونس والملح، ونغطيها على نار هادئة 35 دقيقة.
-  add: [water 2 l, brown-lentil 80 g, cooked-chickpea 150 g, fresh-fava 150 g, chard 0.5, celery 2, parsley 0.5, salt 2 tsp]
+  add: [water 2 l, brown-lentil 80 g, cooked-chickpea 150 g, fresh-fava 150 g, chard 0.5 (مفروم), celery 2 (مفروم), parsley 0.5, salt 2 tsp]
   timer: 35
   skill: [simmer]
   cue: تُهرس الحبة بسهولة.

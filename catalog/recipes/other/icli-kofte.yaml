@@ -7,7 +7,7 @@ minutes: {prep: 70, cook: 35, wait: 80}
 picture: meatballs orange oval
 steps:
 - do: نطبخ اللحم والبصل في الزبدة مع الفلفل الحلبي والملح 20 دقيقة، ونضيف الجوز.
-  add: [minced-lamb 400 g, onion 3, butter 50 g or olive-oil, aleppo-pepper 2 tsp, salt 1 tsp, walnut 60 g optional]
+  add: [minced-lamb 400 g, onion 3 (مفروم ناعمًا), butter 50 g or olive-oil, aleppo-pepper 2 tsp, salt 1 tsp, walnut 60 g optional]
   timer: 20
   cue: يذوب البصل ولا أثر للون الوردي.
 - do: نبرّد الحشوة ساعة حتى تتماسك.

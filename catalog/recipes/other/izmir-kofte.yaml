@@ -15,7 +15,7 @@ steps:
   skill: [pan-fry]
   cue: تتلون من الخارج.
 - do: نرصّها في صينية مع الطماطم والفلفل، ونصب معجون الطماطم المذاب في الماء مع الملح.
-  add: [tomato 2, green-bell-pepper 2, tomato-paste 2 tbsp, water 1.5 cup, salt 0.5 tsp]
+  add: [tomato 2 (أرباع), green-bell-pepper 2 (شرائح عريضة), tomato-paste 2 tbsp, water 1.5 cup, salt 0.5 tsp]
 - do: نخبزها في فرن مسخّن على 200 درجة 35 دقيقة.
   timer: 35
   skill: [bake]

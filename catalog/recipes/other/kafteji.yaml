@@ -12,7 +12,7 @@ steps:
   skill: [deep-fry]
   cue: تصير ذهبية.
 - do: نجفف القرع والكوسا والفلفل والطماطم، ونقلي كل صنف وحده 5 دقائق ونحذر تطاير الزيت، ثم نقشّر الفلفل والطماطم.
-  add: [pumpkin 300 g (شرائح), zucchini 1, green-bell-pepper 3, tomato 3 (أنصاف)]
+  add: [pumpkin 300 g (شرائح), zucchini 1 (دوائر), green-bell-pepper 3 (مشقوق بلا بذور), tomato 3 (أنصاف)]
   timer: 5
   cue: تلين وتتحمر أطرافها.
 - do: نقلي البيض في قليل من الزيت 3 دقائق.

@@ -11,7 +11,7 @@ steps:
   timer: 15
   cue: تتماسك ويسهل تقطيعها.
 - do: نحمّر البصل في الزيت، ونضيف الكرشة والماء ونغطيها على نار هادئة 90 دقيقة.
-  add: [onion 3, vegetable-oil 4 tbsp, water 1.25 l]
+  add: [onion 3 (مفروم), vegetable-oil 4 tbsp, water 1.25 l]
   timer: 90
   skill: [stew]
   cue: تلين الكرشة.

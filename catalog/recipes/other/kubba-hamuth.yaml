@@ -13,7 +13,7 @@ steps:
 - do: نجوّف قطعًا بحجم الجوزة ونحشوها ونغلقها كرات، ونبقي قطعة عجين للحساء.
   skill: [shape-kibbeh]
 - do: نشوّح البصل واللفت في الزيت، ونضيف معجون الطماطم والماء والملح ونغطيها على نار هادئة 25 دقيقة.
-  add: [onion 1, turnip 4 (شرائح), vegetable-oil 2 tbsp, tomato-paste 4 tbsp, water 2.25 l, salt 2 tsp]
+  add: [onion 1 (مفرومة), turnip 4 (شرائح), vegetable-oil 2 tbsp, tomato-paste 4 tbsp, water 2.25 l, salt 2 tsp]
   timer: 25
   cue: يلين اللفت.
 - do: نذيب قطعة العجين في الحساء، ونضيف السلق وعصير الليمون والنعناع، ثم نُنزل الكبة ونطبخها على نار هادئة 25 دقيقة.

@@ -13,7 +13,7 @@ steps:
 - do: نفرمهما مع اللحم البقري والملح مرتين ونعجنها جيدًا.
   add: [minced-beef 300 g (بلا دهن), salt 1.5 tsp]
 - do: نقلّب لحم الغنم واللية والبصل مع البهارات والملح 15 دقيقة، ونضيف الزبيب واللوز.
-  add: [minced-lamb 500 g, tail-fat 60 g, onion 3, mixed-spice 1 tbsp, salt 1 tsp, raisin 40 g, almond 40 g optional]
+  add: [minced-lamb 500 g, tail-fat 60 g, onion 3 (مفروم ناعمًا), mixed-spice 1 tbsp, salt 1 tsp, raisin 40 g, almond 40 g optional]
   timer: 15
   cue: لا أثر للون الوردي.
 - do: نبرّد الحشوة 30 دقيقة حتى يجمد دهنها.

@@ -16,4 +16,4 @@ steps:
   add: [butter 60 g or vegan-butter, kashkaval 160 g or vegan-cheese, salt 1 tsp]
   skill: [mash]
 - do: نغطيها بالذرة والزيتون والمخلل والملفوف، ثم الكاتشب والمايونيز.
-  add: [corn 120 g, green-olive 60 g (شرائح), pickled-cucumber 3, red-cabbage 100 g, ketchup 3 tbsp, mayonnaise 3 tbsp optional]
+  add: [corn 120 g, green-olive 60 g (شرائح), pickled-cucumber 3, red-cabbage 100 g (مفروم رفيعًا), ketchup 3 tbsp, mayonnaise 3 tbsp optional]

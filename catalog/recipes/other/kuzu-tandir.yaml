@@ -10,7 +10,7 @@ steps:
 - do: نفرك الكتف بالزيت وعصير الليمون والملح والفلفل الأسود.
   add: [lamb-shoulder 2 kg, olive-oil 3 tbsp, lemon-juice 2 tbsp, salt 3 tsp, black-pepper 1 tsp]
 - do: نضعه على البصل والغار مع الماء، ونحكم القدر بورق الألمنيوم ثم بغطائه.
-  add: [onion 2, bay-leaf 4, water 0.5 cup, foil]
+  add: [onion 2 (حلقات سميكة), bay-leaf 4, water 0.5 cup, foil]
 - do: نكمره في فرن مسخّن على 150 درجة 4 ساعات دون فتح.
   timer: 240
   skill: [sealed-roast]

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 105}
 picture: tagine brown
 steps:
 - do: نقلّب اللحم في السمن مع القرفة والزعفران والملح 7 دقائق.
-  add: [lamb 600 g, smen 1 tbsp or vegetable-oil, cinnamon-stick 2, saffron pinch, salt 0.25 tsp]
+  add: [lamb 600 g (قطع متوسطة), smen 1 tbsp or vegetable-oil, cinnamon-stick 2, saffron pinch, salt 0.25 tsp]
   timer: 7
   cue: يتغير لونه.
 - do: نضيف الماء ونغطيه على نار هادئة 70 دقيقة.

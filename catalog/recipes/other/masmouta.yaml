@@ -14,7 +14,7 @@ steps:
   skill: [boil]
   cue: يلين قليلًا وتخف ملوحته.
 - do: نشوّح البصل والثوم في الزيت مع الكركم والبهارات 6 دقائق.
-  add: [onion 2, garlic 6, vegetable-oil 2 tbsp, turmeric 1.5 tsp, mixed-spice 2 tsp]
+  add: [onion 2 (مفروم), garlic 6, vegetable-oil 2 tbsp, turmeric 1.5 tsp, mixed-spice 2 tsp]
   timer: 6
   cue: يذبل البصل.
 - do: نضيف السمك واللومي والماء ونغطيه على نار هادئة 30 دقيقة، وننتبه للحسك عند الأكل.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 100}
 picture: stew brown
 steps:
 - do: نقلّب اللحم والثوم في الزيت مع الفلفل الأسود والقرفة والملح، ونضيف الماء ونغطيه على نار هادئة 70 دقيقة.
-  add: [lamb 600 g, garlic 5, vegetable-oil 2 tbsp, black-pepper 0.5 tsp, cinnamon 0.25 tsp, salt 1.5 tsp, water 3.5 cup]
+  add: [lamb 600 g (قطع كبيرة), garlic 5, vegetable-oil 2 tbsp, black-pepper 0.5 tsp, cinnamon 0.25 tsp, salt 1.5 tsp, water 3.5 cup]
   timer: 70
   skill: [stew]
   cue: يلين اللحم.

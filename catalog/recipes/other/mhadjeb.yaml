@@ -13,7 +13,7 @@ steps:
   add: [vegetable-oil 6 tbsp]
   wait: 45
 - do: نطبخ البصل في الزيت مع الطماطم ومعجون الطماطم والهريسة والملح 25 دقيقة ونتركه يبرد.
-  add: [onion 4 (شرائح), vegetable-oil 3 tbsp, tomato 3, tomato-paste 1 tbsp, harissa 2 tsp, salt 0.75 tsp]
+  add: [onion 4 (شرائح), vegetable-oil 3 tbsp, tomato 3 (مبشورة), tomato-paste 1 tbsp, harissa 2 tsp, salt 0.75 tsp]
   timer: 25
   cue: تجف الحشوة.
 - do: نمط كل كرة على سطح مدهون بالزيت حتى تشف، ونحشو وسطها ونطويها مربعًا.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 55}
 picture: stew orange
 steps:
 - do: نحمّر البصل في الزيت، ثم نضيف اللحم ونقلّب، نحو 18 دقيقة.
-  add: [onion 2, vegetable-oil 4 tbsp, minced-beef 250 g]
+  add: [onion 2 (مفروم ناعمًا), vegetable-oil 4 tbsp, minced-beef 250 g]
   timer: 18
   cue: يتحمر البصل ولا أثر للون الوردي.
 - do: نضيف معجون الطماطم والماء والكزبرة والملح ونطبخه 20 دقيقة.

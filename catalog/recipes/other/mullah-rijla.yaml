@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 90}
 picture: stew green
 steps:
 - do: نحمّر البصل واللحم في الزيت 10 دقائق.
-  add: [onion 2, lamb 400 g, vegetable-oil 3 tbsp]
+  add: [onion 2 (مفروم), lamb 400 g (قطع صغيرة), vegetable-oil 3 tbsp]
   timer: 10
   cue: يصير البصل ذهبيًا.
 - do: نضيف معجون الطماطم والماء والملح ونغطيه على نار هادئة 50 دقيقة.

@@ -16,7 +16,7 @@ steps:
   wait: 120
   skill: [fresh-pasta]
 - do: نحمّر الدجاج والبصل في الزيت مع معجون الطماطم والهريسة والتابل 10 دقائق.
-  add: [chicken-pieces 1.2 kg, onion 2, olive-oil 4 tbsp, tomato-paste 3 tbsp, harissa 1 tbsp, tabil 1 tbsp]
+  add: [chicken-pieces 1.2 kg, onion 2 (مفروم), olive-oil 4 tbsp, tomato-paste 3 tbsp, harissa 1 tbsp, tabil 1 tbsp]
   timer: 10
   cue: يحمرّ الزيت.
 - do: نضيف الماء والملح والحمص. نفرك المربعات بالزيت ونفوّرها فوق المرق 25 دقيقة.
@@ -25,7 +25,7 @@ steps:
   skill: [steam]
   cue: يتغير لونها ولا تلتصق.
 - do: نرشها بمغرفة مرق ونفككها، ونضيف البطاطس إلى القدر ونفوّرها ثانية 25 دقيقة.
-  add: [potato 3]
+  add: [potato 3 (أنصاف مقشرة)]
   timer: 25
   cue: تلين المربعات وينفصل الدجاج عن العظم.
 - do: نسقيها بالمرق على نار هادئة 5 دقائق، ونقدّمها تحت الدجاج والبطاطس.

@@ -13,4 +13,4 @@ steps:
   skill: [simmer]
   cue: يثخن وتلين الرقائق.
 - do: نغرفه ونضع فوقه الموز والعسل والقرفة.
-  add: [banana 1, honey 1 tbsp, cinnamon 0.25 tsp]
+  add: [banana 1 (دوائر), honey 1 tbsp, cinnamon 0.25 tsp]

@@ -11,7 +11,7 @@ steps:
   timer: 5
   cue: يتحمر من الخارج.
 - do: نضيف الثوم والفلفل والطماطم ومعجون الطماطم والهريسة والكراوية والملح والماء، ونطبخها 17 دقيقة.
-  add: [garlic 4, green-bell-pepper 1, tomato 3 (مبشورة), tomato-paste 1 tbsp, harissa 2 tsp, caraway 1 tsp, salt 0.5 tsp, water 0.75 cup]
+  add: [garlic 4, green-bell-pepper 1 (مكعبات), tomato 3 (مبشورة), tomato-paste 1 tbsp, harissa 2 tsp, caraway 1 tsp, salt 0.5 tsp, water 0.75 cup]
   timer: 17
   skill: [reduce]
   cue: تثخن الصلصة والمرقاز ناضج من الداخل.

@@ -9,7 +9,7 @@ steps:
 - do: نفرك البصل بالملح والسماق حتى يذبل.
   add: [red-onion 1 (شرائح), salt 0.75 tsp, sumac 2 tsp]
 - do: نضيف الفاصوليا المصفاة والطماطم والبقدونس.
-  add: [cooked-white-bean 480 g, tomato 2, parsley 0.5]
+  add: [cooked-white-bean 480 g, tomato 2 (مكعبات), parsley 0.5]
 - do: نتبّلها بالخل وزيت الزيتون، ونزيّنها بالبيض والزيتون.
   add: [grape-vinegar 2 tbsp, olive-oil 4 tbsp, boiled-egg 2 optional, black-olive 8]
   skill: [dress]

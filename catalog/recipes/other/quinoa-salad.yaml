@@ -13,5 +13,5 @@ steps:
 - do: نفردها لتبرد 20 دقيقة.
   wait: 20
 - do: نخلطها بالخيار والبقدونس والنعناع وحب الرمان، ونتبّلها بالزيت وعصير الليمون والملح.
-  add: [cucumber 2, parsley 1, mint 0.25, pomegranate 1, olive-oil 4 tbsp, lemon-juice 3 tbsp, salt 0.75 tsp]
+  add: [cucumber 2 (مكعبات صغيرة), parsley 1, mint 0.25, pomegranate 1, olive-oil 4 tbsp, lemon-juice 3 tbsp, salt 0.75 tsp]
   skill: [dress]

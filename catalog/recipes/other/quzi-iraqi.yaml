@@ -8,7 +8,7 @@ equipment: [فرن, صينية عميقة]
 picture: rice-platter yellow
 steps:
 - do: نفرك الكتف بالبهارات والكركم والملح، ونضعه في صينية مع البصل واللومي والهيل والماء.
-  add: [lamb-shoulder 2 kg, mixed-spice 1 tbsp, turmeric 1 tsp, salt 2.5 tsp, onion 2, dried-lime 3, cardamom 6, water 2 cup]
+  add: [lamb-shoulder 2 kg, mixed-spice 1 tbsp, turmeric 1 tsp, salt 2.5 tsp, onion 2 (أرباع), dried-lime 3, cardamom 6, water 2 cup]
 - do: نحكم إغلاقها بطبقتين من ورق الألمنيوم ونكمرها في فرن مسخّن على 160 درجة 210 دقائق.
   add: [foil]
   timer: 210

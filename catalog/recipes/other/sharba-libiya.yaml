@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 80}
 picture: soup red
 steps:
 - do: نقلّب اللحم والبصل في الزيت 8 دقائق.
-  add: [lamb 350 g (مكعبات صغيرة), onion 1, olive-oil 3 tbsp]
+  add: [lamb 350 g (مكعبات صغيرة), onion 1 (مفرومة ناعمًا), olive-oil 3 tbsp]
   timer: 8
   cue: يتحمر اللحم.
 - do: نضيف معجون الطماطم والكركم والقرفة والشطة والملح والماء، ونغطيه على نار هادئة 55 دقيقة.

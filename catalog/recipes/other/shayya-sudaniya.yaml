@@ -16,4 +16,4 @@ steps:
   skill: [brown]
   cue: تتحمر أطرافه.
 - do: نتبّله بالفلفل الأسود والكزبرة، ونقدّمه مع البصل والليمون والشطة.
-  add: [black-pepper 1 tsp, coriander 1 tsp, onion 1, lime 2, chili-powder 1 tsp]
+  add: [black-pepper 1 tsp, coriander 1 tsp, onion 1 (حلقات), lime 2, chili-powder 1 tsp]

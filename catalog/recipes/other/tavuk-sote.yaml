@@ -12,10 +12,10 @@ steps:
   skill: [brown]
   cue: يجف ماؤه ويتلون.
 - do: نضيف البصل والفلفل والثوم ونقلّب 6 دقائق.
-  add: [onion 1, bell-pepper 2, garlic 3]
+  add: [onion 1 (مفرومة), bell-pepper 2 (مكعبات), garlic 3]
   timer: 6
   cue: تذبل الخضار.
 - do: نضيف الطماطم ومعجون الفلفل والزعتر والملح والماء، ونغطيه 15 دقيقة.
-  add: [tomato 3, pepper-paste 1 tbsp, dried-thyme 1 tsp, salt 1.25 tsp, water 0.5 cup]
+  add: [tomato 3 (مفرومة), pepper-paste 1 tbsp, dried-thyme 1 tsp, salt 1.25 tsp, water 0.5 cup]
   timer: 15
   cue: تثخن الصلصة ولا أثر للون الوردي.

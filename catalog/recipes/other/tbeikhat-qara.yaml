@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 95}
 picture: stew orange
 steps:
 - do: نحمّر اللحم والبصل في الزيت مع معجون الطماطم والكركم والشطة والزنجبيل 10 دقائق.
-  add: [lamb 500 g, onion 2, olive-oil 4 tbsp, tomato-paste 2 tbsp, turmeric 1 tsp, chili-powder 1 tsp, ground-ginger 0.5 tsp]
+  add: [lamb 500 g (مكعبات), onion 2 (مفروم), olive-oil 4 tbsp, tomato-paste 2 tbsp, turmeric 1 tsp, chili-powder 1 tsp, ground-ginger 0.5 tsp]
   timer: 10
   cue: يذبل البصل ويحمرّ الزيت.
 - do: نضيف الماء والملح ونغطيه على نار هادئة 60 دقيقة.

@@ -7,7 +7,7 @@ minutes: {prep: 30, cook: 65}
 picture: meatballs red oval
 steps:
 - do: نقلّب البصل في الزيت مع معجون الطماطم والبابريكا، ونضيف الماء والملح والجزر والحمص ونغطيها على نار هادئة 25 دقيقة.
-  add: [onion 1, olive-oil 3 tbsp, tomato-paste 2 tbsp, paprika 2 tsp, water 2 l, salt 1.5 tsp, carrot 3, cooked-chickpea 200 g]
+  add: [onion 1 (مبشورة), olive-oil 3 tbsp, tomato-paste 2 tbsp, paprika 2 tsp, water 2 l, salt 1.5 tsp, carrot 3 (مشقوق طولًا), cooked-chickpea 200 g]
   timer: 25
   cue: يبدأ الجزر يلين.
 - do: نخلط السميد بالبصل والثوم والنعناع والكزبرة الخضراء والبابريكا والملح والزيت، ونجمعه بقليل من المرق.
@@ -15,7 +15,7 @@ steps:
 - do: نكبسه كرات بيضوية متماسكة بحجم البيضة.
   skill: [shape-balls]
 - do: نُنزلها في المرق مع الكوسا، ونغطيها على نار هادئة 35 دقيقة.
-  add: [zucchini 2]
+  add: [zucchini 2 (قطع كبيرة)]
   timer: 35
   skill: [simmer]
   cue: تنتفخ ولا يبقى قلبها جافًا.

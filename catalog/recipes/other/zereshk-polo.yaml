@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 80}
 picture: rice-platter yellow
 steps:
 - do: نحمّر الدجاج والبصل في الزيت مع الكركم 10 دقائق.
-  add: [chicken-thigh 1 kg, onion 1, vegetable-oil 2 tbsp, turmeric 0.5 tsp]
+  add: [chicken-thigh 1 kg, onion 1 (شرائح), vegetable-oil 2 tbsp, turmeric 0.5 tsp]
   timer: 10
   cue: يصير ذهبيًا.
 - do: نضيف معجون الطماطم والماء وعصير الليمون والملح، ونغطيه على نار هادئة 45 دقيقة.

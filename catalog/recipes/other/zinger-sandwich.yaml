@@ -18,4 +18,4 @@ steps:
   skill: [deep-fry]
   cue: يقرمش ويبلغ 74 درجة.
 - do: نضعه في الخبز مع المايونيز والخس.
-  add: [burger-bun 4 or gluten-free-bread 8, mayonnaise 4 tbsp or vegan-mayonnaise, iceberg-lettuce 0.25]
+  add: [burger-bun 4 or gluten-free-bread 8, mayonnaise 4 tbsp or vegan-mayonnaise, iceberg-lettuce 0.25 (شرائط)]

@@ -8,7 +8,7 @@ picture: dumplings brown oval
 steps:
 - do: نسلق اللحم في الماء مع البصل والطماطم والبهارات والملح ونرفع الرغوة، ثم نغطيه على نار هادئة 85 دقيقة.
   group: للمرق
-  add: [bone-in-lamb 1.2 kg, water 2.75 l, onion 2, tomato 2, black-pepper 1 tsp, cumin 2 tsp, salt 1 tbsp]
+  add: [bone-in-lamb 1.2 kg, water 2.75 l, onion 2 (مفروم), tomato 2 (مفرومة), black-pepper 1 tsp, cumin 2 tsp, salt 1 tbsp]
   timer: 85
   skill: [boil, skim]
   cue: يطرى اللحم.

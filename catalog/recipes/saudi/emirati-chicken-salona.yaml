@@ -17,12 +17,12 @@ steps:
   skill: [brown]
   cue: يتغير لون الدجاج.
 - do: نضيف الطماطم ومعجونها والبطاطس والجزر واللومي والملح والماء، ونطهو 25 دقيقة.
-  add: [tomato 2 (مفرومة), tomato-paste 2 tbsp, potato 2, carrot 1, dried-lime 2, salt 2 tsp, water 1 l]
+  add: [tomato 2 (مفرومة), tomato-paste 2 tbsp, potato 2 (أرباع), carrot 1 (دوائر سميكة), dried-lime 2, salt 2 tsp, water 1 l]
   timer: 25
   skill: [stew]
   cue: تبدأ البطاطس تلين.
 - do: نضيف الكوسا والكزبرة الخضراء ونطهو 15 دقيقة.
-  add: [zucchini 1, cilantro 0.5]
+  add: [zucchini 1 (قطع كبيرة), cilantro 0.5]
   timer: 15
   skill: [simmer]
   cue: ينفصل الدجاج عن العظم.

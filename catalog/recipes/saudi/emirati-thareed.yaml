@@ -17,7 +17,7 @@ steps:
   skill: [simmer]
   cue: يطرى اللحم.
 - do: نضيف البطاطس والجزر والكوسا والملح ونطهو 28 دقيقة.
-  add: [potato 3 (أنصاف), carrot 2, zucchini 2, salt 1 tbsp]
+  add: [potato 3 (أنصاف), carrot 2 (قطع كبيرة), zucchini 2 (قطع كبيرة), salt 1 tbsp]
   timer: 28
   skill: [stew]
   cue: تلين الخضار.

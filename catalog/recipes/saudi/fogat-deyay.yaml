@@ -12,7 +12,7 @@ steps:
   skill: [saute]
   cue: يصير ذهبيًا.
 - do: نضيف الدجاج والثوم والبهارات والطماطم والبطاطس واللومي والملح والماء، ونطهو تحت الغطاء على نار هادئة 30 دقيقة.
-  add: [chicken-pieces 1 kg, garlic 4, gulf-spice 1 tbsp, turmeric 1 tsp, tomato 2, potato 2 (أنصاف), dried-lime 2, salt 2.5 tsp, water 850 ml]
+  add: [chicken-pieces 1 kg, garlic 4, gulf-spice 1 tbsp, turmeric 1 tsp, tomato 2 (مفرومة), potato 2 (أنصاف), dried-lime 2, salt 2.5 tsp, water 850 ml]
   timer: 30
   skill: [simmer]
   cue: تخرج من الدجاج عصارة صافية.

@@ -12,7 +12,7 @@ steps:
   wait: 480
   skill: [soak]
 - do: نغليه مع اللحم في الماء 15 دقيقة ونرفع الرغوة.
-  add: [lamb 750 g, water 3 l]
+  add: [lamb 750 g (قطع متوسطة), water 3 l]
   timer: 15
   skill: [skim]
   cue: يصفو السطح.

@@ -3,7 +3,7 @@ aliases: [كبيبا حائل, كبيبة حايل, Hail Kubaiba]
 about: ورق عنب يُطوى مربعات على أرز بالكمون واللومي، وهو أشهر أطباق حائل.
 course: main
 serves: 6
-minutes: {prep: 65, cook: 95}
+minutes: {prep: 80, cook: 95}
 picture: rolls green square
 steps:
 - do: نشوّح البصل في الزيت 6 دقائق.
@@ -19,14 +19,14 @@ steps:
   cue: يتشرب الأرز العصارة.
 - do: نغمس ورق العنب في ماء مغلي دقيقتين.
   group: للف والطبخ
-  add: [vine-leaf 60, water]
+  add: [vine-leaf 100, water]
   timer: 2
   skill: [blanch]
   cue: يلين ويتغير لونه.
-- do: نضع قليلًا من الحشوة في كل ورقة ونطويها مربعًا.
+- do: نضع ملعقة صغيرة ممتلئة من الحشوة في كل ورقة ونطويها مربعًا.
   skill: [stuff, roll-leaves]
-- do: نفرش الريش في القدر ونرص فوقها الحبات ونثقلها بصحن. نصب المرق وعصير الليمون ونطهو تحت الغطاء على نار هادئة 80 دقيقة.
-  add: [lamb-chop 600 g, meat-stock 1 l, lemon-juice 4 tbsp]
+- do: نملّح الريش ونفرشها في القدر ونرص فوقها الحبات ونثقلها بصحن. نذيب بقية الملح في المرق ونصبه مع عصير الليمون، ونطهو تحت الغطاء على نار هادئة 80 دقيقة.
+  add: [lamb-chop 600 g, salt 1.5 tsp, meat-stock 1 l (غير مملح), lemon-juice 4 tbsp]
   timer: 80
   skill: [simmer]
   cue: يلين الورق وينضج الأرز.

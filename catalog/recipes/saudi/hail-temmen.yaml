@@ -17,7 +17,7 @@ steps:
   skill: [simmer]
   cue: يطرى اللحم.
 - do: نضيف القرع والكوسا والباذنجان والأرز المغسول، ونغطي على نار هادئة 35 دقيقة.
-  add: [pumpkin 300 g (مكعبات), zucchini 1, eggplant 1, short-grain-rice 400 g]
+  add: [pumpkin 300 g (مكعبات), zucchini 1 (مكعبات), eggplant 1 (مكعبات), short-grain-rice 400 g]
   timer: 35
   skill: [absorb-rice]
   cue: يلين الأرز ويبقى رطبًا.

@@ -6,8 +6,8 @@ serves: 5
 minutes: {prep: 20, cook: 130, wait: 60}
 picture: rice-platter brown
 steps:
-- do: نغسل الأرز وننقعه ساعة.
-  add: [red-rice 450 g]
+- do: نغسل الأرز الحساوي الأحمر وننقعه ساعة.
+  add: [red-rice 450 g (حساوي)]
   wait: 60
   skill: [soak]
 - do: نحمّر اللحم والبصل في الزيت 10 دقائق.
@@ -20,7 +20,7 @@ steps:
   timer: 60
   skill: [simmer]
   cue: يقارب اللحم النضج.
-- do: نضيف الأرز ونطهوه مغطى على نار هادئة 55 دقيقة، ثم نصب السمن.
+- do: نضيف الأرز مصفى ونطهوه مغطى على نار هادئة 55 دقيقة. إن بقي مرق بعد نضجه كشفنا القدر حتى يجف، ثم نصب السمن.
   add: [ghee 2 tbsp or olive-oil]
   timer: 55
   skill: [absorb-rice]

@@ -12,7 +12,7 @@ steps:
   skill: [blanch]
   cue: تخرج الرغوة.
 - do: نطهوها في الماء مع البصل والهيل والمستكة والشيبة والفلفل الأسود في قدر مغطاة على نار هادئة 3 ساعات.
-  add: [water 2.5 l, onion 2, cardamom 6, mastic 3, shaiba 1, black-peppercorn 1 tsp]
+  add: [water 2.5 l, onion 2 (أرباع), cardamom 6, mastic 3, shaiba 1, black-peppercorn 1 tsp]
   timer: 180
   skill: [simmer]
   cue: تنفصل عن العظم.

@@ -14,7 +14,7 @@ steps:
   skill: [braise]
   cue: يطرى اللحم.
 - do: نضيف البطاطس والبامية والكوسا والطماطم، ونعيده مغطى 50 دقيقة.
-  add: [potato 2, okra 200 g, zucchini 1, tomato 3 (مفرومة)]
+  add: [potato 2 (أرباع), okra 200 g, zucchini 1 (قطع كبيرة), tomato 3 (مفرومة)]
   timer: 50
   skill: [bake]
   cue: تلين الخضار وينفصل اللحم عن العظم.

@@ -17,7 +17,7 @@ steps:
   skill: [saute]
   cue: يتغير لونها.
 - do: نضيف الفلفل الرومي والطماطم والملح ونقلب 4 دقائق، ونعصر الليمون.
-  add: [green-bell-pepper 1, tomato 1, salt 1 tsp, lemon 0.5]
+  add: [green-bell-pepper 1 (مكعبات), tomato 1 (مكعبات), salt 1 tsp, lemon 0.5]
   timer: 4
   skill: [saute]
   cue: لا أثر للون الوردي.

@@ -16,7 +16,7 @@ steps:
   skill: [brown]
   cue: يتحمر البصل.
 - do: نضيف الجريش والثوم والطماطم ومعجونها والبهارات واللومي والملح والماء، ونطهو تحت الغطاء على نار هادئة 115 دقيقة، ونحرك القاع أحيانًا ونزيد ماء ساخنًا إن جف.
-  add: [garlic 4, tomato 3, tomato-paste 2 tbsp, gulf-spice 1 tbsp, dried-lime 2, salt 1 tbsp, water 2.25 l]
+  add: [garlic 4, tomato 3 (مفرومة), tomato-paste 2 tbsp, gulf-spice 1 tbsp, dried-lime 2, salt 1 tbsp, water 2.25 l]
   timer: 115
   skill: [simmer]
   cue: يتهرأ اللحم.

@@ -13,7 +13,7 @@ steps:
   skill: [saute]
   cue: يصفر البصل.
 - do: نضيف العدس والطماطم والبهارات واللومي والماء ونطهو 28 دقيقة.
-  add: [red-lentil 280 g, tomato 2, gulf-spice 1.5 tsp, turmeric 0.5 tsp, dried-lime 2, water 1.75 l]
+  add: [red-lentil 280 g, tomato 2 (مفرومة), gulf-spice 1.5 tsp, turmeric 0.5 tsp, dried-lime 2, water 1.75 l]
   timer: 28
   skill: [simmer]
   cue: يذوب العدس.
@@ -22,3 +22,5 @@ steps:
   timer: 7
   skill: [blend, simmer]
   cue: تلين الشعيرية.
+- do: نغرفها ونرشّها بالبقدونس والكمون، ونقدّمها مع الليمون.
+  add: [parsley 2 tbsp optional (مفروم), cumin 0.5 tsp optional, lemon 1 optional (أرباع)]

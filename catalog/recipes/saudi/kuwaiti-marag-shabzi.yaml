@@ -12,7 +12,7 @@ steps:
   skill: [brown]
   cue: يتحمر اللحم.
 - do: نحمّس السبانخ والكزبرة الخضراء والشبت والكراث والحلبة الخضراء مفرومة في الزيت 15 دقيقة.
-  add: [spinach 1, cilantro 2, dill 1, leek 150 g, fresh-fenugreek 0.25, vegetable-oil 4 tbsp]
+  add: [spinach 1, cilantro 2, dill 1, baladi-leek 150 g, fresh-fenugreek 0.25, vegetable-oil 4 tbsp]
   timer: 15
   skill: [saute]
   cue: يغمق لونها.

@@ -17,7 +17,7 @@ steps:
   skill: [saute]
   cue: يصير البصل ذهبيًا.
 - do: نضيف اللحم ومرقه والطماطم ومعجونها والبطاطس والقرع واللومي والملح، ونطهو تحت الغطاء 40 دقيقة.
-  add: [tomato 3 (مبشورة), tomato-paste 3 tbsp, potato 2, bottle-gourd 500 g, dried-lime 3, salt 1 tbsp]
+  add: [tomato 3 (مبشورة), tomato-paste 3 tbsp, potato 2 (أرباع), bottle-gourd 500 g (قطع كبيرة), dried-lime 3, salt 1 tbsp]
   timer: 40
   skill: [stew]
   cue: تلين الخضار.

@@ -23,7 +23,7 @@ steps:
   skill: [simmer]
   cue: يطرى اللحم.
 - do: نضيف القرع والكوسا والباذنجان ونطهو 15 دقيقة، ثم نرفع الخضار.
-  add: [pumpkin 300 g, zucchini 2, eggplant 1]
+  add: [pumpkin 300 g (قطع كبيرة), zucchini 2 (قطع كبيرة), eggplant 1 (قطع كبيرة)]
   timer: 15
   skill: [simmer]
   cue: تلين دون أن تتفتت.

@@ -25,7 +25,7 @@ steps:
 - do: نفرد العجين بسمك 3 مليمترات ونقطعه دوائر بفنجان.
   skill: [roll-dough]
 - do: نضيف القرع واللوبيا الطويلة، ونسقط الأقراص واحدًا واحدًا، ونطهو على نار هادئة 35 دقيقة وننثر حبة البركة.
-  add: [bottle-gourd 400 g, long-bean 150 g, nigella 1 tsp]
+  add: [bottle-gourd 400 g (قطع كبيرة), long-bean 150 g (قطع بطول الإصبع), nigella 1 tsp]
   timer: 35
   skill: [simmer]
   cue: تنضج الأقراص ويثخن المرق.

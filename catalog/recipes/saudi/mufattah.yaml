@@ -10,7 +10,7 @@ steps:
 - do: ندعك اللحم بالبهارات والملح والزعفران.
   add: [bone-in-lamb 4 kg (ظهر خروف قطعة واحدة), kabsa-spice 3 tbsp, salt 2 tbsp, saffron pinch]
 - do: نضعه على البصل والطماطم والهيل واللومي والماء، ونسد القدر بورق الألمنيوم والغطاء، ونطهوه في فرن مسخَّن إلى 165 درجة 210 دقائق.
-  add: [onion 4, tomato 4, cardamom 12, dried-lime 4, water 2.25 l, foil 4]
+  add: [onion 4 (أرباع), tomato 4 (أرباع), cardamom 12, dried-lime 4, water 2.25 l, foil 4]
   timer: 210
   skill: [sealed-roast]
   cue: ينفصل اللحم عن العظم.

@@ -15,5 +15,5 @@ steps:
   skill: [boil]
   cue: يتفتت بسهولة.
 - do: نخلطه بالبصل والطماطم والفلفل الحار والزعتر وعصير الليمون.
-  add: [red-onion 2 (شرائح), tomato 2, green-chili 1, dried-thyme 2 tsp, lime-juice 4 tbsp]
+  add: [red-onion 2 (شرائح), tomato 2 (مكعبات صغيرة), green-chili 1, dried-thyme 2 tsp, lime-juice 4 tbsp]
   skill: [dress]

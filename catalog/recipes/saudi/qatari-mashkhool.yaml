@@ -12,7 +12,7 @@ steps:
   skill: [boil]
   cue: يطرى اللحم.
 - do: نحمّر البصل والبطاطس والباذنجان في الزيت 15 دقيقة، ثم نضيف اللحم والبهارات والملح ومغرفة من المرق.
-  add: [onion 3 (شرائح), potato 2 (شرائح), eggplant 1, vegetable-oil 6 tbsp, gulf-spice 1.5 tbsp, ground-dried-lime 2 tsp, salt 2 tsp]
+  add: [onion 3 (شرائح), potato 2 (شرائح), eggplant 1 (شرائح), vegetable-oil 6 tbsp, gulf-spice 1.5 tbsp, ground-dried-lime 2 tsp, salt 2 tsp]
   timer: 15
   skill: [pan-fry]
   cue: تتحمر الخضار.

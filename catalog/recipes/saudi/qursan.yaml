@@ -17,7 +17,7 @@ steps:
   skill: [simmer]
   cue: يطرى اللحم.
 - do: نضيف القرع والكوسا والفاصوليا والجزر ونطهو 25 دقيقة، ثم نرفعها مع اللحم.
-  add: [pumpkin 300 g, zucchini 2, green-bean 150 g, carrot 1]
+  add: [pumpkin 300 g (قطع كبيرة), zucchini 2 (قطع كبيرة), green-bean 150 g (أنصاف), carrot 1 (دوائر سميكة)]
   timer: 25
   skill: [stew]
   cue: تلين الخضار.

@@ -17,7 +17,7 @@ steps:
   skill: [brown]
   cue: يتغير لونه.
 - do: نضيف البطاطس والفلفل الرومي والطماطم ومعجونها والملح والماء، ونغطي على نار هادئة 35 دقيقة.
-  add: [potato 3 (مكعبات), green-bell-pepper 1, tomato 3 (مبشورة), tomato-paste 1 tbsp, salt 2 tsp, water 2 cup]
+  add: [potato 3 (مكعبات), green-bell-pepper 1 (مكعبات), tomato 3 (مبشورة), tomato-paste 1 tbsp, salt 2 tsp, water 2 cup]
   timer: 35
   skill: [stew]
   cue: تلين البطاطس وينفصل الدجاج عن العظم.

@@ -17,7 +17,7 @@ steps:
   skill: [simmer]
   cue: يطرى اللحم.
 - do: نضيف الفلفل الرومي والطماطم والملح ونقلب على نار عالية 8 دقائق.
-  add: [green-bell-pepper 2, tomato 2, salt 1.5 tsp]
+  add: [green-bell-pepper 2 (مكعبات), tomato 2 (مكعبات), salt 1.5 tsp]
   timer: 8
   skill: [saute]
   cue: تذبل الخضار وتقل الصلصة.

@@ -15,7 +15,7 @@ steps:
   skill: [boil]
   cue: تخف ملوحته.
 - do: نشوّح البصل في الزيت مع الثوم والطماطم والبهارات واللومي 15 دقيقة، ثم نضيف السمك.
-  add: [onion 3 (شرائح), vegetable-oil 4 tbsp, garlic 4, tomato 2, gulf-spice 1 tbsp, turmeric 1 tsp, dried-lime 2]
+  add: [onion 3 (شرائح), vegetable-oil 4 tbsp, garlic 4, tomato 2 (مفرومة), gulf-spice 1 tbsp, turmeric 1 tsp, dried-lime 2]
   timer: 15
   skill: [saute]
   cue: تتسبك الكشنة.

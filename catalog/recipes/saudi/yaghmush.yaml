@@ -14,7 +14,7 @@ steps:
   skill: [knead, proof]
 - do: نقلّب اللحم مع البصل والطماطم والبهارات والملح في مقلاة على نار متوسطة 15 دقيقة ونبرّده.
   group: للحشوة
-  add: [minced-lamb 450 g, onion 3 (مفروم), tomato 1, cumin 2 tsp, black-pepper 1 tsp, salt 1.25 tsp]
+  add: [minced-lamb 450 g, onion 3 (مفروم), tomato 1 (مفرومة ناعمًا), cumin 2 tsp, black-pepper 1 tsp, salt 1.25 tsp]
   timer: 15
   skill: [brown]
   cue: يجف ولا أثر للون الوردي.

@@ -22,4 +22,4 @@ steps:
   skill: [simmer]
   cue: يلين ويتشرب المرق.
 - do: نضع اللحم فوقه وننثر الكراث.
-  add: [leek 20 g (مفروم)]
+  add: [baladi-leek 20 g (مفروم)]

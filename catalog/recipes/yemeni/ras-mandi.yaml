@@ -17,7 +17,7 @@ steps:
   wait: 60
   skill: [marinate]
 - do: نضعه على شبك فوق البصل والماء، ونسد الصينية بورق الألمنيوم، ونطهوه في فرن مسخّن مسبقًا على 170 درجة 210 دقائق.
-  add: [onion 2, water 3 cup, foil 3]
+  add: [onion 2 (حلقات سميكة), water 3 cup, foil 3]
   timer: 210
   skill: [sealed-roast]
   cue: ينفصل الخد عن العظم.

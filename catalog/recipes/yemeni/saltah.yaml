@@ -13,7 +13,7 @@ steps:
   wait: 180
   skill: [soak]
 - do: نسكب ماء النقع، ونخفق الحلبة حتى تبيض وتنتفش، ثم نخلطها بالكراث والفلفل الحار المسحوقين.
-  add: [leek 30 g (ورق أخضر), green-chili 1]
+  add: [baladi-leek 30 g, green-chili 1]
   skill: [whisk]
 - do: نشوّح البصل واللحم في الزيت على نار عالية 10 دقائق.
   group: للسلتة

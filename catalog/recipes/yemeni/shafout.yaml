@@ -8,7 +8,7 @@ equipment: [خلاط]
 picture: fatteh green
 steps:
 - do: نخلط اللبن بالكزبرة الخضراء والنعناع والكراث والثوم والفلفل الحار والكمون والملح في الخلاط.
-  add: [buttermilk 750 ml or soy-yogurt 600 g, cilantro 0.5, mint 0.25, leek 30 g (ورق أخضر), garlic 1, green-chili 1, cumin 0.5 tsp, salt 0.75 tsp]
+  add: [buttermilk 750 ml or soy-yogurt 600 g, cilantro 0.5, mint 0.25, baladi-leek 30 g, garlic 1, green-chili 1, cumin 0.5 tsp, salt 0.75 tsp]
   skill: [blend]
 - do: نفرش اللحوح في طبق واسع وثقوبه إلى أعلى، ونصب عليه اللبن.
   add: [lahoh 3]

@@ -17,4 +17,4 @@ steps:
   skill: [simmer]
   cue: تلين البطاطس ويجف السائل.
 - do: نقلب فيها الفلفل الحار والكراث ونقدمها.
-  add: [green-chili 1 (مفروم), leek 30 g (مفروم)]
+  add: [green-chili 1 (مفروم), baladi-leek 30 g (مفروم)]

@@ -13,5 +13,5 @@ steps:
 - do: نسكب الماء برفق، ونخفق الراسب حتى يصير رغوة بيضاء ثابتة.
   skill: [whisk]
 - do: نسحق الكراث والكزبرة الخضراء والثوم والفلفل الحار مع الملح، ونقلبها في الرغوة.
-  add: [leek 40 g (ورق أخضر), cilantro 0.25, garlic 1, green-chili 1, salt 0.5 tsp]
+  add: [baladi-leek 40 g, cilantro 0.25, garlic 1, green-chili 1, salt 0.5 tsp]
   skill: [pound]

@@ -12,7 +12,7 @@ steps:
   skill: [blanch]
   cue: تخرج الرغوة.
 - do: نطهوها في الماء مع البصل والثوم والطماطم والحوائج مغطاة على نار هادئة 3 ساعات.
-  add: [water 2.5 l, onion 2, garlic 6, tomato 1, hawaij 1 tbsp]
+  add: [water 2.5 l, onion 2 (مفروم), garlic 6, tomato 1 (مفرومة), hawaij 1 tbsp]
   timer: 180
   skill: [simmer]
   cue: تنفصل عن العظم.

@@ -17,7 +17,7 @@ steps:
   skill: [saute]
   cue: تتغلف بالبهار.
 - do: نضيف الكوسا والباذنجان والطماطم ومعجونها والملح والماء، ونغطي على نار هادئة 30 دقيقة.
-  add: [zucchini 2, eggplant 1, tomato 3 (مفرومة), tomato-paste 1 tbsp, salt 1.5 tsp, water 1.5 cup]
+  add: [zucchini 2 (مكعبات), eggplant 1 (مكعبات), tomato 3 (مفرومة), tomato-paste 1 tbsp, salt 1.5 tsp, water 1.5 cup]
   timer: 30
   skill: [stew]
   cue: تلين الخضار وتقل الصلصة.

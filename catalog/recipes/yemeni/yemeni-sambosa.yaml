@@ -21,7 +21,7 @@ steps:
   cue: تنفصل الطبقات دون أن تتحمر.
 - do: نقلّب اللحم مع البصل والحوائج والملح 12 دقيقة، ونضيف الكراث والكزبرة الخضراء ونبرّده.
   group: للحشوة
-  add: [minced-beef 350 g, onion 2 (مفروم), hawaij 2 tsp, salt 1 tsp, leek 80 g (مفروم), cilantro 0.5]
+  add: [minced-beef 350 g, onion 2 (مفروم), hawaij 2 tsp, salt 1 tsp, baladi-leek 80 g (مفروم), cilantro 0.5]
   timer: 12
   skill: [brown]
   cue: يجف ولا أثر للون الوردي.
