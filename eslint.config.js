@@ -49,6 +49,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['core/**', 'src/**'], ignores: TESTS, rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] } },
+  { files: ['backend/**', 'bench/**', 'scripts/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   forbid(['core/**'], APP, BACKEND, PLATFORM, BARRELS),
   forbid(['backend/**'], APP),
   forbid(['src/**'], BACKEND, BARRELS),

@@ -63,11 +63,9 @@ test('5. Merging', async ({ cook, request }) => {
   }
   await cook.page.setViewportSize({ width: 390, height: 3000 });
   await cook.page.goto('/shopping');
-  const flour = cook
-    .item('دقيق')
-    .filter({
-      has: cook.page.getByText(two[0].ingredients.find(({ foodId }) => foodId === 'flour')!.name, { exact: true }),
-    });
+  const flour = cook.item('دقيق').filter({
+    has: cook.page.getByText(two[0].ingredients.find(({ foodId }) => foodId === 'flour')!.name, { exact: true }),
+  });
   await expect(flour).toHaveCount(1);
   for (const words of ['كوبان', two[0].title, two[1].title]) await expect(flour).toContainText(words);
 });

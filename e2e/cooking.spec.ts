@@ -14,6 +14,7 @@ function asDrawn(locator: Locator) {
     };
     return [...node.data]
       .map((letter, at) => ({ letter, left: leftOf(at) }))
+      .filter(({ letter }) => !/\p{Cf}/u.test(letter))
       .sort((a, b) => a.left - b.left)
       .map(({ letter }) => letter)
       .join('');
@@ -48,12 +49,12 @@ test('from onboarding through a cooked dish to "Recently cooked"', async ({ cook
 test('a swap reaches the list, the step and the shopping, and lapses with a new allergy', async ({ cook, page }) => {
   await cook.onboard({ allergens: ['الألبان'], hide: true });
   await cook.open('baklava');
-  await cook.role('radio', 'زبدة نباتية').click();
-  await expect(cook.all('allergy-banner')).toContainText('زبدة نباتية بدلًا من سمن');
-  await expect(cook.text(/ما بقي من السمن \(البديل: زبدة نباتية\)/)).toBeVisible();
+  await cook.role('radio', 'زبدة خالية من الحليب').click();
+  await expect(cook.all('allergy-banner')).toContainText('زبدة خالية من الحليب بدلًا من سمن');
+  await expect(cook.text(/ما بقي من السمن \(البديل: زبدة خالية من الحليب\)/)).toBeVisible();
   await cook.press('إلى التسوق');
   await page.goto('/shopping');
-  await expect(cook.item('زبدة نباتية')).toHaveCount(1);
+  await expect(cook.item('زبدة خالية من الحليب')).toHaveCount(1);
   await expect(cook.item('سمن')).toHaveCount(0);
 
   await cook.openMine('الإعدادات');

@@ -13,6 +13,7 @@
       }
       body {
         overflow: hidden;
+        overscroll-behavior: none;
       }
       #root {
         display: flex;

@@ -46,7 +46,10 @@ export function scaleAmount({ amount, unit }: Quantity, from: number, to: number
 }
 
 function nearest(amount: Big, step: number): Big {
-  return amount.div(step).round(0, Big.roundHalfUp).times(step);
+  return amount
+    .times(1 / step)
+    .round(0, Big.roundHalfUp)
+    .times(step);
 }
 
 /** `per` is how many of the resulting unit make one of the unit given. */

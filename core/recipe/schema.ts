@@ -16,7 +16,7 @@ export const portionSchema = z.object({
   amount: z.number().positive().nullable(),
   unit: z.enum(UNITS),
   countedAs: z.string().optional(),
-  category: z.enum(CATEGORIES),
+  category: z.enum(CATEGORIES).catch('other'),
   allergenTags: tags,
   dependsOnBrand: tags,
 });
@@ -42,8 +42,9 @@ const listed = {
   id: recipeIdSchema,
   title: z.string(),
   aliases: z.array(z.string()),
-  cuisine: z.enum(CUISINES),
-  course: z.enum(COURSES),
+  // A shelf that only a newer catalogue has must not stop the sync, which also carries allergen corrections.
+  cuisine: z.enum(CUISINES).catch('other'),
+  course: z.enum(COURSES).catch('main'),
   difficulty: z.enum(LEVELS),
   allergens: tags,
   /** Those of `allergens` that no ingredient is certain to contain. */

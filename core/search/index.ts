@@ -1,13 +1,14 @@
 import { FOODS, lineage } from '../foods/dictionary';
 import type { Summary } from '../recipe/schema';
 import { termsOf } from './terms';
+import { file, vocabularyOf, type Vocabulary } from './vocabulary';
 
 /** An inverted index. A "name" is a title or an alias; recipes and names are known by their positions. */
 export interface SearchIndex {
   summaries: readonly Summary[];
   /** Term → the names that hold it. */
   names: Map<string, number[]>;
-  terms: string[];
+  terms: Vocabulary;
   recipeOfName: number[];
   termsInName: number[];
   firstTermOfName: string[];
@@ -20,17 +21,11 @@ export interface SearchIndex {
   otherFoods: Map<string, number[]>;
 }
 
-function post(postings: Map<string, number[]>, key: string, position: number): void {
-  const list = postings.get(key);
-  if (!list) postings.set(key, [position]);
-  else if (list[list.length - 1] !== position) list.push(position);
-}
-
 export function buildIndex(summaries: readonly Summary[]): SearchIndex {
   const index: SearchIndex = {
     summaries,
     names: new Map(),
-    terms: [],
+    terms: vocabularyOf([]),
     recipeOfName: [],
     termsInName: [],
     firstTermOfName: [],
@@ -44,18 +39,18 @@ export function buildIndex(summaries: readonly Summary[]): SearchIndex {
     const terms = termsOf(text);
     index.termsInName.push(terms.length);
     index.firstTermOfName.push(terms[0] ?? '');
-    for (const term of terms) post(index.names, term, name);
+    for (const term of terms) file(index.names, term, name);
   };
   summaries.forEach((summary, recipe) => {
     index.titleOf.push(index.recipeOfName.length);
     addName(summary.title, recipe);
     for (const alias of summary.aliases) addName(alias, recipe);
-    for (const foodId of summary.foodIds) post(index.foods, foodId, recipe);
-    post(index.shelves, summary.cuisine, recipe);
-    post(index.shelves, summary.course, recipe);
-    for (const name of summary.otherFoods ?? []) for (const term of termsOf(name)) post(index.otherFoods, term, recipe);
+    for (const foodId of summary.foodIds) file(index.foods, foodId, recipe);
+    file(index.shelves, summary.cuisine, recipe);
+    file(index.shelves, summary.course, recipe);
+    for (const name of summary.otherFoods ?? []) for (const term of termsOf(name)) file(index.otherFoods, term, recipe);
   });
-  index.terms = [...index.names.keys()];
+  index.terms = vocabularyOf(index.names.keys());
   return index;
 }
 
@@ -65,8 +60,7 @@ let sorts: Map<string, string[]> | undefined;
 export function sortsOf(foodId: string): string[] {
   if (!sorts) {
     sorts = new Map();
-    for (const { id } of FOODS)
-      for (const general of lineage(id)) sorts.set(general, [...(sorts.get(general) ?? []), id]);
+    for (const { id } of FOODS) for (const general of lineage(id)) file(sorts, general, id);
   }
   return sorts.get(foodId) ?? [foodId];
 }

@@ -1,6 +1,7 @@
 import { FOODS, type Food } from '../foods/dictionary';
 import type { Allergen, Course, Cuisine } from '../recipe/vocabulary';
 import { termOf, termsOf } from './terms';
+import { vocabularyOf, type Vocabulary } from './vocabulary';
 
 function byWord<Key extends string>(table: Partial<Record<Key, string>>): Map<string, Key> {
   const rows = Object.entries(table) as [Key, string][];
@@ -64,7 +65,7 @@ export interface FoodLexicon {
   /** Every dictionary name as its terms, joined by spaces. */
   byName: Map<string, Food>;
   /** The names of one word, which prefixes and typos are tried against. */
-  words: string[];
+  words: Vocabulary;
 }
 
 let lexicon: FoodLexicon | undefined;
@@ -74,7 +75,7 @@ export function foodLexicon(): FoodLexicon {
     const byName = new Map<string, Food>();
     for (const food of FOODS) for (const name of food.names ?? []) byName.set(termsOf(name).join(' '), food);
     for (const food of FOODS) byName.set(termsOf(food.name).join(' '), food);
-    lexicon = { byName, words: [...byName.keys()].filter((name) => !name.includes(' ')) };
+    lexicon = { byName, words: vocabularyOf([...byName.keys()].filter((name) => !name.includes(' '))) };
   }
   return lexicon;
 }

@@ -2,7 +2,8 @@ import type { Food } from '../foods/dictionary';
 import { sortsOf, type SearchIndex } from './index';
 import { foodLexicon, SHELF_WORDS, synonymsOf } from './lexicon';
 import type { QueryWord } from './parse';
-import { oneTypoApart, withoutParticle } from './terms';
+import { withoutParticle } from './terms';
+import { oneTypoFrom, startingWith } from './vocabulary';
 
 /** What each kind of match is worth. Any match in a name beats any match in the ingredients. */
 export const WEIGHT = { exact: 20, synonym: 16, variant: 14, typo: 12, prefix: 10, shelf: 6, ingredient: 3 };
@@ -20,8 +21,8 @@ export interface WordMatches {
 
 function guessFoods(term: string, allowTypo: boolean): Food[] {
   const { byName, words } = foodLexicon();
-  let names = term.length >= MIN_FOOD_PREFIX ? words.filter((word) => word.startsWith(term)) : [];
-  if (names.length === 0 && allowTypo) names = words.filter((word) => oneTypoApart(word, term));
+  let names = term.length >= MIN_FOOD_PREFIX ? startingWith(words, term) : [];
+  if (names.length === 0 && allowTypo) names = oneTypoFrom(words, term);
   return [...new Set(names.flatMap((name) => byName.get(name) ?? []))];
 }
 
@@ -36,12 +37,12 @@ export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchInde
   if (term.length > 2) for (const variant of [`و${term}`, `ب${term}`, `${term}ه`]) add(variant, WEIGHT.variant);
   if (term.length > 3 && term.endsWith('ه')) add(term.slice(0, -1), WEIGHT.variant);
   if (!isKnown) add(withoutParticle(term), WEIGHT.variant);
-  for (const known of index.terms) if (known.startsWith(term)) add(known, WEIGHT.prefix);
+  for (const known of startingWith(index.terms, term)) add(known, WEIGHT.prefix);
 
   const allowTypo = !isKnown && term.length >= MIN_TYPO_LENGTH;
   // A word that begins others is more likely unfinished than mistyped.
   const typoWeight = terms.size > 0 ? WEIGHT.prefix - 2 : WEIGHT.typo;
-  if (allowTypo) for (const known of index.terms) if (oneTypoApart(known, term)) add(known, typoWeight);
+  if (allowTypo) for (const known of oneTypoFrom(index.terms, term)) add(known, typoWeight);
 
   const foods = food ? [food] : isKnown ? [] : guessFoods(term, allowTypo && terms.size === 0);
   const ingredientLists = [

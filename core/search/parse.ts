@@ -2,7 +2,8 @@ import type { Food } from '../foods/dictionary';
 import type { Allergen } from '../recipe/vocabulary';
 import type { SearchIndex } from './index';
 import { ALLERGEN_WORDS, foodLexicon } from './lexicon';
-import { oneTypoApart, termOf, termsOf, withoutParticle } from './terms';
+import { termOf, termsOf, withoutParticle } from './terms';
+import { oneTypoFrom, startingWith } from './vocabulary';
 
 export const MAX_QUERY_LENGTH = 120;
 const MAX_TERMS = 10;
@@ -48,7 +49,12 @@ function respace(terms: string[], index: SearchIndex): string[] {
     else result.push(term);
   }
   return result.flatMap((term) => {
-    if (term.length < 5 || index.terms.some((known) => known.startsWith(term) || oneTypoApart(known, term)))
+    if (
+      term.length < 5 ||
+      index.names.has(term) ||
+      startingWith(index.terms, term).length > 0 ||
+      oneTypoFrom(index.terms, term).length > 0
+    )
       return term;
     for (let cut = 2; cut <= term.length - 3; cut++) {
       const halves = [termOf(term.slice(0, cut)), termOf(term.slice(cut))];

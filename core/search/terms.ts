@@ -59,16 +59,3 @@ export function termsOf(text: string): string[] {
 export function withoutParticle(term: string): string | undefined {
   return term.length > 3 && (term[0] === 'و' || term[0] === 'ب') ? term.slice(1) : undefined;
 }
-
-/** Whether one letter added, dropped, changed or swapped with its neighbour turns one word into the other. */
-export function oneTypoApart(a: string, b: string): boolean {
-  if (Math.abs(a.length - b.length) > 1 || a === b) return false;
-  let at = 0;
-  while (a[at] === b[at]) at++;
-  if (a.length !== b.length)
-    return a.length > b.length ? a.slice(at + 1) === b.slice(at) : a.slice(at) === b.slice(at + 1);
-  return (
-    a.slice(at + 1) === b.slice(at + 1) ||
-    (a[at] === b[at + 1] && a[at + 1] === b[at] && a.slice(at + 2) === b.slice(at + 2))
-  );
-}

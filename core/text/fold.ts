@@ -1,5 +1,12 @@
 const LETTER_FORMS: Record<string, string> = {
-  أ: 'ا', إ: 'ا', آ: 'ا', ٱ: 'ا', ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك',
+  أ: 'ا',
+  إ: 'ا',
+  آ: 'ا',
+  ٱ: 'ا',
+  ة: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
 };
 const VARIANT_LETTERS = /[أإآٱةىیک]/g;
 /** Vowel marks, tatweel, direction marks and other characters of no width. */

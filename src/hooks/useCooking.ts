@@ -14,3 +14,7 @@ export function useSessions(): CookSession[] {
   const sessions = useKitchen((saved) => saved.sessions);
   return useMemo(() => Object.values(sessions).sort((a, b) => (a.openedAt < b.openedAt ? 1 : -1)), [sessions]);
 }
+
+export function useCookingFor(recipeId: string): number | undefined {
+  return useKitchen((saved) => saved.sessions[recipeId]?.people);
+}

@@ -1,9 +1,9 @@
-import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { FittedIngredient } from '@core/allergens/fit';
 import type { Recipe } from '@core/recipe/schema';
 import type { ItemValues } from '@core/shopping/form';
-import { recipePurchases, typedPurchase, type ShoppingItem } from '@core/shopping/list';
+import { groupByCategory, recipePurchases, typedPurchase, type ShoppingItem } from '@core/shopping/list';
 import { shareText } from '@core/shopping/share-text';
 import { t } from '@/i18n';
 import { sendToWhatsApp, shareMessage } from '@/services/share';
@@ -11,9 +11,26 @@ import { useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
 import { addToList, putItems, removeItems } from '@/store/shopping';
 
-export function useShoppingItems(): ShoppingItem[] {
-  const shopping = useKitchen((saved) => saved.shopping);
-  return useMemo(() => Object.values(shopping), [shopping]);
+const currentItems = (): ShoppingItem[] => Object.values(useKitchen.getState().shopping);
+
+/** The list's rows: each category's name, then its items' ids. Checking an item leaves it as it is. */
+export function useShoppingRows(): string[] {
+  return useKitchen(
+    useShallow((saved) =>
+      groupByCategory(Object.values(saved.shopping)).flatMap(({ category, items }) => [
+        category,
+        ...items.map(({ id }) => id),
+      ]),
+    ),
+  );
+}
+
+export function useShoppingItem(id: string): ShoppingItem | undefined {
+  return useKitchen((saved) => saved.shopping[id]);
+}
+
+export function useItemCount(checked: boolean): number {
+  return useKitchen((saved) => Object.values(saved.shopping).filter((item) => item.checked === checked).length);
 }
 
 export function shopForRecipe(recipe: Recipe, ingredients: readonly FittedIngredient[], people: number): void {
@@ -40,13 +57,25 @@ export function toggleItem(item: ShoppingItem): void {
   putItems([{ ...item, checked: !item.checked }]);
 }
 
-export function deleteItems(items: readonly ShoppingItem[], text: string): void {
+function deleteItems(items: readonly ShoppingItem[], text: string): void {
   removeItems(items);
   say({ text, action: { label: t('undo'), run: () => putItems(items) } });
 }
 
-export async function shareList(items: readonly ShoppingItem[], via: 'whatsapp' | 'sheet'): Promise<void> {
-  const message = shareText(items, t('shoppingTitle'), (category) => t(`category.${category}`));
+export function deleteItem(id: string): void {
+  const item = useKitchen.getState().shopping[id];
+  if (item) deleteItems([item], t('itemDeleted', { name: item.name }));
+}
+
+export function clearChecked(): void {
+  deleteItems(
+    currentItems().filter(({ checked }) => checked),
+    t('checkedCleared'),
+  );
+}
+
+export async function shareList(via: 'whatsapp' | 'sheet'): Promise<void> {
+  const message = shareText(currentItems(), t('shoppingTitle'), (category) => t(`category.${category}`));
   try {
     if (via === 'whatsapp') await sendToWhatsApp(message);
     else if ((await shareMessage(message)) === 'copied') say({ text: t('copied') });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { judge, matchedAllergens, type AllergenFacts } from '@core/allergens/verdict';
 import { Pill } from '@/components/ui/Chip';
@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { allergensText } from '@/i18n/format';
 
 /** Nothing for what is clear: the app never stamps a dish as safe. */
-export function AllergyBadge({ facts }: { facts: AllergenFacts }): ReactElement | null {
+export const AllergyBadge = memo(function AllergyBadge({ facts }: { facts: AllergenFacts }): ReactElement | null {
   const declared = useDeclaredAllergens();
   const verdict = judge(facts, declared);
   if (verdict === 'clear') return null;
@@ -22,4 +22,4 @@ export function AllergyBadge({ facts }: { facts: AllergenFacts }): ReactElement 
     byBrand.length > 0 && t('badgeMayContain', { names: allergensText(byBrand) }),
   ];
   return <Pill tint="danger" icon={TriangleAlertIcon} label={parts.filter(Boolean).join('، و')} />;
-}
+});

@@ -1,9 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { judgePortion, waysRound } from '@core/allergens/fit';
-import { showAmount } from '@core/quantity/show';
-import type { Portion } from '@core/recipe/schema';
-import type { Scaling } from '@/components/recipe/IngredientLine';
+import type { Ingredient, Portion, Recipe } from '@core/recipe/schema';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Screen';
@@ -13,17 +11,22 @@ import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
 interface MakeItFitProps {
-  recipeId: string;
+  recipe: Recipe;
   fit: Fit;
-  scaling: Scaling;
 }
 
-export function MakeItFit({ recipeId, fit: { ingredients, declared }, scaling }: MakeItFitProps): ReactElement | null {
+export const MakeItFit = memo(function MakeItFit({
+  recipe,
+  fit: { ingredients, declared },
+}: MakeItFitProps): ReactElement | null {
   const blocked = ingredients
     .filter(({ original }) => judgePortion(original, declared) === 'blocked')
     .map((item) => ({ ...item, ways: waysRound(item.original, declared) }));
   const mendable = blocked.filter(({ ways }) => ways.length > 0);
   const stuck = [...new Set(blocked.filter(({ ways }) => ways.length === 0).map(({ original }) => original.name))];
+  // A food may be listed twice, with other ways round in each place.
+  const stepOf = ({ id }: Ingredient): number =>
+    recipe.steps.findIndex(({ ingredientIds }) => ingredientIds.includes(id));
   if (mendable.length === 0) return null;
   return (
     <Section title={t('makeItFit')}>
@@ -31,11 +34,11 @@ export function MakeItFit({ recipeId, fit: { ingredients, declared }, scaling }:
         {mendable.map(({ original, used, ways }) => (
           <Choices<Portion | null>
             key={original.id}
-            label={`${original.name}: ${showAmount(original, scaling.from, scaling.to).text}`}
+            label={`${original.name} (${t('step', { step: stepOf(original) + 1 })})`}
             options={[original, ...ways]}
             nameOf={(way) => (way === original ? t('keepOriginal') : (way?.name ?? t('leaveOut')))}
             value={used}
-            onChange={(way) => chooseWay(recipeId, original, way)}
+            onChange={(way) => chooseWay(recipe.id, original, way)}
           />
         ))}
         {stuck.length > 0 && (
@@ -46,4 +49,4 @@ export function MakeItFit({ recipeId, fit: { ingredients, declared }, scaling }:
       </Card>
     </Section>
   );
-}
+});

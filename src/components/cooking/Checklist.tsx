@@ -19,7 +19,7 @@ const LONG_WAIT_MINUTES = 30;
 
 /** What to know and to gather before the first step. */
 export function Checklist({
-  session: { recipeId, recipe, people, gathered },
+  session: { recipeId, recipe, gathered },
   fit,
 }: {
   session: CookSession;
@@ -42,11 +42,7 @@ export function Checklist({
         <Notice icon={HourglassIcon} text={t('longWait', { time: durationText(recipe.waitMinutes) })} />
       )}
       <Section title={t('ingredients')}>
-        <IngredientList
-          items={fit.ingredients}
-          scaling={{ from: recipe.baseServings, to: people }}
-          wrap={(line, { original }) => box(original.id, line)}
-        />
+        <IngredientList items={fit.ingredients} wrap={(line, { original }) => box(original.id, line)} />
       </Section>
       {recipe.equipment.length > 0 && (
         <Section title={t('equipment')}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { CHECKLIST_PAGE, type CookSession } from '@core/cooking/session';
 import { AllergyBadge } from '@/components/allergy/AllergyBadge';
+import { Scaled } from '@/components/recipe/Scaling';
 import { Button } from '@/components/ui/Button';
 import { BellRingIcon, TimerIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
@@ -68,11 +69,13 @@ export function CookingMode({ session }: { session: CookSession }): ReactElement
           />
         )}
       </View>
-      {inList ? (
-        <StepList session={session} fit={fit} flow={flow} />
-      ) : (
-        <StepPages session={session} fit={fit} flow={flow} />
-      )}
+      <Scaled from={session.recipe.baseServings} to={session.people}>
+        {inList ? (
+          <StepList session={session} fit={fit} flow={flow} />
+        ) : (
+          <StepPages session={session} fit={fit} flow={flow} />
+        )}
+      </Scaled>
       {flow.confirmingFinish && (
         <Confirm
           title={t('timerStillRunning')}

@@ -18,7 +18,6 @@ import { StepTimer } from './StepTimer';
 interface StepBodyProps {
   recipe: Recipe;
   step: Step;
-  people: number;
   ingredients: readonly FittedIngredient[];
   timer: Timer | undefined;
   compact?: boolean;
@@ -28,7 +27,6 @@ interface StepBodyProps {
 export const StepBody = memo(function StepBody({
   recipe,
   step,
-  people,
   ingredients,
   timer,
   compact,
@@ -40,12 +38,7 @@ export const StepBody = memo(function StepBody({
       {own.length > 0 && (
         <View className={`gap-1 rounded-2xl bg-sunken ${compact ? 'px-3 py-1.5' : 'px-4 py-3'}`}>
           {own.map((item) => (
-            <IngredientLine
-              key={item.original.id}
-              item={item}
-              scaling={{ from: recipe.baseServings, to: people }}
-              size={compact ? 'sm' : 'lg'}
-            />
+            <IngredientLine key={item.original.id} item={item} size={compact ? 'sm' : 'lg'} />
           ))}
         </View>
       )}

@@ -13,7 +13,7 @@ import type { CookingViewProps } from './StepPages';
 
 /** Every step at once, with the same marks and timers as the pages. */
 export function StepList({ session, fit, flow }: CookingViewProps): ReactElement {
-  const { recipe, people, doneSteps } = session;
+  const { recipe, doneSteps } = session;
   return (
     <Scroll>
       <Rows>
@@ -30,7 +30,6 @@ export function StepList({ session, fit, flow }: CookingViewProps): ReactElement
                 compact
                 recipe={recipe}
                 step={step}
-                people={people}
                 ingredients={fit.ingredients}
                 timer={timerOf(session, step.index)}
               />

@@ -22,19 +22,13 @@ export interface CookingViewProps {
 }
 
 export function StepPages({ session, fit, flow }: CookingViewProps): ReactElement {
-  const { recipe, people, page } = session;
+  const { recipe, page } = session;
   const renderPage = (position: number): ReactElement => {
     const step = recipe.steps[position + CHECKLIST_PAGE];
     return (
       <Scroll>
         {step ? (
-          <StepBody
-            recipe={recipe}
-            step={step}
-            people={people}
-            ingredients={fit.ingredients}
-            timer={timerOf(session, step.index)}
-          />
+          <StepBody recipe={recipe} step={step} ingredients={fit.ingredients} timer={timerOf(session, step.index)} />
         ) : (
           <Checklist session={session} fit={fit} />
         )}

@@ -10,16 +10,16 @@ import { Txt } from '@/components/ui/Txt';
 
 import { cuisineAndTime, openRecipe, Thumbnail } from './RecipeRow';
 
-export function DishShelf({ dishes, people }: { dishes: readonly Summary[]; people?: number }): ReactElement {
+interface DishShelfProps {
+  dishes: readonly Summary[];
+  onOpen?: (dish: Summary) => void;
+}
+
+export function DishShelf({ dishes, onOpen = openRecipe }: DishShelfProps): ReactElement {
   return (
     <Shelf>
       {dishes.map((dish) => (
-        <Tap
-          key={dish.id}
-          testID="dish-card"
-          className={`w-40 overflow-hidden ${CARD}`}
-          onPress={() => openRecipe(dish, people)}
-        >
+        <Tap key={dish.id} testID="dish-card" className={`w-40 overflow-hidden ${CARD}`} onPress={() => onOpen(dish)}>
           <Thumbnail dish={dish} className="h-28 w-full" />
           <View className="gap-0.5 p-2.5">
             <Txt strong size="sm" numberOfLines={2}>

@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { judgePortion, type FittedIngredient } from '@core/allergens/fit';
-import { showAmount } from '@core/quantity/show';
 import { AllergyBadge } from '@/components/allergy/AllergyBadge';
 import { Pill } from '@/components/ui/Chip';
 import { ReplaceIcon } from '@/components/ui/icons';
@@ -10,21 +9,16 @@ import { Txt } from '@/components/ui/Txt';
 import { useDeclaredAllergens } from '@/hooks/useSettings';
 import { t } from '@/i18n';
 
-export interface Scaling {
-  from: number;
-  to: number;
-}
+import { Amount } from './Scaling';
 
 interface IngredientLineProps {
   item: FittedIngredient;
-  scaling: Scaling;
   size?: 'sm' | 'base' | 'lg';
 }
 
 /** An ingredient as it goes in the pot: scaled, swapped, and marked if it brings one of the cook's allergens. */
-export function IngredientLine({
+export const IngredientLine = memo(function IngredientLine({
   item: { original, used, changed },
-  scaling,
   size = 'base',
 }: IngredientLineProps): ReactElement {
   const declared = useDeclaredAllergens();
@@ -36,11 +30,7 @@ export function IngredientLine({
           {(used ?? original).name}
           {remarks !== '' && <Txt size="sm" tone="muted">{` (${remarks})`}</Txt>}
         </Txt>
-        {used && (
-          <Txt strong size={size} className="shrink">
-            {showAmount(used, scaling.from, scaling.to).text}
-          </Txt>
-        )}
+        {used && <Amount of={used} size={size} />}
       </View>
       {changed && (
         <Pill tint="info" icon={ReplaceIcon} label={t(used ? 'insteadOf' : 'omitted', { name: original.name })} />
@@ -50,4 +40,4 @@ export function IngredientLine({
       )}
     </View>
   );
-}
+});

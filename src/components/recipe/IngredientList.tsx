@@ -1,30 +1,26 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { FittedIngredient } from '@core/allergens/fit';
-import { isFarFromBase } from '@core/quantity/scale';
 import { Rows } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
-import { IngredientLine, type Scaling } from './IngredientLine';
+import { IngredientLine } from './IngredientLine';
+import { FarFromBaseNotice } from './Scaling';
 
 interface IngredientListProps {
   items: readonly FittedIngredient[];
-  scaling: Scaling;
   /** Wraps each line, as the checklist does in a checkbox. */
   wrap?: (line: ReactElement, item: FittedIngredient) => ReactElement;
 }
 
 const plain = (line: ReactElement): ReactElement => <View className="px-4 py-2">{line}</View>;
 
-export function IngredientList({ items, scaling, wrap = plain }: IngredientListProps): ReactElement {
+export const IngredientList = memo(function IngredientList({ items, wrap = plain }: IngredientListProps): ReactElement {
   return (
     <View className="gap-2">
-      {isFarFromBase(scaling.from, scaling.to) && (
-        <Notice tint="info" text={t('farFromBase', { forPeople: t('forPeople', { count: scaling.from }) })} />
-      )}
+      <FarFromBaseNotice />
       <Rows>
         {items.map((item, position) => {
           const { id, group } = item.original;
@@ -35,7 +31,7 @@ export function IngredientList({ items, scaling, wrap = plain }: IngredientListP
                   {group}
                 </Txt>
               )}
-              {wrap(<IngredientLine item={item} scaling={scaling} />, item)}
+              {wrap(<IngredientLine item={item} />, item)}
             </View>
           );
         })}
@@ -45,4 +41,4 @@ export function IngredientList({ items, scaling, wrap = plain }: IngredientListP
       </Txt>
     </View>
   );
-}
+});

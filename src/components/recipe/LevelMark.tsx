@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Level } from '@core/recipe/vocabulary';
@@ -12,7 +12,13 @@ export const LEVEL_LOOKS = {
   advanced: { tone: 'expert', dot: 'bg-expert' },
 } as const;
 
-export function LevelMark({ level, size = 'xs' }: { level: Level; size?: 'xs' | 'sm' }): ReactElement {
+export const LevelMark = memo(function LevelMark({
+  level,
+  size = 'xs',
+}: {
+  level: Level;
+  size?: 'xs' | 'sm';
+}): ReactElement {
   const { tone, dot } = LEVEL_LOOKS[level];
   return (
     <View className="flex-row items-center gap-1.5">
@@ -22,4 +28,4 @@ export function LevelMark({ level, size = 'xs' }: { level: Level; size?: 'xs' | 
       </Txt>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { FittedIngredient } from '@core/allergens/fit';
@@ -59,10 +59,15 @@ function DownloadAction({ recipe }: { recipe: Recipe }): ReactElement {
 interface RecipeActionsProps {
   recipe: Recipe;
   ingredients: readonly FittedIngredient[];
-  people: number;
+  /** Asked at the press, so that the stepper does not redraw these. */
+  peopleNow: () => number;
 }
 
-export function RecipeActions({ recipe, ingredients, people }: RecipeActionsProps): ReactElement {
+export const RecipeActions = memo(function RecipeActions({
+  recipe,
+  ingredients,
+  peopleNow,
+}: RecipeActionsProps): ReactElement {
   const [sheet, setSheet] = useState<'plan' | 'delete' | null>(null);
   const close = (): void => setSheet(null);
   const remove = (): void => {
@@ -75,7 +80,7 @@ export function RecipeActions({ recipe, ingredients, people }: RecipeActionsProp
       <Action
         label={t('addToShopping')}
         icon={ShoppingBasketIcon}
-        onPress={() => shopForRecipe(recipe, ingredients, people)}
+        onPress={() => shopForRecipe(recipe, ingredients, peopleNow())}
       />
       <Action label={t('addToPlan')} icon={CalendarPlusIcon} onPress={() => setSheet('plan')} />
       {recipe.source === 'catalog' ? (
@@ -90,10 +95,10 @@ export function RecipeActions({ recipe, ingredients, people }: RecipeActionsProp
           <Action label={t('delete')} icon={Trash2Icon} tone="danger" onPress={() => setSheet('delete')} />
         </>
       )}
-      {sheet === 'plan' && <PlanSheet recipeId={recipe.id} people={people} onClose={close} />}
+      {sheet === 'plan' && <PlanSheet recipeId={recipe.id} people={peopleNow()} onClose={close} />}
       {sheet === 'delete' && (
         <Confirm title={t('deleteRecipe')} consequence={t('deleteRecipeHint')} onConfirm={remove} onClose={close} />
       )}
     </View>
   );
-}
+});

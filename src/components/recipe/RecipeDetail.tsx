@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { PlanSlot } from '@core/plan/week';
@@ -12,18 +12,21 @@ import { ArrowRightIcon, CalendarDaysIcon, HeartIcon } from '@/components/ui/ico
 import { Notice } from '@/components/ui/Notice';
 import { PeopleStepper } from '@/components/ui/PeopleStepper';
 import { goBack, Screen, Scroll, Section } from '@/components/ui/Screen';
-import { useSession } from '@/hooks/useCooking';
+import { useCookingFor } from '@/hooks/useCooking';
 import { setFavorite, useIsFavorite } from '@/hooks/useFavorites';
 import { useFit } from '@/hooks/useFit';
 import { putSlot, removeSlot, slotName } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
 import { useSimilarDishes } from '@/hooks/useSimilarDishes';
+import { useStable } from '@/hooks/useStable';
 import { t } from '@/i18n';
 
 import { DishShelf } from './DishShelf';
 import { IngredientList } from './IngredientList';
 import { RecipeActions } from './RecipeActions';
 import { RecipeIntro, RecipeTimes } from './RecipeIntro';
+import { openRecipe } from './RecipeRow';
+import { Scaled } from './Scaling';
 import { StepsPreview } from './StepsPreview';
 import { WhyLevel } from './WhyLevel';
 
@@ -37,22 +40,29 @@ interface RecipeDetailProps {
   retry?: () => void;
 }
 
-function SimilarDishes({ recipe, people }: { recipe: Recipe; people: number }): ReactElement | null {
+const SimilarDishes = memo(function SimilarDishes({
+  recipe,
+  peopleNow,
+}: {
+  recipe: Recipe;
+  peopleNow: () => number;
+}): ReactElement | null {
   const dishes = useSimilarDishes(recipe);
   return dishes.length === 0 ? null : (
     <Section title={t('similarDishes')}>
-      <DishShelf dishes={dishes} people={people} />
+      <DishShelf dishes={dishes} onOpen={(dish) => openRecipe(dish, peopleNow())} />
     </Section>
   );
-}
+});
 
 export function RecipeDetail({ recipe, openedFor, slot, retry }: RecipeDetailProps): ReactElement {
   const fit = useFit(recipe);
   const favorite = useIsFavorite(recipe.id);
   const { defaultPeople } = useSettings();
-  const cookingFor = useSession(recipe.id)?.people;
+  const cookingFor = useCookingFor(recipe.id);
   const [chosen, setChosen] = useState<number>();
   const people = slot?.people ?? chosen ?? openedFor ?? cookingFor ?? defaultPeople;
+  const peopleNow = useStable(() => people);
   const changePeople = (count: number): void => (slot ? putSlot({ ...slot, people: count }) : setChosen(count));
   const unplan = (planned: PlanSlot): void => {
     goBack();
@@ -87,14 +97,16 @@ export function RecipeDetail({ recipe, openedFor, slot, retry }: RecipeDetailPro
         <AllergyBanner fit={fit} />
         {fit.verdict === 'blocked' && (
           <>
-            <MakeItFit recipeId={recipe.id} fit={fit} scaling={{ from: recipe.baseServings, to: people }} />
-            <SimilarDishes recipe={recipe} people={people} />
+            <MakeItFit recipe={recipe} fit={fit} />
+            <SimilarDishes recipe={recipe} peopleNow={peopleNow} />
           </>
         )}
-        <RecipeActions recipe={recipe} ingredients={fit.ingredients} people={people} />
+        <RecipeActions recipe={recipe} ingredients={fit.ingredients} peopleNow={peopleNow} />
         <Section title={t('ingredients')}>
           <PeopleStepper people={people} onChange={changePeople} />
-          <IngredientList items={fit.ingredients} scaling={{ from: recipe.baseServings, to: people }} />
+          <Scaled from={recipe.baseServings} to={people}>
+            <IngredientList items={fit.ingredients} />
+          </Scaled>
         </Section>
         <RecipeTimes recipe={recipe} />
         <StepsPreview steps={recipe.steps} ingredients={fit.ingredients} />

@@ -15,6 +15,9 @@ import type { SearchAnswer, SearchRequest } from '@/hooks/useSearch';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
+/** Every key press redraws each row that is ready, so few are kept ready beyond the screen. */
+const DRAW_DISTANCE = 60;
+
 interface ResultsProps extends Pick<SearchAnswer, 'results' | 'hiddenCount'> {
   request: SearchRequest;
   onOpen?: (dish: Summary) => void;
@@ -56,6 +59,7 @@ export const Results = memo(function Results({
     <List
       ref={list}
       data={results}
+      drawDistance={DRAW_DISTANCE}
       renderItem={row}
       ListHeaderComponent={
         <View className="gap-2 pb-2">

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { RefreshCwIcon, WifiOffIcon } from '@/components/ui/icons';
 import { Loading, Notice } from '@/components/ui/Notice';
@@ -10,10 +10,14 @@ export function RetryNotice({ text = t('fetchTrouble'), retry }: { text?: string
 }
 
 /** Says why a list may be short or old. */
-export function CatalogueNotice({ offlineText }: { offlineText: string }): ReactElement | null {
+export const CatalogueNotice = memo(function CatalogueNotice({
+  offlineText,
+}: {
+  offlineText: string;
+}): ReactElement | null {
   const { state, retry } = useCatalogueState();
   if (state === 'fresh') return null;
   if (state === 'first-sync') return <Loading />;
   if (state === 'offline') return <Notice icon={WifiOffIcon} text={offlineText} />;
   return <RetryNotice text={t(state === 'stale' ? 'fetchTrouble' : 'fetchFailed')} retry={retry} />;
-}
+});

@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement, type RefObject } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -10,7 +10,7 @@ import { PencilIcon, Trash2Icon } from '@/components/ui/icons';
 import { CARD } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
 import { titleIn, useLibrary } from '@/hooks/useLibrary';
-import { deleteItems, toggleItem } from '@/hooks/useShopping';
+import { deleteItem, toggleItem, useShoppingItem } from '@/hooks/useShopping';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
@@ -22,23 +22,53 @@ function Bin(): ReactElement {
   );
 }
 
-export const ItemRow = memo(function ItemRow({
-  item,
-  onEdit,
-}: {
-  item: ShoppingItem;
+interface ItemRowProps {
+  id: string;
   onEdit: (item: ShoppingItem) => void;
-}): ReactElement {
+}
+
+function ItemCard({ id, onEdit, draggedRef }: ItemRowProps & { draggedRef: RefObject<boolean> }): ReactElement | null {
   const library = useLibrary();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const dragged = useRef(false);
+  const item = useShoppingItem(id);
+  if (!item) return null;
   const { name, checked, sourceRecipeIds } = item;
   const tone = checked ? 'muted' : 'ink';
-  const remove = (): void => deleteItems([item], t('itemDeleted', { name }));
+  return (
+    <View className={`flex-row items-center pe-1 ${CARD}`}>
+      {/* In a browser a drag ends in a click, which must not tick the item. */}
+      <Checkbox
+        checked={checked}
+        className="flex-1 py-2 ps-3"
+        onPressIn={() => (draggedRef.current = false)}
+        onPress={() => !draggedRef.current && toggleItem(item)}
+      >
+        <View className="flex-1">
+          <View className="flex-row flex-wrap gap-x-2">
+            <Txt strong tone={tone} className={`shrink ${checked ? 'line-through' : ''}`}>
+              {name}
+            </Txt>
+            <Txt tone={tone}>{itemAmountText(item)}</Txt>
+          </View>
+          {sourceRecipeIds.length > 0 && (
+            <Txt size="xs" tone="muted" numberOfLines={2}>
+              {listText(sourceRecipeIds.map((recipeId) => titleIn(library, recipeId)))}
+            </Txt>
+          )}
+        </View>
+      </Checkbox>
+      <IconButton kind="quiet" icon={PencilIcon} label={t('editNamed', { name })} onPress={() => onEdit(item)} />
+      <IconButton kind="quiet" icon={Trash2Icon} label={t('deleteNamed', { name })} onPress={() => deleteItem(id)} />
+    </View>
+  );
+}
+
+export const ItemRow = memo(function ItemRow({ id, onEdit }: ItemRowProps): ReactElement {
+  const swipeable = useRef<SwipeableMethods>(null);
+  const draggedRef = useRef(false);
   // The list reuses this row for the next item, which must not appear already swiped.
   const swiped = (): void => {
     swipeable.current?.reset();
-    remove();
+    deleteItem(id);
   };
   return (
     <View testID="shopping-item" className="mb-2">
@@ -48,34 +78,11 @@ export const ItemRow = memo(function ItemRow({
         renderRightActions={Bin}
         leftThreshold={90}
         rightThreshold={90}
-        onSwipeableOpenStartDrag={() => (dragged.current = true)}
+        onSwipeableOpenStartDrag={() => (draggedRef.current = true)}
         onSwipeableOpen={swiped}
+        onSwipeableClose={() => (draggedRef.current = false)}
       >
-        <View className={`flex-row items-center pe-1 ${CARD}`}>
-          {/* In a browser a drag ends in a click, which must not tick the item. */}
-          <Checkbox
-            checked={checked}
-            className="flex-1 py-2 ps-3"
-            onPressIn={() => (dragged.current = false)}
-            onPress={() => !dragged.current && toggleItem(item)}
-          >
-            <View className="flex-1">
-              <View className="flex-row flex-wrap gap-x-2">
-                <Txt strong tone={tone} className={`shrink ${checked ? 'line-through' : ''}`}>
-                  {name}
-                </Txt>
-                <Txt tone={tone}>{itemAmountText(item)}</Txt>
-              </View>
-              {sourceRecipeIds.length > 0 && (
-                <Txt size="xs" tone="muted" numberOfLines={2}>
-                  {listText(sourceRecipeIds.map((id) => titleIn(library, id)))}
-                </Txt>
-              )}
-            </View>
-          </Checkbox>
-          <IconButton kind="quiet" icon={PencilIcon} label={t('editNamed', { name })} onPress={() => onEdit(item)} />
-          <IconButton kind="quiet" icon={Trash2Icon} label={t('deleteNamed', { name })} onPress={remove} />
-        </View>
+        <ItemCard id={id} onEdit={onEdit} draggedRef={draggedRef} />
       </Swipeable>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Icon, type Glyph } from './Icon';
-import { Tap, type TapProps } from './Tap';
+import { steady, Tap, type TapProps } from './Tap';
 import type { Tone } from './tones';
 import { Txt } from './Txt';
 
@@ -21,7 +21,14 @@ interface ButtonProps extends TapProps {
   large?: boolean;
 }
 
-export function Button({ label, kind = 'primary', icon, large, className = '', ...props }: ButtonProps): ReactElement {
+export const Button = steady(function Button({
+  label,
+  kind = 'primary',
+  icon,
+  large,
+  className = '',
+  ...props
+}: ButtonProps): ReactElement {
   const { box, tone } = KINDS[kind];
   return (
     <Tap
@@ -34,7 +41,7 @@ export function Button({ label, kind = 'primary', icon, large, className = '', .
       </Txt>
     </Tap>
   );
-}
+});
 
 interface IconButtonProps extends ButtonProps {
   icon: Glyph;
@@ -43,7 +50,7 @@ interface IconButtonProps extends ButtonProps {
 }
 
 /** A round button whose label is heard and not seen. */
-export function IconButton({
+export const IconButton = steady(function IconButton({
   label,
   kind = 'outline',
   icon,
@@ -62,4 +69,4 @@ export function IconButton({
       <Icon of={icon} tone={tone ?? KINDS[kind].tone} size={large ? 28 : 22} filled={filled} />
     </Tap>
   );
-}
+});

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
 import { CheckIcon } from './icons';
-import { Tap, type TapProps } from './Tap';
+import { steady, Tap, type TapProps } from './Tap';
 import { TINTS, type Tint } from './tones';
 import { Txt } from './Txt';
 
@@ -15,7 +15,14 @@ interface ChipProps extends TapProps {
   icon?: Glyph;
 }
 
-export function Chip({ label, on = false, tint = 'accent', icon, role = 'button', ...props }: ChipProps): ReactElement {
+export const Chip = steady(function Chip({
+  label,
+  on = false,
+  tint = 'accent',
+  icon,
+  role = 'button',
+  ...props
+}: ChipProps): ReactElement {
   const checkable = role !== 'button';
   const glyph = checkable && on ? CheckIcon : icon;
   const tone = on ? tint : 'ink';
@@ -32,7 +39,7 @@ export function Chip({ label, on = false, tint = 'accent', icon, role = 'button'
       </Txt>
     </Tap>
   );
-}
+});
 
 interface ChoicesProps<Value> {
   label: string;
@@ -65,7 +72,15 @@ export function Choices<Value>({ label, options, nameOf, value, onChange }: Choi
 }
 
 /** A label that is not pressed. */
-export function Pill({ label, tint, icon }: { label: string; tint: Tint; icon?: Glyph }): ReactElement {
+export const Pill = memo(function Pill({
+  label,
+  tint,
+  icon,
+}: {
+  label: string;
+  tint: Tint;
+  icon?: Glyph;
+}): ReactElement {
   return (
     <View className={`max-w-full flex-row items-center gap-1 self-start rounded-xl px-2 py-0.5 ${TINTS[tint]}`}>
       {icon && <Icon of={icon} tone={tint} size={14} />}
@@ -74,4 +89,4 @@ export function Pill({ label, tint, icon }: { label: string; tint: Tint; icon?: 
       </Txt>
     </View>
   );
-}
+});

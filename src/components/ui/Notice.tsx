@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useColors } from '@/hooks/useTheme';
@@ -18,7 +18,13 @@ interface NoticeProps {
   onClose?: () => void;
 }
 
-export function Notice({ text, tint = 'caution', icon = InfoIcon, action, onClose }: NoticeProps): ReactElement {
+export const Notice = memo(function Notice({
+  text,
+  tint = 'caution',
+  icon = InfoIcon,
+  action,
+  onClose,
+}: NoticeProps): ReactElement {
   return (
     <View
       role="status"
@@ -34,7 +40,7 @@ export function Notice({ text, tint = 'caution', icon = InfoIcon, action, onClos
       {onClose && <IconButton kind="quiet" icon={XIcon} label={t('close')} onPress={onClose} />}
     </View>
   );
-}
+});
 
 interface EmptyProps {
   icon: Glyph;

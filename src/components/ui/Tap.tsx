@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { Platform, Pressable, type PressableProps } from 'react-native';
+
+import { useStable } from '@/hooks/useStable';
 
 export interface TapProps extends Omit<PressableProps, 'onPress'> {
   onPress: () => void;
@@ -28,4 +30,12 @@ export function Tap({ role = 'button', className = '', onPress, disabled, ...pro
       {...props}
     />
   );
+}
+
+/** Memoises a control, whose `onPress` is usually a new function at each render of its screen. */
+export function steady<Props extends TapProps>(Control: ComponentType<Props>): ComponentType<Props> {
+  const Memoised = memo(Control) as ComponentType<Props>;
+  return function Steady(props) {
+    return <Memoised {...props} onPress={useStable(props.onPress)} />;
+  };
 }

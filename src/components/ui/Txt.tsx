@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, Text, type TextProps } from 'react-native';
 
 import { TEXT_TONES, type Tone } from './tones';
@@ -32,7 +32,7 @@ export interface TxtProps extends TextProps {
   heading?: 1 | 2;
 }
 
-export function Txt({
+export const Txt = memo(function Txt({
   size = 'base',
   tone = 'ink',
   strong,
@@ -52,4 +52,4 @@ export function Txt({
       {...props}
     />
   );
-}
+});

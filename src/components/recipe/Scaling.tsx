@@ -1,0 +1,43 @@
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+
+import { isFarFromBase } from '@core/quantity/scale';
+import { showAmount } from '@core/quantity/show';
+import type { Portion } from '@core/recipe/schema';
+import { Notice } from '@/components/ui/Notice';
+import { Txt, type TxtProps } from '@/components/ui/Txt';
+import { t } from '@/i18n';
+
+interface Servings {
+  from: number;
+  to: number;
+}
+
+const ServingsContext = createContext<Servings | null>(null);
+
+function useServings(): Servings {
+  const servings = useContext(ServingsContext);
+  if (!servings) throw new Error('An amount needs a Scaled around it');
+  return servings;
+}
+
+/** Sets the people count for every amount inside, so that changing it redraws the amounts and nothing else. */
+export function Scaled({ from, to, children }: Servings & { children: ReactNode }): ReactElement {
+  const servings = useMemo(() => ({ from, to }), [from, to]);
+  return <ServingsContext.Provider value={servings}>{children}</ServingsContext.Provider>;
+}
+
+export function Amount({ of, size }: { of: Portion; size: TxtProps['size'] }): ReactElement {
+  const { from, to } = useServings();
+  return (
+    <Txt strong size={size} className="shrink">
+      {showAmount(of, from, to).text}
+    </Txt>
+  );
+}
+
+export function FarFromBaseNotice(): ReactElement | null {
+  const { from, to } = useServings();
+  return isFarFromBase(from, to) ? (
+    <Notice tint="info" text={t('farFromBase', { forPeople: t('forPeople', { count: from }) })} />
+  ) : null;
+}
