@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Summary } from '@core/recipe/schema';
@@ -25,8 +25,7 @@ export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): Rea
   const [filters, setFilters] = useState(startWith);
   const [pantry, setPantry] = useState<readonly PantryItem[] | null>(null);
   const [filtering, setFiltering] = useState(false);
-  // The field keeps up with fast typing, and the list follows.
-  const request = useDeferredValue(useMemo(() => ({ text, filters, pantry }), [text, filters, pantry]));
+  const request = useMemo(() => ({ text, filters, pantry }), [text, filters, pantry]);
   const { results, hiddenCount, suggestions } = useSearch(request);
   const active = activeFilters(filters);
 
