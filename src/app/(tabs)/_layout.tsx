@@ -1,19 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { TabBar, TABS } from '@/components/shell/TabBar';
-
-/** The tab bar already keeps clear of the home bar. */
-const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
+import { AboveTabBar } from '@/components/ui/Screen';
 
 export default function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => (
-        <SafeAreaInsetsContext.Provider value={NO_INSETS}>{children}</SafeAreaInsetsContext.Provider>
-      )}
+      screenLayout={({ children }) => <AboveTabBar.Provider value>{children}</AboveTabBar.Provider>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ name }) => (

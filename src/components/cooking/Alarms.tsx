@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { TimerAlert } from '@core/cooking/alerts';
+import { useAnnouncement } from '@/components/ui/announce';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { BellRingIcon } from '@/components/ui/icons';
@@ -24,13 +25,15 @@ function EndedAgo({ at }: { at: number }): ReactElement {
 
 function Alarm({ alert }: { alert: TimerAlert }): ReactElement {
   const { recipeId, stepIndex, dish, at } = alert;
+  const title = t('timerEnded', { step: stepIndex + 1, dish });
+  useAnnouncement(title);
   return (
     <View role="alert" className="mx-4 mt-2 gap-2 rounded-2xl border border-caution bg-caution-tint p-3">
       <Tap className="flex-row items-center gap-3" onPress={() => openStep(alert)}>
         <Icon of={BellRingIcon} tone="caution" size={30} />
         <View className="flex-1">
           <Txt strong size="bar" numberOfLines={2}>
-            {t('timerEnded', { step: stepIndex + 1, dish })}
+            {title}
           </Txt>
           <EndedAgo at={at} />
         </View>

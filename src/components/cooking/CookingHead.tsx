@@ -9,7 +9,7 @@ import { PeopleStepper } from '@/components/ui/PeopleStepper';
 import { goBack } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { LiveTxt, Txt } from '@/components/ui/Txt';
 import { abandonCooking, changeSession } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
@@ -56,9 +56,9 @@ export function CookingHead({ session }: { session: CookSession }): ReactElement
           <Txt size="fixed" tone="muted" numberOfLines={1}>
             {recipe.title}
           </Txt>
-          <Txt heading={1} size="bar" aria-live="polite">
+          <LiveTxt heading={1} size="bar">
             {placeText(session)}
-          </Txt>
+          </LiveTxt>
         </View>
         <Tap
           aria-label={`${t('peopleCount')}: ${people}`}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { addLocalDays } from '@core/plan/week';
 import { IconButton } from '@/components/ui/Button';
 import { ChevronLeftIcon, ChevronRightIcon } from '@/components/ui/icons';
-import { Txt } from '@/components/ui/Txt';
+import { LiveTxt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
 
@@ -22,12 +22,12 @@ export function WeekSwitcher({
         label={t('previousWeek')}
         onPress={() => onChange(addLocalDays(weekStart, -7))}
       />
-      <Txt strong center aria-live="polite" className="flex-1">
+      <LiveTxt strong center className="flex-1">
         {t('weekRange', {
           from: dateText(weekStart, 'dayMonth'),
           to: dateText(addLocalDays(weekStart, 6), 'dayMonth'),
         })}
-      </Txt>
+      </LiveTxt>
       <IconButton icon={ChevronLeftIcon} label={t('nextWeek')} onPress={() => onChange(addLocalDays(weekStart, 7))} />
     </View>
   );

@@ -1,22 +1,30 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext, type ReactElement, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type HostInstance, type TextInputProps } from 'react-native';
 
 import { useColors } from '@/hooks/useTheme';
 
+import { useAnnouncement } from './announce';
 import { RTL_PROPS, Txt } from './Txt';
 
 export const InSheet = createContext(false);
 
+let focusIsInSheet = false;
+
+/** The focused input, unless it is in a sheet, which keeps it in view by itself. */
+export function focusedPageInput(): HostInstance | null {
+  return focusIsInSheet ? null : TextInput.State.currentlyFocusedInput();
+}
+
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** Unlike Text, an input does not mirror its alignment on phones. */
-export function Input({ style, ...props }: InputProps): ReactElement {
+export function Input({ style, onFocus, ...props }: InputProps): ReactElement {
+  const inSheet = useContext(InSheet);
   const { ink, muted } = useColors();
   // The sheet's own input moves it clear of the keyboard, but throws in a browser.
-  const Native =
-    useContext(InSheet) && Platform.OS !== 'web' ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
+  const Native = inSheet && Platform.OS !== 'web' ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
   const look = {
     color: ink,
     fontFamily: 'PlexArabic',
@@ -25,7 +33,11 @@ export function Input({ style, ...props }: InputProps): ReactElement {
     minWidth: 0,
     textAlign: 'right',
   } as const;
-  return <Native {...RTL_PROPS} placeholderTextColor={muted} style={[look, style]} {...props} />;
+  const focus: InputProps['onFocus'] = (event) => {
+    focusIsInSheet = inSheet;
+    onFocus?.(event);
+  };
+  return <Native {...RTL_PROPS} placeholderTextColor={muted} style={[look, style]} onFocus={focus} {...props} />;
 }
 
 export interface FieldProps extends InputProps {
@@ -35,6 +47,7 @@ export interface FieldProps extends InputProps {
 }
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  useAnnouncement(message);
   return message ? (
     <Txt role="alert" size="sm" tone="danger">
       {message}

@@ -10,7 +10,7 @@ import { IconButton } from './Button';
 import { Chip } from './Chip';
 import { Field } from './Field';
 import { MinusIcon, PlusIcon } from './icons';
-import { Txt } from './Txt';
+import { LiveTxt } from './Txt';
 
 const STEPPER_MAX = 10;
 const crowdSchema = wholeField(STEPPER_MAX + 1, MAX_PEOPLE, t('crowdError'));
@@ -45,9 +45,9 @@ export function PeopleStepper({ people, onChange, crowd = true }: PeopleStepperP
             disabled={people >= (inCrowd ? MAX_PEOPLE : STEPPER_MAX)}
             onPress={() => step(people + 1)}
           />
-          <Txt strong center size="lg" aria-live="polite" className="flex-1">
+          <LiveTxt strong center size="lg" className="flex-1">
             {t('people', { count: people })}
-          </Txt>
+          </LiveTxt>
           <IconButton
             kind="tinted"
             icon={MinusIcon}

@@ -7,10 +7,14 @@ import { t } from '@/i18n';
 
 import { IconButton } from './Button';
 import { ArrowRightIcon } from './icons';
+import { useRevealedField } from './reveal-field';
 import { Txt } from './Txt';
 
 /** How far down the window the screens begin, which the keyboard's padding must know. */
 export const TopOffset = createContext(0);
+
+/** Whether the tab bar lies under the screen, and keeps clear of the home bar for it. */
+export const AboveTabBar = createContext(false);
 
 /** In a browser any scroll counts as a drag, even the one that brings a field into view. */
 export const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
@@ -28,10 +32,11 @@ export function goBack(): void {
 
 export function Screen({ children, footer }: ScreenProps): ReactElement {
   const insets = useContext(SafeAreaInsetsContext);
+  const paddingBottom = useContext(AboveTabBar) ? 0 : insets?.bottom;
   // A browser keeps a covered tab in the page, where its controls would still take the keyboard's focus.
   const covered = !useIsFocused();
   return (
-    <View className="flex-1 bg-page" {...{ inert: covered }} style={{ paddingBottom: insets?.bottom }}>
+    <View className="flex-1 bg-page" {...{ inert: covered }} style={{ paddingBottom }}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useContext(TopOffset)} style={{ flex: 1 }}>
         <View className="w-full max-w-2xl flex-1 self-center">
           {children}
@@ -43,9 +48,18 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
 }
 
 export function Scroll({ children }: { children: ReactNode }): ReactElement {
+  const { scrollRef, contentRef, handlers } = useRevealedField();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode={DISMISS_KEYBOARD} tabIndex={0}>
-      <View className="gap-5 px-4 pb-8 pt-2">{children}</View>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_KEYBOARD}
+      tabIndex={0}
+      {...handlers}
+    >
+      <View ref={contentRef} className="gap-5 px-4 pb-8 pt-2">
+        {children}
+      </View>
     </ScrollView>
   );
 }

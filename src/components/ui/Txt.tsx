@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Platform, Text, type TextProps } from 'react-native';
 
+import { useAnnouncedChange } from './announce';
 import { TEXT_TONES, type Tone } from './tones';
 
 /** The last three are for bars and dials, which have no room to grow with the system's text size. */
@@ -53,3 +54,9 @@ export const Txt = memo(function Txt({
     />
   );
 });
+
+/** Text whose changes a screen reader says. */
+export function LiveTxt(props: TxtProps & { children: string }): ReactElement {
+  useAnnouncedChange(props.children);
+  return <Txt aria-live="polite" {...props} />;
+}

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { t } from '@/i18n';
 import { back, happen, launch, pathname, press, visit } from '@/testing/app';
@@ -14,9 +15,28 @@ test('a step uses 2 tbsp for 4; cooking for 8, its page shows 4 tbsp, and 180° 
   expect(screen.getByText('20:00')).toBeOnTheScreen();
 });
 
-test('a swipe turns the page', async () => {
+const pagerSays = (event: string, nativeEvent: object) =>
+  happen(() => fireEvent(screen.getByTestId('pager'), event, { nativeEvent }));
+
+test('a swipe turns the page, and a screen reader is told', async () => {
   await cook(SOUP);
-  await happen(() => fireEvent(screen.getByTestId('pager'), 'pageSelected', { nativeEvent: { position: 2 } }));
+  await pagerSays('pageScrollStateChanged', { pageScrollState: 'dragging' });
+  await pagerSays('pageSelected', { position: 2 });
+  expect(stepShown()).toBe(2);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    t('stepOf', { step: 2, total: 3 }),
+    { queue: true },
+  );
+});
+
+test("the pager's late reports of pages already left are not swipes", async () => {
+  await cook(SOUP);
+  await turnTo(3);
+  for (const position of [1, 2, 3]) {
+    await pagerSays('pageSelected', { position });
+    expect(stepShown()).toBe(3);
+  }
+  await pagerSays('pageSelected', { position: 2 });
   expect(stepShown()).toBe(2);
 });
 
