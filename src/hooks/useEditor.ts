@@ -4,7 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { BLANK_DRAFT, draftOf, draftSchema, recipeFormSchema, type Draft, type RecipeValues } from '@core/own/form';
 import { t } from '@/i18n';
-import { takePhoto } from '@/services/photos';
+import { recoverPhoto, takePhoto } from '@/services/photos';
 import { useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
 import { saveDraft, saveOwnRecipe } from '@/store/own-recipes';
@@ -62,10 +62,17 @@ export function useEditor(id: string): Editor {
     };
   }, [form, keepDraft]);
 
+  useEffect(() => {
+    recoverPhoto(id).then(
+      (photo) => photo && form.setValue('photo', photo),
+      () => say({ text: t('photoFailed'), tone: 'problem' }),
+    );
+  }, [id, form]);
+
   const addPhoto: Editor['addPhoto'] = async (from) => {
     // Android may kill the app while the camera is open.
     await keepDraft();
-    const result = await takePhoto(from).catch(() => 'failed' as const);
+    const result = await takePhoto(from, id).catch(() => 'failed' as const);
     if (typeof result === 'object') form.setValue('photo', result.photo);
     else if (result !== 'cancelled')
       say({ text: t(result === 'denied' ? 'photoDenied' : 'photoFailed'), tone: 'problem' });

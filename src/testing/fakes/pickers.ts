@@ -33,6 +33,9 @@ export function launchCameraAsync() {
   return pickers.cameraHangs ? new Promise(() => {}) : launchImageLibraryAsync();
 }
 
+/** Android hands over what a camera that outlived the app took. */
+export const getPendingResultAsync = async () => (pickers.cameraHangs ? launchImageLibraryAsync() : null);
+
 export const getDocumentAsync = async () => ({
   assets: pickers.document === null ? null : [cached('picked.json', pickers.document)],
 });

@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { t } from '@/i18n';
 import { launch, onboard, pass, pictures, press, type, visit } from '@/testing/app';
@@ -51,7 +52,7 @@ test('with the camera denied, the Editor says so and saves without an image', as
   expect({ opened: pickers.cameraOpened, photos: photosShown() }).toEqual({ opened: 0, photos: [] });
 });
 
-test('the app is killed while the Editor has the camera open: the draft comes back', async () => {
+test('the app is killed while the Editor has the camera open: the draft comes back, on Android with the photo', async () => {
   pickers.cameraHangs = true;
   // Lets the draft's own delay run out, so that only opening the camera can have saved the last words.
   await pass(1000);
@@ -63,6 +64,17 @@ test('the app is killed while the Editor has the camera open: the draft comes ba
   await press(t('draftNamed', { title: TITLE }));
   expect(screen.getByDisplayValue('يُخفق البيض ويُقلى.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('آخر ما كُتب')).toBeOnTheScreen();
+  await pass(1000);
+  expect(photosShown()).toEqual(Platform.OS === 'android' ? [REENCODED_PHOTO] : []);
+});
+
+test('a photo taken as the app was killed does not go to another recipe', async () => {
+  pickers.cameraHangs = true;
+  await press(t('camera'));
+  await launch('/me/recipes');
+  await press(t('newRecipe'));
+  await pass(1000);
+  expect(photosShown()).toEqual([]);
 });
 
 test('on a full disk the Editor stays open with its text, and saves once there is room', async () => {
