@@ -1,4 +1,4 @@
-const { spacing } = require('tailwindcss/defaultTheme');
+const { boxShadow, spacing } = require('tailwindcss/defaultTheme');
 
 const { light } = require('./src/config/palette.json');
 
@@ -24,6 +24,10 @@ module.exports = {
     },
     // One family a weight: with fontWeight, Android falls back to the system font.
     fontFamily: { body: ['PlexArabic'], strong: ['PlexArabicSemiBold'] },
-    extend: { colors: mapValues(light, (_, token) => `var(--${token})`) },
+    extend: {
+      colors: mapValues(light, (_, token) => `var(--${token})`),
+      // NativeWind's own is seven times as dark on phones, and draws a hard line under every card on iOS.
+      boxShadow: { sm: boxShadow.sm },
+    },
   },
 };
