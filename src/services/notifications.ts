@@ -1,4 +1,4 @@
-import Constants from 'expo-constants';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -8,7 +8,8 @@ import { t } from '@/i18n';
 import type { Notifier } from './notifier';
 
 const CHANNEL = 'timers';
-const SOUND = 'timer.wav';
+// Expo Go lacks the file, and shows an error each time that it is named.
+const OWN_SOUND = Constants.executionEnvironment === ExecutionEnvironment.StoreClient ? null : { sound: 'timer.wav' };
 
 // In front, the app rings by itself, so the notification only joins the list.
 Notifications.setNotificationHandler({
@@ -29,7 +30,7 @@ export const notifier: Notifier = {
         importance: Notifications.AndroidImportance.MAX,
         lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
         audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
-        sound: SOUND,
+        ...OWN_SOUND,
         enableVibrate: true,
         vibrationPattern: [0, 600, 300, 600, 300, 600],
       });
@@ -56,7 +57,7 @@ export const notifier: Notifier = {
         title,
         body,
         data: { ...target },
-        sound: SOUND,
+        sound: OWN_SOUND?.sound ?? 'default',
         interruptionLevel: 'timeSensitive',
         priority: Notifications.AndroidNotificationPriority.MAX,
       },
