@@ -23,7 +23,6 @@ const DRESSINGS: readonly Dressing[] = [
   { words: wordSet('مقرمش مقرمشة كرنشي crispy crunchy'), on: SAVOURY, brings: ['gluten'] },
   { words: wordSet('كريمي كريمية creamy'), on: [...SAVOURY, 'pasta', 'grain', 'liquid', 'sauce'], brings: ['dairy'] },
   { words: wordSet('مكرمل مكرملة caramelised caramelized candied'), on: ['nut', 'fruit'], brings: ['dairy'] },
-  { words: wordSet('صيادية'), on: ['grain'], brings: ['fish'] },
   { words: wordSet('أصابع كرات'), on: FLESH, brings: ['gluten', 'eggs'], side: 'before' },
   { words: wordSet('خليط رول'), on: ['additive', 'sweet'], brings: ['gluten', 'dairy'], side: 'before' },
   { words: wordSet('sandwich tart crumbs'), on: [...SAVOURY, ...FLAVOURS], brings: ['gluten'], side: 'after' },
