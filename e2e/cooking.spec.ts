@@ -59,9 +59,12 @@ test('a swap reaches the list, the step and the shopping, and lapses with a new 
 
   await cook.openMine('الإعدادات');
   await cook.role('checkbox', 'الصويا').click();
+  await cook.tab('التسوق');
+  await expect(cook.item('زبدة خالية من الحليب')).toContainText('الصويا');
   await cook.open('baklava');
+  await expect(cook.text(/أُلغي البديل.*زبدة خالية من الحليب/)).toBeVisible();
   await expect(cook.all('allergy-banner')).toContainText('موجود في: سمن');
-  await expect(cook.text(/البديل/)).toHaveCount(0);
+  await expect(cook.text(/البديل:/)).toHaveCount(0);
 });
 
 test('two dishes keep their steps, marks and timers through a restart', async ({ cook, page }) => {
@@ -90,6 +93,16 @@ test('two dishes keep their steps, marks and timers through a restart', async ({
   await expect(timers).toHaveText([/مندي الدجاج/]);
   await cook.press('متابعة طبخ مندي الدجاج');
   await expect(cook.role('heading', /^الخطوة 2 من/)).toBeVisible();
+});
+
+test('a timer reset by a slip of the hand comes back', async ({ cook }) => {
+  await cook.onboard();
+  await cook.cookUpTo('chicken-mandi', 1);
+  await cook.press('تشغيل');
+  await cook.press('إعادة ضبط');
+  await expect(cook.role('group', 'المؤقتات')).toHaveCount(0);
+  await cook.press('تراجع');
+  await expect(cook.role('button', 'إيقاف مؤقت')).toBeVisible();
 });
 
 test('numbers keep their order in Arabic lines', async ({ cook }) => {

@@ -136,6 +136,16 @@ test('a shopping item is edited, swiped away and brought back', async ({ cook, p
   await expect(cook.role('checkbox', /حليب.*2 لتر/)).not.toBeChecked();
 });
 
+test('a recipe added twice by mistake is taken back once', async ({ cook, page }) => {
+  await cook.onboard();
+  await cook.open('chicken-mandi', 4);
+  await cook.press('إلى التسوق');
+  await cook.press('إلى التسوق');
+  await cook.press('تراجع');
+  await page.goto('/shopping');
+  await expect(cook.role('checkbox', /^دجاج/)).toContainText('1.2 كغ');
+});
+
 test('two tabs lose none of each other’s changes', async ({ cook, context }) => {
   await cook.onboard();
   const second = new Cook(await context.newPage());

@@ -96,3 +96,17 @@ test('a picture refused by a full queue is asked for again', async ({ cook, cont
   await expect(cook.row('تبولة').locator('img')).toHaveJSProperty('naturalWidth', 480, { timeout: 60_000 });
   expect(asked).toBeGreaterThan(1);
 });
+
+test('offline, the recipe of the day is one on the device, and the day’s own returns with the connection', async ({
+  cook,
+  context,
+}) => {
+  await cook.onboard();
+  const daily = await cook.all('daily-title').innerText();
+  await cook.writeRecipe({ title: 'طبخة البيت' });
+  await cook.tab('الرئيسية');
+  await context.setOffline(true);
+  await expect(cook.all('daily-title')).toHaveText('طبخة البيت');
+  await context.setOffline(false);
+  await expect(cook.all('daily-title')).toHaveText(daily);
+});

@@ -104,6 +104,7 @@ describe('making it fit', () => {
   test('the banner tells contains from by-brand, and still names what was replaced', () => {
     const declared: Allergen[] = ['gluten', 'dairy', 'soy', 'fish'];
     const found = findings(
+      dish,
       { ...dish, allergens: [...dish.allergens, 'fish'] },
       fitIngredients(dish, choices, declared),
       declared,
@@ -113,6 +114,17 @@ describe('making it fit', () => {
       { allergen: 'dairy', contains: [], changed: [{ original: ghee }] },
       { allergen: 'fish', contains: [], dependsOnBrand: [], changed: [] },
       { allergen: 'soy', contains: ['صلصة صويا'] },
+    ]);
+  });
+
+  test('the banner names a note or a step when the allergen is only there', () => {
+    const salad = recipe('سلطة', [{ ...portion('lettuce'), note: 'مع رشة سمسم', allergenTags: ['sesame'] }], {
+      steps: [step('ننثر اللوز')],
+      allergens: ['nuts', 'sesame'],
+    });
+    expect(findings(salad, salad, fitIngredients(salad, [], []), ['nuts', 'sesame'])).toMatchObject([
+      { mentioned: ['لوز'] },
+      { contains: ['خس (مع رشة سمسم)'] },
     ]);
   });
 

@@ -1,16 +1,37 @@
+import { foodById } from '../foods/dictionary';
+import { findFoods } from '../foods/mentions';
+import type { Ingredient, Recipe } from '../recipe/schema';
 import type { Allergen } from '../recipe/vocabulary';
 import type { FittedIngredient } from './fit';
-import { matchedAllergens, type AllergenFacts } from './verdict';
+import { foodFacts, matchedAllergens, type AllergenFacts } from './verdict';
 
-/** Where one of the cook's allergens comes from. With all three lists empty, only a title, a step or a newer copy names it. */
+/** Where one of the cook's allergens comes from. With every list empty, only another copy of the recipe has it. */
 export interface Finding {
   allergen: Allergen;
   contains: string[];
   dependsOnBrand: string[];
   changed: FittedIngredient[];
+  /** The words of the title, notes or steps that bring it when no ingredient does. */
+  mentioned: string[];
+}
+
+function brings(foodId: string | null, allergen: Allergen): boolean {
+  const food = foodById(foodId);
+  return !!food && foodFacts(food).allergens.includes(allergen);
+}
+
+/** In "خس (مع رشة سمسم)" the note is the culprit, so it is named too. */
+function nameOf({ name, note, foodId }: Ingredient, allergen: Allergen): string {
+  return note && !brings(foodId, allergen) ? `${name} (${note})` : name;
+}
+
+function mentionsOf(allergen: Allergen, { title, about, steps }: Recipe): string[] {
+  const foods = [title, about, ...steps.map(({ text }) => text)].flatMap(findFoods).map(({ food }) => food);
+  return [...new Set(foods.filter(({ id }) => brings(id, allergen)).map(({ name }) => name))];
 }
 
 export function findings(
+  recipe: Recipe,
   facts: AllergenFacts,
   fitted: readonly FittedIngredient[],
   declared: readonly Allergen[],
@@ -22,7 +43,7 @@ export function findings(
       ...new Set(
         bringers
           .filter(({ original, changed }) => !changed && original.dependsOnBrand.includes(allergen) === byBrand)
-          .map(({ original }) => original.name),
+          .map(({ original }) => nameOf(original, allergen)),
       ),
     ];
     return {
@@ -30,6 +51,12 @@ export function findings(
       contains: names(false),
       dependsOnBrand: names(true),
       changed: bringers.filter(({ changed }) => changed),
+      mentioned: bringers.length === 0 ? mentionsOf(allergen, recipe) : [],
     };
   });
+}
+
+/** Whether the cook's swaps and omissions have taken out every source of the allergen. */
+export function isMended({ contains, dependsOnBrand, changed }: Finding): boolean {
+  return changed.length > 0 && contains.length + dependsOnBrand.length === 0;
 }

@@ -1,3 +1,4 @@
+import type { Food } from '../foods/dictionary';
 import { isAllergen, sortTags, type Allergen } from '../recipe/vocabulary';
 
 export interface AllergyProfile {
@@ -20,6 +21,10 @@ export type Verdict = 'clear' | 'unchecked' | 'blocked';
  * `kept`: the cook's own records and direct links, which always show, with their warning.
  */
 export type Place = 'browse' | 'recommend' | 'kept';
+
+export function foodFacts({ allergens = [], maybe = [] }: Food): AllergenFacts {
+  return { allergens: [...allergens, ...maybe], dependsOnBrand: maybe };
+}
 
 export function matchedAllergens(tags: readonly string[], declared: readonly Allergen[]): Allergen[] {
   return sortTags(declared.filter((allergen) => tags.includes(allergen)));

@@ -9,7 +9,7 @@ import { readOwnIngredient } from './tags';
 
 const ENDS_IN_WITHOUT = /(?:^| )و?(?:بدون|دون|بلا|من غير|خاليه? من|without)$/;
 
-/** The foods that a title or step names, but not the one in "كيك بدون بيض". */
+/** The foods that a title, note or step names, but not the one in "كيك بدون بيض". */
 function foodsNamed(text: string): Food[] {
   return findFoods(text)
     .filter(({ start }) => !ENDS_IN_WITHOUT.test(normalizeName(text.slice(Math.max(0, start - 20), start))))
@@ -49,7 +49,7 @@ export function asRecipe(own: OwnRecipe): Recipe {
     return { ...step, index, ingredientIds: here.map(({ id }) => id), techniques: [] };
   });
   // A food that is in the list has its tags there, where the cook may have corrected them.
-  const unlisted = [...foodsNamed(own.title), ...namedInSteps.flat()]
+  const unlisted = [...foodsNamed(own.title), ...foodsNamed(own.about), ...namedInSteps.flat()]
     .filter((food) => !ingredients.some(({ foodId }) => foodId === food.id))
     .map(({ allergens = [], maybe = [] }) => ({ allergenTags: [...allergens, ...maybe], dependsOnBrand: maybe }));
   return {

@@ -66,6 +66,7 @@ test.each<[string, Partial<Draft>, string[], boolean]>([
   ],
   ['the note', { ingredients: [line('أرز', { note: 'مع الشعيرية' })] }, ['gluten'], false],
   ['the title alone', { title: 'أرز باللوز' }, ['nuts'], false],
+  ['the closing notes alone', { about: 'ملاحظة: يزين باللوز والصنوبر' }, ['nuts'], false],
   ['a step alone', { steps: [{ text: 'ندهن الصينية بالزبدة', minutes: '' }] }, ['dairy'], false],
   ['a title that says without', { title: 'أرز بدون بيض' }, [], false],
 ])('allergens from %s', (_, draft, allergens, unchecked) => {

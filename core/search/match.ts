@@ -37,7 +37,8 @@ export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchInde
   if (term.length > 2) for (const variant of [`و${term}`, `ب${term}`, `${term}ه`]) add(variant, WEIGHT.variant);
   if (term.length > 3 && term.endsWith('ه')) add(term.slice(0, -1), WEIGHT.variant);
   if (!isKnown) add(withoutParticle(term), WEIGHT.variant);
-  for (const known of startingWith(index.terms, term)) add(known, WEIGHT.prefix);
+  // حلى asks for sweets, not for حليم.
+  if (!SHELF_WORDS.has(term)) for (const known of startingWith(index.terms, term)) add(known, WEIGHT.prefix);
 
   const allowTypo = !isKnown && term.length >= MIN_TYPO_LENGTH;
   // A word that begins others is more likely unfinished than mistyped.

@@ -23,7 +23,8 @@ export function pantryItem(name: string): PantryItem {
 }
 
 export function isStaple(foodId: string): boolean {
-  return foodById(foodId)?.staple === true;
+  const food = foodById(foodId);
+  return food?.staple === true || food?.kind === 'non-food';
 }
 
 /** Scores recipes against what the cook has. Chicken covers chicken thighs, and basmati covers plain rice. */

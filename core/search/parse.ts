@@ -3,7 +3,7 @@ import type { Allergen } from '../recipe/vocabulary';
 import type { SearchIndex } from './index';
 import { ALLERGEN_WORDS, foodLexicon } from './lexicon';
 import { termOf, termsOf, withoutParticle } from './terms';
-import { oneTypoFrom, startingWith } from './vocabulary';
+import { oneTypoFrom, startingWith, vocabularyOf } from './vocabulary';
 
 export const MAX_QUERY_LENGTH = 120;
 const MAX_TERMS = 10;
@@ -23,6 +23,8 @@ export interface ParsedQuery {
   words: QueryWord[];
   withoutFoods: string[];
   withoutAllergens: Allergen[];
+  /** Words after بدون that name no food, which the cook must be told are still there. */
+  notExcluded: string[];
 }
 
 function longestPhrase<Value>(
@@ -38,9 +40,20 @@ function longestPhrase<Value>(
   return undefined;
 }
 
+const ALLERGEN_VOCABULARY = vocabularyOf(ALLERGEN_WORDS.keys());
+
+/** A long word that is no food may be one slip from an allergen's name: جلوتن. */
+function allergenNamed(phrase: string): Allergen | undefined {
+  const canGuess = phrase.length >= 5 && !foodLexicon().byName.has(phrase);
+  return (
+    ALLERGEN_WORDS.get(phrase) ?? ALLERGEN_WORDS.get((canGuess && oneTypoFrom(ALLERGEN_VOCABULARY, phrase)[0]) || '')
+  );
+}
+
 /** Mends spacing against the catalogue's own words: باباغنوج becomes two, and كب سة one. */
 function respace(terms: string[], index: SearchIndex): string[] {
-  const isWord = (term: string): boolean => index.names.has(term) || foodLexicon().byName.has(term);
+  const isWord = (term: string): boolean =>
+    index.names.has(term) || foodLexicon().byName.has(term) || ALLERGEN_WORDS.has(term);
   const result: string[] = [];
   for (const term of terms) {
     const last = result[result.length - 1];
@@ -51,6 +64,7 @@ function respace(terms: string[], index: SearchIndex): string[] {
   return result.flatMap((term) => {
     if (
       term.length < 5 ||
+      allergenNamed(term) ||
       index.names.has(term) ||
       startingWith(index.terms, term).length > 0 ||
       oneTypoFrom(index.terms, term).length > 0
@@ -65,9 +79,11 @@ function respace(terms: string[], index: SearchIndex): string[] {
 }
 
 export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
-  const terms = respace(termsOf(text.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_TERMS), index);
+  // English puts the word last: gluten-free cake.
+  const reordered = text.slice(0, MAX_QUERY_LENGTH).replace(/\b([a-z]+)[ -]free\b(.*)/i, '$2 without $1');
+  const terms = respace(termsOf(reordered).slice(0, MAX_TERMS), index);
   const { byName } = foodLexicon();
-  const query: ParsedQuery = { words: [], withoutFoods: [], withoutAllergens: [] };
+  const query: ParsedQuery = { words: [], withoutFoods: [], withoutAllergens: [], notExcluded: [] };
   let excluding = false;
   for (let at = 0; at < terms.length;) {
     if (WITHOUT.has(terms[at] ?? '')) {
@@ -76,7 +92,7 @@ export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
       continue;
     }
     const food = longestPhrase(terms, at, (phrase) => byName.get(phrase));
-    const allergen = excluding ? longestPhrase(terms, at, (phrase) => ALLERGEN_WORDS.get(phrase)) : undefined;
+    const allergen = excluding ? longestPhrase(terms, at, allergenNamed) : undefined;
     const length = Math.max(food?.length ?? 1, allergen?.length ?? 1);
     if (!excluding)
       query.words.push(
@@ -84,6 +100,7 @@ export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
       );
     else if (allergen?.length === length) query.withoutAllergens.push(allergen.value);
     else if (food) query.withoutFoods.push(food.value.id);
+    else query.notExcluded.push(terms[at] ?? '');
     at += length;
   }
   return query;

@@ -7,9 +7,7 @@ import { parseQuery, type QueryWord } from './parse';
 
 /** For a name that is all query and nothing else, for one that begins with a query word, and for the title. */
 const BONUS = { coverage: 24, leading: 4, title: 3 };
-/** Among equal matches, دجاج more likely means مندي الدجاج than a curry. */
 const HOME_CUISINES: readonly Cuisine[] = ['yemeni', 'saudi', 'egyptian', 'levantine', 'moroccan'];
-const HOME_BONUS = 2;
 const TOP_SCORE = 1023;
 const MAX_RECIPES = 2 ** 21;
 
@@ -60,14 +58,18 @@ function tally(words: QueryWord[], index: SearchIndex): Tally {
   return result;
 }
 
+/** Among like matches, دجاج more likely means مندي الدجاج than a curry, and كبسة the dish than its spice mix. */
+function likelihood({ cuisine, course }: Summary): number {
+  return (HOME_CUISINES.includes(cuisine) ? 2 : 0) + (course === 'sauce' ? 0 : 5);
+}
+
 function rank(words: QueryWord[], index: SearchIndex): Summary[] {
   const { score, wordsMatched, bonus, found } = tally(words, index);
   let hits = found.filter((recipe) => wordsMatched[recipe] === words.length);
   // One word that fits nothing (كبسة سهلة) should not lose the dish that the others name.
   if (hits.length === 0)
     hits = found.filter((recipe) => wordsMatched[recipe] === words.length - 1 && bonus[recipe]! > 0);
-  const total = (recipe: number): number =>
-    score[recipe]! + bonus[recipe]! + (HOME_CUISINES.includes(index.summaries[recipe]!.cuisine) ? HOME_BONUS : 0);
+  const total = (recipe: number): number => score[recipe]! + bonus[recipe]! + likelihood(index.summaries[recipe]!);
   // Score and position packed in one integer sort natively, many times faster than a comparator without a JIT.
   const keys = new Uint32Array(hits.map((recipe) => (TOP_SCORE - total(recipe)) * MAX_RECIPES + recipe)).sort();
   const ranked: Summary[] = [];

@@ -4,6 +4,7 @@ import { summary } from '../testing/recipes';
 import { passes } from './filters';
 import { buildIndex } from './index';
 import { pantryItem, pantryScorer, searchPantry, suggestFoods } from './pantry';
+import { parseQuery } from './parse';
 import { searchText } from './query';
 import { similarDishes } from './similar';
 
@@ -60,10 +61,19 @@ describe('search by words', () => {
     ['دجاج بدون بيض', ['شوربة الخضار', 'مندي الدجاج']],
     ['دجاج من غير بصل وبيض', ['مندي الدجاج']],
     ['دجاج خالي من الجلوتين والألبان والبيض', ['شوربة الخضار']],
+    ['مقرمش بدون جلوتين', []],
+    ['مقرمش بدون جلوتن', []],
+    ['egg-free chicken', ['شوربة الخضار', 'مندي الدجاج']],
     ['chicken without eggs', ['شوربة الخضار', 'مندي الدجاج']],
   ])('%s leaves the food out, hidden sources included', (query, expected) =>
     expect(titles(query).sort()).toEqual(expected),
   );
+
+  test('a word after بدون that is no food is reported', () =>
+    expect(parseQuery('دجاج بدون فرن وبيض', index)).toMatchObject({
+      notExcluded: ['فرن'],
+      withoutAllergens: ['eggs'],
+    }));
 
   test('nonsense finds nothing, and no words find everything', () => {
     expect(titles('ظغظغظغ')).toEqual([]);

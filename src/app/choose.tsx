@@ -1,10 +1,10 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { slotKeySchema } from '@core/plan/week';
 import type { Summary } from '@core/recipe/schema';
 import { RecipeFinder } from '@/components/search/RecipeFinder';
-import { goBack, Head, Screen } from '@/components/ui/Screen';
+import { Head, Screen } from '@/components/ui/Screen';
 import { putSlot, slotName } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n';
@@ -17,7 +17,7 @@ export default function Choose(): ReactElement {
   if (!slot) return <Redirect href="/plan" />;
   const choose = ({ id }: Summary): void => {
     putSlot({ ...slot, recipeId: id, people: defaultPeople });
-    goBack();
+    router.dismissTo('/plan');
   };
   return (
     <Screen>

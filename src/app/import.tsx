@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -9,8 +9,7 @@ import { useImport } from '@/hooks/useImport';
 import { t } from '@/i18n';
 
 export default function Import(): ReactElement {
-  const [text, setText] = useState('');
-  const { errors, importText, importFile } = useImport();
+  const { text, setText, errors, importText, importFile } = useImport();
   const faults = errors.map(({ field, message }) => `${t(`field.${field}`)}: ${message}`);
   return (
     <Screen

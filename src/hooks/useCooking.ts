@@ -1,9 +1,12 @@
 import { useMemo } from 'react';
 
-import type { CookSession } from '@core/cooking/session';
+import { hasProgress, type CookSession } from '@core/cooking/session';
+import { t } from '@/i18n';
+import { abandonCooking } from '@/store/cooking';
 import { useKitchen } from '@/store/kitchen';
+import { say } from '@/store/messages';
 
-export { abandonCooking, beginCooking, changeSession, finishCooking, showStep } from '@/store/cooking';
+export { beginCooking, changeSession, finishCooking, showStep } from '@/store/cooking';
 
 export function useSession(recipeId: string): CookSession | undefined {
   return useKitchen((saved) => saved.sessions[recipeId]);
@@ -17,4 +20,10 @@ export function useSessions(): CookSession[] {
 
 export function useCookingFor(recipeId: string): number | undefined {
   return useKitchen((saved) => saved.sessions[recipeId]?.people);
+}
+
+/** Takes a dish off the stove, with an undo if that loses anything. */
+export function stopCooking(session: CookSession): void {
+  const run = abandonCooking(session.recipeId);
+  if (hasProgress(session)) say({ text: t('abandoned'), action: { label: t('undo'), run } });
 }

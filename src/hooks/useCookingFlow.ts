@@ -5,8 +5,11 @@ import { CHECKLIST_PAGE, hasForgottenTimer, timerOf, type CookSession } from '@c
 import { isInUse, secondsLeft } from '@core/cooking/timer';
 import { toggled } from '@core/toggled';
 import { t } from '@/i18n';
+import { useConnection } from '@/services/connection';
 import { changeSession, finishCooking } from '@/store/cooking';
 import { say } from '@/store/messages';
+
+import { useLibrary } from './useLibrary';
 
 export interface CookingFlow {
   goTo: (page: number) => void;
@@ -23,13 +26,16 @@ export interface CookingFlow {
 
 export function useCookingFlow(session: CookSession): CookingFlow {
   const { recipeId, recipe, page, doneSteps, view } = session;
+  const library = useLibrary();
   const lastStep = recipe.steps.length - 1;
   const [leftStep, setLeftStep] = useState<number | null>(null);
   const [confirmingFinish, setConfirmingFinish] = useState(false);
 
   const finish = (): void => {
     setConfirmingFinish(false);
-    router.dismissTo({ pathname: '/recipe/[id]', params: { id: recipeId, people: session.people } });
+    // Offline, a dish that is not on the device has no page once its session is gone.
+    if (!useConnection.getState().online && !library.onDevice.some(({ id }) => id === recipeId)) router.dismissTo('/');
+    else router.dismissTo({ pathname: '/recipe/[id]', params: { id: recipeId, people: session.people } });
     say({ text: t('finished'), action: { label: t('undo'), run: finishCooking(recipeId) } });
   };
 

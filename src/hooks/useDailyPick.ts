@@ -19,10 +19,11 @@ export function useDailyPick(): Summary | undefined {
   const picks = useKitchen((saved) => saved.picks);
   const waiting = useCatalogueState().state === 'first-sync';
 
+  const stored = byId.get(picks[date]?.recipeId ?? '');
+  const storedHolds = !!stored && judge(stored, declared) === 'clear';
   const pick = useMemo(() => {
     if (waiting) return undefined;
-    const stored = byId.get(picks[date]?.recipeId ?? '');
-    if (stored && judge(stored, declared) === 'clear') return stored;
+    if (storedHolds && eligible.includes(stored)) return stored;
     return byId.get(
       pickForDay(
         date,
@@ -30,9 +31,10 @@ export function useDailyPick(): Summary | undefined {
         Object.values(picks),
       ) ?? '',
     );
-  }, [waiting, byId, picks, date, declared, eligible]);
+  }, [waiting, stored, storedHolds, byId, picks, date, eligible]);
 
-  const recipeId = pick?.id;
+  // Offline, a pick that is not on the device has a stand-in, and comes back with the connection.
+  const recipeId = storedHolds ? undefined : pick?.id;
   useEffect(() => {
     const saved = useKitchen.getState().picks;
     if (!recipeId || saved[date]?.recipeId === recipeId) return;

@@ -1,11 +1,16 @@
 import { useEffect, useMemo } from 'react';
 
+import { findings, type Finding } from '@core/allergens/findings';
 import { choiceOf, choicesInForce, fitIngredients, type FittedIngredient } from '@core/allergens/fit';
-import { judge, warnOfBoth, type AllergenFacts, type Verdict } from '@core/allergens/verdict';
+import { foodById } from '@core/foods/dictionary';
+import { foodFacts, judge, warnOfBoth, type AllergenFacts, type Verdict } from '@core/allergens/verdict';
 import type { Ingredient, Portion, Recipe } from '@core/recipe/schema';
 import { summarise } from '@core/recipe/summary';
 import type { Allergen } from '@core/recipe/vocabulary';
+import { t } from '@/i18n';
+import { listText } from '@/i18n/format';
 import { commit, useKitchen } from '@/store/kitchen';
+import { say } from '@/store/messages';
 
 import { useLibrary } from './useLibrary';
 import { useDeclaredAllergens } from './useSettings';
@@ -14,6 +19,7 @@ export interface Fit {
   declared: readonly Allergen[];
   facts: AllergenFacts;
   verdict: Verdict;
+  findings: Finding[];
   ingredients: FittedIngredient[];
 }
 
@@ -24,11 +30,13 @@ export function useFit(recipe: Recipe): Fit {
   const listed = useLibrary().byId.get(recipe.id);
   const fit = useMemo(() => {
     const facts = warnOfBoth(summarise(recipe), listed);
+    const ingredients = fitIngredients(recipe, choices ?? [], declared);
     return {
       declared,
       facts,
       verdict: judge(facts, declared),
-      ingredients: fitIngredients(recipe, choices ?? [], declared),
+      ingredients,
+      findings: findings(recipe, facts, ingredients, declared),
     };
   }, [recipe, listed, choices, declared]);
 
@@ -36,9 +44,19 @@ export function useFit(recipe: Recipe): Fit {
   const isCurrent = recipe.updatedAt === listed?.updatedAt;
   useEffect(() => {
     const inForce = choicesInForce(fit.ingredients);
-    if (isCurrent && choices && inForce.length < choices.length)
-      void commit({ choices: { [recipe.id]: inForce.length > 0 ? inForce : null } });
-  }, [fit, choices, isCurrent, recipe.id]);
+    if (!isCurrent || !choices || inForce.length === choices.length) return;
+    void commit({ choices: { [recipe.id]: inForce.length > 0 ? inForce : null } });
+    // It may already be in the pot or the basket, so its going is never silent.
+    const unfit = choices
+      .flatMap(({ swapFoodId }) => foodById(swapFoodId) ?? [])
+      .filter((food) => judge(foodFacts(food), fit.declared) === 'blocked');
+    if (unfit.length > 0)
+      say({
+        text: t('swapDropped', { names: listText(unfit.map(({ name }) => name)), dish: recipe.title }),
+        tone: 'problem',
+        lasting: true,
+      });
+  }, [fit, choices, isCurrent, recipe]);
   return fit;
 }
 

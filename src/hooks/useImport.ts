@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { create } from 'zustand';
 
 import { readRecipe } from '@core/import/read-recipe';
 import { draftOfImport } from '@core/own/form';
@@ -8,7 +9,13 @@ import { t } from '@/i18n';
 import { pickTextFile } from '@/services/pick-text-file';
 import { newOwnId, saveDraft } from '@/store/own-recipes';
 
+/** Kept while the app runs, so that going back loses no pasted text. */
+const usePasted = create<{ text: string }>(() => ({ text: '' }));
+const setText = (text: string): void => usePasted.setState({ text });
+
 export function useImport(): {
+  text: string;
+  setText: (text: string) => void;
   errors: ImportError[];
   importText: (text: string) => void;
   importFile: () => Promise<void>;
@@ -18,6 +25,7 @@ export function useImport(): {
   const importText = (text: string): void => {
     const result = readRecipe(text);
     if ('errors' in result) return setErrors(result.errors);
+    if (text === usePasted.getState().text) setText('');
     const id = newOwnId();
     void saveDraft(id, draftOfImport(result.recipe));
     router.replace({ pathname: '/editor/[id]', params: { id } });
@@ -29,5 +37,5 @@ export function useImport(): {
     else if (picked !== 'cancelled') setErrors([{ field: 'file', message: t(`file.${picked}`) }]);
   };
 
-  return { errors, importText, importFile };
+  return { text: usePasted((pasted) => pasted.text), setText, errors, importText, importFile };
 }

@@ -10,7 +10,7 @@ const SHOWN_MS = { plain: 3000, needsThought: 7000 };
 export function useMessage(): Message | null {
   const message = useMessageStore((state) => state.message);
   useEffect(() => {
-    if (!message) return;
+    if (!message || message.lasting) return;
     const timeout = setTimeout(
       () => say(null),
       message.action || message.tone === 'problem' ? SHOWN_MS.needsThought : SHOWN_MS.plain,

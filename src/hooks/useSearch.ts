@@ -5,6 +5,7 @@ import { passes, type Filters } from '@core/search/filters';
 import { buildIndex, type SearchIndex } from '@core/search/index';
 import { foodLexicon } from '@core/search/lexicon';
 import { searchPantry, suggestFoods, type PantryItem } from '@core/search/pantry';
+import { parseQuery } from '@core/search/parse';
 import { searchText } from '@core/search/query';
 
 import { useAdmitted, useLibrary } from './useLibrary';
@@ -19,6 +20,7 @@ export interface SearchRequest {
 export interface SearchAnswer {
   results: readonly Summary[];
   hiddenCount: number;
+  notExcluded: string[];
   suggestions: PantryItem[];
 }
 
@@ -51,6 +53,11 @@ export function useSearch({ text, filters, pantry }: SearchRequest): SearchAnswe
   const filtered = useMemo(() => found.filter((summary) => passes(summary, filters)), [found, filters]);
   const results = useAdmitted(filtered, 'browse');
 
+  const notExcluded = useMemo(
+    () => (query ? parseQuery(query, indexOf(reachable)).notExcluded : []),
+    [reachable, query],
+  );
+
   const suggestions = useMemo(() => {
     if (!pantry) return [];
     const foods = suggestFoods(text, (foodId) => indexOf(reachable).foods.get(foodId)?.length ?? 0, SUGGESTIONS);
@@ -59,5 +66,5 @@ export function useSearch({ text, filters, pantry }: SearchRequest): SearchAnswe
       .map(({ id, name }) => ({ name, foodId: id }));
   }, [pantry, text, reachable]);
 
-  return { results, hiddenCount: filtered.length - results.length, suggestions };
+  return { results, hiddenCount: filtered.length - results.length, notExcluded, suggestions };
 }

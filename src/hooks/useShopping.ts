@@ -1,6 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import type { FittedIngredient } from '@core/allergens/fit';
+import { readName } from '@core/lines/read-name';
 import type { Recipe } from '@core/recipe/schema';
 import type { ItemValues } from '@core/shopping/form';
 import { groupByCategory, recipePurchases, typedPurchase, type ShoppingItem } from '@core/shopping/list';
@@ -33,9 +34,12 @@ export function useItemCount(checked: boolean): number {
   return useKitchen((saved) => Object.values(saved.shopping).filter((item) => item.checked === checked).length);
 }
 
+export function sayAdded(undo: () => void): void {
+  say({ text: t('addedToShopping'), action: { label: t('undo'), run: undo } });
+}
+
 export function shopForRecipe(recipe: Recipe, ingredients: readonly FittedIngredient[], people: number): void {
-  addToList(recipePurchases(recipe, ingredients, people));
-  say({ text: t('addedToShopping') });
+  sayAdded(addToList(recipePurchases(recipe, ingredients, people)));
 }
 
 /** Adds a typed item, or changes `edited`. An amount that was left alone stays unrounded. */
@@ -43,12 +47,13 @@ export function saveItem(
   { name, amount, unit, category }: ItemValues,
   edited?: { item: ShoppingItem; amountChanged: boolean },
 ): void {
-  const typed = typedPurchase(name, amount, unit, category);
-  if (!edited) return addToList([typed]);
+  const { foodId } = readName(name);
+  const typed = { ...typedPurchase(name, amount, unit, category), foodId };
+  if (!edited) return void addToList([typed]);
   const { item, amountChanged } = edited;
   const changed = amountChanged
     ? { ...item, ...typed, sourceRecipeIds: item.sourceRecipeIds }
-    : { ...item, name, category };
+    : { ...item, name, category, foodId };
   if (item.checked) putItems([changed]);
   else addToList([changed], item.id);
 }

@@ -2,11 +2,13 @@ import { create } from 'zustand';
 
 import { alertsOf } from '@core/cooking/alerts';
 import { withTimer } from '@core/cooking/session';
-import { idleTimer, isRinging, secondsLeft, type Timer, type TimerAction } from '@core/cooking/timer';
+import { idleTimer, isInUse, isRinging, secondsLeft, type Timer, type TimerAction } from '@core/cooking/timer';
+import { t } from '@/i18n';
 import { notifier } from '@/services/notifications';
 import { syncAlerts } from '@/services/timer-alerts';
 import { changeSession, changeTimer } from '@/store/cooking';
 import { useKitchen } from '@/store/kitchen';
+import { say } from '@/store/messages';
 import { claimHint } from '@/store/settings';
 
 import { useClock } from './useClock';
@@ -27,7 +29,13 @@ async function prepareAlerts(): Promise<void> {
 }
 
 export function operateTimer(recipeId: string, stepIndex: number, action: TimerAction): void {
+  const before = useKitchen.getState().sessions[recipeId]?.timers.find((timer) => timer.stepIndex === stepIndex);
   changeTimer(recipeId, stepIndex, action);
+  if (action === 'reset' && before && isInUse(before))
+    say({
+      text: t('timerReset'),
+      action: { label: t('undo'), run: () => changeSession(recipeId, (session) => withTimer(session, before)) },
+    });
   if (action === 'start') void prepareAlerts();
 }
 

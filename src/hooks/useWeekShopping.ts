@@ -5,16 +5,16 @@ import { isOwnId } from '@core/own/schema';
 import type { PlanSlot } from '@core/plan/week';
 import type { Recipe } from '@core/recipe/schema';
 import { recipePurchases } from '@core/shopping/list';
-import { t } from '@/i18n';
 import { useConnection } from '@/services/connection';
 import { queryClient } from '@/services/query-client';
 import { recipeQuery } from '@/store/catalogue';
 import { readDownload } from '@/store/downloads';
 import { useKitchen } from '@/store/kitchen';
 import { ownAsRecipe } from '@/store/library';
-import { say } from '@/store/messages';
 import { settingsOf } from '@/store/settings';
 import { addToList } from '@/store/shopping';
+
+import { sayAdded } from './useShopping';
 
 async function obtain(recipeId: string): Promise<Recipe | null> {
   const { recipes, downloads } = useKitchen.getState();
@@ -40,8 +40,8 @@ async function shopFor(slots: readonly PlanSlot[]): Promise<PlanSlot[]> {
         )
       : [];
   });
-  addToList(purchases);
-  if (recipes.every(Boolean)) say({ text: t('addedToShopping') });
+  const undo = addToList(purchases);
+  if (recipes.every(Boolean)) sayAdded(undo);
   return slots.filter((_, position) => !recipes[position]);
 }
 

@@ -13,6 +13,7 @@ export function durationText(minutes: number): string {
   const hours = Math.floor(minutes / 60);
   const rest = t('minutes', { count: minutes % 60 });
   if (hours === 0) return rest;
+  if (minutes % 60 === 30) return `${t('hours', { count: hours })} ${t('andAHalf')}`;
   return minutes % 60 === 0 ? t('hours', { count: hours }) : `${t('hours', { count: hours })} و${rest}`;
 }
 

@@ -30,8 +30,11 @@ export function changeTimer(recipeId: string, stepIndex: number, action: TimerAc
   });
 }
 
-export function abandonCooking(recipeId: string): void {
+/** Returns the way to take it back. */
+export function abandonCooking(recipeId: string): () => void {
+  const session = useKitchen.getState().sessions[recipeId] ?? null;
   void commit({ sessions: { [recipeId]: null } });
+  return () => void commit({ sessions: { [recipeId]: session } });
 }
 
 /** Moves the dish to History, and returns the way to take that back. */

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 export interface Message {
   text: string;
   tone?: 'done' | 'problem';
+  /** Stays until the cook closes it. */
+  lasting?: boolean;
   action?: { label: string; run: () => void };
 }
 

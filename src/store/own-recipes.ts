@@ -1,9 +1,11 @@
+import { withCorrection } from '@core/cooking/session';
 import type { Draft, RecipeValues } from '@core/own/form';
 import { OWN_ID_PREFIX } from '@core/own/schema';
 import { discardFiles } from '@/services/discard-files';
 import { newId } from '@/services/ids';
 
 import { commit, deletions, useKitchen } from './kitchen';
+import { ownAsRecipe } from './library';
 import type { Changes, Saved } from './saved';
 
 export function photosInUse({ recipes, drafts }: Saved): string[] {
@@ -36,9 +38,12 @@ export function saveDraft(id: string, draft: Draft | null): Promise<boolean> {
 }
 
 export function saveOwnRecipe(id: string, values: RecipeValues): Promise<boolean> {
+  const own = { ...values, id, updatedAt: new Date().toISOString() };
+  const cooking = useKitchen.getState().sessions[id];
   return commitAndTidy({
-    recipes: { [id]: { ...values, id, updatedAt: new Date().toISOString() } },
+    recipes: { [id]: own },
     drafts: { [id]: null },
+    sessions: cooking && { [id]: withCorrection(cooking, ownAsRecipe(own)) },
   });
 }
 

@@ -6,11 +6,13 @@ import { commit, deletions, useKitchen } from './kitchen';
 const byId = (items: readonly ShoppingItem[]): Record<string, ShoppingItem> =>
   Object.fromEntries(items.map((item) => [item.id, item]));
 
-/** `replacing` is an item that the purchases take the place of, as when it is edited. */
-export function addToList(purchases: readonly Purchase[], replacing?: string): void {
-  const others = Object.values(useKitchen.getState().shopping).filter(({ id }) => id !== replacing);
+/** `replacing` is an item that the purchases take the place of, as when it is edited. Returns the way back. */
+export function addToList(purchases: readonly Purchase[], replacing?: string): () => void {
+  const before = useKitchen.getState().shopping;
+  const others = Object.values(before).filter(({ id }) => id !== replacing);
   const touched = addPurchases(others, purchases, newId, new Date().toISOString());
   void commit({ shopping: { ...deletions(replacing ? [replacing] : []), ...byId(touched) } });
+  return () => void commit({ shopping: Object.fromEntries(touched.map(({ id }) => [id, before[id] ?? null])) });
 }
 
 export function putItems(items: readonly ShoppingItem[]): void {

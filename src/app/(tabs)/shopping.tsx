@@ -5,7 +5,7 @@ import type { ShoppingItem } from '@core/shopping/list';
 import { ItemList } from '@/components/shopping/ItemList';
 import { ItemSheet } from '@/components/shopping/ItemSheet';
 import { Button, IconButton } from '@/components/ui/Button';
-import { MessageCircleIcon, PlusIcon, Share2Icon } from '@/components/ui/icons';
+import { MessageCircleIcon, PlusIcon } from '@/components/ui/icons';
 import { Head, Screen } from '@/components/ui/Screen';
 import { clearChecked, shareList, useItemCount } from '@/hooks/useShopping';
 import { t } from '@/i18n';
@@ -16,24 +16,24 @@ export default function Shopping(): ReactElement {
   const checked = useItemCount(true);
 
   const footer = left + checked > 0 && (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row gap-2">
       <Button
-        className="grow"
+        className="shrink grow"
         icon={MessageCircleIcon}
         label={t('whatsApp')}
         disabled={left === 0}
         onPress={() => void shareList('whatsapp')}
       />
       <Button
-        className="grow"
+        className="shrink grow"
         kind="outline"
-        icon={Share2Icon}
+
         label={t('share')}
         disabled={left === 0}
         onPress={() => void shareList('sheet')}
       />
       <Button
-        className="grow"
+        className="shrink grow"
         kind="outline"
         label={t('clearChecked')}
         disabled={checked === 0}

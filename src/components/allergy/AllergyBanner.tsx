@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { findings, type Finding } from '@core/allergens/findings';
+import type { Finding } from '@core/allergens/findings';
 import type { FittedIngredient } from '@core/allergens/fit';
 import { sortTags } from '@core/recipe/vocabulary';
 import { IconTile, type Glyph } from '@/components/ui/Icon';
@@ -43,10 +43,11 @@ function Panel({
   );
 }
 
-function FindingLines({ allergen, contains, dependsOnBrand, changed }: Finding): ReactElement {
+function FindingLines({ allergen, contains, dependsOnBrand, changed, mentioned }: Finding): ReactElement {
   const lines = [
     ...(contains.length > 0 ? [t('foundIn', { names: listText(contains) })] : []),
     ...(dependsOnBrand.length > 0 ? [t('dependsOnBrand', { names: listText(dependsOnBrand) })] : []),
+    ...(mentioned.length > 0 ? [t('mentioned', { names: listText(mentioned) })] : []),
     ...new Set(changed.map(changeText)),
   ];
   return (
@@ -65,7 +66,7 @@ function FindingLines({ allergen, contains, dependsOnBrand, changed }: Finding):
 
 /** Stays whatever swaps were taken, and then names them. Nothing for a cook with no allergies. */
 export const AllergyBanner = memo(function AllergyBanner({
-  fit: { declared, facts, verdict, ingredients },
+  fit: { declared, findings, verdict, ingredients },
 }: {
   fit: Fit;
 }): ReactElement | null {
@@ -75,7 +76,7 @@ export const AllergyBanner = memo(function AllergyBanner({
   if (verdict === 'blocked') {
     return (
       <Panel tint="danger" icon={TriangleAlertIcon} title={t('allergyWarning')}>
-        {findings(facts, ingredients, declared).map((finding) => (
+        {findings.map((finding) => (
           <FindingLines key={finding.allergen} {...finding} />
         ))}
         {unknownText && <Txt size="sm">{unknownText}</Txt>}

@@ -23,7 +23,7 @@ function EndedAgo({ at }: { at: number }): ReactElement {
   );
 }
 
-function Alarm({ alert }: { alert: TimerAlert }): ReactElement {
+function Alarm({ alert, others }: { alert: TimerAlert; others: number }): ReactElement {
   const { recipeId, stepIndex, dish, at } = alert;
   const title = t('timerEnded', { step: stepIndex + 1, dish });
   useAnnouncement(title);
@@ -36,6 +36,11 @@ function Alarm({ alert }: { alert: TimerAlert }): ReactElement {
             {title}
           </Txt>
           <EndedAgo at={at} />
+          {others > 0 && (
+            <Txt strong size="sm" tone="caution">
+              {t('moreRinging', { number: others })}
+            </Txt>
+          )}
         </View>
       </Tap>
       <View className="flex-row flex-wrap gap-2">
@@ -57,6 +62,6 @@ function Alarm({ alert }: { alert: TimerAlert }): ReactElement {
 
 /** Rings over any screen. The earliest shows first, and dismissing it brings the next. */
 export function Alarms(): ReactElement | null {
-  const [first] = useAlarms();
-  return first ? <Alarm key={first.id} alert={first} /> : null;
+  const [first, ...others] = useAlarms();
+  return first ? <Alarm key={first.id} alert={first} others={others.length} /> : null;
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CHECKLIST_PAGE, hasProgress, type CookSession } from '@core/cooking/session';
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ArrowRightIcon, GalleryHorizontalIcon, ListChecksIcon, UsersIcon } from '@/components/ui/icons';
 import { PeopleStepper } from '@/components/ui/PeopleStepper';
@@ -10,7 +10,7 @@ import { goBack } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tap } from '@/components/ui/Tap';
 import { LiveTxt, Txt } from '@/components/ui/Txt';
-import { abandonCooking, changeSession } from '@/hooks/useCooking';
+import { changeSession, stopCooking } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
 function Progress({ session: { recipe, doneSteps, page, view } }: { session: CookSession }): ReactElement {
@@ -43,15 +43,19 @@ export function CookingHead({ session }: { session: CookSession }): ReactElement
   const { recipeId, recipe, people, page, view } = session;
   const [adjusting, setAdjusting] = useState(false);
   const inList = view === 'list' && page !== CHECKLIST_PAGE;
-  const abandon = (): void => {
+  const leaveForGood = (): void => {
     goBack();
-    abandonCooking(recipeId);
+    stopCooking(session);
   };
   return (
     <>
       <View className="flex-row items-center gap-2">
         {/* A dish that was only glanced at does not stay on the stove. */}
-        <IconButton icon={ArrowRightIcon} label={t('leaveCooking')} onPress={hasProgress(session) ? goBack : abandon} />
+        <IconButton
+          icon={ArrowRightIcon}
+          label={t('leaveCooking')}
+          onPress={hasProgress(session) ? goBack : leaveForGood}
+        />
         <View className="flex-1">
           <Txt size="fixed" tone="muted" numberOfLines={1}>
             {recipe.title}
@@ -80,7 +84,6 @@ export function CookingHead({ session }: { session: CookSession }): ReactElement
       {adjusting && (
         <Sheet title={t('peopleCount')} onClose={() => setAdjusting(false)}>
           <PeopleStepper people={people} onChange={(count) => changeSession(recipeId, () => ({ people: count }))} />
-          <Button kind="danger" label={t('abandon')} onPress={abandon} />
         </Sheet>
       )}
     </>

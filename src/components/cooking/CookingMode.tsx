@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { CHECKLIST_PAGE, type CookSession } from '@core/cooking/session';
-import { AllergyBadge } from '@/components/allergy/AllergyBadge';
+import { FitBadges } from '@/components/allergy/FitBadges';
 import { Scaled } from '@/components/recipe/Scaling';
 import { Button } from '@/components/ui/Button';
 import { BellRingIcon, TimerIcon } from '@/components/ui/icons';
@@ -55,20 +55,25 @@ export function CookingMode({ session }: { session: CookSession }): ReactElement
   );
   return (
     <Screen footer={inList ? listButtons : <PageButtons session={session} flow={flow} />}>
-      <View className="gap-2 px-4 py-2">
+      <View className="gap-2 px-4 pt-2">
         <CookingHead session={session} />
-        {page !== CHECKLIST_PAGE && <AllergyBadge facts={fit.facts} />}
-        <TimerStrip currentId={recipeId} />
-        <AlertHint />
-        {forgottenStep !== null && (
-          <Notice
-            icon={TimerIcon}
-            text={t('forgottenTimer', { step: forgottenStep + 1 })}
-            action={{ label: t('startIt'), run: () => operateTimer(recipeId, forgottenStep, 'start') }}
-            onClose={flow.ignoreForgotten}
-          />
-        )}
       </View>
+      {/* However many timers and notices there are, the step keeps most of the screen. */}
+      <ScrollView className="max-h-[35%] shrink-0 grow-0">
+        <View className="gap-2 px-4 py-2">
+          {page !== CHECKLIST_PAGE && <FitBadges fit={fit} />}
+          <TimerStrip currentId={recipeId} />
+          <AlertHint />
+          {forgottenStep !== null && (
+            <Notice
+              icon={TimerIcon}
+              text={t('forgottenTimer', { step: forgottenStep + 1 })}
+              action={{ label: t('startIt'), run: () => operateTimer(recipeId, forgottenStep, 'start') }}
+              onClose={flow.ignoreForgotten}
+            />
+          )}
+        </View>
+      </ScrollView>
       <Scaled from={session.recipe.baseServings} to={session.people}>
         {inList ? (
           <StepList session={session} fit={fit} flow={flow} />

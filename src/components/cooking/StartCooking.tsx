@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { CookingPotIcon } from '@/components/ui/icons';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
-import { abandonCooking, beginCooking, useSession } from '@/hooks/useCooking';
+import { beginCooking, stopCooking, useSession } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
 export function openCooking(recipeId: string): void {
@@ -27,7 +27,7 @@ export function StartCooking({ recipe, people }: { recipe: Recipe; people: numbe
   };
   const abandon = (): void => {
     setAsking(false);
-    abandonCooking(recipe.id);
+    if (session) stopCooking(session);
   };
   return (
     <>

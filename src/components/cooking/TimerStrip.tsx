@@ -34,13 +34,13 @@ export function TimerStrip({ currentId }: TimerStripProps): ReactElement | null 
         return (
           <Tap
             key={`${recipeId}/${stepIndex}`}
-            className={`max-w-36 flex-row items-center gap-1.5 rounded-2xl px-2.5 ${paused ? 'bg-sunken' : 'bg-accent-tint'}`}
+            className={`max-w-40 flex-row items-center gap-1.5 rounded-2xl px-2.5 ${paused ? 'bg-sunken' : 'bg-accent-tint'}`}
             onPress={() => (here ? showStep(recipeId, stepIndex) : openStep({ recipeId, stepIndex }))}
           >
             <Icon of={paused ? PauseIcon : TimerIcon} tone={tone} size={18} />
             <View className="shrink">
               <Txt size="fixed" tone={tone} numberOfLines={1}>
-                {here ? step : `${stepIndex + 1} · ${dish}`}
+                {here ? step : t('stepOfDish', { step: stepIndex + 1, dish })}
               </Txt>
               <Countdown timer={timer} size="bar" tone={tone} />
             </View>

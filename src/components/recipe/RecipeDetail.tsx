@@ -95,7 +95,7 @@ export function RecipeDetail({ recipe, openedFor, slot, retry }: RecipeDetailPro
         )}
         <RecipeIntro recipe={recipe} />
         <AllergyBanner fit={fit} />
-        {fit.verdict === 'blocked' && (
+        {fit.verdict === 'blocked' && recipe.source === 'catalog' && (
           <>
             <MakeItFit recipe={recipe} fit={fit} />
             <SimilarDishes recipe={recipe} peopleNow={peopleNow} />

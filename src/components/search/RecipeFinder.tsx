@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Summary } from '@core/recipe/schema';
@@ -6,8 +6,10 @@ import type { Filters } from '@core/search/filters';
 import { pantryItem, type PantryItem } from '@core/search/pantry';
 import { Chip } from '@/components/ui/Chip';
 import { CarrotIcon, PlusIcon, XIcon } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
 import { Shelf } from '@/components/ui/Screen';
 import { useSearch } from '@/hooks/useSearch';
+import { useStable } from '@/hooks/useStable';
 import { t } from '@/i18n';
 
 import { activeFilters, FilterSheet } from './FilterSheet';
@@ -26,7 +28,7 @@ export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): Rea
   const [pantry, setPantry] = useState<readonly PantryItem[] | null>(null);
   const [filtering, setFiltering] = useState(false);
   const request = useMemo(() => ({ text, filters, pantry }), [text, filters, pantry]);
-  const { results, hiddenCount, suggestions } = useSearch(request);
+  const { results, hiddenCount, notExcluded, suggestions } = useSearch(request);
   const active = activeFilters(filters);
 
   const addToPantry = (items: PantryItem[]): void => {
@@ -48,11 +50,12 @@ export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): Rea
     setPantry(pantry ? null : []);
     setText('');
   };
-  const clear = useCallback(() => {
+  // The words go only when there is no filter left to blame.
+  const clear = useStable(() => {
+    if (active.length > 0) return setFilters({});
     setText('');
-    setFilters({});
-    setPantry((had) => had && []);
-  }, []);
+    setPantry(pantry && []);
+  });
 
   return (
     <>
@@ -65,6 +68,7 @@ export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): Rea
           onSubmit={submit}
           onFilters={() => setFiltering(true)}
         />
+        {notExcluded.length > 0 && <Notice text={t('notExcluded', { words: notExcluded.join(' ') })} />}
         {suggestions.length > 0 && (
           <Shelf>
             {suggestions.map((item) => (

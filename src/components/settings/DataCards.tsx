@@ -17,7 +17,11 @@ export function DownloadsCard(): ReactElement {
   return (
     <Section title={t('downloads')}>
       <Card>
-        <Txt tone="muted">{t('storageUsed', { recipes: t('recipes', { count }), size: sizeText(bytes) })}</Txt>
+        <Txt tone="muted">
+          {count === 0
+            ? t('noDownloads')
+            : t('storageUsed', { recipes: t('recipes', { count }), size: sizeText(bytes) })}
+        </Txt>
         <Button
           kind="danger"
           icon={Trash2Icon}

@@ -8,7 +8,8 @@ import { say, useMessage } from '@/hooks/useMessage';
 
 const PLACE = {
   position: 'absolute',
-  top: 8,
+  // Under a screen's back button.
+  top: 60,
   width: '100%',
   maxWidth: 672,
   alignSelf: 'center',

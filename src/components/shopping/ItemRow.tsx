@@ -2,7 +2,10 @@ import { memo, useRef, type ReactElement, type RefObject } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { foodFacts } from '@core/allergens/verdict';
+import { foodById } from '@core/foods/dictionary';
 import { itemAmountText, type ShoppingItem } from '@core/shopping/list';
+import { AllergyBadge } from '@/components/allergy/AllergyBadge';
 import { IconButton } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
@@ -32,6 +35,7 @@ function ItemCard({ id, onEdit, draggedRef }: ItemRowProps & { draggedRef: RefOb
   const item = useShoppingItem(id);
   if (!item) return null;
   const { name, checked, sourceRecipeIds } = item;
+  const food = foodById(item.foodId ?? null);
   const tone = checked ? 'muted' : 'ink';
   return (
     <View className={`flex-row items-center pe-1 ${CARD}`}>
@@ -49,6 +53,7 @@ function ItemCard({ id, onEdit, draggedRef }: ItemRowProps & { draggedRef: RefOb
             </Txt>
             <Txt tone={tone}>{itemAmountText(item)}</Txt>
           </View>
+          {food && <AllergyBadge facts={foodFacts(food)} />}
           {sourceRecipeIds.length > 0 && (
             <Txt size="xs" tone="muted" numberOfLines={2}>
               {listText(sourceRecipeIds.map((recipeId) => titleIn(library, recipeId)))}

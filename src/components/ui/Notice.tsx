@@ -30,14 +30,16 @@ export const Notice = memo(function Notice({
       role="status"
       className={`flex-row flex-wrap items-center justify-end gap-x-2 rounded-2xl px-3 py-1.5 ${TINTS[tint]}`}
     >
-      <View className="shrink grow basis-40 flex-row items-center gap-2 py-1">
+      <View className="shrink grow basis-28 flex-row items-center gap-2 py-1">
         <Icon of={icon} tone={tint} size={20} />
         <Txt size="sm" tone={tint} className="flex-1">
           {text}
         </Txt>
       </View>
-      {action && <Button kind="outline" label={action.label} onPress={action.run} />}
-      {onClose && <IconButton kind="quiet" icon={XIcon} label={t('close')} onPress={onClose} />}
+      <View className="max-w-full flex-row items-center">
+        {action && <Button className="shrink" kind="outline" label={action.label} onPress={action.run} />}
+        {onClose && <IconButton kind="quiet" icon={XIcon} label={t('close')} onPress={onClose} />}
+      </View>
     </View>
   );
 });

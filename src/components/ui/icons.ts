@@ -13,7 +13,6 @@ export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-le
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
 export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-check';
 export { default as CircleQuestionMarkIcon } from 'lucide-react-native/icons/circle-question-mark';
-export { default as ClockIcon } from 'lucide-react-native/icons/clock';
 export { default as CookingPotIcon } from 'lucide-react-native/icons/cooking-pot';
 export { default as DownloadIcon } from 'lucide-react-native/icons/download';
 export { default as EggIcon } from 'lucide-react-native/icons/egg';
@@ -45,7 +44,6 @@ export { default as RotateCcwIcon } from 'lucide-react-native/icons/rotate-ccw';
 export { default as SearchIcon } from 'lucide-react-native/icons/search';
 export { default as SearchXIcon } from 'lucide-react-native/icons/search-x';
 export { default as SettingsIcon } from 'lucide-react-native/icons/settings';
-export { default as Share2Icon } from 'lucide-react-native/icons/share-2';
 export { default as ShoppingBasketIcon } from 'lucide-react-native/icons/shopping-basket';
 export { default as ShrimpIcon } from 'lucide-react-native/icons/shrimp';
 export { default as SlidersHorizontalIcon } from 'lucide-react-native/icons/sliders-horizontal';

@@ -14,7 +14,6 @@ export const common = {
   delete: 'حذف',
   undo: 'تراجع',
   retry: 'إعادة المحاولة',
-  gotIt: 'حسنًا',
   loading: 'جارٍ التحميل',
   removeNamed: 'إزالة {{name}}',
   deleteNamed: 'حذف {{name}}',

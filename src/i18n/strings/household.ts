@@ -63,6 +63,7 @@ export const household = {
   'theme.dark': 'ليلي',
   testRing: 'تجربة الرنين',
   downloads: 'التنزيلات',
+  noDownloads: 'لا وصفات منزّلة بعد',
   storageUsed: '{{recipes}}، والمساحة المستخدمة {{size}}',
   deleteDownloads: 'حذف التنزيلات',
   deleteDownloadsHint: 'لن تُفتح هذه الوصفات دون اتصال. وصفاتك وصورها تبقى.',

@@ -4,7 +4,7 @@ export const own = {
   newRecipe: 'وصفة جديدة',
   editRecipe: 'تعديل الوصفة',
   deleteRecipe: 'حذف الوصفة',
-  deleteRecipeHint: 'تُحذف من الخطة والمفضلة أيضًا، ولا يمكن التراجع.',
+  deleteRecipeHint: 'تُحذف من الخطة والمفضلة أيضًا، وتتوقف مؤقتاتها إن كانت قيد الطبخ. لا يمكن التراجع.',
   recipeDeleted: 'حُذفت الوصفة',
   recipeSaved: 'حُفظت الوصفة',
   draftNamed: 'مسودة: {{title}}',

@@ -105,14 +105,7 @@ export const vocabulary = {
     many: '{{count}} وصفة',
     other: '{{count}} وصفة',
   },
-  stepCount: {
-    zero: 'لا خطوات',
-    one: 'خطوة واحدة',
-    two: 'خطوتان',
-    few: '{{count}} خطوات',
-    many: '{{count}} خطوة',
-    other: '{{count}} خطوة',
-  },
+  andAHalf: 'ونصف',
   kilobytes: '{{size}} كيلوبايت',
   megabytes: '{{size}} ميغابايت',
 } as const;

@@ -1,0 +1,24 @@
+import { memo, type ReactElement } from 'react';
+
+import { isMended } from '@core/allergens/findings';
+import { Pill } from '@/components/ui/Chip';
+import { ReplaceIcon } from '@/components/ui/icons';
+import type { Fit } from '@/hooks/useFit';
+import { t } from '@/i18n';
+import { allergensText } from '@/i18n/format';
+
+import { AllergyBadge } from './AllergyBadge';
+
+/** The banner in brief, for every step: what is still in the dish, and what the cook's changes take out. */
+export const FitBadges = memo(function FitBadges({ fit: { facts, findings } }: { fit: Fit }): ReactElement {
+  const mended = findings.filter(isMended).map(({ allergen }) => allergen);
+  const allergens = facts.allergens.filter((tag) => !mended.some((allergen) => allergen === tag));
+  return (
+    <>
+      <AllergyBadge facts={{ ...facts, allergens }} />
+      {mended.length > 0 && (
+        <Pill tint="info" icon={ReplaceIcon} label={t('mendedFor', { names: allergensText(mended) })} />
+      )}
+    </>
+  );
+});
