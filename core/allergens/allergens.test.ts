@@ -119,6 +119,7 @@ describe('making it fit', () => {
 
   test('the banner names a note or a step when the allergen is only there', () => {
     const salad = recipe('سلطة', [{ ...portion('lettuce'), note: 'مع رشة سمسم', allergenTags: ['sesame'] }], {
+      source: 'user',
       steps: [step('ننثر اللوز')],
       allergens: ['nuts', 'sesame'],
     });

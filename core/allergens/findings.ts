@@ -1,4 +1,3 @@
-import { foodById } from '../foods/dictionary';
 import { findFoods } from '../foods/mentions';
 import type { Ingredient, Recipe } from '../recipe/schema';
 import type { Allergen } from '../recipe/vocabulary';
@@ -15,19 +14,15 @@ export interface Finding {
   mentioned: string[];
 }
 
-function brings(foodId: string | null, allergen: Allergen): boolean {
-  const food = foodById(foodId);
-  return !!food && foodFacts(food).allergens.includes(allergen);
+/** The foods with the allergen that these texts name. */
+function mentionsOf(allergen: Allergen, texts: readonly string[]): string[] {
+  const foods = texts.flatMap(findFoods).map(({ food }) => food);
+  return [...new Set(foods.filter((food) => foodFacts(food).allergens.includes(allergen)).map(({ name }) => name))];
 }
 
 /** In "خس (مع رشة سمسم)" the note is the culprit, so it is named too. */
-function nameOf({ name, note, foodId }: Ingredient, allergen: Allergen): string {
-  return note && !brings(foodId, allergen) ? `${name} (${note})` : name;
-}
-
-function mentionsOf(allergen: Allergen, { title, about, steps }: Recipe): string[] {
-  const foods = [title, about, ...steps.map(({ text }) => text)].flatMap(findFoods).map(({ food }) => food);
-  return [...new Set(foods.filter(({ id }) => brings(id, allergen)).map(({ name }) => name))];
+function nameOf({ name, note }: Ingredient, allergen: Allergen): string {
+  return note && mentionsOf(allergen, [note]).length > 0 ? `${name} (${note})` : name;
 }
 
 export function findings(
@@ -36,6 +31,7 @@ export function findings(
   fitted: readonly FittedIngredient[],
   declared: readonly Allergen[],
 ): Finding[] {
+  const prose = [recipe.title, recipe.about, ...recipe.steps.map(({ text }) => text)];
   const tags = [...facts.allergens, ...fitted.flatMap(({ original }) => original.allergenTags)];
   return matchedAllergens(tags, declared).map((allergen) => {
     const bringers = fitted.filter(({ original }) => original.allergenTags.includes(allergen));
@@ -43,7 +39,7 @@ export function findings(
       ...new Set(
         bringers
           .filter(({ original, changed }) => !changed && original.dependsOnBrand.includes(allergen) === byBrand)
-          .map(({ original }) => nameOf(original, allergen)),
+          .map(({ original }) => (recipe.source === 'catalog' ? original.name : nameOf(original, allergen))),
       ),
     ];
     return {
@@ -51,7 +47,7 @@ export function findings(
       contains: names(false),
       dependsOnBrand: names(true),
       changed: bringers.filter(({ changed }) => changed),
-      mentioned: bringers.length === 0 ? mentionsOf(allergen, recipe) : [],
+      mentioned: bringers.length === 0 ? mentionsOf(allergen, prose) : [],
     };
   });
 }
