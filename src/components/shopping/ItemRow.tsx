@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactElement, type RefObject } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -17,6 +17,8 @@ import { deleteItem, toggleItem, useShoppingItem } from '@/hooks/useShopping';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
+const DRAG_DISTANCE = 16;
+
 function Bin(): ReactElement {
   return (
     <View className="w-28 items-center justify-center rounded-2xl bg-danger-tint">
@@ -30,22 +32,28 @@ interface ItemRowProps {
   onEdit: (item: ShoppingItem) => void;
 }
 
-function ItemCard({ id, onEdit, draggedRef }: ItemRowProps & { draggedRef: RefObject<boolean> }): ReactElement | null {
+function ItemCard({ id, onEdit }: ItemRowProps): ReactElement | null {
+  const pointer = useRef({ downAt: 0, dragged: false });
   const library = useLibrary();
   const item = useShoppingItem(id);
   if (!item) return null;
   const { name, checked, sourceRecipeIds } = item;
   const food = foodById(item.foodId ?? null);
   const tone = checked ? 'muted' : 'ink';
+  // In a browser a drag ends in a click, which must not tick the item.
+  const toggle = (): void => {
+    if (!pointer.current.dragged) toggleItem(item);
+    pointer.current.dragged = false;
+  };
   return (
-    <View className={`flex-row items-center pe-1 ${CARD}`}>
-      {/* In a browser a drag ends in a click, which must not tick the item. */}
-      <Checkbox
-        checked={checked}
-        className="flex-1 py-2 ps-3"
-        onPressIn={() => (draggedRef.current = false)}
-        onPress={() => !draggedRef.current && toggleItem(item)}
-      >
+    <View
+      className={`flex-row items-center pe-1 ${CARD}`}
+      onPointerDown={({ nativeEvent }) => (pointer.current = { downAt: nativeEvent.pageX, dragged: false })}
+      onPointerUp={({ nativeEvent }) =>
+        (pointer.current.dragged = Math.abs(nativeEvent.pageX - pointer.current.downAt) > DRAG_DISTANCE)
+      }
+    >
+      <Checkbox checked={checked} className="flex-1 py-2 ps-3" onPress={toggle}>
         <View className="flex-1">
           <View className="flex-row flex-wrap gap-x-2">
             <Txt strong tone={tone} className={`shrink ${checked ? 'line-through' : ''}`}>
@@ -69,7 +77,6 @@ function ItemCard({ id, onEdit, draggedRef }: ItemRowProps & { draggedRef: RefOb
 
 export const ItemRow = memo(function ItemRow({ id, onEdit }: ItemRowProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
-  const draggedRef = useRef(false);
   // The list reuses this row for the next item, which must not appear already swiped.
   const swiped = (): void => {
     swipeable.current?.reset();
@@ -83,11 +90,9 @@ export const ItemRow = memo(function ItemRow({ id, onEdit }: ItemRowProps): Reac
         renderRightActions={Bin}
         leftThreshold={90}
         rightThreshold={90}
-        onSwipeableOpenStartDrag={() => (draggedRef.current = true)}
         onSwipeableOpen={swiped}
-        onSwipeableClose={() => (draggedRef.current = false)}
       >
-        <ItemCard id={id} onEdit={onEdit} draggedRef={draggedRef} />
+        <ItemCard id={id} onEdit={onEdit} />
       </Swipeable>
     </View>
   );
