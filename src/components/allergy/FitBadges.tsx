@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { isMended } from '@core/allergens/findings';
 import { Pill } from '@/components/ui/Chip';
@@ -10,15 +11,20 @@ import { allergensText } from '@/i18n/format';
 import { AllergyBadge } from './AllergyBadge';
 
 /** The banner in brief, for every step: what is still in the dish, and what the cook's changes take out. */
-export const FitBadges = memo(function FitBadges({ fit: { facts, findings } }: { fit: Fit }): ReactElement {
+export const FitBadges = memo(function FitBadges({
+  fit: { facts, findings, verdict },
+}: {
+  fit: Fit;
+}): ReactElement | null {
+  if (verdict === 'clear') return null;
   const mended = findings.filter(isMended).map(({ allergen }) => allergen);
   const allergens = facts.allergens.filter((tag) => !mended.some((allergen) => allergen === tag));
   return (
-    <>
+    <View className="flex-row flex-wrap gap-1.5">
       <AllergyBadge facts={{ ...facts, allergens }} />
       {mended.length > 0 && (
         <Pill tint="info" icon={ReplaceIcon} label={t('mendedFor', { names: allergensText(mended) })} />
       )}
-    </>
+    </View>
   );
 });
