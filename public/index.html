@@ -10,10 +10,14 @@
       html,
       body {
         height: 100%;
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
+      }
+      /* A sideways swipe turns the step's page, and must not also go back in the browser's history. */
+      #pager * {
+        touch-action: pan-y pinch-zoom;
       }
       #root {
         display: flex;

@@ -40,6 +40,9 @@ export async function mediaRouter(app: FastifyInstance, { store }: { store: Medi
     const stored = await store.read(address);
     if (stored) return sendPicture(reply, address, stored);
 
+    // A client that has scrolled on needs no painting, and has no address left to count by.
+    if (reply.request.socket.destroyed) return void reply.hijack();
+
     // Only a picture that costs work counts, so a fast scroll over stored ones is never refused.
     await countRequest(reply.request, reply);
     try {

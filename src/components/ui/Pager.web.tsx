@@ -16,7 +16,13 @@ export function Pager({ position, onSwipe, renderPage }: PagerProps): ReactEleme
     if (Math.abs(across) > Math.max(SWIPE_DISTANCE, Math.abs(down) * 2)) onSwipe(position + Math.sign(across));
   };
   return (
-    <View key={position} className="flex-1" onTouchStart={(event) => (start.current = pointOf(event))} onTouchEnd={end}>
+    <View
+      key={position}
+      id="pager"
+      className="flex-1"
+      onTouchStart={(event) => (start.current = pointOf(event))}
+      onTouchEnd={end}
+    >
       {renderPage(position)}
     </View>
   );
