@@ -4,7 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { FileUpIcon, TriangleAlertIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { Head, Screen, Scroll } from '@/components/ui/Screen';
+import { Head, Screen } from '@/components/ui/Screen';
+import { Scroll } from '@/components/ui/Scroll';
 import { useImport } from '@/hooks/useImport';
 import { t } from '@/i18n';
 

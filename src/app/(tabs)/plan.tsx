@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { placeInWeek, weekDates } from '@core/plan/week';
 import { DayCard } from '@/components/plan/DayCard';
 import { WeekSwitcher } from '@/components/plan/WeekSwitcher';
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { ShoppingBasketIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { Head, Screen, Scroll } from '@/components/ui/Screen';
+import { Head, Screen } from '@/components/ui/Screen';
+import { Scroll } from '@/components/ui/Scroll';
 import { useToday } from '@/hooks/useClock';
 import { titleIn, useLibrary } from '@/hooks/useLibrary';
 import { usePlan } from '@/hooks/usePlan';
@@ -44,9 +45,9 @@ export default function Plan(): ReactElement {
   return (
     <Screen footer={footer}>
       <Head title={t('planTitle')} hint={t('planHint')} />
-      <View className="px-4 pb-2">
+      <Box className="px-4 pb-2">
         <WeekSwitcher weekStart={weekStart} onChange={setChosenWeek} />
-      </View>
+      </Box>
       <Scroll>
         {weekDates(weekStart).map((date, day) => (
           <DayCard key={date} weekStart={weekStart} day={day} date={date} isToday={date === today} />

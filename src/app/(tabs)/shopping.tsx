@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { ShoppingItem } from '@core/shopping/list';
 import { ItemList } from '@/components/shopping/ItemList';
 import { ItemSheet } from '@/components/shopping/ItemSheet';
 import { Button, IconButton } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { MessageCircleIcon, PlusIcon } from '@/components/ui/icons';
 import { Head, Screen } from '@/components/ui/Screen';
 import { clearChecked, shareList, useItemCount } from '@/hooks/useShopping';
@@ -16,7 +16,7 @@ export default function Shopping(): ReactElement {
   const checked = useItemCount(true);
 
   const footer = left + checked > 0 && (
-    <View className="flex-row gap-2">
+    <Box className="flex-row gap-2">
       <Button
         className="shrink grow"
         icon={MessageCircleIcon}
@@ -39,7 +39,7 @@ export default function Shopping(): ReactElement {
         disabled={checked === 0}
         onPress={clearChecked}
       />
-    </View>
+    </Box>
   );
   return (
     <Screen footer={footer}>

@@ -1,9 +1,9 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Finding } from '@core/allergens/findings';
 import type { FittedIngredient } from '@core/allergens/fit';
 import { sortTags } from '@core/recipe/vocabulary';
+import { Box } from '@/components/ui/elements';
 import { IconTile, type Glyph } from '@/components/ui/Icon';
 import { CircleQuestionMarkIcon, ListChecksIcon, TriangleAlertIcon } from '@/components/ui/icons';
 import { TINTS, type Tint } from '@/components/ui/tones';
@@ -28,18 +28,18 @@ function Panel({
   children: ReactNode;
 }): ReactElement {
   return (
-    <View testID="allergy-banner" className={`gap-2 rounded-2xl p-3 ${TINTS[tint]}`}>
-      <View className="flex-row items-center gap-3">
+    <Box testID="allergy-banner" className={`gap-2 rounded-2xl p-3 ${TINTS[tint]}`}>
+      <Box className="flex-row items-center gap-3">
         <IconTile round of={icon} tint={tint} />
         <Txt heading={2} tone={tint} className="flex-1">
           {title}
         </Txt>
-      </View>
+      </Box>
       {children}
       <Txt size="xs" tone="muted">
         {t('labelsAdvice')}
       </Txt>
-    </View>
+    </Box>
   );
 }
 
@@ -51,16 +51,16 @@ function FindingLines({ allergen, contains, dependsOnBrand, changed, mentioned }
     ...new Set(changed.map(changeText)),
   ];
   return (
-    <View className="flex-row flex-wrap items-start gap-x-2">
-      <View className="rounded-full bg-card px-3">
+    <Box className="flex-row flex-wrap items-start gap-x-2">
+      <Box className="rounded-full bg-card px-3">
         <Txt strong size="sm" tone="danger">
           {t(`allergen.${allergen}`)}
         </Txt>
-      </View>
+      </Box>
       <Txt size="sm" className="shrink grow basis-40">
         {lines.join('\n') || t('foundElsewhere')}
       </Txt>
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { isMended } from '@core/allergens/findings';
 import { Pill } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { ReplaceIcon } from '@/components/ui/icons';
 import type { Fit } from '@/hooks/useFit';
 import { t } from '@/i18n';
@@ -20,11 +20,11 @@ export const FitBadges = memo(function FitBadges({
   const mended = findings.filter(isMended).map(({ allergen }) => allergen);
   const allergens = facts.allergens.filter((tag) => !mended.some((allergen) => allergen === tag));
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <Box className="flex-row flex-wrap gap-1.5">
       <AllergyBadge facts={{ ...facts, allergens }} />
       {mended.length > 0 && (
         <Pill tint="info" icon={ReplaceIcon} label={t('mendedFor', { names: allergensText(mended) })} />
       )}
-    </View>
+    </Box>
   );
 });

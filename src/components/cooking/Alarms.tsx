@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { TimerAlert } from '@core/cooking/alerts';
 import { useAnnouncement } from '@/components/ui/announce';
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { BellRingIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
@@ -28,10 +28,10 @@ function Alarm({ alert, others }: { alert: TimerAlert; others: number }): ReactE
   const title = t('timerEnded', { step: stepIndex + 1, dish });
   useAnnouncement(title);
   return (
-    <View role="alert" className="mx-4 mt-2 gap-2 rounded-2xl border border-caution bg-caution-tint p-3">
+    <Box role="alert" className="mx-4 mt-2 gap-2 rounded-2xl border border-caution bg-caution-tint p-3">
       <Tap className="flex-row items-center gap-3" onPress={() => openStep(alert)}>
         <Icon of={BellRingIcon} tone="caution" size={30} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Txt strong size="bar" numberOfLines={2}>
             {title}
           </Txt>
@@ -41,9 +41,9 @@ function Alarm({ alert, others }: { alert: TimerAlert; others: number }): ReactE
               {t('moreRinging', { number: others })}
             </Txt>
           )}
-        </View>
+        </Box>
       </Tap>
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <Button
           label={t('stopRinging')}
           className="min-h-12 grow"
@@ -55,8 +55,8 @@ function Alarm({ alert, others }: { alert: TimerAlert; others: number }): ReactE
           className="grow"
           onPress={() => operateTimer(recipeId, stepIndex, 'add-minute')}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

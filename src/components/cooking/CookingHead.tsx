@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { CHECKLIST_PAGE, hasProgress, type CookSession } from '@core/cooking/session';
 import { IconButton } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { ArrowRightIcon, GalleryHorizontalIcon, ListChecksIcon, UsersIcon } from '@/components/ui/icons';
 import { PeopleStepper } from '@/components/ui/PeopleStepper';
@@ -18,7 +18,7 @@ function Progress({ session: { recipe, doneSteps, page, view } }: { session: Coo
   const look = (index: number): string =>
     `${index === page && view === 'pages' ? 'h-2.5' : 'h-1.5'} ${doneSteps.includes(index) ? 'bg-accent' : index === page && view === 'pages' ? 'bg-edge' : 'bg-line'}`;
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={t('progress', { done: doneSteps.length, total })}
@@ -28,9 +28,9 @@ function Progress({ session: { recipe, doneSteps, page, view } }: { session: Coo
       className="h-2.5 flex-row items-center gap-1"
     >
       {recipe.steps.map(({ index }) => (
-        <View key={index} className={`flex-1 rounded-full ${look(index)}`} />
+        <Box key={index} className={`flex-1 rounded-full ${look(index)}`} />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -49,21 +49,21 @@ export function CookingHead({ session }: { session: CookSession }): ReactElement
   };
   return (
     <>
-      <View className="flex-row items-center gap-2">
+      <Box className="flex-row items-center gap-2">
         {/* A dish that was only glanced at does not stay on the stove. */}
         <IconButton
           icon={ArrowRightIcon}
           label={t('leaveCooking')}
           onPress={hasProgress(session) ? goBack : leaveForGood}
         />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Txt size="fixed" tone="muted" numberOfLines={1}>
             {recipe.title}
           </Txt>
           <LiveTxt heading={1} size="bar">
             {placeText(session)}
           </LiveTxt>
-        </View>
+        </Box>
         <Tap
           aria-label={`${t('peopleCount')}: ${people}`}
           className="flex-row items-center justify-center gap-1 rounded-full border border-line bg-card px-2.5"
@@ -79,7 +79,7 @@ export function CookingHead({ session }: { session: CookSession }): ReactElement
           label={t(inList ? 'oneStep' : 'allSteps')}
           onPress={() => changeSession(recipeId, () => ({ view: inList ? 'pages' : 'list', page: Math.max(page, 0) }))}
         />
-      </View>
+      </Box>
       <Progress session={session} />
       {adjusting && (
         <Sheet title={t('peopleCount')} onClose={() => setAdjusting(false)}>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { CHECKLIST_PAGE, type CookSession } from '@core/cooking/session';
 import { FitBadges } from '@/components/allergy/FitBadges';
 import { Scaled } from '@/components/recipe/Scaling';
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { BellRingIcon, TimerIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -42,7 +43,7 @@ export function CookingMode({ session }: { session: CookSession }): ReactElement
   const inList = session.view === 'list' && page !== CHECKLIST_PAGE;
 
   const listButtons = (
-    <View className="flex-row gap-2">
+    <Box className="flex-row gap-2">
       <Button
         large
         kind="outline"
@@ -51,16 +52,16 @@ export function CookingMode({ session }: { session: CookSession }): ReactElement
         onPress={() => flow.goTo(CHECKLIST_PAGE)}
       />
       <Button large className="shrink grow" label={t('finish')} onPress={flow.askToFinish} />
-    </View>
+    </Box>
   );
   return (
     <Screen footer={inList ? listButtons : <PageButtons session={session} flow={flow} />}>
-      <View className="gap-2 px-4 pt-2">
+      <Box className="gap-2 px-4 pt-2">
         <CookingHead session={session} />
-      </View>
+      </Box>
       {/* However many timers and notices there are, the step keeps most of the screen. */}
       <ScrollView className="max-h-[35%] shrink-0 grow-0">
-        <View className="gap-2 px-4 py-2">
+        <Box className="gap-2 px-4 py-2">
           {page !== CHECKLIST_PAGE && <FitBadges fit={fit} />}
           <TimerStrip currentId={recipeId} />
           <AlertHint />
@@ -72,7 +73,7 @@ export function CookingMode({ session }: { session: CookSession }): ReactElement
               onClose={flow.ignoreForgotten}
             />
           )}
-        </View>
+        </Box>
       </ScrollView>
       <Scaled from={session.recipe.baseServings} to={session.people}>
         {inList ? (

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { FittedIngredient } from '@core/allergens/fit';
 import type { Timer } from '@core/cooking/timer';
@@ -8,6 +7,7 @@ import type { Recipe, Step } from '@core/recipe/schema';
 import { IngredientLine } from '@/components/recipe/IngredientLine';
 import { StepText } from '@/components/recipe/StepText';
 import { TechniqueChips } from '@/components/recipe/TechniqueChips';
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { EyeIcon } from '@/components/ui/icons';
 import { Txt } from '@/components/ui/Txt';
@@ -33,25 +33,25 @@ export const StepBody = memo(function StepBody({
 }: StepBodyProps): ReactElement {
   const own = ingredients.filter(({ original }) => step.ingredientIds.includes(original.id));
   return (
-    <View className={compact ? 'gap-2' : 'gap-4'}>
+    <Box className={compact ? 'gap-2' : 'gap-4'}>
       <StepText step={step} ingredients={ingredients} size={compact ? 'base' : '2xl'} />
       {own.length > 0 && (
-        <View className={`gap-1 rounded-2xl bg-sunken ${compact ? 'px-3 py-1.5' : 'px-4 py-3'}`}>
+        <Box className={`gap-1 rounded-2xl bg-sunken ${compact ? 'px-3 py-1.5' : 'px-4 py-3'}`}>
           {own.map((item) => (
             <IngredientLine key={item.original.id} item={item} size={compact ? 'sm' : 'lg'} />
           ))}
-        </View>
+        </Box>
       )}
       {step.cue && (
-        <View className="flex-row items-center gap-2">
+        <Box className="flex-row items-center gap-2">
           <Icon of={EyeIcon} tone="accent" size={compact ? 18 : 26} />
           <Txt size={compact ? 'sm' : 'lg'} tone="accent" className="flex-1">
             {`${t('doneWhen')}: ${step.cue}`}
           </Txt>
-        </View>
+        </Box>
       )}
       <StepTimer recipeId={recipe.id} stepIndex={step.index} timer={timer} compact={compact} />
       {!compact && <TechniqueChips techniques={techniquesOf(step.techniques)} />}
-    </View>
+    </Box>
   );
 });

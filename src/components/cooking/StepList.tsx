@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { timerOf } from '@core/cooking/session';
 import { Rows } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { Scroll } from '@/components/ui/Screen';
+import { Box } from '@/components/ui/elements';
+import { Scroll } from '@/components/ui/Scroll';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
@@ -20,7 +20,7 @@ export function StepList({ session, fit, flow }: CookingViewProps): ReactElement
         {recipe.steps.map((step) => {
           const done = doneSteps.includes(step.index);
           return (
-            <View key={step.index} className="px-3 pb-3 pt-1">
+            <Box key={step.index} className="px-3 pb-3 pt-1">
               <Checkbox checked={done} onPress={() => flow.toggleDone(step.index)}>
                 <Txt strong tone={done ? 'accent' : 'ink'}>
                   {t('step', { step: step.index + 1 })}
@@ -33,7 +33,7 @@ export function StepList({ session, fit, flow }: CookingViewProps): ReactElement
                 ingredients={fit.ingredients}
                 timer={timerOf(session, step.index)}
               />
-            </View>
+            </Box>
           );
         })}
       </Rows>

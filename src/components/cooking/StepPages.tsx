@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { CHECKLIST_PAGE, timerOf, type CookSession } from '@core/cooking/session';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
+import { Box } from '@/components/ui/elements';
 import { ChevronRightIcon } from '@/components/ui/icons';
 import { Pager } from '@/components/ui/Pager';
-import { Scroll } from '@/components/ui/Screen';
+import { Scroll } from '@/components/ui/Scroll';
 import { Txt } from '@/components/ui/Txt';
 import type { CookingFlow } from '@/hooks/useCookingFlow';
 import type { Fit } from '@/hooks/useFit';
@@ -53,7 +53,7 @@ export function PageButtons({
   const isLast = page === recipe.steps.length - 1;
   // The forward button is the same element on every page, so the keyboard's focus stays on it.
   return (
-    <View className="flex-row items-center gap-2">
+    <Box className="flex-row items-center gap-2">
       {!onChecklist && (
         <IconButton large icon={ChevronRightIcon} label={t('previous')} onPress={() => flow.goTo(page - 1)} />
       )}
@@ -74,6 +74,6 @@ export function PageButtons({
         label={t(onChecklist ? 'firstStep' : isLast ? 'finish' : 'next')}
         onPress={isLast ? flow.askToFinish : () => flow.goTo(page + 1)}
       />
-    </View>
+    </Box>
   );
 }

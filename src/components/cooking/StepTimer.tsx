@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { clockText, type Timer, type TimerAction } from '@core/cooking/timer';
 import { timerMinutesField } from '@core/own/form';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { Field } from '@/components/ui/Field';
 import { PauseIcon, PlayIcon, PlusIcon, RotateCcwIcon, TimerIcon } from '@/components/ui/icons';
 import { Sheet } from '@/components/ui/Sheet';
@@ -46,11 +46,11 @@ function NewTimer({ onStart }: { onStart: (minutes: number) => void }): ReactEle
       />
       {typed !== null && (
         <Sheet title={t('giveTimer')} onClose={() => setTyped(null)}>
-          <View className="flex-row flex-wrap gap-2">
+          <Box className="flex-row flex-wrap gap-2">
             {USUAL_MINUTES.map((minutes) => (
               <Chip key={minutes} label={durationText(minutes)} onPress={() => onStart(minutes)} />
             ))}
-          </View>
+          </Box>
           <Field
             label={t('timerMinutes')}
             inputMode="numeric"
@@ -85,21 +85,21 @@ function TimerCard({ recipeId, stepIndex, timer, compact }: StepTimerProps & { t
   const reset = { icon: RotateCcwIcon, label: t('resetTimer'), onPress: act('reset') };
   const group = { role: 'group', 'aria-label': t('timerOfStep', { step: stepIndex + 1 }) } as const;
   return compact ? (
-    <View {...group} className="flex-row flex-wrap items-center gap-2">
+    <Box {...group} className="flex-row flex-wrap items-center gap-2">
       <IconButton kind="primary" {...main} />
       <Countdown role="timer" timer={timer} size="lg" className="grow" />
       <IconButton {...addMinute} />
       <IconButton {...reset} />
-    </View>
+    </Box>
   ) : (
-    <View {...group} className={`flex-row flex-wrap items-center justify-center gap-3 p-3 ${CARD}`}>
+    <Box {...group} className={`flex-row flex-wrap items-center justify-center gap-3 p-3 ${CARD}`}>
       <TimerRing timer={timer} />
-      <View className="max-w-full grow gap-2">
+      <Box className="max-w-full grow gap-2">
         <Button large {...main} />
         <Button kind="outline" {...addMinute} />
         <Button kind="outline" {...reset} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

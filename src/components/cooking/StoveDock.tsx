@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { isInUse } from '@core/cooking/timer';
 import { IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { CookingPotIcon } from '@/components/ui/icons';
 import { useSessions } from '@/hooks/useCooking';
 import { t } from '@/i18n';
@@ -18,17 +18,17 @@ export function StoveDock(): ReactElement | null {
   if (!latest) return null;
   const untimed = sessions.filter(({ timers }) => !timers.some(isInUse));
   return (
-    <View className="flex-row items-end gap-3 px-4 py-2">
-      <View className="flex-1 gap-1.5 self-center">
+    <Box className="flex-row items-end gap-3 px-4 py-2">
+      <Box className="flex-1 gap-1.5 self-center">
         <TimerStrip />
         {untimed.length > 0 && (
-          <View className="flex-row flex-wrap gap-1.5">
+          <Box className="flex-row flex-wrap gap-1.5">
             {untimed.map(({ recipeId, recipe }) => (
               <Chip key={recipeId} label={recipe.title} onPress={() => openCooking(recipeId)} />
             ))}
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       <IconButton
         large
         kind="primary"
@@ -37,6 +37,6 @@ export function StoveDock(): ReactElement | null {
         label={t('resumeDish', { dish: latest.recipe.title })}
         onPress={() => openCooking(latest.recipeId)}
       />
-    </View>
+    </Box>
   );
 }

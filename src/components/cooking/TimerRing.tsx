@@ -4,6 +4,7 @@ import Animated, { Easing, useAnimatedProps, useSharedValue, withTiming } from '
 import Svg, { Circle } from 'react-native-svg';
 
 import { clockText, type Timer } from '@core/cooking/timer';
+import { Box } from '@/components/ui/elements';
 import { Txt } from '@/components/ui/Txt';
 import { useColors } from '@/hooks/useTheme';
 import { useSecondsLeft } from '@/hooks/useTimers';
@@ -25,7 +26,7 @@ export function TimerRing({ timer }: { timer: Timer }): ReactElement {
   const arc = useAnimatedProps(() => ({ strokeDashoffset: LENGTH * (1 - drawn.get()) }));
   const state = left === 0 ? t('timerOver') : timer.state === 'paused' && t('timerPaused');
   return (
-    <View role="timer" className="items-center justify-center" style={{ width: SIZE, height: SIZE }}>
+    <Box role="timer" className="relative items-center justify-center" style={{ width: SIZE, height: SIZE }}>
       <View aria-hidden style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...CIRCLE} stroke={line} />
@@ -40,6 +41,6 @@ export function TimerRing({ timer }: { timer: Timer }): ReactElement {
           {state}
         </Txt>
       )}
-    </View>
+    </Box>
   );
 }

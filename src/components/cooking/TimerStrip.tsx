@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { isInUse } from '@core/cooking/timer';
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { PauseIcon, TimerIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
@@ -24,7 +24,7 @@ export function TimerStrip({ currentId }: TimerStripProps): ReactElement | null 
   );
   if (timers.length === 0) return null;
   return (
-    <View role="group" aria-label={t('timers')} className="flex-row flex-wrap gap-1.5">
+    <Box role="group" aria-label={t('timers')} className="flex-row flex-wrap gap-1.5">
       {timers.map(({ recipeId, dish, timer }) => {
         const { stepIndex } = timer;
         const here = recipeId === currentId;
@@ -38,15 +38,15 @@ export function TimerStrip({ currentId }: TimerStripProps): ReactElement | null 
             onPress={() => (here ? showStep(recipeId, stepIndex) : openStep({ recipeId, stepIndex }))}
           >
             <Icon of={paused ? PauseIcon : TimerIcon} tone={tone} size={18} />
-            <View className="shrink">
+            <Box className="shrink">
               <Txt size="fixed" tone={tone} numberOfLines={1}>
                 {here ? step : t('stepOfDish', { step: stepIndex + 1, dish })}
               </Txt>
               <Countdown timer={timer} size="bar" tone={tone} />
-            </View>
+            </Box>
           </Tap>
         );
       })}
-    </View>
+    </Box>
   );
 }

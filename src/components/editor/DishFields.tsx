@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { CUISINES, LEVELS } from '@core/recipe/vocabulary';
 import { Choices } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { FormField } from '@/components/ui/Field';
 import type { Editor } from '@/hooks/useEditor';
 import { t } from '@/i18n';
@@ -36,7 +36,7 @@ export function DishFields({ form: { control } }: { form: Editor['form'] }): Rea
         value={level.value}
         onChange={level.onChange}
       />
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         <FormField
           control={control}
           name="prepMinutes"
@@ -51,7 +51,7 @@ export function DishFields({ form: { control } }: { form: Editor['form'] }): Rea
           inputMode="numeric"
           className="flex-1"
         />
-      </View>
+      </Box>
       <FormField multiline control={control} name="about" label={t('notes')} />
     </>
   );

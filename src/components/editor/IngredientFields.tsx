@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { BLANK_INGREDIENT, OWN_LIMITS } from '@core/own/form';
 import { NO_TAG_CHANGES } from '@core/own/schema';
@@ -8,6 +7,7 @@ import { UNITS, type Unit } from '@core/recipe/vocabulary';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { FieldError, FormField } from '@/components/ui/Field';
 import { ChevronDownIcon, PlusIcon, Trash2Icon } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Screen';
@@ -40,9 +40,9 @@ function IngredientCard({ form: { control, setValue }, position, onRemove }: Ing
     if (ingredient.unit === 'to_taste') setValue(`${path}.unit`, 'piece');
   };
   return (
-    <View role="group" aria-label={label}>
+    <Box role="group" aria-label={label}>
       <Card>
-        <View className="flex-row items-start gap-1">
+        <Box className="flex-row items-start gap-1">
           <FormField
             control={control}
             name={`${path}.name`}
@@ -57,8 +57,8 @@ function IngredientCard({ form: { control, setValue }, position, onRemove }: Ing
             label={t('deleteNamed', { name: label })}
             onPress={onRemove}
           />
-        </View>
-        <View className="flex-row items-start gap-2">
+        </Box>
+        <Box className="flex-row items-start gap-2">
           <FormField
             control={control}
             name={`${path}.amount`}
@@ -75,7 +75,7 @@ function IngredientCard({ form: { control, setValue }, position, onRemove }: Ing
             aria-label={`${t('unit')}: ${unitName(ingredient.unit)}`}
             onPress={() => setChoosingUnit(true)}
           />
-        </View>
+        </Box>
         <FormField
           control={control}
           name={`${path}.note`}
@@ -97,7 +97,7 @@ function IngredientCard({ form: { control, setValue }, position, onRemove }: Ing
           />
         </Sheet>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { BLANK_STEP, OWN_LIMITS } from '@core/own/form';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Box } from '@/components/ui/elements';
 import { FieldError, FormField } from '@/components/ui/Field';
 import { PlusIcon, Trash2Icon } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Screen';
@@ -21,7 +21,7 @@ export function StepFields({ form: { control } }: { form: Editor['form'] }): Rea
         return (
           <Card key={id}>
             <FormField multiline control={control} name={`steps.${position}.text`} label={label} />
-            <View className="flex-row items-start gap-1">
+            <Box className="flex-row items-start gap-1">
               <FormField
                 control={control}
                 name={`steps.${position}.minutes`}
@@ -36,7 +36,7 @@ export function StepFields({ form: { control } }: { form: Editor['form'] }): Rea
                 label={t('deleteNamed', { name: label })}
                 onPress={() => remove(position)}
               />
-            </View>
+            </Box>
           </Card>
         );
       })}

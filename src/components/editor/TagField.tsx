@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { OwnIngredient, TagChanges } from '@core/own/schema';
 import { changesFor, readOwnIngredient } from '@core/own/tags';
@@ -7,6 +6,7 @@ import { ALLERGENS } from '@core/recipe/vocabulary';
 import { toggled } from '@core/toggled';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Chip, Pill } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { CircleQuestionMarkIcon, PencilIcon, TriangleAlertIcon } from '@/components/ui/icons';
 import { Sheet } from '@/components/ui/Sheet';
@@ -27,7 +27,7 @@ export function TagField({ ingredient, onChange }: TagFieldProps): ReactElement 
   return (
     <>
       <Tap testID="ingredient-tags" className="flex-row items-center gap-2" onPress={() => setOpen(true)}>
-        <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
+        <Box className="flex-1 flex-row flex-wrap items-center gap-1.5">
           {allergenTags.map((tag) => (
             <Pill
               key={tag}
@@ -40,12 +40,12 @@ export function TagField({ ingredient, onChange }: TagFieldProps): ReactElement 
           ))}
           {unchecked && <Pill tint="caution" icon={CircleQuestionMarkIcon} label={t('unknownIngredient')} />}
           {!unchecked && allergenTags.length === 0 && <Pill tint="muted" label={t('noAllergens')} />}
-        </View>
+        </Box>
         <Icon of={PencilIcon} tone="muted" size={18} />
       </Tap>
       {open && (
         <Sheet title={`${t('allergens')}: ${name}`} onClose={() => setOpen(false)}>
-          <View className="flex-row flex-wrap gap-2">
+          <Box className="flex-row flex-wrap gap-2">
             {ALLERGENS.map((tag) => (
               <Chip
                 key={tag}
@@ -56,7 +56,7 @@ export function TagField({ ingredient, onChange }: TagFieldProps): ReactElement 
                 onPress={() => onChange(changesFor(ingredient, toggled(allergenTags, tag)))}
               />
             ))}
-          </View>
+          </Box>
           {!recognised && (
             <Checkbox checked={tags.confirmed} onPress={() => onChange({ ...tags, confirmed: !tags.confirmed })}>
               <Txt className="flex-1">{t('confirmIngredient')}</Txt>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Summary } from '@core/recipe/schema';
 import { LevelMark } from '@/components/recipe/LevelMark';
 import { cuisineAndTime, openRecipe, Thumbnail } from '@/components/recipe/RecipeRow';
 import { DishPicture } from '@/components/recipe/DishPicture';
 import { Pill } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { ChefHatIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
 import { CARD } from '@/components/ui/tones';
@@ -19,24 +19,28 @@ export function DailyCard({ dish }: { dish: Summary }): ReactElement {
   const largeUrl = full.status === 'ready' && !dish.localImagePath ? full.recipe.imageUrl : null;
   return (
     <Tap testID="daily-recipe" className={`overflow-hidden ${CARD}`} onPress={() => openRecipe(dish)}>
-      <View>
+      <Box className="relative">
         <Thumbnail dish={dish} className="aspect-[16/10] w-full" />
-        {largeUrl && <DishPicture url={largeUrl} color="transparent" className="absolute inset-0" />}
-        <View className="absolute start-3 top-3">
+        {largeUrl && (
+          <Box className="absolute inset-0">
+            <DishPicture url={largeUrl} color="transparent" className="flex-1" />
+          </Box>
+        )}
+        <Box className="absolute start-3 top-3">
           <Pill tint="accent" icon={ChefHatIcon} label={t('dailyRecipe')} />
-        </View>
-      </View>
-      <View className="px-4 py-3">
+        </Box>
+      </Box>
+      <Box className="px-4 py-3">
         <Txt strong size="xl" testID="daily-title">
           {dish.title}
         </Txt>
-        <View className="flex-row flex-wrap items-center gap-x-3">
+        <Box className="flex-row flex-wrap items-center gap-x-3">
           <LevelMark level={dish.difficulty} size="sm" />
           <Txt size="sm" tone="muted">
             {cuisineAndTime(dish)}
           </Txt>
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Tap>
   );
 }

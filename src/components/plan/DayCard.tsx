@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { MEALS, slotId, type PlanSlot, type SlotKey } from '@core/plan/week';
 import { AllergyBadge } from '@/components/allergy/AllergyBadge';
@@ -8,6 +7,7 @@ import { Thumbnail } from '@/components/recipe/RecipeRow';
 import { IconButton } from '@/components/ui/Button';
 import { Rows } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { PlusIcon, XIcon } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Screen';
@@ -38,22 +38,22 @@ function FilledSlot({ slot }: { slot: PlanSlot }): ReactElement {
   const dish = library.byId.get(slot.recipeId);
   const name = titleIn(library, slot.recipeId);
   return (
-    <View className="flex-row items-center pe-1">
+    <Box className="flex-row items-center pe-1">
       <Tap
         className="flex-1 flex-row items-center gap-3 p-2.5"
         onPress={() => router.push({ pathname: '/recipe/[id]', params: { id: slot.recipeId, slot: slotId(slot) } })}
       >
         {dish && <Thumbnail dish={dish} className="h-14 w-14 rounded-xl" />}
-        <View className="flex-1">
+        <Box className="flex-1">
           <Txt size="xs" tone="muted">
             {`${t(`meal.${slot.meal}`)} ${t('forPeople', { count: slot.people })}`}
           </Txt>
           <Txt strong>{name}</Txt>
           {dish && <AllergyBadge facts={dish} />}
-        </View>
+        </Box>
       </Tap>
       <IconButton kind="quiet" icon={XIcon} label={t('removeNamed', { name })} onPress={() => removeSlot(slot)} />
-    </View>
+    </Box>
   );
 }
 

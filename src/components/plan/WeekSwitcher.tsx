@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { addLocalDays } from '@core/plan/week';
 import { IconButton } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { ChevronLeftIcon, ChevronRightIcon } from '@/components/ui/icons';
 import { LiveTxt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
@@ -16,7 +16,7 @@ export function WeekSwitcher({
   onChange: (weekStart: string) => void;
 }): ReactElement {
   return (
-    <View className="flex-row items-center gap-2">
+    <Box className="flex-row items-center gap-2">
       <IconButton
         icon={ChevronRightIcon}
         label={t('previousWeek')}
@@ -29,6 +29,6 @@ export function WeekSwitcher({
         })}
       </LiveTxt>
       <IconButton icon={ChevronLeftIcon} label={t('nextWeek')} onPress={() => onChange(addLocalDays(weekStart, 7))} />
-    </View>
+    </Box>
   );
 }

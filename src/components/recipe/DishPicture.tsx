@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { CookingPotIcon } from '@/components/ui/icons';
 import { useFileUri, useRemotePicture } from '@/hooks/usePictureSource';
@@ -49,12 +50,12 @@ function Stored({ file, url }: { file: string; url: string | null }): ReactEleme
 /** The dish's colour shows until its picture arrives. */
 export function DishPicture({ url, file, color, className }: DishPictureProps): ReactElement {
   return (
-    <View
+    <Box
       aria-hidden
-      className={`items-center justify-center overflow-hidden bg-sunken ${className}`}
+      className={`relative items-center justify-center overflow-hidden bg-sunken ${className}`}
       style={color ? { backgroundColor: color } : undefined}
     >
       {file ? <Stored file={file} url={url} /> : <Remote url={url} />}
-    </View>
+    </Box>
   );
 }

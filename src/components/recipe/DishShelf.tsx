@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Summary } from '@core/recipe/schema';
 import { AllergyBadge } from '@/components/allergy/AllergyBadge';
+import { Box } from '@/components/ui/elements';
 import { Shelf } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { CARD } from '@/components/ui/tones';
@@ -21,7 +21,7 @@ export function DishShelf({ dishes, onOpen = openRecipe }: DishShelfProps): Reac
       {dishes.map((dish) => (
         <Tap key={dish.id} testID="dish-card" className={`w-40 overflow-hidden ${CARD}`} onPress={() => onOpen(dish)}>
           <Thumbnail dish={dish} className="h-28 w-full" />
-          <View className="gap-0.5 p-2.5">
+          <Box className="gap-0.5 p-2.5">
             <Txt strong size="sm" numberOfLines={2}>
               {dish.title}
             </Txt>
@@ -29,7 +29,7 @@ export function DishShelf({ dishes, onOpen = openRecipe }: DishShelfProps): Reac
               {cuisineAndTime(dish)}
             </Txt>
             <AllergyBadge facts={dish} />
-          </View>
+          </Box>
         </Tap>
       ))}
     </Shelf>

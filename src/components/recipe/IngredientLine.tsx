@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { judgePortion, type FittedIngredient } from '@core/allergens/fit';
 import { AllergyBadge } from '@/components/allergy/AllergyBadge';
 import { Pill } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { ReplaceIcon } from '@/components/ui/icons';
 import { Txt } from '@/components/ui/Txt';
 import { useDeclaredAllergens } from '@/hooks/useSettings';
@@ -24,20 +24,20 @@ export const IngredientLine = memo(function IngredientLine({
   const declared = useDeclaredAllergens();
   const remarks = [!changed && original.note, used && original.optional && t('optional')].filter(Boolean).join('، ');
   return (
-    <View testID="ingredient" className="shrink grow gap-0.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+    <Box testID="ingredient" className="shrink grow gap-0.5">
+      <Box className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Txt size={size} tone={used ? 'ink' : 'muted'} className={`shrink ${used ? '' : 'line-through'}`}>
           {(used ?? original).name}
           {remarks !== '' && <Txt size="sm" tone="muted">{` (${remarks})`}</Txt>}
         </Txt>
         {used && <Amount of={used} size={size} />}
-      </View>
+      </Box>
       {changed && (
         <Pill tint="info" icon={ReplaceIcon} label={t(used ? 'insteadOf' : 'omitted', { name: original.name })} />
       )}
       {used && judgePortion(used, declared) !== 'clear' && (
         <AllergyBadge facts={{ ...used, allergens: used.allergenTags }} />
       )}
-    </View>
+    </Box>
   );
 });

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { FittedIngredient } from '@core/allergens/fit';
 import { Rows } from '@/components/ui/Card';
+import { Box } from '@/components/ui/elements';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
@@ -15,30 +15,30 @@ interface IngredientListProps {
   wrap?: (line: ReactElement, item: FittedIngredient) => ReactElement;
 }
 
-const plain = (line: ReactElement): ReactElement => <View className="px-4 py-2">{line}</View>;
+const plain = (line: ReactElement): ReactElement => <Box className="px-4 py-2">{line}</Box>;
 
 export const IngredientList = memo(function IngredientList({ items, wrap = plain }: IngredientListProps): ReactElement {
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <FarFromBaseNotice />
       <Rows>
         {items.map((item, position) => {
           const { id, group } = item.original;
           return (
-            <View key={id}>
+            <Box key={id}>
               {group && group !== items[position - 1]?.original.group && (
                 <Txt strong size="sm" tone="muted" className="bg-sunken px-4 py-1">
                   {group}
                 </Txt>
               )}
               {wrap(<IngredientLine item={item} />, item)}
-            </View>
+            </Box>
           );
         })}
       </Rows>
       <Txt size="xs" tone="muted">
         {t('measures')}
       </Txt>
-    </View>
+    </Box>
   );
 });

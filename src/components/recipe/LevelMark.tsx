@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Level } from '@core/recipe/vocabulary';
+import { Box } from '@/components/ui/elements';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
@@ -21,11 +21,11 @@ export const LevelMark = memo(function LevelMark({
 }): ReactElement {
   const { tone, dot } = LEVEL_LOOKS[level];
   return (
-    <View className="flex-row items-center gap-1.5">
-      <View className={`h-2 w-2 rounded-full ${dot}`} />
+    <Box className="flex-row items-center gap-1.5">
+      <Box className={`h-2 w-2 rounded-full ${dot}`} />
       <Txt strong size={size} tone={tone}>
         {t(`level.${level}`)}
       </Txt>
-    </View>
+    </Box>
   );
 });

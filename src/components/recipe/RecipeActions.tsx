@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { FittedIngredient } from '@core/allergens/fit';
 import type { Recipe } from '@core/recipe/schema';
 import { PlanSheet } from '@/components/plan/PlanSheet';
+import { Box } from '@/components/ui/elements';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import {
   CalendarPlusIcon,
@@ -76,7 +76,7 @@ export const RecipeActions = memo(function RecipeActions({
     say({ text: t('recipeDeleted') });
   };
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       <Action
         label={t('addToShopping')}
         icon={ShoppingBasketIcon}
@@ -99,6 +99,6 @@ export const RecipeActions = memo(function RecipeActions({
       {sheet === 'delete' && (
         <Confirm title={t('deleteRecipe')} consequence={t('deleteRecipeHint')} onConfirm={remove} onClose={close} />
       )}
-    </View>
+    </Box>
   );
 });

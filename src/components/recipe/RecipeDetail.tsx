@@ -1,5 +1,4 @@
 import { memo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { PlanSlot } from '@core/plan/week';
 import type { Recipe } from '@core/recipe/schema';
@@ -8,10 +7,12 @@ import { MakeItFit } from '@/components/allergy/MakeItFit';
 import { StartCooking } from '@/components/cooking/StartCooking';
 import { RetryNotice } from '@/components/shell/CatalogueNotice';
 import { IconButton } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { ArrowRightIcon, CalendarDaysIcon, HeartIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { PeopleStepper } from '@/components/ui/PeopleStepper';
-import { goBack, Screen, Scroll, Section } from '@/components/ui/Screen';
+import { goBack, Screen, Section } from '@/components/ui/Screen';
+import { Scroll } from '@/components/ui/Scroll';
 import { useCookingFor } from '@/hooks/useCooking';
 import { setFavorite, useIsFavorite } from '@/hooks/useFavorites';
 import { useFit } from '@/hooks/useFit';
@@ -71,7 +72,7 @@ export function RecipeDetail({ recipe, openedFor, slot, retry }: RecipeDetailPro
 
   return (
     <Screen footer={<StartCooking recipe={recipe} people={people} />}>
-      <View className="flex-row justify-between px-4 pb-1 pt-2">
+      <Box className="flex-row justify-between px-4 pb-1 pt-2">
         <IconButton icon={ArrowRightIcon} label={t('back')} onPress={goBack} />
         <IconButton
           role="switch"
@@ -82,7 +83,7 @@ export function RecipeDetail({ recipe, openedFor, slot, retry }: RecipeDetailPro
           filled={favorite}
           onPress={() => setFavorite(recipe.id, !favorite)}
         />
-      </View>
+      </Box>
       <Scroll>
         {retry && <RetryNotice retry={retry} />}
         {slot && (

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Recipe } from '@core/recipe/schema';
 import { totalMinutes } from '@core/recipe/summary';
+import { Box } from '@/components/ui/elements';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 import { durationText } from '@/i18n/format';
@@ -19,8 +19,8 @@ export const RecipeIntro = memo(function RecipeIntro({ recipe }: { recipe: Recip
   const caption = pictureCaption(recipe);
   const hasPicture = recipe.imageUrl ?? recipe.localImagePath;
   return (
-    <View className="gap-1">
-      <View className="mb-2">
+    <Box className="gap-1">
+      <Box className="relative mb-2">
         <DishPicture
           url={recipe.imageUrl}
           file={recipe.localImagePath}
@@ -28,24 +28,24 @@ export const RecipeIntro = memo(function RecipeIntro({ recipe }: { recipe: Recip
           className={`w-full rounded-3xl ${hasPicture ? 'aspect-[3/2]' : 'h-32'}`}
         />
         {caption && (
-          <View className="absolute bottom-3 end-3 rounded-full bg-card px-2">
+          <Box className="absolute bottom-3 end-3 rounded-full bg-card px-2">
             <Txt size="xs" tone="muted">
               {caption}
             </Txt>
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       <Txt heading={1} size="2xl">
         {recipe.title}
       </Txt>
-      <View className="flex-row flex-wrap items-center gap-x-3">
+      <Box className="flex-row flex-wrap items-center gap-x-3">
         <LevelMark level={recipe.difficulty} size="sm" />
         <Txt size="sm" tone="muted">
           {cuisineAndTime({ cuisine: recipe.cuisine, totalMinutes: totalMinutes(recipe) })}
         </Txt>
-      </View>
+      </Box>
       {recipe.about !== '' && <Txt tone="muted">{recipe.about}</Txt>}
-    </View>
+    </Box>
   );
 });
 
@@ -53,17 +53,17 @@ export const RecipeTimes = memo(function RecipeTimes({ recipe }: { recipe: Recip
   const times = (['prep', 'cook', 'wait'] as const).filter((part) => recipe[`${part}Minutes`] > 0);
   if (times.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {times.map((part) => (
-        <View key={part} className="grow rounded-xl bg-sunken px-2 py-2">
+        <Box key={part} className="grow rounded-xl bg-sunken px-2 py-2">
           <Txt center size="xs" tone="muted">
             {t(`time.${part}`)}
           </Txt>
           <Txt center strong size="sm">
             {durationText(recipe[`${part}Minutes`])}
           </Txt>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 });

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Summary } from '@core/recipe/schema';
 import { AllergyBadge } from '@/components/allergy/AllergyBadge';
+import { Box } from '@/components/ui/elements';
 import { Tap } from '@/components/ui/Tap';
 import { CARD } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
@@ -42,7 +42,7 @@ export const RecipeRow = memo(function RecipeRow({
   return (
     <Tap testID="recipe-row" className={`mb-3 flex-row items-center gap-3 p-2.5 ${CARD}`} onPress={() => onOpen(dish)}>
       <Thumbnail dish={dish} className="h-20 w-20 rounded-xl" />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Txt strong numberOfLines={2}>
           {dish.title}
         </Txt>
@@ -54,11 +54,11 @@ export const RecipeRow = memo(function RecipeRow({
             {note}
           </Txt>
         )}
-        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pt-0.5">
+        <Box className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pt-0.5">
           <LevelMark level={dish.difficulty} />
           <AllergyBadge facts={dish} />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Tap>
   );
 });

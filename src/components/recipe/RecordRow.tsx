@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/elements';
 import { CARD } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
 import { titleIn, useLibrary } from '@/hooks/useLibrary';
@@ -21,8 +21,8 @@ export function RecordRow({ recipeId, line, people, whenGone }: RecordRowProps):
   const dish = library.byId.get(recipeId);
   if (dish) return <RecipeRow dish={dish} line={line} onOpen={() => openRecipe(dish, people)} />;
   return (
-    <View className={`mb-3 flex-row items-center p-4 ${CARD}`}>
-      <View className="flex-1">
+    <Box className={`mb-3 flex-row items-center p-4 ${CARD}`}>
+      <Box className="flex-1">
         <Txt strong tone="muted">
           {titleIn(library, recipeId)}
         </Txt>
@@ -31,8 +31,8 @@ export function RecordRow({ recipeId, line, people, whenGone }: RecordRowProps):
             {line}
           </Txt>
         )}
-      </View>
+      </Box>
       {whenGone}
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,11 @@
 import { Fragment, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { FittedIngredient } from '@core/allergens/fit';
 import { markStep } from '@core/allergens/step-changes';
 import type { Step } from '@core/recipe/schema';
 import { changeText } from '@/components/allergy/AllergyBanner';
 import { Pill } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { ReplaceIcon } from '@/components/ui/icons';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
@@ -21,7 +21,7 @@ export function StepText({ step, ingredients, size = 'base' }: StepTextProps): R
   const { runs, changes } = useMemo(() => markStep(step, ingredients), [step, ingredients]);
   const unplaced = changes.filter((change) => !runs.some((run) => run.change === change));
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <Txt size={size}>
         {runs.map(({ text, change }, position) =>
           change ? (
@@ -41,6 +41,6 @@ export function StepText({ step, ingredients, size = 'base' }: StepTextProps): R
       {unplaced.map((change) => (
         <Pill key={change.original.id} tint="info" icon={ReplaceIcon} label={changeText(change)} />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { FittedIngredient } from '@core/allergens/fit';
 import type { Step } from '@core/recipe/schema';
 import { Rows } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { TimerIcon } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
@@ -23,19 +23,19 @@ export const StepsPreview = memo(function StepsPreview({ steps, ingredients }: S
     <Section title={t('steps')}>
       <Rows>
         {steps.map((step) => (
-          <View key={step.index} className="flex-row gap-3 p-3">
-            <View className="min-h-7 min-w-7 justify-center self-start rounded-full bg-accent-tint">
+          <Box key={step.index} className="flex-row gap-3 p-3">
+            <Box className="min-h-7 min-w-7 justify-center self-start rounded-full bg-accent-tint">
               <Txt strong center size="sm" tone="accent">
                 {step.index + 1}
               </Txt>
-            </View>
-            <View className="flex-1 gap-1">
+            </Box>
+            <Box className="flex-1 gap-1">
               <StepText step={step} ingredients={ingredients} />
               {step.timerSeconds !== null && (
                 <Pill tint="muted" icon={TimerIcon} label={durationText(Math.ceil(step.timerSeconds / 60))} />
               )}
-            </View>
-          </View>
+            </Box>
+          </Box>
         ))}
       </Rows>
     </Section>

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Technique } from '@core/grading/techniques';
 import { Chip } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { CircleQuestionMarkIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -16,7 +16,7 @@ export function TechniqueChips({ techniques }: { techniques: readonly Technique[
   const [open, setOpen] = useState<Technique | null>(null);
   if (techniques.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {techniques.map((technique) => (
         <Chip
           key={technique.id}
@@ -35,6 +35,6 @@ export function TechniqueChips({ techniques }: { techniques: readonly Technique[
           <Notice text={`${t('usualMistake')}: ${open.mistake}`} />
         </Sheet>
       )}
-    </View>
+    </Box>
   );
 }

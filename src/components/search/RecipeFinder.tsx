@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Summary } from '@core/recipe/schema';
 import type { Filters } from '@core/search/filters';
 import { pantryItem, type PantryItem } from '@core/search/pantry';
 import { Chip } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { CarrotIcon, PlusIcon, XIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Shelf } from '@/components/ui/Screen';
@@ -59,7 +59,7 @@ export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): Rea
 
   return (
     <>
-      <View className="gap-2 px-4 pb-1">
+      <Box className="gap-2 px-4 pb-1">
         <SearchBar
           text={text}
           byIngredients={!!pantry}
@@ -82,7 +82,7 @@ export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): Rea
             ))}
           </Shelf>
         )}
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           <Chip role="switch" on={!!pantry} icon={CarrotIcon} label={t('byIngredients')} onPress={switchMode} />
           {active.map(({ key, name }) => (
             <Chip
@@ -105,8 +105,8 @@ export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): Rea
               onPress={() => setPantry(pantry.filter((other) => other !== item))}
             />
           ))}
-        </View>
-      </View>
+        </Box>
+      </Box>
       <Results request={request} results={results} hiddenCount={hiddenCount} onOpen={onOpen} onClear={clear} />
       {filtering && (
         <FilterSheet

@@ -1,11 +1,11 @@
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Summary } from '@core/recipe/schema';
 import { pantryScorer } from '@core/search/pantry';
 import { RecipeRow } from '@/components/recipe/RecipeRow';
 import { CatalogueNotice } from '@/components/shell/CatalogueNotice';
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { CarrotIcon, SearchXIcon } from '@/components/ui/icons';
 import { List, type ListRef } from '@/components/ui/List';
 import { Empty } from '@/components/ui/Notice';
@@ -62,12 +62,12 @@ export const Results = memo(function Results({
       drawDistance={DRAW_DISTANCE}
       renderItem={row}
       ListHeaderComponent={
-        <View className="gap-2 pb-2">
+        <Box className="gap-2 pb-2">
           <CatalogueNotice offlineText={t('offlineSearch')} />
           <Txt role="status" testID="result-count" size="sm" tone="muted">
             {counts.filter(Boolean).join(' · ')}
           </Txt>
-        </View>
+        </Box>
       }
       ListEmptyComponent={waiting ? null : empty}
     />

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { MAX_QUERY_LENGTH } from '@core/search/parse';
 import { IconButton } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { Input } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { CarrotIcon, SearchIcon, SlidersHorizontalIcon, XIcon } from '@/components/ui/icons';
@@ -28,8 +28,8 @@ export function SearchBar({
 }: SearchBarProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
-    <View className="flex-row gap-2">
-      <View
+    <Box className="flex-row gap-2">
+      <Box
         className={`flex-1 flex-row items-center gap-1 rounded-2xl border bg-card ps-3 shadow-sm ${focused ? 'border-accent' : 'border-line'}`}
       >
         <Icon of={byIngredients ? CarrotIcon : SearchIcon} tone="muted" />
@@ -49,7 +49,7 @@ export function SearchBar({
           onSubmitEditing={onSubmit}
         />
         {text !== '' && <IconButton kind="quiet" icon={XIcon} label={t('clearText')} onPress={() => onText('')} />}
-      </View>
+      </Box>
       <Tap
         aria-label={t('filters')}
         className={`w-12 items-center justify-center rounded-2xl border shadow-sm ${filtered ? 'border-accent-fill bg-accent-fill' : 'border-line bg-card'}`}
@@ -57,6 +57,6 @@ export function SearchBar({
       >
         <Icon of={SlidersHorizontalIcon} tone={filtered ? 'on-accent' : 'ink'} />
       </Tap>
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ALLERGENS, sortTags, type Allergen } from '@core/recipe/vocabulary';
 import { toggled } from '@core/toggled';
 import { Choices } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import {
   BeanIcon,
@@ -50,7 +50,7 @@ function AllergenTile({
     <Tap
       role="checkbox"
       aria-checked={on}
-      className={`min-w-[30%] grow basis-0 items-center justify-center gap-1 rounded-2xl border px-1 py-3 ${on ? 'border-danger bg-danger-tint' : 'border-line bg-card'}`}
+      className={`relative min-w-[30%] grow basis-0 items-center justify-center gap-1 rounded-2xl border px-1 py-3 ${on ? 'border-danger bg-danger-tint' : 'border-line bg-card'}`}
       onPress={onPress}
     >
       <Icon of={GLYPHS[allergen]} tone={tone} size={28} />
@@ -58,9 +58,9 @@ function AllergenTile({
         {t(`allergen.${allergen}`)}
       </Txt>
       {on && (
-        <View className="absolute start-2 top-2">
+        <Box className="absolute start-2 top-2">
           <Icon of={CheckIcon} tone="danger" size={16} />
-        </View>
+        </Box>
       )}
     </Tap>
   );
@@ -79,7 +79,7 @@ export function DietFields({
   return (
     <>
       <Section title={t('whichAllergens')}>
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {ALLERGENS.map((allergen) => (
             <AllergenTile
               key={allergen}
@@ -88,7 +88,7 @@ export function DietFields({
               onPress={() => onChange({ allergens: sortTags(toggled(allergens, allergen)) })}
             />
           ))}
-        </View>
+        </Box>
         <Txt size="xs" tone="muted">
           {t('allergenMeanings')}
         </Txt>
@@ -100,12 +100,12 @@ export function DietFields({
         value={allergyMode}
         onChange={(mode) => onChange({ allergyMode: mode })}
       />
-      <View className="gap-2">
+      <Box className="gap-2">
         <Txt strong size="sm" tone="muted">
           {t('defaultPeople')}
         </Txt>
         <PeopleStepper crowd={false} people={defaultPeople} onChange={(count) => onChange({ defaultPeople: count })} />
-      </View>
+      </Box>
     </>
   );
 }

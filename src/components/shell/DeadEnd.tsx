@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
 import { TriangleAlertIcon } from '@/components/ui/icons';
 import { Empty } from '@/components/ui/Notice';
 import { Themed } from '@/components/ui/Themed';
@@ -17,11 +17,11 @@ interface DeadEndProps {
 export function DeadEnd({ title, hint, way, onWay }: DeadEndProps): ReactElement {
   return (
     <Themed>
-      <View className="flex-1 justify-center bg-page">
+      <Box className="flex-1 justify-center bg-page">
         <Empty heading={1} icon={TriangleAlertIcon} title={title} hint={hint}>
           <Button large label={way} onPress={onWay} />
         </Empty>
-      </View>
+      </Box>
     </Themed>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Alarms } from '@/components/cooking/Alarms';
+import { Box } from '@/components/ui/elements';
 import { TriangleAlertIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { TopOffset } from '@/components/ui/Screen';
@@ -17,7 +18,7 @@ function StorageNotices(): ReactElement | null {
   const showSetAside = setAside > Number(settingsLost);
   if (!saveFailed && !showSetAside) return null;
   return (
-    <View className="gap-2 px-4 pt-2">
+    <Box className="gap-2 px-4 pt-2">
       {saveFailed && (
         <Notice
           tint="danger"
@@ -27,7 +28,7 @@ function StorageNotices(): ReactElement | null {
         />
       )}
       {showSetAside && <Notice text={t('setAside')} onClose={acknowledge} />}
-    </View>
+    </Box>
   );
 }
 
@@ -46,10 +47,10 @@ export function Frame({ children }: { children: ReactNode }): ReactElement {
         <Alarms />
         <StorageNotices />
       </View>
-      <View className="flex-1">
+      <Box className="flex-1">
         <TopOffset.Provider value={offset}>{children}</TopOffset.Provider>
         <PassingMessage />
-      </View>
+      </Box>
     </View>
   );
 }

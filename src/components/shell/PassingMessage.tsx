@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
+import { Box } from '@/components/ui/elements';
 import { CircleCheckIcon, TriangleAlertIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { say, useMessage } from '@/hooks/useMessage';
@@ -32,7 +33,7 @@ export function PassingMessage(): ReactElement | null {
   return (
     // Reanimated skips the slide when the system asks for reduced motion.
     <Animated.View key={text} entering={FadeInUp.duration(180)} style={PLACE}>
-      <View className="rounded-2xl bg-card shadow-lg">
+      <Box className="rounded-2xl bg-card shadow-lg">
         <Notice
           text={text}
           tint={tone === 'problem' ? 'danger' : 'accent'}
@@ -40,7 +41,7 @@ export function PassingMessage(): ReactElement | null {
           action={action && { label: action.label, run: act }}
           onClose={close}
         />
-      </View>
+      </Box>
     </Animated.View>
   );
 }

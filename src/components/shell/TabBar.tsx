@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { StoveDock } from '@/components/cooking/StoveDock';
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { CalendarDaysIcon, HouseIcon, SearchIcon, ShoppingBasketIcon, UserRoundIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
@@ -24,9 +24,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       navigation.navigate(name);
   };
   return (
-    <View className="w-full max-w-2xl self-center">
+    <Box className="w-full max-w-2xl self-center">
       <StoveDock />
-      <View
+      <Box
         role="tablist"
         className="flex-row rounded-t-2xl border border-b-0 border-line bg-card"
         style={{ paddingBottom: insets.bottom }}
@@ -49,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             </Tap>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -8,6 +8,7 @@ import { itemAmountText, type ShoppingItem } from '@core/shopping/list';
 import { AllergyBadge } from '@/components/allergy/AllergyBadge';
 import { IconButton } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
+import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { PencilIcon, Trash2Icon } from '@/components/ui/icons';
 import { CARD } from '@/components/ui/tones';
@@ -21,9 +22,9 @@ const DRAG_DISTANCE = 16;
 
 function Bin(): ReactElement {
   return (
-    <View className="w-28 items-center justify-center rounded-2xl bg-danger-tint">
+    <Box className="w-28 items-center justify-center rounded-2xl bg-danger-tint">
       <Icon of={Trash2Icon} tone="danger" />
-    </View>
+    </Box>
   );
 }
 
@@ -54,20 +55,20 @@ function ItemCard({ id, onEdit }: ItemRowProps): ReactElement | null {
       }
     >
       <Checkbox checked={checked} className="flex-1 py-2 ps-3" onPress={toggle}>
-        <View className="flex-1">
-          <View className="flex-row flex-wrap gap-x-2">
+        <Box className="flex-1">
+          <Box className="flex-row flex-wrap gap-x-2">
             <Txt strong tone={tone} className={`shrink ${checked ? 'line-through' : ''}`}>
               {name}
             </Txt>
             <Txt tone={tone}>{itemAmountText(item)}</Txt>
-          </View>
+          </Box>
           {food && <AllergyBadge facts={foodFacts(food)} />}
           {sourceRecipeIds.length > 0 && (
             <Txt size="xs" tone="muted" numberOfLines={2}>
               {listText(sourceRecipeIds.map((recipeId) => titleIn(library, recipeId)))}
             </Txt>
           )}
-        </View>
+        </Box>
       </Checkbox>
       <IconButton kind="quiet" icon={PencilIcon} label={t('editNamed', { name })} onPress={() => onEdit(item)} />
       <IconButton kind="quiet" icon={Trash2Icon} label={t('deleteNamed', { name })} onPress={() => deleteItem(id)} />
@@ -83,7 +84,7 @@ export const ItemRow = memo(function ItemRow({ id, onEdit }: ItemRowProps): Reac
     deleteItem(id);
   };
   return (
-    <View testID="shopping-item" className="mb-2">
+    <Box testID="shopping-item" className="mb-2">
       <Swipeable
         ref={swipeable}
         renderLeftActions={Bin}
@@ -94,6 +95,6 @@ export const ItemRow = memo(function ItemRow({ id, onEdit }: ItemRowProps): Reac
       >
         <ItemCard id={id} onEdit={onEdit} />
       </Swipeable>
-    </View>
+    </Box>
   );
 });

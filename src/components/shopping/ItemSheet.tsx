@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { readName } from '@core/lines/read-name';
 import { isMeasured } from '@core/quantity/scale';
@@ -11,6 +10,7 @@ import { itemFormSchema, type ItemForm, type ItemValues } from '@core/shopping/f
 import { shownAmount, type ShoppingItem } from '@core/shopping/list';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
 import { FormField } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { saveItem } from '@/hooks/useShopping';
@@ -46,7 +46,7 @@ export function ItemSheet({ item, onClose }: { item?: ShoppingItem; onClose: () 
     })();
   return (
     <Sheet title={t(item ? 'editItem' : 'addItem')} onClose={onClose}>
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         <FormField
           control={control}
           name="name"
@@ -63,7 +63,7 @@ export function ItemSheet({ item, onClose }: { item?: ShoppingItem; onClose: () 
           inputMode="decimal"
           onSubmitEditing={save}
         />
-      </View>
+      </Box>
       <Choices
         label={t('unit')}
         options={UNITS.filter(isMeasured)}

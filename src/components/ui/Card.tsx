@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from './elements';
 import { Icon, IconTile, type Glyph } from './Icon';
 import { ChevronLeftIcon } from './icons';
 import { Tap } from './Tap';
@@ -8,19 +8,19 @@ import { CARD, type Tint } from './tones';
 import { Txt } from './Txt';
 
 export function Card({ children }: { children: ReactNode }): ReactElement {
-  return <View className={`gap-3 p-4 ${CARD}`}>{children}</View>;
+  return <Box className={`gap-3 p-4 ${CARD}`}>{children}</Box>;
 }
 
 /** A card of rows with hairlines between them. */
 export function Rows({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className={`overflow-hidden ${CARD}`}>
+    <Box className={`overflow-hidden ${CARD}`}>
       {Children.toArray(children).map((child, position) => (
-        <View key={(child as ReactElement).key} className={position > 0 ? 'border-t border-line' : ''}>
+        <Box key={(child as ReactElement).key} className={position > 0 ? 'border-t border-line' : ''}>
           {child}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

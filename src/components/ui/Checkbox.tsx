@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { CheckIcon } from './icons';
 import { Tap, type TapProps } from './Tap';
@@ -13,11 +13,11 @@ interface CheckboxProps extends TapProps {
 export function Checkbox({ checked, children, className = '', ...props }: CheckboxProps): ReactElement {
   return (
     <Tap role="checkbox" aria-checked={checked} className={`flex-row items-center gap-3 ${className}`} {...props}>
-      <View
+      <Box
         className={`h-7 w-7 items-center justify-center rounded-lg border-2 ${checked ? 'border-accent-fill bg-accent-fill' : 'border-edge bg-card'}`}
       >
         {checked && <Icon of={CheckIcon} tone="on-accent" size={18} />}
-      </View>
+      </Box>
       {children}
     </Tap>
   );

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Box } from './elements';
 import { Icon, type Glyph } from './Icon';
 import { CheckIcon } from './icons';
 import { steady, Tap, type TapProps } from './Tap';
@@ -52,11 +52,11 @@ interface ChoicesProps<Value> {
 /** One of a few options, under its label. */
 export function Choices<Value>({ label, options, nameOf, value, onChange }: ChoicesProps<Value>): ReactElement {
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <Txt strong size="sm" tone="muted">
         {label}
       </Txt>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
         {options.map((option, position) => (
           <Chip
             key={position}
@@ -66,8 +66,8 @@ export function Choices<Value>({ label, options, nameOf, value, onChange }: Choi
             onPress={() => onChange(option)}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -82,11 +82,11 @@ export const Pill = memo(function Pill({
   icon?: Glyph;
 }): ReactElement {
   return (
-    <View className={`max-w-full flex-row items-center gap-1 self-start rounded-xl px-2 py-0.5 ${TINTS[tint]}`}>
+    <Box className={`max-w-full flex-row items-center gap-1 self-start rounded-xl px-2 py-0.5 ${TINTS[tint]}`}>
       {icon && <Icon of={icon} tone={tint} size={14} />}
       <Txt size="xs" strong tone={tint} className="shrink">
         {label}
       </Txt>
-    </View>
+    </Box>
   );
 });

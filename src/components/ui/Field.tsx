@@ -1,12 +1,14 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext, type ReactElement, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { Platform, TextInput, View, type HostInstance, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type HostInstance, type TextInputProps } from 'react-native';
 
 import { useColors } from '@/hooks/useTheme';
 
 import { useAnnouncement } from './announce';
-import { RTL_PROPS, Txt } from './Txt';
+import { Box } from './elements';
+import { RTL_PROPS } from './Themed';
+import { Txt } from './Txt';
 
 export const InSheet = createContext(false);
 
@@ -66,7 +68,7 @@ export function Field({ label, error, className = '', style, ...props }: FieldPr
     borderColor: error ? colors.danger : colors.edge,
   };
   return (
-    <View className={`gap-1 ${className}`}>
+    <Box className={`gap-1 ${className}`}>
       <Txt strong size="sm" tone="muted">
         {label}
       </Txt>
@@ -76,7 +78,7 @@ export function Field({ label, error, className = '', style, ...props }: FieldPr
         {...props}
       />
       <FieldError message={error} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { Platform } from 'react-native';
 
-import { DISMISS_KEYBOARD } from './Screen';
-
+/** In a browser any scroll counts as a drag, even the one that brings a field into view. */
+const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 const PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 };
 /** Otherwise the list follows its old first row when the results change. */
 const FROM_THE_TOP = { disabled: true };

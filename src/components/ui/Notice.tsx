@@ -1,10 +1,11 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { useColors } from '@/hooks/useTheme';
 import { t } from '@/i18n';
 
 import { Button, IconButton } from './Button';
+import { Box } from './elements';
 import { Icon, type Glyph } from './Icon';
 import { InfoIcon, XIcon } from './icons';
 import { TINTS, type Tint } from './tones';
@@ -26,21 +27,21 @@ export const Notice = memo(function Notice({
   onClose,
 }: NoticeProps): ReactElement {
   return (
-    <View
+    <Box
       role="status"
       className={`flex-row flex-wrap items-center justify-end gap-x-2 rounded-2xl px-3 py-1.5 ${TINTS[tint]}`}
     >
-      <View className="shrink grow basis-28 flex-row items-center gap-2 py-1">
+      <Box className="shrink grow basis-28 flex-row items-center gap-2 py-1">
         <Icon of={icon} tone={tint} size={20} />
         <Txt size="sm" tone={tint} className="flex-1">
           {text}
         </Txt>
-      </View>
-      <View className="max-w-full flex-row items-center">
+      </Box>
+      <Box className="max-w-full flex-row items-center">
         {action && <Button className="shrink" kind="outline" label={action.label} onPress={action.run} />}
         {onClose && <IconButton kind="quiet" icon={XIcon} label={t('close')} onPress={onClose} />}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 
@@ -55,10 +56,10 @@ interface EmptyProps {
 
 export function Empty({ icon, title, hint, heading, children }: EmptyProps): ReactElement {
   return (
-    <View className="items-center gap-3 px-8 py-10">
-      <View className="h-20 w-20 items-center justify-center rounded-full bg-accent-tint">
+    <Box className="items-center gap-3 px-8 py-10">
+      <Box className="h-20 w-20 items-center justify-center rounded-full bg-accent-tint">
         <Icon of={icon} tone="accent" size={36} />
-      </View>
+      </Box>
       <Txt strong center size="lg" heading={heading}>
         {title}
       </Txt>
@@ -68,7 +69,7 @@ export function Empty({ icon, title, hint, heading, children }: EmptyProps): Rea
         </Txt>
       )}
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { wholeField } from '@core/quantity/typed';
 import { MAX_PEOPLE } from '@core/recipe/vocabulary';
@@ -8,6 +7,7 @@ import { leftToRight } from '@/i18n/format';
 
 import { IconButton } from './Button';
 import { Chip } from './Chip';
+import { Box } from './elements';
 import { Field } from './Field';
 import { MinusIcon, PlusIcon } from './icons';
 import { LiveTxt } from './Txt';
@@ -35,9 +35,9 @@ export function PeopleStepper({ people, onChange, crowd = true }: PeopleStepperP
   };
   const inCrowd = people > STEPPER_MAX;
   return (
-    <View className="gap-2">
-      <View role="group" aria-label={t('peopleCount')} className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row items-center rounded-full border border-line bg-card p-1">
+    <Box className="gap-2">
+      <Box role="group" aria-label={t('peopleCount')} className="flex-row items-center gap-2">
+        <Box className="flex-1 flex-row items-center rounded-full border border-line bg-card p-1">
           <IconButton
             kind="tinted"
             icon={PlusIcon}
@@ -55,7 +55,7 @@ export function PeopleStepper({ people, onChange, crowd = true }: PeopleStepperP
             disabled={people <= 1}
             onPress={() => step(people - 1)}
           />
-        </View>
+        </Box>
         {crowd && (
           <Chip
             label={leftToRight('10+')}
@@ -64,7 +64,7 @@ export function PeopleStepper({ people, onChange, crowd = true }: PeopleStepperP
             onPress={() => setTyped(typed === null ? (inCrowd ? String(people) : '') : null)}
           />
         )}
-      </View>
+      </Box>
       {typed !== null && (
         <Field
           autoFocus
@@ -75,6 +75,6 @@ export function PeopleStepper({ people, onChange, crowd = true }: PeopleStepperP
           error={typed ? crowdSchema.safeParse(typed).error?.issues[0]?.message : undefined}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,13 +1,13 @@
 import { router, useIsFocused } from 'expo-router';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { t } from '@/i18n';
 
 import { IconButton } from './Button';
+import { Box } from './elements';
 import { ArrowRightIcon } from './icons';
-import { useRevealedField } from './reveal-field';
 import { Txt } from './Txt';
 
 /** How far down the window the screens begin, which the keyboard's padding must know. */
@@ -15,9 +15,6 @@ export const TopOffset = createContext(0);
 
 /** Whether the tab bar lies under the screen, and keeps clear of the home bar for it. */
 export const AboveTabBar = createContext(false);
-
-/** In a browser any scroll counts as a drag, even the one that brings a field into view. */
-export const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 interface ScreenProps {
   children: ReactNode;
@@ -36,31 +33,14 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
   // A browser keeps a covered tab in the page, where its controls would still take the keyboard's focus.
   const covered = !useIsFocused();
   return (
-    <View className="flex-1 bg-page" {...{ inert: covered }} style={{ paddingBottom }}>
+    <Box className="flex-1 bg-page" inert={covered} style={{ paddingBottom }}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useContext(TopOffset)} style={{ flex: 1 }}>
-        <View className="w-full max-w-2xl flex-1 self-center">
+        <Box className="w-full max-w-2xl flex-1 self-center">
           {children}
-          {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
-        </View>
+          {footer && <Box className="gap-2 border-t border-line px-4 py-3">{footer}</Box>}
+        </Box>
       </KeyboardAvoidingView>
-    </View>
-  );
-}
-
-export function Scroll({ children }: { children: ReactNode }): ReactElement {
-  const { scrollRef, contentRef, handlers } = useRevealedField();
-  return (
-    <ScrollView
-      ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={DISMISS_KEYBOARD}
-      tabIndex={0}
-      {...handlers}
-    >
-      <View ref={contentRef} className="gap-5 px-4 pb-8 pt-2">
-        {children}
-      </View>
-    </ScrollView>
+    </Box>
   );
 }
 
@@ -74,9 +54,9 @@ interface HeadProps {
 
 export function Head({ title, hint, back, children }: HeadProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3 px-4 pb-2 pt-3">
+    <Box className="flex-row items-center gap-3 px-4 pb-2 pt-3">
       {back && <IconButton icon={ArrowRightIcon} label={t('back')} onPress={goBack} />}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Txt heading={1} size={back ? 'xl' : '3xl'} maxFontSizeMultiplier={1.4}>
           {title}
         </Txt>
@@ -85,9 +65,9 @@ export function Head({ title, hint, back, children }: HeadProps): ReactElement {
             {hint}
           </Txt>
         )}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -101,15 +81,15 @@ export function Section({
   children: ReactNode;
 }): ReactElement {
   return (
-    <View className="gap-2">
-      <View className="flex-row items-center justify-between gap-2">
+    <Box className="gap-2">
+      <Box className="flex-row items-center justify-between gap-2">
         <Txt heading={2} size="lg" className="shrink">
           {title}
         </Txt>
         {action}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -122,7 +102,7 @@ export function Shelf({ children }: { children: ReactNode }): ReactElement {
       keyboardShouldPersistTaps="handled"
       className="-mx-4 shrink-0 grow-0"
     >
-      <View className="flex-row gap-2.5 px-4 py-0.5">{children}</View>
+      <Box className="flex-row gap-2.5 px-4 py-0.5">{children}</Box>
     </ScrollView>
   );
 }

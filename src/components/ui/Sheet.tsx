@@ -1,12 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View, type ModalProps } from 'react-native';
+import { Modal, Pressable, StyleSheet, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
 
 import { Button, IconButton } from './Button';
+import { Box } from './elements';
 import { InSheet } from './Field';
 import { XIcon } from './icons';
 import { Themed } from './Themed';
@@ -24,11 +25,11 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait
 
 // The library's own handle and background speak English to a screen reader.
 function Handle(): ReactElement {
-  return <View className="my-2 h-1 w-10 self-center rounded-full bg-edge" />;
+  return <Box className="my-2 h-1 w-10 self-center rounded-full bg-edge" />;
 }
 
 function Background(): ReactElement {
-  return <View className="absolute inset-0 rounded-t-3xl bg-page" />;
+  return <Box className="absolute inset-0 rounded-t-3xl bg-page" />;
 }
 
 /** Open while it is rendered. The Modal around it brings Android's back button, Escape and a focus trap. */
@@ -58,15 +59,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             onClose={onClose}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View className="w-full max-w-2xl gap-4 self-center px-5" style={{ paddingBottom: insets.bottom + 20 }}>
-                <View className="flex-row items-center gap-3">
+              <Box className="w-full max-w-2xl gap-4 self-center px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+                <Box className="flex-row items-center gap-3">
                   <Txt heading={2} size="xl" className="flex-1">
                     {title}
                   </Txt>
                   <IconButton icon={XIcon} label={t('close')} onPress={onClose} />
-                </View>
+                </Box>
                 <InSheet.Provider value>{children}</InSheet.Provider>
-              </View>
+              </Box>
             </BottomSheetScrollView>
           </BottomSheet>
         </Themed>

@@ -1,32 +1,17 @@
 import { memo, type ComponentType, type ReactElement } from 'react';
-import { Platform, Pressable, type PressableProps } from 'react-native';
 
 import { useStable } from '@/hooks/useStable';
 
-export interface TapProps extends Omit<PressableProps, 'onPress'> {
-  onPress: () => void;
-}
+import { Press, type PressProps } from './elements';
 
-/** react-native-web gives the space bar only to buttons, but checkboxes and radios are worked by it too. */
-function spaceBar(onPress: () => void): object {
-  return {
-    onKeyDown: (event: KeyboardEvent) => {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onPress();
-    },
-  };
-}
+export type TapProps = PressProps;
 
 /** Anything that is pressed: large enough for a thumb, and it shows the press. */
-export function Tap({ role = 'button', className = '', onPress, disabled, ...props }: TapProps): ReactElement {
+export function Tap({ role = 'button', className = '', ...props }: TapProps): ReactElement {
   return (
-    <Pressable
+    <Press
       role={role}
-      disabled={disabled}
-      onPress={() => onPress()}
-      className={`min-h-11 min-w-11 active:opacity-60 ${disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
-      {...(Platform.OS === 'web' && role !== 'button' && spaceBar(onPress))}
+      className={`min-h-11 min-w-11 active:opacity-60 ${props.disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
       {...props}
     />
   );

@@ -1,10 +1,10 @@
 import { vars } from 'nativewind';
 import { useMemo, type ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { useColors } from '@/hooks/useTheme';
 
-import { RTL_PROPS } from './Txt';
+export const RTL_PROPS = Platform.OS === 'web' ? { dir: 'rtl' } : {};
 
 /** Gives the colour tokens and the direction to all inside. A browser's modal is outside the root, and needs its own. */
 export function Themed(props: ViewProps): ReactElement {

@@ -22,3 +22,4 @@ export const TINTS = {
 export type Tint = keyof typeof TINTS;
 
 export const CARD = 'rounded-2xl border border-line bg-card shadow-sm';
+export const PAGE = 'gap-5 px-4 pb-8 pt-2';

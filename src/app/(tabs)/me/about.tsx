@@ -2,7 +2,8 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { Head, Screen, Scroll, Section } from '@/components/ui/Screen';
+import { Head, Screen, Section } from '@/components/ui/Screen';
+import { Scroll } from '@/components/ui/Scroll';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 

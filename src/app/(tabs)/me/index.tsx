@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { LinkRow, Rows } from '@/components/ui/Card';
 import { HeartIcon, HistoryIcon, InfoIcon, NotebookPenIcon, SettingsIcon } from '@/components/ui/icons';
-import { Head, Screen, Scroll } from '@/components/ui/Screen';
+import { Head, Screen } from '@/components/ui/Screen';
+import { Scroll } from '@/components/ui/Scroll';
 import { t } from '@/i18n';
 
 export default function Me(): ReactElement {

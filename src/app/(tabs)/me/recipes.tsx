@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { RecipeRow } from '@/components/recipe/RecipeRow';
 import { Button, IconButton } from '@/components/ui/Button';
 import { LinkRow, Rows } from '@/components/ui/Card';
+import { Box } from '@/components/ui/elements';
 import { NotebookPenIcon, PencilIcon, PlusIcon } from '@/components/ui/icons';
 import { List } from '@/components/ui/List';
 import { Empty } from '@/components/ui/Notice';
@@ -20,7 +20,7 @@ function edit(id: string): void {
 function Drafts(): ReactElement | null {
   const drafts = Object.entries(useDrafts());
   return drafts.length === 0 ? null : (
-    <View className="mb-3">
+    <Box className="mb-3">
       <Rows>
         {drafts.map(([id, { title }]) => (
           <LinkRow
@@ -32,7 +32,7 @@ function Drafts(): ReactElement | null {
           />
         ))}
       </Rows>
-    </View>
+    </Box>
   );
 }
 

@@ -1,0 +1,54 @@
+/* A phone's defaults. `:where` lets any utility class outweigh them. */
+:where(.box) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.words) {
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(button) {
+  touch-action: manipulation;
+}
+
+.centered {
+  text-align: center;
+}
+
+.lines-1,
+.lines-2 {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+.lines-1 {
+  white-space: nowrap;
+}
+
+.lines-2 {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
+/* As a flex container it would lay out the whole page twice at each change. */
+.scroller {
+  flex: 1;
+  overflow: hidden auto;
+  contain: strict;
+  will-change: scroll-position;
+}
+
+/* Each part of a page is then painted again only when it changes. */
+.scroller > * > * {
+  isolation: isolate;
+}

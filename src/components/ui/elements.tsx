@@ -1,0 +1,44 @@
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { Pressable, Text, View, type AccessibilityProps, type ViewStyle } from 'react-native';
+
+/** What a phone's elements and a browser's both take. Anything more, such as `onLayout` or a ref, needs a View. */
+interface ElementProps extends Pick<AccessibilityProps, 'role' | Extract<keyof AccessibilityProps, `aria-${string}`>> {
+  className?: string;
+  testID?: string;
+  children?: ReactNode;
+}
+
+export interface BoxProps extends ElementProps {
+  style?: Pick<ViewStyle, 'backgroundColor' | 'paddingBottom' | 'width' | 'height'>;
+  /** A phone's screen reader takes it as one thing. */
+  accessible?: boolean;
+  /** In a browser, nothing inside takes the focus. */
+  inert?: boolean;
+}
+
+export interface WordsProps extends ElementProps {
+  center?: boolean;
+  heading?: 1 | 2;
+  numberOfLines?: 1 | 2;
+  maxFontSizeMultiplier?: number;
+}
+
+export interface PressProps extends ElementProps {
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** Give it the class `relative` if it holds something `absolute`. */
+export const Box = View as ComponentType<BoxProps>;
+
+/** Phones mirror `textAlign`, so "left" means the start of the line. */
+const START = { textAlign: 'left', writingDirection: 'rtl' } as const;
+const CENTER = { ...START, textAlign: 'center' } as const;
+
+export function Words({ center, heading, ...props }: WordsProps): ReactElement {
+  return <Text role={heading && 'heading'} style={center ? CENTER : START} {...props} />;
+}
+
+export function Press({ onPress, ...props }: PressProps): ReactElement {
+  return <Pressable onPress={() => onPress()} {...props} />;
+}
