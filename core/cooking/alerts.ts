@@ -11,7 +11,7 @@ export interface TimerAlert {
 }
 
 /** One alert for each running timer, ended or not. The id holds the end, so a changed timer is another alert. */
-export function alertsOf(sessions: readonly CookSession[]): TimerAlert[] {
+export function alertsOf(sessions: readonly Pick<CookSession, 'recipeId' | 'recipe' | 'timers'>[]): TimerAlert[] {
   return sessions.flatMap(({ recipeId, recipe, timers }) =>
     timers.flatMap((timer) => {
       const at = endOf(timer);

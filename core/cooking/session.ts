@@ -24,6 +24,9 @@ export const sessionSchema = z.object({
 });
 export type CookSession = z.infer<typeof sessionSchema>;
 
+/** A session apart from its ticks, which change often and concern few parts of the screen. */
+export type Cooking = Omit<CookSession, 'doneSteps' | 'gathered'>;
+
 export function newSession(start: Pick<CookSession, 'id' | 'recipe' | 'people' | 'view' | 'openedAt'>): CookSession {
   const timers = start.recipe.steps.flatMap(({ index, timerSeconds }) =>
     timerSeconds ? idleTimer(index, timerSeconds) : [],
@@ -31,7 +34,7 @@ export function newSession(start: Pick<CookSession, 'id' | 'recipe' | 'people' |
   return { ...start, recipeId: start.recipe.id, page: CHECKLIST_PAGE, gathered: [], doneSteps: [], timers };
 }
 
-export function timerOf(session: CookSession, stepIndex: number): Timer | undefined {
+export function timerOf(session: Cooking, stepIndex: number): Timer | undefined {
   return session.timers.find((timer) => timer.stepIndex === stepIndex);
 }
 

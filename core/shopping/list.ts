@@ -99,7 +99,9 @@ export function itemAmountText(item: ShoppingItem): string {
 }
 
 /** By aisle, then by name, so that a food in two units sits together and checking an item never moves it. */
-export function groupByCategory(list: readonly ShoppingItem[]): { category: Category; items: ShoppingItem[] }[] {
+export function groupByCategory<Item extends Pick<ShoppingItem, 'id' | 'normalizedName' | 'category'>>(
+  list: readonly Item[],
+): { category: Category; items: Item[] }[] {
   const before = (a: string, b: string): number => Number(a > b) - Number(a < b);
   const sorted = [...list].sort((a, b) => before(a.normalizedName, b.normalizedName) || before(a.id, b.id));
   return CATEGORIES.map((category) => ({

@@ -8,14 +8,12 @@ import { notifier } from '@/services/notifications';
 import type { StepTarget } from '@/services/notifier';
 import { startRinging } from '@/services/ring';
 import { syncAlerts } from '@/services/timer-alerts';
-import { useKitchen } from '@/store/kitchen';
+import { currentAlerts, sessionNow } from '@/store/cooking';
 
 import { useClock } from './useClock';
-import { useSessions } from './useCooking';
+import { useStove } from './useCooking';
 
 const targetSchema = z.object({ recipeId: z.string(), stepIndex: z.int() });
-
-const currentAlerts = (): TimerAlert[] => alertsOf(Object.values(useKitchen.getState().sessions));
 
 export function openStep({ recipeId, stepIndex }: StepTarget): void {
   router.navigate({ pathname: '/cook/[id]', params: { id: recipeId, step: stepIndex } });
@@ -27,7 +25,7 @@ export function useRing(ringing: boolean): void {
 
 /** Keeps the system's notifications in step with the timers, rings in the app, and returns the timers that are ringing. */
 export function useAlarms(): TimerAlert[] {
-  const sessions = useSessions();
+  const sessions = useStove();
   const alerts = useMemo(() => alertsOf(sessions), [sessions]);
 
   const ids = alerts
@@ -45,7 +43,7 @@ export function useAlarms(): TimerAlert[] {
     () =>
       notifier.onOpened((data) => {
         const target = targetSchema.safeParse(data).data;
-        if (target && useKitchen.getState().sessions[target.recipeId]) openStep(target);
+        if (target && sessionNow(target.recipeId)) openStep(target);
       }),
     [],
   );

@@ -1,29 +1,59 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { hasProgress, type CookSession } from '@core/cooking/session';
+import { hasProgress, type Cooking, type CookSession } from '@core/cooking/session';
 import { t } from '@/i18n';
-import { abandonCooking } from '@/store/cooking';
+import { abandonCooking, sessionNow } from '@/store/cooking';
 import { useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
 
+import { useRecords } from './useRecords';
+
 export { beginCooking, changeSession, finishCooking, showStep } from '@/store/cooking';
 
-export function useSession(recipeId: string): CookSession | undefined {
-  return useKitchen((saved) => saved.sessions[recipeId]);
+const STOVE_FIELDS = ['recipeId', 'recipe', 'timers', 'openedAt'] as const;
+const NONE: number[] = [];
+
+export function useCooking(recipeId: string): Cooking | undefined {
+  return useKitchen(
+    useShallow(({ sessions }) => {
+      if (!sessions[recipeId]) return undefined;
+      const { doneSteps, gathered, ...cooking } = sessions[recipeId];
+      return cooking;
+    }),
+  );
+}
+
+export function useDoneSteps(recipeId: string): readonly number[] {
+  return useKitchen((saved) => saved.sessions[recipeId]?.doneSteps ?? NONE);
+}
+
+export function useIsDone(recipeId: string, stepIndex: number): boolean {
+  return useKitchen((saved) => saved.sessions[recipeId]?.doneSteps.includes(stepIndex) ?? false);
+}
+
+export function useIsGathered(recipeId: string, key: string): boolean {
+  return useKitchen((saved) => saved.sessions[recipeId]?.gathered.includes(key) ?? false);
 }
 
 /** Every dish on the stove, the one last opened first. */
-export function useSessions(): CookSession[] {
-  const sessions = useKitchen((saved) => saved.sessions);
-  return useMemo(() => Object.values(sessions).sort((a, b) => (a.openedAt < b.openedAt ? 1 : -1)), [sessions]);
+export function useStove(): Pick<CookSession, (typeof STOVE_FIELDS)[number]>[] {
+  const dishes = useRecords('sessions', STOVE_FIELDS);
+  return useMemo(() => [...dishes].sort((a, b) => (a.openedAt < b.openedAt ? 1 : -1)), [dishes]);
 }
 
 export function useCookingFor(recipeId: string): number | undefined {
   return useKitchen((saved) => saved.sessions[recipeId]?.people);
 }
 
+export function isUnderWay(recipeId: string): boolean {
+  const session = sessionNow(recipeId);
+  return !!session && hasProgress(session);
+}
+
 /** Takes a dish off the stove, with an undo if that loses anything. */
-export function stopCooking(session: CookSession): void {
-  const run = abandonCooking(session.recipeId);
-  if (hasProgress(session)) say({ text: t('abandoned'), action: { label: t('undo'), run } });
+export function stopCooking(recipeId: string): void {
+  const loses = isUnderWay(recipeId);
+  const run = abandonCooking(recipeId);
+  if (loses) say({ text: t('abandoned'), action: { label: t('undo'), run } });
 }

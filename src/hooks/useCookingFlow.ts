@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { CHECKLIST_PAGE, hasForgottenTimer, timerOf, type CookSession } from '@core/cooking/session';
+import { CHECKLIST_PAGE, hasForgottenTimer, timerOf, type Cooking } from '@core/cooking/session';
 import { isInUse, secondsLeft } from '@core/cooking/timer';
 import { toggled } from '@core/toggled';
 import { t } from '@/i18n';
 import { useConnection } from '@/services/connection';
-import { changeSession, finishCooking } from '@/store/cooking';
+import { changeSession, finishCooking, sessionNow } from '@/store/cooking';
 import { say } from '@/store/messages';
 
 import { useLibrary } from './useLibrary';
@@ -24,8 +24,8 @@ export interface CookingFlow {
   keepCooking: () => void;
 }
 
-export function useCookingFlow(session: CookSession): CookingFlow {
-  const { recipeId, recipe, page, doneSteps, view } = session;
+export function useCookingFlow(session: Cooking): CookingFlow {
+  const { recipeId, recipe, page, view } = session;
   const library = useLibrary();
   const lastStep = recipe.steps.length - 1;
   const [leftStep, setLeftStep] = useState<number | null>(null);
@@ -48,11 +48,12 @@ export function useCookingFlow(session: CookSession): CookingFlow {
     goTo: (wanted) => {
       const next = Math.max(CHECKLIST_PAGE, Math.min(lastStep, wanted));
       if (next === page) return;
-      setLeftStep(next > page && hasForgottenTimer(session, page) ? page : null);
+      const leaving = sessionNow(recipeId);
+      setLeftStep(next > page && leaving && hasForgottenTimer(leaving, page) ? page : null);
       changeSession(recipeId, () => ({ page: next }));
     },
     toggleDone: (stepIndex) => {
-      const marks = toggled(doneSteps, stepIndex);
+      const marks = toggled(sessionNow(recipeId)?.doneSteps ?? [], stepIndex);
       changeSession(recipeId, () => ({ doneSteps: marks }));
       // The list is ticked in any order, so there only the last mark finishes.
       if (marks.includes(stepIndex) && (view === 'pages' ? stepIndex === lastStep : marks.length > lastStep))

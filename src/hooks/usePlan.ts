@@ -4,9 +4,20 @@ import { dateText } from '@/i18n/format';
 import { commit, useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
 
-/** The slots of every week, by `slotId`. */
-export function usePlan(): Record<string, PlanSlot> {
-  return useKitchen((saved) => saved.plan);
+export function useSlot(id = ''): PlanSlot | undefined {
+  return useKitchen((saved) => saved.plan[id]);
+}
+
+export function useIsPlanned(id: string | undefined, recipeId: string): boolean {
+  return useKitchen((saved) => saved.plan[id ?? '']?.recipeId === recipeId);
+}
+
+export function slotsOfWeek(weekStart: string, { plan } = useKitchen.getState()): PlanSlot[] {
+  return Object.values(plan).filter((slot) => slot.weekStart === weekStart);
+}
+
+export function useWeekIsPlanned(weekStart: string): boolean {
+  return useKitchen((saved) => slotsOfWeek(weekStart, saved).length > 0);
 }
 
 export function slotName({ weekStart, day, meal }: SlotKey): string {

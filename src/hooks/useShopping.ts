@@ -1,4 +1,4 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 
 import type { FittedIngredient } from '@core/allergens/fit';
 import { readName } from '@core/lines/read-name';
@@ -12,17 +12,16 @@ import { useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
 import { addToList, putItems, removeItems } from '@/store/shopping';
 
+import { useRecords } from './useRecords';
+
 const currentItems = (): ShoppingItem[] => Object.values(useKitchen.getState().shopping);
 
 /** The list's rows: each category's name, then its items' ids. Checking an item leaves it as it is. */
 export function useShoppingRows(): string[] {
-  return useKitchen(
-    useShallow((saved) =>
-      groupByCategory(Object.values(saved.shopping)).flatMap(({ category, items }) => [
-        category,
-        ...items.map(({ id }) => id),
-      ]),
-    ),
+  const listed = useRecords('shopping', ['id', 'normalizedName', 'category']);
+  return useMemo(
+    () => groupByCategory(listed).flatMap(({ category, items }) => [category, ...items.map(({ id }) => id)]),
+    [listed],
   );
 }
 
@@ -30,8 +29,12 @@ export function useShoppingItem(id: string): ShoppingItem | undefined {
   return useKitchen((saved) => saved.shopping[id]);
 }
 
-export function useItemCount(checked: boolean): number {
-  return useKitchen((saved) => Object.values(saved.shopping).filter((item) => item.checked === checked).length);
+export function useItemsLeft(): number {
+  return useKitchen((saved) => Object.values(saved.shopping).filter(({ checked }) => !checked).length);
+}
+
+export function useHasItems(checked: boolean): boolean {
+  return useKitchen((saved) => Object.values(saved.shopping).some((item) => item.checked === checked));
 }
 
 export function sayAdded(undo: () => void): void {

@@ -1,13 +1,11 @@
 import { create } from 'zustand';
 
-import { alertsOf } from '@core/cooking/alerts';
 import { withTimer } from '@core/cooking/session';
 import { idleTimer, isInUse, isRinging, secondsLeft, type Timer, type TimerAction } from '@core/cooking/timer';
 import { t } from '@/i18n';
 import { notifier } from '@/services/notifications';
 import { syncAlerts } from '@/services/timer-alerts';
-import { changeSession, changeTimer } from '@/store/cooking';
-import { useKitchen } from '@/store/kitchen';
+import { changeSession, changeTimer, currentAlerts, sessionNow } from '@/store/cooking';
 import { say } from '@/store/messages';
 import { claimHint } from '@/store/settings';
 
@@ -25,11 +23,11 @@ async function prepareAlerts(): Promise<void> {
   const granted = await notifier.askPermission().catch(() => false);
   const hint = granted ? notifier.openExactAlarmSettings && 'exact-alarms' : 'alerts-off';
   if (hint && claimHint(hint)) useHintStore.setState({ hint });
-  await syncAlerts(alertsOf(Object.values(useKitchen.getState().sessions)), true);
+  await syncAlerts(currentAlerts(), true);
 }
 
 export function operateTimer(recipeId: string, stepIndex: number, action: TimerAction): void {
-  const before = useKitchen.getState().sessions[recipeId]?.timers.find((timer) => timer.stepIndex === stepIndex);
+  const before = sessionNow(recipeId)?.timers.find((timer) => timer.stepIndex === stepIndex);
   changeTimer(recipeId, stepIndex, action);
   if (action === 'reset' && before && isInUse(before))
     say({

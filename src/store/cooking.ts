@@ -1,3 +1,4 @@
+import { alertsOf, type TimerAlert } from '@core/cooking/alerts';
 import { newSession, timerOf, withTimer, type CookSession } from '@core/cooking/session';
 import { actOnTimer, type TimerAction } from '@core/cooking/timer';
 import type { Recipe } from '@core/recipe/schema';
@@ -5,6 +6,14 @@ import { newId } from '@/services/ids';
 
 import { commit, useKitchen } from './kitchen';
 import { settingsOf } from './settings';
+
+export function sessionNow(recipeId: string): CookSession | undefined {
+  return useKitchen.getState().sessions[recipeId];
+}
+
+export function currentAlerts(): TimerAlert[] {
+  return alertsOf(Object.values(useKitchen.getState().sessions));
+}
 
 export function beginCooking(recipe: Recipe, people: number): void {
   const view = settingsOf(useKitchen.getState()).level === 'experienced' ? 'list' : 'pages';
@@ -14,7 +23,7 @@ export function beginCooking(recipe: Recipe, people: number): void {
 }
 
 export function changeSession(recipeId: string, change: (session: CookSession) => Partial<CookSession>): void {
-  const session = useKitchen.getState().sessions[recipeId];
+  const session = sessionNow(recipeId);
   if (session) void commit({ sessions: { [recipeId]: { ...session, ...change(session) } } });
 }
 
@@ -32,14 +41,14 @@ export function changeTimer(recipeId: string, stepIndex: number, action: TimerAc
 
 /** Returns the way to take it back. */
 export function abandonCooking(recipeId: string): () => void {
-  const session = useKitchen.getState().sessions[recipeId] ?? null;
+  const session = sessionNow(recipeId) ?? null;
   void commit({ sessions: { [recipeId]: null } });
   return () => void commit({ sessions: { [recipeId]: session } });
 }
 
 /** Moves the dish to History, and returns the way to take that back. */
 export function finishCooking(recipeId: string): () => void {
-  const session = useKitchen.getState().sessions[recipeId];
+  const session = sessionNow(recipeId);
   if (!session) return () => undefined;
   const { id, people } = session;
   void commit({

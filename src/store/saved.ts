@@ -40,6 +40,8 @@ export const RECORD_SCHEMAS = {
     imageFile: z.string().nullable(),
     summary: summarySchema,
   }),
+  /** The people counts that the cook set on a day, by recipe. */
+  counts: z.object({ date: z.iso.date(), people: z.record(z.string(), people) }),
   hintsShown: z.literal(true),
   drafts: draftSchema,
   // Last, so that a deletion cut short leaves the recipe and not the slots that point to it.

@@ -11,7 +11,7 @@ import { Head, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { useToday } from '@/hooks/useClock';
 import { titleIn, useLibrary } from '@/hooks/useLibrary';
-import { usePlan } from '@/hooks/usePlan';
+import { slotsOfWeek, useWeekIsPlanned } from '@/hooks/usePlan';
 import { useWeekShopping } from '@/hooks/useWeekShopping';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
@@ -21,11 +21,11 @@ export default function Plan(): ReactElement {
   const library = useLibrary();
   const [chosenWeek, setChosenWeek] = useState<string>();
   const weekStart = chosenWeek ?? placeInWeek(today).weekStart;
-  const slots = Object.values(usePlan()).filter((slot) => slot.weekStart === weekStart);
+  const isPlanned = useWeekIsPlanned(weekStart);
   const { shop, busy, leftOut, dismiss } = useWeekShopping();
   const leftOutNames = listText([...new Set(leftOut.map(({ recipeId }) => titleIn(library, recipeId)))]);
 
-  const footer = slots.length > 0 && (
+  const footer = isPlanned && (
     <>
       {leftOut.length > 0 && (
         <Notice
@@ -38,7 +38,7 @@ export default function Plan(): ReactElement {
         icon={ShoppingBasketIcon}
         label={t(busy ? 'loading' : 'shopForWeek')}
         disabled={busy}
-        onPress={() => shop(slots)}
+        onPress={() => shop(slotsOfWeek(weekStart))}
       />
     </>
   );

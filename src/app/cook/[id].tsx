@@ -6,12 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { CookingPotIcon } from '@/components/ui/icons';
 import { Empty } from '@/components/ui/Notice';
 import { Head, Screen } from '@/components/ui/Screen';
-import { changeSession, showStep, useSession } from '@/hooks/useCooking';
+import { changeSession, showStep, useCooking } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
 export default function CookScreen(): ReactElement {
   const { id, step } = useLocalSearchParams<{ id: string; step?: string }>();
-  const session = useSession(id);
+  const session = useCooking(id);
   const focused = useIsFocused();
 
   useEffect(() => {

@@ -11,7 +11,7 @@ import { Empty, Loading } from '@/components/ui/Notice';
 import { Head, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { useLibrary } from '@/hooks/useLibrary';
-import { usePlan } from '@/hooks/usePlan';
+import { useIsPlanned } from '@/hooks/usePlan';
 import { useRecipe } from '@/hooks/useRecipe';
 import { t } from '@/i18n';
 
@@ -21,7 +21,7 @@ export default function RecipeScreen(): ReactElement {
   const { id, people, slot } = useLocalSearchParams<{ id: string; people?: string; slot?: string }>();
   const state = useRecipe(id);
   const listed = useLibrary().byId.get(id);
-  const planned = usePlan()[slot ?? ''];
+  const isPlanned = useIsPlanned(slot, id);
 
   if (state.status === 'ready') {
     return (
@@ -29,7 +29,7 @@ export default function RecipeScreen(): ReactElement {
         key={`${id}/${people}`}
         recipe={state.recipe}
         openedFor={peopleParam.safeParse(people).data}
-        slot={planned?.recipeId === id ? planned : undefined}
+        slotId={isPlanned ? slot : undefined}
         retry={state.stale ? state.retry : undefined}
       />
     );

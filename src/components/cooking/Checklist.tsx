@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { CookSession } from '@core/cooking/session';
+import type { Cooking } from '@core/cooking/session';
 import { toggled } from '@core/toggled';
 import { AllergyBanner } from '@/components/allergy/AllergyBanner';
 import { IngredientList } from '@/components/recipe/IngredientList';
@@ -10,30 +10,39 @@ import { HourglassIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { changeSession } from '@/hooks/useCooking';
+import { changeSession, useIsGathered } from '@/hooks/useCooking';
 import type { Fit } from '@/hooks/useFit';
 import { t } from '@/i18n';
 import { durationText } from '@/i18n/format';
 
 const LONG_WAIT_MINUTES = 30;
 
-/** What to know and to gather before the first step. */
-export function Checklist({
-  session: { recipeId, recipe, gathered },
-  fit,
+function Gathered({
+  recipeId,
+  name,
+  children,
 }: {
-  session: CookSession;
-  fit: Fit;
+  recipeId: string;
+  name: string;
+  children: ReactElement;
 }): ReactElement {
-  const box = (key: string, label: ReactElement): ReactElement => (
+  return (
     <Checkbox
-      key={key}
-      checked={gathered.includes(key)}
+      checked={useIsGathered(recipeId, name)}
       className="px-3 py-2.5"
-      onPress={() => changeSession(recipeId, (session) => ({ gathered: toggled(session.gathered, key) }))}
+      onPress={() => changeSession(recipeId, ({ gathered }) => ({ gathered: toggled(gathered, name) }))}
     >
-      {label}
+      {children}
     </Checkbox>
+  );
+}
+
+/** What to know and to gather before the first step. */
+export function Checklist({ session: { recipeId, recipe }, fit }: { session: Cooking; fit: Fit }): ReactElement {
+  const box = (name: string, label: ReactElement): ReactElement => (
+    <Gathered key={name} recipeId={recipeId} name={name}>
+      {label}
+    </Gathered>
   );
   return (
     <>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { CHECKLIST_PAGE, hasProgress, type CookSession } from '@core/cooking/session';
+import { CHECKLIST_PAGE, type Cooking } from '@core/cooking/session';
 import { IconButton } from '@/components/ui/Button';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
@@ -10,10 +10,11 @@ import { goBack } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tap } from '@/components/ui/Tap';
 import { LiveTxt, Txt } from '@/components/ui/Txt';
-import { changeSession, stopCooking } from '@/hooks/useCooking';
+import { changeSession, isUnderWay, stopCooking, useDoneSteps } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
-function Progress({ session: { recipe, doneSteps, page, view } }: { session: CookSession }): ReactElement {
+function Progress({ session: { recipe, page, view } }: { session: Cooking }): ReactElement {
+  const doneSteps = useDoneSteps(recipe.id);
   const total = recipe.steps.length;
   const look = (index: number): string =>
     `${index === page && view === 'pages' ? 'h-2.5' : 'h-1.5'} ${doneSteps.includes(index) ? 'bg-accent' : index === page && view === 'pages' ? 'bg-edge' : 'bg-line'}`;
@@ -34,28 +35,24 @@ function Progress({ session: { recipe, doneSteps, page, view } }: { session: Coo
   );
 }
 
-function placeText({ page, view, recipe }: CookSession): string {
+function placeText({ page, view, recipe }: Cooking): string {
   if (page === CHECKLIST_PAGE) return t('beforeStarting');
   return view === 'list' ? t('allSteps') : t('stepOf', { step: page + 1, total: recipe.steps.length });
 }
 
-export function CookingHead({ session }: { session: CookSession }): ReactElement {
+export function CookingHead({ session }: { session: Cooking }): ReactElement {
   const { recipeId, recipe, people, page, view } = session;
   const [adjusting, setAdjusting] = useState(false);
   const inList = view === 'list' && page !== CHECKLIST_PAGE;
-  const leaveForGood = (): void => {
+  const leave = (): void => {
     goBack();
-    stopCooking(session);
+    // A dish that was only glanced at does not stay on the stove.
+    if (!isUnderWay(recipeId)) stopCooking(recipeId);
   };
   return (
     <>
       <Box className="flex-row items-center gap-2">
-        {/* A dish that was only glanced at does not stay on the stove. */}
-        <IconButton
-          icon={ArrowRightIcon}
-          label={t('leaveCooking')}
-          onPress={hasProgress(session) ? goBack : leaveForGood}
-        />
+        <IconButton icon={ArrowRightIcon} label={t('leaveCooking')} onPress={leave} />
         <Box className="flex-1">
           <Txt size="fixed" tone="muted" numberOfLines={1}>
             {recipe.title}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { CHECKLIST_PAGE, type CookSession } from '@core/cooking/session';
+import { CHECKLIST_PAGE, type Cooking } from '@core/cooking/session';
 import { FitBadges } from '@/components/allergy/FitBadges';
 import { Scaled } from '@/components/recipe/Scaling';
 import { Button } from '@/components/ui/Button';
@@ -34,7 +34,7 @@ function AlertHint(): ReactElement | null {
   );
 }
 
-export function CookingMode({ session }: { session: CookSession }): ReactElement {
+export function CookingMode({ session }: { session: Cooking }): ReactElement {
   const { recipeId, page } = session;
   const fit = useFit(session.recipe);
   const flow = useCookingFlow(session);

@@ -1,33 +1,32 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { hasProgress } from '@core/cooking/session';
 import type { Recipe } from '@core/recipe/schema';
 import { Button } from '@/components/ui/Button';
 import { CookingPotIcon } from '@/components/ui/icons';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
-import { beginCooking, stopCooking, useSession } from '@/hooks/useCooking';
+import { beginCooking, isUnderWay, stopCooking, useCookingFor } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
 export function openCooking(recipeId: string): void {
   router.navigate({ pathname: '/cook/[id]', params: { id: recipeId } });
 }
 
-export function StartCooking({ recipe, people }: { recipe: Recipe; people: number }): ReactElement {
-  const session = useSession(recipe.id);
+export function StartCooking({ recipe, peopleNow }: { recipe: Recipe; peopleNow: () => number }): ReactElement {
+  const cookingFor = useCookingFor(recipe.id);
   const [asking, setAsking] = useState(false);
   const resume = (): void => {
     setAsking(false);
     openCooking(recipe.id);
   };
   const begin = (): void => {
-    beginCooking(recipe, people);
+    beginCooking(recipe, peopleNow());
     resume();
   };
   const abandon = (): void => {
     setAsking(false);
-    if (session) stopCooking(session);
+    stopCooking(recipe.id);
   };
   return (
     <>
@@ -35,16 +34,16 @@ export function StartCooking({ recipe, people }: { recipe: Recipe; people: numbe
         large
         icon={CookingPotIcon}
         label={t('startCooking')}
-        onPress={session && hasProgress(session) ? () => setAsking(true) : begin}
+        onPress={() => (isUnderWay(recipe.id) ? setAsking(true) : begin())}
       />
-      {asking && session && (
+      {asking && cookingFor !== undefined && (
         <Sheet title={t('unfinished')} onClose={() => setAsking(false)}>
           <Txt tone="muted">{t('unfinishedHint')}</Txt>
-          <Button large label={`${t('resume')} ${t('forPeople', { count: session.people })}`} onPress={resume} />
+          <Button large label={`${t('resume')} ${t('forPeople', { count: cookingFor })}`} onPress={resume} />
           <Button
             large
             kind="outline"
-            label={`${t('beginAgain')} ${t('forPeople', { count: people })}`}
+            label={`${t('beginAgain')} ${t('forPeople', { count: peopleNow() })}`}
             onPress={begin}
           />
           <Button kind="danger" label={t('abandon')} onPress={abandon} />

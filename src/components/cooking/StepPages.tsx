@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { CHECKLIST_PAGE, timerOf, type CookSession } from '@core/cooking/session';
+import { CHECKLIST_PAGE, timerOf, type Cooking } from '@core/cooking/session';
 import { Button, IconButton } from '@/components/ui/Button';
-import { Checkbox } from '@/components/ui/Checkbox';
 import { Box } from '@/components/ui/elements';
 import { ChevronRightIcon } from '@/components/ui/icons';
 import { Pager } from '@/components/ui/Pager';
 import { Scroll } from '@/components/ui/Scroll';
-import { Txt } from '@/components/ui/Txt';
 import type { CookingFlow } from '@/hooks/useCookingFlow';
 import type { Fit } from '@/hooks/useFit';
 import { t } from '@/i18n';
 
 import { Checklist } from './Checklist';
+import { DoneMark } from './DoneMark';
 import { StepBody } from './StepBody';
 
 export interface CookingViewProps {
-  session: CookSession;
+  session: Cooking;
   fit: Fit;
   flow: CookingFlow;
 }
@@ -45,10 +44,7 @@ export function StepPages({ session, fit, flow }: CookingViewProps): ReactElemen
   );
 }
 
-export function PageButtons({
-  session: { recipe, page, doneSteps },
-  flow,
-}: Omit<CookingViewProps, 'fit'>): ReactElement {
+export function PageButtons({ session: { recipe, page }, flow }: Omit<CookingViewProps, 'fit'>): ReactElement {
   const onChecklist = page === CHECKLIST_PAGE;
   const isLast = page === recipe.steps.length - 1;
   // The forward button is the same element on every page, so the keyboard's focus stays on it.
@@ -58,15 +54,14 @@ export function PageButtons({
         <IconButton large icon={ChevronRightIcon} label={t('previous')} onPress={() => flow.goTo(page - 1)} />
       )}
       {!onChecklist && (
-        <Checkbox
-          checked={doneSteps.includes(page)}
+        <DoneMark
+          recipeId={recipe.id}
+          stepIndex={page}
+          label={t('done')}
+          size="bar"
           className="min-h-14 grow justify-center rounded-2xl border border-line bg-card px-2"
-          onPress={() => flow.toggleDone(page)}
-        >
-          <Txt strong size="bar">
-            {t('done')}
-          </Txt>
-        </Checkbox>
+          onToggle={flow.toggleDone}
+        />
       )}
       <Button
         large

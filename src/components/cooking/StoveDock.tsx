@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { CookingPotIcon } from '@/components/ui/icons';
-import { useSessions } from '@/hooks/useCooking';
+import { useStove } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
 import { openCooking } from './StartCooking';
@@ -13,7 +13,7 @@ import { TimerStrip } from './TimerStrip';
 
 /** Above the tab bar while anything is cooking: the timers, and the raised button that resumes the latest dish. */
 export function StoveDock(): ReactElement | null {
-  const sessions = useSessions();
+  const sessions = useStove();
   const [latest] = sessions;
   if (!latest) return null;
   const untimed = sessions.filter(({ timers }) => !timers.some(isInUse));

@@ -7,7 +7,7 @@ import { PauseIcon, TimerIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { openStep } from '@/hooks/useAlarms';
-import { showStep, useSessions } from '@/hooks/useCooking';
+import { showStep, useStove } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
 import { Countdown } from './StepTimer';
@@ -19,7 +19,7 @@ interface TimerStripProps {
 
 /** Every running or paused timer of every dish. */
 export function TimerStrip({ currentId }: TimerStripProps): ReactElement | null {
-  const timers = useSessions().flatMap(({ recipeId, recipe, timers }) =>
+  const timers = useStove().flatMap(({ recipeId, recipe, timers }) =>
     timers.filter(isInUse).map((timer) => ({ recipeId, dish: recipe.title, timer })),
   );
   if (timers.length === 0) return null;

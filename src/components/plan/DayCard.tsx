@@ -14,7 +14,7 @@ import { Section } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { titleIn, useLibrary } from '@/hooks/useLibrary';
-import { removeSlot, slotName, usePlan } from '@/hooks/usePlan';
+import { removeSlot, slotName, useSlot } from '@/hooks/usePlan';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
 
@@ -57,24 +57,23 @@ function FilledSlot({ slot }: { slot: PlanSlot }): ReactElement {
   );
 }
 
+function Slot(place: SlotKey): ReactElement {
+  const slot = useSlot(slotId(place));
+  return slot ? <FilledSlot slot={slot} /> : <EmptySlot slot={place} />;
+}
+
 interface DayCardProps extends Omit<SlotKey, 'meal'> {
   date: string;
   isToday: boolean;
 }
 
 export function DayCard({ weekStart, day, date, isToday }: DayCardProps): ReactElement {
-  const plan = usePlan();
   return (
     <Section title={dateText(date, 'day')} action={isToday && <Pill tint="accent" label={t('today')} />}>
       <Rows>
-        {MEALS.map((meal) => {
-          const slot = plan[slotId({ weekStart, day, meal })];
-          return slot ? (
-            <FilledSlot key={meal} slot={slot} />
-          ) : (
-            <EmptySlot key={meal} slot={{ weekStart, day, meal }} />
-          );
-        })}
+        {MEALS.map((meal) => (
+          <Slot key={meal} weekStart={weekStart} day={day} meal={meal} />
+        ))}
       </Rows>
     </Section>
   );

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useClock';
 import { titleIn, useLibrary } from '@/hooks/useLibrary';
 import { say } from '@/hooks/useMessage';
-import { putSlot, slotName, usePlan } from '@/hooks/usePlan';
+import { putSlot, slotName, useSlot } from '@/hooks/usePlan';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
 
@@ -25,7 +25,7 @@ export function PlanSheet({ recipeId, people, onClose }: PlanSheetProps): ReactE
   const library = useLibrary();
   const [key, setKey] = useState<SlotKey>({ ...placeInWeek(today), meal: 'lunch' });
   const dates = weekDates(key.weekStart);
-  const taken = usePlan()[slotId(key)];
+  const taken = useSlot(slotId(key));
   const confirm = (): void => {
     putSlot({ ...key, recipeId, people });
     onClose();

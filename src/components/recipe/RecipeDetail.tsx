@@ -1,6 +1,6 @@
-import { memo, useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
 
-import type { PlanSlot } from '@core/plan/week';
 import type { Recipe } from '@core/recipe/schema';
 import { AllergyBanner } from '@/components/allergy/AllergyBanner';
 import { MakeItFit } from '@/components/allergy/MakeItFit';
@@ -13,11 +13,10 @@ import { Notice } from '@/components/ui/Notice';
 import { PeopleStepper } from '@/components/ui/PeopleStepper';
 import { goBack, Screen, Section } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
-import { useCookingFor } from '@/hooks/useCooking';
 import { setFavorite, useIsFavorite } from '@/hooks/useFavorites';
 import { useFit } from '@/hooks/useFit';
-import { putSlot, removeSlot, slotName } from '@/hooks/usePlan';
-import { useSettings } from '@/hooks/useSettings';
+import { usePeople, type Origin } from '@/hooks/usePeople';
+import { removeSlot, slotName, useSlot } from '@/hooks/usePlan';
 import { useSimilarDishes } from '@/hooks/useSimilarDishes';
 import { useStable } from '@/hooks/useStable';
 import { t } from '@/i18n';
@@ -27,16 +26,12 @@ import { IngredientList } from './IngredientList';
 import { RecipeActions } from './RecipeActions';
 import { RecipeIntro, RecipeTimes } from './RecipeIntro';
 import { openRecipe } from './RecipeRow';
-import { Scaled } from './Scaling';
+import { Scaled, useServings } from './Scaling';
 import { StepsPreview } from './StepsPreview';
 import { WhyLevel } from './WhyLevel';
 
-interface RecipeDetailProps {
+interface RecipeDetailProps extends Origin {
   recipe: Recipe;
-  /** The count of the place that the recipe was opened from. */
-  openedFor?: number;
-  /** The plan slot that it was opened from, whose count the stepper then changes. */
-  slot?: PlanSlot;
   /** Set while what is shown could not be brought up to date. */
   retry?: () => void;
 }
@@ -56,24 +51,44 @@ const SimilarDishes = memo(function SimilarDishes({
   );
 });
 
-export function RecipeDetail({ recipe, openedFor, slot, retry }: RecipeDetailProps): ReactElement {
+/** Not `goBack`: after a reload, Home is what lies behind. */
+function backToPlan(): void {
+  router.dismissTo('/plan');
+}
+
+function SlotNotice({ slotId }: { slotId: string }): ReactElement | null {
+  const slot = useSlot(slotId);
+  if (!slot) return null;
+  const unplan = (): void => {
+    backToPlan();
+    removeSlot(slot);
+  };
+  return (
+    <Notice
+      tint="info"
+      icon={CalendarDaysIcon}
+      text={slotName(slot)}
+      action={{ label: t('removeFromPlan'), run: unplan }}
+    />
+  );
+}
+
+function Stepper({ onChange }: { onChange: (count: number) => void }): ReactElement {
+  return <PeopleStepper people={useServings().to} onChange={onChange} />;
+}
+
+interface PageProps extends Omit<RecipeDetailProps, 'openedFor'> {
+  peopleNow: () => number;
+  onPeople: (count: number) => void;
+}
+
+const Page = memo(function Page({ recipe, slotId, retry, peopleNow, onPeople }: PageProps): ReactElement {
   const fit = useFit(recipe);
   const favorite = useIsFavorite(recipe.id);
-  const { defaultPeople } = useSettings();
-  const cookingFor = useCookingFor(recipe.id);
-  const [chosen, setChosen] = useState<number>();
-  const people = slot?.people ?? chosen ?? openedFor ?? cookingFor ?? defaultPeople;
-  const peopleNow = useStable(() => people);
-  const changePeople = (count: number): void => (slot ? putSlot({ ...slot, people: count }) : setChosen(count));
-  const unplan = (planned: PlanSlot): void => {
-    goBack();
-    removeSlot(planned);
-  };
-
   return (
-    <Screen footer={<StartCooking recipe={recipe} people={people} />}>
+    <Screen footer={<StartCooking recipe={recipe} peopleNow={peopleNow} />}>
       <Box className="flex-row justify-between px-4 pb-1 pt-2">
-        <IconButton icon={ArrowRightIcon} label={t('back')} onPress={goBack} />
+        <IconButton icon={ArrowRightIcon} label={t('back')} onPress={slotId ? backToPlan : goBack} />
         <IconButton
           role="switch"
           aria-checked={favorite}
@@ -86,14 +101,7 @@ export function RecipeDetail({ recipe, openedFor, slot, retry }: RecipeDetailPro
       </Box>
       <Scroll>
         {retry && <RetryNotice retry={retry} />}
-        {slot && (
-          <Notice
-            tint="info"
-            icon={CalendarDaysIcon}
-            text={slotName(slot)}
-            action={{ label: t('removeFromPlan'), run: () => unplan(slot) }}
-          />
-        )}
+        {slotId && <SlotNotice slotId={slotId} />}
         <RecipeIntro recipe={recipe} />
         <AllergyBanner fit={fit} />
         {fit.verdict === 'blocked' && recipe.source === 'catalog' && (
@@ -104,15 +112,23 @@ export function RecipeDetail({ recipe, openedFor, slot, retry }: RecipeDetailPro
         )}
         <RecipeActions recipe={recipe} ingredients={fit.ingredients} peopleNow={peopleNow} />
         <Section title={t('ingredients')}>
-          <PeopleStepper people={people} onChange={changePeople} />
-          <Scaled from={recipe.baseServings} to={people}>
-            <IngredientList items={fit.ingredients} />
-          </Scaled>
+          <Stepper onChange={onPeople} />
+          <IngredientList items={fit.ingredients} />
         </Section>
         <RecipeTimes recipe={recipe} />
         <StepsPreview steps={recipe.steps} ingredients={fit.ingredients} />
         {recipe.source === 'catalog' && <WhyLevel recipe={recipe} />}
       </Scroll>
     </Screen>
+  );
+});
+
+export function RecipeDetail({ openedFor, ...props }: RecipeDetailProps): ReactElement {
+  const { recipe, slotId } = props;
+  const [people, changePeople] = usePeople(recipe.id, { openedFor, slotId });
+  return (
+    <Scaled from={recipe.baseServings} to={people}>
+      <Page {...props} peopleNow={useStable(() => people)} onPeople={useStable(changePeople)} />
+    </Scaled>
   );
 }

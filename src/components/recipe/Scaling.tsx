@@ -14,7 +14,7 @@ interface Servings {
 
 const ServingsContext = createContext<Servings | null>(null);
 
-function useServings(): Servings {
+export function useServings(): Servings {
   const servings = useContext(ServingsContext);
   if (!servings) throw new Error('An amount needs a Scaled around it');
   return servings;

@@ -27,6 +27,10 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  return <Box className="gap-2 border-t border-line px-4 py-3">{children}</Box>;
+}
+
 export function Screen({ children, footer }: ScreenProps): ReactElement {
   const insets = useContext(SafeAreaInsetsContext);
   const paddingBottom = useContext(AboveTabBar) ? 0 : insets?.bottom;
@@ -37,7 +41,7 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useContext(TopOffset)} style={{ flex: 1 }}>
         <Box className="w-full max-w-2xl flex-1 self-center">
           {children}
-          {footer && <Box className="gap-2 border-t border-line px-4 py-3">{footer}</Box>}
+          {footer && <Footer>{footer}</Footer>}
         </Box>
       </KeyboardAvoidingView>
     </Box>
