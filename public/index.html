@@ -15,10 +15,6 @@
       body {
         overflow: hidden;
       }
-      /* A sideways swipe turns the step's page, and must not also go back in the browser's history. */
-      #pager * {
-        touch-action: pan-y pinch-zoom;
-      }
       #root {
         display: flex;
         height: 100%;

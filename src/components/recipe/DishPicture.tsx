@@ -1,8 +1,6 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Box } from '@/components/ui/elements';
+import { Box, Picture } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { CookingPotIcon } from '@/components/ui/icons';
 import { useFileUri, useRemotePicture } from '@/hooks/usePictureSource';
@@ -25,16 +23,7 @@ function Fill({
   onError?: () => void;
 }): ReactElement | null {
   // The key keeps a recycled row from showing the picture of the row that it was.
-  return uri ? (
-    <Image
-      key={`${uri}#${attempt}`}
-      source={{ uri }}
-      accessibilityLabel=""
-      cachePolicy="memory-disk"
-      style={StyleSheet.absoluteFill}
-      onError={onError}
-    />
-  ) : null;
+  return uri ? <Picture key={`${uri}#${attempt}`} uri={uri} onError={onError} /> : null;
 }
 
 function Remote({ url }: { url: string | null }): ReactElement {

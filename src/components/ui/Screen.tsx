@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { t } from '@/i18n';
 
 import { IconButton } from './Button';
-import { Box } from './elements';
+import { Box, Pane } from './elements';
 import { ArrowRightIcon } from './icons';
 import { Txt } from './Txt';
 
@@ -37,14 +37,16 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
   // A browser keeps a covered tab in the page, where its controls would still take the keyboard's focus.
   const covered = !useIsFocused();
   return (
-    <Box className="flex-1 bg-page" inert={covered} style={{ paddingBottom }}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useContext(TopOffset)} style={{ flex: 1 }}>
-        <Box className="w-full max-w-2xl flex-1 self-center">
-          {children}
-          {footer && <Footer>{footer}</Footer>}
-        </Box>
-      </KeyboardAvoidingView>
-    </Box>
+    <Pane>
+      <Box className="flex-1 bg-page" inert={covered} style={{ paddingBottom }}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useContext(TopOffset)} style={{ flex: 1 }}>
+          <Box className="w-full max-w-2xl flex-1 self-center">
+            {children}
+            {footer && <Footer>{footer}</Footer>}
+          </Box>
+        </KeyboardAvoidingView>
+      </Box>
+    </Pane>
   );
 }
 

@@ -40,15 +40,40 @@
   -webkit-line-clamp: 2;
 }
 
+/* A change inside then lays out nothing outside. */
+.pane {
+  position: absolute;
+  inset: 0;
+  contain: strict;
+}
+
+.picture {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
 /* As a flex container it would lay out the whole page twice at each change. */
 .scroller {
   flex: 1;
   overflow: hidden auto;
-  contain: strict;
   will-change: scroll-position;
 }
 
 /* Each part of a page is then painted again only when it changes. */
 .scroller > * > * {
   isolation: isolate;
+}
+
+.swipeable {
+  position: relative;
+  user-select: none;
+}
+
+/* A sideways swipe moves the row or turns the step's page, and must not also go back in the browser's history. */
+.swipeable *,
+#pager * {
+  touch-action: pan-y pinch-zoom;
 }

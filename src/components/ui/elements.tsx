@@ -1,5 +1,6 @@
+import { Image } from 'expo-image';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { Pressable, Text, View, type AccessibilityProps, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, Text, View, type AccessibilityProps, type ViewStyle } from 'react-native';
 
 /** What a phone's elements and a browser's both take. Anything more, such as `onLayout` or a ref, needs a View. */
 interface ElementProps extends Pick<AccessibilityProps, 'role' | Extract<keyof AccessibilityProps, `aria-${string}`>> {
@@ -28,6 +29,11 @@ export interface PressProps extends ElementProps {
   onPress: () => void;
 }
 
+export interface PictureProps {
+  uri: string;
+  onError?: () => void;
+}
+
 /** Give it the class `relative` if it holds something `absolute`. */
 export const Box = View as ComponentType<BoxProps>;
 
@@ -41,4 +47,22 @@ export function Words({ center, heading, ...props }: WordsProps): ReactElement {
 
 export function Press({ onPress, ...props }: PressProps): ReactElement {
   return <Pressable onPress={() => onPress()} {...props} />;
+}
+
+/** Takes the room that is left, whatever is inside. */
+export function Pane({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-1">{children}</View>;
+}
+
+/** Covers the box that it is in. */
+export function Picture({ uri, onError }: PictureProps): ReactElement {
+  return (
+    <Image
+      source={{ uri }}
+      accessibilityLabel=""
+      cachePolicy="memory-disk"
+      style={StyleSheet.absoluteFill}
+      onError={onError}
+    />
+  );
 }

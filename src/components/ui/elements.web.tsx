@@ -2,9 +2,9 @@
 // and elements.css gives them a phone's defaults.
 import './elements.css';
 
-import type { CSSProperties, ReactElement } from 'react';
+import type { CSSProperties, ReactElement, ReactNode } from 'react';
 
-import type { BoxProps, PressProps, WordsProps } from './elements';
+import type { BoxProps, PictureProps, PressProps, WordsProps } from './elements';
 
 export function Box({ className = '', testID, style, accessible: _, ...props }: BoxProps): ReactElement {
   return <div className={`box ${className}`} data-testid={testID} style={style as CSSProperties} {...props} />;
@@ -34,4 +34,16 @@ export function Press({ className = '', testID, onPress, ...props }: PressProps)
   return (
     <button type="button" className={`box ${className}`} data-testid={testID} onClick={() => onPress()} {...props} />
   );
+}
+
+export function Pane({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <div className="box relative flex-1">
+      <div className="box pane">{children}</div>
+    </div>
+  );
+}
+
+export function Picture({ uri, onError }: PictureProps): ReactElement {
+  return <img src={uri} alt="" decoding="async" draggable={false} className="picture" onError={onError} />;
 }
