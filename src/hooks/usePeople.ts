@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { localDate } from '@core/plan/week';
 import { commit, useKitchen } from '@/store/kitchen';
@@ -8,6 +8,7 @@ import { putSlot, useSlot } from './usePlan';
 import { useSettings } from './useSettings';
 
 const COUNTS_ID = 'latest';
+const KEEP_AFTER_MS = 200;
 
 /** Where a recipe was opened from. */
 export interface Origin {
@@ -23,6 +24,12 @@ function countsToday(): Record<string, number> {
   return counts?.date === localDate(new Date()) ? counts.people : {};
 }
 
+function keepCount(recipeId: string, count: number): void {
+  void commit({
+    counts: { [COUNTS_ID]: { date: localDate(new Date()), people: { ...countsToday(), [recipeId]: count } } },
+  });
+}
+
 /** How many people a recipe's page is for. */
 export function usePeople(recipeId: string, { openedFor, slotId }: Origin): [number, (count: number) => void] {
   const slot = useSlot(slotId);
@@ -30,11 +37,11 @@ export function usePeople(recipeId: string, { openedFor, slotId }: Origin): [num
   const { defaultPeople } = useSettings();
   const [earlier] = useState(() => countsToday()[recipeId]);
   const [chosen, setChosen] = useState<number>();
-  const change = (count: number): void => {
-    if (slot) return putSlot({ ...slot, people: count });
-    setChosen(count);
-    const people = { ...countsToday(), [recipeId]: count };
-    void commit({ counts: { [COUNTS_ID]: { date: localDate(new Date()), people } } });
-  };
+  useEffect(() => {
+    if (chosen === undefined) return;
+    // Once the amounts are drawn, and even if the page is left by then.
+    setTimeout(() => keepCount(recipeId, chosen), KEEP_AFTER_MS);
+  }, [recipeId, chosen]);
+  const change = (count: number): void => (slot ? putSlot({ ...slot, people: count }) : setChosen(count));
   return [slot?.people ?? chosen ?? openedFor ?? cookingFor ?? earlier ?? defaultPeople, change];
 }

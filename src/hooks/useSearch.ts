@@ -3,7 +3,6 @@ import { useEffect, useMemo } from 'react';
 import type { Summary } from '@core/recipe/schema';
 import { passes, type Filters } from '@core/search/filters';
 import { buildIndex, type SearchIndex } from '@core/search/index';
-import { foodLexicon } from '@core/search/lexicon';
 import { searchPantry, suggestFoods, type PantryItem } from '@core/search/pantry';
 import { parseQuery } from '@core/search/parse';
 import { searchText } from '@core/search/query';
@@ -25,6 +24,8 @@ export interface SearchAnswer {
 }
 
 const SUGGESTIONS = 6;
+/** A food, a prefix and a typo, which between them need every table that search builds. */
+const WARM_UP = 'دجاج م بندوزة';
 const indexes = new WeakMap<readonly Summary[], SearchIndex>();
 
 function indexOf(summaries: readonly Summary[]): SearchIndex {
@@ -39,8 +40,7 @@ export function useSearch({ text, filters, pantry }: SearchRequest): SearchAnswe
   // Built once the list is on screen, while the cook reaches for the keyboard.
   useEffect(() => {
     const timeout = setTimeout(() => {
-      indexOf(reachable);
-      foodLexicon();
+      searchText(indexOf(reachable), WARM_UP);
     }, 50);
     return () => clearTimeout(timeout);
   }, [reachable]);

@@ -23,7 +23,14 @@ type Values<Key extends StringKey> = [Names<Strings[Key]>] extends [never]
 const i18n = new I18n({ ar }, { locale: 'ar', defaultLocale: 'ar', defaultSeparator: '/' });
 i18n.pluralization.register('ar', pluralRuleFrom({ pluralizer: arabicPlurals }));
 
+/** Lists ask for the same few counts again and again, and i18n-js is slow to find a plural. */
+const counted = new Map<string, string>();
+
 export function t<Key extends StringKey>(key: Key, ...[values]: Values<Key>): string {
-  const entry = ar[key];
-  return typeof entry === 'string' && !values ? entry : i18n.t(key, values);
+  if (!values) return ar[key] as string;
+  const { count, ...others } = values as { count?: number };
+  if (Object.keys(others).length > 0) return i18n.t(key, values);
+  const name = `${key}/${count}`;
+  if (!counted.has(name)) counted.set(name, i18n.t(key, { count }));
+  return counted.get(name)!;
 }

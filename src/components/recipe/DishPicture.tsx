@@ -13,27 +13,17 @@ interface DishPictureProps {
   className: string;
 }
 
-function Fill({
-  uri,
-  attempt = 0,
-  onError,
-}: {
-  uri: string | null;
-  attempt?: number;
-  onError?: () => void;
-}): ReactElement | null {
+function Remote({ url }: { url: string | null }): ReactElement | null {
+  const { uri, attempt, onError } = useRemotePicture(url);
+  if (!url) return <Icon of={CookingPotIcon} tone="muted" size={32} />;
   // The key keeps a recycled row from showing the picture of the row that it was.
   return uri ? <Picture key={`${uri}#${attempt}`} uri={uri} onError={onError} /> : null;
 }
 
-function Remote({ url }: { url: string | null }): ReactElement {
-  const picture = useRemotePicture(url);
-  return url ? <Fill {...picture} /> : <Icon of={CookingPotIcon} tone="muted" size={32} />;
-}
-
-function Stored({ file, url }: { file: string; url: string | null }): ReactElement {
+function Stored({ file, url }: { file: string; url: string | null }): ReactElement | null {
   const { uri, missing } = useFileUri(file);
-  return missing ? <Remote url={url} /> : <Fill uri={uri} />;
+  if (missing) return <Remote url={url} />;
+  return uri ? <Picture key={uri} uri={uri} /> : null;
 }
 
 /** The dish's colour shows until its picture arrives. */

@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import type { Summary } from '@core/recipe/schema';
 import { pantryScorer } from '@core/search/pantry';
@@ -15,8 +15,8 @@ import type { SearchAnswer, SearchRequest } from '@/hooks/useSearch';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
-/** Every key press redraws each row that is ready, so few are kept ready beyond the screen. */
-const DRAW_DISTANCE = 60;
+/** Every key press redraws each row that is ready, so none is kept ready beyond the screen until the cook scrolls. */
+const DRAW_DISTANCE = { typing: 0, scrolling: 250 };
 
 interface ResultsProps extends Pick<SearchAnswer, 'results' | 'hiddenCount'> {
   request: SearchRequest;
@@ -33,6 +33,7 @@ export const Results = memo(function Results({
 }: ResultsProps): ReactElement {
   const list = useRef<ListRef<Summary>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [request]);
+  const [scrolledIn, setScrolledIn] = useState<SearchRequest>();
   const { pantry } = request;
   const score = useMemo(() => pantry && pantryScorer(pantry), [pantry]);
   const waiting = useCatalogueState().state === 'first-sync';
@@ -59,7 +60,8 @@ export const Results = memo(function Results({
     <List
       ref={list}
       data={results}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={DRAW_DISTANCE[scrolledIn === request ? 'scrolling' : 'typing']}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledIn(request)}
       renderItem={row}
       ListHeaderComponent={
         <Box className="gap-2 pb-2">

@@ -62,9 +62,10 @@
   will-change: scroll-position;
 }
 
-/* Each part of a page is then painted again only when it changes. */
-.scroller > * > * {
-  isolation: isolate;
+/* A part of a page is then painted again only when it changes, and not when it is pushed down. */
+.scroller > * > *,
+.scroller .overflow-hidden {
+  transform: translate(0);
 }
 
 .swipeable {
