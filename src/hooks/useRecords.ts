@@ -3,22 +3,27 @@ import { useRef } from 'react';
 import { useKitchen } from '@/store/kitchen';
 import type { Collection, RecordOf } from '@/store/saved';
 
+const lists = new WeakMap<object, unknown[]>();
+
+/** A collection's records, listed once for all the selectors that run at each change of the store. */
+export function listOf<Item>(collection: Record<string, Item>): readonly Item[] {
+  if (!lists.has(collection)) lists.set(collection, Object.values(collection));
+  return lists.get(collection) as Item[];
+}
+
 /** A collection as a list that changes only when a record comes or goes, or one of `fields` changes in it. */
 export function useRecords<Name extends Collection, Field extends keyof RecordOf<Name>>(
   name: Name,
   fields: readonly Field[],
 ): readonly Pick<RecordOf<Name>, Field>[] {
-  const last = useRef<{ source?: object; records: RecordOf<Name>[] }>({ records: [] });
+  const last = useRef<readonly RecordOf<Name>[]>([]);
   return useKitchen((saved) => {
-    const { source, records } = last.current;
-    if (source === saved[name]) return records;
-    const now = Object.values(saved[name]) as RecordOf<Name>[];
+    const before = last.current;
+    const now = listOf(saved[name] as Record<string, RecordOf<Name>>);
     const same =
-      now.length === records.length &&
-      now.every(
-        (record, at) => record === records[at] || fields.every((field) => record[field] === records[at]![field]),
-      );
-    last.current = { source: saved[name], records: same ? records : now };
-    return last.current.records;
+      now.length === before.length &&
+      now.every((record, at) => record === before[at] || fields.every((field) => record[field] === before[at]![field]));
+    if (!same) last.current = now;
+    return last.current;
   });
 }

@@ -10,11 +10,13 @@ import { t } from '@/i18n';
 import { sendToWhatsApp, shareMessage } from '@/services/share';
 import { useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
+import type { Saved } from '@/store/saved';
 import { addToList, putItems, removeItems } from '@/store/shopping';
 
-import { useRecords } from './useRecords';
+import { listOf, useRecords } from './useRecords';
 
-const currentItems = (): ShoppingItem[] => Object.values(useKitchen.getState().shopping);
+const itemsOf = (saved: Saved): readonly ShoppingItem[] => listOf(saved.shopping);
+const currentItems = (): readonly ShoppingItem[] => itemsOf(useKitchen.getState());
 
 /** The list's rows: each category's name, then its items' ids. Checking an item leaves it as it is. */
 export function useShoppingRows(): string[] {
@@ -30,11 +32,11 @@ export function useShoppingItem(id: string): ShoppingItem | undefined {
 }
 
 export function useItemsLeft(): number {
-  return useKitchen((saved) => Object.values(saved.shopping).filter(({ checked }) => !checked).length);
+  return useKitchen((saved) => itemsOf(saved).filter(({ checked }) => !checked).length);
 }
 
 export function useHasItems(checked: boolean): boolean {
-  return useKitchen((saved) => Object.values(saved.shopping).some((item) => item.checked === checked));
+  return useKitchen((saved) => itemsOf(saved).some((item) => item.checked === checked));
 }
 
 export function sayAdded(undo: () => void): void {

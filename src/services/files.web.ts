@@ -8,13 +8,18 @@ async function write(name: string, content: BlobPart): Promise<number> {
   return blob.size;
 }
 
-async function read(name: string): Promise<Blob> {
-  const blob = await get<Blob>(name, store);
-  if (!blob) throw new Error(`No file is named ${name}`);
-  return blob;
+async function read<Content = Blob>(name: string): Promise<Content> {
+  const content = await get<Content>(name, store);
+  if (content === undefined) throw new Error(`No file is named ${name}`);
+  return content;
 }
 
-export const writeText = (name: string, text: string): Promise<number> => write(name, text);
+/** Kept as a string: decoding a large catalogue from a Blob takes longer than parsing it. */
+export async function writeText(name: string, text: string): Promise<number> {
+  await set(name, text, store);
+  return new Blob([text]).size;
+}
+
 export const writeBytes = (name: string, bytes: Uint8Array<ArrayBuffer>): Promise<number> => write(name, bytes);
 export const writeBase64 = async (name: string, base64: string): Promise<number> =>
   write(
@@ -22,7 +27,7 @@ export const writeBase64 = async (name: string, base64: string): Promise<number>
     Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)),
   );
 
-export const readText = async (name: string): Promise<string> => (await read(name)).text();
+export const readText = (name: string): Promise<string> => read<string>(name);
 
 export async function readBytes(name: string): Promise<Uint8Array<ArrayBuffer>> {
   return new Uint8Array(await (await read(name)).arrayBuffer());

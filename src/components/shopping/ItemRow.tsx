@@ -21,8 +21,16 @@ interface ItemRowProps {
   onEdit: (item: ShoppingItem) => void;
 }
 
-function ItemCard({ id, onEdit }: ItemRowProps): ReactElement | null {
+const Sources = memo(function Sources({ recipeIds }: { recipeIds: readonly string[] }): ReactElement {
   const library = useLibrary();
+  return (
+    <Txt size="xs" tone="muted" numberOfLines={2}>
+      {listText(recipeIds.map((recipeId) => titleIn(library, recipeId)))}
+    </Txt>
+  );
+});
+
+function ItemCard({ id, onEdit }: ItemRowProps): ReactElement | null {
   const item = useShoppingItem(id);
   if (!item) return null;
   const { name, checked, sourceRecipeIds } = item;
@@ -39,11 +47,7 @@ function ItemCard({ id, onEdit }: ItemRowProps): ReactElement | null {
             <Txt tone={tone}>{itemAmountText(item)}</Txt>
           </Box>
           {food && <AllergyBadge facts={foodFacts(food)} />}
-          {sourceRecipeIds.length > 0 && (
-            <Txt size="xs" tone="muted" numberOfLines={2}>
-              {listText(sourceRecipeIds.map((recipeId) => titleIn(library, recipeId)))}
-            </Txt>
-          )}
+          {sourceRecipeIds.length > 0 && <Sources recipeIds={sourceRecipeIds} />}
         </Box>
       </Checkbox>
       <IconButton kind="quiet" icon={PencilIcon} label={t('editNamed', { name })} onPress={() => onEdit(item)} />
