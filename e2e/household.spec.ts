@@ -179,3 +179,68 @@ test('a week that cannot all be had says which recipe was left out', async ({ co
   await cook.tab('التسوق');
   await expect(cook.item('تبولة').first()).toBeVisible();
 });
+
+test('the browser’s Back closes a sheet and stays on the screen, and what was typed comes back', async ({
+  cook,
+  page,
+}) => {
+  await cook.onboard();
+  await cook.tab('التسوق');
+  await cook.press('إضافة غرض');
+  await cook.type('الاسم', 'زعتر');
+  // Not `goBack`, which waits for a navigation.
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await expect(cook.role('dialog')).toHaveCount(0);
+  await expect(page).toHaveURL(/shopping$/);
+
+  await cook.press('إضافة غرض');
+  await expect(cook.role('textbox', 'الاسم')).toHaveValue('زعتر');
+  await cook.press('حفظ');
+  await cook.press('إضافة غرض');
+  await expect(cook.role('textbox', 'الاسم')).toHaveValue('');
+});
+
+test('a short drag neither deletes nor ticks an item, and a finger’s swipe deletes it', async ({ cook, page }) => {
+  await cook.onboard();
+  await cook.tab('التسوق');
+  await cook.addItem('خبز');
+  const y = (await cook.item('خبز').boundingBox())!.y + 20;
+  await page.mouse.move(300, y);
+  await page.mouse.down();
+  await page.mouse.move(250, y, { steps: 5 });
+  await page.mouse.up();
+  await expect(cook.role('checkbox', 'خبز')).not.toBeChecked();
+  await cook.role('checkbox', 'خبز').tap();
+  await expect(cook.role('checkbox', 'خبز')).toBeChecked();
+
+  const browser = await page.context().newCDPSession(page);
+  for (const x of [150, 180, 220, 280, 320])
+    await browser.send('Input.dispatchTouchEvent', {
+      type: x === 150 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x, y }],
+    });
+  await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(cook.text('قائمتك فارغة')).toBeVisible();
+});
+
+test('the plan opens at today, and a slot’s recipe leads back to it after a reload', async ({ cook, page }) => {
+  await page.clock.setFixedTime('2027-01-13T12:00:00+03:00');
+  await cook.onboard();
+  await cook.tab('الخطة');
+  await expect(cook.role('heading', /^الأربعاء/)).toBeInViewport();
+  await expect(cook.role('heading', /^السبت/)).not.toBeInViewport();
+  await cook.press('الأسبوع التالي');
+  await expect(cook.role('heading', /^السبت/)).toBeInViewport();
+  await cook.press('الأسبوع السابق');
+
+  await cook.press('إضافة الغداء يوم الأربعاء');
+  await cook.role('searchbox').fill('تبولة');
+  await cook.row('تبولة').click();
+  await cook.press(/^الغداء.*تبولة/);
+  await page.reload();
+  await cook.morePeople(1);
+  await cook.press('رجوع');
+  await expect(cook.role('button', /^الغداء.*3.*تبولة/)).toBeInViewport();
+});

@@ -1,3 +1,4 @@
+import { foodFacts } from '@core/allergens/verdict';
 import { grade } from '@core/grading/rubric';
 import { COUNTERS } from '@core/quantity/counters';
 import type { PictureBrief } from '@core/recipe/picture-forms';
@@ -11,7 +12,7 @@ import type { FileStep, RecipeFile } from './recipe-file';
 import { roughGrams } from './weight';
 
 function portionOf({ food, amount, unit }: Measure): Portion {
-  const { allergens = [], maybe = [] } = food;
+  const { allergens, dependsOnBrand } = foodFacts(food);
   const countedAs = unit === 'piece' && food.counter ? COUNTERS[food.counter]?.[0] : undefined;
   return {
     foodId: food.id,
@@ -21,8 +22,8 @@ function portionOf({ food, amount, unit }: Measure): Portion {
     unit,
     ...(countedAs && { countedAs }),
     category: food.category,
-    allergenTags: sortTags([...allergens, ...maybe]),
-    dependsOnBrand: sortTags(maybe),
+    allergenTags: sortTags(allergens),
+    dependsOnBrand: sortTags(dependsOnBrand),
   };
 }
 

@@ -154,6 +154,11 @@ describe('a dish on the stove', () => {
     expect(session.timers).toEqual([timerOf(running, 1), idleTimer(2, 900)]);
   });
 
+  test('takes other steps too while nothing is marked or started', () => {
+    const latest = recipe('حساء', corrected, { steps: [step('نغلي', { timerSeconds: 60 })] });
+    expect(withCorrection(fresh, latest)).toEqual({ ...fresh, recipe: latest, timers: [idleTimer(0, 60)] });
+  });
+
   test('keeps its steps but takes the allergens when they do not', () => {
     const { recipe: kept } = withCorrection(running, recipe('حساء', corrected));
     expect(kept.steps).toEqual(dish.steps);

@@ -58,10 +58,11 @@ export function hasProgress(session: CookSession): boolean {
 
 /**
  * Brings a newer version of the recipe to a dish on the stove. Steps must not move under the cook's marks and timers,
- * so when their number has changed the old copy stays and takes only the allergens.
+ * so when there are any and the steps' number has changed, the old copy stays and takes only the allergens.
  */
 export function withCorrection(session: CookSession, latest: Recipe): CookSession {
   const { recipe } = session;
+  if (!hasProgress(session)) return { ...newSession({ ...session, recipe: latest }), page: session.page };
   if (latest.steps.length === recipe.steps.length) {
     const started = session.timers.filter(({ state }) => state !== 'idle');
     return started.reduce(withTimer, {

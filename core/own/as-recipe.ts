@@ -1,4 +1,4 @@
-import { warnOfBoth } from '../allergens/verdict';
+import { foodFacts, warnOfBoth } from '../allergens/verdict';
 import { lineage, type Food } from '../foods/dictionary';
 import { findFoods } from '../foods/mentions';
 import type { Ingredient, Recipe } from '../recipe/schema';
@@ -51,7 +51,8 @@ export function asRecipe(own: OwnRecipe): Recipe {
   // A food that is in the list has its tags there, where the cook may have corrected them.
   const unlisted = [...foodsNamed(own.title), ...foodsNamed(own.about), ...namedInSteps.flat()]
     .filter((food) => !ingredients.some(({ foodId }) => foodId === food.id))
-    .map(({ allergens = [], maybe = [] }) => ({ allergenTags: [...allergens, ...maybe], dependsOnBrand: maybe }));
+    .map(foodFacts)
+    .map(({ allergens, dependsOnBrand }) => ({ allergenTags: allergens, dependsOnBrand }));
   return {
     ...fields,
     ...warnOfBoth(allergensOf(ingredients), allergensOf(unlisted)),

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import type { Unit } from '../recipe/vocabulary';
 import { isFarFromBase } from './scale';
-import { showAmount } from './show';
+import { handyText, showAmount } from './show';
 import { amountField, typedNumber } from './typed';
 import { amountInWords } from './words';
 
@@ -31,6 +31,18 @@ describe('scaling', () => {
     [null, 'to_taste', 2, 8, null, 'to_taste'],
   ])('%s %s for %i, shown for %i, is %s %s', (amount, unit, from, to, shownAmount, shownUnit) => {
     expect(showAmount({ amount, unit }, from, to)).toMatchObject({ amount: shownAmount, unit: shownUnit });
+  });
+
+  test.each<[number, Unit, string]>([
+    [15, 'tbsp', '15 ملعقة كبيرة'],
+    [16, 'tbsp', '16 ملعقة كبيرة (كوب تقريبًا)'],
+    [50, 'tbsp', '50 ملعقة كبيرة (3 أكواب وربع تقريبًا)'],
+    [11, 'tsp', '11 ملعقة صغيرة'],
+    [12, 'tsp', '12 ملعقة صغيرة (4 ملاعق كبيرة تقريبًا)'],
+    [96, 'tsp', '96 ملعقة صغيرة (كوبان تقريبًا)'],
+    [50, 'g', '50 غ'],
+  ])('%i %s reads %s', (amount, unit, text) => {
+    expect(handyText(showAmount({ amount, unit }, 4, 4))).toBe(text);
   });
 
   test('stepping up and back down does not drift', () => {
@@ -111,7 +123,17 @@ describe('typed numbers', () => {
     expect(typedNumber(text)).toBe(value);
   });
 
-  test.each(['0', '-2', 'كثير', '1e3', '4/3', '1,500', '1/0', '1.2.3', '9999999'])(
+  test.each([
+    ['نص', 0.5],
+    ['ربع', 0.25],
+    ['واحد ونصف', 1.5],
+    ['ثلاثة أرباع', 0.75],
+    ['خمسة وعشرون', 25],
+  ])('%s is %d', (text, value) => {
+    expect(amountField.parse(text)).toBe(value);
+  });
+
+  test.each(['0', '-2', 'كثير', 'نص كيلو', 'اثنين أو ثلاثة', '1e3', '4/3', '1,500', '1/0', '1.2.3', '9999999'])(
     '%j is refused as an amount, in Arabic',
     (text) => {
       expect(amountField.safeParse(text).error?.issues[0].message).toMatch(/^الكمية/);

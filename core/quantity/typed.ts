@@ -1,16 +1,25 @@
 import * as z from 'zod';
 
 import { stripMarks, westernDigits } from '../text/fold';
+import { quantityAt } from '../text/numbers';
+import { tokenize } from '../text/tokens';
 
 export const MAX_AMOUNT = 100_000;
 
 const VULGAR: Record<string, string> = { '½': ' 1/2', '¼': ' 1/4', '¾': ' 3/4', '⅓': ' 1/3', '⅔': ' 2/3', '⅛': ' 1/8' };
 
-/** A number typed into a field, in either set of digits: 2, ٠٫٥, 1,5, 1/2, 1½. NaN for anything else. */
+function inWords(text: string): number {
+  const tokens = tokenize(text);
+  const quantity = quantityAt(tokens, 0);
+  return quantity?.next === tokens.length ? quantity.value : NaN;
+}
+
+/** A number typed into a field, in either set of digits or in words: 2, ٠٫٥, 1,5, 1/2, 1½, نص. NaN for anything else. */
 export function typedNumber(text: string): number {
   const plain = westernDigits(stripMarks(text))
     .replace(/[½¼¾⅓⅔⅛]/g, (sign) => VULGAR[sign] ?? sign)
     .trim();
+  if (/^[ء-ي ]+$/.test(plain)) return inWords(plain);
   const fraction = /^(?:(\d+) +)?(\d+) ?\/ ?(\d+)$/.exec(plain);
   // Typed right to left, three quarters comes out as 4/3. No cook means four thirds, but nor may we guess.
   if (fraction)

@@ -1,7 +1,7 @@
-import type { Portion, Recipe, Summary } from './schema';
+import type { Recipe, Summary } from './schema';
 import { sortTags } from './vocabulary';
 
-type Tagged = Pick<Portion, 'allergenTags' | 'dependsOnBrand'>;
+type Tagged = Record<'allergenTags' | 'dependsOnBrand', readonly string[]>;
 
 export function totalMinutes(recipe: Pick<Recipe, 'prepMinutes' | 'cookMinutes' | 'waitMinutes'>): number {
   return recipe.prepMinutes + recipe.cookMinutes + recipe.waitMinutes;

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import type { FittedIngredient } from '../allergens/fit';
 import { inSmallUnit, isMeasured, scaleAmount } from '../quantity/scale';
-import { showExact, type ShownAmount } from '../quantity/show';
+import { handyText, showExact, type ShownAmount } from '../quantity/show';
 import type { Recipe } from '../recipe/schema';
 import { CATEGORIES, UNITS, type Category, type Unit } from '../recipe/vocabulary';
 import { normalizeName } from '../text/fold';
@@ -95,7 +95,7 @@ export function shownAmount(item: ShoppingItem): ShownAmount {
 
 /** Empty for an item with no amount. */
 export function itemAmountText(item: ShoppingItem): string {
-  return item.amount === null ? '' : shownAmount(item).text;
+  return item.amount === null ? '' : handyText(shownAmount(item));
 }
 
 /** By aisle, then by name, so that a food in two units sits together and checking an item never moves it. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { choiceOf, fitIngredients } from '../allergens/fit';
-import { showAmount } from '../quantity/show';
+import { handyText, showAmount } from '../quantity/show';
 import type { Portion } from '../recipe/schema';
 import type { Unit } from '../recipe/vocabulary';
 import { portion, recipe } from '../testing/recipes';
@@ -88,7 +88,7 @@ test('an item reads as it does in the recipe', () => {
     fc.integer({ min: 1, max: 50 }),
     (quarters, unit, people) => {
       const part = portion('rice', quarters / 4, unit);
-      expect(itemAmountText(add([], bought('أ', [part], people))[0])).toBe(showAmount(part, 4, people).text);
+      expect(itemAmountText(add([], bought('أ', [part], people))[0])).toBe(handyText(showAmount(part, 4, people)));
     },
   );
   fc.assert(property, { seed: 5 });

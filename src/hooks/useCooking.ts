@@ -3,8 +3,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { hasProgress, type Cooking, type CookSession } from '@core/cooking/session';
 import { t } from '@/i18n';
-import { abandonCooking, sessionNow } from '@/store/cooking';
+import { abandonCooking, beginCooking, sessionNow } from '@/store/cooking';
 import { useKitchen } from '@/store/kitchen';
+import { ownAsRecipe } from '@/store/library';
 import { say } from '@/store/messages';
 
 import { useRecords } from './useRecords';
@@ -56,4 +57,15 @@ export function stopCooking(recipeId: string): void {
   const loses = isUnderWay(recipeId);
   const run = abandonCooking(recipeId);
   if (loses) say({ text: t('abandoned'), action: { label: t('undo'), run } });
+}
+
+/** The way to begin again, if the cook has since given their own recipe another number of steps. */
+export function useEditedSince({ recipeId, recipe, people }: Cooking): (() => void) | undefined {
+  const own = useKitchen((saved) => saved.recipes[recipeId]);
+  if (!own || own.steps.length === recipe.steps.length) return undefined;
+  return () => {
+    const run = abandonCooking(recipeId);
+    beginCooking(ownAsRecipe(own), people);
+    say({ text: t('begunAgain'), action: { label: t('undo'), run } });
+  };
 }

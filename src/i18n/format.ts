@@ -17,6 +17,10 @@ export function durationText(minutes: number): string {
   return minutes % 60 === 0 ? t('hours', { count: hours }) : `${t('hours', { count: hours })} و${rest}`;
 }
 
+export function timerText(seconds: number): string {
+  return durationText(Math.ceil(seconds / 60));
+}
+
 export function listText(items: readonly string[]): string {
   return items.join('، ');
 }

@@ -1,14 +1,15 @@
 import { screen, within } from 'expo-router/testing-library';
 
 import type { Recipe } from '@core/recipe/schema';
+import type { Allergen } from '@core/recipe/vocabulary';
 import { t } from '@/i18n';
 
 import { launch, onboard, press } from './app';
 import { server } from './phone';
 
 /** Opens the app on a recipe, and goes on to the first step of cooking it. */
-export async function cook(recipe: Recipe, people = 4) {
-  onboard({ defaultPeople: people });
+export async function cook(recipe: Recipe, people = 4, allergens: Allergen[] = []) {
+  onboard({ defaultPeople: people, allergens });
   server.catalogue.publish([recipe]);
   await launch(`/recipe/${recipe.id}`);
   await press(t('startCooking'));

@@ -1,3 +1,4 @@
+import { foodFacts } from '@core/allergens/verdict';
 import { lineage, type Food, type FoodKind } from '@core/foods/dictionary';
 
 import { stepField, type Fault } from '../problem';
@@ -55,7 +56,7 @@ function pantryOf({ title, aliases, steps }: RecipeFile): Pantry {
     ids: new Set(foods.map(({ id }) => id)),
     families: new Set(foods.flatMap(({ id }) => lineage(id))),
     kinds: new Set(foods.map(({ kind }) => kind)),
-    allergens: new Set(foods.flatMap(({ allergens = [], maybe = [] }) => [...allergens, ...maybe])),
+    allergens: new Set(foods.flatMap((food) => foodFacts(food).allergens)),
     words: new Set(names.flatMap(wordsOf).map((word) => word.replace(/^ال/, ''))),
   };
 }

@@ -20,7 +20,8 @@ export default function Plan(): ReactElement {
   const today = useToday();
   const library = useLibrary();
   const [chosenWeek, setChosenWeek] = useState<string>();
-  const weekStart = chosenWeek ?? placeInWeek(today).weekStart;
+  const now = placeInWeek(today);
+  const weekStart = chosenWeek ?? now.weekStart;
   const isPlanned = useWeekIsPlanned(weekStart);
   const { shop, busy, leftOut, dismiss } = useWeekShopping();
   const leftOutNames = listText([...new Set(leftOut.map(({ recipeId }) => titleIn(library, recipeId)))]);
@@ -48,7 +49,7 @@ export default function Plan(): ReactElement {
       <Box className="px-4 pb-2">
         <WeekSwitcher weekStart={weekStart} onChange={setChosenWeek} />
       </Box>
-      <Scroll>
+      <Scroll key={weekStart} startAt={weekStart === now.weekStart ? now.day : 0}>
         {weekDates(weekStart).map((date, day) => (
           <DayCard key={date} weekStart={weekStart} day={day} date={date} isToday={date === today} />
         ))}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import type { ItemForm } from '@core/shopping/form';
 import type { ShoppingItem } from '@core/shopping/list';
 import { ItemList } from '@/components/shopping/ItemList';
 import { ItemSheet } from '@/components/shopping/ItemSheet';
@@ -20,12 +21,21 @@ function ShoppingHead({ onAdd }: { onAdd: () => void }): ReactElement {
 
 export default function Shopping(): ReactElement {
   const [editing, setEditing] = useState<ShoppingItem | 'new' | null>(null);
+  const [unsaved, setUnsaved] = useState<ItemForm>();
+  const closeNew = (typed?: ItemForm): void => {
+    setUnsaved(typed);
+    setEditing(null);
+  };
   return (
     <Screen>
       <ShoppingHead onAdd={() => setEditing('new')} />
       <ItemList onEdit={setEditing} />
       <ListActions />
-      {editing && <ItemSheet item={editing === 'new' ? undefined : editing} onClose={() => setEditing(null)} />}
+      {editing === 'new' ? (
+        <ItemSheet unsaved={unsaved} onClose={closeNew} />
+      ) : (
+        editing && <ItemSheet item={editing} onClose={() => setEditing(null)} />
+      )}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { TechniqueChips } from '@/components/recipe/TechniqueChips';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { EyeIcon } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
@@ -42,6 +43,7 @@ export const StepBody = memo(function StepBody({
           ))}
         </Box>
       )}
+      {own.length > 0 && own.every(({ used }) => !used) && <Notice tint="info" text={t('nothingLeftInStep')} />}
       {step.cue && (
         <Box className="flex-row items-center gap-2">
           <Icon of={EyeIcon} tone="accent" size={compact ? 18 : 26} />

@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { isFarFromBase } from '@core/quantity/scale';
-import { showAmount } from '@core/quantity/show';
+import { handyText, showAmount } from '@core/quantity/show';
 import type { Portion } from '@core/recipe/schema';
 import { Notice } from '@/components/ui/Notice';
 import { Txt, type TxtProps } from '@/components/ui/Txt';
@@ -30,7 +30,7 @@ export function Amount({ of, size }: { of: Portion; size: TxtProps['size'] }): R
   const { from, to } = useServings();
   return (
     <Txt strong size={size} className="shrink">
-      {showAmount(of, from, to).text}
+      {handyText(showAmount(of, from, to))}
     </Txt>
   );
 }

@@ -9,7 +9,7 @@ import { TimerIcon } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
-import { durationText } from '@/i18n/format';
+import { timerText } from '@/i18n/format';
 
 import { StepText } from './StepText';
 
@@ -32,7 +32,7 @@ export const StepsPreview = memo(function StepsPreview({ steps, ingredients }: S
             <Box className="flex-1 gap-1">
               <StepText step={step} ingredients={ingredients} />
               {step.timerSeconds !== null && (
-                <Pill tint="muted" icon={TimerIcon} label={durationText(Math.ceil(step.timerSeconds / 60))} />
+                <Pill tint="muted" icon={TimerIcon} label={timerText(step.timerSeconds)} />
               )}
             </Box>
           </Box>

@@ -23,9 +23,16 @@ function formOf(item: ShoppingItem): ItemForm {
   return { name: item.name, amount: amountForField(amount), unit, category: item.category };
 }
 
+interface ItemSheetProps {
+  item?: ShoppingItem;
+  /** What was typed for a new item when the sheet was last closed. */
+  unsaved?: ItemForm;
+  onClose: (unsaved?: ItemForm) => void;
+}
+
 /** Adds an item, or edits the one given. */
-export function ItemSheet({ item, onClose }: { item?: ShoppingItem; onClose: () => void }): ReactElement {
-  const start = item ? formOf(item) : BLANK;
+export function ItemSheet({ item, unsaved = BLANK, onClose }: ItemSheetProps): ReactElement {
+  const start = item ? formOf(item) : unsaved;
   const { control, handleSubmit, setValue, getValues } = useForm<ItemForm, unknown, ItemValues>({
     defaultValues: start,
     resolver: zodResolver(itemFormSchema),
@@ -45,7 +52,7 @@ export function ItemSheet({ item, onClose }: { item?: ShoppingItem; onClose: () 
       onClose();
     })();
   return (
-    <Sheet title={t(item ? 'editItem' : 'addItem')} onClose={onClose}>
+    <Sheet title={t(item ? 'editItem' : 'addItem')} onClose={() => onClose(getValues())}>
       <Box className="flex-row gap-2">
         <FormField
           control={control}

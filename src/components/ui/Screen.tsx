@@ -1,7 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 
 import { t } from '@/i18n';
 

@@ -1,12 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 
 import { Box, Pane } from './elements';
+import type { ScrollProps } from './Scroll';
 import { PAGE } from './tones';
 
-export function Scroll({ children }: { children: ReactNode }): ReactElement {
+export function Scroll({ startAt, children }: ScrollProps): ReactElement {
+  const scroller = useRef<HTMLDivElement>(null);
+  useLayoutEffect(() => {
+    if (startAt) scroller.current?.firstElementChild?.children[startAt]?.scrollIntoView();
+  }, [startAt]);
   return (
     <Pane>
-      <div tabIndex={0} className="scroller">
+      <div ref={scroller} tabIndex={0} className="scroller">
         <Box className={PAGE}>{children}</Box>
       </div>
     </Pane>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
 
+import { useBrowserBack } from './browser-back';
 import { Button, IconButton } from './Button';
 import { Box } from './elements';
 import { InSheet } from './Field';
@@ -35,6 +36,7 @@ function Background(): ReactElement {
 /** Open while it is rendered. The Modal around it brings Android's back button, Escape and a focus trap. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useBrowserBack(onClose);
   return (
     <Modal
       transparent

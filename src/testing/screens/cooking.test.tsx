@@ -1,10 +1,12 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
+import { choiceOf } from '@core/allergens/fit';
 import { t } from '@/i18n';
-import { back, happen, launch, pathname, press, visit } from '@/testing/app';
+import { back, happen, launch, onboard, pass, pathname, press, visit } from '@/testing/app';
 import { cook, startTimer, stepShown, timerStrip, turnTo } from '@/testing/cooking';
 import { network, storage, system, tray } from '@/testing/phone';
+import { componentsRedrawn } from '@/testing/redraws';
 import { HUMMUS, MANDI, SOUP, withFirstStep } from '@/testing/samples';
 
 test('a step uses 2 tbsp for 4; cooking for 8, its page shows 4 tbsp, and 180° and 20 minutes stay', async () => {
@@ -76,4 +78,44 @@ test('the screen stays awake only while Cooking Mode is in front', async () => {
     awake.push(system.awakeTags.size);
   }
   expect(awake).toEqual([1, 0, 1, 0]);
+});
+
+test('a step’s timer is started from above the step, once', async () => {
+  await cook(withFirstStep(MANDI, { timerSeconds: 1200 }));
+  const offer = t('startTimerFor', { time: '20 دقيقة' });
+  await press(offer);
+  expect(timerStrip().getByText('20:00')).toBeOnTheScreen();
+  expect(tray.scheduled()).toHaveLength(1);
+  expect(screen.queryByText(offer)).toBeNull();
+});
+
+test('a tick redraws its own mark and the progress bar, and nothing else', async () => {
+  await cook(SOUP);
+  expect(await componentsRedrawn(() => press(t('done'), 'checkbox'))).toEqual(['DoneMark', 'Progress']);
+});
+
+test('a recipe keeps its people count for the rest of the day', async () => {
+  onboard({ defaultPeople: 2 });
+  await launch(`/recipe/${SOUP.id}`);
+  await press(t('morePeople'));
+  await pass(1000);
+  await launch(`/recipe/${SOUP.id}`);
+  expect(screen.getByText(t('people', { count: 3 }))).toBeOnTheScreen();
+
+  jest.setSystemTime(Date.now() + 24 * 3600_000);
+  await launch(`/recipe/${SOUP.id}`);
+  expect(screen.getByText(t('people', { count: 2 }))).toBeOnTheScreen();
+});
+
+test('a step says so when all of its ingredients are left out', async () => {
+  const nuts = MANDI.ingredients.filter(({ allergenTags }) => allergenTags.includes('nuts'));
+  storage.put(
+    'choices',
+    MANDI.id,
+    nuts.map((item) => choiceOf(item, null)),
+  );
+  await cook(withFirstStep(MANDI, { ingredientIds: nuts.map(({ id }) => id) }), 4, ['nuts']);
+  expect(screen.getByText(t('nothingLeftInStep'))).toBeOnTheScreen();
+  await turnTo(2);
+  expect(screen.queryByText(t('nothingLeftInStep'))).toBeNull();
 });

@@ -110,3 +110,24 @@ test('restore a backup under another document directory: photos show, as re-enco
   expect(screen.getByText(TITLE)).toBeOnTheScreen();
   expect(photosShown()).toEqual([REENCODED_PHOTO]);
 });
+
+test('a step added while cooking leaves the marks alone, says so, and offers the new steps', async () => {
+  await press(SAVE);
+  await press(new RegExp(TITLE));
+  await press(t('startCooking'));
+  await press(/بيض/, 'checkbox');
+  await press(t('leaveCooking'));
+  await press(new RegExp(`^${t('edit')}$`));
+  await press(t('addStep'));
+  await type(t('step', { step: 2 }), 'تُقدَّم ساخنة.');
+  await press(SAVE);
+  await press(t('startCooking'));
+  await press(new RegExp(t('resume')));
+  expect(screen.getByRole('checkbox', { name: /بيض/ })).toBeChecked();
+
+  await press(t('takeEdited'));
+  expect(screen.getByLabelText(t('progress', { done: 0, total: 2 }))).toBeOnTheScreen();
+  expect(screen.queryByText(t('editedSince'))).toBeNull();
+  await press(t('undo'));
+  expect(screen.getByRole('checkbox', { name: /بيض/ })).toBeChecked();
+});

@@ -1,9 +1,10 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import type { Category } from '@core/recipe/vocabulary';
 import { t } from '@/i18n';
-import { launch, onboard, press, type } from '@/testing/app';
-import { system } from '@/testing/phone';
+import { happen, launch, onboard, press, type } from '@/testing/app';
+import { storage, system } from '@/testing/phone';
+import { componentsRedrawn } from '@/testing/redraws';
 
 const SHARED = [t('shoppingTitle'), '', 'خضار وفواكه:', '• طماطم', '', 'مخبوزات:', '• خبز']
   .map((line) => line && `\u200f${line}`)
@@ -37,4 +38,16 @@ test('WhatsApp gets the same text, and a phone without it is told what to do', a
   system.hasWhatsApp = false;
   await press(t('whatsApp'));
   expect(screen.getByText(t('noWhatsApp'))).toBeOnTheScreen();
+});
+
+test('a row that is swiped open is deleted, and can be brought back', async () => {
+  const row = screen.getAllByTestId('shopping-item').find((each) => within(each).queryByText('خبز'))!;
+  await happen(() => fireEvent(within(row).getByText('خبز'), 'swipeableOpen'));
+  expect(storage.records('shopping')).toHaveLength(2);
+  await press(t('undo'));
+  expect(screen.getByRole('checkbox', { name: /خبز/ })).not.toBeChecked();
+});
+
+test('checking an item redraws its own row and the count, and not the list', async () => {
+  expect(await componentsRedrawn(() => press(/خبز/, 'checkbox'))).toEqual(['ItemCard', 'ShoppingHead']);
 });

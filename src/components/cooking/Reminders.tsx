@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { CHECKLIST_PAGE, timerOf } from '@core/cooking/session';
+import { FitBadges } from '@/components/allergy/FitBadges';
+import { Chip } from '@/components/ui/Chip';
+import { Box } from '@/components/ui/elements';
+import { BellRingIcon, PencilIcon, PlayIcon, TimerIcon } from '@/components/ui/icons';
+import { Notice } from '@/components/ui/Notice';
+import { useEditedSince } from '@/hooks/useCooking';
+import { operateTimer, useAlertHint } from '@/hooks/useTimers';
+import { t } from '@/i18n';
+import { timerText } from '@/i18n/format';
+
+import type { CookingViewProps } from './StepPages';
+import { TimerStrip } from './TimerStrip';
+
+function AlertHint(): ReactElement | null {
+  const { hint, dismiss, openSettings } = useAlertHint();
+  if (!hint) return null;
+  return (
+    <Notice
+      icon={BellRingIcon}
+      text={t(`hint.${hint}`)}
+      action={hint === 'exact-alarms' ? { label: t('openSettings'), run: openSettings } : undefined}
+      onClose={dismiss}
+    />
+  );
+}
+
+/** What stays in sight above every step. However much there is, the step keeps most of the screen. */
+export function Reminders({ session, fit, flow }: CookingViewProps): ReactElement {
+  const { recipeId, page, view } = session;
+  const { forgottenStep } = flow;
+  // A long step pushes its own timer out of sight.
+  const timer = view === 'pages' ? timerOf(session, page) : undefined;
+  const beginAgain = useEditedSince(session);
+  return (
+    <ScrollView className="max-h-[35%] shrink-0 grow-0">
+      <Box className="gap-2 px-4 py-2">
+        {page !== CHECKLIST_PAGE && (
+          <Box className="flex-row flex-wrap items-center gap-1.5">
+            <FitBadges fit={fit} />
+            {timer?.state === 'idle' && (
+              <Chip
+                icon={PlayIcon}
+                label={t('startTimerFor', { time: timerText(timer.totalSec) })}
+                onPress={() => operateTimer(recipeId, page, 'start')}
+              />
+            )}
+          </Box>
+        )}
+        <TimerStrip currentId={recipeId} />
+        <AlertHint />
+        {beginAgain && (
+          <Notice icon={PencilIcon} text={t('editedSince')} action={{ label: t('takeEdited'), run: beginAgain }} />
+        )}
+        {forgottenStep !== null && (
+          <Notice
+            icon={TimerIcon}
+            text={t('forgottenTimer', { step: forgottenStep + 1 })}
+            action={{ label: t('startIt'), run: () => operateTimer(recipeId, forgottenStep, 'start') }}
+            onClose={flow.ignoreForgotten}
+          />
+        )}
+      </Box>
+    </ScrollView>
+  );
+}
