@@ -173,3 +173,15 @@ for (const viewport of [
     await expect(cook.role('button', 'تشغيل')).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('the list opens at the current step, and a look at the ingredients keeps it', async ({ cook }) => {
+  await cook.onboard();
+  await cook.cookUpTo('chicken-mandi', 6, 8);
+  await cook.press('كل الخطوات');
+  await expect(cook.role('checkbox', 'الخطوة 6')).toBeInViewport();
+  await cook.press('المكونات');
+  await expect(cook.role('dialog').getByRole('checkbox', { name: /^دجاج/ })).toContainText('2.4 كغ');
+  await cook.press('إغلاق');
+  await cook.press('خطوة بخطوة');
+  await expect(cook.role('heading', 'الخطوة 6 من 8')).toBeVisible();
+});

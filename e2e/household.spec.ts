@@ -73,6 +73,7 @@ test('the Editor shows errors at their fields, tags as the cook types, and keeps
 
   await page.reload();
   await cook.press('حفظ');
+  await expect(cook.role('heading', '<b>صلصتي</b>')).toBeVisible();
   await page.goto('/me/recipes');
   await expect(cook.row('<b>صلصتي</b>')).toContainText('لم يُفحص');
   await cook.row('<b>صلصتي</b>').click();

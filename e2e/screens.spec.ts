@@ -67,6 +67,7 @@ async function tour(cook: Cook, look: (name: string) => Promise<void>) {
   await sheet(/^شرح/, 'technique');
   await cook.press('كل الخطوات');
   await look('all-steps');
+  await sheet('المكونات', 'ingredients');
   await cook.press('خروج مع حفظ التقدم');
   await sheet('ابدأ الطبخ', 'resume');
   await cook.press('رجوع');

@@ -13,6 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Crashed } from '@/components/shell/Crashed';
 import { DeadEnd } from '@/components/shell/DeadEnd';
 import { Frame } from '@/components/shell/Frame';
+import { STACK_OPTIONS } from '@/components/shell/stack-options';
 import { Themed } from '@/components/ui/Themed';
 import { useSettings } from '@/hooks/useSettings';
 import { persistOptions, queryClient, useStartup } from '@/hooks/useStartup';
@@ -37,7 +38,7 @@ function Screens(): ReactElement {
   return (
     <ThemeProvider value={theme}>
       <LocaleProvider direction="rtl">
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={STACK_OPTIONS}>
           <Stack.Protected guard={onboarded}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="recipe/[id]" />

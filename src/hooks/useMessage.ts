@@ -1,21 +1,32 @@
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
 import { say, useMessageStore, type Message } from '@/store/messages';
 
 export { say } from '@/store/messages';
 
 const SHOWN_MS = { plain: 3000, needsThought: 7000 };
+/** An action often speaks and then leaves its screen. */
+const SAME_ACTION_MS = 700;
+
+const isPlain = ({ action, tone, lasting }: Message): boolean => !action && !lasting && tone !== 'problem';
 
 /** The passing message, which clears itself. */
 export function useMessage(): Message | null {
   const message = useMessageStore((state) => state.message);
   useEffect(() => {
     if (!message || message.lasting) return;
-    const timeout = setTimeout(
-      () => say(null),
-      message.action || message.tone === 'problem' ? SHOWN_MS.needsThought : SHOWN_MS.plain,
-    );
+    const timeout = setTimeout(() => say(null), isPlain(message) ? SHOWN_MS.plain : SHOWN_MS.needsThought);
     return () => clearTimeout(timeout);
   }, [message]);
+
+  const pathname = usePathname();
+  const saidAt = useRef(0);
+  useEffect(() => void (saidAt.current = Date.now()), [message]);
+  // Plain good news does not follow the cook to the next screen.
+  useEffect(() => {
+    const shown = useMessageStore.getState().message;
+    if (shown && isPlain(shown) && Date.now() - saidAt.current > SAME_ACTION_MS) say(null);
+  }, [pathname]);
   return message;
 }

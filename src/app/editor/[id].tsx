@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { ownRecipeSchema } from '@core/own/schema';
@@ -17,8 +17,12 @@ import { t } from '@/i18n';
 function RecipeEditor({ id }: { id: string }): ReactElement {
   const editor = useEditor(id);
   const [discarding, setDiscarding] = useState(false);
+  // Opened from its address, the Editor has only Home behind it.
+  const [direct] = useState(() => !router.canGoBack());
   const save = async (): Promise<void> => {
-    if (await editor.save()) goBack();
+    if (!(await editor.save())) return;
+    if (direct) router.replace({ pathname: '/recipe/[id]', params: { id } });
+    else goBack();
   };
   const discard = (): void => {
     editor.discard();

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { CHECKLIST_PAGE, type Cooking } from '@core/cooking/session';
 import { Scaled } from '@/components/recipe/Scaling';
-import { Button } from '@/components/ui/Button';
 import { Box } from '@/components/ui/elements';
 import { Screen } from '@/components/ui/Screen';
 import { Confirm } from '@/components/ui/Sheet';
@@ -13,7 +12,7 @@ import { t } from '@/i18n';
 
 import { CookingHead } from './CookingHead';
 import { Reminders } from './Reminders';
-import { StepList } from './StepList';
+import { ListButtons, StepList } from './StepList';
 import { PageButtons, StepPages } from './StepPages';
 
 export function CookingMode({ session }: { session: Cooking }): ReactElement {
@@ -23,40 +22,25 @@ export function CookingMode({ session }: { session: Cooking }): ReactElement {
   useAwakeInFront();
   const inList = session.view === 'list' && page !== CHECKLIST_PAGE;
 
-  const listButtons = (
-    <Box className="flex-row gap-2">
-      <Button
-        large
-        kind="outline"
-        className="shrink grow"
-        label={t('ingredients')}
-        onPress={() => flow.goTo(CHECKLIST_PAGE)}
-      />
-      <Button large className="shrink grow" label={t('finish')} onPress={flow.askToFinish} />
-    </Box>
-  );
+  const view = { session, fit, flow };
   return (
-    <Screen footer={inList ? listButtons : <PageButtons session={session} flow={flow} />}>
-      <Box className="gap-2 px-4 pt-2">
-        <CookingHead session={session} />
-      </Box>
-      <Reminders session={session} fit={fit} flow={flow} />
-      <Scaled from={session.recipe.baseServings} to={session.people}>
-        {inList ? (
-          <StepList session={session} fit={fit} flow={flow} />
-        ) : (
-          <StepPages session={session} fit={fit} flow={flow} />
+    <Scaled from={session.recipe.baseServings} to={session.people}>
+      <Screen footer={inList ? <ListButtons {...view} /> : <PageButtons {...view} />}>
+        <Box className="gap-2 px-4 pt-2">
+          <CookingHead session={session} />
+        </Box>
+        <Reminders {...view} />
+        {inList ? <StepList {...view} /> : <StepPages {...view} />}
+        {flow.confirmingFinish && (
+          <Confirm
+            title={t('timerStillRunning')}
+            consequence={t('timerStillRunningHint')}
+            action={t('finishAnyway')}
+            onConfirm={flow.finish}
+            onClose={flow.keepCooking}
+          />
         )}
-      </Scaled>
-      {flow.confirmingFinish && (
-        <Confirm
-          title={t('timerStillRunning')}
-          consequence={t('timerStillRunningHint')}
-          action={t('finishAnyway')}
-          onConfirm={flow.finish}
-          onClose={flow.keepCooking}
-        />
-      )}
-    </Screen>
+      </Screen>
+    </Scaled>
   );
 }

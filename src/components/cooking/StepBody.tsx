@@ -43,7 +43,9 @@ export const StepBody = memo(function StepBody({
           ))}
         </Box>
       )}
-      {own.length > 0 && own.every(({ used }) => !used) && <Notice tint="info" text={t('nothingLeftInStep')} />}
+      {step.timerSeconds !== null && own.length > 0 && own.every(({ used }) => !used) && (
+        <Notice tint="info" text={t('nothingLeftInStep')} />
+      )}
       {step.cue && (
         <Box className="flex-row items-center gap-2">
           <Icon of={EyeIcon} tone="accent" size={compact ? 18 : 26} />

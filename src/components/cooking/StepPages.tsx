@@ -44,7 +44,7 @@ export function StepPages({ session, fit, flow }: CookingViewProps): ReactElemen
   );
 }
 
-export function PageButtons({ session: { recipe, page }, flow }: Omit<CookingViewProps, 'fit'>): ReactElement {
+export function PageButtons({ session: { recipe, page }, flow }: CookingViewProps): ReactElement {
   const onChecklist = page === CHECKLIST_PAGE;
   const isLast = page === recipe.steps.length - 1;
   // The forward button is the same element on every page, so the keyboard's focus stays on it.

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { isInUse } from '@core/cooking/timer';
 import { IconButton } from '@/components/ui/Button';
@@ -18,17 +19,15 @@ export function StoveDock(): ReactElement | null {
   if (!latest) return null;
   const untimed = sessions.filter(({ timers }) => !timers.some(isInUse));
   return (
-    <Box className="flex-row items-end gap-3 px-4 py-2">
-      <Box className="flex-1 gap-1.5 self-center">
-        <TimerStrip />
-        {untimed.length > 0 && (
-          <Box className="flex-row flex-wrap gap-1.5">
-            {untimed.map(({ recipeId, recipe }) => (
-              <Chip key={recipeId} label={recipe.title} onPress={() => openCooking(recipeId)} />
-            ))}
-          </Box>
-        )}
-      </Box>
+    <Box className="flex-row items-center gap-3 py-2 pe-4">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="flex-1">
+        <Box className="flex-row items-center gap-1.5 ps-4">
+          <TimerStrip />
+          {untimed.map(({ recipeId, recipe }) => (
+            <Chip key={recipeId} label={recipe.title} onPress={() => openCooking(recipeId)} />
+          ))}
+        </Box>
+      </ScrollView>
       <IconButton
         large
         kind="primary"

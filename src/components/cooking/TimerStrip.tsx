@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { isInUse } from '@core/cooking/timer';
+import { endOf, isInUse } from '@core/cooking/timer';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { PauseIcon, TimerIcon } from '@/components/ui/icons';
@@ -23,8 +23,10 @@ export function TimerStrip({ currentId }: TimerStripProps): ReactElement | null 
     timers.filter(isInUse).map((timer) => ({ recipeId, dish: recipe.title, timer })),
   );
   if (timers.length === 0) return null;
+  // The dock's one line shows first what ends first.
+  if (!currentId) timers.sort((a, b) => (endOf(a.timer) ?? Number.MAX_VALUE) - (endOf(b.timer) ?? Number.MAX_VALUE));
   return (
-    <Box role="group" aria-label={t('timers')} className="flex-row flex-wrap gap-1.5">
+    <Box role="group" aria-label={t('timers')} className={`flex-row gap-1.5 ${currentId ? 'flex-wrap' : ''}`}>
       {timers.map(({ recipeId, dish, timer }) => {
         const { stepIndex } = timer;
         const here = recipeId === currentId;

@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import type { Summary } from '@core/recipe/schema';
 import { pantryScorer } from '@core/search/pantry';
@@ -7,16 +7,13 @@ import { CatalogueNotice } from '@/components/shell/CatalogueNotice';
 import { Button } from '@/components/ui/Button';
 import { Box } from '@/components/ui/elements';
 import { CarrotIcon, SearchXIcon } from '@/components/ui/icons';
-import { List, type ListRef } from '@/components/ui/List';
+import { List } from '@/components/ui/List';
 import { Empty } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { useCatalogueState } from '@/hooks/useCatalogueSync';
 import type { SearchAnswer, SearchRequest } from '@/hooks/useSearch';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
-
-/** Every key press redraws each row that is ready, so none is kept ready beyond the screen until the cook scrolls. */
-const DRAW_DISTANCE = { typing: 0, scrolling: 250 };
 
 interface ResultsProps extends Pick<SearchAnswer, 'results' | 'hiddenCount'> {
   request: SearchRequest;
@@ -31,14 +28,11 @@ export const Results = memo(function Results({
   onOpen,
   onClear,
 }: ResultsProps): ReactElement {
-  const list = useRef<ListRef<Summary>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [request]);
-  const [scrolledIn, setScrolledIn] = useState<SearchRequest>();
   const { pantry } = request;
   const score = useMemo(() => pantry && pantryScorer(pantry), [pantry]);
   const waiting = useCatalogueState().state === 'first-sync';
 
-  const row = ({ item }: { item: Summary }): ReactElement => {
+  const row = (item: Summary): ReactElement => {
     if (!score) return <RecipeRow dish={item} onOpen={onOpen} />;
     const { matched, total, missing } = score(item);
     const note = missing.length > 0 ? t('missing', { names: listText(missing) }) : undefined;
@@ -58,12 +52,10 @@ export const Results = memo(function Results({
     );
   return (
     <List
-      ref={list}
-      data={results}
-      drawDistance={DRAW_DISTANCE[scrolledIn === request ? 'scrolling' : 'typing']}
-      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledIn(request)}
-      renderItem={row}
-      ListHeaderComponent={
+      items={results}
+      question={request}
+      row={row}
+      header={
         <Box className="gap-2 pb-2">
           <CatalogueNotice offlineText={t('offlineSearch')} />
           <Txt role="status" testID="result-count" size="sm" tone="muted">
@@ -71,7 +63,7 @@ export const Results = memo(function Results({
           </Txt>
         </Box>
       }
-      ListEmptyComponent={waiting ? null : empty}
+      empty={waiting ? null : empty}
     />
   );
 });

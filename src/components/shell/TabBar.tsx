@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
@@ -24,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       navigation.navigate(name);
   };
   return (
-    <Box className="w-full max-w-2xl self-center">
+    <Box inert={!useIsFocused()} className="w-full max-w-2xl self-center">
       <StoveDock />
       <Box
         role="tablist"

@@ -14,7 +14,7 @@ import { ItemRow } from './ItemRow';
 const isCategory = (row: string): row is Category => CATEGORIES.some((category) => category === row);
 
 export const ItemList = memo(function ItemList({ onEdit }: { onEdit: (item: ShoppingItem) => void }): ReactElement {
-  const renderRow = ({ item: row }: { item: string }): ReactElement =>
+  const renderRow = (row: string): ReactElement =>
     isCategory(row) ? (
       <Txt heading={2} size="sm" tone="muted" className="pb-1 pt-2">
         {t(`category.${row}`)}
@@ -24,11 +24,11 @@ export const ItemList = memo(function ItemList({ onEdit }: { onEdit: (item: Shop
     );
   return (
     <List
-      data={useShoppingRows()}
-      keyExtractor={String}
-      getItemType={(row) => String(isCategory(row))}
-      renderItem={renderRow}
-      ListEmptyComponent={<Empty icon={ShoppingBasketIcon} title={t('listEmpty')} hint={t('listEmptyHint')} />}
+      items={useShoppingRows()}
+      keyOf={String}
+      kindOf={(row) => String(isCategory(row))}
+      row={renderRow}
+      empty={<Empty icon={ShoppingBasketIcon} title={t('listEmpty')} hint={t('listEmptyHint')} />}
     />
   );
 });

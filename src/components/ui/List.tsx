@@ -1,27 +1,43 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { Platform } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
-import { Pane } from './elements';
-
-/** In a browser any scroll counts as a drag, even the one that brings a field into view. */
-const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 const PADDING = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 };
 /** Otherwise the list follows its old first row when the results change. */
 const FROM_THE_TOP = { disabled: true };
+const DRAW_DISTANCE = 250;
 
-export type ListRef<Item> = FlashListRef<Item>;
+export interface ListProps<Item> {
+  items: readonly Item[];
+  row: (item: Item) => ReactElement;
+  /** An item's position, unless given. */
+  keyOf?: (item: Item) => string;
+  /** Only rows of a kind are reused for each other. */
+  kindOf?: (item: Item) => string;
+  header?: ReactElement;
+  empty: ReactElement | null;
+  /** What the items answer. Each new one starts at the top, and draws only the rows in sight until it is scrolled. */
+  question?: object;
+}
 
-export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<ListRef<Item>> }): ReactElement {
+export function List<Item>({ items, row, keyOf, kindOf, header, empty, question }: ListProps<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  const [scrolledIn, setScrolledIn] = useState<object>();
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
   return (
-    <Pane>
-      <FlashList
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={DISMISS_KEYBOARD}
-        contentContainerStyle={PADDING}
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        {...props}
-      />
-    </Pane>
+    <FlashList
+      ref={list}
+      data={items}
+      renderItem={({ item }) => row(item)}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      drawDistance={scrolledIn === question ? DRAW_DISTANCE : 0}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledIn(question)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={PADDING}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+    />
   );
 }

@@ -34,7 +34,7 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
 export function Screen({ children, footer }: ScreenProps): ReactElement {
   const insets = useContext(SafeAreaInsetsContext);
   const paddingBottom = useContext(AboveTabBar) ? 0 : insets?.bottom;
-  // A browser keeps a covered tab in the page, where its controls would still take the keyboard's focus.
+  // A browser keeps a covered screen in the page, where its controls would still take the keyboard's focus.
   const covered = !useIsFocused();
   return (
     <Pane>

@@ -63,8 +63,8 @@
 }
 
 /* A part of a page is then painted again only when it changes, and not when it is pushed down. */
-.scroller > * > *,
-.scroller .overflow-hidden {
+.scroller:not(.list) > * > *,
+.scroller:not(.list) .overflow-hidden {
   transform: translate(0);
 }
 
@@ -77,4 +77,26 @@
 .swipeable *,
 #pager * {
   touch-action: pan-y pinch-zoom;
+}
+
+.list {
+  overflow-anchor: none;
+}
+
+/* A covered screen keeps its layout, and with it its place in a list. */
+[inert] {
+  visibility: hidden;
+}
+
+:where(button:focus-visible) {
+  border-radius: 12px;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+.bg-accent-fill:focus-visible {
+  outline-offset: 2px;
 }

@@ -14,14 +14,14 @@ export default function Favorites(): ReactElement {
     <Screen>
       <Head back title={t('favorites')} />
       <List
-        data={useFavoriteIds()}
-        renderItem={({ item }) => (
+        items={useFavoriteIds()}
+        row={(item) => (
           <RecordRow
             recipeId={item}
             whenGone={<Button kind="quiet" label={t('delete')} onPress={() => setFavorite(item, false)} />}
           />
         )}
-        ListEmptyComponent={<Empty icon={HeartIcon} title={t('noFavorites')} hint={t('noFavoritesHint')} />}
+        empty={<Empty icon={HeartIcon} title={t('noFavorites')} hint={t('noFavoritesHint')} />}
       />
     </Screen>
   );

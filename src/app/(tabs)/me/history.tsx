@@ -14,15 +14,15 @@ export default function History(): ReactElement {
     <Screen>
       <Head back title={t('history')} />
       <List
-        data={useHistory()}
-        renderItem={({ item: { recipeId, people, cookedAt } }) => (
+        items={useHistory()}
+        row={({ recipeId, people, cookedAt }) => (
           <RecordRow
             recipeId={recipeId}
             people={people}
             line={`${dateText(cookedAt, 'full')} · ${t('people', { count: people })}`}
           />
         )}
-        ListEmptyComponent={<Empty icon={HistoryIcon} title={t('nothingCooked')} />}
+        empty={<Empty icon={HistoryIcon} title={t('nothingCooked')} />}
       />
     </Screen>
   );

@@ -44,10 +44,10 @@ export default function MyRecipes(): ReactElement {
         <IconButton kind="primary" icon={PlusIcon} label={t('newRecipe')} onPress={() => edit(newOwnId())} />
       </Head>
       <List
-        data={useLibrary().own}
-        renderItem={({ item }) => <RecipeRow dish={item} />}
-        ListHeaderComponent={Drafts}
-        ListEmptyComponent={<Empty icon={NotebookPenIcon} title={t('noOwnRecipes')} hint={t('noOwnRecipesHint')} />}
+        items={useLibrary().own}
+        row={(item) => <RecipeRow dish={item} />}
+        header={<Drafts />}
+        empty={<Empty icon={NotebookPenIcon} title={t('noOwnRecipes')} hint={t('noOwnRecipesHint')} />}
       />
     </Screen>
   );

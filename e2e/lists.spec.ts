@@ -1,0 +1,36 @@
+import { expect, test, type Cook } from './support/cook';
+
+async function rowInTheMiddle(cook: Cook) {
+  return cook.page.evaluate(() => document.elementFromPoint(200, 500)?.closest('[data-index]')?.textContent);
+}
+
+test('a recipe opened from far down the results leaves the list small, and in its place', async ({ cook, page }) => {
+  await cook.onboard();
+  await cook.tab('البحث');
+  const first = await cook.all('recipe-row').first().textContent();
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 6000);
+  await expect(cook.all('recipe-row').first()).not.toHaveText(first!);
+  await page.waitForTimeout(500);
+  const middle = await rowInTheMiddle(cook);
+
+  await cook.all('recipe-row').filter({ hasText: middle! }).click();
+  await expect(cook.role('button', 'ابدأ الطبخ')).toBeVisible();
+  expect(await page.getByTestId('recipe-row').count()).toBeLessThan(30);
+  await cook.press('رجوع');
+  await expect.poll(() => rowInTheMiddle(cook)).toBe(middle);
+
+  await cook.role('searchbox').fill('دجاج');
+  await expect(cook.all('result-count')).toBeInViewport();
+  await expect(cook.all('recipe-row').first()).toBeInViewport();
+});
+
+test('Tab visits the results in their order, far past the first screen', async ({ cook, page }) => {
+  await cook.onboard();
+  await cook.search('دجاج');
+  await cook.all('recipe-row').first().focus();
+  for (let row = 1; row <= 30; row++) {
+    await page.keyboard.press('Tab', { delay: 100 });
+    await expect(page.locator('[data-index]:has(:focus)')).toHaveAttribute('data-index', String(row));
+  }
+});
