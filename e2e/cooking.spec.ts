@@ -81,7 +81,7 @@ test('two dishes keep their steps, marks and timers through a restart', async ({
   await page.reload();
   await expect(cook.role('checkbox', 'تم')).toBeChecked();
   await expect(cook.role('button', 'عدد الأشخاص: 8')).toBeVisible();
-  const timers = cook.role('group', 'المؤقتات').getByRole('button');
+  const timers = cook.role('group', 'المؤقتات').getByRole('button', { name: /^الخطوة/ });
   await expect(timers).toHaveCount(2);
   await timers.filter({ hasText: 'بقلاوة' }).click();
   await expect(cook.text(/نغلي السكر/)).toBeVisible();
@@ -100,7 +100,7 @@ test('a timer reset by a slip of the hand comes back', async ({ cook }) => {
   await cook.cookUpTo('chicken-mandi', 1);
   await cook.press('تشغيل');
   await cook.press('إعادة ضبط');
-  await expect(cook.role('group', 'المؤقتات')).toHaveCount(0);
+  await expect(cook.role('group', 'المؤقتات').getByRole('button')).toHaveText([/^بدء مؤقت/]);
   await cook.press('تراجع');
   await expect(cook.role('button', 'إيقاف مؤقت')).toBeVisible();
 });

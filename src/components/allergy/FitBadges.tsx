@@ -20,7 +20,7 @@ export const FitBadges = memo(function FitBadges({
   const mended = findings.filter(isMended).map(({ allergen }) => allergen);
   const allergens = facts.allergens.filter((tag) => !mended.some((allergen) => allergen === tag));
   return (
-    <Box className="max-w-full flex-row flex-wrap gap-1.5">
+    <Box className="flex-row flex-wrap gap-1.5">
       <AllergyBadge facts={{ ...facts, allergens }} />
       {mended.length > 0 && (
         <Pill tint="info" icon={ReplaceIcon} label={t('mendedFor', { names: allergensText(mended) })} />

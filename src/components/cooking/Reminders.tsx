@@ -38,19 +38,16 @@ export function Reminders({ session, fit, flow }: CookingViewProps): ReactElemen
   return (
     <ScrollView className="max-h-[35%] shrink-0 grow-0">
       <Box className="gap-2 px-4 py-2">
-        {page !== CHECKLIST_PAGE && (
-          <Box className="flex-row flex-wrap items-center gap-1.5">
-            <FitBadges fit={fit} />
-            {timer?.state === 'idle' && (
-              <Chip
-                icon={PlayIcon}
-                label={t('startTimerFor', { time: timerText(timer.totalSec) })}
-                onPress={() => operateTimer(recipeId, page, 'start')}
-              />
-            )}
-          </Box>
-        )}
-        <TimerStrip currentId={recipeId} />
+        {page !== CHECKLIST_PAGE && <FitBadges fit={fit} />}
+        <TimerStrip currentId={recipeId}>
+          {timer?.state === 'idle' && (
+            <Chip
+              icon={PlayIcon}
+              label={t('startTimerFor', { time: timerText(timer.totalSec) })}
+              onPress={() => operateTimer(recipeId, page, 'start')}
+            />
+          )}
+        </TimerStrip>
         <AlertHint />
         {beginAgain && (
           <Notice icon={PencilIcon} text={t('editedSince')} action={{ label: t('takeEdited'), run: beginAgain }} />

@@ -21,11 +21,12 @@ export function StoveDock(): ReactElement | null {
   return (
     <Box className="flex-row items-center gap-3 py-2 pe-4">
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="flex-1">
-        <Box className="flex-row items-center gap-1.5 ps-4">
-          <TimerStrip />
-          {untimed.map(({ recipeId, recipe }) => (
-            <Chip key={recipeId} label={recipe.title} onPress={() => openCooking(recipeId)} />
-          ))}
+        <Box className="justify-center ps-4">
+          <TimerStrip>
+            {untimed.map(({ recipeId, recipe }) => (
+              <Chip key={recipeId} label={recipe.title} onPress={() => openCooking(recipeId)} />
+            ))}
+          </TimerStrip>
         </Box>
       </ScrollView>
       <IconButton

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { endOf, isInUse } from '@core/cooking/timer';
 import { Box } from '@/components/ui/elements';
@@ -15,14 +15,16 @@ import { Countdown } from './StepTimer';
 interface TimerStripProps {
   /** The dish whose screen this is. Its timers need no dish name, and open without leaving it. */
   currentId?: string;
+  /** Shares their lines. */
+  children?: ReactNode;
 }
 
 /** Every running or paused timer of every dish. */
-export function TimerStrip({ currentId }: TimerStripProps): ReactElement | null {
+export function TimerStrip({ currentId, children }: TimerStripProps): ReactElement | null {
   const timers = useStove().flatMap(({ recipeId, recipe, timers }) =>
     timers.filter(isInUse).map((timer) => ({ recipeId, dish: recipe.title, timer })),
   );
-  if (timers.length === 0) return null;
+  if (timers.length === 0 && !children) return null;
   // The dock's one line shows first what ends first.
   if (!currentId) timers.sort((a, b) => (endOf(a.timer) ?? Number.MAX_VALUE) - (endOf(b.timer) ?? Number.MAX_VALUE));
   return (
@@ -49,6 +51,7 @@ export function TimerStrip({ currentId }: TimerStripProps): ReactElement | null 
           </Tap>
         );
       })}
+      {children}
     </Box>
   );
 }
