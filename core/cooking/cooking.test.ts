@@ -1,6 +1,6 @@
 import { portion, recipe, step } from '../testing/recipes';
 import { alertsOf } from './alerts';
-import { hasForgottenTimer, hasProgress, newSession, timerOf, withCorrection, withTimer } from './session';
+import { hasForgottenTimer, hasProgress, newSession, stepToDo, timerOf, withCorrection, withTimer } from './session';
 import { actOnTimer, clockText, idleTimer, isRinging, secondsLeft, type TimerAction } from './timer';
 
 const NOON = Date.parse('2027-01-06T12:00:00Z');
@@ -139,6 +139,16 @@ describe('a dish on the stove', () => {
   test('offers a timer that was never started, unless the step is done', () => {
     expect([0, 1, 2].map((index) => hasForgottenTimer(running, index))).toEqual([false, false, true]);
     expect(hasForgottenTimer({ ...running, doneSteps: [2] }, 2)).toBe(false);
+  });
+
+  test.each([
+    [-1, [], 0],
+    [1, [], 1],
+    [0, [0, 1], 2],
+    [1, [0, 2], 1],
+    [1, [1, 2], 1],
+  ])('at page %i with %j done, the step to do is %i', (page, doneSteps, step) => {
+    expect(stepToDo({ ...fresh, page, doneSteps })).toBe(step);
   });
 
   test('counts as begun once anything is marked or started', () => {

@@ -48,6 +48,12 @@ export function hasForgottenTimer(session: CookSession, stepIndex: number): bool
   return timerOf(session, stepIndex)?.state === 'idle' && !session.doneSteps.includes(stepIndex);
 }
 
+/** The open step, or when that is done the next that is not. */
+export function stepToDo({ page, doneSteps, recipe }: CookSession): number {
+  const open = Math.max(page, 0);
+  return recipe.steps.find(({ index }) => index >= open && !doneSteps.includes(index))?.index ?? open;
+}
+
 export function hasProgress(session: CookSession): boolean {
   return (
     session.page > 0 ||

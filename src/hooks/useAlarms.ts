@@ -15,8 +15,9 @@ import { useStove } from './useCooking';
 
 const targetSchema = z.object({ recipeId: z.string(), stepIndex: z.int() });
 
-export function openStep({ recipeId, stepIndex }: StepTarget): void {
-  router.navigate({ pathname: '/cook/[id]', params: { id: recipeId, step: stepIndex } });
+/** From one dish to another it replaces the screen, so that leaving is one press. */
+export function openStep({ recipeId, stepIndex }: StepTarget, way: 'navigate' | 'replace' = 'navigate'): void {
+  router[way]({ pathname: '/cook/[id]', params: { id: recipeId, step: stepIndex } });
 }
 
 export function useRing(ringing: boolean): void {

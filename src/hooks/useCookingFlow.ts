@@ -10,6 +10,7 @@ import { changeSession, finishCooking, sessionNow } from '@/store/cooking';
 import { say } from '@/store/messages';
 
 import { useLibrary } from './useLibrary';
+import { keepCount } from './usePeople';
 
 export interface CookingFlow {
   goTo: (page: number) => void;
@@ -33,9 +34,10 @@ export function useCookingFlow(session: Cooking): CookingFlow {
 
   const finish = (): void => {
     setConfirmingFinish(false);
+    keepCount(recipeId, session.people);
     // Offline, a dish that is not on the device has no page once its session is gone.
     if (!useConnection.getState().online && !library.onDevice.some(({ id }) => id === recipeId)) router.dismissTo('/');
-    else router.dismissTo({ pathname: '/recipe/[id]', params: { id: recipeId, people: session.people } });
+    else router.dismissTo({ pathname: '/recipe/[id]', params: { id: recipeId } });
     say({ text: t('finished'), action: { label: t('undo'), run: finishCooking(recipeId) } });
   };
 

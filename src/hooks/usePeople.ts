@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { localDate } from '@core/plan/week';
 import { commit, useKitchen } from '@/store/kitchen';
 
-import { useCookingFor } from './useCooking';
+import { changeSession, useCookingFor } from './useCooking';
 import { putSlot, useSlot } from './usePlan';
 import { useSettings } from './useSettings';
 
@@ -24,10 +24,15 @@ function countsToday(): Record<string, number> {
   return counts?.date === localDate(new Date()) ? counts.people : {};
 }
 
-function keepCount(recipeId: string, count: number): void {
+export function keepCount(recipeId: string, count: number): void {
   void commit({
     counts: { [COUNTS_ID]: { date: localDate(new Date()), people: { ...countsToday(), [recipeId]: count } } },
   });
+}
+
+export function changeCookingFor(recipeId: string, people: number): void {
+  changeSession(recipeId, () => ({ people }));
+  keepCount(recipeId, people);
 }
 
 /** How many people a recipe's page is for. */
@@ -37,6 +42,12 @@ export function usePeople(recipeId: string, { openedFor, slotId }: Origin): [num
   const { defaultPeople } = useSettings();
   const [earlier] = useState(() => countsToday()[recipeId]);
   const [chosen, setChosen] = useState<number>();
+  // The page stays open behind Cooking Mode, and follows a change made there.
+  const [followed, setFollowed] = useState(cookingFor);
+  if (cookingFor !== followed) {
+    setFollowed(cookingFor);
+    if (cookingFor !== undefined) setChosen(cookingFor);
+  }
   useEffect(() => {
     if (chosen === undefined) return;
     // Once the amounts are drawn, and even if the page is left by then.

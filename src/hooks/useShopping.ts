@@ -54,7 +54,11 @@ export function saveItem(
 ): void {
   const { foodId } = readName(name);
   const typed = { ...typedPurchase(name, amount, unit, category), foodId };
-  if (!edited) return void addToList([typed]);
+  if (!edited) {
+    addToList([typed]);
+    // Its row may be out of sight.
+    return say({ text: t('itemAdded', { name }) });
+  }
   const { item, amountChanged } = edited;
   const changed = amountChanged
     ? { ...item, ...typed, sourceRecipeIds: item.sourceRecipeIds }

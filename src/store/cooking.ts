@@ -27,9 +27,9 @@ export function changeSession(recipeId: string, change: (session: CookSession) =
   if (session) void commit({ sessions: { [recipeId]: { ...session, ...change(session) } } });
 }
 
-/** Turns to a step's own page, if the dish has such a step. */
+/** Turns to a step, if the dish has such a step. */
 export function showStep(recipeId: string, stepIndex: number): void {
-  changeSession(recipeId, ({ recipe }) => (recipe.steps[stepIndex] ? { page: stepIndex, view: 'pages' } : {}));
+  changeSession(recipeId, ({ recipe }) => (recipe.steps[stepIndex] ? { page: stepIndex } : {}));
 }
 
 export function changeTimer(recipeId: string, stepIndex: number, action: TimerAction): void {

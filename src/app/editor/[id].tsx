@@ -21,7 +21,8 @@ function RecipeEditor({ id }: { id: string }): ReactElement {
   const [direct] = useState(() => !router.canGoBack());
   const save = async (): Promise<void> => {
     if (!(await editor.save())) return;
-    if (direct) router.replace({ pathname: '/recipe/[id]', params: { id } });
+    if (editor.isNew) router.dismissTo('/me/recipes');
+    else if (direct) router.replace({ pathname: '/recipe/[id]', params: { id } });
     else goBack();
   };
   const discard = (): void => {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { CHECKLIST_PAGE, type Cooking } from '@core/cooking/session';
+import { CHECKLIST_PAGE, stepToDo, type Cooking } from '@core/cooking/session';
 import { IconButton } from '@/components/ui/Button';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Tap } from '@/components/ui/Tap';
 import { LiveTxt, Txt } from '@/components/ui/Txt';
 import { changeSession, isUnderWay, stopCooking, useDoneSteps } from '@/hooks/useCooking';
+import { changeCookingFor } from '@/hooks/usePeople';
 import { t } from '@/i18n';
 
 function Progress({ session: { recipe, page, view } }: { session: Cooking }): ReactElement {
@@ -74,13 +75,13 @@ export function CookingHead({ session }: { session: Cooking }): ReactElement {
         <IconButton
           icon={inList ? GalleryHorizontalIcon : ListChecksIcon}
           label={t(inList ? 'oneStep' : 'allSteps')}
-          onPress={() => changeSession(recipeId, () => ({ view: inList ? 'pages' : 'list', page: Math.max(page, 0) }))}
+          onPress={() => changeSession(recipeId, (now) => ({ view: inList ? 'pages' : 'list', page: stepToDo(now) }))}
         />
       </Box>
       <Progress session={session} />
       {adjusting && (
         <Sheet title={t('peopleCount')} onClose={() => setAdjusting(false)}>
-          <PeopleStepper people={people} onChange={(count) => changeSession(recipeId, () => ({ people: count }))} />
+          <PeopleStepper people={people} onChange={(count) => changeCookingFor(recipeId, count)} />
         </Sheet>
       )}
     </>

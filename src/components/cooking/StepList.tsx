@@ -17,7 +17,7 @@ import type { CookingViewProps } from './StepPages';
 export function StepList({ session, fit, flow }: CookingViewProps): ReactElement {
   const { recipe } = session;
   return (
-    <Scroll startAt={session.page}>
+    <Scroll key={session.page} startAt={session.page}>
       {recipe.steps.map((step) => (
         <Box key={step.index} className={`px-3 pb-3 pt-1 ${CARD}`}>
           <DoneMark

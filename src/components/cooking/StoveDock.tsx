@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
 import { isInUse } from '@core/cooking/timer';
 import { IconButton } from '@/components/ui/Button';
@@ -19,16 +18,14 @@ export function StoveDock(): ReactElement | null {
   if (!latest) return null;
   const untimed = sessions.filter(({ timers }) => !timers.some(isInUse));
   return (
-    <Box className="flex-row items-center gap-3 py-2 pe-4">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="flex-1">
-        <Box className="justify-center ps-4">
-          <TimerStrip>
-            {untimed.map(({ recipeId, recipe }) => (
-              <Chip key={recipeId} label={recipe.title} onPress={() => openCooking(recipeId)} />
-            ))}
-          </TimerStrip>
-        </Box>
-      </ScrollView>
+    <Box className="flex-row items-end gap-3 px-4 py-2">
+      <Box className="flex-1 self-center">
+        <TimerStrip>
+          {untimed.map(({ recipeId, recipe }) => (
+            <Chip key={recipeId} label={recipe.title} onPress={() => openCooking(recipeId)} />
+          ))}
+        </TimerStrip>
+      </Box>
       <IconButton
         large
         kind="primary"

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { endOf, isInUse } from '@core/cooking/timer';
+import { isInUse } from '@core/cooking/timer';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
-import { PauseIcon, TimerIcon } from '@/components/ui/icons';
+import { PauseIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { openStep } from '@/hooks/useAlarms';
@@ -25,10 +25,8 @@ export function TimerStrip({ currentId, children }: TimerStripProps): ReactEleme
     timers.filter(isInUse).map((timer) => ({ recipeId, dish: recipe.title, timer })),
   );
   if (timers.length === 0 && !children) return null;
-  // The dock's one line shows first what ends first.
-  if (!currentId) timers.sort((a, b) => (endOf(a.timer) ?? Number.MAX_VALUE) - (endOf(b.timer) ?? Number.MAX_VALUE));
   return (
-    <Box role="group" aria-label={t('timers')} className={`flex-row gap-1.5 ${currentId ? 'flex-wrap' : ''}`}>
+    <Box role="group" aria-label={t('timers')} className="flex-row flex-wrap gap-1.5">
       {timers.map(({ recipeId, dish, timer }) => {
         const { stepIndex } = timer;
         const here = recipeId === currentId;
@@ -38,10 +36,14 @@ export function TimerStrip({ currentId, children }: TimerStripProps): ReactEleme
         return (
           <Tap
             key={`${recipeId}/${stepIndex}`}
-            className={`max-w-40 flex-row items-center gap-1.5 rounded-2xl px-2.5 ${paused ? 'bg-sunken' : 'bg-accent-tint'}`}
-            onPress={() => (here ? showStep(recipeId, stepIndex) : openStep({ recipeId, stepIndex }))}
+            className={`${currentId ? 'max-w-32' : 'w-[48%]'} flex-row items-center gap-1.5 rounded-2xl px-2.5 ${paused ? 'bg-sunken' : 'bg-accent-tint'}`}
+            onPress={() =>
+              here
+                ? showStep(recipeId, stepIndex)
+                : openStep({ recipeId, stepIndex }, currentId ? 'replace' : 'navigate')
+            }
           >
-            <Icon of={paused ? PauseIcon : TimerIcon} tone={tone} size={18} />
+            {paused && <Icon of={PauseIcon} tone={tone} size={18} />}
             <Box className="shrink">
               <Txt size="fixed" tone={tone} numberOfLines={1}>
                 {here ? step : t('stepOfDish', { step: stepIndex + 1, dish })}

@@ -30,7 +30,11 @@ export const Results = memo(function Results({
 }: ResultsProps): ReactElement {
   const { pantry } = request;
   const score = useMemo(() => pantry && pantryScorer(pantry), [pantry]);
-  const waiting = useCatalogueState().state === 'first-sync';
+  const { state } = useCatalogueState();
+  const waiting = state === 'first-sync';
+  const offline = state === 'offline';
+  // Going offline shrinks the list, and the reason stands at its top.
+  const question = useMemo(() => ({ request, offline }), [request, offline]);
 
   const row = (item: Summary): ReactElement => {
     if (!score) return <RecipeRow dish={item} onOpen={onOpen} />;
@@ -53,7 +57,7 @@ export const Results = memo(function Results({
   return (
     <List
       items={results}
-      question={request}
+      question={question}
       row={row}
       header={
         <Box className="gap-2 pb-2">

@@ -9,8 +9,8 @@ import { say, useMessage } from '@/hooks/useMessage';
 
 const PLACE = {
   position: 'absolute',
-  // Under a screen's back button.
-  top: 60,
+  // Under the buttons of a screen's head.
+  top: 76,
   width: '100%',
   maxWidth: 672,
   alignSelf: 'center',

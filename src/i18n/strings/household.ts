@@ -35,6 +35,7 @@ export const household = {
   amountOptional: 'الكمية (اختيارية)',
   unit: 'الوحدة',
   category: 'القسم',
+  itemAdded: 'أُضيف إلى القائمة: {{name}}',
   itemDeleted: 'حُذف {{name}}',
   clearChecked: 'مسح المشطوب',
   checkedCleared: 'مُسحت الأغراض المشطوبة',

@@ -119,3 +119,14 @@ test('a step says so when all of its ingredients are left out', async () => {
   await turnTo(2);
   expect(screen.queryByText(t('nothingLeftInStep'))).toBeNull();
 });
+
+test('a count changed while cooking is the one on the recipe’s page, also after a restart', async () => {
+  await cook(SOUP, 3);
+  await press(`${t('peopleCount')}: 3`);
+  await press(t('morePeople'));
+  await press(t('close'));
+  await press(t('leaveCooking'));
+  expect(screen.getByText(t('people', { count: 4 }))).toBeOnTheScreen();
+  await launch(`/recipe/${SOUP.id}`);
+  expect(screen.getByText(t('people', { count: 4 }))).toBeOnTheScreen();
+});
