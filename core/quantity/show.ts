@@ -19,14 +19,15 @@ export function showAmount(ingredient: Quantity & Counting, from: number, to: nu
 
 /** From `least` spoons on, the next measure up is easier than counting them. */
 const HANDIER = [
-  { unit: 'tsp', least: 48, larger: 'cup', per: 48 },
-  { unit: 'tsp', least: 12, larger: 'tbsp', per: 3 },
-  { unit: 'tbsp', least: 16, larger: 'cup', per: 16 },
+  { unit: 'tsp', least: 48, larger: 'cup', per: 48, step: 0.25 },
+  { unit: 'tsp', least: 12, larger: 'tbsp', per: 3, step: 0.5 },
+  { unit: 'tbsp', least: 16, larger: 'cup', per: 16, step: 0.25 },
 ] as const;
 
-/** An amount's words, and beside many spoons the same in a larger measure, to the nearest quarter. */
+/** An amount's words, and beside many spoons about the same in a larger measure. */
 export function handyText({ amount, unit, text }: ShownAmount): string {
   const rule = HANDIER.find((each) => each.unit === unit && (amount ?? 0) >= each.least);
   if (!rule || amount === null) return text;
-  return `${text} (${amountInWords({ amount: Math.round((amount / rule.per) * 4) / 4, unit: rule.larger })} تقريبًا)`;
+  const about = Math.round(amount / rule.per / rule.step) * rule.step;
+  return `${text} (${amountInWords({ amount: about, unit: rule.larger })} تقريبًا)`;
 }

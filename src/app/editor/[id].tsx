@@ -21,7 +21,7 @@ function RecipeEditor({ id }: { id: string }): ReactElement {
   const [direct] = useState(() => !router.canGoBack());
   const save = async (): Promise<void> => {
     if (!(await editor.save())) return;
-    if (editor.isNew) router.dismissTo('/me/recipes');
+    if (editor.isNew) router.dismissTo('/me/recipes', { withAnchor: true });
     else if (direct) router.replace({ pathname: '/recipe/[id]', params: { id } });
     else goBack();
   };
