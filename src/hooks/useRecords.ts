@@ -16,14 +16,15 @@ export function useRecords<Name extends Collection, Field extends keyof RecordOf
   name: Name,
   fields: readonly Field[],
 ): readonly Pick<RecordOf<Name>, Field>[] {
-  const last = useRef<readonly RecordOf<Name>[]>([]);
+  const seen = useRef<{ latest?: readonly RecordOf<Name>[]; given: readonly RecordOf<Name>[] }>({ given: [] });
   return useKitchen((saved) => {
-    const before = last.current;
+    const { latest, given } = seen.current;
     const now = listOf(saved[name] as Record<string, RecordOf<Name>>);
+    if (now === latest) return given;
     const same =
-      now.length === before.length &&
-      now.every((record, at) => record === before[at] || fields.every((field) => record[field] === before[at]![field]));
-    if (!same) last.current = now;
-    return last.current;
+      now.length === latest?.length &&
+      now.every((record, at) => record === latest[at] || fields.every((field) => record[field] === latest[at]![field]));
+    seen.current = { latest: now, given: same ? given : now };
+    return seen.current.given;
   });
 }

@@ -50,7 +50,10 @@ export function useSearch({ text, filters, pantry }: SearchRequest): SearchAnswe
     if (pantry) return searchPantry(reachable, pantry);
     return query ? searchText(indexOf(reachable), query) : reachable;
   }, [reachable, query, pantry]);
-  const filtered = useMemo(() => found.filter((summary) => passes(summary, filters)), [found, filters]);
+  const filtered = useMemo(
+    () => (Object.values(filters).some(Boolean) ? found.filter((summary) => passes(summary, filters)) : found),
+    [found, filters],
+  );
   const results = useAdmitted(filtered, 'browse');
 
   const notExcluded = useMemo(

@@ -31,12 +31,20 @@ export function useShoppingItem(id: string): ShoppingItem | undefined {
   return useKitchen((saved) => saved.shopping[id]);
 }
 
+const tallies = new WeakMap<object, number>();
+
+function countLeft(saved: Saved): number {
+  if (!tallies.has(saved.shopping))
+    tallies.set(saved.shopping, itemsOf(saved).filter(({ checked }) => !checked).length);
+  return tallies.get(saved.shopping)!;
+}
+
 export function useItemsLeft(): number {
-  return useKitchen((saved) => itemsOf(saved).filter(({ checked }) => !checked).length);
+  return useKitchen(countLeft);
 }
 
 export function useHasItems(checked: boolean): boolean {
-  return useKitchen((saved) => itemsOf(saved).some((item) => item.checked === checked));
+  return useKitchen((saved) => (checked ? itemsOf(saved).length - countLeft(saved) : countLeft(saved)) > 0);
 }
 
 export function sayAdded(undo: () => void): void {

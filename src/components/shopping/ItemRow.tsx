@@ -30,11 +30,15 @@ const Sources = memo(function Sources({ recipeIds }: { recipeIds: readonly strin
   );
 });
 
+const FoodWarning = memo(function FoodWarning({ foodId }: { foodId: string }): ReactElement | null {
+  const food = foodById(foodId);
+  return food ? <AllergyBadge facts={foodFacts(food)} /> : null;
+});
+
 function ItemCard({ id, onEdit }: ItemRowProps): ReactElement | null {
   const item = useShoppingItem(id);
   if (!item) return null;
   const { name, checked, sourceRecipeIds } = item;
-  const food = foodById(item.foodId ?? null);
   const tone = checked ? 'muted' : 'ink';
   return (
     <Box className={`flex-row items-center pe-1 ${CARD}`}>
@@ -46,7 +50,7 @@ function ItemCard({ id, onEdit }: ItemRowProps): ReactElement | null {
             </Txt>
             <Txt tone={tone}>{itemAmountText(item)}</Txt>
           </Box>
-          {food && <AllergyBadge facts={foodFacts(food)} />}
+          {item.foodId && <FoodWarning foodId={item.foodId} />}
           {sourceRecipeIds.length > 0 && <Sources recipeIds={sourceRecipeIds} />}
         </Box>
       </Checkbox>
