@@ -7,7 +7,7 @@ import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
 import { IngredientLine } from './IngredientLine';
-import { FarFromBaseNotice } from './Scaling';
+import { ScalingNote } from './Scaling';
 
 interface IngredientListProps {
   items: readonly FittedIngredient[];
@@ -20,7 +20,7 @@ const plain = (line: ReactElement): ReactElement => <Box className="px-4 py-2">{
 export const IngredientList = memo(function IngredientList({ items, wrap = plain }: IngredientListProps): ReactElement {
   return (
     <Box className="gap-2">
-      <FarFromBaseNotice />
+      <ScalingNote />
       <Rows>
         {items.map((item, position) => {
           const { id, group } = item.original;

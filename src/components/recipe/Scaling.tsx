@@ -3,7 +3,6 @@ import { createContext, useContext, useMemo, type ReactElement, type ReactNode }
 import { isFarFromBase } from '@core/quantity/scale';
 import { handyText, showAmount } from '@core/quantity/show';
 import type { Portion } from '@core/recipe/schema';
-import { Notice } from '@/components/ui/Notice';
 import { Txt, type TxtProps } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
@@ -35,9 +34,13 @@ export function Amount({ of, size }: { of: Portion; size: TxtProps['size'] }): R
   );
 }
 
-export function FarFromBaseNotice(): ReactElement | null {
+/** Always a line, so that the amounts under it do not jump as the count passes the limit. */
+export function ScalingNote(): ReactElement {
   const { from, to } = useServings();
-  return isFarFromBase(from, to) ? (
-    <Notice tint="info" text={t('farFromBase', { forPeople: t('forPeople', { count: from }) })} />
-  ) : null;
+  const far = isFarFromBase(from, to);
+  return (
+    <Txt role="status" size="sm" strong={far} tone={far ? 'info' : 'muted'}>
+      {far ? t('farFromBase') : t('writtenFor', { forPeople: t('forPeople', { count: from }) })}
+    </Txt>
+  );
 }
