@@ -93,7 +93,7 @@ export const finding = {
   ingredients: 'المكونات',
   optional: 'اختياري',
   measures: 'الكوب 240 مل، والملعقة الكبيرة 15 مل، والصغيرة 5 مل.',
-  writtenFor: 'الوصفة في الأصل {{forPeople}}.',
+  writtenFor: 'الكميات للعدد المختار، والأصل {{forPeople}}.',
   farFromBase: 'الأوقات وأحجام الأواني لا تتغير بنسبة الكميات.',
   steps: 'الخطوات',
   whyLevel: 'لماذا مستواها {{level}}؟',
