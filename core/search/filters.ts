@@ -8,11 +8,17 @@ export interface Filters {
   maxMinutes?: number;
 }
 
-export function passes(summary: Summary, { cuisine, difficulty, course, maxMinutes }: Filters): boolean {
+function passes(summary: Summary, { cuisine, difficulty, course, maxMinutes }: Filters): boolean {
   return (
     (!cuisine || summary.cuisine === cuisine) &&
     (!difficulty || summary.difficulty === difficulty) &&
     (!course || summary.course === course) &&
     (maxMinutes === undefined || summary.totalMinutes <= maxMinutes)
   );
+}
+
+/** The same list, not a copy, while no filter is set. */
+export function filterBy(summaries: readonly Summary[], filters: Filters): readonly Summary[] {
+  const isSet = Object.values(filters).some((value) => value !== undefined);
+  return isSet ? summaries.filter((summary) => passes(summary, filters)) : summaries;
 }

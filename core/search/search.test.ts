@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { summary } from '../testing/recipes';
-import { passes } from './filters';
+import { filterBy } from './filters';
 import { buildIndex } from './index';
 import { pantryItem, pantryScorer, searchPantry, suggestFoods } from './pantry';
 import { parseQuery } from './parse';
@@ -94,8 +94,7 @@ describe('search by words', () => {
   });
 
   test('filters combine, and waiting counts in the time', () => {
-    const kept = (filters: Parameters<typeof passes>[1]) =>
-      DISHES.filter((dish) => passes(dish, filters)).map(({ title }) => title);
+    const kept = (filters: Parameters<typeof filterBy>[1]) => filterBy(DISHES, filters).map(({ title }) => title);
     expect(kept({ cuisine: 'saudi', maxMinutes: 90 })).toEqual(['كبسة لحم']);
     expect(kept({ cuisine: 'saudi', maxMinutes: 60 })).toEqual([]);
     expect(kept({ difficulty: 'intermediate', course: 'main' })).toEqual(['دجاج مقرمش']);

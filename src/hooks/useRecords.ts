@@ -1,15 +1,11 @@
 import { useRef } from 'react';
 
+import { onceEach } from '@core/once-each';
 import { useKitchen } from '@/store/kitchen';
 import type { Collection, RecordOf } from '@/store/saved';
 
-const lists = new WeakMap<object, unknown[]>();
-
 /** A collection's records, listed once for all the selectors that run at each change of the store. */
-export function listOf<Item>(collection: Record<string, Item>): readonly Item[] {
-  if (!lists.has(collection)) lists.set(collection, Object.values(collection));
-  return lists.get(collection) as Item[];
-}
+export const listOf = onceEach(<Item>(collection: Record<string, Item>): readonly Item[] => Object.values(collection));
 
 /** A collection as a list that changes only when a record comes or goes, or one of `fields` changes in it. */
 export function useRecords<Name extends Collection, Field extends keyof RecordOf<Name>>(

@@ -1,8 +1,9 @@
 import { useEffect, useMemo } from 'react';
 
+import { onceEach } from '@core/once-each';
 import type { Summary } from '@core/recipe/schema';
-import { passes, type Filters } from '@core/search/filters';
-import { buildIndex, type SearchIndex } from '@core/search/index';
+import { filterBy, type Filters } from '@core/search/filters';
+import { buildIndex } from '@core/search/index';
 import { searchPantry, suggestFoods, type PantryItem } from '@core/search/pantry';
 import { parseQuery } from '@core/search/parse';
 import { searchText } from '@core/search/query';
@@ -26,13 +27,7 @@ export interface SearchAnswer {
 const SUGGESTIONS = 6;
 /** A food, a prefix and a typo, which between them need every table that search builds. */
 const WARM_UP = 'دجاج م بندوزة';
-const indexes = new WeakMap<readonly Summary[], SearchIndex>();
-
-function indexOf(summaries: readonly Summary[]): SearchIndex {
-  const index = indexes.get(summaries) ?? buildIndex(summaries);
-  indexes.set(summaries, index);
-  return index;
-}
+const indexOf = onceEach(buildIndex);
 
 export function useSearch({ text, filters, pantry }: SearchRequest): SearchAnswer {
   const { reachable } = useLibrary();
@@ -50,10 +45,7 @@ export function useSearch({ text, filters, pantry }: SearchRequest): SearchAnswe
     if (pantry) return searchPantry(reachable, pantry);
     return query ? searchText(indexOf(reachable), query) : reachable;
   }, [reachable, query, pantry]);
-  const filtered = useMemo(
-    () => (Object.values(filters).some(Boolean) ? found.filter((summary) => passes(summary, filters)) : found),
-    [found, filters],
-  );
+  const filtered = useMemo(() => filterBy(found, filters), [found, filters]);
   const results = useAdmitted(filtered, 'browse');
 
   const notExcluded = useMemo(

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { FittedIngredient } from '@core/allergens/fit';
 import { readName } from '@core/lines/read-name';
+import { onceEach } from '@core/once-each';
 import type { Recipe } from '@core/recipe/schema';
 import type { ItemValues } from '@core/shopping/form';
 import { groupByCategory, recipePurchases, typedPurchase, type ShoppingItem } from '@core/shopping/list';
@@ -31,13 +32,8 @@ export function useShoppingItem(id: string): ShoppingItem | undefined {
   return useKitchen((saved) => saved.shopping[id]);
 }
 
-const tallies = new WeakMap<object, number>();
-
-function countLeft(saved: Saved): number {
-  if (!tallies.has(saved.shopping))
-    tallies.set(saved.shopping, itemsOf(saved).filter(({ checked }) => !checked).length);
-  return tallies.get(saved.shopping)!;
-}
+const uncheckedIn = onceEach((items: readonly ShoppingItem[]) => items.filter(({ checked }) => !checked).length);
+const countLeft = (saved: Saved): number => uncheckedIn(itemsOf(saved));
 
 export function useItemsLeft(): number {
   return useKitchen(countLeft);

@@ -1,7 +1,7 @@
 import { warnOfBoth } from '@core/allergens/verdict';
+import { onceEach } from '@core/once-each';
 import { asRecipe } from '@core/own/as-recipe';
-import type { OwnRecipe } from '@core/own/schema';
-import type { Recipe, Summary } from '@core/recipe/schema';
+import type { Summary } from '@core/recipe/schema';
 import { summarise } from '@core/recipe/summary';
 import type { Snapshot } from '@core/sync/snapshot';
 
@@ -17,13 +17,7 @@ export interface Library {
   byId: ReadonlyMap<string, Summary>;
 }
 
-const readOwn = new WeakMap<OwnRecipe, Recipe>();
-
-export function ownAsRecipe(own: OwnRecipe): Recipe {
-  const recipe = readOwn.get(own) ?? asRecipe(own);
-  readOwn.set(own, recipe);
-  return recipe;
-}
+export const ownAsRecipe = onceEach(asRecipe);
 
 type Sources = [snapshot: Snapshot | undefined, recipes: Saved['recipes'], downloads: Saved['downloads']];
 
