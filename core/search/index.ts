@@ -1,5 +1,6 @@
 import { FOODS, lineage } from '../foods/dictionary';
 import type { Summary } from '../recipe/schema';
+import type { Cuisine } from '../recipe/vocabulary';
 import { termsOf } from './terms';
 import { file, vocabularyOf, type Vocabulary } from './vocabulary';
 
@@ -14,11 +15,20 @@ export interface SearchIndex {
   firstTermOfName: string[];
   /** Recipe → its title, the first of its names. */
   titleOf: number[];
+  /** Recipe → what it adds to the score of any match. */
+  likelihood: Uint8Array;
   /** Food id, cuisine or course → recipes. */
   foods: Map<string, number[]>;
   shelves: Map<string, number[]>;
   /** Term → the cook's own recipes with an ingredient of that name that the dictionary lacks. */
   otherFoods: Map<string, number[]>;
+}
+
+const HOME_CUISINES: readonly Cuisine[] = ['yemeni', 'saudi', 'egyptian', 'levantine', 'moroccan'];
+
+/** Among like matches, دجاج more likely means مندي الدجاج than a curry, and كبسة the dish than its spice mix. */
+function likelihoodOf({ cuisine, course }: Summary): number {
+  return (HOME_CUISINES.includes(cuisine) ? 2 : 0) + (course === 'sauce' ? 0 : 5);
 }
 
 export function buildIndex(summaries: readonly Summary[]): SearchIndex {
@@ -30,6 +40,7 @@ export function buildIndex(summaries: readonly Summary[]): SearchIndex {
     termsInName: [],
     firstTermOfName: [],
     titleOf: [],
+    likelihood: new Uint8Array(summaries.map(likelihoodOf)),
     foods: new Map(),
     shelves: new Map(),
     otherFoods: new Map(),

@@ -1,15 +1,14 @@
 import { judge } from '../allergens/verdict';
 import type { Summary } from '../recipe/schema';
-import type { Cuisine } from '../recipe/vocabulary';
 import { sortsOf, type SearchIndex } from './index';
 import { matchWord } from './match';
 import { parseQuery, type QueryWord } from './parse';
 
 /** For a name that is all query and nothing else, for one that begins with a query word, and for the title. */
 const BONUS = { coverage: 24, leading: 4, title: 3 };
-const HOME_CUISINES: readonly Cuisine[] = ['yemeni', 'saudi', 'egyptian', 'levantine', 'moroccan'];
 const TOP_SCORE = 1023;
-const MAX_RECIPES = 2 ** 21;
+/** With `TOP_SCORE`, within the 30 bits that engines keep as plain integers. */
+const MAX_RECIPES = 2 ** 20;
 
 interface Tally {
   score: Uint16Array;
@@ -58,22 +57,19 @@ function tally(words: QueryWord[], index: SearchIndex): Tally {
   return result;
 }
 
-/** Among like matches, دجاج more likely means مندي الدجاج than a curry, and كبسة the dish than its spice mix. */
-function likelihood({ cuisine, course }: Summary): number {
-  return (HOME_CUISINES.includes(cuisine) ? 2 : 0) + (course === 'sauce' ? 0 : 5);
-}
-
 function rank(words: QueryWord[], index: SearchIndex): Summary[] {
   const { score, wordsMatched, bonus, found } = tally(words, index);
   let hits = found.filter((recipe) => wordsMatched[recipe] === words.length);
   // One word that fits nothing (كبسة سهلة) should not lose the dish that the others name.
   if (hits.length === 0)
     hits = found.filter((recipe) => wordsMatched[recipe] === words.length - 1 && bonus[recipe]! > 0);
-  const total = (recipe: number): number => score[recipe]! + bonus[recipe]! + likelihood(index.summaries[recipe]!);
+  const { summaries, likelihood } = index;
   // Score and position packed in one integer sort natively, many times faster than a comparator without a JIT.
-  const keys = new Uint32Array(hits.map((recipe) => (TOP_SCORE - total(recipe)) * MAX_RECIPES + recipe)).sort();
+  const keys = new Uint32Array(hits)
+    .map((recipe) => (TOP_SCORE - score[recipe]! - bonus[recipe]! - likelihood[recipe]!) * MAX_RECIPES + recipe)
+    .sort();
   const ranked: Summary[] = [];
-  for (let at = 0; at < keys.length; at++) ranked.push(index.summaries[keys[at]! % MAX_RECIPES]!);
+  for (let at = 0; at < keys.length; at++) ranked.push(summaries[keys[at]! % MAX_RECIPES]!);
   return ranked;
 }
 
