@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 
 import type { FittedIngredient } from '@core/allergens/fit';
 import { Rows } from '@/components/ui/Card';
@@ -7,7 +7,7 @@ import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
 import { IngredientLine } from './IngredientLine';
-import { ScalingNote } from './Scaling';
+import { AmountsAhead, ScalingNote } from './Scaling';
 
 interface IngredientListProps {
   items: readonly FittedIngredient[];
@@ -21,18 +21,19 @@ export const IngredientList = memo(function IngredientList({ items, wrap = plain
   return (
     <Box className="gap-2">
       <ScalingNote />
+      <AmountsAhead of={items.flatMap(({ used }) => used ?? [])} />
       <Rows>
         {items.map((item, position) => {
           const { id, group } = item.original;
           return (
-            <Box key={id}>
+            <Fragment key={id}>
               {group && group !== items[position - 1]?.original.group && (
                 <Txt strong size="sm" tone="muted" className="bg-sunken px-4 py-1">
                   {group}
                 </Txt>
               )}
               {wrap(<IngredientLine item={item} />, item)}
-            </Box>
+            </Fragment>
           );
         })}
       </Rows>

@@ -1,5 +1,6 @@
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { onceEach } from '@core/once-each';
 import { isFarFromBase } from '@core/quantity/scale';
 import { handyText, showAmount } from '@core/quantity/show';
 import type { Portion } from '@core/recipe/schema';
@@ -10,6 +11,8 @@ interface Servings {
   from: number;
   to: number;
 }
+
+const BETWEEN_TAPS_MS = 100;
 
 const ServingsContext = createContext<Servings | null>(null);
 
@@ -25,11 +28,29 @@ export function Scaled({ from, to, children }: Servings & { children: ReactNode 
   return <ServingsContext.Provider value={servings}>{children}</ServingsContext.Provider>;
 }
 
+const textsOf = onceEach<Portion, Record<string, string>>(() => ({}));
+
+function amountText(portion: Portion, from: number, to: number): string {
+  return (textsOf(portion)[`${from}/${to}`] ??= handyText(showAmount(portion, from, to)));
+}
+
+/** Works out the amounts for one person more and one fewer, between taps of the stepper. */
+export function AmountsAhead({ of }: { of: readonly Portion[] }): null {
+  const { from, to } = useServings();
+  useEffect(() => {
+    const timeout = setTimeout(() => {
+      for (const next of [to + 1, Math.max(1, to - 1)]) for (const portion of of) amountText(portion, from, next);
+    }, BETWEEN_TAPS_MS);
+    return () => clearTimeout(timeout);
+  }, [of, from, to]);
+  return null;
+}
+
 export function Amount({ of, size }: { of: Portion; size: TxtProps['size'] }): ReactElement {
   const { from, to } = useServings();
   return (
     <Txt strong size={size} className="shrink">
-      {handyText(showAmount(of, from, to))}
+      {amountText(of, from, to)}
     </Txt>
   );
 }
