@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { create } from 'zustand';
 
 import { readRecipe } from '@core/import/read-recipe';
 import { draftOfImport } from '@core/own/form';
 import { MAX_IMPORT_BYTES, type ImportError } from '@core/own/imported';
 import { t } from '@/i18n';
 import { pickTextFile } from '@/services/pick-text-file';
+import { commit, useKitchen } from '@/store/kitchen';
 import { newOwnId, saveDraft } from '@/store/own-recipes';
 
-/** Kept while the app runs, so that going back loses no pasted text. */
-const usePasted = create<{ text: string }>(() => ({ text: '' }));
-const setText = (text: string): void => usePasted.setState({ text });
+const PASTED_ID = 'import';
+/** Far longer than a recipe, and far shorter than a row of storage. */
+const MAX_KEPT_LENGTH = 100_000;
 
 export function useImport(): {
   text: string;
@@ -21,11 +21,16 @@ export function useImport(): {
   importFile: () => Promise<void>;
 } {
   const [errors, setErrors] = useState<ImportError[]>([]);
+  const [text, showText] = useState(() => useKitchen.getState().pasted[PASTED_ID] ?? '');
+  const setText = (next: string): void => {
+    showText(next);
+    void commit({ pasted: { [PASTED_ID]: next && next.length <= MAX_KEPT_LENGTH ? next : null } });
+  };
 
-  const importText = (text: string): void => {
-    const result = readRecipe(text);
+  const importText = (source: string): void => {
+    const result = readRecipe(source);
     if ('errors' in result) return setErrors(result.errors);
-    if (text === usePasted.getState().text) setText('');
+    if (source === text) setText('');
     const id = newOwnId();
     void saveDraft(id, draftOfImport(result.recipe));
     router.replace({ pathname: '/editor/[id]', params: { id } });
@@ -37,5 +42,5 @@ export function useImport(): {
     else if (picked !== 'cancelled') setErrors([{ field: 'file', message: t(`file.${picked}`) }]);
   };
 
-  return { text: usePasted((pasted) => pasted.text), setText, errors, importText, importFile };
+  return { text, setText, errors, importText, importFile };
 }

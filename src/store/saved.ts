@@ -42,6 +42,8 @@ export const RECORD_SCHEMAS = {
   }),
   /** The people counts that the cook set on a day, by recipe. */
   counts: z.object({ date: z.iso.date(), people: z.record(z.string(), people) }),
+  /** Text waiting in Import. */
+  pasted: z.string(),
   hintsShown: z.literal(true),
   drafts: draftSchema,
   // Last, so that a deletion cut short leaves the recipe and not the slots that point to it.
