@@ -2,7 +2,7 @@
 // and elements.css gives them a phone's defaults.
 import './elements.css';
 
-import type { CSSProperties, ReactElement, ReactNode } from 'react';
+import type { CSSProperties, MouseEvent, ReactElement, ReactNode } from 'react';
 
 import type { BoxProps, PictureProps, PressProps, WordsProps } from './elements';
 
@@ -30,9 +30,24 @@ export function Words({
   );
 }
 
+let lastPressed: Element | undefined;
+
+/** The second half of a double tap must not press what the first half uncovered. */
+function isStray({ detail, currentTarget }: MouseEvent): boolean {
+  const stray = detail === 2 && currentTarget !== lastPressed;
+  lastPressed = currentTarget;
+  return stray;
+}
+
 export function Press({ className = '', testID, onPress, ...props }: PressProps): ReactElement {
   return (
-    <button type="button" className={`box ${className}`} data-testid={testID} onClick={() => onPress()} {...props} />
+    <button
+      type="button"
+      className={`box ${className}`}
+      data-testid={testID}
+      onClick={(event) => isStray(event) || onPress()}
+      {...props}
+    />
   );
 }
 
