@@ -1,10 +1,11 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { slotKeySchema } from '@core/plan/week';
 import type { Summary } from '@core/recipe/schema';
 import { RecipeFinder } from '@/components/search/RecipeFinder';
 import { Head, Screen } from '@/components/ui/Screen';
+import { backToPlan } from '@/hooks/useGoBack';
 import { putSlot, slotName } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n';
@@ -17,11 +18,11 @@ export default function Choose(): ReactElement {
   if (!slot) return <Redirect href="/plan" />;
   const choose = ({ id }: Summary): void => {
     putSlot({ ...slot, recipeId: id, people: defaultPeople });
-    router.dismissTo('/plan');
+    backToPlan();
   };
   return (
     <Screen>
-      <Head back title={t('chooseRecipe')} hint={slotName(slot)} />
+      <Head back={backToPlan} title={t('chooseRecipe')} hint={slotName(slot)} />
       <RecipeFinder onOpen={choose} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { FileUpIcon, TriangleAlertIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Head, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
+import { goBackTo } from '@/hooks/useGoBack';
 import { useImport } from '@/hooks/useImport';
 import { t } from '@/i18n';
 
@@ -16,7 +17,7 @@ export default function Import(): ReactElement {
     <Screen
       footer={<Button large label={t('readText')} disabled={text.trim() === ''} onPress={() => importText(text)} />}
     >
-      <Head back title={t('importTitle')} hint={t('importHint')} />
+      <Head back={() => goBackTo('/me/recipes')} title={t('importTitle')} hint={t('importHint')} />
       <Scroll>
         {faults.length > 0 && (
           <Notice tint="danger" icon={TriangleAlertIcon} text={[t('importFailed'), ...faults].join('\n')} />

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { hasProgress, type Cooking, type CookSession } from '@core/cooking/session';
+import { hasProgress, stepToDo, type Cooking, type CookSession } from '@core/cooking/session';
 import { t } from '@/i18n';
 import { abandonCooking, beginCooking, sessionNow } from '@/store/cooking';
 import { useKitchen } from '@/store/kitchen';
@@ -50,6 +50,11 @@ export function useCookingFor(recipeId: string): number | undefined {
 export function isUnderWay(recipeId: string): boolean {
   const session = sessionNow(recipeId);
   return !!session && hasProgress(session);
+}
+
+export function stepToDoNow(recipeId: string): number | undefined {
+  const session = sessionNow(recipeId);
+  return session && stepToDo(session);
 }
 
 /** Takes a dish off the stove, with an undo if that loses anything. */

@@ -11,9 +11,12 @@ const SAME_ACTION_MS = 700;
 
 const isPlain = ({ action, tone, lasting }: Message): boolean => !action && !lasting && tone !== 'problem';
 
-/** The passing message, which clears itself. */
 export function useMessage(): Message | null {
-  const message = useMessageStore((state) => state.message);
+  return useMessageStore((state) => state.message);
+}
+
+/** Clears the passing message in its time, whichever screen is showing it by then. */
+export function useMessageExpiry(message: Message | null): void {
   useEffect(() => {
     if (!message || message.lasting) return;
     const timeout = setTimeout(() => say(null), isPlain(message) ? SHOWN_MS.plain : SHOWN_MS.needsThought);
@@ -28,5 +31,4 @@ export function useMessage(): Message | null {
     const shown = useMessageStore.getState().message;
     if (shown && isPlain(shown) && Date.now() - saidAt.current > SAME_ACTION_MS) say(null);
   }, [pathname]);
-  return message;
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { localDate } from '@core/plan/week';
@@ -25,6 +26,7 @@ function countsToday(): Record<string, number> {
 }
 
 export function keepCount(recipeId: string, count: number): void {
+  if (countsToday()[recipeId] === count) return;
   void commit({
     counts: { [COUNTS_ID]: { date: localDate(new Date()), people: { ...countsToday(), [recipeId]: count } } },
   });
@@ -53,6 +55,13 @@ export function usePeople(recipeId: string, { openedFor, slotId }: Origin): [num
     // Once the amounts are drawn, and even if the page is left by then.
     setTimeout(() => keepCount(recipeId, chosen), KEEP_AFTER_MS);
   }, [recipeId, chosen]);
+  const navigation = useNavigation<{ setParams: (params: { people: number }) => void }>();
+  useEffect(() => {
+    if (openedFor === undefined || chosen === undefined || chosen === openedFor) return;
+    // A count in the address is the one that a reload shows.
+    const timeout = setTimeout(() => navigation.setParams({ people: chosen }), KEEP_AFTER_MS);
+    return () => clearTimeout(timeout);
+  }, [navigation, openedFor, chosen]);
   const change = (count: number): void => (slot ? putSlot({ ...slot, people: count }) : setChosen(count));
   return [slot?.people ?? chosen ?? openedFor ?? cookingFor ?? earlier ?? defaultPeople, change];
 }

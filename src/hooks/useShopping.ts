@@ -39,6 +39,10 @@ export function useItemsLeft(): number {
   return useKitchen(countLeft);
 }
 
+export function useListIsEmpty(): boolean {
+  return useKitchen((saved) => itemsOf(saved).length === 0);
+}
+
 export function useHasItems(checked: boolean): boolean {
   return useKitchen((saved) => (checked ? itemsOf(saved).length - countLeft(saved) : countLeft(saved)) > 0);
 }

@@ -8,7 +8,7 @@ export interface Message {
   action?: { label: string; run: () => void };
 }
 
-/** The one passing message at the top of the screen. */
+/** The one passing message at the foot of the screen. */
 export const useMessageStore = create<{ message: Message | null }>(() => ({ message: null }));
 
 export function say(message: Message | null): void {

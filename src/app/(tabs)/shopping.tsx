@@ -8,7 +8,7 @@ import { ListActions } from '@/components/shopping/ListActions';
 import { IconButton } from '@/components/ui/Button';
 import { PlusIcon } from '@/components/ui/icons';
 import { Head, Screen } from '@/components/ui/Screen';
-import { useItemsLeft } from '@/hooks/useShopping';
+import { useItemsLeft, useListIsEmpty } from '@/hooks/useShopping';
 import { t } from '@/i18n';
 
 function ShoppingHead({ onAdd }: { onAdd: () => void }): ReactElement {
@@ -27,10 +27,9 @@ export default function Shopping(): ReactElement {
     setEditing(null);
   };
   return (
-    <Screen>
+    <Screen footer={!useListIsEmpty() && <ListActions />}>
       <ShoppingHead onAdd={() => setEditing('new')} />
       <ItemList onEdit={setEditing} />
-      <ListActions />
       {editing === 'new' ? (
         <ItemSheet unsaved={unsaved} onClose={closeNew} />
       ) : (

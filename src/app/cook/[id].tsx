@@ -2,6 +2,7 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { CookingMode } from '@/components/cooking/CookingMode';
+import { recipePage } from '@/components/recipe/RecipeRow';
 import { Button } from '@/components/ui/Button';
 import { CookingPotIcon } from '@/components/ui/icons';
 import { Empty } from '@/components/ui/Notice';
@@ -31,11 +32,7 @@ export default function CookScreen(): ReactElement {
       <Head back title={t('appName')} />
       {focused && (
         <Empty icon={CookingPotIcon} title={t('notCooking')}>
-          <Button
-            kind="tinted"
-            label={t('openRecipe')}
-            onPress={() => router.dismissTo({ pathname: '/recipe/[id]', params: { id } })}
-          />
+          <Button kind="tinted" label={t('openRecipe')} onPress={() => router.dismissTo(recipePage(id))} />
         </Empty>
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { ownRecipeSchema } from '@core/own/schema';
@@ -6,24 +6,23 @@ import { DishFields } from '@/components/editor/DishFields';
 import { IngredientFields } from '@/components/editor/IngredientFields';
 import { PhotoField } from '@/components/editor/PhotoField';
 import { StepFields } from '@/components/editor/StepFields';
+import { recipePage } from '@/components/recipe/RecipeRow';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Trash2Icon } from '@/components/ui/icons';
-import { goBack, Head, Screen } from '@/components/ui/Screen';
+import { Head, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Confirm } from '@/components/ui/Sheet';
 import { useEditor } from '@/hooks/useEditor';
+import { goBackTo, useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 
 function RecipeEditor({ id }: { id: string }): ReactElement {
   const editor = useEditor(id);
   const [discarding, setDiscarding] = useState(false);
-  // Opened from its address, the Editor has only Home behind it.
-  const [direct] = useState(() => !router.canGoBack());
+  const backToRecipe = useGoBack(recipePage(id));
+  const goBack = editor.isNew ? () => goBackTo('/me/recipes') : backToRecipe;
   const save = async (): Promise<void> => {
-    if (!(await editor.save())) return;
-    if (editor.isNew) router.dismissTo('/me/recipes', { withAnchor: true });
-    else if (direct) router.replace({ pathname: '/recipe/[id]', params: { id } });
-    else goBack();
+    if (await editor.save()) goBack();
   };
   const discard = (): void => {
     editor.discard();
@@ -31,7 +30,7 @@ function RecipeEditor({ id }: { id: string }): ReactElement {
   };
   return (
     <Screen footer={<Button large label={t('save')} onPress={() => void save()} />}>
-      <Head back title={t(editor.isNew ? 'newRecipe' : 'editRecipe')} hint={t('draftKept')}>
+      <Head back={goBack} title={t(editor.isNew ? 'newRecipe' : 'editRecipe')} hint={t('draftKept')}>
         {editor.hasDraft && (
           <IconButton icon={Trash2Icon} label={t('discardDraft')} onPress={() => setDiscarding(true)} />
         )}

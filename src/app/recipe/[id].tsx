@@ -26,7 +26,7 @@ export default function RecipeScreen(): ReactElement {
   if (state.status === 'ready') {
     return (
       <RecipeDetail
-        key={`${id}/${people}`}
+        key={`${id}/${people === undefined}`}
         recipe={state.recipe}
         openedFor={peopleParam.safeParse(people).data}
         slotId={isPlanned ? slot : undefined}

@@ -1,16 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
 import { CHECKLIST_PAGE, stepToDo, type Cooking } from '@core/cooking/session';
+import { recipePage } from '@/components/recipe/RecipeRow';
 import { IconButton } from '@/components/ui/Button';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { ArrowRightIcon, GalleryHorizontalIcon, ListChecksIcon, UsersIcon } from '@/components/ui/icons';
 import { PeopleStepper } from '@/components/ui/PeopleStepper';
-import { goBack } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tap } from '@/components/ui/Tap';
 import { LiveTxt, Txt } from '@/components/ui/Txt';
 import { changeSession, isUnderWay, stopCooking, useDoneSteps } from '@/hooks/useCooking';
+import { useGoBack } from '@/hooks/useGoBack';
 import { changeCookingFor } from '@/hooks/usePeople';
 import { t } from '@/i18n';
 
@@ -45,6 +46,7 @@ export function CookingHead({ session }: { session: Cooking }): ReactElement {
   const { recipeId, recipe, people, page, view } = session;
   const [adjusting, setAdjusting] = useState(false);
   const inList = view === 'list' && page !== CHECKLIST_PAGE;
+  const goBack = useGoBack(recipePage(recipeId));
   const leave = (): void => {
     goBack();
     // A dish that was only glanced at does not stay on the stove.

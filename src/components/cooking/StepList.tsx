@@ -6,6 +6,7 @@ import { Box } from '@/components/ui/elements';
 import { Scroll } from '@/components/ui/Scroll';
 import { Sheet } from '@/components/ui/Sheet';
 import { CARD } from '@/components/ui/tones';
+import { stepToDoNow } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
 import { Checklist } from './Checklist';
@@ -15,9 +16,10 @@ import type { CookingViewProps } from './StepPages';
 
 /** Every step at once, with the same marks and timers as the pages. */
 export function StepList({ session, fit, flow }: CookingViewProps): ReactElement {
-  const { recipe } = session;
+  const { recipe, page } = session;
+  const [opened] = useState(() => ({ page, toDo: stepToDoNow(recipe.id) }));
   return (
-    <Scroll key={session.page} startAt={session.page}>
+    <Scroll key={page} startAt={page === opened.page ? opened.toDo : page}>
       {recipe.steps.map((step) => (
         <Box key={step.index} className={`px-3 pb-3 pt-1 ${CARD}`}>
           <DoneMark

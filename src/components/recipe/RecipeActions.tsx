@@ -14,13 +14,13 @@ import {
   ShoppingBasketIcon,
   Trash2Icon,
 } from '@/components/ui/icons';
-import { goBack } from '@/components/ui/Screen';
 import { Confirm } from '@/components/ui/Sheet';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { CARD, type Tone } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
 import { useDownload } from '@/hooks/useDownloads';
 import { deleteOwnRecipe } from '@/hooks/useEditor';
+import { goBack } from '@/hooks/useGoBack';
 import { say } from '@/hooks/useMessage';
 import { shopForRecipe } from '@/hooks/useShopping';
 import { t } from '@/i18n';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import type { Recipe } from '@core/recipe/schema';
@@ -11,10 +10,11 @@ import { Box } from '@/components/ui/elements';
 import { ArrowRightIcon, CalendarDaysIcon, HeartIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { PeopleStepper } from '@/components/ui/PeopleStepper';
-import { goBack, Screen, Section } from '@/components/ui/Screen';
+import { Screen, Section } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { setFavorite, useIsFavorite } from '@/hooks/useFavorites';
 import { useFit } from '@/hooks/useFit';
+import { backToPlan, goBack } from '@/hooks/useGoBack';
 import { usePeople, type Origin } from '@/hooks/usePeople';
 import { removeSlot, slotName, useSlot } from '@/hooks/usePlan';
 import { useSimilarDishes } from '@/hooks/useSimilarDishes';
@@ -50,11 +50,6 @@ const SimilarDishes = memo(function SimilarDishes({
     </Section>
   );
 });
-
-/** Not `goBack`: after a reload, Home is what lies behind. */
-function backToPlan(): void {
-  router.dismissTo('/plan');
-}
 
 function SlotNotice({ slotId }: { slotId: string }): ReactElement | null {
   const slot = useSlot(slotId);

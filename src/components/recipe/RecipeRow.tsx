@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import type { Summary } from '@core/recipe/schema';
@@ -13,8 +13,12 @@ import { durationText } from '@/i18n/format';
 import { DishPicture } from './DishPicture';
 import { LevelMark } from './LevelMark';
 
+export function recipePage(id: string, people?: number): Href {
+  return { pathname: '/recipe/[id]', params: { id, people } };
+}
+
 export function openRecipe({ id }: Pick<Summary, 'id'>, people?: number): void {
-  router.push({ pathname: '/recipe/[id]', params: { id, people } });
+  router.push(recipePage(id, people));
 }
 
 export function cuisineAndTime({ cuisine, totalMinutes }: Pick<Summary, 'cuisine' | 'totalMinutes'>): string {

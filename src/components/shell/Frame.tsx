@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Alarms } from '@/components/cooking/Alarms';
@@ -8,10 +8,19 @@ import { TriangleAlertIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { TopOffset } from '@/components/ui/Screen';
 import { useCatalogueSync } from '@/hooks/useCatalogueSync';
+import { useMessage, useMessageExpiry } from '@/hooks/useMessage';
 import { useStorageTrouble } from '@/hooks/useStorageTrouble';
 import { t } from '@/i18n';
 
-import { PassingMessage } from './PassingMessage';
+/** Each screen draws the message itself. This keeps its time, and says it once to a phone's screen reader. */
+function MessageKeeper(): null {
+  const message = useMessage();
+  useMessageExpiry(message);
+  useEffect(() => {
+    if (message && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(message.text);
+  }, [message]);
+  return null;
+}
 
 function StorageNotices(): ReactElement | null {
   const { saveFailed, setAside, settingsLost, retry, acknowledge } = useStorageTrouble();
@@ -32,7 +41,7 @@ function StorageNotices(): ReactElement | null {
   );
 }
 
-/** What surrounds every screen: ringing timers and storage trouble above it, and passing messages over it. */
+/** What surrounds every screen: ringing timers and storage trouble above it. */
 export function Frame({ children }: { children: ReactNode }): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const [offset, setOffset] = useState(top);
@@ -49,7 +58,7 @@ export function Frame({ children }: { children: ReactNode }): ReactElement {
       </View>
       <Box className="flex-1">
         <TopOffset.Provider value={offset}>{children}</TopOffset.Provider>
-        <PassingMessage />
+        <MessageKeeper />
       </Box>
     </View>
   );

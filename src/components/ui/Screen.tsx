@@ -1,13 +1,15 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 
+import { goBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 
 import { IconButton } from './Button';
 import { Box, Pane } from './elements';
 import { ArrowRightIcon } from './icons';
+import { PassingMessage } from './PassingMessage';
 import { Txt } from './Txt';
 
 /** How far down the window the screens begin, which the keyboard's padding must know. */
@@ -22,15 +24,6 @@ interface ScreenProps {
   footer?: ReactNode;
 }
 
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
-export function Footer({ children }: { children: ReactNode }): ReactElement {
-  return <Box className="gap-2 border-t border-line px-4 py-3">{children}</Box>;
-}
-
 export function Screen({ children, footer }: ScreenProps): ReactElement {
   const insets = useContext(SafeAreaInsetsContext);
   const paddingBottom = useContext(AboveTabBar) ? 0 : insets?.bottom;
@@ -42,7 +35,8 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={useContext(TopOffset)} style={{ flex: 1 }}>
           <Box className="w-full max-w-2xl flex-1 self-center">
             {children}
-            {footer && <Footer>{footer}</Footer>}
+            {!covered && <PassingMessage />}
+            {footer && <Box className="gap-2 border-t border-line px-4 py-3">{footer}</Box>}
           </Box>
         </KeyboardAvoidingView>
       </Box>
@@ -53,7 +47,8 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
 interface HeadProps {
   title: string;
   hint?: string;
-  back?: boolean;
+  /** Shows the way back, which a function replaces. */
+  back?: true | (() => void);
   /** Buttons at the end of the line. */
   children?: ReactNode;
 }
@@ -61,7 +56,7 @@ interface HeadProps {
 export function Head({ title, hint, back, children }: HeadProps): ReactElement {
   return (
     <Box className="flex-row items-center gap-3 px-4 pb-2 pt-3">
-      {back && <IconButton icon={ArrowRightIcon} label={t('back')} onPress={goBack} />}
+      {back && <IconButton icon={ArrowRightIcon} label={t('back')} onPress={back === true ? goBack : back} />}
       <Box className="flex-1">
         <Txt heading={1} size={back ? 'xl' : '3xl'} maxFontSizeMultiplier={1.4}>
           {title}
