@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
+import { foodById } from '../foods/dictionary';
 import { ALLERGENS, type Allergen } from '../recipe/vocabulary';
 import { portion, recipe, step } from '../testing/recipes';
 import { findings } from './findings';
 import { choiceOf, choicesInForce, fitIngredients, waysRound } from './fit';
 import { markStep } from './step-changes';
-import { admit, judge, warnOfBoth } from './verdict';
+import { admit, foodFacts, judge, warnOfBoth } from './verdict';
 
 const EVERY_SET = Array.from({ length: 512 }, (_, bits) => ALLERGENS.filter((__, position) => bits & (1 << position)));
 const facts = (allergens: string[], more = {}) => ({ allergens, dependsOnBrand: [] as string[], ...more });
@@ -137,4 +138,15 @@ describe('making it fit', () => {
     expect(second.runs.map(({ text }) => text).join('')).toBe(dish.steps[1].text);
     expect(second.changes.map(({ original }) => original.foodId).sort()).toEqual(['almond', 'ghee']);
   });
+});
+
+test.each([
+  ['gluten-free-breadcrumb', 'breadcrumb'],
+  ['gluten-free-breadcrumb', 'panko'],
+  ['gluten-free-bread', 'toast'],
+  ['gluten-free-pasta', 'spaghetti'],
+  ['gluten-free-biscuit', 'tea-biscuit'],
+])('%s keeps every allergen of %s but gluten', (make, ordinary) => {
+  const tagsOf = (id: string) => foodFacts(foodById(id)!).allergens;
+  expect(tagsOf(ordinary).filter((tag) => !tagsOf(make).includes(tag))).toEqual(['gluten']);
 });
