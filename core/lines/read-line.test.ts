@@ -136,3 +136,8 @@ describe('readLine', () => {
     );
   });
 });
+
+test.each([
+  ['ملح حسب الرغبة', undefined],
+  ['ملعقة سكر حسب الرغبة', 'حسب الرغبة'],
+])('%s keeps its note only beside an amount', (line, note) => expect(readLine(line)[0]?.note).toBe(note));

@@ -15,6 +15,9 @@ export type LineReading = ImportedIngredient & { foodId: string | null; category
 const MAX_LINE_LETTERS = 600;
 const SHARED_AMOUNT = /كل من|\beach\b/;
 
+/** A note that says no more than a missing amount does. */
+const ONLY_TO_TASTE = /^(على |ب)?حسب (الرغب[ةه]|الذوق|الحاج[ةه])$/;
+
 function labelOf({ name, note }: Wording): string {
   return note ? `${name} ${note}` : name;
 }
@@ -49,7 +52,7 @@ function readPart(layout: Layout, part: Part, stated: Amount): LineReading {
     amount,
     unit: amount === null ? 'to_taste' : unit,
     ...(countedAs && { countedAs }),
-    ...(note && { note }),
+    ...(note && !(amount === null && ONLY_TO_TASTE.test(note)) && { note }),
   };
 }
 
