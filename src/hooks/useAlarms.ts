@@ -24,10 +24,21 @@ export function useRing(ringing: boolean): void {
   useEffect(() => (ringing ? startRinging() : undefined), [ringing]);
 }
 
+function useAlerts(): TimerAlert[] {
+  const sessions = useStove();
+  return useMemo(() => alertsOf(sessions), [sessions]);
+}
+
+/** The timers that are ringing, the earliest first. */
+export function useRingingAlerts(): TimerAlert[] {
+  const alerts = useAlerts();
+  const endedCount = useClock((now) => alerts.filter(({ at }) => at <= now).length, alerts.length > 0 ? 250 : null);
+  return [...alerts].sort((a, b) => a.at - b.at).slice(0, endedCount);
+}
+
 /** Keeps the system's notifications in step with the timers, rings in the app, and returns the timers that are ringing. */
 export function useAlarms(): TimerAlert[] {
-  const sessions = useStove();
-  const alerts = useMemo(() => alertsOf(sessions), [sessions]);
+  const alerts = useAlerts();
 
   const ids = alerts
     .map(({ id }) => id)
@@ -49,7 +60,7 @@ export function useAlarms(): TimerAlert[] {
     [],
   );
 
-  const endedCount = useClock((now) => alerts.filter(({ at }) => at <= now).length, alerts.length > 0 ? 250 : null);
-  useRing(endedCount > 0);
-  return [...alerts].sort((a, b) => a.at - b.at).slice(0, endedCount);
+  const ringing = useRingingAlerts();
+  useRing(ringing.length > 0);
+  return ringing;
 }

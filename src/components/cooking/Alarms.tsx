@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { BellRingIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
-import { openStep, useAlarms } from '@/hooks/useAlarms';
+import { openStep, useAlarms, useRingingAlerts } from '@/hooks/useAlarms';
 import { useClock } from '@/hooks/useClock';
 import { operateTimer } from '@/hooks/useTimers';
 import { t } from '@/i18n';
@@ -23,17 +23,23 @@ function EndedAgo({ at }: { at: number }): ReactElement {
   );
 }
 
-function Alarm({ alert, others }: { alert: TimerAlert; others: number }): ReactElement {
-  const { recipeId, stepIndex, dish, at } = alert;
-  const title = t('timerEnded', { step: stepIndex + 1, dish });
-  useAnnouncement(title);
+const titleOf = ({ stepIndex, dish }: TimerAlert): string => t('timerEnded', { step: stepIndex + 1, dish });
+
+interface AlarmProps {
+  alert: TimerAlert;
+  others: number;
+  onOpen: (alert: TimerAlert) => void;
+}
+
+function Alarm({ alert, others, onOpen }: AlarmProps): ReactElement {
+  const { recipeId, stepIndex, at } = alert;
   return (
     <Box role="alert" className="mx-4 mt-2 gap-2 rounded-2xl border border-caution bg-caution-tint p-3">
-      <Tap className="flex-row items-center gap-3" onPress={() => openStep(alert)}>
+      <Tap className="flex-row items-center gap-3" onPress={() => onOpen(alert)}>
         <Icon of={BellRingIcon} tone="caution" size={30} />
         <Box className="flex-1">
           <Txt strong size="bar" numberOfLines={2}>
-            {title}
+            {titleOf(alert)}
           </Txt>
           <EndedAgo at={at} />
           {others > 0 && (
@@ -63,5 +69,16 @@ function Alarm({ alert, others }: { alert: TimerAlert; others: number }): ReactE
 /** Rings over any screen. The earliest shows first, and dismissing it brings the next. */
 export function Alarms(): ReactElement | null {
   const [first, ...others] = useAlarms();
-  return first ? <Alarm key={first.id} alert={first} others={others.length} /> : null;
+  useAnnouncement(first && titleOf(first));
+  return first ? <Alarm key={first.id} alert={first} others={others.length} onOpen={openStep} /> : null;
+}
+
+/** The same again, for a sheet, which lies over everything else. */
+export function AlarmsOverSheet({ closeSheet }: { closeSheet: () => void }): ReactElement | null {
+  const [first, ...others] = useRingingAlerts();
+  const open = (alert: TimerAlert): void => {
+    closeSheet();
+    openStep(alert);
+  };
+  return first ? <Alarm key={first.id} alert={first} others={others.length} onOpen={open} /> : null;
 }

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type ModalProps } from 'react-native';
+import { Modal, Pressable, StyleSheet, View, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AlarmsOverSheet } from '@/components/cooking/Alarms';
 import { t } from '@/i18n';
 
 import { useBrowserBack } from './browser-back';
@@ -72,6 +73,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
               </Box>
             </BottomSheetScrollView>
           </BottomSheet>
+          <View className="absolute w-full max-w-2xl self-center" style={{ top: insets.top }}>
+            <AlarmsOverSheet closeSheet={onClose} />
+          </View>
         </Themed>
       </GestureHandlerRootView>
     </Modal>
