@@ -73,8 +73,10 @@ export function useEditor(id: string): Editor {
     // Android may kill the app while the camera is open.
     await keepDraft();
     const result = await takePhoto(from, id).catch(() => 'failed' as const);
-    if (typeof result === 'object') form.setValue('photo', result.photo);
-    else if (result !== 'cancelled')
+    if (typeof result === 'object') {
+      form.setValue('photo', result.photo);
+      await keepDraft();
+    } else if (result !== 'cancelled')
       say({ text: t(result === 'denied' ? 'photoDenied' : 'photoFailed'), tone: 'problem' });
   };
 
