@@ -26,9 +26,9 @@ export function useMessageExpiry(message: Message | null): void {
   const pathname = usePathname();
   const saidAt = useRef(0);
   useEffect(() => void (saidAt.current = Date.now()), [message]);
-  // Plain good news does not follow the cook to the next screen.
+  // On the next screen it would read as news of that screen.
   useEffect(() => {
     const shown = useMessageStore.getState().message;
-    if (shown && isPlain(shown) && Date.now() - saidAt.current > SAME_ACTION_MS) say(null);
+    if (shown && !shown.lasting && shown.tone !== 'problem' && Date.now() - saidAt.current > SAME_ACTION_MS) say(null);
   }, [pathname]);
 }

@@ -48,7 +48,6 @@ export function Reminders({ session, fit, flow }: CookingViewProps): ReactElemen
             />
           )}
         </TimerStrip>
-        <AlertHint />
         {beginAgain && (
           <Notice icon={PencilIcon} text={t('editedSince')} action={{ label: t('takeEdited'), run: beginAgain }} />
         )}
@@ -60,6 +59,7 @@ export function Reminders({ session, fit, flow }: CookingViewProps): ReactElemen
             onClose={flow.ignoreForgotten}
           />
         )}
+        {forgottenStep === null && <AlertHint />}
       </Box>
     </ScrollView>
   );
