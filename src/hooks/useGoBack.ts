@@ -1,5 +1,6 @@
 import { router, useNavigation, type Href } from 'expo-router';
-import { useState } from 'react';
+
+import { useStable } from './useStable';
 
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -15,16 +16,26 @@ export function backToPlan(): void {
   goBackTo('/plan');
 }
 
-/**
- * For a screen with several ways in: back the way the cook came, or to `parent` if it was opened from its address. Call
- * it in the screen's first render, before the router has put Home behind it.
- */
-export function useGoBack(parent: Href): () => void {
+let tabsShown = false;
+
+export function noteTabsShown(): void {
+  tabsShown = true;
+}
+
+/** Where the cook was among the tabs before a reload. Only a browser remembers. */
+function lastTab(): Href {
+  const { navigation } = globalThis;
+  const earlier = navigation?.entries().slice(0, navigation.currentEntry?.index) ?? [];
+  const paths = earlier.flatMap(({ url }) => (url ? new URL(url).pathname : []));
+  return (paths.reverse().find((path) => /^\/($|search|plan|shopping|me\b)/.test(path)) ?? '/') as Href;
+}
+
+/** For a screen with several ways in: back the way the cook came, or after a reload or a link, to `parent`. */
+export function useGoBack(parent?: Href): () => void {
   const navigation = useNavigation();
-  const [direct] = useState(() => !router.canGoBack());
-  return () => {
+  return useStable(() => {
     if (!navigation.isFocused()) return;
-    if (direct) goBackTo(parent);
-    else goBack();
-  };
+    if (tabsShown || (navigation.getState()?.index ?? 0) > 1) goBack();
+    else goBackTo(parent ?? lastTab());
+  });
 }

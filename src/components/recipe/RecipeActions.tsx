@@ -20,7 +20,7 @@ import { CARD, type Tone } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
 import { useDownload } from '@/hooks/useDownloads';
 import { deleteOwnRecipe } from '@/hooks/useEditor';
-import { goBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/useGoBack';
 import { say } from '@/hooks/useMessage';
 import { shopForRecipe } from '@/hooks/useShopping';
 import { t } from '@/i18n';
@@ -69,6 +69,7 @@ export const RecipeActions = memo(function RecipeActions({
   peopleNow,
 }: RecipeActionsProps): ReactElement {
   const [sheet, setSheet] = useState<'plan' | 'delete' | null>(null);
+  const goBack = useGoBack();
   const close = (): void => setSheet(null);
   const remove = (): void => {
     goBack();

@@ -14,7 +14,7 @@ import { Screen, Section } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { setFavorite, useIsFavorite } from '@/hooks/useFavorites';
 import { useFit } from '@/hooks/useFit';
-import { backToPlan, goBack } from '@/hooks/useGoBack';
+import { backToPlan, useGoBack } from '@/hooks/useGoBack';
 import { usePeople, type Origin } from '@/hooks/usePeople';
 import { removeSlot, slotName, useSlot } from '@/hooks/usePlan';
 import { useSimilarDishes } from '@/hooks/useSimilarDishes';
@@ -79,6 +79,7 @@ interface PageProps extends Omit<RecipeDetailProps, 'openedFor'> {
 
 const Page = memo(function Page({ recipe, slotId, retry, peopleNow, onPeople }: PageProps): ReactElement {
   const fit = useFit(recipe);
+  const goBack = useGoBack();
   const favorite = useIsFavorite(recipe.id);
   return (
     <Screen footer={<StartCooking recipe={recipe} peopleNow={peopleNow} />}>
