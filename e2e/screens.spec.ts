@@ -69,7 +69,7 @@ async function tour(cook: Cook, look: (name: string) => Promise<void>) {
   await look('all-steps');
   await sheet('المكونات', 'ingredients');
   await cook.press('خروج مع حفظ التقدم');
-  await sheet('ابدأ الطبخ', 'resume');
+  await sheet('البدء من جديد أو الإلغاء', 'resume');
   await cook.press('رجوع');
 
   await cook.tab('الخطة');

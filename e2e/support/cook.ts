@@ -52,7 +52,7 @@ export class Cook {
 
   async open(id: string, people?: number) {
     await this.page.goto(`/recipe/${id}${people ? `?people=${people}` : ''}`);
-    await expect(this.role('button', 'ابدأ الطبخ')).toBeVisible();
+    await expect(this.role('button', /^ابدأ الطبخ|^متابعة الطبخ/)).toBeVisible();
   }
 
   async openMine(name: string) {

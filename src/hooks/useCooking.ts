@@ -52,6 +52,10 @@ export function isUnderWay(recipeId: string): boolean {
   return !!session && hasProgress(session);
 }
 
+export function useIsUnderWay(recipeId: string): boolean {
+  return useKitchen(() => isUnderWay(recipeId));
+}
+
 export function stepToDoNow(recipeId: string): number | undefined {
   const session = sessionNow(recipeId);
   return session && stepToDo(session);

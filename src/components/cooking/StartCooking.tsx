@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import type { Recipe } from '@core/recipe/schema';
-import { Button } from '@/components/ui/Button';
-import { CookingPotIcon } from '@/components/ui/icons';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Box } from '@/components/ui/elements';
+import { CookingPotIcon, RotateCcwIcon } from '@/components/ui/icons';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
-import { beginCooking, isUnderWay, stopCooking, useCookingFor } from '@/hooks/useCooking';
+import { beginCooking, stopCooking, useCookingFor, useIsUnderWay } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
 export function openCooking(recipeId: string): void {
@@ -15,6 +16,7 @@ export function openCooking(recipeId: string): void {
 
 export function StartCooking({ recipe, peopleNow }: { recipe: Recipe; peopleNow: () => number }): ReactElement {
   const cookingFor = useCookingFor(recipe.id);
+  const underWay = useIsUnderWay(recipe.id);
   const [asking, setAsking] = useState(false);
   const resume = (): void => {
     setAsking(false);
@@ -28,18 +30,21 @@ export function StartCooking({ recipe, peopleNow }: { recipe: Recipe; peopleNow:
     setAsking(false);
     stopCooking(recipe.id);
   };
+  const resumeLabel = `${t('resume')} ${t('forPeople', { count: cookingFor ?? 0 })}`;
   return (
     <>
-      <Button
-        large
-        icon={CookingPotIcon}
-        label={t('startCooking')}
-        onPress={() => (isUnderWay(recipe.id) ? setAsking(true) : begin())}
-      />
-      {asking && cookingFor !== undefined && (
+      {underWay ? (
+        <Box className="flex-row items-center gap-2">
+          <Button large label={resumeLabel} className="flex-1" onPress={resume} />
+          <IconButton large icon={RotateCcwIcon} label={t('beginAgainOrStop')} onPress={() => setAsking(true)} />
+        </Box>
+      ) : (
+        <Button large icon={CookingPotIcon} label={t('startCooking')} onPress={begin} />
+      )}
+      {asking && underWay && (
         <Sheet title={t('unfinished')} onClose={() => setAsking(false)}>
           <Txt tone="muted">{t('unfinishedHint')}</Txt>
-          <Button large label={`${t('resume')} ${t('forPeople', { count: cookingFor })}`} onPress={resume} />
+          <Button large label={resumeLabel} onPress={resume} />
           <Button
             large
             kind="outline"

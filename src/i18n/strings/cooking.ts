@@ -3,6 +3,7 @@ export const cooking = {
   unfinished: 'لم يكتمل طبخ هذا الطبق',
   unfinishedHint: 'خطواتك ومؤقتاتك محفوظة كما تركتها.',
   resume: 'متابعة الطبخ',
+  beginAgainOrStop: 'البدء من جديد أو الإلغاء',
   resumeDish: 'متابعة طبخ {{dish}}',
   beginAgain: 'البدء من جديد',
   abandon: 'إلغاء هذا الطبخ',

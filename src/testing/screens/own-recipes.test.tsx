@@ -121,7 +121,6 @@ test('a step added while cooking leaves the marks alone, says so, and offers the
   await press(t('addStep'));
   await type(t('step', { step: 2 }), 'تُقدَّم ساخنة.');
   await press(SAVE);
-  await press(t('startCooking'));
   await press(new RegExp(t('resume')));
   expect(screen.getByRole('checkbox', { name: /بيض/ })).toBeChecked();
 
