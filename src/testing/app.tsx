@@ -68,7 +68,8 @@ export const back = () => happen(() => router.back());
 
 export async function press(name: Name, role = 'button', scope: Scope = screen) {
   fireEvent.press(scope.getByRole(role, { name }));
-  await pass();
+  // Long enough that the next press is not half of a double tap.
+  await pass(300);
 }
 
 export async function type(label: string, text: string) {

@@ -51,7 +51,7 @@ export function PageButtons({ session: { recipe, page }, flow }: CookingViewProp
   return (
     <Box className="flex-row items-center gap-2">
       {!onChecklist && (
-        <IconButton large icon={ChevronRightIcon} label={t('previous')} onPress={() => flow.goTo(page - 1)} />
+        <IconButton large repeats icon={ChevronRightIcon} label={t('previous')} onPress={() => flow.goTo(page - 1)} />
       )}
       {!onChecklist && (
         <DoneMark

@@ -81,7 +81,7 @@ function TimerCard({ recipeId, stepIndex, timer, compact }: StepTimerProps & { t
     : { icon: PauseIcon, label: t('pauseTimer'), onPress: act('pause') };
   const main =
     timer.state === 'running' ? whileRunning : { icon: PlayIcon, label: t('startTimer'), onPress: act('start') };
-  const addMinute = { icon: PlusIcon, label: t('addMinute'), onPress: act('add-minute') };
+  const addMinute = { icon: PlusIcon, label: t('addMinute'), repeats: true, onPress: act('add-minute') };
   const reset = { icon: RotateCcwIcon, label: t('resetTimer'), onPress: act('reset') };
   const group = { role: 'group', 'aria-label': t('timerOfStep', { step: stepIndex + 1 }) } as const;
   return compact ? (

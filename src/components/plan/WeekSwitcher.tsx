@@ -18,6 +18,7 @@ export function WeekSwitcher({
   return (
     <Box className="flex-row items-center gap-2">
       <IconButton
+        repeats
         icon={ChevronRightIcon}
         label={t('previousWeek')}
         onPress={() => onChange(addLocalDays(weekStart, -7))}
@@ -28,7 +29,12 @@ export function WeekSwitcher({
           to: dateText(addLocalDays(weekStart, 6), 'dayMonth'),
         })}
       </LiveTxt>
-      <IconButton icon={ChevronLeftIcon} label={t('nextWeek')} onPress={() => onChange(addLocalDays(weekStart, 7))} />
+      <IconButton
+        repeats
+        icon={ChevronLeftIcon}
+        label={t('nextWeek')}
+        onPress={() => onChange(addLocalDays(weekStart, 7))}
+      />
     </Box>
   );
 }

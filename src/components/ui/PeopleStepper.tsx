@@ -39,6 +39,7 @@ export function PeopleStepper({ people, onChange, crowd = true }: PeopleStepperP
       <Box role="group" aria-label={t('peopleCount')} className="flex-row items-center gap-2">
         <Box className="flex-1 flex-row items-center rounded-full border border-line bg-card p-1">
           <IconButton
+            repeats
             kind="tinted"
             icon={PlusIcon}
             label={t('morePeople')}
@@ -49,6 +50,7 @@ export function PeopleStepper({ people, onChange, crowd = true }: PeopleStepperP
             {t('people', { count: people })}
           </LiveTxt>
           <IconButton
+            repeats
             kind="tinted"
             icon={MinusIcon}
             label={t('fewerPeople')}

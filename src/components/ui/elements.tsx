@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View, type AccessibilityProps, type ViewStyle } from 'react-native';
 
 /** What a phone's elements and a browser's both take. Anything more, such as `onLayout` or a ref, needs a View. */
@@ -26,6 +26,8 @@ export interface WordsProps extends ElementProps {
 
 export interface PressProps extends ElementProps {
   disabled?: boolean;
+  /** Counts both halves of a double tap, as a stepper does. Elsewhere the second is a slip. */
+  repeats?: boolean;
   onPress: () => void;
 }
 
@@ -45,8 +47,16 @@ export function Words({ center, heading, ...props }: WordsProps): ReactElement {
   return <Text role={heading && 'heading'} style={center ? CENTER : START} {...props} />;
 }
 
-export function Press({ onPress, ...props }: PressProps): ReactElement {
-  return <Pressable onPress={() => onPress()} {...props} />;
+const DOUBLE_TAP_MS = 300;
+
+export function Press({ onPress, repeats, ...props }: PressProps): ReactElement {
+  const pressedAt = useRef(-Infinity);
+  const press = (): void => {
+    if (!repeats && performance.now() - pressedAt.current < DOUBLE_TAP_MS) return;
+    pressedAt.current = performance.now();
+    onPress();
+  };
+  return <Pressable onPress={press} {...props} />;
 }
 
 /** Takes the room that is left, whatever is inside. */

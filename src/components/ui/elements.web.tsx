@@ -32,23 +32,14 @@ export function Words({
 
 let lastPressed: Element | undefined;
 
-/** The second half of a double tap must not press what the first half uncovered. */
-function isStray({ detail, currentTarget }: MouseEvent): boolean {
-  const stray = detail === 2 && currentTarget !== lastPressed;
-  lastPressed = currentTarget;
-  return stray;
-}
-
-export function Press({ className = '', testID, onPress, ...props }: PressProps): ReactElement {
-  return (
-    <button
-      type="button"
-      className={`box ${className}`}
-      data-testid={testID}
-      onClick={(event) => isStray(event) || onPress()}
-      {...props}
-    />
-  );
+export function Press({ className = '', testID, onPress, repeats, ...props }: PressProps): ReactElement {
+  const press = ({ detail, currentTarget }: MouseEvent): void => {
+    // The second half of a double tap may also land on what the first uncovered.
+    if (detail === 2 && !(repeats && currentTarget === lastPressed)) return;
+    lastPressed = currentTarget;
+    onPress();
+  };
+  return <button type="button" className={`box ${className}`} data-testid={testID} onClick={press} {...props} />;
 }
 
 export function Pane({ children }: { children: ReactNode }): ReactElement {

@@ -51,3 +51,10 @@ test('a row that is swiped open is deleted, and can be brought back', async () =
 test('checking an item redraws its own row and the count, and not the list', async () => {
   expect(await componentsRedrawn(() => press(/خبز/, 'checkbox'))).toEqual(['ItemCard', 'ShoppingHead']);
 });
+
+test('a double tap checks an item once', async () => {
+  const row = screen.getByRole('checkbox', { name: /خبز/ });
+  await happen(() => fireEvent.press(row));
+  await happen(() => fireEvent.press(row));
+  expect(screen.getByRole('checkbox', { name: /خبز/ })).toBeChecked();
+});
