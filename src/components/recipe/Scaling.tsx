@@ -59,9 +59,10 @@ export function Amount({ of, size }: { of: Portion; size: TxtProps['size'] }): R
 export function ScalingNote(): ReactElement {
   const { from, to } = useServings();
   const far = isFarFromBase(from, to);
+  const near = useMemo(() => t('writtenFor', { forPeople: t('forPeople', { count: from }) }), [from]);
   return (
     <Txt role="status" size="sm" strong={far} tone={far ? 'info' : 'muted'}>
-      {far ? t('farFromBase') : t('writtenFor', { forPeople: t('forPeople', { count: from }) })}
+      {far ? t('farFromBase') : near}
     </Txt>
   );
 }

@@ -6,12 +6,12 @@ import { Press, type PressProps } from './elements';
 
 export type TapProps = PressProps;
 
-/** Anything that is pressed: large enough for a thumb, and it shows the press. */
+/** Anything that is pressed: large enough for a thumb. */
 export function Tap({ role = 'button', className = '', ...props }: TapProps): ReactElement {
   return (
     <Press
       role={role}
-      className={`min-h-11 min-w-11 active:opacity-60 ${props.disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
+      className={`min-h-11 min-w-11 ${props.disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
       {...props}
     />
   );

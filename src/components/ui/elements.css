@@ -19,6 +19,15 @@
   touch-action: manipulation;
 }
 
+/* A press shows as a veil. Opacity would have the browser rebuild the page's layers, as would an icon's clip. */
+button.box:active:enabled {
+  background-image: linear-gradient(#8885, #8885);
+}
+
+svg.lucide {
+  overflow: visible;
+}
+
 .centered {
   text-align: center;
 }
@@ -88,7 +97,7 @@
   visibility: hidden;
 }
 
-:where(button:focus-visible) {
+:where(button:focus-visible, button:active) {
   border-radius: 12px;
 }
 

@@ -49,14 +49,14 @@ export function Words({ center, heading, ...props }: WordsProps): ReactElement {
 
 const DOUBLE_TAP_MS = 300;
 
-export function Press({ onPress, repeats, ...props }: PressProps): ReactElement {
+export function Press({ onPress, repeats, className = '', ...props }: PressProps): ReactElement {
   const pressedAt = useRef(-Infinity);
   const press = (): void => {
     if (!repeats && performance.now() - pressedAt.current < DOUBLE_TAP_MS) return;
     pressedAt.current = performance.now();
     onPress();
   };
-  return <Pressable onPress={press} {...props} />;
+  return <Pressable className={`active:opacity-60 ${className}`} onPress={press} {...props} />;
 }
 
 /** Takes the room that is left, whatever is inside. */
