@@ -2,7 +2,7 @@ import type { Food } from '../foods/dictionary';
 import { sortsOf, type SearchIndex } from './index';
 import { foodLexicon, SHELF_WORDS, synonymsOf } from './lexicon';
 import type { QueryWord } from './parse';
-import { withoutParticle } from './terms';
+import { letterAfterArticle, withoutParticle } from './terms';
 import { oneTypoFrom, startingWith } from './vocabulary';
 
 /** What each kind of match is worth. Any match in a name beats any match in the ingredients. */
@@ -39,6 +39,8 @@ export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchInde
   if (!isKnown) add(withoutParticle(term), WEIGHT.variant);
   // حلى asks for sweets, not for حليم.
   if (!SHELF_WORDS.has(term)) for (const known of startingWith(index.terms, term)) add(known, WEIGHT.prefix);
+  const letter = isKnown ? undefined : letterAfterArticle(term);
+  if (letter) for (const known of startingWith(index.terms, letter)) add(known, WEIGHT.prefix);
 
   const allowTypo = !isKnown && term.length >= MIN_TYPO_LENGTH;
   // A word that begins others is more likely unfinished than mistyped.

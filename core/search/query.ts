@@ -59,17 +59,20 @@ function tally(words: QueryWord[], index: SearchIndex): Tally {
 
 function rank(words: QueryWord[], index: SearchIndex): Summary[] {
   const { score, wordsMatched, bonus, found } = tally(words, index);
-  let hits = found.filter((recipe) => wordsMatched[recipe] === words.length);
+  let hits = words.length === 1 ? found : found.filter((recipe) => wordsMatched[recipe] === words.length);
   // One word that fits nothing (كبسة سهلة) should not lose the dish that the others name.
   if (hits.length === 0)
     hits = found.filter((recipe) => wordsMatched[recipe] === words.length - 1 && bonus[recipe]! > 0);
   const { summaries, likelihood } = index;
   // Score and position packed in one integer sort natively, many times faster than a comparator without a JIT.
-  const keys = new Uint32Array(hits)
-    .map((recipe) => (TOP_SCORE - score[recipe]! - bonus[recipe]! - likelihood[recipe]!) * MAX_RECIPES + recipe)
-    .sort();
-  const ranked: Summary[] = [];
-  for (let at = 0; at < keys.length; at++) ranked.push(summaries[keys[at]! % MAX_RECIPES]!);
+  const keys = new Uint32Array(hits);
+  for (let at = 0; at < keys.length; at++) {
+    const recipe = keys[at]!;
+    keys[at] = (TOP_SCORE - score[recipe]! - bonus[recipe]! - likelihood[recipe]!) * MAX_RECIPES + recipe;
+  }
+  keys.sort();
+  const ranked = new Array<Summary>(keys.length);
+  for (let at = 0; at < keys.length; at++) ranked[at] = summaries[keys[at]! % MAX_RECIPES]!;
   return ranked;
 }
 

@@ -59,3 +59,8 @@ export function termsOf(text: string): string[] {
 export function withoutParticle(term: string): string | undefined {
   return term.length > 3 && (term[0] === 'و' || term[0] === 'ب') ? term.slice(1) : undefined;
 }
+
+/** The one letter typed so far after an article, which `termOf` leaves on so short a word. */
+export function letterAfterArticle(term: string): string | undefined {
+  return /^[وب]?ال(.)$/.exec(term)?.[1];
+}
