@@ -9,6 +9,7 @@ import { useConnection } from '@/services/connection';
 import { changeSession, finishCooking, sessionNow } from '@/store/cooking';
 import { say } from '@/store/messages';
 
+import { recipePage } from './useGoBack';
 import { useLibrary } from './useLibrary';
 import { keepCount } from './usePeople';
 
@@ -37,7 +38,7 @@ export function useCookingFlow(session: Cooking): CookingFlow {
     keepCount(recipeId, session.people);
     // Offline, a dish that is not on the device has no page once its session is gone.
     if (!useConnection.getState().online && !library.onDevice.some(({ id }) => id === recipeId)) router.dismissTo('/');
-    else router.dismissTo({ pathname: '/recipe/[id]', params: { id: recipeId } });
+    else router.dismissTo(recipePage(recipeId));
     say({ text: t('finished'), action: { label: t('undo'), run: finishCooking(recipeId) } });
   };
 

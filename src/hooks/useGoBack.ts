@@ -2,7 +2,11 @@ import { router, useNavigation, type Href } from 'expo-router';
 
 import { useStable } from './useStable';
 
-export function goBack(): void {
+export function recipePage(id: string, people?: number): Href {
+  return { pathname: '/recipe/[id]', params: { id, people } };
+}
+
+function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }

@@ -2,12 +2,12 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { CookingMode } from '@/components/cooking/CookingMode';
-import { recipePage } from '@/components/recipe/RecipeRow';
 import { Button } from '@/components/ui/Button';
 import { CookingPotIcon } from '@/components/ui/icons';
 import { Empty } from '@/components/ui/Notice';
 import { Head, Screen } from '@/components/ui/Screen';
 import { changeSession, showStep, useCooking } from '@/hooks/useCooking';
+import { recipePage } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 
 export default function CookScreen(): ReactElement {

@@ -6,14 +6,13 @@ import { DishFields } from '@/components/editor/DishFields';
 import { IngredientFields } from '@/components/editor/IngredientFields';
 import { PhotoField } from '@/components/editor/PhotoField';
 import { StepFields } from '@/components/editor/StepFields';
-import { recipePage } from '@/components/recipe/RecipeRow';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Trash2Icon } from '@/components/ui/icons';
 import { Head, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { Confirm } from '@/components/ui/Sheet';
 import { useEditor } from '@/hooks/useEditor';
-import { goBackTo, useGoBack } from '@/hooks/useGoBack';
+import { goBackTo, recipePage, useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 
 function RecipeEditor({ id }: { id: string }): ReactElement {

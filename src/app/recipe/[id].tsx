@@ -10,7 +10,6 @@ import { RefreshCwIcon, Trash2Icon, WifiOffIcon } from '@/components/ui/icons';
 import { Empty, Loading } from '@/components/ui/Notice';
 import { Head, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useIsPlanned } from '@/hooks/usePlan';
 import { useRecipe } from '@/hooks/useRecipe';
@@ -22,7 +21,6 @@ export default function RecipeScreen(): ReactElement {
   const { id, people, slot } = useLocalSearchParams<{ id: string; people?: string; slot?: string }>();
   const state = useRecipe(id);
   const listed = useLibrary().byId.get(id);
-  const goBack = useGoBack();
   const isPlanned = useIsPlanned(slot, id);
 
   if (state.status === 'ready') {
@@ -38,7 +36,7 @@ export default function RecipeScreen(): ReactElement {
   }
   return (
     <Screen>
-      <Head back={goBack} title={listed?.title ?? t('appName')} />
+      <Head back title={listed?.title ?? t('appName')} />
       <Scroll>
         {listed && <AllergyBadge facts={listed} />}
         {state.status === 'loading' && <Loading />}

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { CHECKLIST_PAGE, stepToDo, type Cooking } from '@core/cooking/session';
-import { recipePage } from '@/components/recipe/RecipeRow';
 import { IconButton } from '@/components/ui/Button';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
@@ -11,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Tap } from '@/components/ui/Tap';
 import { LiveTxt, Txt } from '@/components/ui/Txt';
 import { changeSession, isUnderWay, stopCooking, useDoneSteps } from '@/hooks/useCooking';
-import { useGoBack } from '@/hooks/useGoBack';
+import { recipePage, useGoBack } from '@/hooks/useGoBack';
 import { changeCookingFor } from '@/hooks/usePeople';
 import { t } from '@/i18n';
 

@@ -14,29 +14,39 @@ import { Amount } from './Scaling';
 interface IngredientLineProps {
   item: FittedIngredient;
   size?: 'sm' | 'base' | 'lg';
+  className?: string;
 }
 
 /** An ingredient as it goes in the pot: scaled, swapped, and marked if it brings one of the cook's allergens. */
 export const IngredientLine = memo(function IngredientLine({
   item: { original, used, changed },
   size = 'base',
+  className = '',
 }: IngredientLineProps): ReactElement {
   const declared = useDeclaredAllergens();
   const remarks = [!changed && original.note, used && original.optional && t('optional')].filter(Boolean).join('، ');
+  const flagged = used && judgePortion(used, declared) !== 'clear';
   return (
-    <Box testID="ingredient" className="shrink grow gap-0.5">
-      <Box className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Txt size={size} tone={used ? 'ink' : 'muted'} className={`shrink ${used ? '' : 'line-through'}`}>
-          {(used ?? original).name}
-          {remarks !== '' && <Txt size="sm" tone="muted">{` (${remarks})`}</Txt>}
+    <Box
+      testID="ingredient"
+      className={`shrink grow flex-row flex-wrap items-center justify-between gap-x-3 ${className}`}
+    >
+      <Txt size={size} tone={used ? 'ink' : 'muted'} className={`shrink ${used ? '' : 'line-through'}`}>
+        {(used ?? original).name}
+        {remarks !== '' && <Txt size="sm" tone="muted">{` (${remarks})`}</Txt>}
+      </Txt>
+      {used && (
+        <Txt strong size={size} className="shrink">
+          <Amount of={used} />
         </Txt>
-        {used && <Amount of={used} size={size} />}
-      </Box>
-      {changed && (
-        <Pill tint="info" icon={ReplaceIcon} label={t(used ? 'insteadOf' : 'omitted', { name: original.name })} />
       )}
-      {used && judgePortion(used, declared) !== 'clear' && (
-        <AllergyBadge facts={{ ...used, allergens: used.allergenTags }} />
+      {(changed || flagged) && (
+        <Box className="w-full gap-0.5 pt-0.5">
+          {changed && (
+            <Pill tint="info" icon={ReplaceIcon} label={t(used ? 'insteadOf' : 'omitted', { name: original.name })} />
+          )}
+          {flagged && <AllergyBadge facts={{ ...used, allergens: used.allergenTags }} />}
+        </Box>
       )}
     </Box>
   );

@@ -15,9 +15,7 @@ interface IngredientListProps {
   wrap?: (line: ReactElement, item: FittedIngredient) => ReactElement;
 }
 
-const plain = (line: ReactElement): ReactElement => <Box className="px-4 py-2">{line}</Box>;
-
-export const IngredientList = memo(function IngredientList({ items, wrap = plain }: IngredientListProps): ReactElement {
+export const IngredientList = memo(function IngredientList({ items, wrap }: IngredientListProps): ReactElement {
   return (
     <Box className="gap-2">
       <ScalingNote />
@@ -32,7 +30,7 @@ export const IngredientList = memo(function IngredientList({ items, wrap = plain
                   {group}
                 </Txt>
               )}
-              {wrap(<IngredientLine item={item} />, item)}
+              {wrap ? wrap(<IngredientLine item={item} />, item) : <IngredientLine item={item} className="px-4 py-2" />}
             </Fragment>
           );
         })}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 
 import type { Recipe } from '@core/recipe/schema';
 import { AllergyBanner } from '@/components/allergy/AllergyBanner';
@@ -7,26 +7,24 @@ import { StartCooking } from '@/components/cooking/StartCooking';
 import { RetryNotice } from '@/components/shell/CatalogueNotice';
 import { IconButton } from '@/components/ui/Button';
 import { Box } from '@/components/ui/elements';
-import { ArrowRightIcon, CalendarDaysIcon, HeartIcon } from '@/components/ui/icons';
+import { CalendarDaysIcon, HeartIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
-import { PeopleStepper } from '@/components/ui/PeopleStepper';
-import { Screen, Section } from '@/components/ui/Screen';
+import { BackButton, Screen, Section } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { setFavorite, useIsFavorite } from '@/hooks/useFavorites';
 import { useFit } from '@/hooks/useFit';
-import { backToPlan, useGoBack } from '@/hooks/useGoBack';
-import { usePeople, type Origin } from '@/hooks/usePeople';
+import { backToPlan } from '@/hooks/useGoBack';
+import type { Origin } from '@/hooks/usePeople';
 import { removeSlot, slotName, useSlot } from '@/hooks/usePlan';
 import { useSimilarDishes } from '@/hooks/useSimilarDishes';
 import { useStable } from '@/hooks/useStable';
 import { t } from '@/i18n';
 
 import { DishShelf } from './DishShelf';
-import { IngredientList } from './IngredientList';
+import { Portions } from './Portions';
 import { RecipeActions } from './RecipeActions';
 import { RecipeIntro, RecipeTimes } from './RecipeIntro';
 import { openRecipe } from './RecipeRow';
-import { Scaled, useServings } from './Scaling';
 import { StepsPreview } from './StepsPreview';
 import { WhyLevel } from './WhyLevel';
 
@@ -68,23 +66,15 @@ function SlotNotice({ slotId }: { slotId: string }): ReactElement | null {
   );
 }
 
-function Stepper({ onChange }: { onChange: (count: number) => void }): ReactElement {
-  return <PeopleStepper people={useServings().to} onChange={onChange} />;
-}
-
-interface PageProps extends Omit<RecipeDetailProps, 'openedFor'> {
-  peopleNow: () => number;
-  onPeople: (count: number) => void;
-}
-
-const Page = memo(function Page({ recipe, slotId, retry, peopleNow, onPeople }: PageProps): ReactElement {
+export function RecipeDetail({ recipe, openedFor, slotId, retry }: RecipeDetailProps): ReactElement {
+  const people = useRef(recipe.baseServings);
+  const peopleNow = useStable(() => people.current);
   const fit = useFit(recipe);
-  const goBack = useGoBack();
   const favorite = useIsFavorite(recipe.id);
   return (
     <Screen footer={<StartCooking recipe={recipe} peopleNow={peopleNow} />}>
       <Box className="flex-row justify-between px-4 pb-1 pt-2">
-        <IconButton icon={ArrowRightIcon} label={t('back')} onPress={slotId ? backToPlan : goBack} />
+        <BackButton onPress={slotId ? backToPlan : undefined} />
         <IconButton
           role="switch"
           aria-checked={favorite}
@@ -108,23 +98,12 @@ const Page = memo(function Page({ recipe, slotId, retry, peopleNow, onPeople }: 
         )}
         <RecipeActions recipe={recipe} ingredients={fit.ingredients} peopleNow={peopleNow} />
         <Section title={t('ingredients')}>
-          <Stepper onChange={onPeople} />
-          <IngredientList items={fit.ingredients} />
+          <Portions recipe={recipe} items={fit.ingredients} openedFor={openedFor} slotId={slotId} peopleRef={people} />
         </Section>
         <RecipeTimes recipe={recipe} />
         <StepsPreview steps={recipe.steps} ingredients={fit.ingredients} />
         {recipe.source === 'catalog' && <WhyLevel recipe={recipe} />}
       </Scroll>
     </Screen>
-  );
-});
-
-export function RecipeDetail({ openedFor, ...props }: RecipeDetailProps): ReactElement {
-  const { recipe, slotId } = props;
-  const [people, changePeople] = usePeople(recipe.id, { openedFor, slotId });
-  return (
-    <Scaled from={recipe.baseServings} to={people}>
-      <Page {...props} peopleNow={useStable(() => people)} onPeople={useStable(changePeople)} />
-    </Scaled>
   );
 }

@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import type { Summary } from '@core/recipe/schema';
@@ -7,15 +7,12 @@ import { Box } from '@/components/ui/elements';
 import { Tap } from '@/components/ui/Tap';
 import { CARD } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
+import { recipePage } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 import { durationText } from '@/i18n/format';
 
 import { DishPicture } from './DishPicture';
 import { LevelMark } from './LevelMark';
-
-export function recipePage(id: string, people?: number): Href {
-  return { pathname: '/recipe/[id]', params: { id, people } };
-}
 
 export function openRecipe({ id }: Pick<Summary, 'id'>, people?: number): void {
   router.push(recipePage(id, people));

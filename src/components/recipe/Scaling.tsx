@@ -4,7 +4,7 @@ import { onceEach } from '@core/once-each';
 import { isFarFromBase } from '@core/quantity/scale';
 import { handyText, showAmount } from '@core/quantity/show';
 import type { Portion } from '@core/recipe/schema';
-import { Txt, type TxtProps } from '@/components/ui/Txt';
+import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
 interface Servings {
@@ -46,13 +46,10 @@ export function AmountsAhead({ of }: { of: readonly Portion[] }): null {
   return null;
 }
 
-export function Amount({ of, size }: { of: Portion; size: TxtProps['size'] }): ReactElement {
+/** Bare words, to go inside a Txt. */
+export function Amount({ of }: { of: Portion }): string {
   const { from, to } = useServings();
-  return (
-    <Txt strong size={size} className="shrink">
-      {amountText(of, from, to)}
-    </Txt>
-  );
+  return amountText(of, from, to);
 }
 
 /** Always a line, so that the amounts under it do not jump as the count passes the limit. */

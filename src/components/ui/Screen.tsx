@@ -3,7 +3,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 
-import { goBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/useGoBack';
 import { t } from '@/i18n';
 
 import { IconButton } from './Button';
@@ -44,6 +44,12 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
   );
 }
 
+/** Leads back the way the cook came, unless `onPress` is given. */
+export function BackButton({ onPress }: { onPress?: () => void }): ReactElement {
+  const goBack = useGoBack();
+  return <IconButton icon={ArrowRightIcon} label={t('back')} onPress={onPress ?? goBack} />;
+}
+
 interface HeadProps {
   title: string;
   hint?: string;
@@ -56,7 +62,7 @@ interface HeadProps {
 export function Head({ title, hint, back, children }: HeadProps): ReactElement {
   return (
     <Box className="flex-row items-center gap-3 px-4 pb-2 pt-3">
-      {back && <IconButton icon={ArrowRightIcon} label={t('back')} onPress={back === true ? goBack : back} />}
+      {back && <BackButton onPress={back === true ? undefined : back} />}
       <Box className="flex-1">
         <Txt heading={1} size={back ? 'xl' : '3xl'} maxFontSizeMultiplier={1.4}>
           {title}
