@@ -114,6 +114,8 @@ async function tour(cook: Cook, look: (name: string) => Promise<void>) {
   await page.goto('/');
   await expect(cook.role('button', 'إيقاف الرنين')).toBeVisible();
   await look('alarm');
+  await cook.tab('البحث');
+  await sheet('التصفية', 'alarm-over-sheet');
 }
 
 const SIZES = [

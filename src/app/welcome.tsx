@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import { DietFields } from '@/components/settings/DietFields';
 import { Button } from '@/components/ui/Button';
+import { FileUpIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Head, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
+import { useBackup } from '@/hooks/useBackup';
 import { changeSettings, DEFAULT_SETTINGS } from '@/hooks/useSettings';
 import { useStorageTrouble } from '@/hooks/useStorageTrouble';
 import { t } from '@/i18n';
@@ -12,7 +14,8 @@ import { t } from '@/i18n';
 export default function Welcome(): ReactElement {
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
   const { settingsLost } = useStorageTrouble();
-  // Skipping saves "no allergies", so it is not offered once one is ticked, or when saved ones were lost.
+  const { restore } = useBackup();
+  // Skipping and restoring save none of this form, so they are not offered once an allergy is ticked, or was lost.
   const canSkip = !settingsLost && settings.allergens.length === 0;
   return (
     <Screen
@@ -28,6 +31,7 @@ export default function Welcome(): ReactElement {
           <Notice tint="accent" text={t('welcomeHint')} />
         )}
         <DietFields settings={settings} onChange={(changes) => setSettings({ ...settings, ...changes })} />
+        {canSkip && <Button kind="outline" icon={FileUpIcon} label={t('welcomeRestore')} onPress={restore} />}
       </Scroll>
     </Screen>
   );

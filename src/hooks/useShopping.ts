@@ -5,12 +5,10 @@ import { readName } from '@core/lines/read-name';
 import { onceEach } from '@core/once-each';
 import type { Recipe } from '@core/recipe/schema';
 import type { ItemValues } from '@core/shopping/form';
-import { groupByCategory, recipePurchases, typedPurchase, type ShoppingItem } from '@core/shopping/list';
-import { shareText } from '@core/shopping/share-text';
+import { groupByCategory, recipePurchases, typedPurchase, type Purchase, type ShoppingItem } from '@core/shopping/list';
 import { t } from '@/i18n';
-import { sendToWhatsApp, shareMessage } from '@/services/share';
 import { useKitchen } from '@/store/kitchen';
-import { say } from '@/store/messages';
+import { say, type Message } from '@/store/messages';
 import type { Saved } from '@/store/saved';
 import { addToList, putItems, removeItems } from '@/store/shopping';
 
@@ -47,12 +45,15 @@ export function useHasItems(checked: boolean): boolean {
   return useKitchen((saved) => (checked ? itemsOf(saved).length - countLeft(saved) : countLeft(saved)) > 0);
 }
 
-export function sayAdded(undo: () => void): void {
-  say({ text: t('addedToShopping'), action: { label: t('undo'), run: undo } });
+/** Says so when a dish was on the list already, since its amounts are then there twice. */
+export function addDishes(purchases: readonly Purchase[]): Message {
+  const listed = new Set(currentItems().flatMap(({ checked, sourceRecipeIds }) => (checked ? [] : sourceRecipeIds)));
+  const again = purchases.some(({ sourceRecipeIds }) => sourceRecipeIds.some((id) => listed.has(id)));
+  return { text: t(again ? 'addedAgain' : 'addedToShopping'), action: { label: t('undo'), run: addToList(purchases) } };
 }
 
 export function shopForRecipe(recipe: Recipe, ingredients: readonly FittedIngredient[], people: number): void {
-  sayAdded(addToList(recipePurchases(recipe, ingredients, people)));
+  say(addDishes(recipePurchases(recipe, ingredients, people)));
 }
 
 /** Adds a typed item, or changes `edited`. An amount that was left alone stays unrounded. */
@@ -94,14 +95,4 @@ export function clearChecked(): void {
     currentItems().filter(({ checked }) => checked),
     t('checkedCleared'),
   );
-}
-
-export async function shareList(via: 'whatsapp' | 'sheet'): Promise<void> {
-  const message = shareText(currentItems(), t('shoppingTitle'), (category) => t(`category.${category}`));
-  try {
-    if (via === 'whatsapp') await sendToWhatsApp(message);
-    else if ((await shareMessage(message)) === 'copied') say({ text: t('copied') });
-  } catch {
-    say({ text: t(via === 'whatsapp' ? 'noWhatsApp' : 'shareFailed'), tone: 'problem' });
-  }
 }

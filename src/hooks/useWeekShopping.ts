@@ -11,10 +11,10 @@ import { recipeQuery } from '@/store/catalogue';
 import { readDownload } from '@/store/downloads';
 import { useKitchen } from '@/store/kitchen';
 import { ownAsRecipe } from '@/store/library';
+import { say } from '@/store/messages';
 import { settingsOf } from '@/store/settings';
-import { addToList } from '@/store/shopping';
 
-import { sayAdded } from './useShopping';
+import { addDishes } from './useShopping';
 
 async function obtain(recipeId: string): Promise<Recipe | null> {
   const { recipes, downloads } = useKitchen.getState();
@@ -40,8 +40,8 @@ async function shopFor(slots: readonly PlanSlot[]): Promise<PlanSlot[]> {
         )
       : [];
   });
-  const undo = addToList(purchases);
-  if (recipes.every(Boolean)) sayAdded(undo);
+  const added = addDishes(purchases);
+  if (recipes.every(Boolean)) say(added);
   return slots.filter((_, position) => !recipes[position]);
 }
 

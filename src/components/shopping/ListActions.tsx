@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Box } from '@/components/ui/elements';
 import { MessageCircleIcon } from '@/components/ui/icons';
-import { clearChecked, shareList, useHasItems } from '@/hooks/useShopping';
+import { shareList } from '@/hooks/useListSharing';
+import { clearChecked, useHasItems } from '@/hooks/useShopping';
 import { t } from '@/i18n';
 
 export function ListActions(): ReactElement {

@@ -29,6 +29,7 @@ export const household = {
   listEmpty: 'قائمتك فارغة',
   listEmptyHint: 'تُضاف المكونات من صفحة أي وصفة، أو باليد من هنا.',
   addedToShopping: 'أُضيفت المكونات إلى قائمة التسوق',
+  addedAgain: 'أُضيفت المكونات فوق ما أُضيف منها سابقًا',
   addItem: 'إضافة غرض',
   editItem: 'تعديل الغرض',
   itemName: 'الاسم',

@@ -95,6 +95,14 @@ test('a tick redraws its own mark and the progress bar, and nothing else', async
   expect(await componentsRedrawn(() => press(t('done'), 'checkbox'))).toEqual(['DoneMark', 'Progress']);
 });
 
+test('changing the count redraws the stepper and the amounts, and the page goes on with the new count', async () => {
+  onboard({ defaultPeople: 2 });
+  await launch(`/recipe/${SOUP.id}`);
+  expect(await componentsRedrawn(() => press(t('morePeople')))).toEqual(['Portions']);
+  await press(t('startCooking'));
+  expect(storage.records('sessions')).toMatchObject([{ people: 3 }]);
+});
+
 test('a recipe keeps its people count for the rest of the day', async () => {
   onboard({ defaultPeople: 2 });
   await launch(`/recipe/${SOUP.id}`);

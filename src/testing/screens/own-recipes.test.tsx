@@ -1,8 +1,8 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { t } from '@/i18n';
-import { launch, onboard, pass, pictures, press, type, visit } from '@/testing/app';
+import { launch, onboard, pass, pathname, pictures, press, type, visit } from '@/testing/app';
 import { REENCODED_PHOTO } from '@/testing/fakes/pickers';
 import { disk, files, newPhone, pickers, storage, system } from '@/testing/phone';
 
@@ -68,6 +68,13 @@ test('the app is killed while the Editor has the camera open: the draft comes ba
   expect(photosShown()).toEqual(Platform.OS === 'android' ? [REENCODED_PHOTO] : []);
 });
 
+test('a chosen photo is in the stored draft at once', async () => {
+  await pass(1000);
+  fireEvent.press(screen.getByRole('button', { name: t('gallery') }));
+  await pass(100);
+  expect(storage.records('drafts')).toMatchObject([{ photo: expect.any(String) }]);
+});
+
 test('a photo taken as the app was killed does not go to another recipe', async () => {
   pickers.cameraHangs = true;
   await press(t('camera'));
@@ -109,6 +116,25 @@ test('restore a backup under another document directory: photos show, as re-enco
   await launch('/me/recipes');
   expect(screen.getByText(TITLE)).toBeOnTheScreen();
   expect(photosShown()).toEqual([REENCODED_PHOTO]);
+});
+
+test('a new phone restores from its first screen, unless an allergy was ticked there', async () => {
+  await press(SAVE);
+  onboard({ allergens: ['sesame'] });
+  await launch('/me/settings');
+  await press(t('saveBackup'));
+  const backup = String(files.byUri.get(system.sharedFiles[0]!));
+
+  newPhone();
+  await launch();
+  await press(t('allergen.eggs'), 'checkbox');
+  expect(screen.queryByText(t('welcomeRestore'))).toBeNull();
+  await press(t('allergen.eggs'), 'checkbox');
+  pickers.document = backup;
+  await press(t('welcomeRestore'));
+  expect(pathname()).toBe('/');
+  expect(storage.records('settings')).toMatchObject([{ allergens: ['sesame'], onboarded: true }]);
+  expect(storage.records('recipes')).toMatchObject([{ title: TITLE }]);
 });
 
 test('a step added while cooking leaves the marks alone, says so, and offers the new steps', async () => {

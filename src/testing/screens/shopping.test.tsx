@@ -2,9 +2,10 @@ import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import type { Category } from '@core/recipe/vocabulary';
 import { t } from '@/i18n';
-import { happen, launch, onboard, press, type } from '@/testing/app';
+import { happen, launch, onboard, press, type, visit } from '@/testing/app';
 import { storage, system } from '@/testing/phone';
 import { componentsRedrawn } from '@/testing/redraws';
+import { SOUP } from '@/testing/samples';
 
 const SHARED = [t('shoppingTitle'), '', 'خضار وفواكه:', '• طماطم', '', 'مخبوزات:', '• خبز']
   .map((line) => line && `\u200f${line}`)
@@ -29,6 +30,31 @@ beforeEach(async () => {
 test('check 7, share: the sheet opens with grouped text, without the checked items', async () => {
   await press(t('share'));
   expect(system.sharedTexts).toEqual([SHARED]);
+});
+
+test('whoever gets the list gets its allergen warnings, for the declared allergens alone', async () => {
+  onboard({ allergens: ['gluten'] });
+  await launch('/shopping');
+  await add('مكعب مرق', 'pantry');
+  await add('لوز', 'pantry');
+  await press(t('share'));
+  expect(system.sharedTexts[0]!.match(/• .*/g)).toEqual([
+    '• طماطم',
+    '• خبز (يحتوي على الغلوتين)',
+    '• لوز',
+    '• مكعب مرق (قد يحتوي على الغلوتين)',
+  ]);
+});
+
+test('adding a dish that is on the list already says so', async () => {
+  await visit(`/recipe/${SOUP.id}`);
+  await press(t('addToShopping'));
+  expect(screen.getByText(t('addedToShopping'))).toBeOnTheScreen();
+  const once = storage.records('shopping');
+  await press(t('addToShopping'));
+  expect(screen.getByText(t('addedAgain'))).toBeOnTheScreen();
+  await press(t('undo'));
+  expect(storage.records('shopping')).toEqual(once);
 });
 
 test('WhatsApp gets the same text, and a phone without it is told what to do', async () => {

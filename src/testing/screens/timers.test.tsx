@@ -80,6 +80,17 @@ test('timers on steps 2 and 4 stay in sight on step 5, each alert names its step
   expect(timerStrip().getAllByRole('button')).toHaveLength(2);
 });
 
+test('the reminder of a timer that was never started takes the place of the hint, until it is answered', async () => {
+  tray.answer = 'denied';
+  await cook(soupFor(5));
+  await startTimer();
+  await turnTo(3);
+  expect(screen.getByText(t('forgottenTimer', { step: 2 }))).toBeOnTheScreen();
+  expect(screen.queryByText(t('hint.alerts-off'))).toBeNull();
+  await press(t('startIt'));
+  expect(screen.getByText(t('hint.alerts-off'))).toBeOnTheScreen();
+});
+
 test('with notifications denied it still rings in the app, and the hint shows once', async () => {
   tray.answer = 'denied';
   await cook(soupFor(1));
