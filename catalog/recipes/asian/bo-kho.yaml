@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 135}
 picture: stew red
 steps:
 - do: نقلّب اللحم بالثوم والزنجبيل والبهارات والسكر، ونحمّره مع البصل في الزيت 10 دقائق.
-  add: [beef-shank 900 g (مكعبات), garlic 4, ginger 25 g, five-spice 2 tsp, paprika 2 tsp, sugar 2 tsp, onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [beef-shank 900 g (مكعبات), garlic 4, ginger 25 g, five-spice 2 tsp, paprika 2 tsp, sugar 2 tsp, onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 10
   skill: [brown]
   cue: يتحمر من كل جهة.

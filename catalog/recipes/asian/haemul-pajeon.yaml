@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 16}
 picture: pancakes golden
 steps:
 - do: نخلط الدقيق والنشا والملح والبيض والماء المثلج.
-  add: [flour 130 g or gluten-free-flour, cornstarch 30 g, salt 0.5 tsp, egg 1 optional, water 200 ml]
+  add: [flour 130 g or gluten-free-flour or rice-flour, cornstarch 30 g, salt 0.5 tsp, egg 1 optional, water 200 ml]
   skill: [mix-batter]
 - do: نصف نصف البصل الأخضر في الزيت الساخن، وننثر نصف الروبيان والحبار ونصب نصف الخليط.
   add: [green-onion 12, vegetable-oil 5 tbsp, shrimp 120 g (مقطع), squid 100 g (مقطع)]

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 175}
 picture: stew orange
 steps:
 - do: نطهو العكاوي مع البصل والثوم والملح في الماء مغطاة على نار هادئة 150 دقيقة، ونزيل الرغوة.
-  add: [oxtail 1.3 kg (مقطعة عند المفاصل), onion 1 (مفرومة), garlic 5, salt 2 tsp, water 1.6 l]
+  add: [oxtail 1.3 kg (مقطع عند المفاصل), onion 1 (مفروم), garlic 5, salt 2 tsp, water 1.6 l]
   timer: 150
   skill: [simmer, skim]
   cue: يطرى اللحم حول العظم.

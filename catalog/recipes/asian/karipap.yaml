@@ -8,7 +8,7 @@ picture: turnovers golden crescent
 steps:
 - do: نشوّح البصل والبطاطس والكاري والملح في الزيت، ونضيف الماء ونغطيها على نار هادئة 15 دقيقة، ثم نبرّدها.
   group: للحشوة
-  add: [onion 1 (مفرومة), potato 400 g (مكعبات صغيرة), curry-powder 2 tbsp, salt 0.75 tsp, vegetable-oil 2 tbsp, water 160 ml]
+  add: [onion 1 (مفروم), potato 400 g (مكعبات صغيرة), curry-powder 2 tbsp, salt 0.75 tsp, vegetable-oil 2 tbsp, water 160 ml]
   timer: 15
   cue: تلين وتجف.
 - do: نفرك الدقيق والملح بالمارغرين، ونعجنه بالماء البارد ونريحه 30 دقيقة.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 75}
 picture: soup green
 steps:
 - do: نحمّر اللحم والبصل والجزر في الزيت 10 دقائق، ونضيف الطماطم في آخرها.
-  add: [beef 300 g (مكعبات صغيرة), onion 1 (مفرومة), carrot 1 (مكعبات صغيرة), vegetable-oil 3 tbsp, tomato 2 (مفرومة)]
+  add: [beef 300 g (مكعبات صغيرة), onion 1 (مفروم), carrot 1 (مكعبات صغيرة), vegetable-oil 3 tbsp, tomato 2 (مفرومة)]
   timer: 10
   skill: [brown]
   cue: يصير البصل ذهبيًا.

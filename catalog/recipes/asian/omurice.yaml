@@ -7,7 +7,7 @@ minutes: {prep: 12, cook: 14}
 picture: omelette yellow oval
 steps:
 - do: نشوّح الدجاج والبصل في الزبدة مع الملح 6 دقائق.
-  add: [chicken-breast 150 g (مكعبات صغيرة), onion 0.5 (مفرومة ناعمًا), butter 15 g or vegetable-oil, salt 0.5 tsp]
+  add: [chicken-breast 150 g (مكعبات صغيرة), onion 0.5 (مفروم ناعمًا), butter 15 g or vegetable-oil, salt 0.5 tsp]
   timer: 6
   skill: [saute]
   cue: لا أثر للون الوردي.

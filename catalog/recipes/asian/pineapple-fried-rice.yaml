@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 10}
 picture: rice-bowl yellow
 steps:
 - do: نقلّب البصل والروبيان في الزيت 3 دقائق، ثم نكسر البيض ونحرّكه معهما.
-  add: [onion 1 (مفرومة), shrimp 250 g optional, vegetable-oil 3 tbsp, egg 2 optional]
+  add: [onion 1 (مفروم), shrimp 250 g optional, vegetable-oil 3 tbsp, egg 2 optional]
   timer: 3
   skill: [saute]
   cue: يتورد الروبيان.

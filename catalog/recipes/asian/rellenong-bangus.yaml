@@ -14,7 +14,7 @@ steps:
   timer: 5
   cue: يبيضّ.
 - do: نشوّح البصل والثوم والجزر والطماطم في الزيت 8 دقائق، ونضيف السمك والبازلاء والزبيب والملح.
-  add: [onion 1 (مفرومة ناعمًا), garlic 3, carrot 1 (مفروم), tomato 1 (مفرومة), vegetable-oil 2 tbsp, green-pea 60 g, raisin 30 g, salt 1 tsp]
+  add: [onion 1 (مفروم ناعمًا), garlic 3, carrot 1 (مفروم), tomato 1 (مفرومة), vegetable-oil 2 tbsp, green-pea 60 g, raisin 30 g, salt 1 tsp]
   timer: 8
   skill: [saute]
   cue: يجف الخليط.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 18}
 picture: sandwich golden
 steps:
 - do: نشوّح اللحم المفروم والبصل والكاري والملح في نصف الزيت 6 دقائق.
-  add: [minced-beef 200 g, onion 1 (مفرومة ناعمًا), curry-powder 2 tsp, salt 0.5 tsp, vegetable-oil 2 tbsp]
+  add: [minced-beef 200 g, onion 1 (مفروم ناعمًا), curry-powder 2 tsp, salt 0.5 tsp, vegetable-oil 2 tbsp]
   timer: 6
   skill: [saute]
   cue: لا أثر للون الوردي.

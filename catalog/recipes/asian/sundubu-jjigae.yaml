@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 14}
 picture: soup red
 steps:
 - do: نشوّح البصل والثوم والفلفل الكوري في الزيت على نار هادئة 3 دقائق.
-  add: [onion 0.5 (مفرومة), garlic 3, gochugaru 1.5 tbsp, vegetable-oil 2 tbsp]
+  add: [onion 0.5 (مفروم), garlic 3, gochugaru 1.5 tbsp, vegetable-oil 2 tbsp]
   timer: 3
   skill: [saute]
   cue: يحمر الزيت.

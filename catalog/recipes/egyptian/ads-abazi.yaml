@@ -8,7 +8,7 @@ equipment: [فرن, طاجن]
 picture: tagine yellow
 steps:
 - do: نحمّر البصل والثوم في السمن 8 دقائق.
-  add: [onion 2 (مفرومة), garlic 4 (مهروس), ghee 3 tbsp or vegetable-oil]
+  add: [onion 2 (مفروم), garlic 4 (مهروس), ghee 3 tbsp or vegetable-oil]
   timer: 8
   skill: [saute]
   cue: يصير ذهبيًا.

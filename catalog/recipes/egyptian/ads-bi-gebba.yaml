@@ -12,7 +12,7 @@ steps:
   skill: [boil]
   cue: يلين.
 - do: نحمّر البصل في الزيت، ونلحق به الثوم والفلفل الحار والطماطم، ونطبخها 14 دقيقة.
-  add: [onion 2 (مفرومة), vegetable-oil 4 tbsp, garlic 5 (مهروس), green-chili 1, tomato 2 (مبشورة)]
+  add: [onion 2 (مفروم), vegetable-oil 4 tbsp, garlic 5 (مهروس), green-chili 1, tomato 2 (مبشورة)]
   timer: 14
   skill: [saute]
   cue: تتسبك التقلية.

@@ -16,7 +16,7 @@ steps:
   add: [butter 50 g or olive-oil 40 ml, milk 0.75 cup or meat-stock, salt 1.5 tsp, nutmeg pinch]
   skill: [mash]
 - do: نعصّج اللحم مع البصل والملح والبهارات 14 دقيقة.
-  add: [minced-beef 400 g, onion 1 (مفرومة), salt 0.75 tsp, mixed-spice 1 tsp]
+  add: [minced-beef 400 g, onion 1 (مفروم), salt 0.75 tsp, mixed-spice 1 tsp]
   timer: 14
   skill: [brown]
   cue: لا أثر للون الوردي.

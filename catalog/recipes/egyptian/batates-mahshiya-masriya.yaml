@@ -15,7 +15,7 @@ steps:
   timer: 10
   cue: تصفرّ من الخارج.
 - do: نعصّج اللحم مع البصل والملح والبهارات 12 دقيقة، ونحشوها به.
-  add: [minced-beef 350 g, onion 1 (مفرومة), salt 0.75 tsp, mixed-spice 1 tsp]
+  add: [minced-beef 350 g, onion 1 (مفروم), salt 0.75 tsp, mixed-spice 1 tsp]
   timer: 12
   skill: [stuff]
   cue: لا أثر للون الوردي.

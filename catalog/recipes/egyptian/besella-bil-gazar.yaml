@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 100}
 picture: stew red
 steps:
 - do: نحمّر اللحم والبصل في الزيت 10 دقائق.
-  add: [stewing-beef 500 g, onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [stewing-beef 500 g, onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 10
   skill: [brown]
   cue: يصفرّ البصل ويتحمر اللحم.

@@ -8,7 +8,7 @@ equipment: [فرن, برام]
 picture: tagine golden
 steps:
 - do: نحمّر الحمام مع البصل في السمن 8 دقائق.
-  add: [pigeon 3 (أنصاف), onion 1 (مبشورة), ghee 3 tbsp or vegetable-oil]
+  add: [pigeon 3 (أنصاف), onion 1 (مبشور), ghee 3 tbsp or vegetable-oil]
   timer: 8
   skill: [brown]
   cue: يصفرّ الجلد.

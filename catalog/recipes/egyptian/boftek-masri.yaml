@@ -10,7 +10,7 @@ steps:
   add: [veal 600 g (شرائح)]
   skill: [pound]
 - do: نتبّله بالبصل والخل والملح والفلفل الأسود وجوزة الطيب، ونبرّده 3 ساعات.
-  add: [onion 2 (مبشورة), vinegar 1 tbsp, salt 1.25 tsp, black-pepper 1 tsp, nutmeg pinch]
+  add: [onion 2 (مبشور), vinegar 1 tbsp, salt 1.25 tsp, black-pepper 1 tsp, nutmeg pinch]
   wait: 180
   skill: [marinate]
 - do: ننفض عنه البصل، ونغمسه في البيض المخفوق ثم البقسماط.

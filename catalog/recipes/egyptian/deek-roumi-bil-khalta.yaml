@@ -8,12 +8,12 @@ equipment: [فرن, صينية عميقة, ميزان حرارة]
 picture: roast brown
 steps:
 - do: ندعك الديك الرومي بالبصل والثوم وعصير الليمون والملح والبهارات، ونتركه في الثلاجة 8 ساعات.
-  add: [turkey 5 kg, onion 2 (مبشورة), garlic 6 (مهروس), lemon-juice 5 tbsp, salt 2 tbsp, black-pepper 2 tsp, ground-cardamom 1 tsp]
+  add: [turkey 5 kg, onion 2 (مبشور), garlic 6 (مهروس), lemon-juice 5 tbsp, salt 2 tbsp, black-pepper 2 tsp, ground-cardamom 1 tsp]
   wait: 480
   skill: [marinate]
 - do: نحمّر البصل والكبدة في السمن 15 دقيقة.
   group: للحشو والشوي
-  add: [onion 2 (مفرومة), chicken-liver 250 g (مقطعة), ghee 3 tbsp or vegetable-oil]
+  add: [onion 2 (مفروم), chicken-liver 250 g (مقطعة), ghee 3 tbsp or vegetable-oil]
   timer: 15
   skill: [brown]
   cue: يصير البصل بنيًا.

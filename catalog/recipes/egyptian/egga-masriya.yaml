@@ -8,7 +8,7 @@ equipment: [فرن, صينية صغيرة]
 picture: omelette green
 steps:
 - do: نشوّح البصل والفلفل الرومي في السمن 5 دقائق.
-  add: [onion 1 (مفرومة), green-bell-pepper 1 (مفروم), ghee 2 tbsp or vegetable-oil]
+  add: [onion 1 (مفروم), green-bell-pepper 1 (مفروم), ghee 2 tbsp or vegetable-oil]
   timer: 5
   skill: [saute]
   cue: يذبل البصل.

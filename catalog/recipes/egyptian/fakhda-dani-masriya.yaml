@@ -8,7 +8,7 @@ equipment: [فرن, صينية عميقة]
 picture: roast brown
 steps:
 - do: نطعن الفخذ بالسكين ونغرز فيه الثوم، وندعكه بالبصل والخل والملح والبهارات، ونبرّده 8 ساعات.
-  add: [lamb-leg 2.5 kg, garlic 12, onion 2 (مبشورة), vinegar 3 tbsp, salt 4 tsp, black-pepper 2 tsp, ground-cardamom 1 tsp, mastic 3 (مدقوقة)]
+  add: [lamb-leg 2.5 kg, garlic 12, onion 2 (مبشور), vinegar 3 tbsp, salt 4 tsp, black-pepper 2 tsp, ground-cardamom 1 tsp, mastic 3 (مدقوقة)]
   wait: 480
   skill: [marinate]
 - do: نضعه على البطاطس والجزر مع الماء، ونغطيه بورق الزبدة ثم نحكم حواف الصينية بورق الألمنيوم.

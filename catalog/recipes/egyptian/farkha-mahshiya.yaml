@@ -9,7 +9,7 @@ picture: roast golden
 steps:
 - do: نشوّح البصل والكبدة والقوانص في السمن 8 دقائق.
   group: للحشو
-  add: [onion 1 (مفرومة), chicken-liver 100 g (مقطعة), chicken-gizzard 80 g (مفرومة), ghee 2 tbsp or vegetable-oil]
+  add: [onion 1 (مفروم), chicken-liver 100 g (مقطعة), chicken-gizzard 80 g (مفرومة), ghee 2 tbsp or vegetable-oil]
   timer: 8
   skill: [saute]
   cue: يذهب لونها الأحمر.

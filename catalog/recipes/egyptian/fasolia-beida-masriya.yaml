@@ -15,7 +15,7 @@ steps:
   skill: [boil]
   cue: تلين.
 - do: نشوّح البصل والثوم في السمن 7 دقائق.
-  add: [onion 1 (مفرومة), garlic 4 (مهروس), ghee 2 tbsp or vegetable-oil]
+  add: [onion 1 (مفروم), garlic 4 (مهروس), ghee 2 tbsp or vegetable-oil]
   timer: 7
   skill: [saute]
   cue: يصفرّ.

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 18, wait: 120}
 picture: cutlet golden
 steps:
 - do: ندق الدجاج شرائح رقيقة، ونتبّله بماء البصل وعصير الليمون والملح والبهارات، ونبرّده ساعتين.
-  add: [chicken-breast 600 g, onion 2 (مبشورة ومصفاة), lemon-juice 1 tbsp, salt 1.25 tsp, black-pepper 0.5 tsp, paprika 1 tsp]
+  add: [chicken-breast 600 g, onion 2 (مبشور ومصفى), lemon-juice 1 tbsp, salt 1.25 tsp, black-pepper 0.5 tsp, paprika 1 tsp]
   wait: 120
   skill: [pound, marinate]
 - do: نمرر كل شريحة في الدقيق ثم البيض المخفوق ثم البقسماط ونضغط عليها.

@@ -11,7 +11,7 @@ steps:
   wait: 30
   skill: [soak]
 - do: نشوّح البصل والكبدة في السمن 10 دقائق.
-  add: [onion 2 (مفرومة), chicken-liver 200 g (مقطعة), ghee 3 tbsp or vegetable-oil]
+  add: [onion 2 (مفروم), chicken-liver 200 g (مقطعة), ghee 3 tbsp or vegetable-oil]
   timer: 10
   skill: [saute]
   cue: لا أثر للون الوردي.

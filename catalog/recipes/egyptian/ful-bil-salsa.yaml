@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 22}
 picture: beans red
 steps:
 - do: نشوّح البصل والثوم والفلفل الرومي في الزيت 6 دقائق.
-  add: [onion 1 (مفرومة), garlic 3 (مهروس), green-bell-pepper 1 (مفروم), vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), garlic 3 (مهروس), green-bell-pepper 1 (مفروم), vegetable-oil 3 tbsp]
   timer: 6
   skill: [saute]
   cue: يصفرّ البصل.

@@ -7,7 +7,7 @@ minutes: {prep: 8, cook: 22}
 picture: beans red
 steps:
 - do: نحمّر السجق مع البصل في الزيت 10 دقائق.
-  add: [sujuk 200 g (حلقات), onion 1 (مفرومة), vegetable-oil 1 tbsp]
+  add: [sujuk 200 g (حلقات), onion 1 (مفروم), vegetable-oil 1 tbsp]
   timer: 10
   skill: [brown]
   cue: يتحمر وهو ناضج من الداخل.

@@ -8,7 +8,7 @@ equipment: [خلاط]
 picture: stew green
 steps:
 - do: نشوّح البصل في الزيت 5 دقائق.
-  add: [onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 5
   skill: [saute]
   cue: يصير شفافًا.

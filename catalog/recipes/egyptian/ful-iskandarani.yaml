@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 10}
 picture: beans brown
 steps:
 - do: نشوّح البصل والثوم والفلفل الحار في الزيت 4 دقائق.
-  add: [onion 1 (مفرومة), garlic 2 (مهروس), green-chili 1 (مفروم), vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), garlic 2 (مهروس), green-chili 1 (مفروم), vegetable-oil 3 tbsp]
   timer: 4
   skill: [saute]
   cue: يذبل البصل.

@@ -8,7 +8,7 @@ equipment: [فرن, صينية]
 picture: pie golden square
 steps:
 - do: نعصّج اللحم مع البصل والفلفل الرومي والملح والبهارات 14 دقيقة.
-  add: [minced-beef 450 g, onion 1 (مفرومة), green-bell-pepper 1 (مفروم), salt 1 tsp, mixed-spice 1 tsp]
+  add: [minced-beef 450 g, onion 1 (مفروم), green-bell-pepper 1 (مفروم), salt 1 tsp, mixed-spice 1 tsp]
   timer: 14
   skill: [brown]
   cue: لا أثر للون الوردي.

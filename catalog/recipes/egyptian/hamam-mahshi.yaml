@@ -12,7 +12,7 @@ steps:
   wait: 30
   skill: [soak]
 - do: نشوّح البصل والكبدة في السمن، ونضيف الفريك والماء والملح والبهارات، ونطبخه 12 دقيقة.
-  add: [onion 1 (مفرومة), chicken-liver 100 g (مفرومة), ghee 2 tbsp or vegetable-oil, water 1 cup, salt 0.75 tsp, black-pepper 1 tsp, cinnamon 0.5 tsp]
+  add: [onion 1 (مفروم), chicken-liver 100 g (مفرومة), ghee 2 tbsp or vegetable-oil, water 1 cup, salt 0.75 tsp, black-pepper 1 tsp, cinnamon 0.5 tsp]
   timer: 12
   skill: [saute]
   cue: يجف الماء والحبة في نصف نضجها.

@@ -14,7 +14,7 @@ steps:
   skill: [knead, proof]
 - do: نخلط اللحم بالبصل والطماطم والفلفل الحار والملح والبهارات.
   group: للحشو
-  add: [minced-beef 500 g, onion 2 (مفرومة ومعصورة), tomato 1 (مفرومة بلا بذور), green-chili 2 (مفروم), salt 1.25 tsp, meat-spice 1 tbsp]
+  add: [minced-beef 500 g, onion 2 (مفروم ومعصور), tomato 1 (مفرومة بلا بذور), green-chili 2 (مفروم), salt 1.25 tsp, meat-spice 1 tbsp]
 - do: نقسم العجين كرات ونفردها أقراصًا رقيقة. نفرد اللحم على قرص ونغطيه بآخر، ونبرم الحواف ونثقب الوسط.
   skill: [roll-dough, seal-pastry]
 - do: نخبزه على صينية محمّاة مع الفرن على 230 درجة 22 دقيقة.

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 32}
 picture: stew green
 steps:
 - do: نشوّح البصل في الزيت 5 دقائق.
-  add: [onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 5
   skill: [saute]
   cue: يلين.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 105}
 picture: stew brown
 steps:
 - do: نحمّر اللحم والبصل في الزيت 12 دقيقة.
-  add: [stewing-beef 600 g, onion 2 (مفرومة), vegetable-oil 3 tbsp]
+  add: [stewing-beef 600 g, onion 2 (مفروم), vegetable-oil 3 tbsp]
   timer: 12
   skill: [brown]
   cue: يصير البصل ذهبيًا.

@@ -17,7 +17,7 @@ steps:
   skill: [simmer]
   cue: تُقطع بالشوكة.
 - do: نشوّح البصل والثوم والكزبرة في الزيت 7 دقائق.
-  add: [onion 2 (مفرومة), garlic 8 (مهروس), coriander 1 tbsp, vegetable-oil 3 tbsp]
+  add: [onion 2 (مفروم), garlic 8 (مهروس), coriander 1 tbsp, vegetable-oil 3 tbsp]
   timer: 7
   cue: يصفرّ البصل.
 - do: نضيف الطماطم والكرشة والحمص والملح والشطة ومغرفتين من المرق، ونطبخها 25 دقيقة.

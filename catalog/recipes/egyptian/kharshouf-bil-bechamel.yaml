@@ -13,11 +13,11 @@ steps:
   skill: [boil]
   cue: تلين وتبقى متماسكة.
 - do: نعصّج اللحم مع البصل في الزيت والملح والبهارات 12 دقيقة.
-  add: [minced-beef 300 g, onion 1 (مفرومة), vegetable-oil 1 tbsp, salt 0.5 tsp, mixed-spice 1 tsp]
+  add: [minced-beef 300 g, onion 1 (مفروم), vegetable-oil 1 tbsp, salt 0.5 tsp, mixed-spice 1 tsp]
   timer: 12
   cue: لا أثر للون الوردي.
 - do: نقلّب الدقيق في الزبدة، ونضيف الحليب والملح مع الخفق 6 دقائق.
-  add: [flour 3 tbsp or gluten-free-flour, butter 35 g, milk 1.5 cup, salt 0.25 tsp]
+  add: [flour 3 tbsp or gluten-free-flour or rice-flour, butter 35 g or olive-oil, milk 1.5 cup or soy-milk, salt 0.25 tsp]
   timer: 6
   skill: [roux]
   cue: يصير ثقيلًا.

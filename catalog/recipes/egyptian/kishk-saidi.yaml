@@ -12,7 +12,7 @@ steps:
   wait: 120
   skill: [soak]
 - do: نحمّر البصل في السمن 12 دقيقة، ونرفع نصفه.
-  add: [onion 2 (مفرومة), ghee 3 tbsp or vegetable-oil]
+  add: [onion 2 (مفروم), ghee 3 tbsp or vegetable-oil]
   timer: 12
   skill: [brown]
   cue: يصير بنيًا فاتحًا.

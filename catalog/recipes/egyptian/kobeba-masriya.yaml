@@ -17,7 +17,7 @@ steps:
   skill: [blend]
 - do: نعصّج اللحم مع البصل في الزيت والملح والبهارات 12 دقيقة، ونتركه يبرد.
   group: للحشو والقلي
-  add: [minced-beef 300 g, onion 1 (مفرومة), vegetable-oil 1 tbsp, salt 0.5 tsp, mixed-spice 1 tsp]
+  add: [minced-beef 300 g, onion 1 (مفروم), vegetable-oil 1 tbsp, salt 0.5 tsp, mixed-spice 1 tsp]
   timer: 12
   skill: [brown]
   cue: يجف ولا أثر للون الوردي.

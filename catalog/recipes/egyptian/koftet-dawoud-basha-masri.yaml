@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 38}
 picture: meatballs red ball
 steps:
 - do: نخلط اللحم بالبصل والبقسماط والملح والبهارات، ونكوّره بحجم الجوزة.
-  add: [minced-beef 500 g, onion 1 (مبشورة ومعصورة), breadcrumb 3 tbsp or rice-flour 2 tbsp, salt 1 tsp, mixed-spice 1.5 tsp]
+  add: [minced-beef 500 g, onion 1 (مبشور ومعصور), breadcrumb 3 tbsp or rice-flour 2 tbsp, salt 1 tsp, mixed-spice 1.5 tsp]
   skill: [shape-balls]
 - do: نحمّر الكفتة في الزيت 7 دقائق ونرفعها.
   add: [vegetable-oil 2 tbsp]

@@ -13,11 +13,11 @@ steps:
   skill: [saute]
   cue: تتحمر ويجف ماؤها.
 - do: نعصّج اللحم مع البصل ومعجون الطماطم والملح والبهارات 12 دقيقة.
-  add: [minced-beef 400 g, onion 1 (مفرومة), tomato-paste 1 tbsp, salt 0.75 tsp, mixed-spice 1 tsp]
+  add: [minced-beef 400 g, onion 1 (مفروم), tomato-paste 1 tbsp, salt 0.75 tsp, mixed-spice 1 tsp]
   timer: 12
   cue: لا أثر للون الوردي.
 - do: نقلّب الدقيق في الزبدة، ونضيف الحليب والملح مع الخفق 8 دقائق.
-  add: [flour 60 g or gluten-free-flour, butter 60 g, milk 3 cup, salt 0.75 tsp]
+  add: [flour 60 g or gluten-free-flour or rice-flour, butter 60 g or olive-oil, milk 3 cup or soy-milk, salt 0.75 tsp]
   timer: 8
   skill: [roux]
   cue: يثخن ويغلي.

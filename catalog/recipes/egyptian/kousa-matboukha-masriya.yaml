@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 35}
 picture: stew red
 steps:
 - do: نشوّح البصل والكوسا في الزيت 8 دقائق.
-  add: [onion 1 (مفرومة), zucchini 800 g (حلقات سميكة), vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), zucchini 800 g (حلقات سميكة), vegetable-oil 3 tbsp]
   timer: 8
   skill: [saute]
   cue: يلمع لون الكوسا ويذبل البصل.

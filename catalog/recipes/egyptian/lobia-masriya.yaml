@@ -15,7 +15,7 @@ steps:
   skill: [boil]
   cue: تلين دون أن تتفتح.
 - do: نشوّح البصل والثوم في الزيت 7 دقائق.
-  add: [onion 1 (مفرومة), garlic 5 (مهروس), vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), garlic 5 (مهروس), vegetable-oil 3 tbsp]
   timer: 7
   skill: [saute]
   cue: يصير ذهبيًا.

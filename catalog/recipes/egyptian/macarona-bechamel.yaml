@@ -9,7 +9,7 @@ picture: tray-bake golden square
 steps:
 - do: نشوّح البصل واللحم في الزيت، ثم نضيف الطماطم والملح والبهارات، ونطبخها 18 دقيقة.
   group: للحشو
-  add: [onion 1 (مفرومة), minced-beef 500 g, vegetable-oil 1 tbsp, passata 1 cup, salt 1 tsp, mixed-spice 1 tsp]
+  add: [onion 1 (مفروم), minced-beef 500 g, vegetable-oil 1 tbsp, passata 1 cup, salt 1 tsp, mixed-spice 1 tsp]
   timer: 18
   skill: [brown]
   cue: يجف السائل ولا أثر للون الوردي.
@@ -20,7 +20,7 @@ steps:
   cue: يبقى في قلبها قليل من الصلابة.
 - do: نقلّب الدقيق في الزبدة حتى يصفرّ، ونصب الحليب بالتدريج مع الخفق، ونتبّله بالملح وجوزة الطيب ونطبخه 10 دقائق.
   group: للبشاميل
-  add: [flour 110 g or gluten-free-flour, butter 110 g, milk 1.5 l, salt 1.5 tsp, nutmeg 0.25 tsp]
+  add: [flour 110 g or gluten-free-flour or rice-flour, butter 110 g or olive-oil, milk 1.5 l or soy-milk, salt 1.5 tsp, nutmeg 0.25 tsp]
   timer: 10
   skill: [roux]
   cue: يغطي ظهر الملعقة بطبقة سميكة.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 35}
 picture: short-pasta red
 steps:
 - do: نشوّح البصل والثوم في الزيت 6 دقائق.
-  add: [onion 1 (مبشورة), garlic 3 (مهروس), vegetable-oil 3 tbsp]
+  add: [onion 1 (مبشور), garlic 3 (مهروس), vegetable-oil 3 tbsp]
   timer: 6
   skill: [saute]
   cue: يصفرّ البصل.

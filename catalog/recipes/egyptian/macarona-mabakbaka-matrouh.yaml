@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 90}
 picture: short-pasta orange
 steps:
 - do: نحمّر اللحم والبصل في زيت الزيتون 10 دقائق.
-  add: [bone-in-lamb 750 g, onion 2 (مفرومة), olive-oil 3 tbsp]
+  add: [bone-in-lamb 750 g, onion 2 (مفروم), olive-oil 3 tbsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

@@ -8,7 +8,7 @@ equipment: [فرن, طاجن]
 picture: stuffed golden oval
 steps:
 - do: نشق كل بصلة من جانب إلى قلبها، ونسلقها 12 دقيقة ثم نفصل طبقاتها.
-  add: [onion 6 (كبيرة)]
+  add: [onion 6 (كبير)]
   timer: 12
   skill: [boil]
   cue: تلين الطبقات وتتباعد.

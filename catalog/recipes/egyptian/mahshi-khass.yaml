@@ -12,7 +12,7 @@ steps:
   skill: [blanch]
   cue: يذبل فقط.
 - do: نشوّح البصل في الزيت مع الطماطم 10 دقائق.
-  add: [onion 2 (مفرومة), vegetable-oil 4 tbsp, passata 1 cup]
+  add: [onion 2 (مفروم), vegetable-oil 4 tbsp, passata 1 cup]
   timer: 10
   cue: تتسبك الصلصة.
 - do: نخلطها بالأرز والشبت والكزبرة الخضراء والملح والكمون.

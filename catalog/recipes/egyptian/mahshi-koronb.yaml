@@ -8,7 +8,7 @@ picture: rolls yellow finger
 steps:
 - do: نشوّح البصل في الزيت، ونضيف الطماطم ومعجون الطماطم ونسبّكها 15 دقيقة.
   group: للخلطة
-  add: [onion 3 (مفرومة), vegetable-oil 5 tbsp, tomato 6 (معصورة), tomato-paste 2 tbsp]
+  add: [onion 3 (مفروم), vegetable-oil 5 tbsp, tomato 6 (معصورة), tomato-paste 2 tbsp]
   timer: 15
   skill: [reduce]
   cue: تثخن الصلصة.

@@ -11,7 +11,7 @@ steps:
   add: [zucchini 700 g (صغيرة), baby-eggplant 700 g, green-bell-pepper 4 (صغير)]
   skill: [core]
 - do: نشوّح البصل والثوم في الزيت، ونضيف الطماطم ونطبخها 12 دقيقة.
-  add: [onion 2 (مفرومة), garlic 3 (مهروس), vegetable-oil 5 tbsp, passata 2 cup]
+  add: [onion 2 (مفروم), garlic 3 (مهروس), vegetable-oil 5 tbsp, passata 2 cup]
   timer: 12
   skill: [reduce]
   cue: تثخن قليلًا.

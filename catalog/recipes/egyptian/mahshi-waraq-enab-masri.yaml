@@ -12,7 +12,7 @@ steps:
   skill: [blanch]
   cue: يصير زيتوني اللون.
 - do: نخلط الأرز بالبصل والطماطم ومعجون الطماطم والبقدونس والشبت والنعناع والزيت والملح والفلفل الأسود.
-  add: [short-grain-rice 2 cup, onion 2 (مبشورة), tomato 3 (مبشورة), tomato-paste 1 tbsp, parsley 1, dill 0.5, dried-mint 2 tsp, vegetable-oil 4 tbsp, salt 2 tsp, black-pepper 1 tsp]
+  add: [short-grain-rice 2 cup, onion 2 (مبشور), tomato 3 (مبشورة), tomato-paste 1 tbsp, parsley 1, dill 0.5, dried-mint 2 tsp, vegetable-oil 4 tbsp, salt 2 tsp, black-pepper 1 tsp]
 - do: نضع قليلًا من الخلطة على الوجه الخشن لكل ورقة، ونطوي جانبيها ونلفها.
   skill: [roll-leaves]
 - do: نفرش القدر بحلقات البطاطس ونرصّ المحشي وبينه الثوم، ونثقله بطبق.

@@ -11,7 +11,7 @@ steps:
   add: [casing 700 g, vinegar 0.5 cup]
   wait: 20
 - do: نخلط الأرز المغسول بالبصل والثوم والطماطم ومعجون الطماطم والشبت والبقدونس والكزبرة الخضراء والزيت والملح والبهارات.
-  add: [short-grain-rice 2.5 cup, onion 3 (مفرومة), garlic 5 (مهروس), tomato 4 (مفرومة), tomato-paste 2 tbsp, dill 0.5, parsley 1, cilantro 1, vegetable-oil 5 tbsp, salt 1 tbsp, cumin 2 tsp, black-pepper 1 tsp, chili-powder 1 tsp]
+  add: [short-grain-rice 2.5 cup, onion 3 (مفروم), garlic 5 (مهروس), tomato 4 (مفرومة), tomato-paste 2 tbsp, dill 0.5, parsley 1, cilantro 1, vegetable-oil 5 tbsp, salt 1 tbsp, cumin 2 tsp, black-pepper 1 tsp, chili-powder 1 tsp]
 - do: نحشو الأمعاء بالقمع إلى ثلثيها فقط، ونربطها بالخيط أصابع.
   add: [twine]
   skill: [stuff-casing]

@@ -8,7 +8,7 @@ equipment: [فرن, صينية]
 picture: tray-bake cream
 steps:
 - do: نشوّح الدجاج والبصل والفطر في الزيت مع الملح والفلفل الأسود 12 دقيقة.
-  add: [chicken-breast 500 g (مكعبات صغيرة), onion 1 (مفرومة), mushroom 200 g optional, vegetable-oil 2 tbsp, salt 1 tsp, black-pepper 0.5 tsp]
+  add: [chicken-breast 500 g (مكعبات صغيرة), onion 1 (مفروم), mushroom 200 g optional, vegetable-oil 2 tbsp, salt 1 tsp, black-pepper 0.5 tsp]
   timer: 12
   skill: [saute]
   cue: الدجاج أبيض من الداخل ولا أثر للون الوردي.

@@ -11,7 +11,7 @@ steps:
   add: [lamb-neck 1.5 kg (كاملة), salt 1 tsp, black-pepper 1 tsp]
   skill: [debone]
 - do: نشوّح البصل في السمن، ونضيف الفريك المغسول والماء والملح والقرفة، ونغطيه 15 دقيقة.
-  add: [onion 1 (مفرومة), ghee 2 tbsp or vegetable-oil, freekeh 1 cup or short-grain-rice, water 1 cup, salt 0.75 tsp, cinnamon 0.5 tsp]
+  add: [onion 1 (مفروم), ghee 2 tbsp or vegetable-oil, freekeh 1 cup or short-grain-rice, water 1 cup, salt 0.75 tsp, cinnamon 0.5 tsp]
   timer: 15
   cue: يجف الماء.
 - do: نخيط اللحم على هيئة كيس ونحشوه دون كبس، ثم نغلقه.

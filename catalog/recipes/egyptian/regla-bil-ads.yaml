@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 40}
 picture: stew green
 steps:
 - do: نشوّح البصل في الزيت 6 دقائق.
-  add: [onion 1 (مفرومة), vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), vegetable-oil 3 tbsp]
   timer: 6
   skill: [saute]
   cue: يصفرّ.

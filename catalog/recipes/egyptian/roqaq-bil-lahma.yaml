@@ -8,7 +8,7 @@ equipment: [فرن, صينية مستديرة]
 picture: pie golden triangle
 steps:
 - do: نعصّج اللحم مع البصل والملح والبهارات على نار متوسطة 15 دقيقة.
-  add: [minced-beef 500 g, onion 2 (مفرومة), salt 1 tsp, mixed-spice 1.5 tsp]
+  add: [minced-beef 500 g, onion 2 (مفروم), salt 1 tsp, mixed-spice 1.5 tsp]
   timer: 15
   skill: [brown]
   cue: يجف ولا أثر للون الوردي.

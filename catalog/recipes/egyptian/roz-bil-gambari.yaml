@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 38}
 picture: rice-platter orange
 steps:
 - do: نشوّح البصل والثوم في الزيت 8 دقائق.
-  add: [onion 2 (مفرومة), garlic 4 (مهروس), vegetable-oil 4 tbsp]
+  add: [onion 2 (مفروم), garlic 4 (مهروس), vegetable-oil 4 tbsp]
   timer: 8
   skill: [saute]
   cue: يصير ذهبيًا.

@@ -22,7 +22,7 @@ steps:
   timer: 3
   cue: يشقرّ اللوز وينتفخ الزبيب.
 - do: نشوّح البصل والكبدة في المقلاة نفسها مع الملح والبهارات 10 دقائق.
-  add: [onion 1 (مفرومة), chicken-liver 300 g (مقطعة), salt 0.5 tsp, mixed-spice 1 tsp]
+  add: [onion 1 (مفروم), chicken-liver 300 g (مقطعة), salt 0.5 tsp, mixed-spice 1 tsp]
   timer: 10
   skill: [saute]
   cue: لا أثر للون الوردي في الكبدة.

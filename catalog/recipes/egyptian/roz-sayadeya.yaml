@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 48}
 picture: rice-bowl brown
 steps:
 - do: نقلّب البصل في الزيت على نار متوسطة 20 دقيقة.
-  add: [onion 3 (مفرومة ناعمًا), vegetable-oil 5 tbsp]
+  add: [onion 3 (مفروم ناعمًا), vegetable-oil 5 tbsp]
   timer: 20
   skill: [caramelise-onions]
   cue: يصير بلون البن.

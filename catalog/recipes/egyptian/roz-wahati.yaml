@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 40}
 picture: rice-bowl red
 steps:
 - do: نحمّر البصل في الزيت 10 دقائق.
-  add: [onion 2 (مفرومة), vegetable-oil 3 tbsp]
+  add: [onion 2 (مفروم), vegetable-oil 3 tbsp]
   timer: 10
   skill: [saute]
   cue: يصير ذهبيًا غامقًا.

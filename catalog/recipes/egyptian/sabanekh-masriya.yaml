@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 42}
 picture: stew green
 steps:
 - do: نشوّح البصل واللحم في الزيت 10 دقائق.
-  add: [onion 1 (مفرومة), minced-beef 250 g, vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), minced-beef 250 g, vegetable-oil 2 tbsp]
   timer: 10
   skill: [saute]
   cue: لا أثر للون الوردي.

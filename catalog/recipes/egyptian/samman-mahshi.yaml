@@ -9,7 +9,7 @@ picture: roast brown
 steps:
 - do: نشوّح البصل في السمن، ونضيف الأرز والماء والملح والبهارات، ونغطيه 15 دقيقة.
   group: للحشو
-  add: [onion 2 (مفرومة), ghee 2 tbsp or vegetable-oil, short-grain-rice 1 cup, water 1.25 cup, salt 0.75 tsp, cumin 1 tsp, cinnamon 0.25 tsp]
+  add: [onion 2 (مفروم), ghee 2 tbsp or vegetable-oil, short-grain-rice 1 cup, water 1.25 cup, salt 0.75 tsp, cumin 1 tsp, cinnamon 0.25 tsp]
   timer: 15
   cue: يجف الماء ويقارب الأرز النضج.
 - do: ندعك السمان بعصير الليمون والملح والفلفل الأسود، ونحشوه دون كبس ونغلقه بأعواد الأسنان.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 17}
 picture: eggs orange
 steps:
 - do: نشوّح البصل والفلفل الرومي والفلفل الحار في الزيت 5 دقائق.
-  add: [onion 1 (مفرومة), green-bell-pepper 1 (مفروم), green-chili 1 optional, vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), green-bell-pepper 1 (مفروم), green-chili 1 optional, vegetable-oil 2 tbsp]
   timer: 5
   skill: [saute]
   cue: يلين البصل.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 75}
 picture: soup red
 steps:
 - do: نشوّح اللحم والبصل في زيت الزيتون 8 دقائق.
-  add: [lamb 300 g (مكعبات صغيرة), onion 1 (مفرومة), olive-oil 3 tbsp]
+  add: [lamb 300 g (مكعبات صغيرة), onion 1 (مفروم), olive-oil 3 tbsp]
   timer: 8
   skill: [saute]
   cue: يتحمر اللحم.

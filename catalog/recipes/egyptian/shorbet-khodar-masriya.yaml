@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 35}
 picture: soup yellow
 steps:
 - do: نشوّح البصل والجزر في الزيت 5 دقائق.
-  add: [onion 1 (مفرومة), carrot 2 (مكعبات), vegetable-oil 1 tbsp]
+  add: [onion 1 (مفروم), carrot 2 (مكعبات), vegetable-oil 1 tbsp]
   timer: 5
   skill: [saute]
   cue: يصير البصل شفافًا.

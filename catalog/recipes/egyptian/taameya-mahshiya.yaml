@@ -16,7 +16,7 @@ steps:
   skill: [blend]
 - do: نخلط البصل والطماطم والفلفل الحار بالشطة والملح، ونصفيها من مائها.
   group: للحشو والقلي
-  add: [onion 1 (مفرومة), tomato 1 (مفرومة بلا بذور), green-chili 2 (مفروم), chili-flakes 1 tsp, salt 0.25 tsp]
+  add: [onion 1 (مفروم), tomato 1 (مفرومة بلا بذور), green-chili 2 (مفروم), chili-flakes 1 tsp, salt 0.25 tsp]
 - do: نبسط قليلًا من العجينة على كف مبللة ونضع الحشو في وسطه، ونغطيه بطبقة أخرى ونرشه بالسمسم.
   add: [sesame 3 tbsp optional]
   skill: [stuff]

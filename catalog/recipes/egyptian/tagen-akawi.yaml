@@ -8,7 +8,7 @@ equipment: [فرن, طاجن بغطاء]
 picture: tagine brown
 steps:
 - do: نجفف العكاوي ونحمّرها في السمن على نار عالية 12 دقيقة، ثم نرفعها إلى الطاجن.
-  add: [oxtail 1.5 kg (مقطعة عند المفاصل), ghee 1 tbsp or vegetable-oil]
+  add: [oxtail 1.5 kg (مقطع عند المفاصل), ghee 1 tbsp or vegetable-oil]
   timer: 12
   skill: [sear]
   cue: تصير بنية من كل وجه.

@@ -8,7 +8,7 @@ equipment: [فرن, طاجن فخار]
 picture: tagine red
 steps:
 - do: نحمّر اللحم مع البصل في السمن على نار عالية 10 دقائق.
-  add: [lamb 600 g (مكعبات), onion 1 (مفرومة), ghee 2 tbsp or vegetable-oil]
+  add: [lamb 600 g (مكعبات), onion 1 (مفروم), ghee 2 tbsp or vegetable-oil]
   timer: 10
   skill: [brown]
   cue: يجف ماء اللحم ويتحمر.

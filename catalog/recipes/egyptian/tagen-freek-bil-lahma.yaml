@@ -12,7 +12,7 @@ steps:
   wait: 30
   skill: [soak]
 - do: نحمّر اللحم والبصل في السمن 12 دقيقة.
-  add: [stewing-beef 600 g, onion 2 (مفرومة), ghee 3 tbsp or vegetable-oil]
+  add: [stewing-beef 600 g, onion 2 (مفروم), ghee 3 tbsp or vegetable-oil]
   timer: 12
   skill: [brown]
   cue: يصير البصل ذهبيًا غامقًا.

@@ -8,7 +8,7 @@ equipment: [فرن, طاجن]
 picture: tagine orange
 steps:
 - do: نحمّر اللحم والبصل في الزيت 10 دقائق.
-  add: [stewing-beef 500 g (مكعبات صغيرة), onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [stewing-beef 500 g (مكعبات صغيرة), onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

@@ -8,7 +8,7 @@ equipment: [فرن, طواجن صغيرة]
 picture: short-pasta red
 steps:
 - do: نشوّح البصل والثوم واللحم في الزيت 10 دقائق.
-  add: [onion 1 (مفرومة), garlic 4 (مهروس), minced-beef 300 g, vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), garlic 4 (مهروس), minced-beef 300 g, vegetable-oil 3 tbsp]
   timer: 10
   skill: [saute]
   cue: لا أثر للون الوردي.

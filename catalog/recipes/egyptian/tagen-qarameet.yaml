@@ -12,7 +12,7 @@ steps:
   wait: 30
   skill: [marinate]
 - do: نحمّر البصل في الزيت 10 دقائق.
-  add: [onion 3 (مفرومة), vegetable-oil 4 tbsp]
+  add: [onion 3 (مفروم), vegetable-oil 4 tbsp]
   timer: 10
   skill: [saute]
   cue: يصير ذهبيًا.

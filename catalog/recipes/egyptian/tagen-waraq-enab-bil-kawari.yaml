@@ -20,7 +20,7 @@ steps:
 - do: نخليها من العظام كبيرها وصغيرها ونقطّعها، ونصفي المرق.
   skill: [debone]
 - do: نخلط الأرز بالبصل والطماطم والبقدونس والنعناع والزيت والملح والفلفل الأسود، ونلف عليه ورق العنب.
-  add: [short-grain-rice 2 cup, onion 2 (مبشورة), passata 1.25 cup, parsley 1, dried-mint 2 tsp, vegetable-oil 3 tbsp, salt 1.5 tsp, black-pepper 1 tsp, vine-leaf 400 g (مسلوق قليلًا)]
+  add: [short-grain-rice 2 cup, onion 2 (مبشور), passata 1.25 cup, parsley 1, dried-mint 2 tsp, vegetable-oil 3 tbsp, salt 1.5 tsp, black-pepper 1 tsp, vine-leaf 400 g (مسلوق قليلًا)]
   skill: [roll-leaves]
 - do: نرصّه في الطاجن مع الكوارع والثوم، ونصب عصير الليمون ومن المرق ما يبلغ وجهه، ونخبزه مغطى في فرن مسخّن مسبقًا على 190 درجة 65 دقيقة.
   add: [garlic 8, lemon-juice 4 tbsp]

@@ -8,7 +8,7 @@ equipment: [شواية, أسياخ]
 picture: grill brown finger
 steps:
 - do: ندعك اللحم بالبصل والبقدونس والملح والبهارات، ونبرّده 30 دقيقة.
-  add: [minced-beef 700 g, onion 2 (مبشورة ومعصورة), parsley 0.5 (مفروم), salt 1.5 tsp, meat-spice 2 tsp]
+  add: [minced-beef 700 g, onion 2 (مبشور ومعصور), parsley 0.5 (مفروم), salt 1.5 tsp, meat-spice 2 tsp]
   wait: 30
 - do: نليّن المنديل في ماء دافئ مع الخل، ونفرده ونقطّعه مستطيلات.
   add: [caul-fat 300 g, vinegar 2 tbsp]

@@ -8,7 +8,7 @@ equipment: [فرن, طاجن]
 picture: tagine red
 steps:
 - do: نحمّر اللحم والبصل في الزيت 10 دقائق.
-  add: [stewing-beef 600 g, onion 2 (مفرومة), vegetable-oil 3 tbsp]
+  add: [stewing-beef 600 g, onion 2 (مفروم), vegetable-oil 3 tbsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

@@ -13,7 +13,7 @@ steps:
   wait: 30
   skill: [soak]
 - do: نشوّح البصل في السمن، ونضيف الفريك المصفى والماء والملح والبهارات، ونطبخه 15 دقيقة.
-  add: [onion 3 (مفرومة), ghee 2 tbsp or vegetable-oil, water 1.5 cup, salt 1.5 tsp, black-pepper 1.5 tsp, allspice 1 tsp]
+  add: [onion 3 (مفروم), ghee 2 tbsp or vegetable-oil, water 1.5 cup, salt 1.5 tsp, black-pepper 1.5 tsp, allspice 1 tsp]
   timer: 15
   cue: يتشرب الماء.
 - do: ننزع الشحم الزائد من الإوزة ونثقب جلدها، ثم نحشوها إلى ثلاثة أرباعها ونخيطها، ونحفظ ما فاض من الحشو في الثلاجة.

@@ -18,7 +18,7 @@ steps:
   skill: [laminate]
 - do: نسلق البطاطس 25 دقيقة، ونهرسها باردة مع البصل والفلفل الأخضر وحب الرمان المجفف والملح.
   group: للحشوة
-  add: [potato 450 g, onion 1 (مفرومة ناعمًا), green-chili 2, anardana 2 tsp (مدقوق), salt 0.75 tsp]
+  add: [potato 450 g, onion 1 (مفروم ناعمًا), green-chili 2, anardana 2 tsp (مدقوق), salt 0.75 tsp]
   timer: 25
   skill: [boil, mash]
   cue: تلين البطاطس تمامًا.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 12}
 picture: eggs yellow
 steps:
 - do: نشوّح البصل والفلفل الأخضر والزنجبيل في الزبدة 4 دقائق.
-  add: [onion 1 (مفرومة), green-chili 2, ginger 5 g, butter 30 g or vegetable-oil]
+  add: [onion 1 (مفروم), green-chili 2, ginger 5 g, butter 30 g or vegetable-oil]
   timer: 4
   skill: [saute]
   cue: يلين البصل.

@@ -19,7 +19,7 @@ steps:
   cue: تظهر بقع داكنة على أطرافه.
 - do: نطبخ في القدر نفسها الطماطم والبصل والكاجو والهيل مع الماء والملح، مغطاة على نار متوسطة 20 دقيقة.
   group: للصلصة
-  add: [tomato 600 g (مقطعة), onion 1 (مقطعة), cashew 40 g or melon-seed, cardamom 3, water 1 cup, salt 0.75 tsp]
+  add: [tomato 600 g (مقطعة), onion 1 (مقطع), cashew 40 g or melon-seed, cardamom 3, water 1 cup, salt 0.75 tsp]
   timer: 20
   skill: [simmer]
   cue: تتهرأ الطماطم تمامًا.

@@ -12,7 +12,7 @@ steps:
   skill: [boil]
   cue: تلين دون أن تتفتت.
 - do: نخلطها بالحمص والبصل الأحمر والطماطم والفلفل الأخضر والكزبرة الخضراء.
-  add: [cooked-chickpea 480 g (مصفى), red-onion 1 (مفرومة), tomato 2 (مفرومة), green-chili 1, cilantro 15 g]
+  add: [cooked-chickpea 480 g (مصفى), red-onion 1 (مفروم), tomato 2 (مفرومة), green-chili 1, cilantro 15 g]
 - do: نتبّل بعصير الليمون والكمون ومسحوق المانجو والملح الأسود، وننثر الرمان.
   add: [lemon-juice 3 tbsp, cumin 1 tsp, amchur 1 tsp, black-salt 1 tsp, pomegranate 50 g optional]
   skill: [dress]

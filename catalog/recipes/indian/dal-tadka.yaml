@@ -16,7 +16,7 @@ steps:
   skill: [simmer, skim]
   cue: تُهرس الحبة بسهولة.
 - do: نشوّح البصل والزنجبيل والطماطم في الزيت مع الملح 10 دقائق، ونخلطها بالعدس وهو يغلي.
-  add: [onion 1 (مفرومة), ginger 15 g, tomato 2 (مفرومة), vegetable-oil 2 tbsp, salt 1.5 tsp]
+  add: [onion 1 (مفروم), ginger 15 g, tomato 2 (مفرومة), vegetable-oil 2 tbsp, salt 1.5 tsp]
   timer: 10
   skill: [saute]
   cue: تذوب الطماطم.

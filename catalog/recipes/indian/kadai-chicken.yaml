@@ -12,7 +12,7 @@ steps:
   skill: [toast, pound]
   cue: تفوح رائحتها.
 - do: نحمّر الدجاج والبصل في الزيت مع معجون الزنجبيل والثوم على نار عالية 10 دقائق.
-  add: [chicken-pieces 900 g (صغيرة), onion 1 (مفرومة), vegetable-oil 4 tbsp, ginger-garlic-paste 2 tbsp]
+  add: [chicken-pieces 900 g (صغيرة), onion 1 (مفروم), vegetable-oil 4 tbsp, ginger-garlic-paste 2 tbsp]
   timer: 10
   skill: [brown]
   cue: تصير الأطراف ذهبية.

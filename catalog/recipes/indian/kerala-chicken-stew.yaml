@@ -12,7 +12,7 @@ steps:
   skill: [saute]
   cue: يذبل البصل دون أن يتلوّن.
 - do: نضيف الدجاج والبطاطس والجزر والملح ونقلّب 4 دقائق.
-  add: [chicken-pieces 750 g (صغيرة), potato 2 (مكعبات), carrot 1 (مقطعة), salt 1.75 tsp]
+  add: [chicken-pieces 750 g (صغيرة), potato 2 (مكعبات), carrot 1 (مقطع), salt 1.75 tsp]
   timer: 4
   cue: يبيضّ سطح الدجاج.
 - do: نصب الماء ونصف حليب جوز الهند، ونغطي على نار هادئة 25 دقيقة.

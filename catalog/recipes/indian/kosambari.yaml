@@ -15,7 +15,7 @@ steps:
   skill: [blanch]
   cue: تُهرس الحبة بسهولة وتحتفظ بشكلها.
 - do: نخلطه بالخيار والجزر وجوز الهند والفلفل الأخضر وعصير الليمون والملح.
-  add: [cucumber 2 (مفروم), carrot 1 (مبشورة), coconut 40 g (مبشور), green-chili 1, lemon-juice 2 tbsp, salt 0.75 tsp]
+  add: [cucumber 2 (مفروم), carrot 1 (مبشور), coconut 40 g (مبشور), green-chili 1, lemon-juice 2 tbsp, salt 0.75 tsp]
 - do: نفرقع بذور الخردل مع ورق الكاري في الزيت دقيقة ونصبها فوقه.
   add: [mustard-seed 0.5 tsp, curry-leaf 8, vegetable-oil 2 tsp]
   timer: 1

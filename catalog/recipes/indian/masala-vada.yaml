@@ -15,7 +15,7 @@ steps:
   add: [fennel-seed 1.5 tsp, dried-chili 3, ginger 15 g]
   skill: [blend]
 - do: نخلطه بالبصل وورق الكاري والملح، ونشكّله أقراصًا رقيقة.
-  add: [onion 1 (مفرومة), curry-leaf 12 (مفروم), salt 1 tsp]
+  add: [onion 1 (مفروم), curry-leaf 12 (مفروم), salt 1 tsp]
   skill: [shape-balls]
 - do: نقليها في زيت غزير على 170 درجة 6 دقائق لكل دفعة.
   add: [vegetable-oil (للقلي)]

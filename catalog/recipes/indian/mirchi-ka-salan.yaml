@@ -18,7 +18,7 @@ steps:
   skill: [pan-fry]
   cue: يتبقّع قشره بالأبيض.
 - do: نفرقع بذور الخردل وحبة البركة في الزيت، ونشوّح البصل ومعجون الزنجبيل والثوم والكركم 6 دقائق.
-  add: [mustard-seed 0.5 tsp, nigella 0.25 tsp, onion 1 (مبشورة), ginger-garlic-paste 2 tsp, turmeric 0.25 tsp]
+  add: [mustard-seed 0.5 tsp, nigella 0.25 tsp, onion 1 (مبشور), ginger-garlic-paste 2 tsp, turmeric 0.25 tsp]
   timer: 6
   skill: [saute]
   cue: يصير البصل ذهبيًا.

@@ -8,7 +8,7 @@ equipment: [خلاط]
 picture: soup yellow
 steps:
 - do: نشوّح البصل والجزر والتفاح ومعجون الزنجبيل والثوم في الزيت 7 دقائق.
-  add: [onion 1 (مفرومة), carrot 1 (مقطعة), green-apple 1 (مقشرة ومقطعة), ginger-garlic-paste 1 tbsp, vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), carrot 1 (مقطع), green-apple 1 (مقشر ومقطع), ginger-garlic-paste 1 tbsp, vegetable-oil 2 tbsp]
   timer: 7
   skill: [saute]
   cue: يلين البصل.

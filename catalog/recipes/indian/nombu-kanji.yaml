@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 55}
 picture: porridge cream
 steps:
 - do: نشوّح البصل والقرفة والحلبة والفلفل الأخضر ومعجون الزنجبيل والثوم في زيت جوز الهند 5 دقائق.
-  add: [onion 1 (مفرومة), cinnamon-stick 1, fenugreek-seed 0.5 tsp, green-chili 2, ginger-garlic-paste 1 tbsp, coconut-oil 2 tbsp]
+  add: [onion 1 (مفروم), cinnamon-stick 1, fenugreek-seed 0.5 tsp, green-chili 2, ginger-garlic-paste 1 tbsp, coconut-oil 2 tbsp]
   timer: 5
   skill: [saute]
   cue: يلين البصل.

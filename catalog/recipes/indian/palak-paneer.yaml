@@ -13,7 +13,7 @@ steps:
   skill: [blanch, blend]
   cue: تذبل الأوراق وتبقى خضراء.
 - do: نشوّح الكمون والثوم والبصل في السمن، ثم الطماطم، ويستغرق ذلك كله 12 دقيقة.
-  add: [cumin-seed 1 tsp, garlic 6 (مفروم), onion 1 (مفرومة), ghee 2 tbsp or vegetable-oil, tomato 1 (مفرومة)]
+  add: [cumin-seed 1 tsp, garlic 6 (مفروم), onion 1 (مفروم), ghee 2 tbsp or vegetable-oil, tomato 1 (مفرومة)]
   timer: 12
   skill: [saute]
   cue: يشقرّ البصل وتذوب الطماطم.

@@ -8,7 +8,7 @@ equipment: [خلاط]
 picture: soup green
 steps:
 - do: نشوّح الكمون والبصل والثوم والزنجبيل في السمن 6 دقائق، ونقلّب معها دقيق الحمص في آخرها.
-  add: [cumin-seed 1 tsp, onion 1 (مفرومة), garlic 4, ginger 10 g, ghee 1.5 tbsp or vegetable-oil, chickpea-flour 1.5 tbsp]
+  add: [cumin-seed 1 tsp, onion 1 (مفروم), garlic 4, ginger 10 g, ghee 1.5 tbsp or vegetable-oil, chickpea-flour 1.5 tbsp]
   timer: 6
   skill: [saute]
   cue: تفوح رائحة التحميص.

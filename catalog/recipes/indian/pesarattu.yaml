@@ -15,7 +15,7 @@ steps:
   add: [ginger 20 g, green-chili 2, cumin-seed 1 tsp, salt 1 tsp, water 240 ml]
   skill: [blend]
 - do: نفرد مغرفة رقيقة على صاج متوسط السخونة، وننثر البصل ونقطّر الزيت، ونطهوها 4 دقائق ونقلبها في آخرها.
-  add: [onion 1 (مفرومة ناعمًا), vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم ناعمًا), vegetable-oil 3 tbsp]
   timer: 4
   skill: [thin-batter]
   cue: تقرمش الحواف والقرص جاف ناضج من الداخل.

@@ -12,7 +12,7 @@ steps:
   wait: 20
   skill: [mix-batter]
 - do: نضيف البصل والفلفل الأخضر والزنجبيل والكمون والفلفل الأسود، ونحرّك من القاع قبل كل غرفة.
-  add: [onion 1 (مفرومة ناعمًا), green-chili 1, ginger 10 g (مفروم), cumin-seed 1 tsp, black-pepper 0.5 tsp]
+  add: [onion 1 (مفروم ناعمًا), green-chili 1, ginger 10 g (مفروم), cumin-seed 1 tsp, black-pepper 0.5 tsp]
 - do: نسكب الخليط من ارتفاع على صاج شديد السخونة دون سد الثقوب، ونقطّر السمن ونطهو على نار متوسطة 4 دقائق ثم نطويها.
   add: [ghee 4 tbsp or vegetable-oil]
   timer: 4

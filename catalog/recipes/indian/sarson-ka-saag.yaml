@@ -17,7 +17,7 @@ steps:
   skill: [mash]
   cue: تثخن ولا ينفصل ماؤها.
 - do: نحمّر البصل والثوم في السمن 8 دقائق ونخلطهما بها، ونقدمها وعليها الزبدة.
-  add: [onion 1 (مفرومة), garlic 6, ghee 3 tbsp or mustard-oil, butter 20 g optional]
+  add: [onion 1 (مفروم), garlic 6, ghee 3 tbsp or mustard-oil, butter 20 g optional]
   timer: 8
   skill: [tasha]
   cue: يصير البصل ذهبيًا.

@@ -13,7 +13,7 @@ steps:
   skill: [toast]
   cue: تفوح رائحته.
 - do: نعجنه مع اللحم والبصل ومعجون الزنجبيل والثوم والفلفل الأخضر والنعناع والبهارات والملح حتى يلزج، ونبرّده ساعة.
-  add: [minced-lamb 700 g (بدهنه), onion 1 (مفرومة ومعصورة), ginger-garlic-paste 1.5 tbsp, green-chili 2 (مفروم), mint 20 g (مفروم), garam-masala 2 tsp, cumin 1 tsp, kashmiri-chili 1 tsp, salt 1.5 tsp]
+  add: [minced-lamb 700 g (بدهنه), onion 1 (مفروم ومعصور), ginger-garlic-paste 1.5 tbsp, green-chili 2 (مفروم), mint 20 g (مفروم), garam-masala 2 tsp, cumin 1 tsp, kashmiri-chili 1 tsp, salt 1.5 tsp]
   wait: 60
 - do: نضغط الخليط حول الأسياخ بيد مبللة أصابع طويلة متساوية السمك.
   skill: [skewer]

@@ -17,7 +17,7 @@ steps:
   skill: [simmer]
   cue: تُهرس الحبة بسهولة ولا أثر للون الوردي ولا يبقى سائل.
 - do: نطحن الخليط حين يفتر، ونخلطه بالبصل والنعناع والبيض، ونبرّده 30 دقيقة.
-  add: [onion 1 (مفرومة ومعصورة), mint 15 g, egg 1 or chickpea-flour 2 tbsp]
+  add: [onion 1 (مفروم ومعصور), mint 15 g, egg 1 or chickpea-flour 2 tbsp]
   wait: 30
   skill: [blend]
 - do: نشكّله أقراصًا ونقليها في الزيت على نار متوسطة 4 دقائق لكل وجه.

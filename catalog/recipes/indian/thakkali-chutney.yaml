@@ -8,7 +8,7 @@ equipment: [خلاط]
 picture: sauce red
 steps:
 - do: نشوّح الفلفل المجفف والبصل والثوم في ثلثي الزيت 5 دقائق.
-  add: [dried-chili 4, onion 1 (مقطعة), garlic 4, vegetable-oil 3 tbsp]
+  add: [dried-chili 4, onion 1 (مقطع), garlic 4, vegetable-oil 3 tbsp]
   timer: 5
   skill: [saute]
   cue: يشقرّ البصل.

@@ -12,7 +12,7 @@ steps:
   skill: [toast]
   cue: تفوح رائحته دون أن يتلوّن.
 - do: نقلي بذور الخردل والكاجو في السمن، ثم البصل والزنجبيل والفلفل الأخضر وورق الكاري، ويستغرق ذلك كله 6 دقائق.
-  add: [mustard-seed 1 tsp, cashew 25 g optional, ghee 3 tbsp or vegetable-oil, onion 1 (مفرومة), ginger 10 g, green-chili 2, curry-leaf 10]
+  add: [mustard-seed 1 tsp, cashew 25 g optional, ghee 3 tbsp or vegetable-oil, onion 1 (مفروم), ginger 10 g, green-chili 2, curry-leaf 10]
   timer: 6
   skill: [saute]
   cue: يصير البصل شفافًا.

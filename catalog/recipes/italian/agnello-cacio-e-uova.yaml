@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 80}
 picture: stew yellow
 steps:
 - do: نحمّر اللحم مع البصل وإكليل الجبل في زيت الزيتون على نار عالية 10 دقائق.
-  add: [lamb 800 g (مكعبات), onion 1 (مفرومة), fresh-rosemary 1, olive-oil 3 tbsp]
+  add: [lamb 800 g (مكعبات), onion 1 (مفروم), fresh-rosemary 1, olive-oil 3 tbsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

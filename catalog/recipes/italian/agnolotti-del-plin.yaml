@@ -9,7 +9,7 @@ picture: dumplings golden square
 steps:
 - do: نحمّر اللحم والبصل والجزر في زيت الزيتون على نار عالية 10 دقائق.
   group: للحشوة
-  add: [stewing-beef 500 g, onion 1 (مقطعة), carrot 1 (مقطعة), olive-oil 3 tbsp]
+  add: [stewing-beef 500 g, onion 1 (مقطع), carrot 1 (مقطع), olive-oil 3 tbsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

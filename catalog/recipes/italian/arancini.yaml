@@ -17,7 +17,7 @@ steps:
   wait: 120
 - do: نحمّر البصل واللحم في زيت الزيتون، ثم نضيف الطماطم المصفاة والبازلاء والملح ونطهو على نار هادئة 25 دقيقة ونبرّدها.
   group: للحشوة
-  add: [onion 1 (مفرومة), minced-beef 200 g, olive-oil 1 tbsp, passata 200 g, green-pea 70 g, salt 0.5 tsp]
+  add: [onion 1 (مفروم), minced-beef 200 g, olive-oil 1 tbsp, passata 200 g, green-pea 70 g, salt 0.5 tsp]
   timer: 25
   skill: [brown, reduce]
   cue: تجف الحشوة ولا أثر للون الوردي.

@@ -10,7 +10,7 @@ steps:
   add: [beef-steak 700 g (شرائح رقيقة), garlic 2 (مفروم), parsley 4 tbsp, pecorino 60 g optional, raisin 30 g, pine-nut 25 g optional, twine]
   skill: [stuff]
 - do: نحمّر اللفائف مع البصل في زيت الزيتون على نار متوسطة 10 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), olive-oil 3 tbsp]
   timer: 10
   skill: [brown]
   cue: تتحمر من كل جانب.

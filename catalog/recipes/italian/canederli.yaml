@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 25, wait: 30}
 picture: soup golden ball
 steps:
 - do: نشوّح البصل في الزبدة على نار متوسطة 6 دقائق.
-  add: [onion 1 (مفرومة), butter 30 g or olive-oil]
+  add: [onion 1 (مفروم), butter 30 g or olive-oil]
   timer: 6
   skill: [saute]
   cue: يصير شفافًا.

@@ -12,7 +12,7 @@ steps:
   skill: [pan-fry]
   cue: يصير ذهبيًا طريًا.
 - do: نشوّح البصل والكرفس في زيت الزيتون في المقلاة نفسها 8 دقائق.
-  add: [onion 1 (مفرومة), celery 3 (مقطع), olive-oil 2 tbsp]
+  add: [onion 1 (مفروم), celery 3 (مقطع), olive-oil 2 tbsp]
   timer: 8
   skill: [saute]
   cue: يلين الكرفس.

@@ -17,7 +17,7 @@ steps:
   add: [minced-beef 350 g, parmesan 30 g optional, nutmeg pinch, salt 0.5 tsp]
   skill: [shape-balls]
 - do: نحمّر الكرات والبصل في زيت الزيتون على نار متوسطة 7 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), olive-oil 3 tbsp]
   timer: 7
   skill: [brown]
   cue: تتحمر وتتماسك.

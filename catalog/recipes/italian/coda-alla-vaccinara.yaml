@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 225}
 picture: stew dark
 steps:
 - do: نحمّر العكاوي مع البصل والجزر في زيت الزيتون على نار عالية 15 دقيقة.
-  add: [oxtail 1.5 kg (مقطعة عند المفاصل), onion 1 (مفرومة), carrot 1 (مفرومة), olive-oil 2 tbsp]
+  add: [oxtail 1.5 kg (مقطع عند المفاصل), onion 1 (مفروم), carrot 1 (مفروم), olive-oil 2 tbsp]
   timer: 15
   skill: [brown]
   cue: تتحمر القطع.

@@ -12,7 +12,7 @@ steps:
   skill: [brown]
   cue: يصير ذهبيًا.
 - do: نضيف البصل والثوم وإكليل الجبل والغار ونقلّب 5 دقائق.
-  add: [onion 1 (مفرومة), garlic 2, fresh-rosemary 2, bay-leaf 2]
+  add: [onion 1 (مفروم), garlic 2, fresh-rosemary 2, bay-leaf 2]
   timer: 5
   skill: [saute]
   cue: يلين البصل.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 25}
 picture: topped-bread brown
 steps:
 - do: نشوّح البصل والمريمية في زيت الزيتون على نار متوسطة 6 دقائق.
-  add: [onion 1 (مفرومة), fresh-sage 4, olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), fresh-sage 4, olive-oil 3 tbsp]
   timer: 6
   skill: [saute]
   cue: يلين البصل.

@@ -17,7 +17,7 @@ steps:
   skill: [saute]
   cue: يلين دون أن يتلون.
 - do: نضيف الكريمة والسلمون والفلفل ونسخنها 3 دقائق.
-  add: [cooking-cream 250 ml or oat-cream, smoked-salmon 200 g (شرائط), black-pepper 0.25 tsp]
+  add: [cooking-cream 250 ml or oat-cream or coconut-cream, smoked-salmon 200 g (شرائط), black-pepper 0.25 tsp]
   timer: 3
   cue: يفتح لون السلمون.
 - do: نقلّب المعكرونة في الصلصة مع قليل من ماء السلق، ونرش الثوم المعمر.

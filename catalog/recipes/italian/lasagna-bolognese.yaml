@@ -9,7 +9,7 @@ picture: tray-bake golden square
 steps:
 - do: نحمّر البصل والجزر والكرفس واللحم في زيت الزيتون على نار عالية 15 دقيقة.
   group: لصلصة اللحم
-  add: [onion 1 (مفرومة), carrot 1 (مفرومة), celery 1 (مفروم), minced-beef 700 g, olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), carrot 1 (مفروم), celery 1 (مفروم), minced-beef 700 g, olive-oil 3 tbsp]
   timer: 15
   skill: [brown]
   cue: لا أثر للون الوردي.

@@ -11,7 +11,7 @@ steps:
   wait: 480
   skill: [soak]
 - do: نغليه بقوة مع الماء والبصل 10 دقائق، ونزيل الرغوة.
-  add: [water 1.5 l, onion 1 (مفرومة)]
+  add: [water 1.5 l, onion 1 (مفروم)]
   timer: 10
   skill: [boil, skim]
   cue: يصفو السطح.

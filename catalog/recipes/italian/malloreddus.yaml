@@ -13,7 +13,7 @@ steps:
 - do: نفتله حبالًا رفيعة ونقطعها بطول 1.5 سم، ونضغط كل قطعة بالإبهام على ظهر شوكة لتلتف وتتخطط.
   skill: [fresh-pasta]
 - do: نحمّر البصل واللحم وبذور الشمر في زيت الزيتون على نار عالية 10 دقائق.
-  add: [onion 1 (مفرومة), minced-lamb 300 g, fennel-seed 1 tsp, olive-oil 2 tbsp]
+  add: [onion 1 (مفروم), minced-lamb 300 g, fennel-seed 1 tsp, olive-oil 2 tbsp]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

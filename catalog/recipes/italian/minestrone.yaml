@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 55}
 picture: soup orange
 steps:
 - do: نشوّح البصل والجزر والكرفس في زيت الزيتون على نار متوسطة 8 دقائق.
-  add: [onion 1 (مفرومة), carrot 2 (مكعبات), celery 2 (مقطع), olive-oil 4 tbsp]
+  add: [onion 1 (مفروم), carrot 2 (مكعبات), celery 2 (مقطع), olive-oil 4 tbsp]
   timer: 8
   skill: [chop, saute]
   cue: يلين البصل.

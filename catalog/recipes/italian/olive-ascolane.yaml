@@ -8,7 +8,7 @@ equipment: [مفرمة]
 picture: fritters golden oval
 steps:
 - do: نطهو اللحم والبصل والجزر في زيت الزيتون مع رشة ماء على نار متوسطة 20 دقيقة.
-  add: [minced-beef 250 g, onion 0.5 (مفرومة), carrot 0.5 (مبشورة), olive-oil 1 tbsp]
+  add: [minced-beef 250 g, onion 0.5 (مفروم), carrot 0.5 (مبشور), olive-oil 1 tbsp]
   timer: 20
   skill: [brown]
   cue: يجف ولا أثر للون الوردي.

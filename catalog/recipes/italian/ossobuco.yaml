@@ -12,7 +12,7 @@ steps:
   skill: [sear]
   cue: تتكون قشرة بنية.
 - do: نشوّح البصل والجزر والكرفس على نار متوسطة 8 دقائق.
-  add: [onion 1 (مفرومة), carrot 1 (مفرومة), celery 1 (مفروم)]
+  add: [onion 1 (مفروم), carrot 1 (مفروم), celery 1 (مفروم)]
   timer: 8
   skill: [saute]
   cue: تلين الخضار.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 25}
 picture: short-pasta red
 steps:
 - do: نشوّح البصل في زيت الزيتون على نار متوسطة 5 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), olive-oil 3 tbsp]
   timer: 5
   skill: [saute]
   cue: يصير شفافًا.

@@ -12,7 +12,7 @@ steps:
   skill: [brown]
   cue: يتحمر من كل جانب.
 - do: نضيف البصل والجزر والكرفس والغار والملح، ونغطي على أهدأ نار 3 ساعات ونحرك بين حين وآخر.
-  add: [onion 1.5 kg (شرائح), carrot 1 (مفرومة), celery 1 (مفروم), bay-leaf 1, salt 2 tsp]
+  add: [onion 1.5 kg (شرائح), carrot 1 (مفروم), celery 1 (مفروم), bay-leaf 1, salt 2 tsp]
   timer: 180
   skill: [braise]
   cue: يتفتت اللحم ويذوب البصل.

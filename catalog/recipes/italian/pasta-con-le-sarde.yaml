@@ -17,7 +17,7 @@ steps:
   skill: [toast]
   cue: يصير ذهبيًا.
 - do: نشوّح البصل في زيت الزيتون مع الأنشوجة والزبيب والصنوبر 7 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 5 tbsp, anchovy 4, raisin 40 g, pine-nut 30 g optional]
+  add: [onion 1 (مفروم), olive-oil 5 tbsp, anchovy 4, raisin 40 g, pine-nut 30 g optional]
   timer: 7
   skill: [saute]
   cue: يلين البصل وتذوب الأنشوجة.

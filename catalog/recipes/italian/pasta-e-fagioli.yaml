@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 40}
 picture: soup brown
 steps:
 - do: نشوّح البصل والجزر والكرفس وإكليل الجبل في زيت الزيتون على نار متوسطة 8 دقائق.
-  add: [onion 1 (مفرومة), carrot 1 (مفرومة), celery 1 (مفروم), fresh-rosemary 1, olive-oil 4 tbsp]
+  add: [onion 1 (مفروم), carrot 1 (مفروم), celery 1 (مفروم), fresh-rosemary 1, olive-oil 4 tbsp]
   timer: 8
   skill: [saute]
   cue: تلين الخضار.

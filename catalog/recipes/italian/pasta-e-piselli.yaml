@@ -7,7 +7,7 @@ minutes: {prep: 5, cook: 28}
 picture: short-pasta green
 steps:
 - do: نشوّح البصل في زيت الزيتون على نار هادئة 6 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 4 tbsp]
+  add: [onion 1 (مفروم), olive-oil 4 tbsp]
   timer: 6
   skill: [saute]
   cue: يصير شفافًا.

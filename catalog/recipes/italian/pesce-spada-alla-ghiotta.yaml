@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 30}
 picture: fillet red
 steps:
 - do: نشوّح البصل والكرفس في زيت الزيتون على نار متوسطة 6 دقائق.
-  add: [onion 1 (مفرومة), celery 1 (مفروم), olive-oil 4 tbsp]
+  add: [onion 1 (مفروم), celery 1 (مفروم), olive-oil 4 tbsp]
   timer: 6
   skill: [saute]
   cue: يلين البصل.

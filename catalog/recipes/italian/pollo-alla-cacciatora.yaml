@@ -12,7 +12,7 @@ steps:
   skill: [brown]
   cue: يصير جلده ذهبيًا.
 - do: نضيف البصل والجزر والكرفس والثوم وإكليل الجبل ونقلّب 6 دقائق.
-  add: [onion 1 (مفرومة), carrot 1 (مفرومة), celery 1 (مفروم), garlic 2, fresh-rosemary 2]
+  add: [onion 1 (مفروم), carrot 1 (مفروم), celery 1 (مفروم), garlic 2, fresh-rosemary 2]
   timer: 6
   skill: [saute]
   cue: تلين الخضار.

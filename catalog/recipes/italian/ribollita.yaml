@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 70, wait: 30}
 picture: soup green
 steps:
 - do: نشوّح البصل والجزر والكرفس في زيت الزيتون على نار متوسطة 8 دقائق.
-  add: [onion 1 (مفرومة), carrot 2 (مكعبات), celery 2 (مقطع), olive-oil 5 tbsp]
+  add: [onion 1 (مفروم), carrot 2 (مكعبات), celery 2 (مقطع), olive-oil 5 tbsp]
   timer: 8
   skill: [saute]
   cue: تلين الخضار.

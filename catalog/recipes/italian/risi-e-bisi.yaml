@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 30}
 picture: rice-bowl green
 steps:
 - do: نشوّح البصل في الزبدة على نار هادئة 6 دقائق.
-  add: [onion 1 (مفرومة), butter 50 g or olive-oil]
+  add: [onion 1 (مفروم), butter 50 g or olive-oil]
   timer: 6
   skill: [saute]
   cue: يصير شفافًا.

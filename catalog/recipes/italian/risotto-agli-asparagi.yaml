@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 30}
 picture: rice-bowl green
 steps:
 - do: نشوّح البصل وسيقان الهليون في زيت الزيتون على نار متوسطة 6 دقائق، ونترك الرؤوس جانبًا.
-  add: [onion 1 (مفرومة), asparagus 450 g (مقطع), olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), asparagus 450 g (مقطع), olive-oil 3 tbsp]
   timer: 6
   skill: [saute]
   cue: يلين البصل.

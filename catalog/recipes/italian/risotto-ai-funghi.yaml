@@ -16,7 +16,7 @@ steps:
   skill: [brown]
   cue: يجف ماؤه ويتحمر.
 - do: نشوّح البصل في زيت الزيتون على نار متوسطة 6 دقائق، ونضيف الأرز والملح في آخرها.
-  add: [onion 1 (مفرومة), olive-oil 2 tbsp, arborio-rice 320 g, salt 1.25 tsp]
+  add: [onion 1 (مفروم), olive-oil 2 tbsp, arborio-rice 320 g, salt 1.25 tsp]
   timer: 6
   skill: [saute]
   cue: تشفّ أطراف الحبات.

@@ -11,7 +11,7 @@ steps:
   skill: [infuse]
   cue: يصفرّ المنقوع.
 - do: نشوّح البصل في الزبدة على نار هادئة 7 دقائق، ونضيف الأرز في آخرها ونقلّبه حتى يسخن.
-  add: [onion 1 (مفرومة ناعمًا), butter 40 g or olive-oil, arborio-rice 320 g (غير مغسول)]
+  add: [onion 1 (مفروم ناعمًا), butter 40 g or olive-oil, arborio-rice 320 g (غير مغسول)]
   timer: 7
   skill: [saute]
   cue: تشفّ أطراف الحبات.

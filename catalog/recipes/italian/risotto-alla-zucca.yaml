@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 40}
 picture: rice-bowl orange
 steps:
 - do: نطهو البصل والقرع والمريمية والملح في زيت الزيتون مغطاة على نار هادئة 15 دقيقة.
-  add: [onion 1 (مفرومة), pumpkin 500 g (مكعبات صغيرة), fresh-sage 4, salt 1.25 tsp, olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), pumpkin 500 g (مكعبات صغيرة), fresh-sage 4, salt 1.25 tsp, olive-oil 3 tbsp]
   timer: 15
   cue: ينهرس القرع بالملعقة.
 - do: نضيف الأرز ونقلّبه على نار متوسطة دقيقتين.

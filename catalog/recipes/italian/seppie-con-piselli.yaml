@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 55}
 picture: stew green
 steps:
 - do: نشوّح البصل والحبار في زيت الزيتون على نار متوسطة 8 دقائق.
-  add: [onion 1 (مفرومة), squid 750 g (منظف ومقطع), olive-oil 4 tbsp]
+  add: [onion 1 (مفروم), squid 750 g (منظف ومقطع), olive-oil 4 tbsp]
   timer: 8
   skill: [saute]
   cue: يجف ماء الحبار.

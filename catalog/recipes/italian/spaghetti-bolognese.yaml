@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 120}
 picture: long-pasta brown
 steps:
 - do: نشوّح البصل والجزر والكرفس في زيت الزيتون على نار متوسطة 8 دقائق.
-  add: [onion 1 (مفرومة), carrot 1 (مفرومة), celery 1 (مفروم), olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), carrot 1 (مفروم), celery 1 (مفروم), olive-oil 3 tbsp]
   timer: 8
   skill: [chop, saute]
   cue: تلين الخضار.

@@ -12,7 +12,7 @@ steps:
   skill: [brown]
   cue: يتحمر من كل جانب.
 - do: نضيف البصل والجزر والكرفس ونقلّب 5 دقائق.
-  add: [onion 1 (مفرومة), carrot 2 (مقطع), celery 1 (مفروم)]
+  add: [onion 1 (مفروم), carrot 2 (مقطع), celery 1 (مفروم)]
   timer: 5
   skill: [saute]
   cue: يلين البصل.

@@ -7,7 +7,7 @@ minutes: {prep: 35, cook: 40, wait: 120}
 picture: fritters golden oval
 steps:
 - do: نشوّح البصل في زيت الزيتون 5 دقائق، ثم نقلّب معه الأرز.
-  add: [onion 1 (مفرومة), olive-oil 2 tbsp, arborio-rice 300 g]
+  add: [onion 1 (مفروم), olive-oil 2 tbsp, arborio-rice 300 g]
   timer: 5
   skill: [saute]
   cue: يلين البصل.

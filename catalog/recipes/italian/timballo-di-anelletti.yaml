@@ -8,7 +8,7 @@ equipment: [فرن, قالب 24 سم]
 picture: tray-bake red
 steps:
 - do: نحمّر البصل واللحم في زيت الزيتون على نار عالية 10 دقائق.
-  add: [onion 1 (مفرومة), minced-beef 400 g, olive-oil 2 tbsp]
+  add: [onion 1 (مفروم), minced-beef 400 g, olive-oil 2 tbsp]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

@@ -14,7 +14,7 @@ steps:
   skill: [knead]
 - do: نذبّل البصل والسلق في زيت الزيتون على نار متوسطة 10 دقائق، ثم نعصرهما ونخلطهما بالريكوتا والبارميزان والبردقوش والملح.
   group: للحشوة
-  add: [onion 1 (مفرومة), chard 900 g (مفروم), olive-oil 2 tbsp, ricotta 400 g, parmesan 80 g, marjoram 1 tsp, salt 1 tsp]
+  add: [onion 1 (مفروم), chard 900 g (مفروم), olive-oil 2 tbsp, ricotta 400 g, parmesan 80 g, marjoram 1 tsp, salt 1 tsp]
   timer: 10
   cue: يلين السلق ويجف ماؤه.
 - do: نمط نصف الكرات حتى تشفّ، وندهن القالب بزيت الزيتون ونبطنه بها، وندهن كل رقاقة.

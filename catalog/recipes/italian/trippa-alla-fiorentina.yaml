@@ -12,7 +12,7 @@ steps:
   skill: [boil]
   cue: تدخلها الشوكة.
 - do: نشوّح البصل والجزر والكرفس في زيت الزيتون على نار متوسطة 8 دقائق.
-  add: [onion 1 (مفرومة), carrot 1 (مفرومة), celery 1 (مفروم), olive-oil 4 tbsp]
+  add: [onion 1 (مفروم), carrot 1 (مفروم), celery 1 (مفروم), olive-oil 4 tbsp]
   timer: 8
   skill: [saute]
   cue: تلين الخضار.

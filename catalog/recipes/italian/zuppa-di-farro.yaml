@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 50}
 picture: soup brown
 steps:
 - do: نشوّح البصل والجزر والمريمية في زيت الزيتون على نار متوسطة 7 دقائق.
-  add: [onion 1 (مفرومة), carrot 1 (مفرومة), fresh-sage 4, olive-oil 4 tbsp]
+  add: [onion 1 (مفروم), carrot 1 (مفروم), fresh-sage 4, olive-oil 4 tbsp]
   timer: 7
   skill: [saute]
   cue: يلين البصل.

@@ -11,7 +11,7 @@ steps:
   add: [zucchini 1.2 kg (صغيرة)]
   skill: [core]
 - do: نحمّر اللحم والبصل مع الصنوبر والبهارات والملح 12 دقيقة، ونحشو به الكوسا.
-  add: [minced-beef 400 g, onion 1 (مفرومة), pine-nut 40 g optional, seven-spice 1.5 tsp, salt 0.75 tsp]
+  add: [minced-beef 400 g, onion 1 (مفروم), pine-nut 40 g optional, seven-spice 1.5 tsp, salt 0.75 tsp]
   timer: 12
   skill: [brown, stuff]
   cue: لا أثر للون الوردي.

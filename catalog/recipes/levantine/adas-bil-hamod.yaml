@@ -17,7 +17,7 @@ steps:
   skill: [chop, simmer]
   cue: تلين البطاطس.
 - do: نقلّب البصل والثوم والكزبرة في زيت الزيتون 7 دقائق.
-  add: [onion 1 (مفرومة), garlic 6 (مهروس), cilantro 1 (مفرومة), olive-oil 5 tbsp]
+  add: [onion 1 (مفروم), garlic 6 (مهروس), cilantro 1 (مفرومة), olive-oil 5 tbsp]
   timer: 7
   skill: [saute]
   cue: يلين البصل.

@@ -8,7 +8,7 @@ equipment: [فرن]
 picture: sandwich golden triangle
 steps:
 - do: نخلط اللحم بالبصل والطماطم والبقدونس ودبس الرمان والبهارات والملح.
-  add: [minced-lamb 500 g, onion 1 (مبشورة ومعصورة), tomato 1 (مفرومة), parsley 0.5 (مفروم), pomegranate-molasses 1 tbsp, seven-spice 1.5 tsp, salt 1 tsp]
+  add: [minced-lamb 500 g, onion 1 (مبشور ومعصور), tomato 1 (مفرومة), parsley 0.5 (مفروم), pomegranate-molasses 1 tbsp, seven-spice 1.5 tsp, salt 1 tsp]
   skill: [chop]
 - do: نقطع الأرغفة أنصافًا ونمدّ داخلها طبقة رقيقة من اللحم، وندهنها بزيت الزيتون.
   add: [pita 4, olive-oil 3 tbsp]

@@ -8,7 +8,7 @@ equipment: [فرن]
 picture: stuffed green disc
 steps:
 - do: نحمّر اللحم والبصل مع الصنوبر والبهارات والملح 10 دقائق.
-  add: [minced-lamb 350 g, onion 1 (مفرومة), pine-nut 30 g optional, seven-spice 1 tsp, salt 0.75 tsp]
+  add: [minced-lamb 350 g, onion 1 (مفروم), pine-nut 30 g optional, seven-spice 1 tsp, salt 0.75 tsp]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

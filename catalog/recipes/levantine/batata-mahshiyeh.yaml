@@ -11,7 +11,7 @@ steps:
   add: [potato 1.5 kg (صغيرة)]
   skill: [core]
 - do: نحمّر اللحم والبصل مع الصنوبر والبهارات والملح 10 دقائق، ونحشو به الحبات.
-  add: [minced-beef 350 g, onion 1 (مفرومة), pine-nut 30 g optional, seven-spice 1.5 tsp, salt 0.75 tsp]
+  add: [minced-beef 350 g, onion 1 (مفروم), pine-nut 30 g optional, seven-spice 1.5 tsp, salt 0.75 tsp]
   timer: 10
   skill: [brown, stuff]
   cue: لا أثر للون الوردي.

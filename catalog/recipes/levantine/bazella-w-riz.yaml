@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 95}
 picture: stew red
 steps:
 - do: نحمّر اللحم والبصل في الزيت 8 دقائق.
-  add: [stewing-beef 500 g, onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [stewing-beef 500 g, onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 8
   skill: [brown]
   cue: يتحمر اللحم.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 32, wait: 10}
 picture: rice-bowl red
 steps:
 - do: نذبّل البصل والفلفل الرومي في زيت الزيتون 7 دقائق.
-  add: [onion 1 (مفرومة), green-bell-pepper 1 (مفرومة), olive-oil 5 tbsp]
+  add: [onion 1 (مفروم), green-bell-pepper 1 (مفروم), olive-oil 5 tbsp]
   timer: 7
   skill: [saute]
   cue: يلين البصل.

@@ -7,7 +7,7 @@ minutes: {prep: 12, cook: 32}
 picture: rice-bowl green
 steps:
 - do: نذبّل البصل في زيت الزيتون 5 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 5 tbsp]
+  add: [onion 1 (مفروم), olive-oil 5 tbsp]
   timer: 5
   skill: [saute]
   cue: يشفّ.

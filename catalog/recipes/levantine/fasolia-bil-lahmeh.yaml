@@ -11,7 +11,7 @@ steps:
   wait: 720
   skill: [soak]
 - do: نحمّر اللحم والبصل في الزيت 8 دقائق.
-  add: [lamb 500 g (مكعبات), onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [lamb 500 g (مكعبات), onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 8
   skill: [brown]
   cue: يتحمر اللحم.

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 105}
 picture: stew red
 steps:
 - do: نحمّر اللحم والبصل في الزيت، ثم نضيف الماء ونطهو مغطى على نار هادئة 60 دقيقة.
-  add: [lamb 500 g (مكعبات), onion 1 (مفرومة), vegetable-oil 1 tbsp, water 3.5 cup]
+  add: [lamb 500 g (مكعبات), onion 1 (مفروم), vegetable-oil 1 tbsp, water 3.5 cup]
   timer: 60
   skill: [brown, simmer]
   cue: يقارب اللحم النضج.

@@ -8,7 +8,7 @@ equipment: [فرن, حفارة كوسا]
 picture: fatteh white
 steps:
 - do: نحمّر اللحم والبصل مع البهارات والملح 10 دقائق.
-  add: [minced-lamb 350 g, onion 1 (مفرومة), seven-spice 1 tsp, salt 0.75 tsp]
+  add: [minced-lamb 350 g, onion 1 (مفروم), seven-spice 1 tsp, salt 0.75 tsp]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

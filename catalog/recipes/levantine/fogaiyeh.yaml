@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 115}
 picture: stew green
 steps:
 - do: نحمّر اللحم والبصل في زيت الزيتون 8 دقائق.
-  add: [stewing-beef 500 g, onion 1 (مفرومة), olive-oil 2 tbsp]
+  add: [stewing-beef 500 g, onion 1 (مفروم), olive-oil 2 tbsp]
   timer: 8
   skill: [brown]
   cue: يتحمر اللحم.

@@ -12,7 +12,7 @@ steps:
   skill: [simmer, skim]
   cue: ينفصل عن العظم.
 - do: ننقّي الفريكة ونغسلها، ونقلّبها مع البصل في السمن 6 دقائق.
-  add: [freekeh 450 g, onion 1 (مفرومة), ghee 3 tbsp or olive-oil]
+  add: [freekeh 450 g, onion 1 (مفروم), ghee 3 tbsp or olive-oil]
   timer: 6
   skill: [saute]
   cue: تفوح رائحتها.

@@ -10,7 +10,7 @@ steps:
   add: [fresh-fava 800 g (قرون طرية)]
   skill: [chop]
 - do: نذبّل البصل في زيت الزيتون 5 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 6 tbsp]
+  add: [onion 1 (مفروم), olive-oil 6 tbsp]
   timer: 5
   skill: [saute]
   cue: يشفّ.

@@ -21,5 +21,5 @@ steps:
   wait: 30
   skill: [soak]
 - do: نفككه ونخلطه بالبقدونس والبصل الأخضر والفلفل الرومي.
-  add: [parsley 1 (مفروم), green-onion 4 (مفروم), green-bell-pepper 1 (مفرومة)]
+  add: [parsley 1 (مفروم), green-onion 4 (مفروم), green-bell-pepper 1 (مفروم)]
   skill: [chop]

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 25}
 picture: eggs red
 steps:
 - do: نذبّل البصل والفلفل الحار في السمن 6 دقائق.
-  add: [onion 1 (مفرومة), green-chili 1, ghee 2 tbsp or olive-oil]
+  add: [onion 1 (مفروم), green-chili 1, ghee 2 tbsp or olive-oil]
   timer: 6
   skill: [saute]
   cue: يلين البصل.

@@ -7,7 +7,7 @@ minutes: {prep: 35, cook: 45}
 picture: dumplings green ball
 steps:
 - do: نذبّل البصل والسبانخ في زيت الزيتون 8 دقائق ونتركهما يبردان.
-  add: [onion 1 (مفرومة), spinach 300 g (مفرومة), olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), spinach 300 g (مفرومة), olive-oil 3 tbsp]
   timer: 8
   skill: [saute]
   cue: يجف الماء.

@@ -8,7 +8,7 @@ equipment: [فرن]
 picture: tray-bake red disc
 steps:
 - do: نخلط اللحم بالبصل والبقدونس والبهارات والملح، ونشكّله أقراصًا.
-  add: [minced-beef 700 g, onion 1 (مبشورة), parsley 1 (مفروم), seven-spice 2 tsp, salt 1.25 tsp]
+  add: [minced-beef 700 g, onion 1 (مبشور), parsley 1 (مفروم), seven-spice 2 tsp, salt 1.25 tsp]
   skill: [shape-balls]
 - do: نقطّع البطاطس شرائح رقيقة والطماطم دوائر، ونصفّهما بالتناوب مع الأقراص.
   add: [potato 4, tomato 4]

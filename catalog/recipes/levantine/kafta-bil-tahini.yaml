@@ -13,7 +13,7 @@ steps:
   skill: [roast]
   cue: تتورد وتقارب النضج.
 - do: نخلط اللحم بالبصل والبقدونس والبهارات والملح، ونمدّه في صينية ونخبزه 15 دقيقة.
-  add: [minced-lamb 750 g, onion 1 (مبشورة), parsley 1 (مفروم), seven-spice 2 tsp, salt 1.5 tsp]
+  add: [minced-lamb 750 g, onion 1 (مبشور), parsley 1 (مفروم), seven-spice 2 tsp, salt 1.5 tsp]
   timer: 15
   skill: [bake]
   cue: ينكمش ويتحمر.

@@ -16,7 +16,7 @@ steps:
   skill: [boil]
   cue: يترسب ما بقي من رمل.
 - do: نحمّر اللحم والبصل في السمن 10 دقائق.
-  add: [lamb 400 g (مكعبات صغيرة), onion 1 (مفرومة), ghee 3 tbsp or olive-oil]
+  add: [lamb 400 g (مكعبات صغيرة), onion 1 (مفروم), ghee 3 tbsp or olive-oil]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

@@ -17,7 +17,7 @@ steps:
   skill: [shape-kibbeh]
 - do: نذبّل البصل والثوم والملفوف في القاورما 8 دقائق.
   group: للحساء
-  add: [onion 1 (مفرومة), garlic 5, cabbage 200 g (مفروم), qawarma 50 g or olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), garlic 5, cabbage 200 g (مفروم), qawarma 50 g or olive-oil 3 tbsp]
   timer: 8
   skill: [saute]
   cue: يلين الملفوف.

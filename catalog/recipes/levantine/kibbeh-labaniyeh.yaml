@@ -9,7 +9,7 @@ picture: soup white oval
 steps:
 - do: نحمّر اللحم والبصل مع البهارات والملح والصنوبر 10 دقائق، ونتركه يبرد.
   group: للحشوة
-  add: [minced-lamb 250 g, onion 1 (مفرومة), seven-spice 1 tsp, salt 0.5 tsp, pine-nut 30 g optional]
+  add: [minced-lamb 250 g, onion 1 (مفروم), seven-spice 1 tsp, salt 0.5 tsp, pine-nut 30 g optional]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

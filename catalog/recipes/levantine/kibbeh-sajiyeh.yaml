@@ -9,7 +9,7 @@ picture: fritters brown disc
 steps:
 - do: نحمّر اللحم والبصل مع الفلفل الحلبي والملح 10 دقائق، ثم نضيف الفستق ودبس الرمان ونتركه يبرد.
   group: للحشوة
-  add: [minced-lamb 350 g, onion 1 (مفرومة), aleppo-pepper 1 tsp, salt 0.5 tsp, pistachio 70 g optional, pomegranate-molasses 1 tbsp]
+  add: [minced-lamb 350 g, onion 1 (مفروم), aleppo-pepper 1 tsp, salt 0.5 tsp, pistachio 70 g optional, pomegranate-molasses 1 tbsp]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

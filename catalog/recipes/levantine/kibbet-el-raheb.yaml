@@ -16,7 +16,7 @@ steps:
   wait: 15
   skill: [shape-balls]
 - do: نذبّل البصل والثوم في زيت الزيتون 7 دقائق.
-  add: [onion 1 (مفرومة), garlic 6 (مهروس), olive-oil 5 tbsp]
+  add: [onion 1 (مفروم), garlic 6 (مهروس), olive-oil 5 tbsp]
   timer: 7
   skill: [saute]
   cue: يصفرّ البصل.

@@ -11,7 +11,7 @@ steps:
   wait: 240
   skill: [soak]
 - do: نضيف اللبنة والبصل والنعناع المجفف.
-  add: [labneh 150 g, onion 0.5 (مفرومة ناعمًا), dried-mint 2 tsp]
+  add: [labneh 150 g, onion 0.5 (مفروم ناعمًا), dried-mint 2 tsp]
   skill: [chop]
 - do: نفردها في صحن ونزيّنها بالجوز وزيت الزيتون.
   add: [walnut 40 g optional (مجروش), olive-oil 3 tbsp]

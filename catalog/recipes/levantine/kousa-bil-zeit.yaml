@@ -7,7 +7,7 @@ minutes: {prep: 12, cook: 32}
 picture: vegetables red
 steps:
 - do: نذبّل البصل والثوم في زيت الزيتون 6 دقائق.
-  add: [onion 1 (مفرومة), garlic 4 (شرائح), olive-oil 5 tbsp]
+  add: [onion 1 (مفروم), garlic 4 (شرائح), olive-oil 5 tbsp]
   timer: 6
   skill: [saute]
   cue: يلين البصل.

@@ -14,7 +14,7 @@ steps:
   skill: [knead, proof]
 - do: نخلط الكشك بالبصل والطماطم ومعجون الفلفل والسمسم وزيت الزيتون والماء حتى يسهل دهنه.
   group: للوجه
-  add: [kishk 130 g, onion 1 (مفرومة ناعمًا), tomato 2 (مفرومة), pepper-paste 1 tbsp, sesame 2 tbsp optional, olive-oil 120 ml, water 5 tbsp]
+  add: [kishk 130 g, onion 1 (مفروم ناعمًا), tomato 2 (مفرومة), pepper-paste 1 tbsp, sesame 2 tbsp optional, olive-oil 120 ml, water 5 tbsp]
   skill: [chop]
 - do: نرقّ العجينة أقراصًا وندهنها بالخليط.
   skill: [roll-dough]

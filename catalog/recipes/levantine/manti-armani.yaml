@@ -14,7 +14,7 @@ steps:
   skill: [knead]
 - do: نخلط اللحم بالبصل والبهار الحلو والملح.
   group: للحشوة
-  add: [minced-beef 350 g, onion 1 (مبشورة ومعصورة), allspice 1 tsp, salt 0.75 tsp]
+  add: [minced-beef 350 g, onion 1 (مبشور ومعصور), allspice 1 tsp, salt 0.75 tsp]
 - do: نرقّ العجينة ونقطعها مربعات صغيرة، ونضع على كل مربع كرة حشوة ونقرص طرفيه قاربًا.
   skill: [roll-dough, pleat-dumplings]
 - do: نرصّها في صينية وندهنها بالزبدة، ونخبزها في فرن مسخَّن إلى 200 درجة 27 دقيقة.

@@ -10,7 +10,7 @@ steps:
   add: [potato 4]
   skill: [chop]
 - do: نقليها في زيت الزيتون مع البصل والملح على نار متوسطة 18 دقيقة.
-  add: [olive-oil 4 tbsp, onion 1 (مفرومة), salt 1 tsp]
+  add: [olive-oil 4 tbsp, onion 1 (مفروم), salt 1 tsp]
   timer: 18
   skill: [pan-fry]
   cue: تلين وتتحمر.

@@ -7,7 +7,7 @@ minutes: {prep: 12, cook: 25}
 picture: eggs green threads
 steps:
 - do: نقلّب الفول والبصل في زيت الزيتون 5 دقائق.
-  add: [fresh-fava 400 g (حب), onion 1 (مفرومة), olive-oil 4 tbsp]
+  add: [fresh-fava 400 g (حب), onion 1 (مفروم), olive-oil 4 tbsp]
   timer: 5
   skill: [saute]
   cue: يلين البصل.

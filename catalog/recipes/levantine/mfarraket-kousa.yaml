@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 32}
 picture: saute green
 steps:
 - do: نحمّر اللحم والبصل في زيت الزيتون 10 دقائق.
-  add: [minced-lamb 250 g, onion 1 (مفرومة), olive-oil 3 tbsp]
+  add: [minced-lamb 250 g, onion 1 (مفروم), olive-oil 3 tbsp]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

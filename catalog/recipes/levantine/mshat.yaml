@@ -12,7 +12,7 @@ steps:
   skill: [boil]
   cue: يلين.
 - do: نخفق البيض والدقيق مع البصل والبقدونس والثوم والكمون والملح، ونضيف القرنبيط.
-  add: [egg 4, flour 90 g or chickpea-flour, onion 1 (مفرومة), parsley 0.5 (مفروم), garlic 2 (مهروس), cumin 1.5 tsp, salt 1 tsp]
+  add: [egg 4, flour 90 g or chickpea-flour, onion 1 (مفروم), parsley 0.5 (مفروم), garlic 2 (مهروس), cumin 1.5 tsp, salt 1 tsp]
   skill: [mix-batter]
 - do: نسكب ملاعق منه في الزيت الساخن ونبسطها، ونقليها 3 دقائق لكل وجه.
   add: [vegetable-oil 6 tbsp]

@@ -12,7 +12,7 @@ steps:
   skill: [boil]
   cue: يبدأ يلين.
 - do: نضيف القرع والبصل والكمون والملح، ونطهو مغطى 28 دقيقة.
-  add: [pumpkin 900 g (مكعبات), onion 1 (مفرومة), cumin 1.5 tsp, salt 1.75 tsp]
+  add: [pumpkin 900 g (مكعبات), onion 1 (مفروم), cumin 1.5 tsp, salt 1.75 tsp]
   timer: 28
   skill: [stew]
   cue: ينهرس القرع بالملعقة.

@@ -10,7 +10,7 @@ steps:
   add: [beef-tenderloin 500 g]
   skill: [chop]
 - do: نذبّل البصل في السمن 5 دقائق.
-  add: [onion 1 (مفرومة), ghee 2 tbsp or olive-oil]
+  add: [onion 1 (مفروم), ghee 2 tbsp or olive-oil]
   timer: 5
   skill: [saute]
   cue: يشفّ.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 27}
 picture: stew green
 steps:
 - do: نحمّر اللحم والبصل في زيت الزيتون مع البهارات والملح 10 دقائق.
-  add: [minced-beef 350 g, onion 1 (مفرومة), olive-oil 2 tbsp, allspice 1 tsp, salt 1.25 tsp]
+  add: [minced-beef 350 g, onion 1 (مفروم), olive-oil 2 tbsp, allspice 1 tsp, salt 1.25 tsp]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

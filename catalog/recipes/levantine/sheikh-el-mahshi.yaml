@@ -11,7 +11,7 @@ steps:
   add: [zucchini 1.5 kg (صغيرة جدًا)]
   skill: [core]
 - do: نحمّر اللحم والبصل مع الصنوبر والبهارات والملح 12 دقيقة، ثم نحشو به الكوسا.
-  add: [minced-lamb 500 g, onion 1 (مفرومة), pine-nut 40 g optional, seven-spice 1.5 tsp, salt 1 tsp]
+  add: [minced-lamb 500 g, onion 1 (مفروم), pine-nut 40 g optional, seven-spice 1.5 tsp, salt 1 tsp]
   timer: 12
   skill: [brown, stuff]
   cue: لا أثر للون الوردي.

@@ -14,7 +14,7 @@ steps:
   skill: [knead]
 - do: نحمّر اللحم مع البصل والبهارات والملح 10 دقائق ونتركه يبرد.
   group: للحشوة
-  add: [minced-lamb 300 g, onion 1 (مفرومة), seven-spice 1 tsp, salt 0.5 tsp]
+  add: [minced-lamb 300 g, onion 1 (مفروم), seven-spice 1 tsp, salt 0.5 tsp]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

@@ -8,7 +8,7 @@ equipment: [خلاط]
 picture: soup yellow
 steps:
 - do: نذبّل البصل في زيت الزيتون 6 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), olive-oil 3 tbsp]
   timer: 6
   skill: [saute]
   cue: يصفرّ.

@@ -12,7 +12,7 @@ steps:
   skill: [toast]
   cue: تصير ذهبية.
 - do: نذبّل البصل في القدر نفسه، ثم نضيف الطماطم ومعجونها والثوم ونطهو 12 دقيقة.
-  add: [onion 1 (مفرومة ناعمًا), tomato 5 (مبشورة), tomato-paste 1 tbsp, garlic 2 (مهروس)]
+  add: [onion 1 (مفروم ناعمًا), tomato 5 (مبشورة), tomato-paste 1 tbsp, garlic 2 (مهروس)]
   timer: 12
   skill: [reduce]
   cue: يغمق لونها.

@@ -12,7 +12,7 @@ steps:
   skill: [simmer, skim]
   cue: ينفصل عن العظم.
 - do: نقلّب البصل والفريكة المغسولة في زيت الزيتون 5 دقائق.
-  add: [onion 1 (مفرومة), freekeh 180 g (ناعمة), olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), freekeh 180 g (ناعمة), olive-oil 3 tbsp]
   timer: 5
   skill: [saute]
   cue: تفوح رائحتها.

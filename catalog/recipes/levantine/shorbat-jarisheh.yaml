@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 58}
 picture: soup red
 steps:
 - do: نذبّل البصل في زيت الزيتون 6 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 4 tbsp]
+  add: [onion 1 (مفروم), olive-oil 4 tbsp]
   timer: 6
   skill: [saute]
   cue: يصفرّ.

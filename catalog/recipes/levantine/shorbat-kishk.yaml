@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 25}
 picture: soup cream
 steps:
 - do: نذيب القاورما ونقلّب فيها البصل والثوم والبطاطس 10 دقائق.
-  add: [qawarma 100 g or olive-oil 3 tbsp, onion 1 (مفرومة), garlic 5, potato 1 (مكعبات صغيرة)]
+  add: [qawarma 100 g or olive-oil 3 tbsp, onion 1 (مفروم), garlic 5, potato 1 (مكعبات صغيرة)]
   timer: 10
   skill: [saute]
   cue: تلين البطاطس.

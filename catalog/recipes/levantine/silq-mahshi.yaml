@@ -12,7 +12,7 @@ steps:
   skill: [blanch]
   cue: تذبل الأوراق.
 - do: نخلط الأرز المغسول بالحمص والطماطم والبقدونس والبصل والسماق وزيت الزيتون والملح.
-  add: [short-grain-rice 200 g, cooked-chickpea 150 g, tomato 3 (مفرومة), parsley 1 (مفروم), onion 1 (مفرومة), sumac 1 tbsp, olive-oil 4 tbsp, salt 1.25 tsp]
+  add: [short-grain-rice 200 g, cooked-chickpea 150 g, tomato 3 (مفرومة), parsley 1 (مفروم), onion 1 (مفروم), sumac 1 tbsp, olive-oil 4 tbsp, salt 1.25 tsp]
   skill: [chop]
 - do: نقطع الأوراق بحجم الكف، ونحشوها ونلفها ونرصّها فوق العروق في القدر.
   skill: [stuff, roll-leaves]

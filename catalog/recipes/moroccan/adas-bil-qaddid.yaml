@@ -11,7 +11,7 @@ steps:
   wait: 480
   skill: [soak]
 - do: نطهوه مع البصل والثوم وزيت الزيتون والبهارات والماء في قدر مغطاة على نار هادئة 60 دقيقة.
-  add: [onion 1 (مفرومة), garlic 3, olive-oil 3 tbsp, paprika 2 tsp, turmeric 1 tsp, cumin 1 tsp, water 1.6 l]
+  add: [onion 1 (مفروم), garlic 3, olive-oil 3 tbsp, paprika 2 tsp, turmeric 1 tsp, cumin 1 tsp, water 1.6 l]
   timer: 60
   skill: [simmer]
   cue: يلين القديد.

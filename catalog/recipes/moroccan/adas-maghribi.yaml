@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 53}
 picture: beans brown
 steps:
 - do: نشوّح البصل والثوم في زيت الزيتون على نار متوسطة 5 دقائق.
-  add: [onion 1 (مفرومة), garlic 4, olive-oil 4 tbsp]
+  add: [onion 1 (مفروم), garlic 4, olive-oil 4 tbsp]
   timer: 5
   skill: [saute]
   cue: يذبل البصل.

@@ -17,7 +17,7 @@ steps:
   cue: تنتفخ.
 - do: نشوّح الدجاج والبصل والفلفل الرومي في زيت الزيتون مع البهارات والملح 15 دقيقة.
   group: للحشوة
-  add: [chicken-breast 400 g (مكعبات صغيرة), onion 1 (مفرومة), bell-pepper 2 (مفروم), olive-oil 3 tbsp, paprika 1 tsp, ground-ginger 0.5 tsp, turmeric 0.5 tsp, salt 0.75 tsp]
+  add: [chicken-breast 400 g (مكعبات صغيرة), onion 1 (مفروم), bell-pepper 2 (مفروم), olive-oil 3 tbsp, paprika 1 tsp, ground-ginger 0.5 tsp, turmeric 0.5 tsp, salt 0.75 tsp]
   timer: 15
   skill: [saute]
   cue: لا أثر للون الوردي في الدجاج.

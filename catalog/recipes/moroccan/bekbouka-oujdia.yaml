@@ -19,7 +19,7 @@ steps:
   add: [twine]
   skill: [stuff-casing]
 - do: نضعها في قدر مع البصل والطماطم والزيت والبابريكا والملح والماء، ونطهوها مغطاة على نار هادئة 3 ساعات، وننزع الخيط عند التقديم.
-  add: [onion 2 (مفرومة), tomato 2 (مبشورة), vegetable-oil 4 tbsp, paprika 2 tsp, salt 1 tsp, water 1.6 l]
+  add: [onion 2 (مفروم), tomato 2 (مبشورة), vegetable-oil 4 tbsp, paprika 2 tsp, salt 1 tsp, water 1.6 l]
   timer: 180
   skill: [braise]
   cue: تدخل الشوكة الكرشة بسهولة ويثخن المرق.

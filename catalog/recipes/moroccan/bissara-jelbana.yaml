@@ -13,7 +13,7 @@ steps:
   skill: [skim]
   cue: يصفو وجه الماء.
 - do: نضيف البصل والثوم وزيت الزيتون، ونطهو بغطاء موارب على نار هادئة 60 دقيقة مع التحريك أحيانًا.
-  add: [onion 1 (صغيرة), garlic 3, olive-oil 2 tbsp]
+  add: [onion 1 (صغير), garlic 3, olive-oil 2 tbsp]
   timer: 60
   skill: [simmer]
   cue: تُهرس الحبة بسهولة.

@@ -14,4 +14,4 @@ steps:
 - do: نشق الخبز وندهنه بالمايونيز والهريسة.
   add: [baguette 1, mayonnaise 2 tbsp or olive-oil, harissa 1 tsp optional]
 - do: نملؤه بالتونة والبطاطس والبيض والطماطم والبصل والزيتون.
-  add: [canned-tuna 1, tomato 1 (مفرومة), red-onion 0.5 (مفرومة), green-olive 40 g (حلقات)]
+  add: [canned-tuna 1, tomato 1 (مفرومة), red-onion 0.5 (مفروم), green-olive 40 g (حلقات)]

@@ -7,7 +7,7 @@ minutes: {prep: 40, cook: 26}
 picture: turnovers golden triangle
 steps:
 - do: نشوّح اللحم والبصل في الزيت مع البهارات والملح 12 دقيقة.
-  add: [minced-beef 400 g, onion 1 (مفرومة), vegetable-oil 1 tbsp, cumin 1 tsp, paprika 1 tsp, cinnamon 0.5 tsp, salt 0.75 tsp]
+  add: [minced-beef 400 g, onion 1 (مفروم), vegetable-oil 1 tbsp, cumin 1 tsp, paprika 1 tsp, cinnamon 0.5 tsp, salt 0.75 tsp]
   timer: 12
   skill: [saute]
   cue: لا أثر للون الوردي ولا يبقى ماء.

@@ -13,6 +13,6 @@ steps:
   cue: تبلغ السكين قلبه بسهولة.
 - do: نبرّده تحت الصنبور ونقشّره ونقطعه مكعبات.
 - do: نخلطه بالبصل والبقدونس وزيت الزيتون والخل والكمون والملح، ونبرّده 30 دقيقة.
-  add: [red-onion 0.5 (مفرومة), parsley 0.25, olive-oil 2 tbsp, vinegar 1.5 tbsp, cumin 0.5 tsp, salt 0.5 tsp]
+  add: [red-onion 0.5 (مفروم), parsley 0.25, olive-oil 2 tbsp, vinegar 1.5 tbsp, cumin 0.5 tsp, salt 0.5 tsp]
   wait: 30
   skill: [dress]

@@ -11,5 +11,5 @@ steps:
   wait: 30
   skill: [soak]
 - do: نخلطه بالبصل والبقدونس وزيت الزيتون والكمون.
-  add: [red-onion 1 (مفرومة), parsley 1 (مفروم), olive-oil 2 tbsp, cumin 0.5 tsp]
+  add: [red-onion 1 (مفروم), parsley 1 (مفروم), olive-oil 2 tbsp, cumin 0.5 tsp]
   skill: [dress]

@@ -12,5 +12,5 @@ steps:
   skill: [saute]
   cue: يسخن ويتلون بالتوابل.
 - do: نخلطه بالبصل والكزبرة الخضراء وعصير الليمون.
-  add: [red-onion 0.5 (مفرومة), cilantro 0.5 (مفرومة), lemon-juice 2 tbsp]
+  add: [red-onion 0.5 (مفروم), cilantro 0.5 (مفرومة), lemon-juice 2 tbsp]
   skill: [dress]

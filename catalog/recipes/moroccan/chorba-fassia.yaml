@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 76}
 picture: soup yellow
 steps:
 - do: نقلّب اللحم مع البصل والكرفس والزيت والبهارات والملح 8 دقائق.
-  add: [veal 250 g (مكعبات صغيرة), onion 1 (مفرومة), celery 2 (مفروم), olive-oil 2 tbsp, saffron pinch, black-pepper 0.5 tsp, turmeric 0.5 tsp, salt 2 tsp]
+  add: [veal 250 g (مكعبات صغيرة), onion 1 (مفروم), celery 2 (مفروم), olive-oil 2 tbsp, saffron pinch, black-pepper 0.5 tsp, turmeric 0.5 tsp, salt 2 tsp]
   timer: 8
   skill: [saute]
   cue: يذبل البصل.

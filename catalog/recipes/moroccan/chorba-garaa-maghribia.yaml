@@ -8,7 +8,7 @@ equipment: [خلاط]
 picture: soup orange
 steps:
 - do: نشوّح البصل في زيت الزيتون مع البهارات 5 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 3 tbsp, ground-ginger 1 tsp, turmeric 0.5 tsp, cinnamon 0.25 tsp]
+  add: [onion 1 (مفروم), olive-oil 3 tbsp, ground-ginger 1 tsp, turmeric 0.5 tsp, cinnamon 0.25 tsp]
   timer: 5
   skill: [saute]
   cue: يذبل البصل.

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 36}
 picture: soup orange
 steps:
 - do: نشوّح البصل والثوم والكرفس والجزر في زيت الزيتون 8 دقائق.
-  add: [onion 1 (مفرومة), garlic 3, celery 1 (مفروم), carrot 1 (مبشورة), olive-oil 3 tbsp]
+  add: [onion 1 (مفروم), garlic 3, celery 1 (مفروم), carrot 1 (مبشور), olive-oil 3 tbsp]
   timer: 8
   skill: [saute]
   cue: تذبل الخضر.

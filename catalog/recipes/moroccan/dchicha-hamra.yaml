@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 48}
 picture: soup red
 steps:
 - do: نشوّح البصل والطماطم في زيت الزيتون مع البهارات والملح 8 دقائق.
-  add: [onion 1 (مبشورة), tomato 3 (مبشورة), olive-oil 3 tbsp, paprika 1 tsp, turmeric 0.5 tsp, cumin 1 tsp, salt 1.5 tsp]
+  add: [onion 1 (مبشور), tomato 3 (مبشورة), olive-oil 3 tbsp, paprika 1 tsp, turmeric 0.5 tsp, cumin 1 tsp, salt 1.5 tsp]
   timer: 8
   skill: [saute]
   cue: يقل ماء الطماطم.

@@ -22,7 +22,7 @@ steps:
   add: [twine]
   skill: [stuff-whole]
 - do: نضعها في قدر فوق البصل مع الماء، ونطهوها مغطاة على نار هادئة 80 دقيقة مع قلبها.
-  add: [onion 3 (مفرومة), water 300 ml]
+  add: [onion 3 (مفروم), water 300 ml]
   timer: 80
   skill: [braise]
   cue: يبلغ الفخذ ووسط الحشوة 74 درجة.

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 90}
 picture: tagine red
 steps:
 - do: نقلّب الدجاج مع البصل والزيت والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [chicken-pieces 1.2 kg, onion 1 (مبشورة), vegetable-oil 4 tbsp, ground-ginger 1 tsp, saffron pinch, black-pepper 0.5 tsp, salt 1.25 tsp]
+  add: [chicken-pieces 1.2 kg, onion 1 (مبشور), vegetable-oil 4 tbsp, ground-ginger 1 tsp, saffron pinch, black-pepper 0.5 tsp, salt 1.25 tsp]
   timer: 10
   skill: [brown]
   cue: يصفرّ الجلد.

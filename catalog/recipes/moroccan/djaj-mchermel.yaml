@@ -11,7 +11,7 @@ steps:
   wait: 60
   skill: [marinate]
 - do: نقلّبه مع البصل في قدر على نار متوسطة 12 دقيقة.
-  add: [onion 2 (مبشورة)]
+  add: [onion 2 (مبشور)]
   timer: 12
   skill: [brown]
   cue: يحمرّ الدجاج.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 85}
 picture: tagine orange
 steps:
 - do: نقلّب الدجاج مع البصل والثوم والزيت والبهارات والملح على نار متوسطة 12 دقيقة.
-  add: [chicken-thigh 1.1 kg, onion 2 (مفرومة), garlic 2, olive-oil 3 tbsp, ground-ginger 1.5 tsp, turmeric 0.5 tsp, saffron pinch, salt 1.25 tsp]
+  add: [chicken-thigh 1.1 kg, onion 2 (مفروم), garlic 2, olive-oil 3 tbsp, ground-ginger 1.5 tsp, turmeric 0.5 tsp, saffron pinch, salt 1.25 tsp]
   timer: 12
   skill: [brown]
   cue: يتحمر الدجاج قليلًا.

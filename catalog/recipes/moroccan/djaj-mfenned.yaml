@@ -8,7 +8,7 @@ picture: roast golden
 steps:
 - do: نطهو الدجاج مع البصل والثوم والزيت والبهارات والملح والماء في قدر مغطاة على نار هادئة 50 دقيقة، ونقلبه مرة.
   group: للدجاج
-  add: [chicken 1.4 kg (أرباع), onion 2 (مبشورة), garlic 3 (مهروس), olive-oil 2 tbsp, ground-ginger 1 tsp, black-pepper 0.5 tsp, saffron pinch, salt 1.25 tsp, water 300 ml]
+  add: [chicken 1.4 kg (أرباع), onion 2 (مبشور), garlic 3 (مهروس), olive-oil 2 tbsp, ground-ginger 1 tsp, black-pepper 0.5 tsp, saffron pinch, salt 1.25 tsp, water 300 ml]
   timer: 50
   skill: [simmer]
   cue: تخرج من الفخذ عصارة صافية ويبقى الدجاج متماسكًا.

@@ -8,7 +8,7 @@ equipment: [طاجين]
 picture: tagine yellow
 steps:
 - do: نقلّب الدجاج في الطاجين مع البصل والثوم وزيت الزيتون والبهارات والملح على نار متوسطة إلى هادئة 12 دقيقة.
-  add: [chicken-pieces 1 kg, onion 1 (مبشورة), garlic 3, olive-oil 3 tbsp, ground-ginger 1 tsp, saffron pinch, black-pepper 0.5 tsp, salt 1 tsp]
+  add: [chicken-pieces 1 kg, onion 1 (مبشور), garlic 3, olive-oil 3 tbsp, ground-ginger 1 tsp, saffron pinch, black-pepper 0.5 tsp, salt 1 tsp]
   timer: 12
   cue: يذبل البصل.
 - do: نضيف الماء دافئًا ونطهو تحت الغطاء على نار هادئة 55 دقيقة، ونكشفه في آخرها ليقل المرق.

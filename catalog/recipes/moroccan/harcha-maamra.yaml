@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 34, wait: 10}
 picture: flatbread golden disc
 steps:
 - do: نشوّح البصل والفلفل الرومي في زيت الزيتون مع البابريكا 10 دقائق، ثم نضيف الزيتون.
-  add: [onion 2 (مفرومة), bell-pepper 1 (مفروم), olive-oil 2 tbsp, paprika 1 tsp, green-olive 60 g (مفروم)]
+  add: [onion 2 (مفروم), bell-pepper 1 (مفروم), olive-oil 2 tbsp, paprika 1 tsp, green-olive 60 g (مفروم)]
   timer: 10
   skill: [saute]
   cue: تجف الحشوة.

@@ -11,7 +11,7 @@ steps:
   wait: 600
   skill: [soak]
 - do: نقلّب اللحم مع البصل والكرفس والبقدونس والزيت والبهارات على نار متوسطة 10 دقائق.
-  add: [lamb 300 g (مكعبات صغيرة), onion 1 (مبشورة), celery 3 (مفروم بأوراقه), parsley 0.5 (مفروم), vegetable-oil 3 tbsp, ground-ginger 2 tsp, turmeric 1 tsp, black-pepper 1 tsp, cinnamon 0.5 tsp]
+  add: [lamb 300 g (مكعبات صغيرة), onion 1 (مبشور), celery 3 (مفروم بأوراقه), parsley 0.5 (مفروم), vegetable-oil 3 tbsp, ground-ginger 2 tsp, turmeric 1 tsp, black-pepper 1 tsp, cinnamon 0.5 tsp]
   timer: 10
   skill: [saute]
   cue: يتغير لون اللحم.

@@ -16,7 +16,7 @@ steps:
   skill: [blanch]
   cue: تطفو الرغوة.
 - do: نغلي الكوارع والحمص والقمح مع البصل والثوم والزيت والبهارات والماء غليًا قويًا 15 دقيقة.
-  add: [onion 2 (مفرومة), garlic 8, olive-oil 4 tbsp, paprika 1 tbsp, cumin 2 tsp, ground-ginger 2 tsp, turmeric 1 tsp, water 2.2 l]
+  add: [onion 2 (مفروم), garlic 8, olive-oil 4 tbsp, paprika 1 tbsp, cumin 2 tsp, ground-ginger 2 tsp, turmeric 1 tsp, water 2.2 l]
   timer: 15
   cue: يغلي المرق كله.
 - do: نغطي القدر ونطهو على نار هادئة 220 دقيقة، ونتفقد الماء بين حين وآخر.

@@ -20,7 +20,7 @@ steps:
   add: [pigeon 4, twine]
   skill: [stuff-whole]
 - do: نقلّب الحمام مع البصل والزيت والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [onion 2 (مبشورة), vegetable-oil 4 tbsp, ground-ginger 1 tsp, ras-el-hanout 1 tsp, saffron pinch, salt 1.25 tsp]
+  add: [onion 2 (مبشور), vegetable-oil 4 tbsp, ground-ginger 1 tsp, ras-el-hanout 1 tsp, saffron pinch, salt 1.25 tsp]
   timer: 10
   cue: يتحمر جلده.
 - do: نضيف الماء ونطهو تحت الغطاء على نار هادئة 65 دقيقة.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 61, wait: 60}
 picture: tagine brown
 steps:
 - do: نخلط اللحم بالبصل والبقدونس والبهارات والملح، ونتركه في الثلاجة ساعة.
-  add: [lamb-leg 700 g (مكعبات صغيرة), onion 2 (مفرومة ناعمًا), parsley 0.5 (مفروم), paprika 2 tsp, cumin 1 tsp, cinnamon 0.25 tsp, salt 1 tsp]
+  add: [lamb-leg 700 g (مكعبات صغيرة), onion 2 (مفروم ناعمًا), parsley 0.5 (مفروم), paprika 2 tsp, cumin 1 tsp, cinnamon 0.25 tsp, salt 1 tsp]
   wait: 60
   skill: [marinate]
 - do: نحمّره بتتبيلته في الزبدة على نار متوسطة 10 دقائق.

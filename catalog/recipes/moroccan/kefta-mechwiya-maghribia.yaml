@@ -8,7 +8,7 @@ equipment: [شواية, أسياخ]
 picture: skewers brown finger
 steps:
 - do: نعجن اللحم بالبصل والكزبرة الخضراء والنعناع والبهارات والملح، ونبرّده ساعة.
-  add: [minced-beef 700 g (بدهنه), onion 1 (مبشورة ومعصورة), cilantro 0.5 (مفرومة), mint 0.25 (مفروم), paprika 2 tsp, cumin 2 tsp, cinnamon 0.25 tsp, salt 1.25 tsp]
+  add: [minced-beef 700 g (بدهنه), onion 1 (مبشور ومعصور), cilantro 0.5 (مفرومة), mint 0.25 (مفروم), paprika 2 tsp, cumin 2 tsp, cinnamon 0.25 tsp, salt 1.25 tsp]
   wait: 60
 - do: نشكّله بيد مبللة أصابع قصيرة حول الأسياخ.
   skill: [skewer]

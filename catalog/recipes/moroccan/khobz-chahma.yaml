@@ -11,7 +11,7 @@ steps:
   wait: 45
   skill: [knead, proof]
 - do: نخلط اللية بالبصل والبقدونس والبهارات والملح.
-  add: [tail-fat 120 g (مفرومة), onion 2 (مفرومة ومعصورة), parsley 0.5 (مفروم), paprika 1 tbsp, cumin 2 tsp, salt 0.5 tsp]
+  add: [tail-fat 120 g (مفرومة), onion 2 (مفروم ومعصور), parsley 0.5 (مفروم), paprika 1 tbsp, cumin 2 tsp, salt 0.5 tsp]
 - do: نقسم العجين كرات نحشوها ونغلقها، ثم نبسطها بسماكة سنتيمتر ونتركها 25 دقيقة.
   wait: 25
   skill: [seal-pastry]

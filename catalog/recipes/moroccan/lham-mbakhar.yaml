@@ -10,7 +10,7 @@ steps:
 - do: نشق اللحم شقوقًا وندلكه بالملح والزعفران والسمن.
   add: [lamb-shoulder 1.6 kg (قطع كبيرة), salt 1.5 tsp, saffron pinch, smen 1 tbsp or olive-oil]
 - do: نملأ نصف قدر الكسكاس بالماء، ونفرش مصفاته بالبقدونس والبصل ونضع اللحم فوقهما.
-  add: [water, parsley 1, onion 4 (صغيرة كاملة)]
+  add: [water, parsley 1, onion 4 (صغير كامل)]
 - do: نغطي بإحكام ونبخّر اللحم على نار متوسطة 3 ساعات، ونزيد ماء مغليًا كلما نقص.
   timer: 180
   skill: [steam]

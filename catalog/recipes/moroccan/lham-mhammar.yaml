@@ -10,7 +10,7 @@ steps:
 - do: ندهن الكتف بالثوم والبهارات والملح والسمن.
   add: [lamb-shoulder 1.8 kg, garlic 5 (مهروس), paprika 1 tbsp, cumin 1 tsp, ground-ginger 1 tsp, saffron pinch, salt 2 tsp, smen 1 tbsp or olive-oil]
 - do: نحمّره مع البصل والزيت في قدر واسعة على نار متوسطة 15 دقيقة.
-  add: [onion 3 (مبشورة), vegetable-oil 4 tbsp]
+  add: [onion 3 (مبشور), vegetable-oil 4 tbsp]
   timer: 15
   skill: [brown]
   cue: يحمرّ من وجهيه.

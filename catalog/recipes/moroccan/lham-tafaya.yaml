@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 125}
 picture: tagine yellow
 steps:
 - do: نقلّب اللحم مع البصل والثوم والزيت والسمن والبهارات والملح على نار هادئة 10 دقائق.
-  add: [lamb-shoulder 1.2 kg (قطع), onion 2 (مبشورة), garlic 2, vegetable-oil 3 tbsp, smen 1 tsp or olive-oil, ground-ginger 2 tsp, white-pepper 0.5 tsp, saffron pinch, salt 1.5 tsp]
+  add: [lamb-shoulder 1.2 kg (قطع), onion 2 (مبشور), garlic 2, vegetable-oil 3 tbsp, smen 1 tsp or olive-oil, ground-ginger 2 tsp, white-pepper 0.5 tsp, saffron pinch, salt 1.5 tsp]
   timer: 10
   cue: يصفرّ اللحم دون تحمير.
 - do: نضيف الماء والكزبرة الخضراء ونطهو تحت الغطاء على نار هادئة 100 دقيقة، ثم نرفع الكزبرة.

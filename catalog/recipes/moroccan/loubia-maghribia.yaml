@@ -16,7 +16,7 @@ steps:
   skill: [boil, skim]
   cue: تتوقف الرغوة.
 - do: نضيف البصل والثوم وزيت الزيتون والبهارات، ونغطي على نار هادئة 60 دقيقة.
-  add: [onion 1 (مفرومة), garlic 5, olive-oil 5 tbsp, paprika 1 tbsp, cumin 2 tsp, ground-ginger 1 tsp]
+  add: [onion 1 (مفروم), garlic 5, olive-oil 5 tbsp, paprika 1 tbsp, cumin 2 tsp, ground-ginger 1 tsp]
   timer: 60
   skill: [simmer]
   cue: تلين الحبات.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 155, wait: 10}
 picture: rice-platter cream
 steps:
 - do: نحمّر اللحم مع البصل في الزيت على نار متوسطة 12 دقيقة.
-  add: [camel 800 g (قطع), onion 2 (مفرومة), vegetable-oil 4 tbsp]
+  add: [camel 800 g (قطع), onion 2 (مفروم), vegetable-oil 4 tbsp]
   timer: 12
   skill: [brown]
   cue: يتحمر اللحم.

@@ -14,7 +14,7 @@ steps:
   skill: [knead, proof]
 - do: نخلط اللحم واللية والبصل والبقدونس والبهارات والملح واللوز.
   group: للحشوة
-  add: [beef-tenderloin 400 g (مفروم بالسكين), tail-fat 50 g (مفرومة), onion 2 (مفرومة ومعصورة), parsley 1 (مفروم), cumin 2 tsp, paprika 2 tsp, ras-el-hanout 1 tsp, salt 1 tsp, almond 40 g optional (مجروش)]
+  add: [beef-tenderloin 400 g (مفروم بالسكين), tail-fat 50 g (مفرومة), onion 2 (مفروم ومعصور), parsley 1 (مفروم), cumin 2 tsp, paprika 2 tsp, ras-el-hanout 1 tsp, salt 1 tsp, almond 40 g optional (مجروش)]
 - do: نفرد العجين قرصين واسعين، ونوزع الحشوة على أحدهما ونغطيه بالآخر، ونبرم الحافة ونثقب الوسط.
   skill: [roll-dough, seal-pastry]
 - do: نخبزها في فرن مسخَّن إلى 210 درجات 35 دقيقة، ونقطعها مثلثات.

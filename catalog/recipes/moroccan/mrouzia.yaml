@@ -11,7 +11,7 @@ steps:
   wait: 480
   skill: [marinate]
 - do: نحمّر اللحم مع البصل في الزيت والسمن على نار متوسطة 15 دقيقة.
-  add: [onion 2 (مبشورة), vegetable-oil 3 tbsp, smen 1 tbsp or olive-oil]
+  add: [onion 2 (مبشور), vegetable-oil 3 tbsp, smen 1 tbsp or olive-oil]
   timer: 15
   skill: [brown]
   cue: يسمرّ اللحم دون أن تحترق التوابل.

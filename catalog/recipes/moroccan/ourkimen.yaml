@@ -16,7 +16,7 @@ steps:
   skill: [skim]
   cue: يصفو المرق.
 - do: نضيف البصل والبهارات، ونغطي على نار هادئة 110 دقائق.
-  add: [onion 1 (مفرومة), turmeric 1 tsp, cumin 2 tsp, ground-ginger 1 tsp]
+  add: [onion 1 (مفروم), turmeric 1 tsp, cumin 2 tsp, ground-ginger 1 tsp]
   timer: 110
   skill: [simmer]
   cue: يتفتح القمح.

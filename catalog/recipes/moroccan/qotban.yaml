@@ -8,7 +8,7 @@ equipment: [شواية فحم, أسياخ]
 picture: skewers brown
 steps:
 - do: نخلط اللحم واللية بالبصل والبقدونس والبهارات والملح، ونتركه في الثلاجة ساعتين.
-  add: [lamb-leg 700 g (مكعبات صغيرة), tail-fat 100 g (مكعبات), onion 1 (مفرومة ناعمًا), parsley 0.5 (مفروم), cumin 1.5 tsp, paprika 2 tsp, black-pepper 0.5 tsp, salt 1.25 tsp]
+  add: [lamb-leg 700 g (مكعبات صغيرة), tail-fat 100 g (مكعبات), onion 1 (مفروم ناعمًا), parsley 0.5 (مفروم), cumin 1.5 tsp, paprika 2 tsp, black-pepper 0.5 tsp, salt 1.25 tsp]
   wait: 120
   skill: [marinate]
 - do: نشكّ اللحم في الأسياخ ونجعل قطعة لية في وسط كل سيخ.

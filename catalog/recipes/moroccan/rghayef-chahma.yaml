@@ -13,7 +13,7 @@ steps:
   skill: [knead]
 - do: نشوّح البصل مع اللية والبهارات والملح 10 دقائق، ثم نضيف البقدونس وندع الحشوة تبرد.
   group: للحشوة
-  add: [onion 3 (مفرومة ناعمًا), tail-fat 100 g (مفرومة), paprika 1 tbsp, cumin 2 tsp, chili-powder 0.25 tsp, salt 0.75 tsp, parsley 1 (مفروم)]
+  add: [onion 3 (مفروم ناعمًا), tail-fat 100 g (مفرومة), paprika 1 tbsp, cumin 2 tsp, chili-powder 0.25 tsp, salt 0.75 tsp, parsley 1 (مفروم)]
   timer: 10
   skill: [saute]
   cue: يذبل البصل ويجف ماؤه.

@@ -10,4 +10,4 @@ steps:
   add: [tomato 4 (ناضجة)]
   skill: [grate]
 - do: نخلطها بالبصل والكزبرة الخضراء والهريسة والكمون والملح والخل وزيت الزيتون.
-  add: [onion 0.25 (مفرومة ناعمًا), cilantro 0.25 (مفرومة), harissa 2 tsp, cumin 1 tsp, salt 0.5 tsp, vinegar 2 tsp, olive-oil 1 tbsp]
+  add: [onion 0.25 (مفروم ناعمًا), cilantro 0.25 (مفرومة), harissa 2 tsp, cumin 1 tsp, salt 0.5 tsp, vinegar 2 tsp, olive-oil 1 tbsp]

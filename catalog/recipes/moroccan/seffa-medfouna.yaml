@@ -9,7 +9,7 @@ picture: couscous cream
 steps:
 - do: نطهو الدجاج مع البصل والزيت والبهارات والملح والماء في قدر مغطاة على نار هادئة 65 دقيقة، ونكشفه في آخرها، ثم ننزع عظمه.
   group: للدجاج
-  add: [chicken-thigh 1 kg, onion 3 (مفرومة), olive-oil 3 tbsp, ground-ginger 2 tsp, saffron pinch, cinnamon-stick 1, salt 1.25 tsp, water 200 ml]
+  add: [chicken-thigh 1 kg, onion 3 (مفروم), olive-oil 3 tbsp, ground-ginger 2 tsp, saffron pinch, cinnamon-stick 1, salt 1.25 tsp, water 200 ml]
   timer: 65
   skill: [stew]
   cue: ينفصل عن العظم ويثخن المرق.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 33}
 picture: vegetables green
 steps:
 - do: نشوّح البصل في زيت الزيتون، ونضيف السلق والكزبرة الخضراء والبهارات والملح ونقلّب 8 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 5 tbsp, chard 800 g (مفروم بسيقانه), cilantro 0.5, paprika 2 tsp, cumin 0.5 tsp, salt 1 tsp]
+  add: [onion 1 (مفروم), olive-oil 5 tbsp, chard 800 g (مفروم بسيقانه), cilantro 0.5, paprika 2 tsp, cumin 0.5 tsp, salt 1 tsp]
   timer: 8
   skill: [saute]
   cue: يذبل السلق ويطلق ماءه.

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 150}
 picture: tagine golden
 steps:
 - do: نقلّب اللحم مع البصل والثوم والزيت والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [veal 1.3 kg (قطع كبيرة), onion 3 (مفرومة), garlic 3, vegetable-oil 4 tbsp, ground-ginger 2 tsp, saffron pinch, white-pepper 0.5 tsp, salt 1.75 tsp]
+  add: [veal 1.3 kg (قطع كبيرة), onion 3 (مفروم), garlic 3, vegetable-oil 4 tbsp, ground-ginger 2 tsp, saffron pinch, white-pepper 0.5 tsp, salt 1.75 tsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 140}
 picture: tagine brown
 steps:
 - do: نقلّب اللحم مع البصل والثوم والزيت والبهارات والملح في قدر على نار متوسطة 10 دقائق.
-  add: [bone-in-lamb 1.2 kg, onion 2 (مبشورة), garlic 3 (مهروس), vegetable-oil 4 tbsp, ground-ginger 2 tsp, turmeric 0.5 tsp, black-pepper 0.5 tsp, saffron pinch, cinnamon-stick 1, salt 1.5 tsp]
+  add: [bone-in-lamb 1.2 kg, onion 2 (مبشور), garlic 3 (مهروس), vegetable-oil 4 tbsp, ground-ginger 2 tsp, turmeric 0.5 tsp, black-pepper 0.5 tsp, saffron pinch, cinnamon-stick 1, salt 1.5 tsp]
   timer: 10
   skill: [brown]
   cue: يتغير لون اللحم من كل جانب.

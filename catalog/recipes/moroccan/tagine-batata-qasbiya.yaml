@@ -7,7 +7,7 @@ minutes: {prep: 30, cook: 120}
 picture: tagine yellow
 steps:
 - do: نقلّب اللحم مع البصل والثوم وزيت الزيتون والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [bone-in-lamb 900 g, onion 1 (مفرومة), garlic 3, olive-oil 4 tbsp, ground-ginger 1.5 tsp, saffron pinch, turmeric 0.5 tsp, salt 1 tsp]
+  add: [bone-in-lamb 900 g, onion 1 (مفروم), garlic 3, olive-oil 4 tbsp, ground-ginger 1.5 tsp, saffron pinch, turmeric 0.5 tsp, salt 1 tsp]
   timer: 10
   skill: [brown]
   cue: يتغير لون اللحم.

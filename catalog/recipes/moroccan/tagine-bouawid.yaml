@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 130}
 picture: tagine golden
 steps:
 - do: نقلّب اللحم مع البصل والزيت والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [lamb-shank 1.1 kg, onion 2 (مفرومة), vegetable-oil 3 tbsp, ground-ginger 1.5 tsp, saffron pinch, white-pepper 0.5 tsp, salt 1.25 tsp]
+  add: [lamb-shank 1.1 kg, onion 2 (مفروم), vegetable-oil 3 tbsp, ground-ginger 1.5 tsp, saffron pinch, white-pepper 0.5 tsp, salt 1.25 tsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم قليلًا.

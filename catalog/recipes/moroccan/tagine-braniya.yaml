@@ -10,7 +10,7 @@ steps:
   add: [eggplant 700 g (حلقات), salt 1 tsp]
   wait: 30
 - do: نطهو اللحم مع البصل والثوم وزيت الزيتون والبهارات والملح والماء في قدر مغطاة على نار هادئة 100 دقيقة.
-  add: [lamb-shoulder 900 g (قطع), onion 1 (مبشورة), garlic 4, olive-oil 2 tbsp, ground-ginger 1 tsp, paprika 1 tsp, saffron pinch, salt 0.75 tsp, water 500 ml]
+  add: [lamb-shoulder 900 g (قطع), onion 1 (مبشور), garlic 4, olive-oil 2 tbsp, ground-ginger 1 tsp, paprika 1 tsp, saffron pinch, salt 0.75 tsp, water 500 ml]
   timer: 100
   skill: [stew]
   cue: يطرى اللحم ويقل المرق.

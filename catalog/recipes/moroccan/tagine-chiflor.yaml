@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 130}
 picture: tagine golden
 steps:
 - do: نقلّب اللحم مع البصل والثوم وزيت الزيتون والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [stewing-beef 700 g, onion 1 (مفرومة), garlic 3, olive-oil 2 tbsp, ground-ginger 1 tsp, turmeric 1 tsp, paprika 1 tsp, salt 1.25 tsp]
+  add: [stewing-beef 700 g, onion 1 (مفروم), garlic 3, olive-oil 2 tbsp, ground-ginger 1 tsp, turmeric 1 tsp, paprika 1 tsp, salt 1.25 tsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

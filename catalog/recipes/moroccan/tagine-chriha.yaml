@@ -11,7 +11,7 @@ steps:
   wait: 30
   skill: [soak]
 - do: نقلّب اللحم مع البصل والثوم وزيت الزيتون والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [beef-shank 1 kg, onion 2 (مفرومة), garlic 2, olive-oil 4 tbsp, ground-ginger 1.5 tsp, ras-el-hanout 1 tsp, saffron pinch, salt 1.25 tsp]
+  add: [beef-shank 1 kg, onion 2 (مفروم), garlic 2, olive-oil 4 tbsp, ground-ginger 1.5 tsp, ras-el-hanout 1 tsp, saffron pinch, salt 1.25 tsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

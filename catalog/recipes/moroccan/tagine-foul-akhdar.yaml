@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 120}
 picture: tagine green
 steps:
 - do: نقلّب اللحم مع البصل والثوم وزيت الزيتون والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [lamb-shoulder 800 g (قطع), onion 1 (مفرومة), garlic 4, olive-oil 4 tbsp, ground-ginger 1 tsp, turmeric 1 tsp, paprika 1 tsp, salt 1 tsp]
+  add: [lamb-shoulder 800 g (قطع), onion 1 (مفروم), garlic 4, olive-oil 4 tbsp, ground-ginger 1 tsp, turmeric 1 tsp, paprika 1 tsp, salt 1 tsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

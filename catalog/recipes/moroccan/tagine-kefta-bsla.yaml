@@ -10,7 +10,7 @@ steps:
   add: [minced-lamb 600 g, parsley 0.5 (مفروم), cumin 1.5 tsp, paprika 1 tsp, cinnamon 0.25 tsp, salt 1 tsp]
   skill: [shape-balls]
 - do: نطهو البصل مع زيت الزيتون والزنجبيل والزعفران والملح والماء مغطى 20 دقيقة.
-  add: [onion 3 (مفرومة ناعمًا), olive-oil 3 tbsp, ground-ginger 1 tsp, saffron pinch, salt 0.25 tsp, water 250 ml]
+  add: [onion 3 (مفروم ناعمًا), olive-oil 3 tbsp, ground-ginger 1 tsp, saffron pinch, salt 0.25 tsp, water 250 ml]
   timer: 20
   skill: [simmer]
   cue: يذوب البصل.

@@ -15,7 +15,7 @@ steps:
   cue: تثخن الصلصة.
 - do: نعجن اللحم بالبصل والبقدونس والبهارات والملح، ونشكّله كرات صغيرة.
   group: للكفتة
-  add: [minced-beef 500 g, onion 0.5 (مبشورة ومعصورة), parsley 0.5 (مفروم), cumin 1.5 tsp, paprika 1.5 tsp, black-pepper 0.25 tsp, salt 0.75 tsp]
+  add: [minced-beef 500 g, onion 0.5 (مبشور ومعصور), parsley 0.5 (مفروم), cumin 1.5 tsp, paprika 1.5 tsp, black-pepper 0.25 tsp, salt 0.75 tsp]
   skill: [shape-balls]
 - do: نضع الكرات في الصلصة، ونغطيها ونطهوها 15 دقيقة مع قلبها مرة.
   timer: 15

@@ -14,7 +14,7 @@ steps:
   skill: [boil]
   cue: يبهت لونه وتخف مرارته.
 - do: نقلّب اللحم مع البصل والثوم وزيت الزيتون والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [beef-shank 1 kg, onion 1 (مفرومة), garlic 4, olive-oil 5 tbsp, ground-ginger 2 tsp, turmeric 1 tsp, black-pepper 0.5 tsp, salt 1 tsp]
+  add: [beef-shank 1 kg, onion 1 (مفروم), garlic 4, olive-oil 5 tbsp, ground-ginger 2 tsp, turmeric 1 tsp, black-pepper 0.5 tsp, salt 1 tsp]
   timer: 10
   skill: [brown]
   cue: يتغير لون اللحم.

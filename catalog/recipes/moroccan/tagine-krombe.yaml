@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 130}
 picture: tagine orange
 steps:
 - do: نطهو اللحم مع البصل وزيت الزيتون والبهارات والملح والماء في قدر مغطاة على نار هادئة 90 دقيقة.
-  add: [stewing-beef 700 g, onion 1 (مفرومة), olive-oil 4 tbsp, ground-ginger 1 tsp, turmeric 1 tsp, salt 1.25 tsp, water 600 ml]
+  add: [stewing-beef 700 g, onion 1 (مفروم), olive-oil 4 tbsp, ground-ginger 1 tsp, turmeric 1 tsp, salt 1.25 tsp, water 600 ml]
   timer: 90
   skill: [stew]
   cue: يقارب اللحم النضج.

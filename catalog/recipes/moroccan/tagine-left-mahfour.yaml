@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 130}
 picture: tagine yellow
 steps:
 - do: نقلّب اللحم مع البصل والثوم وزيت الزيتون والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [bone-in-lamb 900 g, onion 1 (مفرومة), garlic 3, olive-oil 4 tbsp, ground-ginger 2 tsp, turmeric 1 tsp, black-pepper 0.5 tsp, salt 1.25 tsp]
+  add: [bone-in-lamb 900 g, onion 1 (مفروم), garlic 3, olive-oil 4 tbsp, ground-ginger 2 tsp, turmeric 1 tsp, black-pepper 0.5 tsp, salt 1.25 tsp]
   timer: 10
   skill: [brown]
   cue: يتغير لون اللحم.

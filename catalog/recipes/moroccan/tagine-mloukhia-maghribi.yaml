@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 120}
 picture: tagine green
 steps:
 - do: نقلّب اللحم مع البصل والثوم وزيت الزيتون والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [veal 800 g (قطع), onion 1 (مفرومة), garlic 4, olive-oil 4 tbsp, ground-ginger 1.5 tsp, turmeric 1 tsp, black-pepper 0.5 tsp, salt 1.25 tsp]
+  add: [veal 800 g (قطع), onion 1 (مفروم), garlic 4, olive-oil 4 tbsp, ground-ginger 1.5 tsp, turmeric 1 tsp, black-pepper 0.5 tsp, salt 1.25 tsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

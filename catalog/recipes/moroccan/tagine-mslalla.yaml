@@ -12,7 +12,7 @@ steps:
   skill: [blanch]
   cue: تخف ملوحته ومرارته.
 - do: نقلّب اللحم مع البصل والثوم وزيت الزيتون والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [bone-in-lamb 1 kg, onion 1 (مبشورة), garlic 4, olive-oil 3 tbsp, ground-ginger 1.5 tsp, turmeric 1 tsp, black-pepper 0.5 tsp, salt 0.5 tsp]
+  add: [bone-in-lamb 1 kg, onion 1 (مبشور), garlic 4, olive-oil 3 tbsp, ground-ginger 1.5 tsp, turmeric 1 tsp, black-pepper 0.5 tsp, salt 0.5 tsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم قليلًا.

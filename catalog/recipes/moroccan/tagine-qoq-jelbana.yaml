@@ -7,7 +7,7 @@ minutes: {prep: 30, cook: 120}
 picture: tagine green
 steps:
 - do: نقلّب اللحم مع البصل والثوم وزيت الزيتون والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [veal 800 g (قطع كبيرة), onion 1 (مفرومة), garlic 3, olive-oil 4 tbsp, ground-ginger 1.5 tsp, turmeric 1 tsp, black-pepper 0.5 tsp, salt 1 tsp]
+  add: [veal 800 g (قطع كبيرة), onion 1 (مفروم), garlic 3, olive-oil 4 tbsp, ground-ginger 1.5 tsp, turmeric 1 tsp, black-pepper 0.5 tsp, salt 1 tsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم قليلًا.

@@ -12,7 +12,7 @@ steps:
   skill: [boil]
   cue: تدخل السكين أسمك ذراع.
 - do: نشوّح البصل والثوم في زيت الزيتون 7 دقائق.
-  add: [onion 1 (مفرومة), garlic 5, olive-oil 4 tbsp]
+  add: [onion 1 (مفروم), garlic 5, olive-oil 4 tbsp]
   timer: 7
   skill: [saute]
   cue: يذبل البصل.

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 140}
 picture: tagine golden
 steps:
 - do: نقلّب اللحم مع البصل والزيت والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [lamb-shoulder 1 kg (قطع), onion 2 (مفرومة), vegetable-oil 3 tbsp, ground-ginger 1.5 tsp, saffron pinch, black-pepper 0.5 tsp, salt 1.25 tsp]
+  add: [lamb-shoulder 1 kg (قطع), onion 2 (مفروم), vegetable-oil 3 tbsp, ground-ginger 1.5 tsp, saffron pinch, black-pepper 0.5 tsp, salt 1.25 tsp]
   timer: 10
   skill: [brown]
   cue: يذبل البصل.

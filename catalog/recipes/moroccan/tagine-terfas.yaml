@@ -9,7 +9,7 @@ steps:
 - do: نفرك الكمأة بفرشاة تحت الصنبور حتى يزول رملها، ونقشّرها ونشطر الكبيرة منها.
   add: [desert-truffle 600 g]
 - do: نقلّب اللحم مع البصل والثوم وزيت الزيتون والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [bone-in-lamb 900 g, onion 1 (مفرومة), garlic 3, olive-oil 4 tbsp, ground-ginger 1 tsp, saffron pinch, black-pepper 0.5 tsp, salt 1.25 tsp]
+  add: [bone-in-lamb 900 g, onion 1 (مفروم), garlic 3, olive-oil 4 tbsp, ground-ginger 1 tsp, saffron pinch, black-pepper 0.5 tsp, salt 1.25 tsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم قليلًا.

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 125}
 picture: tagine brown
 steps:
 - do: نقلّب اللحم مع البصل والزيت والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [lamb-shoulder 1.1 kg (قطع), onion 2 (مفرومة), olive-oil 3 tbsp, ground-ginger 1.5 tsp, saffron pinch, black-pepper 1 tsp, salt 1.5 tsp]
+  add: [lamb-shoulder 1.1 kg (قطع), onion 2 (مفروم), olive-oil 3 tbsp, ground-ginger 1.5 tsp, saffron pinch, black-pepper 1 tsp, salt 1.5 tsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

@@ -12,7 +12,7 @@ steps:
   skill: [blanch]
   cue: تنكمش الكرشة وتتماسك.
 - do: نقلّب القطع مع البصل والثوم والزيت والبهارات والملح على نار متوسطة 10 دقائق.
-  add: [onion 2 (مفرومة), garlic 8, olive-oil 4 tbsp, paprika 1 tbsp, cumin 1 tbsp, ground-ginger 1 tsp, turmeric 1 tsp, salt 1.5 tsp]
+  add: [onion 2 (مفروم), garlic 8, olive-oil 4 tbsp, paprika 1 tbsp, cumin 1 tbsp, ground-ginger 1 tsp, turmeric 1 tsp, salt 1.5 tsp]
   timer: 10
   skill: [saute]
   cue: تفوح رائحة التوابل.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 22}
 picture: sandwich yellow triangle
 steps:
 - do: نحمّر اللحم والبصل 10 دقائق.
-  add: [minced-beef 500 g, onion 1 (مفرومة)]
+  add: [minced-beef 500 g, onion 1 (مفروم)]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

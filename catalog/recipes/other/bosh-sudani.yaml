@@ -13,4 +13,4 @@ steps:
 - do: نقطّع الخبز في صحن كبير ونصب عليه الفول بمائه.
   add: [baladi-bread 4 or gluten-free-bread 8]
 - do: نضيف البصل والطماطم والجبن والبيض والشطة، ونصب زيت السمسم ونخلط.
-  add: [onion 1 (مفرومة), tomato 2 (مكعبات صغيرة), white-cheese 100 g optional, boiled-egg 2 optional, chili-powder 0.5 tsp, sesame-oil 4 tbsp (غير محمص) or olive-oil]
+  add: [onion 1 (مفروم), tomato 2 (مكعبات صغيرة), white-cheese 100 g optional, boiled-egg 2 optional, chili-powder 0.5 tsp, sesame-oil 4 tbsp (غير محمص) or olive-oil]

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 30}
 picture: rolls golden finger
 steps:
 - do: نطبخ البصل واللحم في الزيت مع القرفة والفلفل الأسود والملح 15 دقيقة.
-  add: [onion 1 (مفرومة ناعمًا), minced-beef 300 g, vegetable-oil 1 tbsp, cinnamon 0.5 tsp, black-pepper 0.5 tsp, salt 0.5 tsp]
+  add: [onion 1 (مفروم ناعمًا), minced-beef 300 g, vegetable-oil 1 tbsp, cinnamon 0.5 tsp, black-pepper 0.5 tsp, salt 0.5 tsp]
   timer: 15
   cue: لا أثر للون الوردي.
 - do: نضيف البيض والبقدونس ونقلّب دقيقتين، ونترك الحشوة تبرد.

@@ -11,7 +11,7 @@ steps:
   timer: 18
   cue: تلين تمامًا.
 - do: نخلطها بالتونة والبصل والبقدونس والقبار والملح والفلفل الأسود.
-  add: [canned-tuna 120 g optional, onion 0.5 (مفرومة ناعمًا), parsley 0.5, caper 1 tbsp, salt 0.25 tsp, black-pepper 0.25 tsp]
+  add: [canned-tuna 120 g optional, onion 0.5 (مفروم ناعمًا), parsley 0.5, caper 1 tbsp, salt 0.25 tsp, black-pepper 0.25 tsp]
 - do: نطوي حواف ورقة البريك لتصير مربعًا، ونضع الحشوة حلقة نكسر في وسطها بيضة، ثم نغلقها مثلثًا.
   add: [brik-pastry 4, egg 4]
   skill: [seal-pastry]

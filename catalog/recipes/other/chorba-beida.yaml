@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 55}
 picture: noodle-soup cream
 steps:
 - do: نقلّب الدجاج والبصل في السمن مع القرفة والفلفل الأسود على نار هادئة 8 دقائق.
-  add: [chicken-thigh 500 g, onion 1 (مبشورة), smen 1 tbsp or olive-oil, cinnamon-stick 1, black-pepper 0.5 tsp]
+  add: [chicken-thigh 500 g, onion 1 (مبشور), smen 1 tbsp or olive-oil, cinnamon-stick 1, black-pepper 0.5 tsp]
   timer: 8
   cue: يذبل البصل دون أن يتلون.
 - do: نضيف الماء والملح والحمص ونغطيه على نار هادئة 40 دقيقة، ثم نفتت الدجاج ونعيده.

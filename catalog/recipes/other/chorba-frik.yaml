@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 85}
 picture: soup red
 steps:
 - do: نقلّب اللحم والبصل والكرفس في الزيت مع البابريكا والقرفة والفلفل الأسود 10 دقائق.
-  add: [lamb 400 g (قطع صغيرة), onion 1 (مبشورة), celery 1 (مفروم), vegetable-oil 3 tbsp, paprika 2 tsp, cinnamon 0.5 tsp, black-pepper 0.5 tsp]
+  add: [lamb 400 g (قطع صغيرة), onion 1 (مبشور), celery 1 (مفروم), vegetable-oil 3 tbsp, paprika 2 tsp, cinnamon 0.5 tsp, black-pepper 0.5 tsp]
   timer: 10
   cue: يذوب البصل.
 - do: نضيف الطماطم ومعجون الطماطم والماء والملح، ونغطيها على نار هادئة 45 دقيقة.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 95}
 picture: soup red
 steps:
 - do: نقلّب الأخطبوط والبصل في الزيت مع معجون الطماطم والهريسة والثوم 10 دقائق.
-  add: [octopus 600 g (منظف ومقطع), onion 1 (مفرومة), olive-oil 4 tbsp, tomato-paste 2 tbsp, harissa 2 tsp, garlic 4]
+  add: [octopus 600 g (منظف ومقطع), onion 1 (مفروم), olive-oil 4 tbsp, tomato-paste 2 tbsp, harissa 2 tsp, garlic 4]
   timer: 10
   cue: ينكمش الأخطبوط ويحمرّ.
 - do: نضيف الماء ونغطيه على نار هادئة 55 دقيقة.

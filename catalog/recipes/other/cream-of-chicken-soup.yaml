@@ -11,11 +11,11 @@ steps:
   timer: 25
   cue: لا أثر للون الوردي.
 - do: نذبّل البصل والجزر في الزبدة، ونضيف الدقيق ونقلّب، نحو 7 دقائق.
-  add: [onion 1 (مفرومة ناعمًا), carrot 1 (مكعبات صغيرة), butter 45 g or olive-oil, flour 40 g or rice-flour]
+  add: [onion 1 (مفروم ناعمًا), carrot 1 (مكعبات صغيرة), butter 45 g or olive-oil, flour 40 g or rice-flour]
   timer: 7
   skill: [roux]
   cue: تزول رائحة الدقيق دون أن يسمرّ.
 - do: نخفق فيها المرق تدريجيًا، ونضيف الدجاج والكريمة والفلفل الأبيض ونطبخها بهدوء 10 دقائق.
-  add: [cooking-cream 200 ml or oat-cream, white-pepper 0.25 tsp]
+  add: [cooking-cream 200 ml or oat-cream or coconut-cream, white-pepper 0.25 tsp]
   timer: 10
   cue: تثخن ويلين الجزر.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 28}
 picture: soup cream
 steps:
 - do: نحمّر الفطر والبصل في الزبدة 12 دقيقة.
-  add: [mushroom 450 g (شرائح), onion 1 (مفرومة), butter 40 g or olive-oil]
+  add: [mushroom 450 g (شرائح), onion 1 (مفروم), butter 40 g or olive-oil]
   timer: 12
   skill: [saute]
   cue: يجف ماؤه ويصير بنيًا.
@@ -17,6 +17,6 @@ steps:
   skill: [simmer]
   cue: يثخن الحساء.
 - do: نضيف الكريمة والفلفل الأسود ونسخّنها دقيقتين.
-  add: [cooking-cream 180 ml or oat-cream, black-pepper 0.25 tsp]
+  add: [cooking-cream 180 ml or oat-cream or coconut-cream, black-pepper 0.25 tsp]
   timer: 2
   cue: تسخن دون غليان.

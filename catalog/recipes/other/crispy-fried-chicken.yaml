@@ -11,7 +11,7 @@ steps:
   wait: 240
   skill: [marinate]
 - do: نخلط الدقيق والنشا والبابريكا والبصل البودرة والزعتر والفلفل الأبيض والملح.
-  add: [flour 280 g or gluten-free-flour, cornstarch 70 g, paprika 1 tbsp, onion-powder 2 tsp, dried-thyme 1 tsp, white-pepper 1 tsp, salt 1 tsp]
+  add: [flour 280 g or gluten-free-flour or rice-flour, cornstarch 70 g, paprika 1 tbsp, onion-powder 2 tsp, dried-thyme 1 tsp, white-pepper 1 tsp, salt 1 tsp]
 - do: نكبس القطع في الخليط ونتركها على شبك 15 دقيقة.
   wait: 15
 - do: نقليها على دفعتين في زيت غزير على 165 درجة 14 دقيقة، ونصفيها على شبك نظيف.

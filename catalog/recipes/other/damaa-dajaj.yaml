@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 60}
 picture: stew red
 steps:
 - do: نطبخ البصل في الزيت على نار متوسطة 15 دقيقة.
-  add: [onion 4 (مفرومة), vegetable-oil 5 tbsp]
+  add: [onion 4 (مفروم), vegetable-oil 5 tbsp]
   timer: 15
   skill: [saute]
   cue: يصير ذهبيًا طريًا.

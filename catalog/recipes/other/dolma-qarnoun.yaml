@@ -12,7 +12,7 @@ steps:
   add: [minced-lamb 350 g, short-grain-rice 2 tbsp (منقوع), parsley 0.5, cinnamon 0.5 tsp, salt 0.75 tsp]
   skill: [stuff]
 - do: نشوّح البصل في الزيت مع الفلفل الأسود والملح 7 دقائق.
-  add: [onion 1 (مبشورة), olive-oil 3 tbsp, black-pepper 0.5 tsp, salt 0.75 tsp]
+  add: [onion 1 (مبشور), olive-oil 3 tbsp, black-pepper 0.5 tsp, salt 0.75 tsp]
   timer: 7
   cue: يصير شفافًا.
 - do: نضيف الماء والبازلاء ونرصّ القلوب والكريات، ونغطيها على نار هادئة 45 دقيقة.

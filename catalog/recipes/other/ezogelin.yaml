@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 45}
 picture: soup orange
 steps:
 - do: نشوّح البصل والثوم في الزيت مع معجون الطماطم ومعجون الفلفل 6 دقائق.
-  add: [onion 1 (مفرومة ناعمًا), garlic 2, olive-oil 2 tbsp, tomato-paste 1 tbsp, pepper-paste 1 tbsp]
+  add: [onion 1 (مفروم ناعمًا), garlic 2, olive-oil 2 tbsp, tomato-paste 1 tbsp, pepper-paste 1 tbsp]
   timer: 6
   cue: يذبل البصل.
 - do: نضيف العدس والبرغل والأرز والماء والملح، ونطبخها نصف مغطاة على نار هادئة 35 دقيقة.

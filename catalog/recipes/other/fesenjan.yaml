@@ -13,7 +13,7 @@ steps:
   skill: [simmer]
   cue: يظهر زيته على الوجه.
 - do: نحمّر الدجاج والبصل في الزيت مع الكركم والملح 10 دقائق.
-  add: [chicken-thigh 1 kg, onion 1 (مبشورة), vegetable-oil 2 tbsp, turmeric 0.5 tsp, salt 1.5 tsp]
+  add: [chicken-thigh 1 kg, onion 1 (مبشور), vegetable-oil 2 tbsp, turmeric 0.5 tsp, salt 1.5 tsp]
   timer: 10
   cue: يصير ذهبيًا.
 - do: نضيفه إلى الجوز مع دبس الرمان والسكر ونغطيه على نار هادئة 50 دقيقة، ونحرّك القاع ونزيد ماء ساخنًا إن ثقلت الصلصة.

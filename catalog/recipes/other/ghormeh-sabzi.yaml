@@ -7,7 +7,7 @@ minutes: {prep: 30, cook: 170}
 picture: stew green
 steps:
 - do: نحمّر البصل واللحم في الزيت مع الكركم 10 دقائق.
-  add: [onion 1 (مفرومة), lamb 700 g (مكعبات), vegetable-oil 2 tbsp, turmeric 1 tsp]
+  add: [onion 1 (مفروم), lamb 700 g (مكعبات), vegetable-oil 2 tbsp, turmeric 1 tsp]
   timer: 10
   cue: يتحمر اللحم.
 - do: نفرم البقدونس والكزبرة الخضراء والكراث ناعمًا، ونقليها في الزيت 20 دقيقة ونضيف ورق الحلبة في آخرها.

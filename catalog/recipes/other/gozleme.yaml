@@ -12,7 +12,7 @@ steps:
   wait: 30
   skill: [knead]
 - do: نخلط السبانخ بالبصل والجبن والفلفل الحلبي.
-  add: [spinach 250 g (مفرومة), onion 1 (مفرومة ناعمًا), white-cheese 200 g or vegan-cheese, aleppo-pepper 1 tsp]
+  add: [spinach 250 g (مفرومة), onion 1 (مفروم ناعمًا), white-cheese 200 g or vegan-cheese, aleppo-pepper 1 tsp]
 - do: نفرد العجين أقراصًا رقيقة جدًا، ونحشوها ونطويها كالظرف.
   skill: [roll-dough]
 - do: نخبزها في مقلاة واسعة على نار متوسطة 3 دقائق لكل وجه، وندهنها بالزبدة.

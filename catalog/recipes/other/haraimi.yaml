@@ -9,7 +9,7 @@ steps:
 - do: نتبّل السمك بعصير الليمون والملح.
   add: [hamour 800 g (شرائح) or fresh-tuna, lemon-juice 3 tbsp, salt 0.75 tsp]
 - do: نشوّح البصل في الزيت، ونضيف الثوم ومعجون الطماطم والشطة والكمون والكراوية ونقلّب 7 دقائق.
-  add: [onion 1 (مبشورة), olive-oil 5 tbsp, garlic 7, tomato-paste 4 tbsp, chili-powder 2 tsp, cumin 2 tsp, caraway 1 tsp]
+  add: [onion 1 (مبشور), olive-oil 5 tbsp, garlic 7, tomato-paste 4 tbsp, chili-powder 2 tsp, cumin 2 tsp, caraway 1 tsp]
   timer: 7
   cue: ينفصل الزيت.
 - do: نضيف الماء والملح ونغلي الصلصة 12 دقيقة.

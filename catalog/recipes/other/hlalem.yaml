@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 55}
 picture: noodle-soup red
 steps:
 - do: نشوّح البصل في الزيت مع معجون الطماطم والهريسة والتابل 6 دقائق.
-  add: [onion 1 (مفرومة), olive-oil 4 tbsp, tomato-paste 2 tbsp, harissa 2 tsp, tabil 2 tsp]
+  add: [onion 1 (مفروم), olive-oil 4 tbsp, tomato-paste 2 tbsp, harissa 2 tsp, tabil 2 tsp]
   timer: 6
   cue: يذبل البصل.
 - do: نضيف الماء والعدس والحمص والفول الأخضر والسلق والكرفس والبقدونس والملح، ونغطيها على نار هادئة 35 دقيقة.

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 110}
 picture: stew cream
 steps:
 - do: نحمّر اللحم والبصل في الزيت، ونضيف الطماطم ومعجون الطماطم والماء والملح ونغطيه على نار هادئة 80 دقيقة.
-  add: [lamb 600 g (مكعبات), onion 1 (مفرومة), olive-oil 2 tbsp, tomato 2 (مقشرة ومفرومة), tomato-paste 1 tbsp, water 2 cup, salt 1 tsp]
+  add: [lamb 600 g (مكعبات), onion 1 (مفروم), olive-oil 2 tbsp, tomato 2 (مقشرة ومفرومة), tomato-paste 1 tbsp, water 2 cup, salt 1 tsp]
   timer: 80
   cue: يلين وتثخن صلصته.
 - do: نشوي الباذنجان على اللهب 15 دقيقة، ثم نقشّره ونفرمه.

@@ -7,7 +7,7 @@ minutes: {prep: 25, cook: 25, wait: 240}
 picture: fatteh red
 steps:
 - do: نتبّل اللحم بعصارة البصل والزيت والزعتر والملح، ونلفه أسطوانة محكمة نجمّدها 4 ساعات.
-  add: [beef-steak 600 g, onion 1 (مبشورة), olive-oil 2 tbsp, dried-thyme 1 tsp, salt 1.25 tsp]
+  add: [beef-steak 600 g, onion 1 (مبشور), olive-oil 2 tbsp, dried-thyme 1 tsp, salt 1.25 tsp]
   wait: 240
 - do: نقلّب معجون الطماطم في الزبدة، ونضيف الماء والملح ونغليه 8 دقائق.
   add: [tomato-paste 3 tbsp, butter 20 g or olive-oil, water 1.5 cup, salt 0.25 tsp]

@@ -8,7 +8,7 @@ equipment: [فرن]
 picture: tray-bake red finger
 steps:
 - do: نخلط اللحم بالبصل والبقسماط والبيض والكمون والملح، ونشكّله أصابع.
-  add: [minced-beef 500 g, onion 1 (مبشورة), breadcrumb 4 tbsp or gluten-free-breadcrumb, egg 1 optional, cumin 1.5 tsp, salt 1 tsp]
+  add: [minced-beef 500 g, onion 1 (مبشور), breadcrumb 4 tbsp or gluten-free-breadcrumb, egg 1 optional, cumin 1.5 tsp, salt 1 tsp]
 - do: نحمّر البطاطس ثم الكفتة في الزيت، نحو 18 دقيقة للاثنين.
   add: [potato 3 (أصابع غليظة), vegetable-oil 5 tbsp]
   timer: 18

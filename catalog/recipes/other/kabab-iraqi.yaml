@@ -8,7 +8,7 @@ equipment: [شواية, أسياخ عريضة]
 picture: skewers brown
 steps:
 - do: نعجن اللحم واللية والبصل والدقيق والملح حتى يصير الخليط لزجًا.
-  add: [minced-lamb 800 g, tail-fat 200 g (مفرومة), onion 1 (مفرومة ومعصورة), flour 2 tbsp or rice-flour, salt 2 tsp]
+  add: [minced-lamb 800 g, tail-fat 200 g (مفرومة), onion 1 (مفروم ومعصور), flour 2 tbsp or rice-flour, salt 2 tsp]
 - do: نبرّده في الثلاجة ساعتين.
   wait: 120
 - do: نمدّه بيد مبللة على أسياخ عريضة، ونحززه بالإبهام والسبابة.

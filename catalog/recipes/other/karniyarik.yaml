@@ -13,7 +13,7 @@ steps:
   skill: [pan-fry]
   cue: يلين من كل جانب.
 - do: نقلّب اللحم والبصل والثوم، ونضيف الطماطم والملح والفلفل الأسود ونطبخه 15 دقيقة.
-  add: [minced-beef 300 g, onion 1 (مفرومة), garlic 3, tomato 2 (مفرومة), salt 1.25 tsp, black-pepper 0.5 tsp]
+  add: [minced-beef 300 g, onion 1 (مفروم), garlic 3, tomato 2 (مفرومة), salt 1.25 tsp, black-pepper 0.5 tsp]
   timer: 15
   cue: لا أثر للون الوردي.
 - do: نشق الباذنجان في صينية ونملؤه، ونضع على كل حبة شريحة فلفل.

@@ -11,7 +11,7 @@ steps:
   add: [flour 500 g, yeast 2 tsp, salt 2 tsp, water 300 ml]
   skill: [knead]
 - do: نعجن فيها اللحم والبصل والبقدونس والبهارات والكركم.
-  add: [minced-lamb 300 g, onion 2 (مفرومة ومعصورة), parsley 1, mixed-spice 2 tsp, turmeric 0.5 tsp]
+  add: [minced-lamb 300 g, onion 2 (مفروم ومعصور), parsley 1, mixed-spice 2 tsp, turmeric 0.5 tsp]
 - do: نغطيها 60 دقيقة، ونحمّي الفرن وفيه صينية على 250 درجة.
   wait: 60
   skill: [proof]

@@ -12,7 +12,7 @@ steps:
   wait: 60
   skill: [knead, proof]
 - do: نقلّب اللحم والبصل والفلفل والطماطم مع الملح والفلفل الأسود 10 دقائق.
-  add: [minced-beef 350 g, onion 1 (مفرومة ناعمًا), green-bell-pepper 1 (مفروم ناعمًا), tomato 1 (مفرومة ناعمًا), salt 0.75 tsp, black-pepper 0.5 tsp]
+  add: [minced-beef 350 g, onion 1 (مفروم ناعمًا), green-bell-pepper 1 (مفروم ناعمًا), tomato 1 (مفرومة ناعمًا), salt 0.75 tsp, black-pepper 0.5 tsp]
   timer: 10
   cue: لا أثر للون الوردي.
 - do: نفرد العجين أشكالًا بيضوية طويلة، ونوزع الحشوة والجبن ونثني الجانبين ونقرص الطرفين.

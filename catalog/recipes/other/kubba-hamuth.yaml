@@ -9,11 +9,11 @@ steps:
 - do: نعجن دقيق الأرز مع اللحم البقري والملح، ونضيف الماء تدريجيًا حتى تلين العجينة.
   add: [rice-flour 2 cup (خشن), minced-beef 250 g (بلا دهن), salt 1 tsp, water 0.75 cup]
 - do: نخلط لحم الغنم بالبصل والبقدونس والبهارات والملح.
-  add: [minced-lamb 300 g, onion 1 (مفرومة ومعصورة), parsley 0.5, mixed-spice 2 tsp, salt 0.5 tsp]
+  add: [minced-lamb 300 g, onion 1 (مفروم ومعصور), parsley 0.5, mixed-spice 2 tsp, salt 0.5 tsp]
 - do: نجوّف قطعًا بحجم الجوزة ونحشوها ونغلقها كرات، ونبقي قطعة عجين للحساء.
   skill: [shape-kibbeh]
 - do: نشوّح البصل واللفت في الزيت، ونضيف معجون الطماطم والماء والملح ونغطيها على نار هادئة 25 دقيقة.
-  add: [onion 1 (مفرومة), turnip 4 (شرائح), vegetable-oil 2 tbsp, tomato-paste 4 tbsp, water 2.25 l, salt 2 tsp]
+  add: [onion 1 (مفروم), turnip 4 (شرائح), vegetable-oil 2 tbsp, tomato-paste 4 tbsp, water 2.25 l, salt 2 tsp]
   timer: 25
   cue: يلين اللفت.
 - do: نذيب قطعة العجين في الحساء، ونضيف السلق وعصير الليمون والنعناع، ثم نُنزل الكبة ونطبخها على نار هادئة 25 دقيقة.

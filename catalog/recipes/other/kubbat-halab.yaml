@@ -11,7 +11,7 @@ steps:
   timer: 25
   cue: يلين الأرز جدًا ويجف ماؤه.
 - do: نقلّب اللحم والبصل مع البهارات والملح على نار متوسطة 12 دقيقة، ثم نضيف البقدونس والزبيب.
-  add: [minced-lamb 400 g, onion 2 (مفرومة), mixed-spice 2 tsp, salt 0.75 tsp, parsley 0.5, raisin 30 g optional]
+  add: [minced-lamb 400 g, onion 2 (مفروم), mixed-spice 2 tsp, salt 0.75 tsp, parsley 0.5, raisin 30 g optional]
   timer: 12
   cue: تجف الحشوة ولا أثر للون الوردي.
 - do: نعجن الأرز دافئًا مع النشا حتى يصير أملس، ونبرّده مع الحشوة 30 دقيقة.

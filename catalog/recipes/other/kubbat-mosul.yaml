@@ -14,7 +14,7 @@ steps:
   add: [minced-beef 350 g (بلا دهن), salt 1.5 tsp]
   skill: [knead]
 - do: نخلط لحم الغنم بالبصل والبهارات والملح واللوز.
-  add: [minced-lamb 500 g, onion 2 (مفرومة ومعصورة), mixed-spice 1 tbsp, salt 1 tsp, sliced-almond 40 g optional]
+  add: [minced-lamb 500 g, onion 2 (مفروم ومعصور), mixed-spice 1 tbsp, salt 1 tsp, sliced-almond 40 g optional]
 - do: نفرد العجينة بين طبقتي نايلون أقراصًا بسمك 3 مم، ونغطي قرصًا بالحشوة ثم بقرص آخر، ونطرد الهواء ونلحم الحافة.
   add: [cling-film]
   skill: [shape-kibbeh, roll-dough]

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 20}
 picture: eggs red
 steps:
 - do: نقلّب اللحم والبصل في الزيت على نار متوسطة 10 دقائق.
-  add: [minced-lamb 250 g, onion 1 (مفرومة), vegetable-oil 1 tbsp]
+  add: [minced-lamb 250 g, onion 1 (مفروم), vegetable-oil 1 tbsp]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

@@ -12,7 +12,7 @@ steps:
   wait: 30
   skill: [knead]
 - do: نخلط اللحم بالبصل والملح والفلفل الأسود.
-  add: [minced-beef 250 g, onion 1 (مبشورة ومعصورة), salt 0.5 tsp, black-pepper 0.5 tsp]
+  add: [minced-beef 250 g, onion 1 (مبشور ومعصور), salt 0.5 tsp, black-pepper 0.5 tsp]
 - do: نفرد العجين بسمك مليمتر ونقطعه مربعات ضلعها 3 سم، ونحشوها ونجمع زواياها الأربع.
   skill: [roll-dough, pleat-dumplings]
 - do: نسلقها في ماء وفير يغلي 12 دقيقة ونصفيها.

@@ -13,7 +13,7 @@ steps:
   timer: 15
   cue: تنتفخ الحبات.
 - do: نحمّر اللحم والبصل في الزيت، ونضيف الفاصوليا واللومي والماء ونغطيها على نار هادئة 80 دقيقة.
-  add: [bone-in-lamb 600 g, onion 1 (مفرومة), vegetable-oil 2 tbsp, dried-lime 2, water 1.75 l]
+  add: [bone-in-lamb 600 g, onion 1 (مفروم), vegetable-oil 2 tbsp, dried-lime 2, water 1.75 l]
   timer: 80
   skill: [stew]
   cue: تُهرس الحبة بسهولة.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 110}
 picture: stew orange
 steps:
 - do: نحمّر اللحم والبصل في الزيت 10 دقائق.
-  add: [lamb 600 g (مكعبات), onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [lamb 600 g (مكعبات), onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 10
   cue: يصير البصل ذهبيًا.
 - do: نضيف الماء والهيل والقرفة والملح، ونغطيه على نار هادئة 70 دقيقة.

@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 90}
 picture: stew red
 steps:
 - do: نحمّر اللحم والبصل في الزيت، ونضيف معجون الطماطم والهريسة والتابل ونقلّب 10 دقائق.
-  add: [bone-in-lamb 700 g, onion 1 (مفرومة), olive-oil 4 tbsp, tomato-paste 2 tbsp, harissa 2 tsp, tabil 2 tsp]
+  add: [bone-in-lamb 700 g, onion 1 (مفروم), olive-oil 4 tbsp, tomato-paste 2 tbsp, harissa 2 tsp, tabil 2 tsp]
   timer: 10
   cue: يحمرّ الزيت.
 - do: نضيف الماء والملح ونغطيه على نار هادئة 50 دقيقة.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 85}
 picture: short-pasta red
 steps:
 - do: نحمّر اللحم والبصل في الزيت، ونضيف معجون الطماطم والكركم والشطة والبهارات ونقلّب 10 دقائق.
-  add: [lamb 600 g (قطع صغيرة), onion 1 (مفرومة), olive-oil 4 tbsp, tomato-paste 4 tbsp, turmeric 1 tsp, chili-powder 1 tsp, mixed-spice 2 tsp]
+  add: [lamb 600 g (قطع صغيرة), onion 1 (مفروم), olive-oil 4 tbsp, tomato-paste 4 tbsp, turmeric 1 tsp, chili-powder 1 tsp, mixed-spice 2 tsp]
   timer: 10
   cue: تتسبك الصلصة.
 - do: نضيف الماء والملح ونغطيه على نار هادئة 60 دقيقة.

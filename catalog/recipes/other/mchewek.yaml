@@ -8,7 +8,7 @@ equipment: [فرن]
 picture: biscuits golden ball
 steps:
 - do: نخلط دقيق اللوز والسكر وبشر الليمون، ونجمعها بالبيض تدريجيًا.
-  add: [almond-flour 300 g, sugar 110 g, lemon-zest 2 tsp, egg 2 (صغيرة)]
+  add: [almond-flour 300 g, sugar 110 g, lemon-zest 2 tsp, egg 2 (صغير)]
 - do: نكوّرها بحجم الجوزة، ونغمسها في البياض ثم في اللوز المجروش، ونضع على كل كرة قطعة فاكهة مسكرة.
   add: [egg-white 1, almond 150 g, candied-fruit 40 g]
   skill: [shape-balls]

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 25}
 picture: stew white
 steps:
 - do: نذبّل البصل في الزيت 8 دقائق.
-  add: [onion 1 (مفرومة ناعمًا), vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم ناعمًا), vegetable-oil 2 tbsp]
   timer: 8
   cue: يصير شفافًا.
 - do: نخفق الزبادي مع الماء والدقيق وزبدة الفول السوداني، ونصبه على البصل ونحرّك 10 دقائق.

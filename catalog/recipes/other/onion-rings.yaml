@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 12}
 picture: fritters golden ring
 steps:
 - do: نقطّع البصل حلقات بعرض سنتيمتر ونقلّبها في النشا.
-  add: [onion 2 (كبيرة), cornstarch 3 tbsp]
+  add: [onion 2 (كبير), cornstarch 3 tbsp]
 - do: نخفق الدقيق والملح والبابريكا بالماء الفوار، ونغمس الحلقات فيه ثم في البقسماط.
   add: [flour 120 g or gluten-free-flour, salt 0.75 tsp, paprika 1 tsp, sparkling-water 190 ml, panko 120 g or gluten-free-breadcrumb]
   skill: [bread-coat]

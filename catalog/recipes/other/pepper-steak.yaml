@@ -16,6 +16,6 @@ steps:
 - do: نتركه يرتاح 5 دقائق.
   wait: 5
 - do: نقلّب البصل في المقلاة مع الزبدة، ونضيف المرق والكريمة ونغليها 5 دقائق ثم نصبها عليه.
-  add: [shallot 1, butter 15 g or olive-oil, meat-stock 120 ml, cooking-cream 100 ml or oat-cream]
+  add: [shallot 1, butter 15 g or olive-oil, meat-stock 120 ml, cooking-cream 100 ml or oat-cream or coconut-cream]
   timer: 5
   cue: تغلّف الملعقة.

@@ -11,7 +11,7 @@ steps:
   timer: 30
   cue: تدخلها السكين بسهولة.
 - do: نقلّب اللحم مع البصل والبهارات والملح 12 دقيقة، ثم نضيف البقدونس.
-  add: [minced-beef 300 g, onion 1 (مفرومة), mixed-spice 1.5 tsp, salt 0.5 tsp, parsley 0.5]
+  add: [minced-beef 300 g, onion 1 (مفروم), mixed-spice 1.5 tsp, salt 0.5 tsp, parsley 0.5]
   timer: 12
   cue: يجف اللحم ولا أثر للون الوردي.
 - do: نقشّر البطاطس ونهرسها مع النشا والملح، ونبرّدها 30 دقيقة.

@@ -15,7 +15,7 @@ steps:
   add: [cornstarch 5 tbsp]
   skill: [fresh-pasta]
 - do: نقلّب الدجاج والبصل في الزيت مع القرفة والفلفل الأسود والملح 10 دقائق.
-  add: [chicken-pieces 1.3 kg, onion 2 (مبشورة), vegetable-oil 3 tbsp, cinnamon 1 tsp, black-pepper 0.5 tsp, salt 2 tsp]
+  add: [chicken-pieces 1.3 kg, onion 2 (مبشور), vegetable-oil 3 tbsp, cinnamon 1 tsp, black-pepper 0.5 tsp, salt 2 tsp]
   timer: 10
   cue: يذوب البصل.
 - do: نضيف الماء واللفت والحمص ونغطيها على نار هادئة 25 دقيقة.

@@ -12,4 +12,4 @@ steps:
 - do: نذيب زبدة الفول السوداني في عصير الليمون والماء.
   add: [peanut-butter 2 tbsp (غير محلاة), lime-juice 5 tbsp, water 2 tbsp]
 - do: نخلطهما مع البصل والكمون.
-  add: [onion 0.5 (مفرومة ناعمًا), cumin 0.5 tsp]
+  add: [onion 0.5 (مفروم ناعمًا), cumin 0.5 tsp]

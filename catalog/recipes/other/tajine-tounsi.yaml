@@ -8,7 +8,7 @@ equipment: [فرن]
 picture: omelette golden square
 steps:
 - do: نقلّب الدجاج والبصل في الزيت مع الكركم والتابل والملح، ونضيف الماء ونطبخه 15 دقيقة.
-  add: [chicken-breast 350 g (مكعبات صغيرة), onion 1 (مفرومة), olive-oil 2 tbsp, turmeric 0.5 tsp, tabil 2 tsp, salt 1 tsp, water 0.5 cup]
+  add: [chicken-breast 350 g (مكعبات صغيرة), onion 1 (مفروم), olive-oil 2 tbsp, turmeric 0.5 tsp, tabil 2 tsp, salt 1 tsp, water 0.5 cup]
   timer: 15
   cue: يجف الماء ولا أثر للون الوردي.
 - do: نحمّر البطاطس في الزيت 12 دقيقة ونتركها تفتر.

@@ -12,7 +12,7 @@ steps:
   skill: [blanch]
   cue: تخف ملوحته.
 - do: نحمّر الدجاج والبصل والثوم في الزيت مع الكركم والفلفل الأسود والملح 10 دقائق.
-  add: [chicken-pieces 1 kg, onion 1 (مفرومة), garlic 2, vegetable-oil 3 tbsp, turmeric 0.5 tsp, black-pepper 0.5 tsp, salt 0.5 tsp]
+  add: [chicken-pieces 1 kg, onion 1 (مفروم), garlic 2, vegetable-oil 3 tbsp, turmeric 0.5 tsp, black-pepper 0.5 tsp, salt 0.5 tsp]
   timer: 10
   cue: يصير ذهبيًا.
 - do: نضيف الماء والجزر والفطر والزيتون والغار، ونغطيه على نار هادئة 40 دقيقة.

@@ -8,7 +8,7 @@ equipment: [كسكاس]
 picture: short-pasta cream
 steps:
 - do: نقلّب الدجاج والبصل في السمن مع القرفة والفلفل الأسود والملح 10 دقائق.
-  add: [chicken-pieces 1.2 kg, onion 2 (مبشورة), smen 2 tbsp or vegetable-oil, cinnamon 1 tsp, black-pepper 0.5 tsp, salt 2.5 tsp]
+  add: [chicken-pieces 1.2 kg, onion 2 (مبشور), smen 2 tbsp or vegetable-oil, cinnamon 1 tsp, black-pepper 0.5 tsp, salt 2.5 tsp]
   timer: 10
   cue: يذوب البصل.
 - do: نضيف الماء والحمص. ندهن لسان العصفور بالزيت ونفوّره فوق المرق 40 دقيقة، ونرشه بالماء مرتين.

@@ -12,7 +12,7 @@ steps:
   skill: [boil, mash]
   cue: تنهرس بسهولة.
 - do: نشوّح البصل والخضار والبهارات والملح في الزيت 10 دقائق.
-  add: [onion 1 (مفرومة), mixed-vegetables 250 g, gulf-spice 2 tsp, salt 0.5 tsp, vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), mixed-vegetables 250 g, gulf-spice 2 tsp, salt 0.5 tsp, vegetable-oil 2 tbsp]
   timer: 10
   skill: [saute]
   cue: تلين وتجف.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 35}
 picture: beans orange
 steps:
 - do: نشوّح البصل والثوم والزنجبيل في الزيت 7 دقائق.
-  add: [onion 1 (مفرومة), garlic 4, ginger 10 g, vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), garlic 4, ginger 10 g, vegetable-oil 3 tbsp]
   timer: 7
   skill: [saute]
   cue: يصير البصل ذهبيًا.

@@ -8,7 +8,7 @@ equipment: [شواية فحم]
 picture: skewers dark
 steps:
 - do: نخلط اللحم باللومي والفلفل الأسود والبصل والزيت والملح، ونتركه في الثلاجة 4 ساعات.
-  add: [lamb 800 g (مكعبات صغيرة), ground-dried-lime 2.5 tbsp, black-pepper 1.5 tsp, onion 1 (مبشورة), vegetable-oil 2 tbsp, salt 1.75 tsp]
+  add: [lamb 800 g (مكعبات صغيرة), ground-dried-lime 2.5 tbsp, black-pepper 1.5 tsp, onion 1 (مبشور), vegetable-oil 2 tbsp, salt 1.75 tsp]
   wait: 240
   skill: [marinate]
 - do: نشكه في الأعواد مع قطع اللية.

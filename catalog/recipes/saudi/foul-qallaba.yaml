@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 18}
 picture: beans brown
 steps:
 - do: نشوّح البصل في الزيت 5 دقائق.
-  add: [onion 1 (مفرومة), vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), vegetable-oil 3 tbsp]
   timer: 5
   skill: [saute]
   cue: يصفر.

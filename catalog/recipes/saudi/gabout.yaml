@@ -8,7 +8,7 @@ picture: dumplings red ball
 steps:
 - do: نحمّر اللحم والبصل في الزيت 10 دقائق.
   group: للمرق
-  add: [bone-in-lamb 800 g, onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [bone-in-lamb 800 g, onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

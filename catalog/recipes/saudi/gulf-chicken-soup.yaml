@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 43}
 picture: soup yellow
 steps:
 - do: نشوّح البصل والدجاج في الزيت 8 دقائق.
-  add: [onion 1 (مفرومة), chicken-breast 350 g (مكعبات), vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), chicken-breast 350 g (مكعبات), vegetable-oil 2 tbsp]
   timer: 8
   skill: [saute]
   cue: يبيض الدجاج.

@@ -7,12 +7,12 @@ minutes: {prep: 40, cook: 35}
 picture: turnovers golden triangle
 steps:
 - do: نشوّح البصل في الزيت 5 دقائق.
-  add: [onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 5
   skill: [saute]
   cue: يذبل.
 - do: نضيف البطاطس والجزر والبازلاء والبهارات والملح والماء، ونغطي 15 دقيقة، ثم نضيف الكزبرة الخضراء ونبرّد.
-  add: [potato 3 (مكعبات دقيقة), carrot 1 (مبشورة), green-pea 120 g, gulf-spice 2 tsp, turmeric 0.5 tsp, salt 1 tsp, water 0.5 cup, cilantro 0.5]
+  add: [potato 3 (مكعبات دقيقة), carrot 1 (مبشور), green-pea 120 g, gulf-spice 2 tsp, turmeric 0.5 tsp, salt 1 tsp, water 0.5 cup, cilantro 0.5]
   timer: 15
   skill: [simmer]
   cue: تلين وتجف.

@@ -12,7 +12,7 @@ steps:
   skill: [pan-fry]
   cue: يصير ذهبيًا.
 - do: نشوّح البصل والطماطم في المقلاة نفسها 8 دقائق.
-  add: [onion 1 (مفرومة), tomato 3 (مفرومة)]
+  add: [onion 1 (مفروم), tomato 3 (مفرومة)]
   timer: 8
   skill: [saute]
   cue: تثخن الصلصة.

@@ -10,7 +10,7 @@ steps:
 - do: نقلب الأمعاء ونفركها بالخل ونشطفها مرارًا.
   add: [casing 500 g, vinegar 0.5 cup]
 - do: نخلط الأرز المغسول باللحم والبصل والثوم والبهارات والملح.
-  add: [short-grain-rice 300 g, minced-lamb 350 g, onion 1 (مبشورة), garlic 4, ground-cardamom 1 tsp, cinnamon 1 tsp, black-pepper 1 tsp, salt 2 tsp]
+  add: [short-grain-rice 300 g, minced-lamb 350 g, onion 1 (مبشور), garlic 4, ground-cardamom 1 tsp, cinnamon 1 tsp, black-pepper 1 tsp, salt 2 tsp]
 - do: نحشو الأمعاء إلى ثلثيها ونربطها بالخيط قطعًا.
   add: [twine]
   skill: [stuff-casing]

@@ -8,7 +8,7 @@ equipment: [شواية]
 picture: meatballs brown oval
 steps:
 - do: نعجن اللحم مع دقيق الدخن والبصل والثوم والبهارات والملح، ونبرّده ساعة.
-  add: [minced-beef 600 g, millet-flour 80 g, onion 1 (مبشورة), garlic 4, cumin 2 tsp, coriander 2 tsp, black-pepper 1 tsp, salt 1.5 tsp]
+  add: [minced-beef 600 g, millet-flour 80 g, onion 1 (مبشور), garlic 4, cumin 2 tsp, coriander 2 tsp, black-pepper 1 tsp, salt 1.5 tsp]
   wait: 60
 - do: نشكله قطعًا بيضاوية صغيرة.
   skill: [shape-balls]

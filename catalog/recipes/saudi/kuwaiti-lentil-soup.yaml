@@ -8,7 +8,7 @@ equipment: [خلاط]
 picture: soup orange
 steps:
 - do: نشوّح البصل والثوم في الزيت 6 دقائق.
-  add: [onion 1 (مفرومة), garlic 3, vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), garlic 3, vegetable-oil 2 tbsp]
   timer: 6
   skill: [saute]
   cue: يصفر البصل.

@@ -26,7 +26,7 @@ steps:
   wait: 20
   skill: [soak]
 - do: نضيف الأرز والجزر والفلفل الحار بحيث يعلوها المرق بعقلة إصبع، ونغلي مكشوفًا 5 دقائق.
-  add: [carrot 1 (مبشورة), green-chili 2]
+  add: [carrot 1 (مبشور), green-chili 2]
   timer: 5
   skill: [boil]
   cue: ينزل المرق إلى مستوى الأرز.

@@ -11,7 +11,7 @@ steps:
   wait: 60
   skill: [soak]
 - do: نطهوهما مع الدجاج والبصل والماء في قدر مغطاة على نار هادئة 90 دقيقة، ونحرك القاع بين حين وآخر ونزيد ماء ساخنًا إن جف.
-  add: [chicken-breast 400 g, onion 1 (مفرومة), water 2 l]
+  add: [chicken-breast 400 g, onion 1 (مفروم), water 2 l]
   timer: 90
   skill: [simmer]
   cue: تتفتح الحبات والدجاج ناضج من الداخل.

@@ -14,7 +14,7 @@ steps:
   skill: [marinate]
 - do: نشوّح البصل والهيل في الزيت 6 دقائق.
   group: للأرز
-  add: [onion 1 (مفرومة), cardamom 4, vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), cardamom 4, vegetable-oil 2 tbsp]
   timer: 6
   skill: [saute]
   cue: يصفر البصل.

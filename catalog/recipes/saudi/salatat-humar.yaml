@@ -11,7 +11,7 @@ steps:
   wait: 20
   skill: [soak]
 - do: نشوّح البصل والثوم في الزيت 6 دقائق.
-  add: [onion 1 (مفرومة), garlic 2, vegetable-oil 1 tbsp]
+  add: [onion 1 (مفروم), garlic 2, vegetable-oil 1 tbsp]
   timer: 6
   skill: [saute]
   cue: يصير البصل ذهبيًا.

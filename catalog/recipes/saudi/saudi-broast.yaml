@@ -11,7 +11,7 @@ steps:
   wait: 240
   skill: [marinate]
 - do: نخلط الدقيق والنشا والبهارات والملح. نقلب الدجاج فيها ثم نغمسه في ماء بارد ونعيده إليها.
-  add: [flour 250 g or gluten-free-flour, cornstarch 70 g, paprika 1 tbsp, chili-powder 1 tsp, white-pepper 1 tsp, salt 1 tsp, water]
+  add: [flour 250 g or gluten-free-flour or rice-flour, cornstarch 70 g, paprika 1 tbsp, chili-powder 1 tsp, white-pepper 1 tsp, salt 1 tsp, water]
   skill: [bread-coat]
 - do: نقليه على دفعتين في زيت على 165 درجة 15 دقيقة.
   add: [vegetable-oil]

@@ -16,7 +16,7 @@ steps:
   wait: 120
 - do: نقلّب اللحم والبصل والبهارات والملح على نار عالية 10 دقائق.
   group: للحشوة
-  add: [minced-lamb 350 g, onion 1 (مفرومة), black-pepper 0.5 tsp, cumin 1 tsp, salt 1 tsp]
+  add: [minced-lamb 350 g, onion 1 (مفروم), black-pepper 0.5 tsp, cumin 1 tsp, salt 1 tsp]
   timer: 10
   skill: [brown]
   cue: يجف ولا أثر للون الوردي.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 85}
 picture: soup orange
 steps:
 - do: نحمّر اللحم والبصل في الزيت 8 دقائق.
-  add: [lamb 350 g (مكعبات صغيرة), onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [lamb 350 g (مكعبات صغيرة), onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 8
   skill: [brown]
   cue: يتحمر اللحم.

@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 35}
 picture: short-pasta red
 steps:
 - do: نشوّح البصل والدجاج في الزيت 10 دقائق.
-  add: [onion 1 (مفرومة), chicken-breast 400 g (مكعبات), vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), chicken-breast 400 g (مكعبات), vegetable-oil 3 tbsp]
   timer: 10
   skill: [brown]
   cue: يتحمر الدجاج.

@@ -11,7 +11,7 @@ steps:
   wait: 480
   skill: [soak]
 - do: نحمّر اللحم والبصل في الزيت 10 دقائق.
-  add: [lamb 450 g (مكعبات), onion 1 (مفرومة), vegetable-oil 2 tbsp]
+  add: [lamb 450 g (مكعبات), onion 1 (مفروم), vegetable-oil 2 tbsp]
   timer: 10
   skill: [brown]
   cue: يتحمر اللحم.

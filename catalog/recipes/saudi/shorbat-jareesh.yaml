@@ -11,7 +11,7 @@ steps:
   wait: 30
   skill: [soak]
 - do: نشوّح البصل والدجاج في الزيت 8 دقائق.
-  add: [onion 1 (مفرومة), chicken-breast 300 g (مكعبات), vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), chicken-breast 300 g (مكعبات), vegetable-oil 2 tbsp]
   timer: 8
   skill: [saute]
   cue: يبيض الدجاج.

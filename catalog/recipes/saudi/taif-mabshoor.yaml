@@ -8,7 +8,7 @@ equipment: [شواية فحم]
 picture: skewers brown
 steps:
 - do: نعجن اللحم باللية والبصل والفلفل الأسود والملح، ونبرّده 30 دقيقة.
-  add: [minced-lamb 600 g, tail-fat 80 g (مفرومة), onion 1 (مبشورة ومعصورة), black-pepper 1 tsp, salt 1.5 tsp]
+  add: [minced-lamb 600 g, tail-fat 80 g (مفرومة), onion 1 (مبشور ومعصور), black-pepper 1 tsp, salt 1.5 tsp]
   wait: 30
 - do: نطهو الأرز المغسول مع الماء والسمن والملح مغطى على نار هادئة 20 دقيقة.
   add: [basmati-rice 400 g, water 700 ml, ghee 2 tbsp or vegetable-oil, salt 1.5 tsp]

@@ -12,7 +12,7 @@ steps:
   skill: [simmer]
   cue: يذوب العدس.
 - do: نشوّح البصل والثوم والكمون والفلفل الحار في الزيت 7 دقائق.
-  add: [onion 1 (مفرومة), garlic 4, cumin-seed 1 tsp, green-chili 1, vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), garlic 4, cumin-seed 1 tsp, green-chili 1, vegetable-oil 3 tbsp]
   timer: 7
   skill: [saute]
   cue: يصير البصل ذهبيًا.

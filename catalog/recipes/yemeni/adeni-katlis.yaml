@@ -12,7 +12,7 @@ steps:
   skill: [boil, mash]
   cue: تنهرس بسهولة.
 - do: نقلّب اللحم مع البصل والثوم والحوائج والملح 12 دقيقة.
-  add: [minced-beef 250 g, onion 1 (مفرومة), garlic 2, hawaij 1.5 tsp, salt 0.5 tsp]
+  add: [minced-beef 250 g, onion 1 (مفروم), garlic 2, hawaij 1.5 tsp, salt 0.5 tsp]
   timer: 12
   skill: [brown]
   cue: يجف ولا أثر للون الوردي.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 48}
 picture: soup brown
 steps:
 - do: نشوّح البصل والثوم في الزيت 6 دقائق.
-  add: [onion 1 (مفرومة), garlic 4, vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), garlic 4, vegetable-oil 3 tbsp]
   timer: 6
   skill: [saute]
   cue: يصفر البصل.

@@ -19,7 +19,7 @@ steps:
   cue: يتحمر الجلد وتبلغ حرارة الفخذ 74 درجة.
 - do: نشوّح البصل في الزيت مع الهيل والقرفة 6 دقائق.
   group: للأرز
-  add: [onion 1 (مفرومة), vegetable-oil 2 tbsp, cardamom 4, cinnamon-stick 1]
+  add: [onion 1 (مفروم), vegetable-oil 2 tbsp, cardamom 4, cinnamon-stick 1]
   timer: 6
   skill: [saute]
   cue: يصفر البصل.

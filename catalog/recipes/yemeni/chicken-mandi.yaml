@@ -18,7 +18,7 @@ steps:
   wait: 20
   skill: [soak]
 - do: نشوّح البصل في السمن مع الهيل والقرفة والقرنفل واللومي على نار متوسطة 8 دقائق.
-  add: [onion 1 (مفرومة), ghee 2 tbsp or vegetable-oil, cardamom 5, cinnamon-stick 1, clove 4, dried-lime 1]
+  add: [onion 1 (مفروم), ghee 2 tbsp or vegetable-oil, cardamom 5, cinnamon-stick 1, clove 4, dried-lime 1]
   timer: 8
   skill: [saute]
   cue: يصير البصل ذهبيًا.

@@ -17,7 +17,7 @@ steps:
   skill: [whisk]
 - do: نشوّح البصل واللحم في الزيت على نار عالية 10 دقائق.
   group: للسلتة
-  add: [onion 1 (مفرومة), minced-beef 300 g, vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), minced-beef 300 g, vegetable-oil 2 tbsp]
   timer: 10
   skill: [brown]
   cue: لا أثر للون الوردي.

@@ -8,7 +8,7 @@ equipment: [شواية فحم]
 picture: skewers brown finger
 steps:
 - do: نعجن اللحم بالبصل والثوم والكزبرة الخضراء والبهارات والملح، ونبرّده 30 دقيقة.
-  add: [minced-beef 700 g (بدهنه), onion 1 (مبشورة ومعصورة), garlic 3, cilantro 0.25, cumin 2 tsp, black-pepper 1 tsp, salt 1.5 tsp]
+  add: [minced-beef 700 g (بدهنه), onion 1 (مبشور ومعصور), garlic 3, cilantro 0.25, cumin 2 tsp, black-pepper 1 tsp, salt 1.5 tsp]
   wait: 30
 - do: نشكله أصابع قصيرة على الأعواد المنقوعة في الماء بيد مبللة.
   add: [skewer 12]

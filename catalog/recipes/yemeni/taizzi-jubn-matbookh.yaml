@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 14}
 picture: saute red
 steps:
 - do: نشوّح البصل والثوم في الزيت 4 دقائق.
-  add: [onion 1 (مفرومة), garlic 2, vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), garlic 2, vegetable-oil 2 tbsp]
   timer: 4
   skill: [saute]
   cue: يذبل البصل.

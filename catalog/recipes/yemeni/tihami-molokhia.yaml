@@ -7,7 +7,7 @@ minutes: {prep: 20, cook: 28}
 picture: stew green
 steps:
 - do: نشوّح البصل والثوم في الزيت 6 دقائق.
-  add: [onion 1 (مفرومة), garlic 5, vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), garlic 5, vegetable-oil 3 tbsp]
   timer: 6
   skill: [saute]
   cue: يصفر البصل.

@@ -12,7 +12,7 @@ steps:
   skill: [saute]
   cue: تزول لزوجتها.
 - do: نضيف البصل والثوم والفلفل الحار ونقلب 5 دقائق.
-  add: [onion 1 (مفرومة), garlic 4, green-chili 1]
+  add: [onion 1 (مفروم), garlic 4, green-chili 1]
   timer: 5
   skill: [saute]
   cue: يذبل البصل.

@@ -7,7 +7,7 @@ minutes: {prep: 8, cook: 20}
 picture: beans green
 steps:
 - do: نشوّح البصل في الزيت 5 دقائق.
-  add: [onion 1 (مفرومة), vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), vegetable-oil 3 tbsp]
   timer: 5
   skill: [saute]
   cue: يصفر.

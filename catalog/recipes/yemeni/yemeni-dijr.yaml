@@ -16,7 +16,7 @@ steps:
   skill: [boil]
   cue: تُهرس الحبة بسهولة.
 - do: نشوّح البصل والثوم في الزيت 6 دقائق.
-  add: [onion 1 (مفرومة), garlic 4, vegetable-oil 3 tbsp]
+  add: [onion 1 (مفروم), garlic 4, vegetable-oil 3 tbsp]
   timer: 6
   skill: [saute]
   cue: يصير البصل ذهبيًا.

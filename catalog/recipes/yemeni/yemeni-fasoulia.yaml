@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 16}
 picture: beans red
 steps:
 - do: نشوّح البصل في الزيت على نار عالية 4 دقائق.
-  add: [onion 1 (مفرومة), vegetable-oil 4 tbsp]
+  add: [onion 1 (مفروم), vegetable-oil 4 tbsp]
   timer: 4
   skill: [saute]
   cue: تتحمر أطرافه.

@@ -8,7 +8,7 @@ equipment: [مقلى حجري]
 picture: beans brown
 steps:
 - do: نشوّح البصل في الزيت على نار عالية 5 دقائق.
-  add: [onion 1 (مفرومة), vegetable-oil 4 tbsp]
+  add: [onion 1 (مفروم), vegetable-oil 4 tbsp]
   timer: 5
   skill: [saute]
   cue: تتحمر أطرافه.

@@ -7,7 +7,7 @@ minutes: {prep: 10, cook: 22}
 picture: soup cream
 steps:
 - do: نشوّح البصل والثوم والفلفل الحار في السمن 5 دقائق.
-  add: [onion 1 (مفرومة), garlic 2, green-chili 1, ghee 2 tbsp or vegetable-oil]
+  add: [onion 1 (مفروم), garlic 2, green-chili 1, ghee 2 tbsp or vegetable-oil]
   timer: 5
   skill: [saute]
   cue: يصفر البصل.

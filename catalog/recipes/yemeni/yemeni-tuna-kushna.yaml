@@ -7,7 +7,7 @@ minutes: {prep: 8, cook: 12}
 picture: saute red
 steps:
 - do: نشوّح البصل والفلفل الحار في الزيت 4 دقائق.
-  add: [onion 1 (مفرومة), green-chili 2, vegetable-oil 2 tbsp]
+  add: [onion 1 (مفروم), green-chili 2, vegetable-oil 2 tbsp]
   timer: 4
   skill: [saute]
   cue: يذبل البصل.
