@@ -1,11 +1,11 @@
 import { judge } from '../allergens/verdict';
 import type { Summary } from '../recipe/schema';
 import { sortsOf, type SearchIndex } from './index';
-import { matchWord } from './match';
+import { matchWord, WEIGHT } from './match';
 import { parseQuery, type QueryWord } from './parse';
 
-/** For a name that is all query and nothing else, for one that begins with a query word, and for the title. */
-const BONUS = { coverage: 24, leading: 4, title: 3 };
+/** For a name that is all query and nothing else, for one that begins with a query word, and for a title with the word as typed. */
+const BONUS = { coverage: 24, leading: 4, title: 8 };
 const TOP_SCORE = 1023;
 /** With `TOP_SCORE`, within the 30 bits that engines keep as plain integers. */
 const MAX_RECIPES = 2 ** 20;
@@ -48,7 +48,7 @@ function tally(words: QueryWord[], index: SearchIndex): Tally {
         const earned =
           BONUS.coverage * Math.min(1, hitsInName[name]! / termsInName[name]!) +
           (firstTermOfName[name] === term ? BONUS.leading : 0) +
-          (titleOf[recipe] === name ? BONUS.title : 0);
+          (titleOf[recipe] === name && weight !== WEIGHT.synonym ? BONUS.title : 0);
         if (earned > bonus[recipe]!) bonus[recipe] = earned;
       }
     }

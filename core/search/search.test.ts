@@ -102,6 +102,14 @@ describe('search by words', () => {
   });
 });
 
+test('a title with the word as typed comes before an alias with it', () => {
+  const index = buildIndex([
+    summary('دجاج ترياكي', 'chicken', { aliases: ['فراخ ترياكي'] }),
+    summary('فراخ مخلية مشوية', 'chicken'),
+  ]);
+  expect(searchText(index, 'فراخ').map(({ title }) => title)).toEqual(['فراخ مخلية مشوية', 'دجاج ترياكي']);
+});
+
 describe('search by ingredients', () => {
   const have = ['بندورة', 'بيض'].map(pantryItem);
 
