@@ -118,6 +118,17 @@ describe('making it fit', () => {
     ]);
   });
 
+  test('the banner names a food of a step beside the ingredients with the same allergen, but none twice', () => {
+    const soup = recipe('شوربة', [portion('vermicelli'), portion('mozzarella')], {
+      source: 'user',
+      steps: [step('نضيف الشعيرية والجبن'), step('يقدم مع البرغل')],
+    });
+    expect(findings(soup, soup, fitIngredients(soup, [], []), ['gluten', 'dairy'])).toMatchObject([
+      { contains: ['شعيرية'], mentioned: ['برغل'] },
+      { allergen: 'dairy', mentioned: [] },
+    ]);
+  });
+
   test('the banner names a note or a step when the allergen is only there', () => {
     const salad = recipe('سلطة', [{ ...portion('lettuce'), note: 'مع رشة سمسم', allergenTags: ['sesame'] }], {
       source: 'user',

@@ -1,4 +1,6 @@
+import type { Food } from '../foods/dictionary';
 import { findFoods } from '../foods/mentions';
+import { isSameFood, unlistedFoods } from '../own/named-foods';
 import type { Ingredient, Recipe } from '../recipe/schema';
 import type { Allergen } from '../recipe/vocabulary';
 import type { FittedIngredient } from './fit';
@@ -10,19 +12,15 @@ export interface Finding {
   contains: string[];
   dependsOnBrand: string[];
   changed: FittedIngredient[];
-  /** The words of the title, notes or steps that bring it when no ingredient does. */
+  /** The foods that bring it which an own recipe names in its title, notes or steps, and does not list. */
   mentioned: string[];
 }
 
-/** The foods with the allergen that these texts name. */
-function mentionsOf(allergen: Allergen, texts: readonly string[]): string[] {
-  const foods = texts.flatMap(findFoods).map(({ food }) => food);
-  return [...new Set(foods.filter((food) => foodFacts(food).allergens.includes(allergen)).map(({ name }) => name))];
-}
+const brings = (food: Food, allergen: Allergen): boolean => foodFacts(food).allergens.includes(allergen);
 
 /** In "خس (مع رشة سمسم)" the note is the culprit, so it is named too. */
 function nameOf({ name, note }: Ingredient, allergen: Allergen): string {
-  return note && mentionsOf(allergen, [note]).length > 0 ? `${name} (${note})` : name;
+  return note && findFoods(note).some(({ food }) => brings(food, allergen)) ? `${name} (${note})` : name;
 }
 
 export function findings(
@@ -31,7 +29,7 @@ export function findings(
   fitted: readonly FittedIngredient[],
   declared: readonly Allergen[],
 ): Finding[] {
-  const prose = [recipe.title, recipe.about, ...recipe.steps.map(({ text }) => text)];
+  const unlisted = recipe.source === 'catalog' ? [] : unlistedFoods(recipe);
   const tags = [...facts.allergens, ...fitted.flatMap(({ original }) => original.allergenTags)];
   return matchedAllergens(tags, declared).map((allergen) => {
     const bringers = fitted.filter(({ original }) => original.allergenTags.includes(allergen));
@@ -47,7 +45,9 @@ export function findings(
       contains: names(false),
       dependsOnBrand: names(true),
       changed: bringers.filter(({ changed }) => changed),
-      mentioned: bringers.length === 0 ? mentionsOf(allergen, prose) : [],
+      mentioned: unlisted
+        .filter((food) => brings(food, allergen) && !bringers.some(({ original }) => isSameFood(original, food)))
+        .map(({ name }) => name),
     };
   });
 }

@@ -1,5 +1,7 @@
+import type { Food } from '../foods/dictionary';
 import { isNumberWord } from '../text/numbers';
 import { foldWord, wordSet } from '../text/tokens';
+import { agreeWith } from './agreement';
 import { ownCount, type Amount } from './amount';
 import { indexes, textOf, type Layout } from './layout';
 import type { Part } from './parts';
@@ -61,8 +63,8 @@ export function wholeWording(layout: Layout, part: Part, amount: Amount): Wordin
   return { name: written(layout, unspent(layout, part, amount)), note: '' };
 }
 
-/** The dictionary's name for a noun that counted itself, since "بيضتان" would be wrong beside any other amount. */
-function uncounted(layout: Layout, name: readonly number[]): string | undefined {
+/** The food of a noun that counted itself. It takes the dictionary's name: "بيضتان" would be wrong beside another amount. */
+function selfCounted(layout: Layout, name: readonly number[]): Food | undefined {
   const span = layout.spans[name[0] ?? -1];
   if (!span?.food || !name.every((at) => layout.spans[at] === span)) return undefined;
   const plural = foldWord(span.food.count?.[2] ?? '');
@@ -71,7 +73,7 @@ function uncounted(layout: Layout, name: readonly number[]): string | undefined 
     const count = UNIT_WORDS.has(written) ? undefined : ownCount(layout, at);
     return written === plural || count === 2 || (count === 1 && name.length === 1);
   };
-  return name.some(isCounted) ? span.food.name : undefined;
+  return name.some(isCounted) ? span.food : undefined;
 }
 
 /** Divides what the amount leaves into a name, fit for a shopping list, and a note. */
@@ -112,5 +114,8 @@ export function splitWording(layout: Layout, part: Part, amount: Amount): Wordin
       : (measure?.asides ?? []).map(([from, to]) => textOf(layout, from, to))),
   ];
   const note = notes.map((text) => trimMarks(text.replace(BRACKETS, ' ').replace(/\s+/g, ' '))).filter(Boolean);
-  return { name: uncounted(layout, name) ?? written(layout, name), note: note.join('، ') };
+  const food = selfCounted(layout, name);
+  return food
+    ? { name: food.name, note: agreeWith(food, note.join('، ')) }
+    : { name: written(layout, name), note: note.join('، ') };
 }

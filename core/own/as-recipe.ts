@@ -1,24 +1,10 @@
 import { foodFacts, warnOfBoth } from '../allergens/verdict';
-import { lineage, type Food } from '../foods/dictionary';
-import { findFoods } from '../foods/mentions';
 import type { Ingredient, Recipe } from '../recipe/schema';
 import { allergensOf } from '../recipe/summary';
 import { normalizeName } from '../text/fold';
+import { firstSteps, unlistedFoods } from './named-foods';
 import type { OwnRecipe } from './schema';
 import { readOwnIngredient } from './tags';
-
-const ENDS_IN_WITHOUT = /(?:^| )و?(?:بدون|دون|بلا|من غير|خاليه? من|without)$/;
-
-/** The foods that a title, note or step names, but not the one in "كيك بدون بيض". */
-function foodsNamed(text: string): Food[] {
-  return findFoods(text)
-    .filter(({ start }) => !ENDS_IN_WITHOUT.test(normalizeName(text.slice(Math.max(0, start - 20), start))))
-    .map(({ food }) => food);
-}
-
-function isSameFood({ foodId }: Ingredient, food: Food): boolean {
-  return foodId !== null && (lineage(foodId).includes(food.id) || lineage(food.id).includes(foodId));
-}
 
 /** The cook's own recipe in the shape that every screen and rule takes. */
 export function asRecipe(own: OwnRecipe): Recipe {
@@ -39,18 +25,12 @@ export function asRecipe(own: OwnRecipe): Recipe {
       swaps: [],
     };
   });
-  const namedInSteps = own.steps.map(({ text }) => foodsNamed(text));
-  const placed = new Set<Ingredient>();
+  const goesInAt = firstSteps({ steps: own.steps, ingredients });
   const steps = own.steps.map((step, index) => {
-    const here = ingredients.filter(
-      (item) => !placed.has(item) && namedInSteps[index]?.some((food) => isSameFood(item, food)),
-    );
-    for (const item of here) placed.add(item);
-    return { ...step, index, ingredientIds: here.map(({ id }) => id), techniques: [] };
+    const ingredientIds = ingredients.filter((_, position) => goesInAt[position] === index).map(({ id }) => id);
+    return { ...step, index, ingredientIds, techniques: [] };
   });
-  // A food that is in the list has its tags there, where the cook may have corrected them.
-  const unlisted = [...foodsNamed(own.title), ...foodsNamed(own.about), ...namedInSteps.flat()]
-    .filter((food) => !ingredients.some(({ foodId }) => foodId === food.id))
+  const unlisted = unlistedFoods({ ...own, ingredients })
     .map(foodFacts)
     .map(({ allergens, dependsOnBrand }) => ({ allergenTags: allergens, dependsOnBrand }));
   return {

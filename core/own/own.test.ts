@@ -86,11 +86,23 @@ test('only the cook’s changes are stored', () => {
   expect(changesFor(line('طحينة'), [])).toEqual({ added: [], removed: ['sesame'], confirmed: false });
 });
 
-test('each ingredient shows at the first step that names it', () => {
-  const steps = ['نقلي البصل', 'نضيف الأرز إلى البصل'].map((text) => ({ text, minutes: '' }));
-  expect(
-    asRecipe(saved({ ingredients: [line('أرز'), line('بصل')], steps })).steps.map(({ ingredientIds }) => ingredientIds),
-  ).toEqual([['i2'], ['i1']]);
+test.each([
+  [
+    ['أرز', 'بصل'],
+    ['نقلي البصل', 'نضيف الأرز إلى البصل'],
+    [['i2'], ['i1']],
+  ],
+  [['بطاطس', 'زيت زيتون'], ['نقلي البطاطس في الزيت'], [['i1', 'i2']]],
+  [
+    ['مي', 'خلطة جدتي'],
+    ['نضيف العدس والمي', 'ثم الخلطة'],
+    [['i1'], ['i2']],
+  ],
+  [['ماء', 'ماء ورد'], ['نغلي الماء'], [['i1']]],
+])('each of %j shows at the first step that names it', (names, texts, expected) => {
+  const steps = texts.map((text) => ({ text, minutes: '' }));
+  const dish = asRecipe(saved({ ingredients: names.map((name) => line(name)), steps }));
+  expect(dish.steps.map(({ ingredientIds }) => ingredientIds)).toEqual(expected);
 });
 
 test('an imported tag that the name does not give is kept, and missing servings are asked for', () => {
