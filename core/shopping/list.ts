@@ -93,9 +93,10 @@ export function shownAmount(item: ShoppingItem): ShownAmount {
   return showExact(item.amount, { ...item, amount: item.writtenAmount, unit: item.unit ?? 'piece' });
 }
 
-/** Empty for an item with no amount. */
+/** Empty for a typed item with no amount. A recipe's says so, since it may sit beside the same food measured. */
 export function itemAmountText(item: ShoppingItem): string {
-  return item.amount === null ? '' : handyText(shownAmount(item));
+  if (item.amount !== null) return handyText(shownAmount(item));
+  return item.sourceRecipeIds.length > 0 ? 'حسب الحاجة' : '';
 }
 
 /** By aisle, then by name, so that a food in two units sits together and checking an item never moves it. */

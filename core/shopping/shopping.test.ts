@@ -34,7 +34,7 @@ test.each<[string, Purchase[], string[]]>([
   [
     'no amounts',
     [typed('ملح', null), ...bought('أ', [portion('salt', null, 'pinch'), portion('salt', null, 'to_taste')], 4)],
-    [''],
+    ['حسب الحاجة'],
   ],
   [
     'cloves and heads',

@@ -16,7 +16,8 @@ function listMessage(): string {
     heading: (category) => t(`category.${category}`),
     warning: ({ foodId }) => {
       const food = foodId && foodById(foodId);
-      return food ? warningText(foodFacts(food), settingsOf(saved).allergens) : '';
+      const warning = food && warningText(foodFacts(food), settingsOf(saved).allergens);
+      return warning ? t('itemWarning', { warning }) : '';
     },
   });
 }

@@ -9,7 +9,7 @@ export const cooking = {
   abandon: 'إلغاء هذا الطبخ',
   abandoned: 'أُلغي الطبخ ومؤقتاته',
   timerReset: 'أُعيد ضبط المؤقت',
-  stepOfDish: '{{dish}}: الخطوة {{step}}',
+  stepOfDish: 'الخطوة {{step}}: {{dish}}',
   moreRinging: 'مؤقتات أخرى انتهت: {{number}}',
   leaveCooking: 'خروج مع حفظ التقدم',
   notCooking: 'هذا الطبق ليس قيد الطبخ',

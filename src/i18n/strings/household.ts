@@ -30,6 +30,7 @@ export const household = {
   listEmptyHint: 'تُضاف المكونات من صفحة أي وصفة، أو باليد من هنا.',
   addedToShopping: 'أُضيفت المكونات إلى قائمة التسوق',
   addedAgain: 'أُضيفت المكونات فوق ما أُضيف منها سابقًا',
+  itemWarning: 'الصنف {{warning}}',
   addItem: 'إضافة غرض',
   editItem: 'تعديل الغرض',
   itemName: 'الاسم',

@@ -3,8 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { t } from '@/i18n';
 import { happen, launch, onboard, pass, pictures, press, visit } from '@/testing/app';
 import { PICTURE } from '@/testing/http-transport';
-import { files, network, server } from '@/testing/phone';
-import { HUMMUS, MANDI, RECIPES } from '@/testing/samples';
+import { files, network, server, storage } from '@/testing/phone';
+import { favorite, HUMMUS, MANDI, RECIPES } from '@/testing/samples';
 
 async function downloadHummus() {
   await launch(`/recipe/${HUMMUS.id}`);
@@ -27,6 +27,17 @@ test('check 9, offline browsing: a download opens with its image, and another re
   await visit(`/recipe/${MANDI.id}`);
   expect(screen.getByText('غير متاحة دون اتصال')).toBeOnTheScreen();
   expect(server.requests).toEqual([]);
+});
+
+test('offline, a favourite that is not on the phone says so in its row', async () => {
+  for (const { id } of [HUMMUS, MANDI]) storage.put('favorites', id, favorite(id)[id]);
+  await downloadHummus();
+  await visit('/me/favorites');
+  expect(screen.queryByText(t('notAvailableOffline'))).toBeNull();
+  await happen(() => network.setConnected(false));
+  expect(screen.getByRole('button', { name: new RegExp(t('notAvailableOffline')) })).toHaveTextContent(
+    new RegExp(MANDI.title),
+  );
 });
 
 test('offline, Search says that it holds only what is on the phone, until the connection returns', async () => {

@@ -40,9 +40,9 @@ test('whoever gets the list gets its allergen warnings, for the declared allerge
   await press(t('share'));
   expect(system.sharedTexts[0]!.match(/• .*/g)).toEqual([
     '• طماطم',
-    '• خبز (يحتوي على الغلوتين)',
+    '• خبز (الصنف يحتوي على الغلوتين)',
     '• لوز',
-    '• مكعب مرق (قد يحتوي على الغلوتين)',
+    '• مكعب مرق (الصنف قد يحتوي على الغلوتين)',
   ]);
 });
 
