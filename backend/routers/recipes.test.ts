@@ -2,9 +2,8 @@ import sharp from 'sharp';
 
 import { recipePageSchema, recipeSchema, summaryPageSchema, type ChangePage, type Recipe } from '@core/recipe/schema';
 
-import { describePostgres, startPostgres, type Postgres } from '../testing/postgres';
 import { dish, temporaryFolders, writeFiles } from '../testing/recipes';
-import { testServers, type TestServer } from '../testing/server';
+import { onEachDatabase, type TestServer } from '../testing/server';
 
 type Listing = ChangePage<Recipe>;
 
@@ -20,11 +19,9 @@ function idsOf({ items }: Listing): string[] {
   return items.map(({ id }) => id);
 }
 
-function catalogueApi(newDatabaseUrl: () => Promise<string | undefined>): void {
-  const startServer = testServers();
-
+onEachDatabase((startServer) => {
   async function published(): Promise<TestServer & { asOf: string }> {
-    const server = await startServer({ dataDir: newFolder(), databaseUrl: await newDatabaseUrl() });
+    const server = await startServer({ dataDir: newFolder() });
     return { ...server, asOf: (await server.publish([a, b, c, d])).asOf };
   }
 
@@ -140,15 +137,4 @@ function catalogueApi(newDatabaseUrl: () => Promise<string | undefined>): void {
     const { width, height, format, exif } = await sharp((await app.inject(recipe.imageUrl!)).rawPayload).metadata();
     expect([width, height, format, exif]).toEqual([1200, 900, 'webp', undefined]);
   });
-}
-
-describe('on SQLite', () => catalogueApi(async () => undefined));
-
-describePostgres('on PostgreSQL', () => {
-  let postgres: Postgres;
-  beforeAll(() => {
-    postgres = startPostgres();
-  });
-  afterAll(() => postgres.stop());
-  catalogueApi(() => postgres.createDatabase());
 });

@@ -4,6 +4,7 @@ import { openDatabase } from '../db/database';
 import { publish, type PublishReport } from '../publish/publish';
 import type { Publishable } from '../publish/rows';
 import { buildServer, type ServerOptions } from '../server';
+import { describePostgres, startPostgres, type Postgres } from './postgres';
 
 /** Fastify's parts require two ES modules, which Node can do and Jest cannot. These are the real ones. */
 function mockWithNodesOwn(name: string): unknown {
@@ -19,8 +20,10 @@ export interface TestServer {
   json: <Body>(url: string) => Promise<Body>;
 }
 
+export type StartServer = (options: ServerOptions) => Promise<TestServer>;
+
 /** Call in a `describe` or at the top of a file. Gives a starter of servers, which are closed after each test. */
-export function testServers(): (options: ServerOptions) => Promise<TestServer> {
+export function testServers(): StartServer {
   const closers: (() => Promise<void>)[] = [];
   afterEach(() => Promise.all(closers.splice(0).map((close) => close())));
 
@@ -34,4 +37,19 @@ export function testServers(): (options: ServerOptions) => Promise<TestServer> {
       json: async (url) => (await app.inject(url)).json(),
     };
   };
+}
+
+/** Defines the same tests on SQLite and on PostgreSQL. Each server that they start has an empty database of its own. */
+export function onEachDatabase(defineTests: (startServer: StartServer) => void): void {
+  describe('on SQLite', () => defineTests(testServers()));
+
+  describePostgres('on PostgreSQL', () => {
+    let postgres: Postgres;
+    beforeAll(() => {
+      postgres = startPostgres();
+    });
+    afterAll(() => postgres.stop());
+    const startServer = testServers();
+    defineTests(async (options) => startServer({ ...options, databaseUrl: await postgres.createDatabase() }));
+  });
 }
