@@ -1,5 +1,6 @@
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { setInterval, setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FastifyInstance } from 'fastify';
 
@@ -14,11 +15,22 @@ export interface ListenOptions extends ServerOptions {
 const GRACE_MS = 8000;
 const SWEEP_MS = 100;
 
-function stop(app: FastifyInstance): void {
-  // A kept-alive connection that was busy at the signal would otherwise hold the server open after its answer.
-  setInterval(() => app.server.closeIdleConnections(), SWEEP_MS).unref();
-  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
-  app.close().catch(exitWith);
+/** Gives the function that stops the server. Call it before the server listens. */
+function prepareStop(app: FastifyInstance): () => void {
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
+  // Node takes a connection for idle, and cuts it, while a slow client is still reading the end of its answer.
+  const isSending = (): boolean => [...sockets].some(({ writableLength }) => writableLength > 0);
+  app.addHook('preClose', async () => {
+    while (isSending()) await sleep(SWEEP_MS);
+  });
+
+  return () => {
+    // A kept-alive connection that was busy at the signal would otherwise hold the server open after its answer.
+    setInterval(() => isSending() || app.server.closeIdleConnections(), SWEEP_MS).unref();
+    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    app.close().catch(exitWith);
+  };
 }
 
 export function exitWith(error: NodeJS.ErrnoException): never {
@@ -30,8 +42,9 @@ export function exitWith(error: NodeJS.ErrnoException): never {
 /** Runs the server until SIGINT or SIGTERM. */
 export async function listen({ port, host, ...options }: ListenOptions): Promise<void> {
   const app = await buildServer(options);
+  const stop = prepareStop(app);
   await app.listen({ port, host });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop(app));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
 
   const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host.replace(/.*:.*/, '[$&]');
   const address = `http://${name}:${(app.server.address() as AddressInfo).port}`;

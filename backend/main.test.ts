@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
 import { Client } from 'pg';
 import sharp from 'sharp';
 
@@ -29,6 +33,52 @@ test('a first start publishes the sound recipes, paints on request, logs no requ
 
   expect(await server.stop()).toBe(0);
   expect(server.output()).toBe(startup);
+});
+
+describe('at a shutdown', () => {
+  async function serving() {
+    const DATA_DIR = newFolder();
+    const server = await startServer({ CATALOG_DIR: newCatalog(), DATA_DIR });
+    const { imageUrl } = (await (await fetch(`${server.url}/recipes/soup`)).json()) as Recipe;
+    return { ...server, DATA_DIR, picture: new URL(imageUrl!) };
+  }
+
+  test('a picture that is being painted still arrives whole', async () => {
+    const { picture, stop } = await serving();
+    // The server's "100 Continue" tells that it has taken the request.
+    const request = get(picture, { headers: { expect: '100-continue' } });
+    await once(request, 'continue');
+    const stopped = stop();
+
+    const [answer] = await once(request, 'response');
+    expect(answer.statusCode).toBe(200);
+    expect(
+      (
+        await sharp(await buffer(answer))
+          .raw()
+          .toBuffer({ resolveWithObject: true })
+      ).info,
+    ).toMatchObject({ width: 1200, height: 900 });
+    expect(await stopped).toBe(0);
+  });
+
+  test('an answer that a slow phone is still reading arrives whole', async () => {
+    const { url, picture, DATA_DIR, stop } = await serving();
+    // More than the system's buffers take, as any long answer is on a slow link.
+    const stored = Buffer.alloc(32_000_000, 'picture');
+    writeFiles(DATA_DIR, { [picture.pathname]: stored });
+    const [answer] = await once(get(picture), 'response');
+    const stopped = stop();
+    const isServing = () =>
+      fetch(`${url}/health`).then(
+        ({ ok }) => ok,
+        () => false,
+      );
+    while (await isServing());
+
+    expect((await buffer(answer)).equals(stored)).toBe(true);
+    expect(await stopped).toBe(0);
+  });
 });
 
 describePostgres('two servers on one PostgreSQL', () => {
