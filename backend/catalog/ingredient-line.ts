@@ -18,7 +18,7 @@ export interface IngredientLine extends Measure {
 type Parsed<Value> = Value | { error: string };
 
 const FORMAT = 'id [amount [unit]] [optional] [or id [amount [unit]]] [(note)]';
-const NOTE = /\s*\(([^()]*)\)/;
+const NOTE = /\(([^()]*)\)/;
 const AMOUNT = /^(\d+(?:\.\d+)?)(?:\/([1-9]\d*))?$/;
 const TO_TASTE = { amount: null, unit: 'to_taste' } as const;
 
@@ -39,7 +39,7 @@ function readQuantity(words: string[], unstated: Omit<Measure, 'food'>): Omit<Me
   const [, numerator, denominator = 1] = AMOUNT.exec(figure) ?? [];
   const amount = Number(numerator) / Number(denominator);
   const unit = UNITS.find((known) => known === unitWord);
-  if (!(amount > 0) || !unit || unit === 'to_taste' || extra.length > 0) return undefined;
+  if (!(amount > 0 && amount < Infinity) || !unit || unit === 'to_taste' || extra.length > 0) return undefined;
   return { amount: unit === 'pinch' ? null : amount, unit };
 }
 
@@ -54,8 +54,9 @@ function readMeasure(text: string, unstated: Omit<Measure, 'food'>): Parsed<Meas
 
 /** Reads one entry of a step's `add`. */
 export function parseIngredientLine(text: string): Parsed<IngredientLine> {
-  const note = NOTE.exec(text)?.[1]?.trim();
-  const body = text.replace(NOTE, '');
+  const found = NOTE.exec(text);
+  const note = found?.[1]?.trim();
+  const body = found ? text.slice(0, found.index).trimEnd() + text.slice(found.index + found[0].length) : text;
   if (/[()]/.test(body)) return { error: `"${text}": one note at most, with no Latin comma` };
 
   const required = body.replace(/ optional\b/, '');

@@ -58,6 +58,8 @@ export const changeParameters = z
     since: z
       .union([z.iso.datetime({ offset: true }).max(40), z.iso.date()], 'must be an ISO 8601 date or time')
       .transform((text) => new Date(text).toISOString())
+      // Stamps are compared as text, in which the year +010000 would come first.
+      .refine((time) => !time.startsWith('+'), 'must be before the year 10000')
       .describe("The last sync's asOf. Only later changes are returned"),
     ...paging,
   })

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { Unit } from '../recipe/vocabulary';
 import { isFarFromBase } from './scale';
 import { handyText, showAmount } from './show';
-import { amountField, typedNumber } from './typed';
+import { amountField, amountForField, MAX_AMOUNT, typedNumber } from './typed';
 import { amountInWords } from './words';
 
 describe('scaling', () => {
@@ -142,4 +142,32 @@ describe('typed numbers', () => {
   );
 
   test('an empty amount is no amount', () => expect(amountField.parse('  ')).toBeNull());
+
+  test('a decimal or a mixed number reads the same from any keyboard', () => {
+    const decimals = fc
+      .tuple(fc.nat(9999), fc.constantFrom('.', ',', '،', '٫'), fc.nat(99))
+      .map(([whole, sign, part]) => [`${whole}${sign}${part}`, Number(`${whole}.${part}`)] as const);
+    const mixed = fc
+      .tuple(fc.nat(99), fc.integer({ min: 1, max: 7 }), fc.integer({ min: 1, max: 9 }))
+      .map(([whole, top, more]) => [`${whole} ${top}/${top + more}`, whole + top / (top + more)] as const);
+    const digits = fc.constantFrom('0123456789', '٠١٢٣٤٥٦٧٨٩', '۰۱۲۳۴۵۶۷۸۹');
+    const around = fc.constantFrom('', ' ', '\u200f', '\u202b ');
+    const property = fc.property(fc.oneof(decimals, mixed), digits, around, ([text, value], keys, unseen) => {
+      expect(typedNumber(unseen + text.replace(/\d/g, (digit) => keys[Number(digit)]) + unseen)).toBe(value);
+    });
+    fc.assert(property, { seed: 5, numRuns: 1000 });
+  });
+
+  test('any text is refused in Arabic, or is an amount that its field shows and takes again', () => {
+    const pieces = fc.constantFrom(...'0159٣.,/½- e', '00000', '0.000000', 'نص', 'واحد', ' و', ' إلا ربع', 'مائة');
+    const texts = fc.oneof(fc.string({ unit: pieces, maxLength: 5 }), fc.string({ unit: 'binary' }));
+    const property = fc.property(texts, (text) => {
+      const { data, error } = amountField.safeParse(text);
+      if (error) return expect(error.issues[0].message).toMatch(/^الكمية/);
+      if (data === null) return expect(text.trim()).toBe('');
+      expect(data > 0 && data <= MAX_AMOUNT).toBe(true);
+      expect(amountField.parse(amountForField(data))! / data).toBeCloseTo(1, 4);
+    });
+    fc.assert(property, { seed: 6, numRuns: 5000 });
+  });
 });

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import * as z from 'zod';
 
 import { stripMarks, westernDigits } from '../text/fold';
@@ -53,7 +54,7 @@ export const amountField = orEmpty(
     .pipe(z.number(AMOUNT_MESSAGE).positive(AMOUNT_MESSAGE).max(MAX_AMOUNT, 'الكمية أكبر من المعقول')),
 );
 
-/** An amount as a field shows it for editing. */
+/** An amount as a field shows it for editing: never with an exponent, which the field would refuse. */
 export function amountForField(amount: number | null): string {
-  return amount === null ? '' : String(Number(amount.toPrecision(6)));
+  return amount === null ? '' : new Big(amount.toPrecision(6)).toFixed();
 }

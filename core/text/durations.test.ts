@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { findDurations, stepTimer } from './durations';
 
 describe('stepTimer', () => {
@@ -46,4 +48,42 @@ test('findDurations locates each time in the text', () => {
     [300, '٥ دقائق'],
     [5400, 'ساعةً ونصف'],
   ]);
+});
+
+test('every time in a step is found in its place, whatever its number and digits', () => {
+  const units = fc.constantFrom<[string, number]>(['ثانية', 1], ['دقائق', 60], ['min', 60], ['ساعات', 3600]);
+  const digits = fc.constantFrom('0123456789', '٠١٢٣٤٥٦٧٨٩');
+  const times = fc
+    .tuple(fc.integer({ min: 1, max: 999 }), digits, fc.constantFrom('', ' '), units)
+    .map(
+      ([count, keys, gap, [word, seconds]]) =>
+        [count * seconds, String(count).replace(/\d/g, (digit) => keys[Number(digit)]) + gap + word] as const,
+    );
+  const links = fc.constantFrom(' ثم نتركه ', '.\nنخبزه على 180 درجة لمدة ', ' 🍲 نُقلِّبه ');
+  const property = fc.property(fc.array(fc.tuple(links, times), { maxLength: 4 }), (parts) => {
+    const text = parts.map(([link, [, written]]) => link + written).join('');
+    const found = findDurations(text).map(({ seconds, start, end }) => [seconds, text.slice(start, end)]);
+    expect(found).toEqual(parts.map(([, time]) => time));
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('in any text, times are whole seconds that do not overlap, and the timer is one that the Editor takes', () => {
+  const words = fc.constantFrom(
+    ...'0 5 ١٥ 0.1 1/2 1/0 ½ - إلى و ونصف إلا ربع كل ثانية دقيقة لدقيقتين ساعة ساعات hour'.split(' '),
+    '9'.repeat(308),
+  );
+  const texts = fc.array(fc.oneof({ arbitrary: words, weight: 9 }, fc.string({ unit: 'binary', maxLength: 3 })));
+  const property = fc.property(texts, fc.constantFrom(' ', ''), (parts, gap) => {
+    const text = parts.join(gap);
+    let last = 0;
+    for (const { seconds, start, end } of findDurations(text)) {
+      expect(Number.isInteger(seconds) && seconds > 0).toBe(true);
+      expect(last <= start && start < end && end <= text.length).toBe(true);
+      last = end;
+    }
+    const minutes = (stepTimer(text) ?? 60) / 60;
+    expect(Number.isInteger(minutes) && minutes >= 1 && minutes <= 600).toBe(true);
+  });
+  fc.assert(property, { seed: 2, numRuns: 3000 });
 });

@@ -89,11 +89,12 @@ export function findDurations(text: string): Duration[] {
   for (let at = 0; at < tokens.length; at++) {
     const stretch = stretchAt(tokens, at);
     if (!stretch) continue;
-    const { seconds, next } = completed(tokens, stretch);
+    const { seconds: exact, next } = completed(tokens, stretch);
+    const seconds = Math.round(exact);
     const start = tokens[at]?.start ?? 0;
     const isAhead = text.charAt(start) === 'ب' || tokens[at - 1]?.key === 'ب' || tokens[next]?.key === 'before';
-    if (!NOT_A_WAIT.has(tokens[at - 1]?.key ?? '') && !isAhead && seconds > 0) {
-      durations.push({ seconds: Math.round(seconds), start, end: tokens[next - 1]?.end ?? start });
+    if (!NOT_A_WAIT.has(tokens[at - 1]?.key ?? '') && !isAhead && seconds > 0 && seconds < Infinity) {
+      durations.push({ seconds, start, end: tokens[next - 1]?.end ?? start });
     }
     at = next - 1;
   }
