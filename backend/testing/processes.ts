@@ -11,8 +11,8 @@ export interface ServerProcess {
   stop: () => Promise<number | null>;
 }
 
-const ROOT = path.resolve(__dirname, '../..');
-const UNSET = { DATABASE_URL: '', PUBLIC_URL: '', TRUST_PROXY: '', RATE_LIMIT: '' };
+export const ROOT = path.resolve(__dirname, '../..');
+const UNSET = { CATALOG_DIR: '', DATABASE_URL: '', PUBLIC_URL: '', TRUST_PROXY: '', RATE_LIMIT: '' };
 
 function environment(variables: Variables): NodeJS.ProcessEnv {
   return { ...process.env, ...UNSET, HOST: '127.0.0.1', PORT: '0', ...variables };
@@ -28,16 +28,13 @@ export function runCatalog(args: string[], variables: Variables = {}, input: str
 }
 
 /** Call in a `describe` or at the top of a file. Gives a starter of API processes, which end after each test. */
-export function serverProcesses(): (variables: Variables) => Promise<ServerProcess> {
+export function serverProcesses(): (variables: Variables, command?: string[]) => Promise<ServerProcess> {
   const children: ChildProcess[] = [];
   afterEach(() => children.splice(0).forEach((child) => child.kill('SIGKILL')));
 
-  return (variables) =>
+  return (variables, command = ['--import', 'tsx', 'backend/main.ts']) =>
     new Promise((resolve, reject) => {
-      const child = spawn(process.execPath, ['--import', 'tsx', 'backend/main.ts'], {
-        cwd: ROOT,
-        env: environment(variables),
-      });
+      const child = spawn(process.execPath, command, { cwd: ROOT, env: environment(variables) });
       children.push(child);
       const closed = once(child, 'close');
       const stop = async (): Promise<number | null> => {
