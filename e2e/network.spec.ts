@@ -1,51 +1,116 @@
-import type { Route } from '@playwright/test';
+import type { Request, Route } from '@playwright/test';
 
 import { expect, test } from './support/cook';
 
+/** What Chromium sends by itself. The app adds no header. */
+const HEADERS = [
+  ...['host', 'connection', 'user-agent', 'accept', 'accept-encoding', 'accept-language', 'origin', 'referer'],
+  ...['cache-control', 'pragma', 'if-none-match', 'if-modified-since', 'range', 'if-range'],
+  ...['upgrade-insecure-requests', 'service-worker', 'sec-ch-ua', 'sec-ch-ua-mobile', 'sec-ch-ua-platform'],
+  ...['sec-fetch-dest', 'sec-fetch-mode', 'sec-fetch-site', 'sec-fetch-user'],
+];
+const QUERY: Record<string, RegExp> = {
+  view: /^summary$/,
+  limit: /^\d{1,4}$/,
+  since: /^[\d-]{10}T[\d:.]{12}Z$/,
+  cursor: /^[\w-]+$/,
+};
+
 test('a whole journey sends only GETs to our backend, with nothing of the cook in them', async ({
   cook,
+  page,
   context,
   baseURL,
 }) => {
-  const requests: Promise<{ method: string; url: URL; body: string | null; headers: Record<string, string> }>[] = [];
+  const requests: { request: Request; headers: Record<string, string> }[] = [];
   context.on('request', (request) => {
-    if (!/^(blob|data):/.test(request.url()))
-      requests.push(
-        Promise.resolve({
-          method: request.method(),
-          url: new URL(request.url()),
-          body: request.postData(),
-          headers: request.headers(),
-        }),
-      );
+    if (/^(blob|data):/.test(request.url())) return;
+    const headers = request.headers();
+    requests.push({ request, headers });
+    // The full set comes later, and never for a request that a navigation cuts short.
+    request.allHeaders().then(
+      (all) => Object.assign(headers, all),
+      () => undefined,
+    );
   });
+  // Desktop Chromium has no share sheet, so the page is given one that records.
+  const shared: string[] = [];
+  await page.exposeFunction('recordShare', (text: string) => shared.push(text));
+  await page.addInitScript('navigator.share = ({ text }) => recordShare(text)');
+
   await cook.onboard({ allergens: ['السمسم', 'القشريات والمحار'], hide: true });
   await cook.search('zqxword');
   await cook.search('مندي الدجاج');
   await cook.row('مندي الدجاج').click();
   await cook.role('switch', 'المفضلة').click();
+  await cook.role('switch', 'تنزيل').click();
+  await expect(cook.role('switch', 'منزّلة')).toBeVisible({ timeout: 40_000 });
   await cook.press('إلى التسوق');
   await cook.press('ابدأ الطبخ');
+  await cook.press('إلى الخطوة الأولى');
+  await cook.press('تشغيل');
+  await expect(cook.role('button', 'إيقاف مؤقت')).toBeVisible();
   await cook.press('كل الخطوات');
   await cook.press('إنهاء');
-  await cook.page.goto('/');
+  await cook.press('إنهاء وإيقاف المؤقتات');
+
+  await page.goto('/');
   await cook.writeRecipe({ title: 'zqxword' });
   await cook.row('zqxword').click();
   await cook.press('إلى التسوق');
-  await cook.page.goto('/shopping');
-  await cook.addItem('zqxword');
+  await page.goto('/import');
+  await cook.type(
+    'نص الوصفة',
+    'zqxword pasted\nhttps://zqxword.test/dish\nالمكونات:\n2 كوب أرز\nالطريقة:\nنطبخ الأرز 20 دقيقة',
+  );
+  await cook.press('قراءة النص');
+  await cook.type('تكفي كم شخصًا؟', '4');
+  await cook.press('حفظ');
+  await expect(cook.text('حُفظت الوصفة')).toBeVisible();
 
-  const all = await Promise.all(requests);
-  expect(all.some(({ url }) => url.pathname === '/recipes/chicken-mandi')).toBe(true);
-  for (const { method, url, body, headers } of all) {
-    expect([method, url.origin, body], url.href).toEqual(['GET', baseURL, null]);
+  await page.goto('/');
+  await cook.tab('الخطة');
+  for (const [meal, title] of [
+    ['الغداء', 'تبولة'],
+    ['العشاء', 'zqxword'],
+  ]) {
+    await cook.press(`إضافة ${meal} يوم السبت`);
+    await cook.role('searchbox').fill(title);
+    await cook.row(title).click();
+  }
+  await cook.press('إضافة الأسبوع إلى التسوق');
+  await cook.tab('التسوق');
+  await expect(cook.item('تبولة').first()).toBeVisible();
+  await cook.addItem('zqxword');
+  await cook.press('مشاركة');
+  await expect.poll(() => shared.join()).toContain('zqxword');
+
+  await cook.openMine('الإعدادات');
+  const download = page.waitForEvent('download');
+  await cook.press('حفظ بياناتي في ملف');
+  const backup = await (await download).path();
+  const chooser = page.waitForEvent('filechooser');
+  await cook.press('استعادة من ملف');
+  await (await chooser).setFiles(backup);
+  await expect(cook.text('استُعيدت بياناتك')).toBeVisible();
+
+  expect(requests.map(({ request }) => new URL(request.url()).pathname)).toEqual(
+    expect.arrayContaining(['/recipes/updated', '/recipes/chicken-mandi', '/recipes/tabbouleh']),
+  );
+  for (const { request, headers } of requests) {
+    const url = new URL(request.url());
+    expect([request.method(), url.origin, request.postData()], url.href).toEqual(['GET', baseURL, null]);
     expect(
-      [...url.searchParams.keys()].filter((name) => !['view', 'limit', 'since', 'cursor'].includes(name)),
+      Object.keys(headers).filter((name) => !HEADERS.includes(name)),
+      url.href,
+    ).toEqual([]);
+    expect(
+      [...url.searchParams].filter(([name, value]) => !QUERY[name]?.test(value)),
       url.href,
     ).toEqual([]);
     // A dish's own id may hold the name of a food.
     const sent = url.search + JSON.stringify(headers) + (/^\/(media|recipes)\//.test(url.pathname) ? '' : url.pathname);
-    expect(sent).not.toMatch(/sesame|shellfish|zqxword|%D[89]|cookie|authorization|\/recipe\//i);
+    expect(sent).not.toMatch(/sesame|shellfish|zqxword|%D[89]|\/recipe\//i);
     expect(url.href).not.toMatch(/own_|zqxword/);
   }
   expect(await context.cookies()).toEqual([]);
