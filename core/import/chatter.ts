@@ -54,7 +54,7 @@ export function leadsElsewhere(line: string): boolean {
 
 /**
  * Whether a line at the foot of the method is no part of it. After a marked list an unmarked line needs to open with a
- * verb, or name an allergen, to stay: `about` is not searched for allergens.
+ * verb, or name an allergen, to stay.
  */
 export function isAfterword(line: string, isAfterList: boolean): boolean {
   const words = wordsOf(line);

@@ -58,14 +58,15 @@ function amountOf(value: unknown): number | null {
 
 /** A file may add to the allergens that its names give, and never take one away. */
 function withFileTags(ingredient: ImportedIngredient, entry: JsonObject): ImportedIngredient {
-  const given = linesOf(field(entry, 'allergenTags', 'allergens')).map((tag) => tag.toLowerCase());
+  const written = linesOf(field(entry, 'allergenTags', 'allergens')).map((tag) => tag.toLowerCase());
+  const given = written.flatMap((tag) => (isAllergen(tag) ? tag : readName(tag.replace(/_/g, ' ')).allergenTags));
   const byBrand = linesOf(entry.dependsOnBrand).filter(isAllergen);
-  const allergenTags = sortTags([...ingredient.allergenTags, ...given.filter(isAllergen), ...byBrand]);
+  const allergenTags = sortTags([...ingredient.allergenTags, ...given, ...byBrand]);
   const isCertain = (tag: (typeof allergenTags)[number]): boolean =>
     (ingredient.allergenTags.includes(tag) && !ingredient.dependsOnBrand.includes(tag)) ||
     (given.includes(tag) && !byBrand.includes(tag));
-  // A tag that this app does not know cannot be checked.
-  const recognised = ingredient.recognised && given.every(isAllergen);
+  // A tag outside the nine may mean more than the food that it names.
+  const recognised = ingredient.recognised && [...written, ...linesOf(entry.dependsOnBrand)].every(isAllergen);
   return { ...ingredient, allergenTags, dependsOnBrand: allergenTags.filter((tag) => !isCertain(tag)), recognised };
 }
 

@@ -4,7 +4,7 @@ import { amountField, amountForField, orEmpty, wholeField } from '../quantity/ty
 import { CUISINES, LEVELS, MAX_PEOPLE, MAX_TIMER_MINUTES, UNITS } from '../recipe/vocabulary';
 import type { ImportedRecipe } from './imported';
 import { NO_TAG_CHANGES, photoNameSchema, tagChangesSchema, type OwnRecipe } from './schema';
-import { changesFor } from './tags';
+import { importedChanges } from './tags';
 
 /** These keep the largest recipe well under the 2 MB that Android can read back as one row. */
 export const OWN_LIMITS = { title: 120, about: 10_000, name: 300, step: 3000, ingredients: 200, steps: 200 };
@@ -126,11 +126,10 @@ export function draftOf(
   };
 }
 
-/** A tag that only the file gave is kept as one that the cook added. A file never removes one. */
 export function draftOfImport(imported: ImportedRecipe): Draft {
-  const ingredients = imported.ingredients.map(({ name, amount, unit, countedAs, note, group, allergenTags }) => {
-    const { added } = changesFor({ name, note, tags: NO_TAG_CHANGES }, allergenTags);
-    return { name, amount, unit, countedAs, note, group, tags: { ...NO_TAG_CHANGES, added } };
+  const ingredients = imported.ingredients.map((item) => {
+    const { name, amount, unit, countedAs, note, group } = item;
+    return { name, amount, unit, countedAs, note, group, tags: importedChanges(item) };
   });
   return draftOf({ ...imported, source: 'external', photo: null, ingredients });
 }

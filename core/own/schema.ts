@@ -17,6 +17,8 @@ export const tagChangesSchema = z.object({
   removed: z.array(z.enum(ALLERGENS)),
   /** The cook has checked an ingredient that the dictionary does not know. */
   confirmed: z.boolean(),
+  /** The file that it came from named an allergen outside the nine, so its name does not tell all. */
+  doubted: z.boolean().optional(),
 });
 export type TagChanges = z.infer<typeof tagChangesSchema>;
 

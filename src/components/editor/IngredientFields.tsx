@@ -80,7 +80,7 @@ function IngredientCard({ form: { control, setValue }, position, onRemove }: Ing
           control={control}
           name={`${path}.note`}
           label={t('ingredientNote')}
-          onChangeText={() => setValue(`${path}.tags`, { ...NO_TAG_CHANGES, added: ingredient.tags.added })}
+          onChangeText={() => setValue(`${path}.tags`, { ...ingredient.tags, removed: [], confirmed: false })}
         />
         {ingredient.name.trim() !== '' && (
           <TagField ingredient={ingredient} onChange={(tags) => setValue(`${path}.tags`, tags)} />
