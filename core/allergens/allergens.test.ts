@@ -124,7 +124,7 @@ describe('making it fit', () => {
       steps: [step('نضيف الشعيرية والجبن'), step('يقدم مع البرغل')],
     });
     expect(findings(soup, soup, fitIngredients(soup, [], []), ['gluten', 'dairy'])).toMatchObject([
-      { contains: ['شعيرية'], mentioned: ['برغل'] },
+      { contains: ['شعيرية'], mentioned: ['البرغل'] },
       { allergen: 'dairy', mentioned: [] },
     ]);
   });
@@ -136,7 +136,7 @@ describe('making it fit', () => {
       allergens: ['nuts', 'sesame'],
     });
     expect(findings(salad, salad, fitIngredients(salad, [], []), ['nuts', 'sesame'])).toMatchObject([
-      { mentioned: ['لوز'] },
+      { mentioned: ['اللوز'] },
       { contains: ['خس (مع رشة سمسم)'] },
     ]);
   });

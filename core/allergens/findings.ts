@@ -12,7 +12,7 @@ export interface Finding {
   contains: string[];
   dependsOnBrand: string[];
   changed: FittedIngredient[];
-  /** The foods that bring it which an own recipe names in its title, notes or steps, and does not list. */
+  /** The words that bring it in an own recipe's title, notes or steps, for foods that it does not list. */
   mentioned: string[];
 }
 
@@ -46,8 +46,8 @@ export function findings(
       dependsOnBrand: names(true),
       changed: bringers.filter(({ changed }) => changed),
       mentioned: unlisted
-        .filter((food) => brings(food, allergen) && !bringers.some(({ original }) => isSameFood(original, food)))
-        .map(({ name }) => name),
+        .filter(({ food }) => brings(food, allergen) && !bringers.some(({ original }) => isSameFood(original, food)))
+        .map(({ written }) => written),
     };
   });
 }

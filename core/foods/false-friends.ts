@@ -129,6 +129,7 @@ export function isFigurative(tokens: readonly Token[], at: number, { stem, parti
 export function isEveryday(tokens: readonly Token[], at: number, { stem, particle }: Phrase): boolean {
   const [before, token] = [tokens[at - 1], tokens[at]];
   if (!token || !(EVERYDAY.has(token.key) || EVERYDAY.has(stem) || isWrapped(token))) return false;
+  if (token.key.endsWith(`${stem}ين`)) return false;
   if (isIn(FOOD_WHEN_ADDED, token) && isIn(ADDING, before)) return false;
   if (!hasArticle(token)) return true;
   if (particle.endsWith('ب') && FOOD_WITH_BI.has(stem)) return false;

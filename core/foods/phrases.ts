@@ -45,13 +45,21 @@ function phraseTree(): PhraseNode {
 }
 
 const DUAL = /ت[يا]ن$/;
+const MASCULINE_DUAL = /...[يا]ن$/;
 /** Not the pronoun of سمكها, "its thickness". */
 const ACCUSATIVE = /[^ه]ا$/;
+
+/** Eggs and breads are what cooks count by a masculine dual: صفارين، رغيفين. لوزين is a brand. */
+function isCounted({ stem }: Reading): boolean {
+  const kind = foodCalled(stem)?.kind;
+  return kind === 'egg' || kind === 'bread';
+}
 
 /** Adds the singular of a dual (بيضتين) and the bare form of an accusative (حليبًا). */
 function declensionsOf(key: string): Reading[] {
   const readings = readingsOf(key);
   if (DUAL.test(key)) return [...readings, ...readingsOf(key.replace(DUAL, 'ه'))];
+  if (MASCULINE_DUAL.test(key)) return [...readings, ...readingsOf(key.slice(0, -2)).filter(isCounted)];
   return key.length > 3 && ACCUSATIVE.test(key) ? [...readings, ...readingsOf(key.slice(0, -1))] : readings;
 }
 

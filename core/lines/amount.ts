@@ -31,7 +31,7 @@ const SOLD_BY_WEIGHT: readonly FoodKind[] = ['minced-meat', 'cheese'];
 const PRODUCE: readonly FoodKind[] = ['vegetable', 'fruit'];
 const CUTS = wordMap<1 | 2>([
   ['صدر فخذ فخذة فخدة ورك كتف', 1],
-  ['صدرين صدران صدرا فخذين فخذان فخدتين وركين كتفين صفارين صفاران بياضين', 2],
+  ['صدرين صدران صدرا فخذين فخذان فخدتين وركين كتفين رغيفين رغيفان صفارين صفاران بياضين', 2],
 ]);
 const SIZED = wordSet('كبيرة صغيرة متوسطة وسط');
 

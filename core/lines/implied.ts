@@ -1,4 +1,4 @@
-import type { FoodKind } from '../foods/dictionary';
+import { foodById, type FoodKind } from '../foods/dictionary';
 import { phrasesAt } from '../foods/phrases';
 import type { Allergen } from '../recipe/vocabulary';
 import { isIn, lookUp } from '../text/stems';
@@ -33,9 +33,9 @@ const PRODUCTS = wordMap<readonly Allergen[]>([
   [DAIRY_BRANDS, ['dairy']],
   [BAKERY_BRANDS, ['gluten', 'dairy']],
 ]);
-const ELLIPSES = wordMap<readonly Allergen[]>([
-  ['رومي', ['dairy']],
-  ['حلبي', ['nuts']],
+export const ELLIPSES = wordMap<string>([
+  ['رومي', 'roumi'],
+  ['حلبي', 'pistachio'],
 ]);
 
 /** Spellings that are a harmless food here and another somewhere else. Less a ل, almonds are goose and yogurt is coffee. */
@@ -50,7 +50,7 @@ function productAt(terms: readonly Term[], at: number, tokens: readonly Token[])
   const term = terms[at] as Term;
   const token = tokens[term.from];
   const product = lookUp(PRODUCTS, token);
-  const ellipsis = lookUp(ELLIPSES, token);
+  const ellipsis = foodById(lookUp(ELLIPSES, token) ?? null)?.allergens;
   if (term.food || !token || !(product ?? ellipsis)) return undefined;
   const head = terms.slice(0, at).find(({ food }) => food);
   if (!head) {

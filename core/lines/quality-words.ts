@@ -49,14 +49,15 @@ export const DAIRY_BRANDS = `
 `;
 export const BAKERY_BRANDS = 'أولكر حلواني دريم لوزين سويتز';
 
-const BRANDS = `
+export const BRANDS = `
+  ${DAIRY_BRANDS} ${BAKERY_BRANDS}
   ماركة نوعية الصافي السعودية عافية العربي كريستال هاينز أمريكانا ساديا الوطنية قودي العلالي الوليمة الشعلان الضحى أبو قوس الممتاز
   الطازج جنة التاج هنادي فرشلي هيرمان الطيبات سيرين شمس مزارع رنا فوستر كلاركس الأمير السنبلة السنابل بيتي كروكر لاند الملكة حواء ريجينا
   هارفست المدهش القمرية الغزالين سيقا ليبيز ريو ماري ساف ساسا رياض فود حدائق كاليفورنيا الكبوس الربيع سعيد زير الكسيح سعود ألتونسا
   heinz kraft nestle hershey hellmann morton
 `;
 
-export const QUALITY_WORDS = `${LOOK_AND_TASTE} ${ORIGIN} ${FORM} ${BRANDS} ${DAIRY_BRANDS} ${BAKERY_BRANDS}`;
+export const QUALITY_WORDS = `${LOOK_AND_TASTE} ${ORIGIN} ${FORM} ${BRANDS}`;
 
 /** Dishes, which only say what a spice, a rice or a cheese is meant for: بهارات مقلوبة، جبن بيتزا. */
 export const DISH_WORDS = `

@@ -2,7 +2,8 @@ import { foodFacts, warnOfBoth } from '../allergens/verdict';
 import type { Ingredient, Recipe } from '../recipe/schema';
 import { allergensOf } from '../recipe/summary';
 import { normalizeName } from '../text/fold';
-import { firstSteps, unlistedFoods } from './named-foods';
+import { firstSteps } from './first-steps';
+import { unlistedFoods } from './named-foods';
 import type { OwnRecipe } from './schema';
 import { readOwnIngredient } from './tags';
 
@@ -25,13 +26,13 @@ export function asRecipe(own: OwnRecipe): Recipe {
       swaps: [],
     };
   });
-  const goesInAt = firstSteps({ steps: own.steps, ingredients });
+  const goesInAt = firstSteps(own.steps, ingredients);
   const steps = own.steps.map((step, index) => {
     const ingredientIds = ingredients.filter((_, position) => goesInAt[position] === index).map(({ id }) => id);
     return { ...step, index, ingredientIds, techniques: [] };
   });
   const unlisted = unlistedFoods({ ...own, ingredients })
-    .map(foodFacts)
+    .map(({ food }) => foodFacts(food))
     .map(({ allergens, dependsOnBrand }) => ({ allergenTags: allergens, dependsOnBrand }));
   return {
     ...fields,

@@ -1,8 +1,9 @@
+import { judge } from '../allergens/verdict';
 import { readRecipe } from '../import/read-recipe';
 import { summarise } from '../recipe/summary';
 import { asRecipe } from './as-recipe';
 import { BLANK_DRAFT, BLANK_INGREDIENT, draftOf, draftOfImport, recipeFormSchema, type Draft } from './form';
-import { ownRecipeSchema } from './schema';
+import { ownRecipeSchema, type OwnRecipe } from './schema';
 import { changesFor } from './tags';
 
 const line = (name: string, fields = {}) => ({ ...BLANK_INGREDIENT, name, ...fields });
@@ -68,6 +69,18 @@ test.each<[string, Partial<Draft>, string[], boolean]>([
   ['the title alone', { title: 'أرز باللوز' }, ['nuts'], false],
   ['the closing notes alone', { about: 'ملاحظة: يزين باللوز والصنوبر' }, ['nuts'], false],
   ['a step alone', { steps: [{ text: 'ندهن الصينية بالزبدة', minutes: '' }] }, ['dairy'], false],
+  ['a dual in a step', { steps: [{ text: 'غمسيها في صفارين', minutes: '' }] }, ['eggs'], false],
+  ['a cheese by its adjective', { steps: [{ text: 'رشي الرومي على الوش', minutes: '' }] }, ['dairy'], false],
+  ['the same after another food', { steps: [{ text: 'رشي الزيتون والرومي', minutes: '' }] }, ['dairy'], false],
+  ['a pepper by that adjective', { steps: [{ text: 'نضيف الفلفل الأخضر الرومي', minutes: '' }] }, [], false],
+  [
+    'a listed turkey by that adjective',
+    { ingredients: [line('ديك رومي')], steps: [{ text: 'نغسل الرومي', minutes: '' }] },
+    [],
+    false,
+  ],
+  ['a step that says neither', { steps: [{ text: 'من غير سمنة ولا لبن', minutes: '' }] }, [], false],
+  ['a step that says or', { steps: [{ text: 'حطي زيت ولا زبدة', minutes: '' }] }, ['dairy'], false],
   ['a title that says without', { title: 'أرز بدون بيض' }, [], false],
 ])('allergens from %s', (_, draft, allergens, unchecked) => {
   const read = summarise(asRecipe(saved(draft)));
@@ -75,6 +88,14 @@ test.each<[string, Partial<Draft>, string[], boolean]>([
     allergens,
     unchecked,
   ]);
+});
+
+test.each([
+  [['لحم مفروم', 'بصل'], false],
+  [['بطاطس'], true],
+])('a kofta of %j is taken for a bought one: %s', (names, isBought) => {
+  const dish = asRecipe(saved({ title: 'كفتة مشوية', ingredients: names.map((name) => line(name)) }));
+  expect(dish.dependsOnBrand.includes('eggs')).toBe(isBought);
 });
 
 test('only the cook’s changes are stored', () => {
@@ -99,6 +120,9 @@ test.each([
     [['i1'], ['i2']],
   ],
   [['ماء', 'ماء ورد'], ['نغلي الماء'], [['i1']]],
+  [['ماء ورد'], ['نغلي السكر مع الماء'], [[]]],
+  [['صلصة صويا'], ['نضيف صلصة الطماطم'], [[]]],
+  [['زبدة فول سوداني'], ['ندهن القالب بالزبدة'], [[]]],
 ])('each of %j shows at the first step that names it', (names, texts, expected) => {
   const steps = texts.map((text) => ({ text, minutes: '' }));
   const dish = asRecipe(saved({ ingredients: names.map((name) => line(name)), steps }));
@@ -115,4 +139,35 @@ test('an imported tag that the name does not give is kept, and missing servings 
   );
   const draft = 'recipe' in result && draftOfImport(result.recipe);
   expect(draft).toMatchObject({ source: 'external', baseServings: '', ingredients: [{ tags: { added: ['soy'] } }] });
+});
+
+describe('an imported tag outside the nine', () => {
+  const imported = (tag: string) => {
+    const ingredients = [{ name: 'أرز', amount: 1, unit: 'cup', allergenTags: [tag] }];
+    const result = readRecipe(JSON.stringify({ title: 'طبقي', baseServings: 2, ingredients, steps: ['نطبخه'] }));
+    if ('errors' in result) throw new Error(result.errors[0].message);
+    return saved(draftOfImport(result.recipe));
+  };
+  const verdict = (own: OwnRecipe) => judge(summarise(asRecipe(own)), ['nuts', 'dairy', 'gluten']);
+
+  test.each([
+    ['pistachio', 'blocked'],
+    ['tree_nuts', 'blocked'],
+    ['Milk', 'blocked'],
+    ['قمح', 'blocked'],
+    ['celery', 'unchecked'],
+    ['E-22', 'unchecked'],
+  ])('%s leaves the saved recipe %s, also after an edit', (tag, expected) => {
+    expect(verdict(imported(tag))).toBe(expected);
+    expect(verdict(saved(draftOf(imported(tag))))).toBe(expected);
+  });
+
+  test('stays not checked when other tags change, until the cook confirms it', () => {
+    const own = imported('celery');
+    const [rice] = own.ingredients;
+    rice.tags = changesFor(rice, ['soy']);
+    expect(verdict(own)).toBe('unchecked');
+    rice.tags.confirmed = true;
+    expect(verdict(own)).toBe('clear');
+  });
 });

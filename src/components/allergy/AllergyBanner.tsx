@@ -47,8 +47,8 @@ function FindingLines({ allergen, contains, dependsOnBrand, changed, mentioned }
   const lines = [
     ...(contains.length > 0 ? [t('foundIn', { names: listText(contains) })] : []),
     ...(dependsOnBrand.length > 0 ? [t('dependsOnBrand', { names: listText(dependsOnBrand) })] : []),
-    ...(mentioned.length > 0 ? [t('mentioned', { names: listText(mentioned) })] : []),
-    ...new Set(changed.map(changeText)),
+    ...(mentioned.length > 0 ? [t('mentioned', { names: listText(mentioned.map((word) => `«${word}»`)) })] : []),
+    ...(changed.length > 0 ? [t('yourChanges', { changes: [...new Set(changed.map(changeText))].join('؛ ') })] : []),
   ];
   return (
     <Box className="flex-row flex-wrap items-start gap-x-2">
