@@ -1,5 +1,6 @@
 import { findFoods } from '../foods/mentions';
 import { layOut } from '../lines/layout';
+import { BRANDS } from '../lines/quality-words';
 import { readName } from '../lines/read-name';
 import { roleOf } from '../lines/roles';
 import { analyse } from '../lines/spelling';
@@ -33,6 +34,7 @@ const DISH_PARTS = wordSet(`
 const SUBHEADING_LEADS = wordSet('لتحضير لعمل لإعداد تحضير عمل إعداد بالنسبة for');
 /** "لتعسيل البرقوق": ل and a verbal noun. */
 const PURPOSE_LEAD = /^لت..ي.$/;
+const BRAND_WORDS = wordSet(BRANDS);
 const SHORT_LINE_WORDS = 6;
 /** No ingredient is written at greater length. */
 const LONG_LINE = { words: 42, letters: 600 };
@@ -99,8 +101,9 @@ export function kindOf(line: string): LineKind {
 
   const unknown = spans.filter(({ role }) => role === 'unknown').length;
   if (unknown > 3 && !opensWithMeasure) return verbs.length > 0 ? 'instruction' : 'other';
-  if (hasMeasure && !hasFood && unknown === 0 && spans.every(({ role }) => role !== 'vague' && role !== 'dish'))
-    return 'amount';
+  const namesSomething =
+    spans.some(({ role }) => role === 'vague' || role === 'dish') || words.some(({ key }) => BRAND_WORDS.has(key));
+  if (hasMeasure && !hasFood && unknown === 0 && !namesSomething) return 'amount';
   if (opensWithMeasure || (hasMeasure && hasFood)) return 'measured';
   return hasFood ? 'food' : 'other';
 }

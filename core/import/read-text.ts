@@ -14,11 +14,15 @@ const PREAMBLE = /^(وصفات|سلسل[ةه]|مطبخ|يوميات|بواسط[�
 const OFFERS_A_RECIPE = /^.{0,40}طريقت?[ةهي] .{1,60}$/;
 const ARABIC = /[ء-ي]/;
 const ONE_TAG = /^#[^\s#]+$/;
+/** A chat app's bold, which in a longer line marks the dish's name. */
+const BOLD = /\*([^\s*][^*]+)\*/;
 const ONLY_A_LINK = /^https?:\/\/\S+$/;
 
 function titleOf(line: Line): string {
   if (ONE_TAG.test(line.text)) return line.text.slice(1).replace(/_/g, ' ');
-  return (line.heading?.subject ?? line.text).replace(TITLE_LEAD, '').replace(/[ :.!*#-]{1,8}$/, '');
+  const bold = BOLD.exec(line.text)?.[1];
+  const name = bold && findFoods(bold).length > 0 ? bold : (line.heading?.subject ?? line.text);
+  return name.replace(TITLE_LEAD, '').replace(/[ :.!*#-]{1,8}$/, '');
 }
 
 function titleLine(opening: readonly Line[]): Line | undefined {
