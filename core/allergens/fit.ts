@@ -15,7 +15,7 @@ export type Choice = z.infer<typeof choiceSchema>;
 export interface FittedIngredient {
   original: Ingredient;
   /** What goes in the pot: the original, its swap, or null when it is left out. */
-  used: Portion | null;
+  used: (Portion & Pick<Ingredient, 'unchecked'>) | null;
   changed: boolean;
 }
 

@@ -2,6 +2,9 @@ import Big from 'big.js';
 import * as z from 'zod';
 
 import type { FittedIngredient } from '../allergens/fit';
+import { foodFacts, warnOfBoth, type AllergenFacts } from '../allergens/verdict';
+import { foodById } from '../foods/dictionary';
+import { readName } from '../lines/read-name';
 import { inSmallUnit, isMeasured, scaleAmount } from '../quantity/scale';
 import { handyText, showExact, type ShownAmount } from '../quantity/show';
 import type { Recipe } from '../recipe/schema';
@@ -19,6 +22,10 @@ export const shoppingItemSchema = z.object({
   unit: z.enum(UNITS).nullable(),
   countedAs: z.string().optional(),
   foodId: z.string().nullable().optional(),
+  /** What its recipes, or its typed name, said of its allergens. */
+  facts: z
+    .object({ allergens: z.array(z.string()), dependsOnBrand: z.array(z.string()), unchecked: z.boolean().optional() })
+    .optional(),
   category: z.enum(CATEGORIES),
   checked: z.boolean(),
   sourceRecipeIds: z.array(z.string()),
@@ -27,20 +34,24 @@ export const shoppingItemSchema = z.object({
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
 export type Purchase = Omit<ShoppingItem, 'id' | 'normalizedName' | 'checked' | 'createdAt'>;
 
+/** A name that the dictionary lacks is not marked "not checked": it may well be soap. */
 export function typedPurchase(name: string, amount: number | null, unit: Unit | null, category: Category): Purchase {
-  return { name, amount, writtenAmount: amount, unit: amount === null ? null : unit, category, sourceRecipeIds: [] };
+  const { foodId, allergenTags: allergens, dependsOnBrand } = readName(name);
+  const measure = { amount, writtenAmount: amount, unit: amount === null ? null : unit };
+  return { name, ...measure, foodId, facts: { allergens, dependsOnBrand }, category, sourceRecipeIds: [] };
 }
 
 /** What to buy for a recipe, after the cook's swaps. Tap water is not bought. */
 export function recipePurchases(recipe: Recipe, fitted: readonly FittedIngredient[], people: number): Purchase[] {
   return fitted.flatMap(({ used }) => {
     if (!used || used.foodId === 'water') return [];
-    const { name, countedAs, foodId, category } = used;
+    const { name, countedAs, foodId, category, allergenTags, dependsOnBrand, unchecked } = used;
     const measure =
       isMeasured(used.unit) && used.amount !== null
         ? { amount: scaleAmount(used, recipe.baseServings, people), writtenAmount: used.amount, unit: used.unit }
         : { amount: null, writtenAmount: null, unit: null };
-    return { name, ...measure, countedAs, foodId, category, sourceRecipeIds: [recipe.id] };
+    const facts = { allergens: allergenTags, dependsOnBrand, ...(unchecked && { unchecked }) };
+    return { name, ...measure, countedAs, foodId, facts, category, sourceRecipeIds: [recipe.id] };
   });
 }
 
@@ -52,21 +63,19 @@ function mergeKey({ name, amount, unit, countedAs }: Purchase): string {
 }
 
 function merge(item: ShoppingItem, more: Purchase): ShoppingItem {
-  const sourceRecipeIds = [...new Set([...item.sourceRecipeIds, ...more.sourceRecipeIds])];
-  if (item.amount === null) return { ...item, sourceRecipeIds };
+  const joined = {
+    ...item,
+    foodId: item.foodId ?? more.foodId,
+    facts: item.facts ? warnOfBoth(item.facts, more.facts) : more.facts,
+    sourceRecipeIds: [...new Set([...item.sourceRecipeIds, ...more.sourceRecipeIds])],
+  };
+  if (item.amount === null) return joined;
   const sum = (field: 'amount' | 'writtenAmount'): number =>
     [item, more]
       .reduce((total, part) => total.plus(inSmallUnit(part[field] ?? 0, part.unit ?? 'piece').amount), Big(0))
       .toNumber();
   const { unit } = inSmallUnit(1, item.unit ?? 'piece');
-  return {
-    ...item,
-    amount: sum('amount'),
-    writtenAmount: sum('writtenAmount'),
-    unit,
-    foodId: item.foodId ?? more.foodId,
-    sourceRecipeIds,
-  };
+  return { ...joined, amount: sum('amount'), writtenAmount: sum('writtenAmount'), unit };
 }
 
 /** The items that adding these purchases changes or creates. Checked items never merge. */
@@ -87,6 +96,12 @@ export function addPurchases(
     touched.set(key, item);
   }
   return [...touched.values()];
+}
+
+/** Both what was known when it was added, and what the dictionary now says of its food. */
+export function itemFacts({ facts, foodId }: Pick<ShoppingItem, 'facts' | 'foodId'>): AllergenFacts {
+  const food = foodId ? foodById(foodId) : undefined;
+  return warnOfBoth(facts ?? { allergens: [], dependsOnBrand: [] }, food && foodFacts(food));
 }
 
 export function shownAmount(item: ShoppingItem): ShownAmount {

@@ -1,5 +1,4 @@
-import { foodFacts } from '@core/allergens/verdict';
-import { foodById } from '@core/foods/dictionary';
+import { itemFacts } from '@core/shopping/list';
 import { shareText } from '@core/shopping/share-text';
 import { t } from '@/i18n';
 import { warningText } from '@/i18n/warning';
@@ -14,9 +13,8 @@ function listMessage(): string {
   return shareText(Object.values(saved.shopping), {
     title: t('shoppingTitle'),
     heading: (category) => t(`category.${category}`),
-    warning: ({ foodId }) => {
-      const food = foodId && foodById(foodId);
-      const warning = food && warningText(foodFacts(food), settingsOf(saved).allergens);
+    warning: (item) => {
+      const warning = warningText(itemFacts(item), settingsOf(saved).allergens);
       return warning ? t('itemWarning', { warning }) : '';
     },
   });

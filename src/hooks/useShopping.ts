@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
 import type { FittedIngredient } from '@core/allergens/fit';
-import { readName } from '@core/lines/read-name';
 import { onceEach } from '@core/once-each';
 import type { Recipe } from '@core/recipe/schema';
 import type { ItemValues } from '@core/shopping/form';
@@ -61,17 +60,26 @@ export function saveItem(
   { name, amount, unit, category }: ItemValues,
   edited?: { item: ShoppingItem; amountChanged: boolean },
 ): void {
-  const { foodId } = readName(name);
-  const typed = { ...typedPurchase(name, amount, unit, category), foodId };
+  const typed = typedPurchase(name, amount, unit, category);
   if (!edited) {
     addToList([typed]);
     // Its row may be out of sight.
     return say({ text: t('itemAdded', { name }) });
   }
   const { item, amountChanged } = edited;
-  const changed = amountChanged
-    ? { ...item, ...typed, sourceRecipeIds: item.sourceRecipeIds }
-    : { ...item, name, category, foodId };
+  const measured = amountChanged ? typed : item;
+  // Its recipes may know more of its allergens than its name does.
+  const named = name === item.name ? item : typed;
+  const changed = {
+    ...item,
+    name,
+    category,
+    foodId: named.foodId,
+    facts: named.facts,
+    amount: measured.amount,
+    writtenAmount: measured.writtenAmount,
+    unit: measured.unit,
+  };
   if (item.checked) putItems([changed]);
   else addToList([changed], item.id);
 }

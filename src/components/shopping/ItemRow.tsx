@@ -1,8 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { foodFacts } from '@core/allergens/verdict';
-import { foodById } from '@core/foods/dictionary';
-import { itemAmountText, type ShoppingItem } from '@core/shopping/list';
+import { itemAmountText, itemFacts, type ShoppingItem } from '@core/shopping/list';
 import { AllergyBadge } from '@/components/allergy/AllergyBadge';
 import { IconButton } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -30,9 +28,8 @@ const Sources = memo(function Sources({ recipeIds }: { recipeIds: readonly strin
   );
 });
 
-const FoodWarning = memo(function FoodWarning({ foodId }: { foodId: string }): ReactElement | null {
-  const food = foodById(foodId);
-  return food ? <AllergyBadge facts={foodFacts(food)} /> : null;
+const FoodWarning = memo(function FoodWarning(food: Pick<ShoppingItem, 'facts' | 'foodId'>): ReactElement {
+  return <AllergyBadge facts={itemFacts(food)} />;
 });
 
 function ItemCard({ id, onEdit }: ItemRowProps): ReactElement | null {
@@ -50,7 +47,7 @@ function ItemCard({ id, onEdit }: ItemRowProps): ReactElement | null {
             </Txt>
             <Txt tone={tone}>{itemAmountText(item)}</Txt>
           </Box>
-          {item.foodId && <FoodWarning foodId={item.foodId} />}
+          <FoodWarning foodId={item.foodId} facts={item.facts} />
           {sourceRecipeIds.length > 0 && <Sources recipeIds={sourceRecipeIds} />}
         </Box>
       </Checkbox>
