@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import type { Summary } from '@core/recipe/schema';
 import type { Snapshot } from '@core/sync/snapshot';
 
 import { discardFiles } from './discard-files';
@@ -8,14 +9,21 @@ import { listFiles, readText, writeText } from './files';
 /** Change it with the summary's shape: the app then syncs afresh. */
 const PREFIX = 'summaries-1-';
 
-/** Each summary was validated as it arrived. At a start, only what the allergen rule reads is checked again. */
-function looksWhole(summary: { id?: unknown; allergens?: unknown; dependsOnBrand?: unknown } | null): boolean {
-  return typeof summary?.id === 'string' && Array.isArray(summary.allergens) && Array.isArray(summary.dependsOnBrand);
+const isText = (value: unknown): boolean => typeof value === 'string';
+const isTexts = (value: unknown): boolean => Array.isArray(value) && value.every(isText);
+
+/** Each summary was validated as it arrived. A start has time to check only what search and the allergen rule read. */
+function looksWhole(summary: Partial<Summary> | null): boolean {
+  const { id, title, aliases, foodIds, allergens, dependsOnBrand } = summary ?? {};
+  return (
+    isText(id) && isText(title) && isTexts(aliases) && isTexts(foodIds) && isTexts(allergens) && isTexts(dependsOnBrand)
+  );
 }
 
 const fileSchema = z.object({
   catalogId: z.string(),
-  asOf: z.string(),
+  // The server would refuse any other, and no correction would ever arrive.
+  asOf: z.iso.datetime(),
   summaries: z.custom<Snapshot['summaries']>((list) => Array.isArray(list) && list.every(looksWhole)),
 });
 

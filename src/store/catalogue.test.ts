@@ -1,5 +1,9 @@
+import fc from 'fast-check';
+
 import { admit, judge } from '@core/allergens/verdict';
 import { summarise } from '@core/recipe/summary';
+import { buildIndex } from '@core/search/index';
+import { searchText } from '@core/search/query';
 import type { Snapshot } from '@core/sync/snapshot';
 import type { Fault } from '@/testing/memory-api';
 import { disk, files, finished, server } from '@/testing/phone';
@@ -114,6 +118,8 @@ describe('the file of summaries', () => {
   test.each([
     ['cut off', (text: string) => text.slice(0, 500)],
     ['without allergens', (text: string) => text.replace('"allergens"', '"other"')],
+    ['without a title', (text: string) => text.replace('"title"', '"other"')],
+    ['stamped with no date', (text: string) => text.replace('"asOf":"', '"asOf":"x')],
   ])('is fetched afresh when it is %s', async (_, damage) => {
     await store.sync();
     const [name = ''] = files.names();
@@ -121,6 +127,21 @@ describe('the file of summaries', () => {
     store = await startStore();
     expect(store.snapshot()).toBeUndefined();
     expect(byId(await store.sync())).toEqual(published());
+  });
+
+  test('with any one value damaged, is either refused or can still be searched', async () => {
+    const whole = await store.sync();
+    const [name = ''] = files.names();
+    const damage = fc.tuple(fc.nat(whole.summaries.length - 1), fc.constantFrom(...Object.keys(whole.summaries[0]!)));
+    const property = fc.asyncProperty(damage, fc.jsonValue({ maxDepth: 1 }), async ([at, field], value) => {
+      const summaries = whole.summaries.map((each, position) => (position === at ? { ...each, [field]: value } : each));
+      files.put(name, JSON.stringify({ ...whole, summaries }));
+      const read = await store.readSnapshot();
+      if (!read) return;
+      const other = whole.summaries[at ? 0 : 1]!;
+      expect(searchText(buildIndex(read.summaries), other.title)).toContainEqual(other);
+    });
+    await fc.assert(property, { seed: 8, numRuns: 300 });
   });
 });
 

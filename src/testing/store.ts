@@ -4,6 +4,7 @@ import { disk, endProcess, files, finished, storage } from './phone';
 function storeModules() {
   return {
     ...(require('@/services/query-client') as typeof import('@/services/query-client')),
+    ...(require('@/services/snapshot-file') as typeof import('@/services/snapshot-file')),
     ...(require('@/services/timer-alerts') as typeof import('@/services/timer-alerts')),
     ...(require('@/store/backup') as typeof import('@/store/backup')),
     ...(require('@/store/catalogue') as typeof import('@/store/catalogue')),
