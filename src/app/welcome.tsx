@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { DietFields } from '@/components/settings/DietFields';
 import { Button } from '@/components/ui/Button';
 import { FileUpIcon } from '@/components/ui/icons';
-import { Notice } from '@/components/ui/Notice';
+import { Loading, Notice } from '@/components/ui/Notice';
 import { Head, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { useBackup } from '@/hooks/useBackup';
@@ -14,9 +14,16 @@ import { t } from '@/i18n';
 export default function Welcome(): ReactElement {
   const [settings, setSettings] = useState(DEFAULT_SETTINGS);
   const { settingsLost } = useStorageTrouble();
-  const { restore } = useBackup();
+  const { busy, restore } = useBackup();
   // Skipping and restoring save none of this form, so they are not offered once an allergy is ticked, or was lost.
   const canSkip = !settingsLost && settings.allergens.length === 0;
+  // An allergy ticked while a large file is read would be lost when the restore leaves this screen.
+  if (busy)
+    return (
+      <Screen>
+        <Loading />
+      </Screen>
+    );
   return (
     <Screen
       footer={<Button large label={t('continue')} onPress={() => changeSettings({ ...settings, onboarded: true })} />}

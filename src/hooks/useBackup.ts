@@ -4,12 +4,14 @@ import { localDate } from '@core/plan/week';
 import { t } from '@/i18n';
 import { handOverDocument } from '@/services/documents';
 import { pickTextFile } from '@/services/pick-text-file';
-import { backupText, MAX_BACKUP_BYTES, restoreBackup } from '@/store/backup';
+import { MAX_BACKUP_BYTES, restoreBackup, writeBackup } from '@/store/backup';
 import { say } from '@/store/messages';
 
 async function saveToFile(): Promise<void> {
   try {
-    await handOverDocument(`recipe-guide-${localDate(new Date())}.json`, await backupText());
+    const { text, photosLeftOut } = await writeBackup();
+    await handOverDocument(`recipe-guide-${localDate(new Date())}.json`, text);
+    if (photosLeftOut > 0) say({ text: t('photosLeftOut', { number: photosLeftOut }), tone: 'problem' });
   } catch {
     say({ text: t('backupFailed'), tone: 'problem' });
   }
@@ -22,7 +24,7 @@ async function restoreFromFile(): Promise<void> {
   say({ text: t(`restore.${result}`), tone: result === 'restored' ? 'done' : 'problem' });
 }
 
-export function useBackup(): { saving: boolean; save: () => void; restore: () => void } {
-  const { mutate, isPending } = useMutation({ mutationFn: saveToFile, networkMode: 'always' });
-  return { saving: isPending, save: () => mutate(), restore: () => void restoreFromFile() };
+export function useBackup(): { busy: boolean; save: () => void; restore: () => void } {
+  const { mutate, isPending } = useMutation({ mutationFn: (job: () => Promise<void>) => job(), networkMode: 'always' });
+  return { busy: isPending, save: () => mutate(saveToFile), restore: () => mutate(restoreFromFile) };
 }

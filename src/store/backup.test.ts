@@ -37,7 +37,7 @@ beforeEach(async () => {
     plan: lunch('own_a'),
   });
   oldPhone = store.saved();
-  backup = await store.backupText();
+  backup = (await store.writeBackup()).text;
 
   newPhone();
   files.reset('file:///second-phone/Documents/');
@@ -49,6 +49,27 @@ test('a new phone gets everything back, photos included, and a second restore do
   expect(await store.restoreBackup(backup)).toBe('restored');
   expect((await startStore()).saved()).toEqual(oldPhone);
   expect(files.names().map(files.get)).toEqual([PHOTO, PHOTO]);
+});
+
+test('a backup never outgrows what a restore takes: photos are left out, and counted', async () => {
+  await store.restoreBackup(backup);
+  const limit = Buffer.byteLength(backup) - 1;
+  const { text, photosLeftOut } = await store.writeBackup(limit);
+  expect(Buffer.byteLength(text)).toBeLessThanOrEqual(limit);
+  expect(photosLeftOut).toBe(1);
+
+  newPhone();
+  store = await startStore();
+  expect(await store.restoreBackup(text)).toBe('restored');
+  expect(store.saved()).toEqual(oldPhone);
+  expect(files.names()).toHaveLength(1);
+});
+
+test('an allergy saved while the photos are being restored is kept', async () => {
+  const restoring = store.restoreBackup(backup);
+  store.changeSettings({ ...SETTINGS, allergens: ['sesame'] });
+  await restoring;
+  expect(store.saved().settings.main.allergens).toEqual(['nuts', 'sesame']);
 });
 
 test('a restore never weakens the allergy settings', async () => {

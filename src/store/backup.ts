@@ -25,17 +25,21 @@ const contentSchema = z.object({
 
 export type RestoreResult = 'restored' | 'not-a-backup' | 'too-new' | 'not-saved';
 
-export async function backupText(): Promise<string> {
+/** Photos that would make the file too large to restore are left out, and counted. */
+export async function writeBackup(maxBytes = MAX_BACKUP_BYTES): Promise<{ text: string; photosLeftOut: number }> {
   const saved = useKitchen.getState();
+  const data = Object.fromEntries(BACKED_UP.map((name) => [name, saved[name]]));
+  const file = { format: FORMAT, version: FORMAT_VERSION, data, photos: {} as Record<string, string> };
   const present = await listFiles();
-  const photos: Record<string, string> = {};
-  for (const photo of photosInUse(saved)) if (present.includes(photo)) photos[photo] = await readBase64(photo);
-  return JSON.stringify({
-    format: FORMAT,
-    version: FORMAT_VERSION,
-    data: Object.fromEntries(BACKED_UP.map((name) => [name, saved[name]])),
-    photos,
-  });
+  let room = maxBytes - new TextEncoder().encode(JSON.stringify(file)).length;
+  let photosLeftOut = 0;
+  for (const name of new Set(photosInUse(saved).filter((photo) => present.includes(photo)))) {
+    const base64 = await readBase64(name);
+    room -= `"${name}":"",`.length + base64.length;
+    if (room >= 0) file.photos[name] = base64;
+    else photosLeftOut++;
+  }
+  return { text: JSON.stringify(file), photosLeftOut };
 }
 
 /** A record under another id than its own would be listed, and could never be changed or deleted. */
@@ -105,11 +109,12 @@ export async function restoreBackup(text: string): Promise<RestoreResult> {
   } catch (error) {
     return error instanceof NewerFormatError ? 'too-new' : 'not-a-backup';
   }
-  const added = additions(backup.saved, useKitchen.getState());
+  // Worked out again after the photos, since the cook may have changed something meanwhile.
+  const added = (): Saved => additions(backup.saved, useKitchen.getState());
   try {
-    await restorePhotos(backup.photos, added);
+    await restorePhotos(backup.photos, added());
   } catch {
     return 'not-saved';
   }
-  return (await commit(added)) ? 'restored' : 'not-saved';
+  return (await commit(added())) ? 'restored' : 'not-saved';
 }

@@ -43,15 +43,15 @@ export function DownloadsCard(): ReactElement {
 }
 
 export function BackupCard(): ReactElement {
-  const { saving, save, restore } = useBackup();
+  const { busy, save, restore } = useBackup();
   return (
     <Section title={t('backup')}>
       <Card>
         <Txt size="sm" tone="muted">
           {t('backupHint')}
         </Txt>
-        <Button kind="tinted" icon={FileDownIcon} label={t('saveBackup')} disabled={saving} onPress={save} />
-        <Button kind="outline" icon={FileUpIcon} label={t('restoreBackup')} onPress={restore} />
+        <Button kind="tinted" icon={FileDownIcon} label={t('saveBackup')} disabled={busy} onPress={save} />
+        <Button kind="outline" icon={FileUpIcon} label={t('restoreBackup')} disabled={busy} onPress={restore} />
       </Card>
     </Section>
   );

@@ -75,6 +75,7 @@ export const household = {
   saveBackup: 'حفظ بياناتي في ملف',
   restoreBackup: 'استعادة من ملف',
   backupFailed: 'تعذّر حفظ الملف',
+  photosLeftOut: 'حُفظت بياناتك، لكن الملف لم يتسع لكل الصور. عدد الصور المتروكة: {{number}}',
   'restore.restored': 'استُعيدت بياناتك',
   'restore.not-a-backup': 'هذا الملف تالف أو ليس نسخة احتياطية من التطبيق. لم يتغير شيء.',
   'restore.too-new': 'هذا الملف من إصدار أحدث، ويلزم تحديث التطبيق. لم يتغير شيء.',
