@@ -19,10 +19,10 @@ export interface WordMatches {
   lists: { recipes: number[]; weight: number }[];
 }
 
-function guessFoods(term: string, allowTypo: boolean): Food[] {
+export function guessFoods(term: string, allowTypo: boolean): Food[] {
   const { byName, words } = foodLexicon();
   let names = term.length >= MIN_FOOD_PREFIX ? startingWith(words, term) : [];
-  if (names.length === 0 && allowTypo) names = oneTypoFrom(words, term);
+  if (names.length === 0 && allowTypo && term.length >= MIN_TYPO_LENGTH) names = oneTypoFrom(words, term);
   return [...new Set(names.flatMap((name) => byName.get(name) ?? []))];
 }
 

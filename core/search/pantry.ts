@@ -1,15 +1,14 @@
-import { foodById, lineage, type Food } from '../foods/dictionary';
-import { readName } from '../lines/read-name';
+import { foodById, lineage } from '../foods/dictionary';
 import type { Summary } from '../recipe/schema';
 import { normalizeName } from '../text/fold';
 import { sortsOf } from './index';
-import { foodLexicon } from './lexicon';
-import { termsOf } from './terms';
 
 /** Something that the cook has, under the name that they gave it. */
 export interface PantryItem {
   name: string;
   foodId: string | null;
+  /** Neither the dictionary nor the cook's own recipes have it. */
+  unknown?: boolean;
 }
 
 export interface PantryScore {
@@ -18,8 +17,13 @@ export interface PantryScore {
   missing: string[];
 }
 
-export function pantryItem(name: string): PantryItem {
-  return { name: name.trim(), foodId: readName(name).foodId };
+/** They are of the chicken's family, and neither stands in for the other. */
+const OFFAL = ['chicken-liver', 'chicken-gizzard', 'chicken-bones'];
+
+/** Chicken covers chicken thighs, and basmati covers plain rice. */
+function coveredBy(foodId: string): string[] {
+  if (OFFAL.includes(foodId)) return [foodId];
+  return [...sortsOf(foodId), ...lineage(foodId)].filter((id) => !OFFAL.includes(id));
 }
 
 export function isStaple(foodId: string): boolean {
@@ -27,9 +31,9 @@ export function isStaple(foodId: string): boolean {
   return food?.staple === true || food?.kind === 'non-food';
 }
 
-/** Scores recipes against what the cook has. Chicken covers chicken thighs, and basmati covers plain rice. */
+/** Scores recipes against what the cook has. */
 export function pantryScorer(items: readonly PantryItem[]): (summary: Summary) => PantryScore {
-  const foods = new Set(items.flatMap(({ foodId }) => (foodId ? [...sortsOf(foodId), ...lineage(foodId)] : [])));
+  const foods = new Set(items.flatMap(({ foodId }) => (foodId ? coveredBy(foodId) : [])));
   const names = new Set(items.map(({ name }) => normalizeName(name)));
   return ({ foodIds, otherFoods = [] }) => {
     const needed = foodIds.filter((id) => !isStaple(id));
@@ -50,25 +54,4 @@ export function searchPantry(summaries: readonly Summary[], items: readonly Pant
     .filter(({ matched }) => matched > 0)
     .sort((a, b) => b.matched * a.total - a.matched * b.total || a.missing.length - b.missing.length)
     .map(({ summary }) => summary);
-}
-
-/** Foods whose name begins as typed, the most used first. `uses` counts the recipes that have a food. */
-export function suggestFoods(typed: string, uses: (foodId: string) => number, most: number): Food[] {
-  const prefix = termsOf(typed).join(' ');
-  if (prefix === '') return [];
-  const { byName } = foodLexicon();
-  const found = new Map<Food, number>();
-  for (const [name, food] of byName) {
-    if (name.startsWith(prefix) && !food.staple)
-      found.set(
-        food,
-        sortsOf(food.id).reduce((sum, id) => sum + uses(id), 0),
-      );
-  }
-  const exact = byName.get(prefix);
-  return [...found]
-    .filter(([, count]) => count > 0)
-    .sort(([a, countA], [b, countB]) => Number(b === exact) - Number(a === exact) || countB - countA)
-    .slice(0, most)
-    .map(([food]) => food);
 }

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { summary } from '../testing/recipes';
 import { filterBy } from './filters';
 import { buildIndex } from './index';
-import { pantryItem, pantryScorer, searchPantry, suggestFoods } from './pantry';
+import { pantryScorer, searchPantry } from './pantry';
+import { pantryItems, suggestFoods } from './pantry-words';
 import { parseQuery } from './parse';
 import { searchText } from './query';
 import { similarDishes } from './similar';
@@ -111,10 +112,41 @@ test('a title with the word as typed comes before an alias with it', () => {
 });
 
 describe('search by ingredients', () => {
-  const have = ['بندورة', 'بيض'].map(pantryItem);
+  const have = pantryItems('بندورة، بيض', index);
+
+  test.each([
+    ['بندورة', ['بندورة tomato']],
+    ['طماطم وبصل وبيض', ['طماطم tomato', 'بصل onion', 'بيض egg']],
+    ['طماطم بصل, بيض', ['طماطم tomato', 'بصل onion', 'بيض egg']],
+    ['بصل مفروم و زيت زيتون', ['بصل onion', 'زيت زيتون olive-oil']],
+    ['بيض وطماط', ['بيض egg', 'طماطم tomato']],
+    ['دجاح', ['دجاج chicken']],
+    ['بيض وشسشسش', ['بيض egg', 'وشسشسش ?']],
+    ['خلطة جدتي', ['خلطة جدتي ?']],
+    [' ، ', []],
+  ])('"%s" is read as %j', (typed, expected) => {
+    const read = pantryItems(typed, index).map(({ name, foodId, unknown }) => `${name} ${unknown ? '?' : foodId}`);
+    expect(read).toEqual(expected);
+  });
+
+  test('a name that only an own recipe has stays whole, and finds it', () => {
+    const own = [{ ...summary('طبقي', 'rice'), otherFoods: ['خلطة جدتي'] }];
+    const items = pantryItems('خلطة جدتي', buildIndex(own));
+    expect(items).toEqual([{ name: 'خلطة جدتي', foodId: null }]);
+    expect(searchPantry(own, items)).toEqual(own);
+  });
+
+  test('chicken covers its cuts but not its liver, nor the liver chicken', () => {
+    const dish = summary('طبق', 'chicken chicken-thigh chicken-liver');
+    expect(['دجاج', 'كبد دجاج'].map((typed) => pantryScorer(pantryItems(typed, index))(dish).matched)).toEqual([2, 1]);
+  });
 
   test('synonyms match, staples leave both sides, and the missing are named', () => {
-    expect(pantryScorer([...have, pantryItem('ملح')])(DISHES[8])).toEqual({ matched: 2, total: 3, missing: ['بصل'] });
+    expect(pantryScorer([...have, ...pantryItems('ملح', index)])(DISHES[8])).toEqual({
+      matched: 2,
+      total: 3,
+      missing: ['بصل'],
+    });
   });
 
   test('bell pepper and sesame oil are not staples', () =>
@@ -131,7 +163,7 @@ describe('search by ingredients', () => {
   });
 
   test('suggests foods that recipes use, by any of their names', () => {
-    expect(suggestFoods('بندو', (id) => index.foods.get(id)?.length ?? 0, 5).map(({ id }) => id)).toEqual(['tomato']);
+    expect(suggestFoods('بندو', index).map(({ id }) => id)).toEqual(['tomato']);
   });
 });
 

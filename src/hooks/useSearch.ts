@@ -4,7 +4,8 @@ import { onceEach } from '@core/once-each';
 import type { Summary } from '@core/recipe/schema';
 import { filterBy, type Filters } from '@core/search/filters';
 import { buildIndex } from '@core/search/index';
-import { searchPantry, suggestFoods, type PantryItem } from '@core/search/pantry';
+import { searchPantry, type PantryItem } from '@core/search/pantry';
+import { itemOfFood, pantryItems, suggestFoods } from '@core/search/pantry-words';
 import { parseQuery } from '@core/search/parse';
 import { searchText } from '@core/search/query';
 
@@ -22,6 +23,8 @@ export interface SearchAnswer {
   hiddenCount: number;
   notExcluded: string[];
   suggestions: PantryItem[];
+  /** The foods in `text`. */
+  typedItems: () => PantryItem[];
 }
 
 const SUGGESTIONS = 6;
@@ -55,11 +58,12 @@ export function useSearch({ text, filters, pantry }: SearchRequest): SearchAnswe
 
   const suggestions = useMemo(() => {
     if (!pantry) return [];
-    const foods = suggestFoods(text, (foodId) => indexOf(reachable).foods.get(foodId)?.length ?? 0, SUGGESTIONS);
-    return foods
+    return suggestFoods(text, indexOf(reachable))
       .filter(({ id }) => !pantry.some(({ foodId }) => foodId === id))
-      .map(({ id, name }) => ({ name, foodId: id }));
+      .slice(0, SUGGESTIONS)
+      .map(itemOfFood);
   }, [pantry, text, reachable]);
 
-  return { results, hiddenCount: filtered.length - results.length, notExcluded, suggestions };
+  const typedItems = (): PantryItem[] => pantryItems(text, indexOf(reachable));
+  return { results, hiddenCount: filtered.length - results.length, notExcluded, suggestions, typedItems };
 }

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import type { Summary } from '@core/recipe/schema';
 import type { Filters } from '@core/search/filters';
-import { pantryItem, type PantryItem } from '@core/search/pantry';
+import type { PantryItem } from '@core/search/pantry';
 import { Chip } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { CarrotIcon, PlusIcon, XIcon } from '@/components/ui/icons';
@@ -28,7 +28,7 @@ export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): Rea
   const [pantry, setPantry] = useState<readonly PantryItem[] | null>(null);
   const [filtering, setFiltering] = useState(false);
   const request = useMemo(() => ({ text, filters, pantry }), [text, filters, pantry]);
-  const { results, hiddenCount, notExcluded, suggestions } = useSearch(request);
+  const { results, hiddenCount, notExcluded, suggestions, typedItems } = useSearch(request);
   const active = activeFilters(filters);
 
   const addToPantry = (items: PantryItem[]): void => {
@@ -38,13 +38,7 @@ export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): Rea
     setText('');
   };
   const submit = (): void => {
-    if (pantry)
-      addToPantry(
-        text
-          .split(/[,،]/)
-          .filter((name) => name.trim())
-          .map(pantryItem),
-      );
+    if (pantry) addToPantry(typedItems());
   };
   const switchMode = (): void => {
     setPantry(pantry ? null : []);
@@ -98,9 +92,9 @@ export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): Rea
             <Chip
               key={item.name}
               on
-              tint="info"
+              tint={item.unknown ? 'caution' : 'info'}
               icon={XIcon}
-              label={item.name}
+              label={item.unknown ? t('unknownInPantry', { name: item.name }) : item.name}
               aria-label={t('removeNamed', { name: item.name })}
               onPress={() => setPantry(pantry.filter((other) => other !== item))}
             />
