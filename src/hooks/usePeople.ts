@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { localDate } from '@core/plan/week';
 import { commit, useKitchen } from '@/store/kitchen';
@@ -50,6 +50,13 @@ export function usePeople(recipeId: string, { openedFor, slotId }: Origin): [num
     setFollowed(cookingFor);
     if (cookingFor !== undefined) setChosen(cookingFor);
   }
+  // So does the slot that it is being cooked for, but not one that was planned for another count.
+  const cookedFor = useRef(cookingFor);
+  useEffect(() => {
+    if (slot && cookingFor && cookedFor.current !== cookingFor && cookedFor.current === slot.people)
+      putSlot({ ...slot, people: cookingFor });
+    cookedFor.current = cookingFor;
+  }, [slot, cookingFor]);
   useEffect(() => {
     if (chosen === undefined) return;
     // Once the amounts are drawn, and even if the page is left by then.

@@ -40,8 +40,7 @@ async function shopFor(slots: readonly PlanSlot[]): Promise<PlanSlot[]> {
         )
       : [];
   });
-  const added = addDishes(purchases);
-  if (recipes.every(Boolean)) say(added);
+  if (recipes.some(Boolean)) say(addDishes(purchases));
   return slots.filter((_, position) => !recipes[position]);
 }
 

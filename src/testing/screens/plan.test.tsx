@@ -1,7 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { ScrollView } from 'react-native';
 
-import { launch, onboard } from '@/testing/app';
+import { t } from '@/i18n';
+import { happen, launch, onboard, press, visit } from '@/testing/app';
+import { network, storage } from '@/testing/phone';
+import { lunch, MANDI, ownRecipe } from '@/testing/samples';
 
 test('the plan scrolls to today once it is laid out, and not again', async () => {
   jest.setSystemTime(new Date(2027, 0, 13, 12));
@@ -13,4 +16,44 @@ test('the plan scrolls to today once it is laid out, and not again', async () =>
       nativeEvent: { layout: { y, height: 200 } },
     });
   expect(scrollTo.mock.calls).toEqual([[{ y: 800, animated: false }]]);
+});
+
+function plan(slots: ReturnType<typeof lunch>) {
+  jest.setSystemTime(new Date(2027, 0, 9, 12));
+  onboard();
+  for (const [id, slot] of Object.entries(slots)) storage.put('plan', id, slot);
+}
+
+test('a week that is added only in part says both what was added and what was not, and can be undone', async () => {
+  plan({ ...lunch('own_a'), ...lunch(MANDI.id, 1) });
+  storage.put('recipes', 'own_a', ownRecipe('own_a'));
+  await launch('/plan');
+  await happen(() => network.setConnected(false));
+  await press(t('shopForWeek'));
+  expect(screen.getByText(t('weekIncomplete', { names: MANDI.title }))).toBeOnTheScreen();
+  await press(t('shopForWeek'));
+  expect(screen.getByText(t('addedAgain'))).toBeOnTheScreen();
+  await press(t('undo'));
+  expect(storage.records('shopping')).toMatchObject([{ name: 'بيض', amount: 6 }]);
+});
+
+test('a count changed while cooking reaches the slot that it is cooked for, and no other', async () => {
+  const [saturday, sunday] = ['2027-01-09_0_lunch', '2027-01-09_1_lunch'];
+  plan({ ...lunch(MANDI.id), [sunday]: { ...lunch(MANDI.id, 1)[sunday], people: 9 } });
+  const addDiner = async () => {
+    await press(new RegExp(`^${t('peopleCount')}:`));
+    await press(t('morePeople'));
+    await press(t('close'));
+    await press(t('leaveCooking'));
+  };
+  await launch(`/recipe/${MANDI.id}?slot=${saturday}`);
+  await press(t('startCooking'));
+  await press(t('firstStep'));
+  await press(t('done'), 'checkbox');
+  await addDiner();
+  await visit('/plan');
+  await visit(`/recipe/${MANDI.id}?slot=${sunday}`);
+  await press(new RegExp(`^${t('resume')}`));
+  await addDiner();
+  expect(storage.records('plan')).toMatchObject([{ people: 6 }, { people: 9 }]);
 });
