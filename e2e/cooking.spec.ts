@@ -185,3 +185,24 @@ test('the list opens at the current step, and a look at the ingredients keeps it
   await cook.press('خطوة بخطوة');
   await expect(cook.role('heading', 'الخطوة 6 من 8')).toBeVisible();
 });
+
+test('a dish with no timer is one press from the other, at the step where it was left', async ({ cook }) => {
+  await cook.onboard();
+  await cook.cookUpTo('chicken-mandi', 3);
+  await cook.cookUpTo('hummus', 2);
+  await cook.press('مندي الدجاج');
+  await expect(cook.role('heading', 'الخطوة 3 من 8')).toBeVisible();
+  await cook.press(/^حمص/);
+  await expect(cook.role('heading', /^الخطوة 2 من/)).toBeVisible();
+});
+
+test('the stepper keeps the keyboard’s focus at its end', async ({ cook, page }) => {
+  await cook.onboard();
+  await cook.open('hummus', 9);
+  const more = cook.role('button', 'زيادة العدد');
+  await more.press('Enter');
+  await expect(more).toBeDisabled();
+  await page.keyboard.press('Enter');
+  await expect(more).toBeFocused();
+  await expect(cook.text(/^10 أشخاص/)).toBeVisible();
+});

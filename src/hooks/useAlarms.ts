@@ -5,7 +5,6 @@ import * as z from 'zod';
 import { alertsOf, type TimerAlert } from '@core/cooking/alerts';
 import { onForeground } from '@/services/foreground';
 import { notifier } from '@/services/notifications';
-import type { StepTarget } from '@/services/notifier';
 import { startRinging } from '@/services/ring';
 import { syncAlerts } from '@/services/timer-alerts';
 import { currentAlerts, sessionNow } from '@/store/cooking';
@@ -15,8 +14,11 @@ import { useStove } from './useCooking';
 
 const targetSchema = z.object({ recipeId: z.string(), stepIndex: z.int() });
 
-/** From one dish to another it replaces the screen, so that leaving is one press. */
-export function openStep({ recipeId, stepIndex }: StepTarget, way: 'navigate' | 'replace' = 'navigate'): void {
+/** With no step, opens the dish where it was left. From one dish to another it replaces the screen, so that leaving is one press. */
+export function openStep(
+  { recipeId, stepIndex }: { recipeId: string; stepIndex?: number },
+  way: 'navigate' | 'replace' = 'navigate',
+): void {
   router[way]({ pathname: '/cook/[id]', params: { id: recipeId, step: stepIndex } });
 }
 

@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { BellRingIcon, PencilIcon, PlayIcon, TimerIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
+import { useRingingAlerts } from '@/hooks/useAlarms';
 import { useEditedSince } from '@/hooks/useCooking';
 import { operateTimer, useAlertHint } from '@/hooks/useTimers';
 import { t } from '@/i18n';
@@ -17,7 +18,9 @@ import { TimerStrip } from './TimerStrip';
 
 function AlertHint(): ReactElement | null {
   const { hint, dismiss, openSettings } = useAlertHint();
-  if (!hint) return null;
+  // An alarm takes the room that it needs, so it waits.
+  const ringing = useRingingAlerts().length > 0;
+  if (!hint || ringing) return null;
   return (
     <Notice
       icon={BellRingIcon}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import type { Recipe } from '@core/recipe/schema';
@@ -7,12 +6,9 @@ import { Box } from '@/components/ui/elements';
 import { CookingPotIcon, RotateCcwIcon } from '@/components/ui/icons';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
+import { openStep } from '@/hooks/useAlarms';
 import { beginCooking, stopCooking, useCookingFor, useIsUnderWay } from '@/hooks/useCooking';
 import { t } from '@/i18n';
-
-export function openCooking(recipeId: string): void {
-  router.navigate({ pathname: '/cook/[id]', params: { id: recipeId } });
-}
 
 export function StartCooking({ recipe, peopleNow }: { recipe: Recipe; peopleNow: () => number }): ReactElement {
   const cookingFor = useCookingFor(recipe.id);
@@ -20,7 +16,7 @@ export function StartCooking({ recipe, peopleNow }: { recipe: Recipe; peopleNow:
   const [asking, setAsking] = useState(false);
   const resume = (): void => {
     setAsking(false);
-    openCooking(recipe.id);
+    openStep({ recipeId: recipe.id });
   };
   const begin = (): void => {
     beginCooking(recipe, peopleNow());

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { isInUse } from '@core/cooking/timer';
+import { Chip } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
-import { PauseIcon } from '@/components/ui/icons';
+import { CookingPotIcon, PauseIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { openStep } from '@/hooks/useAlarms';
@@ -19,12 +20,15 @@ interface TimerStripProps {
   children?: ReactNode;
 }
 
-/** Every running or paused timer of every dish. */
+/** Every running or paused timer of every dish, and the way to each other dish that has none. */
 export function TimerStrip({ currentId, children }: TimerStripProps): ReactElement | null {
-  const timers = useStove().flatMap(({ recipeId, recipe, timers }) =>
+  const stove = useStove();
+  const untimed = stove.filter(({ recipeId, timers }) => recipeId !== currentId && !timers.some(isInUse));
+  const way = currentId ? 'replace' : 'navigate';
+  const timers = stove.flatMap(({ recipeId, recipe, timers }) =>
     timers.filter(isInUse).map((timer) => ({ recipeId, dish: recipe.title, timer })),
   );
-  if (timers.length === 0 && !children) return null;
+  if (timers.length + untimed.length === 0 && !children) return null;
   return (
     <Box role="group" aria-label={t('timers')} className="flex-row flex-wrap gap-1.5">
       {timers.map(({ recipeId, dish, timer }) => {
@@ -37,11 +41,7 @@ export function TimerStrip({ currentId, children }: TimerStripProps): ReactEleme
           <Tap
             key={`${recipeId}/${stepIndex}`}
             className={`${currentId ? 'max-w-32' : 'w-[48%]'} flex-row items-center gap-1.5 rounded-2xl px-2.5 ${paused ? 'bg-sunken' : 'bg-accent-tint'}`}
-            onPress={() =>
-              here
-                ? showStep(recipeId, stepIndex)
-                : openStep({ recipeId, stepIndex }, currentId ? 'replace' : 'navigate')
-            }
+            onPress={() => (here ? showStep(recipeId, stepIndex) : openStep({ recipeId, stepIndex }, way))}
           >
             {paused && <Icon of={PauseIcon} tone={tone} size={18} />}
             <Box className="shrink">
@@ -54,6 +54,9 @@ export function TimerStrip({ currentId, children }: TimerStripProps): ReactEleme
         );
       })}
       {children}
+      {untimed.map(({ recipeId, recipe }) => (
+        <Chip key={recipeId} icon={CookingPotIcon} label={recipe.title} onPress={() => openStep({ recipeId }, way)} />
+      ))}
     </Box>
   );
 }

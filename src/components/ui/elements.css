@@ -20,7 +20,11 @@
 }
 
 /* A press shows as a veil. Opacity would have the browser rebuild the page's layers, as would an icon's clip. */
-button.box:active:enabled {
+button[aria-disabled='true'] {
+  cursor: default;
+}
+
+button.box:active:not([aria-disabled='true']) {
   background-image: linear-gradient(#8885, #8885);
 }
 

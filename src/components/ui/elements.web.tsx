@@ -32,14 +32,25 @@ export function Words({
 
 let lastPressed: Element | undefined;
 
-export function Press({ className = '', testID, onPress, repeats, ...props }: PressProps): ReactElement {
+/** `aria-disabled`, because a `disabled` button drops the keyboard's focus, as when the stepper reaches its end. */
+export function Press({ className = '', testID, onPress, repeats, disabled, ...props }: PressProps): ReactElement {
   const press = ({ detail, currentTarget }: MouseEvent): void => {
+    if (disabled) return;
     // The second half of a double tap may also land on what the first uncovered.
     if (detail === 2 && !(repeats && currentTarget === lastPressed)) return;
     lastPressed = currentTarget;
     onPress();
   };
-  return <button type="button" className={`box ${className}`} data-testid={testID} onClick={press} {...props} />;
+  return (
+    <button
+      type="button"
+      aria-disabled={disabled}
+      className={`box ${className}`}
+      data-testid={testID}
+      onClick={press}
+      {...props}
+    />
+  );
 }
 
 export function Pane({ children }: { children: ReactNode }): ReactElement {
