@@ -9,6 +9,8 @@ import { useAdmitted, useLibrary } from './useLibrary';
 import { useSettings } from './useSettings';
 
 const ROW_LENGTH = 8;
+/** An overnight soak is simple, but no first dish for tonight. */
+const EASY_MINUTES = 90;
 
 export interface LevelRow {
   level: 'beginner' | 'advanced';
@@ -23,7 +25,11 @@ export function useLevelRows(): LevelRow[] {
   return useMemo(() => {
     const rows = (['beginner', 'advanced'] as const).map((level) => {
       const dishes = eligible.filter(
-        ({ difficulty, course }) => difficulty === level && course !== 'sauce' && course !== 'drink',
+        ({ difficulty, course, totalMinutes }) =>
+          difficulty === level &&
+          course !== 'sauce' &&
+          course !== 'drink' &&
+          (level === 'advanced' || totalMinutes <= EASY_MINUTES),
       );
       return { level, dishes: selectionForDay(date + level, dishes, ROW_LENGTH) };
     });
@@ -33,10 +39,13 @@ export function useLevelRows(): LevelRow[] {
 
 export function useRecentlyCooked(): readonly Summary[] {
   const history = useHistory();
-  const { byId } = useLibrary();
+  const { byId, reachable } = useLibrary();
   const cooked = useMemo(
-    () => [...new Set(history.flatMap(({ recipeId }) => byId.get(recipeId) ?? []))],
-    [history, byId],
+    () =>
+      [...new Set(history.flatMap(({ recipeId }) => byId.get(recipeId) ?? []))].filter((dish) =>
+        reachable.includes(dish),
+      ),
+    [history, byId, reachable],
   );
   return useAdmitted(cooked, 'browse').slice(0, ROW_LENGTH);
 }
