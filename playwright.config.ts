@@ -3,6 +3,9 @@ import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './scripts/browser';
 
 const PORT = process.env.E2E_PORT ?? '4310';
+const DATA_DIR = '.cache/e2e';
+// A database from an earlier run would keep its catalogue. Pictures are named by their content, so they may stay.
+const DROP_DATABASE = `for (const end of ['', '-wal', '-shm']) fs.rmSync('${DATA_DIR}/catalog.db' + end, { force: true })`;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -26,9 +29,9 @@ export default defineConfig({
     launchOptions: { executablePath: chromiumPath() },
   },
   webServer: {
-    command: 'node --import tsx backend/main.ts --web --publish',
+    command: `node -e "${DROP_DATABASE}" && node scripts/build-server.mjs && node dist/server/recipe-guide.js`,
     url: `http://127.0.0.1:${PORT}/health`,
-    env: { PORT, HOST: '127.0.0.1', DATA_DIR: '.cache/e2e', DATABASE_URL: '' },
+    env: { PORT, HOST: '127.0.0.1', DATA_DIR, CATALOG_DIR: '', DATABASE_URL: '' },
     reuseExistingServer: !!process.env.E2E_PORT,
     timeout: 180_000,
   },
