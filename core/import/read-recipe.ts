@@ -1,5 +1,6 @@
 import { MAX_IMPORT_BYTES, type ImportResult } from '../own/imported';
 import { stripMarks } from '../text/fold';
+import { plainLetters } from '../text/tokens';
 import { plainText, splitScripts } from './markup';
 import { MAX_INGREDIENTS, MAX_STEPS, PROBLEMS } from './problems';
 import { readJson } from './read-json';
@@ -21,7 +22,7 @@ function isTooLarge(text: string): boolean {
 
 /** Undefined when it is not JSON. Sites leave trailing commas and raw line breaks, and pasting brings hard spaces. */
 function parsed(json: string): unknown {
-  const bare = stripMarks(json.normalize('NFC')).trim().replace(JSON_WRAPPING, '');
+  const bare = stripMarks(plainLetters(json)).trim().replace(JSON_WRAPPING, '');
   try {
     return JSON.parse(
       bare

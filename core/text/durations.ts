@@ -65,6 +65,13 @@ function stretchAt(tokens: readonly Token[], at: number): Stretch | undefined {
 
 /** Adds the rest of "ساعة ونصف" and "1 hour 15 minutes", and passes over the far end of "ساعة إلى ساعتين". */
 function completed(tokens: readonly Token[], stretch: Stretch): Stretch {
+  // As on a clock, "ساعة إلا عشرة" takes off minutes.
+  const isLess = stretch.unit === HOUR && tokens[stretch.next]?.key === 'الا';
+  const less = isLess ? quantityAt(tokens, stretch.next + 1) : undefined;
+  if (less && less.value >= 1) {
+    const next = less.next + Number(TIME_WORDS.get(tokens[less.next]?.key ?? '')?.seconds === MINUTE);
+    return { ...stretch, seconds: stretch.seconds - less.value * MINUTE, next };
+  }
   const adjustment = adjustmentAt(tokens, stretch.next);
   if (adjustment) {
     const next =

@@ -43,10 +43,15 @@ const LOAN_LETTER = new RegExp(`[${Object.keys(LOAN_LETTERS).join('')}]`, 'g');
 const PLAIN_WORD = /^[a-zاب\u062a-\u063a\u0641-\u0648ي]+$/;
 const ACCENTED = /[\u00e0-\u024f]/g;
 const PRESENTATION_FORMS = /[\ufb50-\ufdff\ufe70-\ufefc]+/g;
+/** No letter carries more, and composing a longer run takes quadratic time. */
+const HEAPED_MARKS = new RegExp(`([\\u0300-\\u036f${VOWEL_MARKS}]{8})[\\u0300-\\u036f${VOWEL_MARKS}]+`, 'g');
 
 /** Text copied from a PDF holds the shapes of Arabic letters. NFKC is kept to them, as it would turn 1½ into 11⁄2. */
 export function plainLetters(text: string): string {
-  return text.normalize('NFC').replace(PRESENTATION_FORMS, (shapes) => shapes.normalize('NFKC'));
+  return text
+    .replace(HEAPED_MARKS, '$1')
+    .normalize('NFC')
+    .replace(PRESENTATION_FORMS, (shapes) => shapes.normalize('NFKC'));
 }
 
 /** Folds further than `normalizeName`: loan letters, hamza seats and Latin accents vary from one keyboard to the next. */
