@@ -122,8 +122,7 @@ export class Cook {
 export const test = base.extend<{ cook: Cook }>({
   cook: async ({ page }, provide) => {
     const errors: string[] = [];
-    // A browser may refuse the ring until the page is touched; the app keeps asking.
-    page.on('pageerror', (error) => /play\(\)/.test(error.message) || errors.push(error.message));
+    page.on('pageerror', (error) => errors.push(error.message));
     await provide(new Cook(page));
     expect(errors).toEqual([]);
   },

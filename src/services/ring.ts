@@ -2,9 +2,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Vibration } from 'react-native';
 
 import bell from '../../assets/sounds/timer.wav';
-
-const VIBRATION_MS = 600;
-const VIBRATION_EVERY_MS = 1500;
+import { RING_EVERY_MS, VIBRATION_MS } from './ring-rhythm';
 
 /** Rings and vibrates, in silent mode too, until the returned function is called. */
 export function startRinging(): () => void {
@@ -14,14 +12,14 @@ export function startRinging(): () => void {
   const sound = (): void => {
     Vibration.vibrate(VIBRATION_MS);
     try {
-      // Asked again each time, since a phone call or a browser's autoplay rule may have stopped it.
+      // Asked again each time, since a phone call may have stopped it.
       if (!player.playing) player.play();
     } catch {
       // iOS refuses the audio session during a call.
     }
   };
   sound();
-  const interval = setInterval(sound, VIBRATION_EVERY_MS);
+  const interval = setInterval(sound, RING_EVERY_MS);
   return () => {
     clearInterval(interval);
     player.pause();

@@ -81,6 +81,22 @@ svg.lucide {
   transform: translate(0);
 }
 
+.dial {
+  position: absolute;
+  inset: 0;
+  rotate: -90deg;
+}
+
+.dial circle {
+  transition: stroke-dashoffset linear;
+}
+
+@media (prefers-reduced-motion: reduce) {
+  .dial circle {
+    transition-property: none;
+  }
+}
+
 .swipeable {
   position: relative;
   user-select: none;
