@@ -15,11 +15,14 @@ const EVERYDAY = wordSet(`
 `);
 
 /** Everyday words that are the food after all when they take the article: نرش السوداني. */
-const FOOD_WITH_ARTICLE = wordSet('سوداني كريم كريما تن طن خاثر نان فتا مرقوق رقاق نابلسية بياض بوك كرافت');
+const FOOD_WITH_ARTICLE = wordSet(`
+  سوداني كريم كريما تن طن خاثر نان فتا مرقوق رقاق نابلسية بياض بوك كرافت مناني ناجل دراك بوري ثمد لخم شروخ ردة ملبس ملوح
+  ملوي مسبحة طريح مردود
+`);
 /** Those that need بال, as الزبد alone is scum and الحلاوة is sweetness. */
 const FOOD_WITH_BI = wordSet('زبد حلاوة');
-/** Those that are the food when something is done with them: نرش دقيقًا. */
-const FOOD_WHEN_ADDED = wordSet('دقيقا ملفوفا سوداني كريما تن طن فتا حلاوة زبد دقة toast');
+/** These, and those that take the article, are the food when something is done with them: نرش دقيقًا. */
+const FOOD_WHEN_ADDED = wordSet('دقيقا ملفوفا حلاوة زبد دقة دهان toast');
 const ADDING = wordSet(`
   نضيف أضيفي أضف يضاف تضاف ضيفي نزيد نزيدو زيدي نحط حطي نضع ضعي نرش رشي يرش نرشه نرشها ننثر ننخل عليه عليها إليه إليها
   on with of
@@ -130,7 +133,7 @@ export function isEveryday(tokens: readonly Token[], at: number, { stem, particl
   const [before, token] = [tokens[at - 1], tokens[at]];
   if (!token || !(EVERYDAY.has(token.key) || EVERYDAY.has(stem) || isWrapped(token))) return false;
   if (token.key.endsWith(`${stem}ين`)) return false;
-  if (isIn(FOOD_WHEN_ADDED, token) && isIn(ADDING, before)) return false;
+  if ((isIn(FOOD_WHEN_ADDED, token) || isIn(FOOD_WITH_ARTICLE, token)) && isIn(ADDING, before)) return false;
   if (!hasArticle(token)) return true;
   if (particle.endsWith('ب') && FOOD_WITH_BI.has(stem)) return false;
   // Straight after a definite noun it is an adjective: المطبخ السوداني.
