@@ -11,6 +11,8 @@ describe('findFoods', () => {
     ['غمسيها في صفارين مضروبين', ['egg-yolk صفارين']],
     ['اخفقي بياضين وقطعي رغيفين', ['egg-white بياضين', 'bread رغيفين']],
     ['ماركة لوزين، بعد التمرين', []],
+    ['كنكبو لابيشاميل وكنرشو الفرماجة', ['bechamel لابيشاميل', 'cheese الفرماجة']],
+    ['نضعها في زبدية', []],
     ['زبدة، لوز', ['butter زبدة', 'almond لوز']],
     ['ننظف السمك', ['fish السمك']],
     ['Add the eggplants and peanut butter', ['eggplant eggplants', 'peanut-butter peanut butter']],
@@ -69,6 +71,8 @@ describe('findFoods', () => {
 
   test.each([
     ['عكاوي', 'dairy'],
+    ['لافاش', 'dairy'],
+    ['لافاش', 'gluten'],
     ['عظم', 'eggs'],
     ['سكالوب', 'shellfish'],
     ['دهن حيواني', 'dairy'],

@@ -55,9 +55,15 @@ function isCounted({ stem }: Reading): boolean {
   return kind === 'egg' || kind === 'bread';
 }
 
+/** Long loan words come with the French article (لابيشاميل) or the ة of one piece (فرماجة). Short ones would be other words. */
+function loanReadings(key: string): Reading[] {
+  const bare = key.replace(/^و?لا|ه$/, '');
+  return bare === key ? [] : readingsOf(bare).filter(({ stem }) => stem.length >= 5 && foodCalled(stem)?.allergens);
+}
+
 /** Adds the singular of a dual (بيضتين) and the bare form of an accusative (حليبًا). */
 function declensionsOf(key: string): Reading[] {
-  const readings = readingsOf(key);
+  const readings = [...readingsOf(key), ...loanReadings(key)];
   if (DUAL.test(key)) return [...readings, ...readingsOf(key.replace(DUAL, 'ه'))];
   if (MASCULINE_DUAL.test(key)) return [...readings, ...readingsOf(key.slice(0, -2)).filter(isCounted)];
   return key.length > 3 && ACCUSATIVE.test(key) ? [...readings, ...readingsOf(key.slice(0, -1))] : readings;

@@ -17,6 +17,7 @@ const ROWS: readonly (readonly [words: string, allergens: Allergen[]])[] = [
     ['gluten'],
   ],
   ['شباكية برازق', ['gluten', 'sesame', 'nuts']],
+  ['سلو سفوف', ['gluten', 'sesame', 'nuts', 'dairy']],
   ['مهلبية محلبية بشاميل', ['dairy']],
   ['متبل فلافل طعمية falafel', ['sesame', 'gluten']],
   ['محمرة', ['nuts', 'gluten']],

@@ -79,6 +79,8 @@ export interface Candidate {
   stem: string;
   /** Whether the likeness is enough with no help from the words around it. */
   standsAlone: boolean;
+  /** Whether it stands alone only because its food has an allergen: the word may be another food, with others. */
+  isLoose: boolean;
   /** Whether the likeness is enough for a warning. */
   isLikely: boolean;
 }
@@ -101,10 +103,9 @@ export function candidatesFor(stem: string): Candidate[] {
     const allergens = foodCalled(entry.stem)?.allergens;
     const isLikely = likeness < 2 || stem.length > SHORTEST_TYPO || isCommonSlip(stem, entry.stem);
     // Taking an unknown word for a harmless one could hide an allergen, so it needs the closer likeness.
-    const isClose =
-      allergens !== undefined || (entry.stem[0] === stem[0] && (likeness === 1 || stem.length > SHORTEST_TYPO));
-    const standsAlone = likeness === 0 || (stem.length >= SHORTEST_TYPO && isLikely && isClose);
-    return [{ stem: entry.stem, standsAlone, isLikely, rank: likeness * 2 + (allergens ? 0 : 1) }];
+    const isClose = likeness === 0 || (entry.stem[0] === stem[0] && (likeness === 1 || stem.length > SHORTEST_TYPO));
+    const standsAlone = likeness === 0 || (stem.length >= SHORTEST_TYPO && isLikely && (isClose || !!allergens));
+    return [{ stem: entry.stem, standsAlone, isLoose: !isClose, isLikely, rank: likeness * 2 + (allergens ? 0 : 1) }];
   });
   return ranked.sort((a, b) => a.rank - b.rank);
 }

@@ -149,7 +149,7 @@ function read(name: string): NameReading {
   const guessed = asSpelt.spans.some(({ role }) => role === 'unknown') ? judge(mended) : exact;
   const isSafe = exact.certain.every((allergen) => guessed.certain.includes(allergen));
   const { certain, first } = isSafe ? guessed : exact;
-  const recognised = isSafe && guessed.recognised;
+  const recognised = isSafe && guessed.recognised && !mended.isLoose;
   const possible = [...exact.possible, ...guessed.possible, ...(recognised ? [] : suspected(mended))];
   return {
     foodId: recognised ? (first?.id ?? null) : null,

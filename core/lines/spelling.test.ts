@@ -68,3 +68,10 @@ describe('a guessed spelling', () => {
     );
   });
 });
+
+test.each([
+  ['يبريل', 'gluten'],
+  ['ظحينة', 'sesame'],
+])('%s, only loosely like a food with %s, warns of it and stays not checked', (word, allergen) => {
+  expect(readLine(word)).toMatchObject([{ allergenTags: expect.arrayContaining([allergen]), recognised: false }]);
+});

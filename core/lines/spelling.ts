@@ -9,6 +9,8 @@ import { segment, type Span } from './spans';
 export interface Analysis {
   tokens: Token[];
   spans: Span[];
+  /** Whether a word was mended on a likeness that is enough to warn, and not to clear. */
+  isLoose?: boolean;
 }
 
 /** Correcting is the costly stage, so a line of gibberish gets only so many. */
@@ -61,7 +63,7 @@ function unglued(token: Token): Token[] | undefined {
   return undefined;
 }
 
-function corrected(tokens: readonly Token[], at: number, token: Token): Token[] | undefined {
+function corrected(tokens: readonly Token[], at: number, token: Token): Omit<Analysis, 'spans'> | undefined {
   const readings = readingsOf(token.key).map(({ stem }) => ({
     stem,
     prefix: token.key.endsWith(stem) ? token.key.slice(0, -stem.length) : '',
@@ -69,10 +71,10 @@ function corrected(tokens: readonly Token[], at: number, token: Token): Token[] 
   const inflections = readings.flatMap(({ stem, prefix }) =>
     ENDINGS.map(([ending, base]) => stem.replace(ending, base))
       .filter((base) => base.length >= 3 && base !== stem)
-      .map((base) => ({ key: prefix + base, standsAlone: foodCalled(base) !== undefined })),
+      .map((base) => ({ key: prefix + base, standsAlone: foodCalled(base) !== undefined, isLoose: false })),
   );
   const slips = readings.flatMap(({ stem, prefix }) =>
-    candidatesFor(stem).map(({ stem: near, standsAlone }) => ({ key: prefix + near, standsAlone })),
+    candidatesFor(stem).map((near) => ({ ...near, key: prefix + near.stem })),
   );
   // A word from a longer name is spelled right, and must not be turned into another.
   const isRealWord = readings.some(({ stem }) => dictionaryWords().has(stem));
@@ -81,7 +83,10 @@ function corrected(tokens: readonly Token[], at: number, token: Token): Token[] 
     inflections.find(({ standsAlone }) => standsAlone) ??
     (isRealWord ? undefined : slips.find(({ key, standsAlone }) => standsAlone && isKnown(key)));
   const guess = choice ? [{ ...token, key: choice.key }] : isRealWord ? undefined : unglued(token);
-  return guess && !hasRival(token.key, guess, choice && completedName(tokens, at, choice.key)) ? guess : undefined;
+  const named = choice && completedName(tokens, at, choice.key);
+  return guess && !hasRival(token.key, guess, named)
+    ? { tokens: guess, isLoose: !named && choice?.isLoose }
+    : undefined;
 }
 
 /** The foods that a word which was left uncorrected may well be a slip for. */
@@ -102,12 +107,14 @@ export function analyse(text: string): Analysis {
   const { tokens, spans } = analyseAsSpelt(text);
   const unknown = spans.filter((span) => span.role === 'unknown').slice(0, MAX_CORRECTIONS);
   let isChanged = false;
+  let isLoose = false;
   for (const { from } of unknown.reverse()) {
     const token = tokens[from] as Token;
     const isSettled = token.key.length > MAX_WORD_LETTERS || completedName(tokens, from, token.key) !== undefined;
     const replacement = isSettled ? undefined : corrected(tokens, from, token);
-    if (replacement) tokens.splice(from, 1, ...replacement);
+    if (replacement) tokens.splice(from, 1, ...replacement.tokens);
     isChanged ||= replacement !== undefined;
+    isLoose ||= !!replacement?.isLoose;
   }
-  return { tokens, spans: isChanged ? segment(tokens) : spans };
+  return { tokens, spans: isChanged ? segment(tokens) : spans, isLoose };
 }
