@@ -35,9 +35,10 @@ const LEVEL_WORDS = wordMap<Level>([
   ['advanced hard difficult صعب صعبة متقدم محترف', 'advanced'],
 ]);
 
-const PEOPLE = wordSet('أشخاص شخص شخصا أفراد فرد فردا أنفار نفر حصص حصة وجبات serving people person portion');
+const PEOPLE = wordSet('أشخاص شخص شخصا أفراد فرد فردا أنفار نفر ناس حصص حصة وجبات serving people person portion');
 const TWO_PEOPLE = wordSet('شخصين شخصان فردين حصتين نفرين');
-const SERVES = wordSet('تكفي يكفي serves serve yield makes');
+const MAGHREBI_OF = wordSet('د ديال');
+const SERVES = wordSet('تكفي يكفي كتكفي كيكفي serves serve yield makes');
 const TIME_KINDS = wordMap<'prepMinutes' | 'cookMinutes' | 'totalMinutes'>([
   ['تحضير إعداد تجهيز prep preparation', 'prepMinutes'],
   ['طبخ طهي طهو خبز تسوية cook cooking bake baking', 'cookMinutes'],
@@ -71,7 +72,7 @@ function withoutLam(tokens: readonly Token[]): Token[] {
 
 /** The people in "تكفي 4 أشخاص", "لشخصين", "عدد الحصص: 6" or "Serves 4". */
 export function servingsIn(text: string): number | undefined {
-  const tokens = withoutLam(tokenize(text).slice(0, MAX_FACT_TOKENS));
+  const tokens = withoutLam(tokenize(text).slice(0, MAX_FACT_TOKENS)).filter(({ key }) => !MAGHREBI_OF.has(key));
   for (let at = 0; at < tokens.length; at++) {
     if (isIn(TWO_PEOPLE, tokens[at])) return 2;
     const count = rangeAt(tokens, at);

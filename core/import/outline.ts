@@ -40,8 +40,9 @@ export function classify(line: TextLine): Line {
       : { ...line, kind: 'heading', heading };
   }
   const kind = kindOf(line.text);
-  // "2 كوب أرز لشخصين" is an ingredient first.
-  return facts && kind !== 'measured' ? { ...line, kind: 'facts', facts } : { ...line, kind };
+  // "2 كوب أرز لشخصين" is an ingredient first. In "ل 6 د الناس" the ل is no litre.
+  const isIngredient = kind === 'measured' && !/^ل ?\d/.test(line.text);
+  return facts && !isIngredient ? { ...line, kind: 'facts', facts } : { ...line, kind };
 }
 
 function wordCount({ text }: Line): number {
