@@ -5,6 +5,7 @@ import { sortsOf, type SearchIndex } from './index';
 import { foodLexicon } from './lexicon';
 import { guessFoods } from './match';
 import type { PantryItem } from './pantry';
+import { meatsAtHand } from './plain-meat';
 import { termsOf, withoutParticle } from './terms';
 
 export const itemOfFood = ({ id, name }: Food): PantryItem => ({ name, foodId: id });
@@ -44,9 +45,11 @@ function itemsIn(name: string, index: SearchIndex): PantryItem[] {
   if (foodId && things.length === 1) return [{ name, foodId }];
   const terms = termsOf(name);
   if (terms.length > 0 && terms.every((term) => index.otherFoods.has(term))) return [{ name, foodId: null }];
-  const items = things.map(({ food, from }) =>
-    food ? itemOfFood(food) : guessed(name.slice(tokens[from]?.start, tokens[from]?.end), index),
-  );
+  const items = things.map(({ food, from, to }) => {
+    const written = name.slice(tokens[from]?.start, tokens[to - 1]?.end);
+    if (!food) return guessed(written, index);
+    return meatsAtHand(written) ? { name: written.replace(/^و/, ''), foodId: food.id } : itemOfFood(food);
+  });
   return items.every(({ unknown }) => unknown) ? [{ name, foodId: null, unknown: true }] : items;
 }
 

@@ -2,6 +2,7 @@ import type { Food } from '../foods/dictionary';
 import type { Allergen } from '../recipe/vocabulary';
 import type { SearchIndex } from './index';
 import { ALLERGEN_WORDS, foodLexicon } from './lexicon';
+import { meatsToLeaveOut } from './plain-meat';
 import { termOf, termsOf, withoutParticle } from './terms';
 import { oneTypoFrom, startingWith, vocabularyOf } from './vocabulary';
 
@@ -99,7 +100,8 @@ export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
         ...terms.slice(at, at + length).map((term) => ({ term, food: food?.value, inPhrase: length > 1 })),
       );
     else if (allergen?.length === length) query.withoutAllergens.push(allergen.value);
-    else if (food) query.withoutFoods.push(food.value.id);
+    else if (food)
+      query.withoutFoods.push(...(meatsToLeaveOut(terms.slice(at, at + length).join(' ')) ?? [food.value.id]));
     else query.notExcluded.push(terms[at] ?? '');
     at += length;
   }

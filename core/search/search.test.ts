@@ -175,3 +175,26 @@ test('similar dishes share the course, the most alike first', () => {
   ];
   expect(similarDishes(DISHES[1], [DISHES[1], ...dishes], 5).map(({ title }) => title)).toEqual(['مندي اللحم', 'فول']);
 });
+
+describe('plain لحم', () => {
+  const dishes = ['beef', 'bone-in-lamb', 'minced-lamb', 'trotters', 'minced-chicken'].map((id) =>
+    summary(`كبسة ${id}`, id),
+  );
+  const meats = buildIndex(dishes);
+  const foodsOf = (found: typeof dishes) => found.flatMap(({ foodIds }) => foodIds).sort();
+
+  test.each([
+    ['طبخة بدون لحمة', ['minced-chicken']],
+    ['كبسة بدون بصل ولحم', ['minced-chicken']],
+    ['كبسة بدون لحم مفروم', ['beef', 'bone-in-lamb', 'minced-chicken', 'trotters']],
+    ['كبسة بدون لحم بقري', ['bone-in-lamb', 'minced-chicken', 'minced-lamb', 'trotters']],
+  ])('"%s" leaves %j', (query, left) => expect(foodsOf(searchText(meats, query))).toEqual(left));
+
+  test.each([
+    ['بصل ولحمة', ['beef', 'bone-in-lamb', 'minced-lamb']],
+    ['لحمة مفرومة', ['minced-lamb']],
+    ['لحم بقري', ['beef']],
+  ])('having "%s" finds %j', (typed, found) =>
+    expect(foodsOf(searchPantry(dishes, pantryItems(typed, meats)))).toEqual(found),
+  );
+});
