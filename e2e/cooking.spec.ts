@@ -186,11 +186,13 @@ test('the list opens at the current step, and a look at the ingredients keeps it
   await expect(cook.role('heading', 'الخطوة 6 من 8')).toBeVisible();
 });
 
-test('a dish with no timer is one press from the other, at the step where it was left', async ({ cook }) => {
+test('each dish is one press from the other, timer or none, at the step where it was left', async ({ cook }) => {
   await cook.onboard();
-  await cook.cookUpTo('chicken-mandi', 3);
+  await cook.cookUpTo('chicken-mandi', 2);
+  await cook.press('تشغيل');
+  await cook.press('التالي');
   await cook.cookUpTo('hummus', 2);
-  await cook.press('مندي الدجاج');
+  await cook.press(/^الخطوة 2: مندي الدجاج/);
   await expect(cook.role('heading', 'الخطوة 3 من 8')).toBeVisible();
   await cook.press(/^حمص/);
   await expect(cook.role('heading', /^الخطوة 2 من/)).toBeVisible();

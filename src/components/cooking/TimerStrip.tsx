@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { isInUse } from '@core/cooking/timer';
+import { isInUse, isRinging, type Timer } from '@core/cooking/timer';
 import { Chip } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
@@ -25,6 +25,9 @@ export function TimerStrip({ currentId, children }: TimerStripProps): ReactEleme
   const stove = useStove();
   const untimed = stove.filter(({ recipeId, timers }) => recipeId !== currentId && !timers.some(isInUse));
   const way = currentId ? 'replace' : 'navigate';
+  // A timer that still runs needs nothing, so its dish opens where the cook left it.
+  const openOther = (recipeId: string, timer: Timer): void =>
+    openStep({ recipeId, stepIndex: isRinging(timer, Date.now()) ? timer.stepIndex : undefined }, way);
   const timers = stove.flatMap(({ recipeId, recipe, timers }) =>
     timers.filter(isInUse).map((timer) => ({ recipeId, dish: recipe.title, timer })),
   );
@@ -41,7 +44,7 @@ export function TimerStrip({ currentId, children }: TimerStripProps): ReactEleme
           <Tap
             key={`${recipeId}/${stepIndex}`}
             className={`${currentId ? 'max-w-32' : 'w-[48%]'} flex-row items-center gap-1.5 rounded-2xl px-2.5 ${paused ? 'bg-sunken' : 'bg-accent-tint'}`}
-            onPress={() => (here ? showStep(recipeId, stepIndex) : openStep({ recipeId, stepIndex }, way))}
+            onPress={() => (here ? showStep(recipeId, stepIndex) : openOther(recipeId, timer))}
           >
             {paused && <Icon of={PauseIcon} tone={tone} size={18} />}
             <Box className="shrink">
