@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import * as z from 'zod';
 
 import { alertsOf, type TimerAlert } from '@core/cooking/alerts';
+import { isRinging, type Timer } from '@core/cooking/timer';
 import { onForeground } from '@/services/foreground';
 import { notifier } from '@/services/notifications';
 import { startRinging } from '@/services/ring';
@@ -12,14 +13,21 @@ import { currentAlerts, sessionNow } from '@/store/cooking';
 import { useClock } from './useClock';
 import { useStove } from './useCooking';
 
+type Way = 'navigate' | 'replace';
+
 const targetSchema = z.object({ recipeId: z.string(), stepIndex: z.int() });
 
 /** With no step, opens the dish where it was left. From one dish to another it replaces the screen, so that leaving is one press. */
 export function openStep(
   { recipeId, stepIndex }: { recipeId: string; stepIndex?: number },
-  way: 'navigate' | 'replace' = 'navigate',
+  way: Way = 'navigate',
 ): void {
   router[way]({ pathname: '/cook/[id]', params: { id: recipeId, step: stepIndex } });
+}
+
+/** A timer that still runs needs nothing, so its dish opens where the cook left it. */
+export function openForTimer(recipeId: string, timer: Timer, way: Way): void {
+  openStep({ recipeId, stepIndex: isRinging(timer, Date.now()) ? timer.stepIndex : undefined }, way);
 }
 
 export function useRing(ringing: boolean): void {

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { isInUse, isRinging, type Timer } from '@core/cooking/timer';
+import { isInUse } from '@core/cooking/timer';
 import { Chip } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { CookingPotIcon, PauseIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
-import { openStep } from '@/hooks/useAlarms';
+import { openForTimer, openStep } from '@/hooks/useAlarms';
 import { showStep, useStove } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
@@ -25,9 +25,6 @@ export function TimerStrip({ currentId, children }: TimerStripProps): ReactEleme
   const stove = useStove();
   const untimed = stove.filter(({ recipeId, timers }) => recipeId !== currentId && !timers.some(isInUse));
   const way = currentId ? 'replace' : 'navigate';
-  // A timer that still runs needs nothing, so its dish opens where the cook left it.
-  const openOther = (recipeId: string, timer: Timer): void =>
-    openStep({ recipeId, stepIndex: isRinging(timer, Date.now()) ? timer.stepIndex : undefined }, way);
   const timers = stove.flatMap(({ recipeId, recipe, timers }) =>
     timers.filter(isInUse).map((timer) => ({ recipeId, dish: recipe.title, timer })),
   );
@@ -44,7 +41,7 @@ export function TimerStrip({ currentId, children }: TimerStripProps): ReactEleme
           <Tap
             key={`${recipeId}/${stepIndex}`}
             className={`${currentId ? 'max-w-32' : 'w-[48%]'} flex-row items-center gap-1.5 rounded-2xl px-2.5 ${paused ? 'bg-sunken' : 'bg-accent-tint'}`}
-            onPress={() => (here ? showStep(recipeId, stepIndex) : openOther(recipeId, timer))}
+            onPress={() => (here ? showStep(recipeId, stepIndex) : openForTimer(recipeId, timer, way))}
           >
             {paused && <Icon of={PauseIcon} tone={tone} size={18} />}
             <Box className="shrink">
