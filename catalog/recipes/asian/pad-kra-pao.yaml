@@ -16,7 +16,9 @@ steps:
   cue: لا أثر للون الوردي.
 - do: نضيف صلصة المحار وصلصة السمك والسكر والماء، ثم الريحان التايلندي ونطفئ النار.
   add: [oyster-sauce 1.5 tbsp or coconut-aminos, fish-sauce 1 tbsp or salt 0.5 tsp, sugar 1 tsp, water 3 tbsp, thai-basil 1]
-- do: نقلي البيض في الزيت الحامي دقيقتين، ونقدمه مع الدجاج فوق الأرز المطبوخ.
-  add: [egg 3 optional, vegetable-oil 2 tbsp, cooked-rice 500 g optional]
+- do: نقلي البيض في الزيت الحامي دقيقتين، ليوضع فوق الطبق.
+  add: [egg 3 optional, vegetable-oil 2 tbsp]
   timer: 2
   cue: تتقرمش حوافه.
+- do: نقدم الدجاج ساخنًا فوق الأرز المطبوخ.
+  add: [cooked-rice 500 g optional]
