@@ -5,7 +5,7 @@ import { ALLERGENS, type Allergen } from '../recipe/vocabulary';
 import { portion, recipe, step } from '../testing/recipes';
 import { findings } from './findings';
 import { choiceOf, choicesInForce, fitIngredients, waysRound } from './fit';
-import { markStep } from './step-changes';
+import { isEmptied, markStep } from './step-changes';
 import { admit, foodFacts, judge, warnOfBoth } from './verdict';
 
 const EVERY_SET = Array.from({ length: 512 }, (_, bits) => ALLERGENS.filter((__, position) => bits & (1 << position)));
@@ -160,4 +160,17 @@ test.each([
 ])('%s keeps every allergen of %s but gluten', (make, ordinary) => {
   const tagsOf = (id: string) => foodFacts(foodById(id)!).allergens;
   expect(tagsOf(ordinary).filter((tag) => !tagsOf(make).includes(tag))).toEqual(['gluten']);
+});
+
+test.each([
+  [['egg'], true],
+  [['egg', 'vegetable-oil'], true],
+  [['egg', 'tomato'], false],
+  [['vegetable-oil'], false],
+])('with the egg left out, a step of %j has nothing left: %s', (foodIds, expected) => {
+  const dish = recipe(
+    'طبق',
+    foodIds.map((id) => ({ ...portion(id), optional: true })),
+  );
+  expect(isEmptied(fitIngredients(dish, [choiceOf(dish.ingredients[0], null)], ['eggs']))).toBe(expected);
 });

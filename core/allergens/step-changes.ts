@@ -47,3 +47,8 @@ export function markStep(step: Step, fitted: readonly FittedIngredient[]): Marke
   }
   return { runs: [...runs, { text: step.text.slice(position) }], changes: [...changes] };
 }
+
+/** Whether a step's foods were all left out, but for the oil, water or salt that they would have been cooked in. */
+export function isEmptied(own: readonly FittedIngredient[]): boolean {
+  return own.some(({ used }) => !used) && own.every(({ used }) => !used || foodById(used.foodId)?.staple);
+}

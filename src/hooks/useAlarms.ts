@@ -13,7 +13,7 @@ import { currentAlerts, sessionNow } from '@/store/cooking';
 import { useClock } from './useClock';
 import { useStove } from './useCooking';
 
-type Way = 'navigate' | 'replace';
+export type Way = 'navigate' | 'replace';
 
 const targetSchema = z.object({ recipeId: z.string(), stepIndex: z.int() });
 

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { CHECKLIST_PAGE, hasForgottenTimer, timerOf, type Cooking } from '@core/cooking/session';
-import { isInUse, secondsLeft } from '@core/cooking/timer';
+import { isInUse, isRinging, secondsLeft } from '@core/cooking/timer';
 import { toggled } from '@core/toggled';
 import { t } from '@/i18n';
 import { useConnection } from '@/services/connection';
-import { changeSession, finishCooking, sessionNow } from '@/store/cooking';
+import { changeSession, changeTimer, finishCooking, sessionNow } from '@/store/cooking';
 import { say } from '@/store/messages';
 
 import { recipePage } from './useGoBack';
@@ -58,6 +58,9 @@ export function useCookingFlow(session: Cooking): CookingFlow {
     toggleDone: (stepIndex) => {
       const marks = toggled(sessionNow(recipeId)?.doneSteps ?? [], stepIndex);
       changeSession(recipeId, () => ({ doneSteps: marks }));
+      const timer = timerOf(session, stepIndex);
+      if (marks.includes(stepIndex) && timer && isRinging(timer, Date.now()))
+        changeTimer(recipeId, stepIndex, 'dismiss');
       // The list is ticked in any order, so there only the last mark finishes.
       if (marks.includes(stepIndex) && (view === 'pages' ? stepIndex === lastStep : marks.length > lastStep))
         askToFinish();

@@ -47,3 +47,11 @@ export function useAdmitted(summaries: readonly Summary[], place: Place): readon
 export function titleIn({ byId, hasCatalogue }: LibraryView, recipeId: string): string {
   return byId.get(recipeId)?.title ?? t(hasCatalogue || isOwnId(recipeId) ? 'deletedRecipe' : 'notAvailableOffline');
 }
+
+/** The words for a listed dish that will not open now. One on the stove has its own copy. */
+export function useUnreachableNote(recipeId: string): string | undefined {
+  const { byId, reachable } = useLibrary();
+  const onStove = useKitchen((saved) => recipeId in saved.sessions);
+  const dish = byId.get(recipeId);
+  return dish && !onStove && !reachable.includes(dish) ? t('notAvailableOffline') : undefined;
+}

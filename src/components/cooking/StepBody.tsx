@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import type { FittedIngredient } from '@core/allergens/fit';
+import { isEmptied } from '@core/allergens/step-changes';
 import type { Timer } from '@core/cooking/timer';
 import { techniquesOf } from '@core/grading/techniques';
 import type { Recipe, Step } from '@core/recipe/schema';
@@ -43,9 +44,7 @@ export const StepBody = memo(function StepBody({
           ))}
         </Box>
       )}
-      {step.timerSeconds !== null && own.length > 0 && own.every(({ used }) => !used) && (
-        <Notice tint="info" text={t('nothingLeftInStep')} />
-      )}
+      {step.timerSeconds !== null && isEmptied(own) && <Notice tint="info" text={t('nothingLeftInStep')} />}
       {step.cue && (
         <Box className="flex-row items-center gap-2">
           <Icon of={EyeIcon} tone="accent" size={compact ? 18 : 26} />

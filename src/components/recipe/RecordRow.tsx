@@ -3,9 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Box } from '@/components/ui/elements';
 import { CARD } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
-import { useCookingFor } from '@/hooks/useCooking';
-import { titleIn, useLibrary } from '@/hooks/useLibrary';
-import { t } from '@/i18n';
+import { titleIn, useLibrary, useUnreachableNote } from '@/hooks/useLibrary';
 
 import { openRecipe, RecipeRow } from './RecipeRow';
 
@@ -21,12 +19,8 @@ interface RecordRowProps {
 export function RecordRow({ recipeId, line, people, whenGone }: RecordRowProps): ReactElement {
   const library = useLibrary();
   const dish = library.byId.get(recipeId);
-  const onStove = useCookingFor(recipeId) !== undefined;
-  if (dish) {
-    const opens = onStove || library.reachable.some(({ id }) => id === recipeId);
-    const note = opens ? undefined : t('notAvailableOffline');
-    return <RecipeRow dish={dish} line={line} note={note} onOpen={() => openRecipe(dish, people)} />;
-  }
+  const note = useUnreachableNote(recipeId);
+  if (dish) return <RecipeRow dish={dish} line={line} note={note} onOpen={() => openRecipe(dish, people)} />;
   return (
     <Box className={`mb-3 flex-row items-center p-4 ${CARD}`}>
       <Box className="flex-1">

@@ -29,6 +29,7 @@ test('a week that is added only in part says both what was added and what was no
   storage.put('recipes', 'own_a', ownRecipe('own_a'));
   await launch('/plan');
   await happen(() => network.setConnected(false));
+  expect(screen.getAllByText(t('notAvailableOffline'))).toHaveLength(1);
   await press(t('shopForWeek'));
   expect(screen.getByText(t('weekIncomplete', { names: MANDI.title }))).toBeOnTheScreen();
   await press(t('shopForWeek'));

@@ -58,6 +58,18 @@ test('start 10 min at 12:00, kill the app, open at 12:07 and 12:11: 3:00 left, t
   expect({ scheduled: tray.scheduled(), deliveries: tray.deliveries }).toEqual({ scheduled: [], deliveries: 1 });
 });
 
+test('ticking a step stops its ring, and leaves a timer that still runs', async () => {
+  await cook(soupFor(1));
+  await startTimer();
+  await press(t('done'), 'checkbox');
+  await press(t('done'), 'checkbox');
+  await pass(MINUTE);
+  expect(speaker.isRinging()).toBe(true);
+  await press(t('done'), 'checkbox');
+  expect(speaker.isRinging()).toBe(false);
+  expect(screen.queryByText(ended(1))).toBeNull();
+});
+
 test('timers on steps 2 and 4 stay in sight on step 5, each alert names its step, and pausing cancels only one', async () => {
   await cook(MANDI);
   for (const step of [2, 4]) {
