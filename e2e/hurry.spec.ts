@@ -57,3 +57,21 @@ test('a passing message moves no row or button, and stays on its own screen', as
   await cook.tab('الخطة');
   await expect(cook.role('button', 'تراجع')).toHaveCount(0, { timeout: 2000 });
 });
+
+test('an ended timer sounds until it is stopped', async ({ cook, page }) => {
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      Object.assign(window, { bell: this });
+      return play.call(this);
+    };
+  });
+  const isSounding = () => page.evaluate('!!window.bell && !bell.paused && bell.played.length > 0');
+  await page.clock.install();
+  await cook.cookUpTo('chicken-mandi', 2);
+  await cook.press('تشغيل');
+  await page.clock.fastForward('21:00');
+  await expect.poll(isSounding).toBe(true);
+  await cook.press('إيقاف الرنين');
+  await expect.poll(isSounding).toBe(false);
+});
