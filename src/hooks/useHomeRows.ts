@@ -39,13 +39,10 @@ export function useLevelRows(): LevelRow[] {
 
 export function useRecentlyCooked(): readonly Summary[] {
   const history = useHistory();
-  const { byId, reachable } = useLibrary();
+  const { byId, isReachable } = useLibrary();
   const cooked = useMemo(
-    () =>
-      [...new Set(history.flatMap(({ recipeId }) => byId.get(recipeId) ?? []))].filter((dish) =>
-        reachable.includes(dish),
-      ),
-    [history, byId, reachable],
+    () => [...new Set(history.flatMap(({ recipeId }) => byId.get(recipeId) ?? []))].filter(isReachable),
+    [history, byId, isReachable],
   );
   return useAdmitted(cooked, 'browse').slice(0, ROW_LENGTH);
 }

@@ -15,6 +15,8 @@ import { useSettings } from './useSettings';
 export interface LibraryView extends Library {
   /** What can be opened now: everything, or with no connection what is on the device. */
   reachable: readonly Summary[];
+  /** Whether a dish of `byId` is among them. */
+  isReachable: (dish: Summary) => boolean;
   hasCatalogue: boolean;
 }
 
@@ -32,7 +34,12 @@ export function useLibrary(): LibraryView {
     useKitchen((saved) => saved.downloads),
   );
   return useMemo(
-    () => ({ ...library, reachable: online ? library.all : library.onDevice, hasCatalogue: !!data }),
+    () => ({
+      ...library,
+      reachable: online ? library.all : library.onDevice,
+      isReachable: (dish) => online || library.onDevice.includes(dish),
+      hasCatalogue: !!data,
+    }),
     [library, online, data],
   );
 }
@@ -50,8 +57,8 @@ export function titleIn({ byId, hasCatalogue }: LibraryView, recipeId: string): 
 
 /** The words for a listed dish that will not open now. One on the stove has its own copy. */
 export function useUnreachableNote(recipeId: string): string | undefined {
-  const { byId, reachable } = useLibrary();
+  const { byId, isReachable } = useLibrary();
   const onStove = useKitchen((saved) => recipeId in saved.sessions);
   const dish = byId.get(recipeId);
-  return dish && !onStove && !reachable.includes(dish) ? t('notAvailableOffline') : undefined;
+  return dish && !onStove && !isReachable(dish) ? t('notAvailableOffline') : undefined;
 }
