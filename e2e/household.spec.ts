@@ -165,14 +165,8 @@ test('two tabs lose none of each other’s changes', async ({ cook, context }) =
 test('a week that cannot all be had says which recipe was left out', async ({ cook, page }) => {
   await cook.onboard();
   await cook.tab('الخطة');
-  for (const [meal, title] of [
-    ['الغداء', 'تبولة'],
-    ['العشاء', 'بقلاوة'],
-  ]) {
-    await cook.press(`إضافة ${meal} يوم السبت`);
-    await cook.role('searchbox').fill(title);
-    await cook.row(title).click();
-  }
+  await cook.planSaturday('الغداء', 'تبولة');
+  await cook.planSaturday('العشاء', 'بقلاوة');
   await page.context().route('**/recipes/baklava', (route) => route.fulfill({ status: 500 }));
   await cook.press('إضافة الأسبوع إلى التسوق');
   await expect(cook.text(/لتعذّر جلبها: بقلاوة\./)).toBeVisible();

@@ -70,14 +70,8 @@ test('a whole journey sends only GETs to our backend, with nothing of the cook i
 
   await page.goto('/');
   await cook.tab('الخطة');
-  for (const [meal, title] of [
-    ['الغداء', 'تبولة'],
-    ['العشاء', 'zqxword'],
-  ]) {
-    await cook.press(`إضافة ${meal} يوم السبت`);
-    await cook.role('searchbox').fill(title);
-    await cook.row(title).click();
-  }
+  await cook.planSaturday('الغداء', 'تبولة');
+  await cook.planSaturday('العشاء', 'zqxword');
   await cook.press('إضافة الأسبوع إلى التسوق');
   await cook.tab('التسوق');
   await expect(cook.item('تبولة').first()).toBeVisible();

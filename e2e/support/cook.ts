@@ -83,6 +83,13 @@ export class Cook {
     await expect(this.role('dialog')).toHaveCount(0);
   }
 
+  /** From the Plan tab. */
+  async planSaturday(meal: string, title: string) {
+    await this.press(`إضافة ${meal} يوم السبت`);
+    await this.role('searchbox').fill(title);
+    await this.row(title).click();
+  }
+
   async writeRecipe({
     title,
     ingredient = 'أرز',
