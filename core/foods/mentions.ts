@@ -1,4 +1,4 @@
-import { tokenize } from '../text/tokens';
+import { tokenize, type Token } from '../text/tokens';
 import type { Food } from './dictionary';
 import { hidesAllergen, isEveryday, isFigurative, isSpeltOtherwise } from './false-friends';
 import { phrasesAt } from './phrases';
@@ -11,8 +11,7 @@ export interface Mention {
 }
 
 /** The foods that a step or a title names, in order. The longest name wins, and no spelling is guessed at. */
-export function findFoods(text: string): Mention[] {
-  const tokens = tokenize(text);
+export function findFoods(text: string, tokens: readonly Token[] = tokenize(text)): Mention[] {
   const mentions: Mention[] = [];
   let next = 0;
   tokens.forEach((token, at) => {

@@ -3,7 +3,8 @@ import type { Ingredient, Recipe } from '../recipe/schema';
 import { allergensOf } from '../recipe/summary';
 import { normalizeName } from '../text/fold';
 import { firstSteps } from './first-steps';
-import { unlistedFoods } from './named-foods';
+import { unlistedIn } from './named-foods';
+import { readProse } from './prose';
 import type { OwnRecipe } from './schema';
 import { readOwnIngredient } from './tags';
 
@@ -26,12 +27,13 @@ export function asRecipe(own: OwnRecipe): Recipe {
       swaps: [],
     };
   });
-  const goesInAt = firstSteps(own.steps, ingredients);
+  const prose = readProse(own);
+  const goesInAt = firstSteps(prose.steps, ingredients);
   const steps = own.steps.map((step, index) => {
     const ingredientIds = ingredients.filter((_, position) => goesInAt[position] === index).map(({ id }) => id);
     return { ...step, index, ingredientIds, techniques: [] };
   });
-  const unlisted = unlistedFoods({ ...own, ingredients })
+  const unlisted = unlistedIn(prose, ingredients)
     .map(({ food }) => foodFacts(food))
     .map(({ allergens, dependsOnBrand }) => ({ allergenTags: allergens, dependsOnBrand }));
   return {

@@ -1,19 +1,13 @@
 import { foodById } from '../foods/dictionary';
-import type { Mention } from '../foods/mentions';
 import type { Ingredient } from '../recipe/schema';
 import { termsOf } from '../search/terms';
-import { foodsNamed, isSameFood } from './named-foods';
-
-interface ReadStep {
-  text: string;
-  mentions: Mention[];
-  words: string[];
-}
+import { isSameFood } from './named-foods';
+import type { Passage } from './prose';
 
 /** A step's words, less the names of other sorts of food: الماء is not ماء ورد, nor صلصة الطماطم any other sauce. */
-function wordsOpenTo({ foodId }: Ingredient, { text, mentions }: ReadStep): string[] {
+function wordsOpenTo({ foodId }: Ingredient, { text, present }: Passage): string[] {
   const kind = foodById(foodId)?.kind;
-  const open = mentions
+  const open = present
     .filter(({ food, start, end }) => kind && (food.kind !== kind || text.slice(start, end).includes(' ')))
     .reduce((rest, { start, end }) => rest.slice(0, start) + ' '.repeat(end - start) + rest.slice(end), text);
   return termsOf(open);
@@ -23,13 +17,15 @@ function wordsOpenTo({ foodId }: Ingredient, { text, mentions }: ReadStep): stri
  * For each ingredient, the first step that names its food, or -1. Failing that, its first word will do (الزيت for
  * زيت زيتون) when no other ingredient begins with it.
  */
-export function firstSteps(steps: readonly { text: string }[], ingredients: readonly Ingredient[]): number[] {
-  const read = steps.map(({ text }): ReadStep => ({ text, mentions: foodsNamed(text), words: termsOf(text) }));
+export function firstSteps(steps: readonly Passage[], ingredients: readonly Ingredient[]): number[] {
+  const words: string[][] = [];
   const heads = ingredients.map(({ name }) => termsOf(name)[0]);
   return ingredients.map((item, position) => {
-    const byFood = read.findIndex(({ mentions }) => mentions.some(({ food }) => isSameFood(item, food)));
+    const byFood = steps.findIndex(({ present }) => present.some(({ food }) => isSameFood(item, food)));
     const head = heads[position];
     if (byFood >= 0 || !head || heads.indexOf(head) !== heads.lastIndexOf(head)) return byFood;
-    return read.findIndex((step) => step.words.includes(head) && wordsOpenTo(item, step).includes(head));
+    return steps.findIndex(
+      (step, at) => (words[at] ??= termsOf(step.text)).includes(head) && wordsOpenTo(item, step).includes(head),
+    );
   });
 }

@@ -1,21 +1,10 @@
 import { foodById, lineage, type Food } from '../foods/dictionary';
-import { findFoods, type Mention } from '../foods/mentions';
+import type { Mention } from '../foods/mentions';
 import { ELLIPSES } from '../lines/implied';
 import type { Ingredient } from '../recipe/schema';
 import { termOf, termsOf } from '../search/terms';
-import { normalizeName } from '../text/fold';
 import { lookUp } from '../text/stems';
-import { tokenize } from '../text/tokens';
-
-const ENDS_IN_WITHOUT = /(?:^| )و?(?:بدون|دون|بلا|من غير|خاليه? من|without)$/;
-const NOR = /^\s*ولا\s*$/;
-
-interface Written {
-  title: string;
-  about: string;
-  steps: readonly { text: string }[];
-  ingredients: readonly Ingredient[];
-}
+import { readProse, type Passage, type Prose, type Written } from './prose';
 
 export interface NamedFood {
   food: Food;
@@ -23,45 +12,36 @@ export interface NamedFood {
   written: string;
 }
 
-/** The foods that a title, note or step names, but not those in "كيك بدون بيض ولا حليب". */
-export function foodsNamed(text: string): Mention[] {
-  let absentUpTo: number | undefined;
-  return findFoods(text).filter(({ start, end }) => {
-    const isAbsent =
-      ENDS_IN_WITHOUT.test(normalizeName(text.slice(Math.max(0, start - 20), start))) ||
-      (absentUpTo !== undefined && NOR.test(text.slice(absentUpTo, start)));
-    absentUpTo = isAbsent ? end : undefined;
-    return !isAbsent;
-  });
-}
-
 /** In "رشي رومي" an adjective stands for its food, unless it follows one or the list has the word: ديك رومي. */
-function ellipses(text: string, listedTerms: ReadonlySet<string>): Mention[] {
-  const tokens = tokenize(text);
+function ellipses({ tokens, mentions }: Passage, listedTerms: ReadonlySet<string>): Mention[] {
   return tokens.flatMap((token, at) => {
     const { key, start, end } = token;
     const food = foodById(lookUp(ELLIPSES, token) ?? null);
     if (!food || listedTerms.has(termOf(key))) return [];
-    const before = text.slice(tokens[Math.max(0, at - 2)]?.start, end);
-    const last = findFoods(before).at(-1);
-    const isAdjective = last && (last.end === before.length || !/^[وب]/.test(key));
+    const from = tokens[Math.max(0, at - 2)]?.start ?? 0;
+    const last = mentions.filter((mention) => mention.end > from && mention.start < end).at(-1);
+    const isAdjective = last && (last.end >= end || !/^[وب]/.test(key));
     return isAdjective ? [] : { food, start, end };
   });
 }
 
 /** A food that is in the list has its tags there, where the cook may have corrected them. These are the others. */
-export function unlistedFoods({ title, about, steps, ingredients }: Written): NamedFood[] {
+export function unlistedIn({ title, about, steps }: Prose, ingredients: readonly Ingredient[]): NamedFood[] {
   const listed = ingredients.flatMap(({ foodId }) => foodById(foodId) ?? []);
   const listedTerms = new Set(ingredients.flatMap(({ name }) => termsOf(name)));
   const isMince = (food?: Food): boolean => food?.kind === 'minced-meat';
   // A kofta that is made of the list's own mince is not the one that shops sell.
-  const homeMade = listed.some(isMince) ? foodsNamed(title).find(({ food }) => isMince(food))?.food : undefined;
+  const homeMade = listed.some(isMince) ? title.present.find(({ food }) => isMince(food))?.food : undefined;
   const named = new Map<Food, NamedFood>();
-  for (const text of [title, about, ...steps.map((step) => step.text)])
-    for (const { food, start, end } of [...foodsNamed(text), ...ellipses(text, listedTerms)])
+  for (const passage of [title, about, ...steps])
+    for (const { food, start, end } of [...passage.present, ...ellipses(passage, listedTerms)])
       if (food !== homeMade && !listed.includes(food) && !named.has(food))
-        named.set(food, { food, written: text.slice(start, end) });
+        named.set(food, { food, written: passage.text.slice(start, end) });
   return [...named.values()];
+}
+
+export function unlistedFoods(recipe: Written & { ingredients: readonly Ingredient[] }): NamedFood[] {
+  return unlistedIn(readProse(recipe), recipe.ingredients);
 }
 
 export function isSameFood({ foodId }: Ingredient, food: Food): boolean {
