@@ -25,7 +25,7 @@ const FOOD_WITH_BI = wordSet('زبد حلاوة');
 const FOOD_WHEN_ADDED = wordSet('دقيقا ملفوفا حلاوة زبد دقة دهان toast');
 const ADDING = wordSet(`
   نضيف أضيفي أضف يضاف تضاف ضيفي نزيد نزيدو زيدي نحط حطي نضع ضعي نرش رشي يرش نرشه نرشها ننثر ننخل عليه عليها إليه إليها
-  on with of
+  نفتت فتتي مع علبة علبتين قوطي حكة شوية رشة on with of
 `);
 
 const SIZE = 'حجم كحجم بقدر قد';
@@ -56,7 +56,7 @@ const MEASURED = wordSet(`
 const EVEN = wordSet('متساو متساوي متساوية مناسب رفيع رقيق نفسه عملة قلم ورقة قطعة');
 const WANTED = wordSet('مطلوب مرغوب');
 
-const hasArticle = (token: Token | undefined): boolean => /^[وف]?([بك]?ال|لل)../.test(token?.key ?? '');
+export const hasArticle = (token: Token | undefined): boolean => /^[وف]?([بك]?ال|لل)../.test(token?.key ?? '');
 const isOneOf = (table: ReadonlySet<string>, token: Token | undefined): boolean =>
   token !== undefined && table.has(token.key.replace(/^ال/, ''));
 

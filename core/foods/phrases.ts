@@ -61,9 +61,15 @@ function loanReadings(key: string): Reading[] {
   return bare === key ? [] : readingsOf(bare).filter(({ stem }) => stem.length >= 5 && foodCalled(stem)?.allergens);
 }
 
+/** ألفريدو is filed as if its first letters were the article, so الألفريدو sheds them too. */
+function withOwnAl(reading: Reading): Reading[] {
+  const stem = stemOf(reading.stem);
+  return reading.stem.startsWith('ال') && foodCalled(stem)?.allergens ? [reading, { ...reading, stem }] : [reading];
+}
+
 /** Adds the singular of a dual (بيضتين) and the bare form of an accusative (حليبًا). */
 function declensionsOf(key: string): Reading[] {
-  const readings = [...readingsOf(key), ...loanReadings(key)];
+  const readings = [...readingsOf(key).flatMap(withOwnAl), ...loanReadings(key)];
   if (DUAL.test(key)) return [...readings, ...readingsOf(key.replace(DUAL, 'ه'))];
   if (MASCULINE_DUAL.test(key)) return [...readings, ...readingsOf(key.slice(0, -2)).filter(isCounted)];
   return key.length > 3 && ACCUSATIVE.test(key) ? [...readings, ...readingsOf(key.slice(0, -1))] : readings;

@@ -1,10 +1,12 @@
 import { foodById, lineage, type Food } from '../foods/dictionary';
 import type { Mention } from '../foods/mentions';
+import { foodByForm } from '../foods/word-forms';
 import { ELLIPSES } from '../lines/implied';
 import type { Ingredient } from '../recipe/schema';
 import { termOf, termsOf } from '../search/terms';
 import { lookUp } from '../text/stems';
-import { readProse, type Passage, type Prose, type Written } from './prose';
+import { readProse, withoutAbsent, type Passage, type Prose, type Written } from './prose';
+import { standInsAt } from './stand-ins';
 
 export interface NamedFood {
   food: Food;
@@ -25,6 +27,19 @@ function ellipses({ tokens, mentions }: Passage, listedTerms: ReadonlySet<string
   });
 }
 
+/** The foods behind the words that are no name in the dictionary. */
+function hinted(passage: Passage, title: Passage, listed: readonly Food[]): Mention[] {
+  const { text, tokens, mentions } = passage;
+  const hints = tokens.flatMap(({ kind, start, end }, at) => {
+    if (kind !== 'word' || mentions.some((mention) => mention.start <= start && end <= mention.end)) return [];
+    const foods = [foodByForm(tokens, at) ?? [], standInsAt(passage, at, title, listed)].flat();
+    return foods.map((food) => ({ food, start, end }));
+  });
+  if (hints.length === 0) return hints;
+  const inOrder = [...mentions, ...hints].sort((a, b) => a.start - b.start);
+  return withoutAbsent(text, inOrder).filter((mention) => hints.includes(mention));
+}
+
 /** A food that is in the list has its tags there, where the cook may have corrected them. These are the others. */
 export function unlistedIn({ title, about, steps }: Prose, ingredients: readonly Ingredient[]): NamedFood[] {
   const listed = ingredients.flatMap(({ foodId }) => foodById(foodId) ?? []);
@@ -34,7 +49,11 @@ export function unlistedIn({ title, about, steps }: Prose, ingredients: readonly
   const homeMade = listed.some(isMince) ? title.present.find(({ food }) => isMince(food))?.food : undefined;
   const named = new Map<Food, NamedFood>();
   for (const passage of [title, about, ...steps])
-    for (const { food, start, end } of [...passage.present, ...ellipses(passage, listedTerms)])
+    for (const { food, start, end } of [
+      ...passage.present,
+      ...ellipses(passage, listedTerms),
+      ...hinted(passage, title, listed),
+    ])
       if (food !== homeMade && !listed.includes(food) && !named.has(food))
         named.set(food, { food, written: passage.text.slice(start, end) });
   return [...named.values()];

@@ -26,7 +26,7 @@ export interface Prose {
   steps: Passage[];
 }
 
-function withoutAbsent(text: string, mentions: readonly Mention[]): Mention[] {
+export function withoutAbsent(text: string, mentions: readonly Mention[]): Mention[] {
   let absentUpTo: number | undefined;
   return mentions.filter(({ start, end }) => {
     const isAbsent =
