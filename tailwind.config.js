@@ -9,6 +9,13 @@ module.exports = {
   darkMode: 'class',
   content: ['./src/{app,components}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // Each of these would give every element in a browser its own variables, to be worked out again at each change.
+  corePlugins: Object.fromEntries(
+    `backdropFilter borderSpacing contain filter fontVariantNumeric gradientColorStops ringWidth scrollSnapType
+     touchAction transform`
+      .split(/\s+/)
+      .map((name) => [name, false]),
+  ),
   theme: {
     // In pixels, so that a browser's larger text grows only the text, as a phone's does.
     spacing: mapValues(spacing, (size) => (size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size)),

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -52,8 +53,10 @@ export function isUnderWay(recipeId: string): boolean {
   return !!session && hasProgress(session);
 }
 
+/** A page that is covered does not follow the ticks: there any dish on the stove counts. */
 export function useIsUnderWay(recipeId: string): boolean {
-  return useKitchen(() => isUnderWay(recipeId));
+  const covered = !useIsFocused();
+  return useKitchen(({ sessions }) => (covered ? recipeId in sessions : isUnderWay(recipeId)));
 }
 
 export function stepToDoNow(recipeId: string): number | undefined {

@@ -16,7 +16,10 @@ export function Checkbox({ checked, children, className = '', ...props }: Checkb
       <Box
         className={`h-7 w-7 items-center justify-center rounded-lg border-2 ${checked ? 'border-accent-fill bg-accent-fill' : 'border-edge bg-card'}`}
       >
-        {checked && <Icon of={CheckIcon} tone="on-accent" size={18} />}
+        {/* Always there, so that a tick lays nothing out. */}
+        <Box className={checked ? '' : 'invisible'}>
+          <Icon of={CheckIcon} tone="on-accent" size={18} />
+        </Box>
       </Box>
       {children}
     </Tap>
