@@ -7,14 +7,13 @@ import { commit, deletions, useKitchen } from '@/store/kitchen';
 
 import { useCatalogueState } from './useCatalogueSync';
 import { useToday } from './useClock';
-import { useAdmitted, useLibrary } from './useLibrary';
+import { useLibrary } from './useLibrary';
 import { useDeclaredAllergens } from './useSettings';
 
 /** The recipe of the day. Once picked it stays, unless it is deleted or no longer clear of the cook's allergens. */
-export function useDailyPick(): Summary | undefined {
+export function useDailyPick(eligible: readonly Summary[]): Summary | undefined {
   const date = useToday();
-  const { reachable, byId } = useLibrary();
-  const eligible = useAdmitted(reachable, 'recommend');
+  const { byId } = useLibrary();
   const declared = useDeclaredAllergens();
   const picks = useKitchen((saved) => saved.picks);
   const waiting = useCatalogueState().state === 'first-sync';

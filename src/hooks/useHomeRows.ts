@@ -17,10 +17,14 @@ export interface LevelRow {
   dishes: Summary[];
 }
 
+/** The dishes that Home may put forward. */
+export function useRecommendable(): readonly Summary[] {
+  return useAdmitted(useLibrary().reachable, 'recommend');
+}
+
 /** A row for beginners and one for experienced cooks, the cook's own level first. */
-export function useLevelRows(): LevelRow[] {
+export function useLevelRows(eligible: readonly Summary[]): LevelRow[] {
   const date = useToday();
-  const eligible = useAdmitted(useLibrary().reachable, 'recommend');
   const experienced = useSettings().level === 'experienced';
   return useMemo(() => {
     const rows = (['beginner', 'advanced'] as const).map((level) => {

@@ -117,8 +117,9 @@ describe('the file of summaries', () => {
 
   test.each([
     ['cut off', (text: string) => text.slice(0, 500)],
-    ['without allergens', (text: string) => text.replace('"allergens"', '"other"')],
-    ['without a title', (text: string) => text.replace('"title"', '"other"')],
+    ['without allergens', (text: string) => text.replace(JSON.stringify(SOUP.allergens), 'null')],
+    ['without a title', (text: string) => text.replace(JSON.stringify(SOUP.title), '7')],
+    ['short of words', (text: string) => text.replace(/"words":\[.*?\]/, '"words":["other"]')],
     ['stamped with no date', (text: string) => text.replace('"asOf":"', '"asOf":"x')],
   ])('is fetched afresh when it is %s', async (_, damage) => {
     await store.sync();
@@ -132,10 +133,12 @@ describe('the file of summaries', () => {
   test('with any one value damaged, is either refused or can still be searched', async () => {
     const whole = await store.sync();
     const [name = ''] = files.names();
-    const damage = fc.tuple(fc.nat(whole.summaries.length - 1), fc.constantFrom(...Object.keys(whole.summaries[0]!)));
+    const text = String(files.get(name));
+    const damage = fc.tuple(fc.nat(whole.summaries.length - 1), fc.nat(Object.keys(whole.summaries[0]!).length - 1));
     const property = fc.asyncProperty(damage, fc.jsonValue({ maxDepth: 1 }), async ([at, field], value) => {
-      const summaries = whole.summaries.map((each, position) => (position === at ? { ...each, [field]: value } : each));
-      files.put(name, JSON.stringify({ ...whole, summaries }));
+      const file = JSON.parse(text);
+      file.rows[at][field] = value;
+      files.put(name, JSON.stringify(file));
       const read = await store.readSnapshot();
       if (!read) return;
       const other = whole.summaries[at ? 0 : 1]!;

@@ -14,7 +14,7 @@ import { Head, Screen, Section, Shelf } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { useToday } from '@/hooks/useClock';
 import { useDailyPick } from '@/hooks/useDailyPick';
-import { useLevelRows, useRecentlyCooked } from '@/hooks/useHomeRows';
+import { useLevelRows, useRecentlyCooked, useRecommendable } from '@/hooks/useHomeRows';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
 
@@ -29,9 +29,10 @@ function browse({ cuisine, difficulty }: Filters): void {
 }
 
 export default function Home(): ReactElement {
-  const daily = useDailyPick();
+  const eligible = useRecommendable();
+  const daily = useDailyPick(eligible);
   const recent = useRecentlyCooked();
-  const rows = useLevelRows();
+  const rows = useLevelRows(eligible);
   return (
     <Screen>
       <Head title={t('homeTitle')} hint={dateText(useToday(), 'day')} />
