@@ -29,6 +29,10 @@ export const shoppingItemSchema = z.object({
   category: z.enum(CATEGORIES),
   checked: z.boolean(),
   sourceRecipeIds: z.array(z.string()),
+  /** The `updatedAt` of each source when its allergens were last read. */
+  sourceStamps: z.record(z.string(), z.string()).optional(),
+  /** Every recipe that asks for it can do without. */
+  optional: z.literal(true).optional(),
   createdAt: z.iso.datetime(),
 });
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
@@ -43,7 +47,7 @@ export function typedPurchase(name: string, amount: number | null, unit: Unit | 
 
 /** What to buy for a recipe, after the cook's swaps. Tap water is not bought. */
 export function recipePurchases(recipe: Recipe, fitted: readonly FittedIngredient[], people: number): Purchase[] {
-  return fitted.flatMap(({ used }) => {
+  return fitted.flatMap(({ original, used }) => {
     if (!used || used.foodId === 'water') return [];
     const { name, countedAs, foodId, category, allergenTags, dependsOnBrand, unchecked } = used;
     const measure =
@@ -51,7 +55,17 @@ export function recipePurchases(recipe: Recipe, fitted: readonly FittedIngredien
         ? { amount: scaleAmount(used, recipe.baseServings, people), writtenAmount: used.amount, unit: used.unit }
         : { amount: null, writtenAmount: null, unit: null };
     const facts = { allergens: allergenTags, dependsOnBrand, ...(unchecked && { unchecked }) };
-    return { name, ...measure, countedAs, foodId, facts, category, sourceRecipeIds: [recipe.id] };
+    const source = { sourceRecipeIds: [recipe.id], sourceStamps: { [recipe.id]: recipe.updatedAt } };
+    return {
+      name,
+      ...measure,
+      countedAs,
+      foodId,
+      facts,
+      category,
+      ...source,
+      optional: original.optional || undefined,
+    };
   });
 }
 
@@ -68,6 +82,8 @@ function merge(item: ShoppingItem, more: Purchase): ShoppingItem {
     foodId: item.foodId ?? more.foodId,
     facts: item.facts ? warnOfBoth(item.facts, more.facts) : more.facts,
     sourceRecipeIds: [...new Set([...item.sourceRecipeIds, ...more.sourceRecipeIds])],
+    sourceStamps: { ...more.sourceStamps, ...item.sourceStamps },
+    optional: item.optional && more.optional,
   };
   if (item.amount === null) return joined;
   const sum = (field: 'amount' | 'writtenAmount'): number =>
@@ -110,8 +126,9 @@ export function shownAmount(item: ShoppingItem): ShownAmount {
 
 /** Empty for a typed item with no amount. A recipe's says so, since it may sit beside the same food measured. */
 export function itemAmountText(item: ShoppingItem): string {
-  if (item.amount !== null) return handyText(shownAmount(item));
-  return item.sourceRecipeIds.length > 0 ? 'حسب الحاجة' : '';
+  if (item.amount === null && item.sourceRecipeIds.length === 0) return '';
+  const amount = item.amount === null ? 'حسب الحاجة' : handyText(shownAmount(item));
+  return item.optional ? `${amount}، اختياري` : amount;
 }
 
 /** By aisle, then by name, so that a food in two units sits together and checking an item never moves it. */

@@ -148,3 +148,10 @@ test('shared text is grouped, right to left, and without checked items', () => {
     '\u200f• سكر: كوبان ونصف',
   ]);
 });
+
+test('an item is marked optional until a dish needs it', () => {
+  const garnish = { ...portion('almond', 50, 'g'), optional: true };
+  const list = add([], bought('أ', [garnish], 4));
+  expect(add(list, bought('ب', [garnish], 4)).map(itemAmountText)).toEqual(['100 غ، اختياري']);
+  expect(add(list, bought('ب', [portion('almond', 50, 'g')], 4)).map(itemAmountText)).toEqual(['100 غ']);
+});

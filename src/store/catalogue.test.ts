@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 
+import { fitIngredients } from '@core/allergens/fit';
 import { admit, judge } from '@core/allergens/verdict';
 import { summarise } from '@core/recipe/summary';
 import { buildIndex } from '@core/search/index';
 import { searchText } from '@core/search/query';
+import { itemFacts, recipePurchases } from '@core/shopping/list';
 import type { Snapshot } from '@core/sync/snapshot';
 import type { Fault } from '@/testing/memory-api';
 import { disk, files, finished, server } from '@/testing/phone';
@@ -170,6 +172,26 @@ describe('a corrected allergen', () => {
     expect((await downloaded()).ingredients[0]?.allergenTags).toEqual(['eggs']);
     expect(store.saved().sessions[SOUP.id]).toMatchObject({ recipe: { allergens: ['gluten', 'eggs'] }, timers });
     expect(files.names('download-')).toHaveLength(2);
+  });
+
+  test('reaches the shopping list, at a later sync if need be, and is fetched once', async () => {
+    store.addToList(recipePurchases(HUMMUS, fitIngredients(HUMMUS, [], []), 4));
+    const warned = () =>
+      Object.values(store.saved().shopping).flatMap((item) =>
+        judge(itemFacts(item), ['fish']) === 'blocked' ? item.name : [],
+      );
+    server.catalogue.publish([withAllergen(HUMMUS, 'fish')]);
+    server.faultFor = ({ pathname }) => (pathname.endsWith(HUMMUS.id) ? 404 : null);
+    await store.sync();
+    expect(warned()).toEqual([]);
+
+    server.faultFor = () => null;
+    await store.sync();
+    store = await startStore();
+    expect(warned()).toEqual([HUMMUS.ingredients[0]!.name]);
+    server.requests = [];
+    await store.sync();
+    expect(server.requests.map(({ url }) => url.pathname)).toEqual(['/recipes/updated']);
   });
 
   test('reaches a dish whose steps have changed, without moving them', async () => {

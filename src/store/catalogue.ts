@@ -10,6 +10,7 @@ import { readSnapshot, writeSnapshot } from '@/services/snapshot-file';
 import { changeSession } from './cooking';
 import { correctDownload } from './downloads';
 import { useKitchen } from './kitchen';
+import { correctItems, itemsBehind } from './shopping';
 
 const CATALOGUE_KEY = ['catalogue'];
 const FRESH_MS = 60_000;
@@ -44,13 +45,19 @@ async function correctStoredCopies({ summaries }: Snapshot): Promise<void> {
   const cached = new Map(
     queryClient.getQueriesData<Recipe | null>({ queryKey: [RECIPE_QUERY] }).map(([key, recipe]) => [key[1], recipe]),
   );
-  for (const { id, updatedAt } of summaries) {
+  const { downloads, sessions, shopping } = useKitchen.getState();
+  const listed = Object.values(shopping).flatMap(({ sourceRecipeIds }) => sourceRecipeIds);
+  const held = new Set([...cached.keys(), ...Object.keys(downloads), ...Object.keys(sessions), ...listed]);
+  for (const summary of summaries.filter(({ id }) => held.has(id))) {
+    const { id, updatedAt } = summary;
     const isOld = (copy?: { updatedAt: string } | null): boolean => !!copy && copy.updatedAt !== updatedAt;
     const stored = useKitchen.getState();
     if (isOld(cached.get(id))) await queryClient.invalidateQueries({ queryKey: [RECIPE_QUERY, id] });
-    if (!isOld(stored.downloads[id]?.summary) && !isOld(stored.sessions[id]?.recipe)) continue;
+    if (![stored.downloads[id]?.summary, stored.sessions[id]?.recipe].some(isOld) && itemsBehind(summary).length === 0)
+      continue;
     const latest = await recipeApi.get(id).catch(() => null);
     if (!latest) continue;
+    correctItems(latest);
     if (isOld(stored.sessions[id]?.recipe)) changeSession(id, (session) => withCorrection(session, latest));
     if (isOld(useKitchen.getState().downloads[id]?.summary)) await correctDownload(latest).catch(() => undefined);
   }

@@ -1,3 +1,5 @@
+import type { Recipe } from '@core/recipe/schema';
+import { correctedItem, isBehind } from '@core/shopping/corrections';
 import { addPurchases, type Purchase, type ShoppingItem } from '@core/shopping/list';
 import { newId } from '@/services/ids';
 
@@ -21,4 +23,13 @@ export function putItems(items: readonly ShoppingItem[]): void {
 
 export function removeItems(items: readonly ShoppingItem[]): void {
   void commit({ shopping: deletions(items.map(({ id }) => id)) });
+}
+
+export function itemsBehind(recipe: Pick<Recipe, 'id' | 'updatedAt'>): ShoppingItem[] {
+  return Object.values(useKitchen.getState().shopping).filter((item) => isBehind(item, recipe));
+}
+
+export function correctItems(latest: Recipe): void {
+  const items = itemsBehind(latest);
+  if (items.length > 0) putItems(items.map((item) => correctedItem(item, latest)));
 }
