@@ -12,12 +12,22 @@ export type Meal = (typeof MEALS)[number];
 const SATURDAY = 6;
 
 export const slotKeySchema = z.object({ weekStart: z.iso.date(), day: z.int().min(0).max(6), meal: z.enum(MEALS) });
-export const planSlotSchema = slotKeySchema.extend({ recipeId: z.string(), people: z.int().min(1).max(MAX_PEOPLE) });
+const people = z.int().min(1).max(MAX_PEOPLE);
+export const planSlotSchema = slotKeySchema.extend({
+  recipeId: z.string(),
+  people,
+  /** How many people its ingredients have gone on the shopping list for. */
+  shoppedFor: people.optional(),
+});
 export type SlotKey = z.infer<typeof slotKeySchema>;
 export type PlanSlot = z.infer<typeof planSlotSchema>;
 
 export function slotId({ weekStart, day, meal }: SlotKey): string {
   return `${weekStart}_${day}_${meal}`;
+}
+
+export function peopleToShopFor({ people, shoppedFor = 0 }: PlanSlot): number {
+  return Math.max(0, people - shoppedFor);
 }
 
 /** The date on the cook's own calendar, as YYYY-MM-DD. */

@@ -4,10 +4,10 @@ import type { FittedIngredient } from '@core/allergens/fit';
 import { onceEach } from '@core/once-each';
 import type { Recipe } from '@core/recipe/schema';
 import type { ItemValues } from '@core/shopping/form';
-import { groupByCategory, recipePurchases, typedPurchase, type Purchase, type ShoppingItem } from '@core/shopping/list';
+import { groupByCategory, recipePurchases, typedPurchase, type ShoppingItem } from '@core/shopping/list';
 import { t } from '@/i18n';
 import { useKitchen } from '@/store/kitchen';
-import { say, type Message } from '@/store/messages';
+import { say } from '@/store/messages';
 import type { Saved } from '@/store/saved';
 import { addToList, putItems, removeItems } from '@/store/shopping';
 
@@ -44,15 +44,11 @@ export function useHasItems(checked: boolean): boolean {
   return useKitchen((saved) => (checked ? itemsOf(saved).length - countLeft(saved) : countLeft(saved)) > 0);
 }
 
-/** Says so when a dish was on the list already, since its amounts are then there twice. */
-export function addDishes(purchases: readonly Purchase[]): Message {
-  const listed = new Set(currentItems().flatMap(({ checked, sourceRecipeIds }) => (checked ? [] : sourceRecipeIds)));
-  const again = purchases.some(({ sourceRecipeIds }) => sourceRecipeIds.some((id) => listed.has(id)));
-  return { text: t(again ? 'addedAgain' : 'addedToShopping'), action: { label: t('undo'), run: addToList(purchases) } };
-}
-
+/** Says so when the dish was on the list already, since its amounts are then there twice. */
 export function shopForRecipe(recipe: Recipe, ingredients: readonly FittedIngredient[], people: number): void {
-  say(addDishes(recipePurchases(recipe, ingredients, people)));
+  const again = currentItems().some(({ checked, sourceRecipeIds }) => !checked && sourceRecipeIds.includes(recipe.id));
+  const run = addToList(recipePurchases(recipe, ingredients, people));
+  say({ text: t(again ? 'addedAgain' : 'addedToShopping'), action: { label: t('undo'), run } });
 }
 
 /** Adds a typed item, or changes `edited`. An amount that was left alone stays unrounded. */

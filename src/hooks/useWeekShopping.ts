@@ -2,19 +2,19 @@ import { useMutation } from '@tanstack/react-query';
 
 import { fitIngredients } from '@core/allergens/fit';
 import { isOwnId } from '@core/own/schema';
-import type { PlanSlot } from '@core/plan/week';
+import { peopleToShopFor, slotId, type PlanSlot } from '@core/plan/week';
 import type { Recipe } from '@core/recipe/schema';
 import { recipePurchases } from '@core/shopping/list';
+import { t } from '@/i18n';
 import { useConnection } from '@/services/connection';
 import { queryClient } from '@/services/query-client';
 import { recipeQuery } from '@/store/catalogue';
 import { readDownload } from '@/store/downloads';
-import { useKitchen } from '@/store/kitchen';
+import { commit, useKitchen } from '@/store/kitchen';
 import { ownAsRecipe } from '@/store/library';
 import { say } from '@/store/messages';
 import { settingsOf } from '@/store/settings';
-
-import { addDishes } from './useShopping';
+import { addToList } from '@/store/shopping';
 
 async function obtain(recipeId: string): Promise<Recipe | null> {
   const { recipes, downloads } = useKitchen.getState();
@@ -26,21 +26,36 @@ async function obtain(recipeId: string): Promise<Recipe | null> {
   return queryClient.getQueryData(query.queryKey) ?? null;
 }
 
+/** Sets `shoppedFor` in those of the slots that still hold the same dish. */
+function noteShopped(slots: readonly PlanSlot[]): void {
+  const { plan } = useKitchen.getState();
+  const noted = slots.flatMap(({ shoppedFor, ...slot }) => {
+    const now = plan[slotId(slot)];
+    return now?.recipeId === slot.recipeId ? [[slotId(slot), { ...now, shoppedFor }] as const] : [];
+  });
+  void commit({ plan: Object.fromEntries(noted) });
+}
+
 /** Resolves to the slots whose recipes could not be had. */
 async function shopFor(slots: readonly PlanSlot[]): Promise<PlanSlot[]> {
   const recipes = await Promise.all(slots.map(({ recipeId }) => obtain(recipeId)));
   const saved = useKitchen.getState();
-  const purchases = slots.flatMap(({ recipeId, people }, position) => {
+  const purchases = slots.flatMap((slot, position) => {
     const recipe = recipes[position];
-    return recipe
-      ? recipePurchases(
-          recipe,
-          fitIngredients(recipe, saved.choices[recipeId] ?? [], settingsOf(saved).allergens),
-          people,
-        )
-      : [];
+    if (!recipe) return [];
+    const fitted = fitIngredients(recipe, saved.choices[recipe.id] ?? [], settingsOf(saved).allergens);
+    return recipePurchases(recipe, fitted, peopleToShopFor(slot));
   });
-  if (recipes.some(Boolean)) say(addDishes(purchases));
+  const added = slots.filter((_, position) => recipes[position]);
+  if (added.length > 0) {
+    const unlist = addToList(purchases);
+    noteShopped(added.map((slot) => ({ ...slot, shoppedFor: slot.people })));
+    const undo = (): void => {
+      unlist();
+      noteShopped(added.flatMap((slot) => saved.plan[slotId(slot)] ?? []));
+    };
+    say({ text: t('addedToShopping'), action: { label: t('undo'), run: undo } });
+  }
   return slots.filter((_, position) => !recipes[position]);
 }
 

@@ -15,6 +15,11 @@ export const household = {
   removeFromPlan: 'إزالة من الخطة',
   removedFromPlan: 'أُزيلت من الخطة',
   shopForWeek: 'إضافة الأسبوع إلى التسوق',
+  weekAddedBefore: 'أُضيف هذا الأسبوع من قبل',
+  newInWeek: 'الجديد فيه، أو ما زاد عدد آكليه: {{names}}.',
+  nothingNewInWeek: 'لا جديد في وجباته منذ أُضيفت مكوناتها إلى قائمة التسوق.',
+  shopForNew: 'إضافة الجديد فقط',
+  shopForWeekAgain: 'إضافة الأسبوع كله مرة أخرى',
   weekIncomplete: 'لم تُضف مكونات هذه الوصفات لتعذّر جلبها: {{names}}.',
 
   shoppingTitle: 'قائمة التسوق',

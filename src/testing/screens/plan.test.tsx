@@ -32,10 +32,31 @@ test('a week that is added only in part says both what was added and what was no
   expect(screen.getAllByText(t('notAvailableOffline'))).toHaveLength(1);
   await press(t('shopForWeek'));
   expect(screen.getByText(t('weekIncomplete', { names: MANDI.title }))).toBeOnTheScreen();
-  await press(t('shopForWeek'));
-  expect(screen.getByText(t('addedAgain'))).toBeOnTheScreen();
-  await press(t('undo'));
   expect(storage.records('shopping')).toMatchObject([{ name: 'بيض', amount: 6 }]);
+  await press(t('undo'));
+  expect(storage.records('shopping')).toEqual([]);
+  // As if for the first time, so with no question.
+  await press(t('shopForWeek'));
+  expect(storage.records('shopping')).toMatchObject([{ name: 'بيض', amount: 6 }]);
+});
+
+test.each([
+  ['shopForNew', 'a new meal', { shoppedFor: 4 }, 6],
+  ['shopForNew', 'a new meal and the people added to an old one', { shoppedFor: 2 }, 9],
+  ['shopForWeekAgain', 'every meal', { shoppedFor: 4 }, 12],
+] as const)('after a week was added, %s adds %s', async (way, _, shopped, eggs) => {
+  const [[id, old]] = Object.entries(lunch('own_a'));
+  plan({ [id]: { ...old, ...shopped }, ...lunch('own_a', 1) });
+  storage.put('recipes', 'own_a', ownRecipe('own_a'));
+  await launch('/plan');
+  await press(t('shopForWeek'));
+  expect(storage.records('shopping')).toEqual([]);
+  await press(t(way));
+  expect(storage.records('shopping')).toMatchObject([{ name: 'بيض', amount: eggs }]);
+
+  await press(t('shopForWeek'));
+  expect(screen.getByText(t('nothingNewInWeek'))).toBeOnTheScreen();
+  expect(screen.queryByText(t('shopForNew'))).toBeNull();
 });
 
 test('a count changed while cooking reaches the slot that it is cooked for, and no other', async () => {
