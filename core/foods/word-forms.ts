@@ -41,6 +41,9 @@ function namesBehind(stem: string): string[] {
     const root = stem.replace(ending, '');
     return root === stem || root.length < SHORTEST_ROOT ? [] : inName.map((letter) => root + letter);
   });
+  // A key held too long: سمسمم، حليييب. A doubled first letter is a verb's: تتميز.
+  const once = stem.charAt(0) + stem.slice(1).replace(/(.)\1+/g, '$1');
+  if (once !== stem && once.length >= SHORTEST_ROOT) names.push(once);
   const loan = LOAN.exec(stem)?.[1];
   return loan ? [...names, `${loan}ا`, `${loan}ه`] : names;
 }
