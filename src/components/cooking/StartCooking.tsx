@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import type { Recipe } from '@core/recipe/schema';
@@ -10,9 +11,12 @@ import { openStep } from '@/hooks/useAlarms';
 import { beginCooking, stopCooking, useCookingFor, useIsUnderWay } from '@/hooks/useCooking';
 import { t } from '@/i18n';
 
+import { TimerStrip } from './TimerStrip';
+
 export function StartCooking({ recipe, peopleNow }: { recipe: Recipe; peopleNow: () => number }): ReactElement {
   const cookingFor = useCookingFor(recipe.id);
   const underWay = useIsUnderWay(recipe.id);
+  const focused = useIsFocused();
   const [asking, setAsking] = useState(false);
   const resume = (): void => {
     setAsking(false);
@@ -29,6 +33,7 @@ export function StartCooking({ recipe, peopleNow }: { recipe: Recipe; peopleNow:
   const resumeLabel = `${t('resume')} ${t('forPeople', { count: cookingFor ?? 0 })}`;
   return (
     <>
+      {focused && <TimerStrip timersOnly />}
       {underWay ? (
         <Box className="flex-row items-center gap-2">
           <Button large label={resumeLabel} className="flex-1" onPress={resume} />

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { t } from '@/i18n';
-import { brokenScreen, happen, killApp, launch, pass, pathname, press } from '@/testing/app';
+import { brokenScreen, happen, killApp, launch, pass, pathname, press, visit } from '@/testing/app';
 import { cook, startTimer, stepShown, timerCard, timerStrip, turnTo } from '@/testing/cooking';
 import { disk, MINUTE, NOON, speaker, storage, system, tray } from '@/testing/phone';
 import { componentsRedrawn } from '@/testing/redraws';
@@ -195,4 +195,14 @@ test('a ticking timer writes nothing to storage and redraws only itself', async 
   expect(timerCard(1).getByText('09:35')).toBeOnTheScreen();
   expect(redrawn).toEqual(['Countdown', 'TimerRing']);
   expect(disk.writes).toBe(0);
+});
+
+test('the page of another dish shows a running timer, and leads back to its step', async () => {
+  await cook(soupFor(10));
+  jest.setSystemTime(NOON);
+  await startTimer();
+  await visit(`/recipe/${MANDI.id}`);
+  expect(screen.getByText(t('startCooking'))).toBeOnTheScreen();
+  await press(/10:00|09:59/, 'button', timerStrip());
+  expect(stepShown()).toBe(1);
 });
