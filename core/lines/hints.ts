@@ -22,6 +22,11 @@ const ROWS: readonly (readonly [words: string, allergens: Allergen[]])[] = [
   ['متبل فلافل طعمية falafel', ['sesame', 'gluten']],
   ['محمرة', ['nuts', 'gluten']],
   ['فيليه صافي مالح صيادية سوشي sushi', ['fish']],
+  ['كليجة جرك ملاتيت داطلي', ['gluten', 'dairy', 'eggs', 'sesame', 'nuts']],
+  ['بورك عوامة تشريب مكمورة رشوف مجللة قشطوطة', ['gluten', 'dairy']],
+  ['هيطلية', ['dairy', 'gluten', 'nuts']],
+  ['لوزينة ساهون', ['nuts']],
+  ['مدكوكة', ['sesame', 'nuts']],
   ['عظمة عضمة', ['eggs']],
 ];
 
