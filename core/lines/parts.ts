@@ -13,7 +13,7 @@ export interface Part {
 
 const SEPARATORS = new Set(['،', ',', '؛', ';', '+', '-', '–', '—', '_', '•', '|', '.', '&', 'و', 'and', '\n']);
 const TAKES_A_LIST = wordSet('محشو محشي محشوة محشية منقوع منقوعة متبل متبلة مكون مكونة stuffed');
-const LINKS = wordSet('/ في فيه فيها عليه عليها به بها مع من إلى ب in into from');
+const LINKS = wordSet('/ في فيه فيها عليه عليها به بها مع من إلى ب لكل per in into from');
 const SMALL_AMOUNTS = wordSet('قليل شوية بعض of some fresh freshly finely');
 /** Foods that are also parts of a dish, whose own ingredients then follow: "العجينة: 3 أكواب دقيق". */
 const MADE_AT_HOME = wordSet('العجينة العجين الصلصة القطر الشيرة الشربات');

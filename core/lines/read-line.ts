@@ -1,3 +1,4 @@
+import { foodById } from '../foods/dictionary';
 import type { ImportedIngredient } from '../own/imported';
 import { COUNTERS } from '../quantity/counters';
 import type { Category } from '../recipe/vocabulary';
@@ -6,6 +7,7 @@ import { readAmount, type Amount } from './amount';
 import { layOut, textOf, type Layout } from './layout';
 import { groupLabel, splitParts, type Part } from './parts';
 import { readName, type NameReading } from './read-name';
+import { sharingRuns } from './sharing';
 import { SHORTHANDS } from './units';
 import { splitWording, wholeWording, type Wording } from './wording';
 
@@ -20,6 +22,13 @@ const ONLY_TO_TASTE = /^(على |ب)?حسب (الرغب[ةه]|الذوق|الح�
 
 function labelOf({ name, note }: Wording): string {
   return note ? `${name} ${note}` : name;
+}
+
+function keepsAllergens({ allergenTags, dependsOnBrand }: NameReading, joined: NameReading): boolean {
+  return allergenTags.every(
+    (tag) =>
+      joined.allergenTags.includes(tag) && (dependsOnBrand.includes(tag) || !joined.dependsOnBrand.includes(tag)),
+  );
 }
 
 /** The app reads "name note" again later, so the words are rearranged only where that loses nothing. */
@@ -56,6 +65,23 @@ function readPart(layout: Layout, part: Part, stated: Amount): LineReading {
   };
 }
 
+/** One row for the foods that share an amount, as any split would be invented. None if joining them loses a warning. */
+function joinRows(rows: readonly LineReading[]): LineReading | undefined {
+  const [first, last] = [rows[0], rows[rows.length - 1]];
+  if (!first || !last || first === last) return undefined;
+  // An amount goes in the note, where it is given its basis. "بقدونس مفروم ونعنع" keeps its adjective in place.
+  const isInNote = (row: LineReading): boolean => row === last || layOut(row.note ?? '').measures.some(Boolean);
+  const names = rows.map((row) => (isInNote(row) || !row.note ? row.name : `${row.name} ${row.note}`));
+  const note = rows.flatMap((row) => (isInNote(row) && row.note) || []).join('، ');
+  const wording = { name: names.join(last.name < '\u0250' ? ' and ' : ' و'), note };
+  const reading = readName(labelOf(wording));
+  if (!rows.every((row) => keepsAllergens(row, reading) && (row.recognised || !reading.recognised))) return undefined;
+  // Without a word of its own, a piece would be counted in the first food's: 3 بصلات.
+  const countedAs = first.countedAs ?? (first.unit === 'piece' && foodById(first.foodId)?.count ? 'حبة' : undefined);
+  const { amount, unit } = first;
+  return { name: wording.name, ...reading, amount, unit, ...(countedAs && { countedAs }), ...(note && { note }) };
+}
+
 /** Reads a free-text ingredient line into its ingredients, of which there may be several. A blank line has none. */
 export function readLine(line: string): LineReading[] {
   const text = SHORTHANDS.reduce((plain, rule) => plain.replace(...rule), stripMarker(tidyLine(line)).text);
@@ -68,9 +94,14 @@ export function readLine(line: string): LineReading[] {
   const amounts = parts.map((part) => readAmount(layout, part));
   const shared = SHARED_AMOUNT.test(text) ? amounts[0] : undefined;
 
-  return parts.map((part, index) => {
+  const rows = parts.map((part, index) => {
     const own = amounts[index] as Amount;
     const amount = own.amount === null && shared ? { ...shared, measure: undefined, spent: [] } : own;
-    return { ...readPart(layout, part, amount), ...(label && { group: label.group }) };
+    return readPart(layout, part, amount);
   });
+  const runs = sharingRuns(layout, parts, amounts).map((run) => run.map((index) => rows[index] as LineReading));
+  return (shared ? rows : runs.flatMap((run) => joinRows(run) ?? run)).map((row) => ({
+    ...row,
+    ...(label && { group: label.group }),
+  }));
 }

@@ -1,4 +1,5 @@
 import type { Food } from '../foods/dictionary';
+import { namesOf } from '../foods/phrases';
 import { isNumberWord } from '../text/numbers';
 import { foldWord, wordSet } from '../text/tokens';
 import { agreeWith } from './agreement';
@@ -63,7 +64,7 @@ export function wholeWording(layout: Layout, part: Part, amount: Amount): Wordin
   return { name: written(layout, unspent(layout, part, amount)), note: '' };
 }
 
-/** The food of a noun that counted itself. It takes the dictionary's name: "بيضتان" would be wrong beside another amount. */
+/** The food of a noun that counted itself. It takes a name from the dictionary: "بيضتان" would be wrong beside another amount. */
 function selfCounted(layout: Layout, name: readonly number[]): Food | undefined {
   const span = layout.spans[name[0] ?? -1];
   if (!span?.food || !name.every((at) => layout.spans[at] === span)) return undefined;
@@ -74,6 +75,14 @@ function selfCounted(layout: Layout, name: readonly number[]): Food | undefined 
     return written === plural || count === 2 || (count === 1 && name.length === 1);
   };
   return name.some(isCounted) ? span.food : undefined;
+}
+
+/** A food with no counted forms keeps the cook's word where that is one of its names: زهرة, and بندورة for بندوراية. */
+function nameOfCounted(food: Food, word: string): string {
+  const singular = foldWord(word).replace(/ت[يا]ن$/, 'ه');
+  const forms = [singular.replace(/(اي)?ه$/, ''), singular.replace(/ايه$/, 'ه')];
+  const own = food.count ? undefined : namesOf(food).find((name) => forms.includes(foldWord(name)));
+  return own ?? food.name;
 }
 
 /** Divides what the amount leaves into a name, fit for a shopping list, and a note. */
@@ -116,6 +125,6 @@ export function splitWording(layout: Layout, part: Part, amount: Amount): Wordin
   const note = notes.map((text) => trimMarks(text.replace(BRACKETS, ' ').replace(/\s+/g, ' '))).filter(Boolean);
   const food = selfCounted(layout, name);
   return food
-    ? { name: food.name, note: agreeWith(food, note.join('، ')) }
+    ? { name: nameOfCounted(food, written(layout, name)), note: agreeWith(food, note.join('، ')) }
     : { name: written(layout, name), note: note.join('، ') };
 }
