@@ -4,6 +4,7 @@ import { allergensOf } from '../recipe/summary';
 import { normalizeName } from '../text/fold';
 import { firstSteps } from './first-steps';
 import { unlistedIn } from './named-foods';
+import { noteAtAnyScale } from './note-amounts';
 import { readProse } from './prose';
 import type { OwnRecipe } from './schema';
 import { readOwnIngredient } from './tags';
@@ -13,7 +14,8 @@ export function asRecipe(own: OwnRecipe): Recipe {
   const { photo, ...fields } = own;
   const ingredients = own.ingredients.map((ingredient, position): Ingredient => {
     const { foodId, category, allergenTags, dependsOnBrand, unchecked } = readOwnIngredient(ingredient);
-    const { name, amount, unit, countedAs, note, group } = ingredient;
+    const { name, amount, unit, countedAs, group } = ingredient;
+    const note = noteAtAnyScale(ingredient, own.baseServings);
     const written = { name, normalizedName: normalizeName(name), amount, unit, countedAs, note, group };
     return {
       id: `i${position + 1}`,

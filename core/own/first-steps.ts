@@ -1,7 +1,9 @@
-import { foodById } from '../foods/dictionary';
+import { foodById, type Food } from '../foods/dictionary';
+import { hasArticle, isFigurative } from '../foods/false-friends';
+import { phrasesAt } from '../foods/phrases';
 import type { Ingredient } from '../recipe/schema';
 import { termsOf } from '../search/terms';
-import { isSameFood } from './named-foods';
+import { areKin, foodsOf } from './named-foods';
 import type { Passage } from './prose';
 
 /** A step's words, less the names of other sorts of food: الماء is not ماء ورد, nor صلصة الطماطم any other sauce. */
@@ -13,19 +15,33 @@ function wordsOpenTo({ foodId }: Ingredient, { text, present }: Passage): string
   return termsOf(open);
 }
 
+/** Whether a step has, with the article, a name that running text passes over as an everyday word: الزهرة for قرنبيط. */
+function hasOtherName({ tokens, mentions }: Passage, foods: readonly Food[]): boolean {
+  return tokens.some(
+    (token, at) =>
+      hasArticle(token) &&
+      !mentions.some(({ start, end }) => start <= token.start && token.end <= end) &&
+      phrasesAt(tokens, at).some((phrase) => foods.includes(phrase.food) && !isFigurative(tokens, at, phrase)),
+  );
+}
+
 /**
  * For each ingredient, the first step that names its food, or -1. Failing that, its first word will do (الزيت for
- * زيت زيتون) when no other ingredient begins with it.
+ * زيت زيتون) when no other ingredient begins with it, and then any other name of its food.
  */
 export function firstSteps(steps: readonly Passage[], ingredients: readonly Ingredient[]): number[] {
   const words: string[][] = [];
   const heads = ingredients.map(({ name }) => termsOf(name)[0]);
   return ingredients.map((item, position) => {
-    const byFood = steps.findIndex(({ present }) => present.some(({ food }) => isSameFood(item, food)));
+    const foods = foodsOf(item);
+    const byFood = steps.findIndex(({ present }) => present.some(({ food }) => foods.some((own) => areKin(own, food))));
+    if (byFood >= 0) return byFood;
     const head = heads[position];
-    if (byFood >= 0 || !head || heads.indexOf(head) !== heads.lastIndexOf(head)) return byFood;
-    return steps.findIndex(
-      (step, at) => (words[at] ??= termsOf(step.text)).includes(head) && wordsOpenTo(item, step).includes(head),
+    const isOwnHead = head && heads.indexOf(head) === heads.lastIndexOf(head);
+    const byHead = steps.findIndex(
+      (step, at) =>
+        isOwnHead && (words[at] ??= termsOf(step.text)).includes(head) && wordsOpenTo(item, step).includes(head),
     );
+    return byHead >= 0 ? byHead : steps.findIndex((step) => hasOtherName(step, foods));
   });
 }

@@ -1,5 +1,5 @@
 import { foodById, lineage, type Food } from '../foods/dictionary';
-import type { Mention } from '../foods/mentions';
+import { findFoods, type Mention } from '../foods/mentions';
 import { foodByForm } from '../foods/word-forms';
 import { ELLIPSES } from '../lines/implied';
 import type { Ingredient } from '../recipe/schema';
@@ -12,6 +12,22 @@ export interface NamedFood {
   food: Food;
   /** The cook's own word for it. */
   written: string;
+}
+
+/** An ingredient's food, and the others of a row that has several: لوز وصنوبر. */
+export function foodsOf({ foodId, name }: Ingredient): Food[] {
+  const food = foodById(foodId);
+  if (!food) return [];
+  const isAdded = ({ start }: Mention): boolean =>
+    start > 0 && (name[start] === 'و' || / (و|and) $/.test(name.slice(0, start)));
+  return [
+    food,
+    ...(/ و| and /.test(name)
+      ? findFoods(name)
+          .filter(isAdded)
+          .map((mention) => mention.food)
+      : []),
+  ];
 }
 
 /** In "رشي رومي" an adjective stands for its food, unless it follows one or the list has the word: ديك رومي. */
@@ -42,11 +58,16 @@ function hinted(passage: Passage, title: Passage, listed: readonly Food[]): Ment
 
 /** A food that is in the list has its tags there, where the cook may have corrected them. These are the others. */
 export function unlistedIn({ title, about, steps }: Prose, ingredients: readonly Ingredient[]): NamedFood[] {
-  const listed = ingredients.flatMap(({ foodId }) => foodById(foodId) ?? []);
+  const listed = ingredients.flatMap(foodsOf);
   const listedTerms = new Set(ingredients.flatMap(({ name }) => termsOf(name)));
   const isMince = (food?: Food): boolean => food?.kind === 'minced-meat';
   // A kofta that is made of the list's own mince is not the one that shops sell.
   const homeMade = listed.some(isMince) ? title.present.find(({ food }) => isMince(food))?.food : undefined;
+  // The list's طحينية سائلة says which طحينية the steps mean.
+  const isTahini = ingredients.some(
+    ({ foodId, name }) => foodId === 'tahini' && termsOf(name).includes(termOf('طحينية')),
+  );
+  const settled = isTahini ? foodById('tahini-or-halva') : undefined;
   const named = new Map<Food, NamedFood>();
   for (const passage of [title, about, ...steps])
     for (const { food, start, end } of [
@@ -54,7 +75,7 @@ export function unlistedIn({ title, about, steps }: Prose, ingredients: readonly
       ...ellipses(passage, listedTerms),
       ...hinted(passage, title, listed),
     ])
-      if (food !== homeMade && !listed.includes(food) && !named.has(food))
+      if (food !== homeMade && food !== settled && !listed.includes(food) && !named.has(food))
         named.set(food, { food, written: passage.text.slice(start, end) });
   return [...named.values()];
 }
@@ -63,6 +84,10 @@ export function unlistedFoods(recipe: Written & { ingredients: readonly Ingredie
   return unlistedIn(readProse(recipe), recipe.ingredients);
 }
 
-export function isSameFood({ foodId }: Ingredient, food: Food): boolean {
-  return foodId !== null && (lineage(foodId).includes(food.id) || lineage(food.id).includes(foodId));
+export function areKin(one: Food, other: Food): boolean {
+  return lineage(one.id).includes(other.id) || lineage(other.id).includes(one.id);
+}
+
+export function isSameFood(ingredient: Ingredient, food: Food): boolean {
+  return foodsOf(ingredient).some((own) => areKin(own, food));
 }
