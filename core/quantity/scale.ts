@@ -69,12 +69,14 @@ function round(amount: Big, unit: Unit, per = 1): { amount: Big; unit: Unit; per
  * so fewer people never get more than the recipe says, nor more people less.
  */
 export function roundForDisplay(exact: number, written: number, unit: Unit): Quantity {
-  if (exact === written) return inLargeUnit(written, unit);
+  const base = inSmallUnit(written, unit);
+  const asWritten = inLargeUnit(base.amount, base.unit);
+  if (exact === written) return asWritten;
   const small = inSmallUnit(exact, unit);
   const rounded = round(Big(small.amount), small.unit);
-  const side = rounded.amount.cmp(Big(inSmallUnit(written, unit).amount).times(rounded.per));
+  const side = rounded.amount.cmp(Big(base.amount).times(rounded.per));
   const crossed = exact < written ? side > 0 : side < 0;
-  return crossed ? inLargeUnit(written, unit) : inLargeUnit(rounded.amount.toNumber(), rounded.unit);
+  return crossed ? asWritten : inLargeUnit(rounded.amount.toNumber(), rounded.unit);
 }
 
 /** Far enough from the recipe's own servings that times and pans no longer hold. */
