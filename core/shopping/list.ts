@@ -11,6 +11,16 @@ import type { Recipe } from '../recipe/schema';
 import { CATEGORIES, UNITS, type Category, type Unit } from '../recipe/vocabulary';
 import { normalizeName } from '../text/fold';
 
+/** What one line of a recipe put in an item, in grams or millilitres where the unit has them, so that it can be taken out. */
+const shareSchema = z.object({
+  recipeId: z.string(),
+  ingredientId: z.string(),
+  people: z.number(),
+  amount: z.number(),
+  writtenAmount: z.number(),
+});
+export type Share = z.infer<typeof shareSchema>;
+
 export const shoppingItemSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -31,6 +41,9 @@ export const shoppingItemSchema = z.object({
   sourceRecipeIds: z.array(z.string()),
   /** The `updatedAt` of each source when its allergens were last read. */
   sourceStamps: z.record(z.string(), z.string()).optional(),
+  /** The cook typed it in, whatever recipes added to it. */
+  typed: z.literal(true).optional(),
+  shares: z.array(shareSchema).optional(),
   /** Every recipe that asks for it can do without. */
   optional: z.literal(true).optional(),
   createdAt: z.iso.datetime(),
@@ -42,7 +55,7 @@ export type Purchase = Omit<ShoppingItem, 'id' | 'normalizedName' | 'checked' | 
 export function typedPurchase(name: string, amount: number | null, unit: Unit | null, category: Category): Purchase {
   const { foodId, allergenTags: allergens, dependsOnBrand } = readName(name);
   const measure = { amount, writtenAmount: amount, unit: amount === null ? null : unit };
-  return { name, ...measure, foodId, facts: { allergens, dependsOnBrand }, category, sourceRecipeIds: [] };
+  return { name, ...measure, foodId, facts: { allergens, dependsOnBrand }, category, sourceRecipeIds: [], typed: true };
 }
 
 /** What to buy for a recipe, after the cook's swaps. Tap water is not bought. */
@@ -55,7 +68,13 @@ export function recipePurchases(recipe: Recipe, fitted: readonly FittedIngredien
         ? { amount: scaleAmount(used, recipe.baseServings, people), writtenAmount: used.amount, unit: used.unit }
         : { amount: null, writtenAmount: null, unit: null };
     const facts = { allergens: allergenTags, dependsOnBrand, ...(unchecked && { unchecked }) };
-    const source = { sourceRecipeIds: [recipe.id], sourceStamps: { [recipe.id]: recipe.updatedAt } };
+    const small = (amount: number | null): number => inSmallUnit(amount ?? 0, used.unit).amount;
+    const share = { amount: small(measure.amount), writtenAmount: small(measure.writtenAmount), people };
+    const source = {
+      sourceRecipeIds: [recipe.id],
+      sourceStamps: { [recipe.id]: recipe.updatedAt },
+      shares: [{ ...share, recipeId: recipe.id, ingredientId: original.id }],
+    };
     return {
       name,
       ...measure,
@@ -83,6 +102,8 @@ function merge(item: ShoppingItem, more: Purchase): ShoppingItem {
     facts: item.facts ? warnOfBoth(item.facts, more.facts) : more.facts,
     sourceRecipeIds: [...new Set([...item.sourceRecipeIds, ...more.sourceRecipeIds])],
     sourceStamps: { ...more.sourceStamps, ...item.sourceStamps },
+    typed: item.typed ?? more.typed,
+    shares: [...(item.shares ?? []), ...(more.shares ?? [])],
     optional: item.optional && more.optional,
   };
   if (item.amount === null) return joined;

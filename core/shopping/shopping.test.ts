@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { choiceOf, fitIngredients } from '../allergens/fit';
 import { handyText, showAmount } from '../quantity/show';
-import type { Portion } from '../recipe/schema';
+import type { Ingredient, Portion } from '../recipe/schema';
 import type { Unit } from '../recipe/vocabulary';
 import { portion, recipe } from '../testing/recipes';
 import {
@@ -15,6 +15,7 @@ import {
   type ShoppingItem,
 } from './list';
 import { shareText } from './share-text';
+import { followSwap } from './swaps';
 
 let ids = 0;
 const add = (list: ShoppingItem[], purchases: Purchase[]) => {
@@ -154,4 +155,57 @@ test('an item is marked optional until a dish needs it', () => {
   const list = add([], bought('أ', [garnish], 4));
   expect(add(list, bought('ب', [garnish], 4)).map(itemAmountText)).toEqual(['100 غ، اختياري']);
   expect(add(list, bought('ب', [portion('almond', 50, 'g')], 4)).map(itemAmountText)).toEqual(['100 غ']);
+});
+
+describe('a swap made after the dish is on the list', () => {
+  const dish = recipe('أ', [
+    { ...portion('tahini', 0.2, 'kg'), swaps: [portion('olive-oil', 2, 'tbsp')] },
+    { ...portion('almond', null, 'to_taste'), optional: true },
+    portion('rice', 100, 'g'),
+  ]);
+  const [tahini, almond] = dish.ingredients;
+  const listed = (people: number) => recipePurchases(dish, fitIngredients(dish, [], []), people);
+  const choose = (list: ShoppingItem[], original: Ingredient, used: Portion | null) => {
+    const { changes, purchases } = followSwap(list, dish, { original, used, changed: used !== original });
+    return add(
+      list.flatMap((item) => (item.id in changes ? (changes[item.id] ?? []) : item)),
+      purchases,
+    );
+  };
+  const rows = (list: ShoppingItem[]) => list.map(({ foodId, amount }) => `${foodId} ${amount}`).sort();
+  const checked = (list: ShoppingItem[], foodId: string) =>
+    list.map((item) => ({ ...item, checked: item.foodId === foodId }));
+
+  test.each<[string, ShoppingItem[], string[]]>([
+    ['replaces its row', add([], listed(4)), ['olive-oil 2', 'rice 100']],
+    ['counts every time that it was added', add([], [...listed(4), ...listed(2)]), ['olive-oil 3', 'rice 150']],
+    [
+      'leaves what another dish needs',
+      add([], [...listed(4), ...bought('ب', [portion('tahini', 50, 'g')], 4)]),
+      ['olive-oil 2', 'rice 100', 'tahini 50'],
+    ],
+    ['leaves what is bought', checked(add([], listed(4)), 'tahini'), ['olive-oil 2', 'rice 100', 'tahini 0.2']],
+    ['adds nothing to a list without the dish', add([], bought('ب', [portion('tahini', 50, 'g')], 4)), ['tahini 50']],
+  ])('%s', (_, list, after) =>
+    expect(rows(choose(list, tahini, tahini.swaps[0]).filter(({ foodId }) => foodId !== 'almond'))).toEqual(after),
+  );
+
+  test('an omission spares a row that the cook typed', () => {
+    expect(rows(choose(add([], listed(4)), almond, null))).not.toContain('almond null');
+    expect(rows(choose(add([], [typed(almond.name, null), ...listed(4)]), almond, null))).toContain('almond null');
+  });
+
+  test('and its undoing leave the list as it read', () => {
+    const property = fc.property(
+      fc.array(fc.integer({ min: 1, max: 50 }), { minLength: 1, maxLength: 4 }),
+      (counts) => {
+        const list = add([], [...counts.flatMap(listed), ...bought('ب', [portion('tahini', 70, 'g')], 3)]);
+        const changed = choose(choose(list, tahini, tahini.swaps[0]), almond, null);
+        const back = choose(choose(changed, tahini, tahini), almond, almond);
+        const read = (items: ShoppingItem[]) => items.map((item) => item.name + itemAmountText(item)).sort();
+        expect(read(back)).toEqual(read(list));
+      },
+    );
+    fc.assert(property, { seed: 9 });
+  });
 });

@@ -4,13 +4,14 @@ import { findings, type Finding } from '@core/allergens/findings';
 import { choiceOf, choicesInForce, fitIngredients, type FittedIngredient } from '@core/allergens/fit';
 import { foodById } from '@core/foods/dictionary';
 import { foodFacts, judge, warnOfBoth, type AllergenFacts, type Verdict } from '@core/allergens/verdict';
-import type { Ingredient, Portion, Recipe } from '@core/recipe/schema';
+import type { Portion, Recipe } from '@core/recipe/schema';
 import { summarise } from '@core/recipe/summary';
 import type { Allergen } from '@core/recipe/vocabulary';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 import { commit, useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
+import { swapOnList } from '@/store/shopping';
 
 import { useLibrary } from './useLibrary';
 import { useDeclaredAllergens } from './useSettings';
@@ -60,11 +61,14 @@ export function useFit(recipe: Recipe): Fit {
   return fit;
 }
 
-/** Takes a swap, or with null an omission. The ingredient itself puts it back. */
-export function chooseWay(recipeId: string, ingredient: Ingredient, way: Portion | null): void {
-  const others = (useKitchen.getState().choices[recipeId] ?? []).filter(
-    ({ ingredientId }) => ingredientId !== ingredient.id,
+/** Takes a swap, or with null an omission. The ingredient itself puts it back. The shopping list follows. */
+export function chooseWay(recipe: Recipe, { original, used }: FittedIngredient, way: Portion | null): void {
+  if (way === used) return;
+  const others = (useKitchen.getState().choices[recipe.id] ?? []).filter(
+    ({ ingredientId }) => ingredientId !== original.id,
   );
-  const choices = way === ingredient ? others : [...others, choiceOf(ingredient, way)];
-  void commit({ choices: { [recipeId]: choices.length > 0 ? choices : null } });
+  const changed = way !== original;
+  const choices = changed ? [...others, choiceOf(original, way)] : others;
+  void commit({ choices: { [recipe.id]: choices.length > 0 ? choices : null } });
+  if (swapOnList(recipe, { original, used: way, changed })) say({ text: t('listFollowed') });
 }

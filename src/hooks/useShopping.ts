@@ -75,6 +75,7 @@ export function saveItem(
     amount: measured.amount,
     writtenAmount: measured.writtenAmount,
     unit: measured.unit,
+    shares: measured.shares,
   };
   if (item.checked) putItems([changed]);
   else addToList([changed], item.id);

@@ -1,6 +1,8 @@
+import type { FittedIngredient } from '@core/allergens/fit';
 import type { Recipe } from '@core/recipe/schema';
 import { correctedItem, isBehind } from '@core/shopping/corrections';
 import { addPurchases, type Purchase, type ShoppingItem } from '@core/shopping/list';
+import { followSwap } from '@core/shopping/swaps';
 import { newId } from '@/services/ids';
 
 import { commit, deletions, useKitchen } from './kitchen';
@@ -32,4 +34,15 @@ export function itemsBehind(recipe: Pick<Recipe, 'id' | 'updatedAt'>): ShoppingI
 export function correctItems(latest: Recipe): void {
   const items = itemsBehind(latest);
   if (items.length > 0) putItems(items.map((item) => correctedItem(item, latest)));
+}
+
+/** Brings a swap or an omission to a dish that is on the list. Returns whether that changed anything. */
+export function swapOnList(recipe: Recipe, now: FittedIngredient): boolean {
+  const before = useKitchen.getState().shopping;
+  const { changes, purchases } = followSwap(Object.values(before), recipe, now);
+  const left = Object.values({ ...before, ...changes }).flatMap((item) => item ?? []);
+  const shopping = { ...changes, ...byId(addPurchases(left, purchases, newId, new Date().toISOString())) };
+  if (Object.keys(shopping).length === 0) return false;
+  void commit({ shopping });
+  return true;
 }

@@ -31,14 +31,14 @@ export const MakeItFit = memo(function MakeItFit({
   return (
     <Section title={t('makeItFit')}>
       <Card>
-        {mendable.map(({ original, used, ways }) => (
+        {mendable.map(({ original, used, changed, ways }) => (
           <Choices<Portion | null>
             key={original.id}
             label={`${original.name} (${t('step', { step: stepOf(original) + 1 })})`}
             options={[original, ...ways]}
             nameOf={(way) => (way === original ? t('keepOriginal') : (way?.name ?? t('leaveOut')))}
             value={used}
-            onChange={(way) => chooseWay(recipe.id, original, way)}
+            onChange={(way) => chooseWay(recipe, { original, used, changed }, way)}
           />
         ))}
         {stuck.length > 0 && (

@@ -17,6 +17,7 @@ export const cooking = {
 
   beforeStarting: 'قبل أن نبدأ',
   longWait: 'أمامك انتظار طويل في هذه الوصفة: {{time}}.',
+  preheat: 'الخطوة التالية في الفرن: نبدأ تسخينه على {{degrees}}° قبلها بربع ساعة.',
   stepOf: 'الخطوة {{step}} من {{total}}',
   step: 'الخطوة {{step}}',
   progress: 'أُنجز {{done}} من {{total}}',

@@ -14,6 +14,7 @@ export const household = {
   confirmPlan: 'إضافة إلى الخطة',
   removeFromPlan: 'إزالة من الخطة',
   removedFromPlan: 'أُزيلت من الخطة',
+  removedButListed: 'أُزيلت من الخطة، ولم تُحذف مكوناتها من قائمة التسوق',
   shopForWeek: 'إضافة الأسبوع إلى التسوق',
   weekAddedBefore: 'أُضيف هذا الأسبوع من قبل',
   newInWeek: 'الجديد فيه، أو ما زاد عدد آكليه: {{names}}.',
