@@ -1,5 +1,6 @@
 import { portion, recipe, step } from '../testing/recipes';
 import { alertsOf } from './alerts';
+import { preheating } from './preheat';
 import { hasForgottenTimer, hasProgress, newSession, stepToDo, timerOf, withCorrection, withTimer } from './session';
 import { actOnTimer, clockText, idleTimer, isRinging, secondsLeft, type TimerAction } from './timer';
 
@@ -176,3 +177,11 @@ describe('a dish on the stove', () => {
     expect(kept.ingredients[0].allergenTags).toEqual(['gluten']);
   });
 });
+
+test.each([
+  [['نعجن', 'نفرد', 'نخبزها في فرن مسخَّن إلى 190 درجة 30 دقيقة.'], { page: 1, degrees: 190 }],
+  [['نحمّصه في فرن مسخّن مسبقًا على ٢١٠ درجات.', 'نعيده إلى الفرن'], { page: -1, degrees: 210 }],
+  [['ندهن الخبز الفرنسي', 'ندخله الفرن الساخن على 200 درجة'], { page: 0, degrees: 200 }],
+  [['نحمّي الفرن', 'نخبزها في فرن مسخّن على 240 درجة'], undefined],
+  [['نقلي في زيت ساخن على 180 درجة'], undefined],
+])('the oven for %j is lit at %j', (texts, oven) => expect(preheating(texts.map((text) => ({ text })))).toEqual(oven));

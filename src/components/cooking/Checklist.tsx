@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Cooking } from '@core/cooking/session';
+import { CHECKLIST_PAGE, type Cooking } from '@core/cooking/session';
 import { toggled } from '@core/toggled';
 import { AllergyBanner } from '@/components/allergy/AllergyBanner';
 import { IngredientList } from '@/components/recipe/IngredientList';
@@ -14,6 +14,8 @@ import { changeSession, useIsGathered } from '@/hooks/useCooking';
 import type { Fit } from '@/hooks/useFit';
 import { t } from '@/i18n';
 import { durationText } from '@/i18n/format';
+
+import { PreheatNotice } from './PreheatNotice';
 
 const LONG_WAIT_MINUTES = 30;
 
@@ -50,6 +52,7 @@ export function Checklist({ session: { recipeId, recipe }, fit }: { session: Coo
       {recipe.waitMinutes >= LONG_WAIT_MINUTES && (
         <Notice icon={HourglassIcon} text={t('longWait', { time: durationText(recipe.waitMinutes) })} />
       )}
+      <PreheatNotice recipe={recipe} page={CHECKLIST_PAGE} />
       <Section title={t('ingredients')}>
         <IngredientList items={fit.ingredients} wrap={(line, { original }) => box(original.id, line)} />
       </Section>

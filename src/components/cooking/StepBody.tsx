@@ -15,6 +15,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
+import { PreheatNotice } from './PreheatNotice';
 import { StepTimer } from './StepTimer';
 
 interface StepBodyProps {
@@ -53,6 +54,7 @@ export const StepBody = memo(function StepBody({
           </Txt>
         </Box>
       )}
+      <PreheatNotice recipe={recipe} page={step.index} />
       <StepTimer recipeId={recipe.id} stepIndex={step.index} timer={timer} compact={compact} />
       {!compact && <TechniqueChips techniques={techniquesOf(step.techniques)} />}
     </Box>

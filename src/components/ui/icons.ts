@@ -20,6 +20,7 @@ export { default as EyeIcon } from 'lucide-react-native/icons/eye';
 export { default as FileDownIcon } from 'lucide-react-native/icons/file-down';
 export { default as FileUpIcon } from 'lucide-react-native/icons/file-up';
 export { default as FishIcon } from 'lucide-react-native/icons/fish';
+export { default as FlameIcon } from 'lucide-react-native/icons/flame';
 export { default as GalleryHorizontalIcon } from 'lucide-react-native/icons/gallery-horizontal';
 export { default as GripIcon } from 'lucide-react-native/icons/grip';
 export { default as HeartIcon } from 'lucide-react-native/icons/heart';

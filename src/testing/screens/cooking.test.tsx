@@ -139,3 +139,11 @@ test('a count changed while cooking is the one on the recipe’s page, also afte
   await launch(`/recipe/${SOUP.id}`);
   expect(screen.getByText(t('people', { count: 4 }))).toBeOnTheScreen();
 });
+
+test('the page before the oven is needed says to light it', async () => {
+  const steps = SOUP.steps.map((step) =>
+    step.index === 1 ? { ...step, text: 'نخبزه في فرن مسخّن على 190 درجة' } : step,
+  );
+  await cook({ ...SOUP, steps });
+  expect(screen.getByText(t('preheat', { degrees: 190 }))).toBeOnTheScreen();
+});
