@@ -23,7 +23,7 @@ export const SHELF_WORDS = byWord<Cuisine | Course>({
   soup: 'شوربة،شوربات،حساء،soup',
   salad: 'سلطة،سلطات،salad',
   side: 'مقبلات',
-  breakfast: 'فطور،إفطار،ريوق،breakfast',
+  breakfast: 'فطور،فطار،إفطار،ريوق،breakfast',
   bread: 'مخبوزات،معجنات',
   sweet: 'حلى،حلويات،حلوى،تحلية،dessert',
   drink: 'مشروب،مشروبات،drink',

@@ -1,5 +1,5 @@
 title: كشري
-aliases: [كشري مصري, كشرى المحلات, Koshari, Kushari]
+aliases: [كشري مصري, كشرى المحلات, Koshari, Koshary, Kushari]
 about: أرز وعدس ومعكرونة تحت صلصة الطماطم والبصل المقرمش، وله في القاهرة محلات لا تبيع غيره.
 course: main
 serves: 6
