@@ -35,7 +35,12 @@ const AS_NEEDED_KINDS = ['fat', 'liquid', 'flour', 'non-food'];
 function pieceForms({ countedAs, foodId = null }: Counting): CountedForms {
   if (countedAs) {
     return (
-      Object.values(COUNTERS).find(([one]) => one === countedAs) ?? [countedAs, `2 ${countedAs}`, countedAs, countedAs]
+      [PIECE, ...Object.values(COUNTERS)].find(([one]) => one === countedAs) ?? [
+        countedAs,
+        `2 ${countedAs}`,
+        countedAs,
+        countedAs,
+      ]
     );
   }
   const [one, two, few] = foodById(foodId)?.count ?? [];

@@ -55,10 +55,13 @@ export function titleIn({ byId, hasCatalogue }: LibraryView, recipeId: string): 
   return byId.get(recipeId)?.title ?? t(hasCatalogue || isOwnId(recipeId) ? 'deletedRecipe' : 'notAvailableOffline');
 }
 
-/** The words for a listed dish that will not open now. One on the stove has its own copy. */
-export function useUnreachableNote(recipeId: string): string | undefined {
+/** For a dish in the cook's own lists: that it will not open now, or else that they have adapted it. */
+export function useKeptNote(recipeId: string): string | undefined {
   const { byId, isReachable } = useLibrary();
+  // One on the stove has its own copy.
   const onStove = useKitchen((saved) => recipeId in saved.sessions);
+  const adapted = useKitchen((saved) => recipeId in saved.choices);
   const dish = byId.get(recipeId);
-  return dish && !onStove && !isReachable(dish) ? t('notAvailableOffline') : undefined;
+  if (dish && !onStove && !isReachable(dish)) return t('notAvailableOffline');
+  return dish && adapted ? t('adapted') : undefined;
 }

@@ -30,5 +30,8 @@ export function putSlot(slot: PlanSlot): void {
 
 export function removeSlot(slot: PlanSlot): void {
   void commit({ plan: { [slotId(slot)]: null } });
-  say({ text: t('removedFromPlan'), action: { label: t('undo'), run: () => putSlot(slot) } });
+  say({
+    text: t(slot.shoppedFor ? 'removedButListed' : 'removedFromPlan'),
+    action: { label: t('undo'), run: () => putSlot(slot) },
+  });
 }

@@ -14,6 +14,7 @@ import { Head, Screen, Section, Shelf } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
 import { useToday } from '@/hooks/useClock';
 import { useDailyPick } from '@/hooks/useDailyPick';
+import { useHistory } from '@/hooks/useHistory';
 import { useLevelRows, useRecentlyCooked, useRecommendable } from '@/hooks/useHomeRows';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
@@ -32,6 +33,7 @@ export default function Home(): ReactElement {
   const eligible = useRecommendable();
   const daily = useDailyPick(eligible);
   const recent = useRecentlyCooked();
+  const neverCooked = useHistory().length === 0;
   const rows = useLevelRows(eligible);
   return (
     <Screen>
@@ -44,13 +46,15 @@ export default function Home(): ReactElement {
             <Chip key={cuisine} label={t(`cuisine.${cuisine}`)} onPress={() => browse({ cuisine })} />
           ))}
         </Shelf>
-        <Section title={t('recentlyCooked')}>
-          {recent.length > 0 ? (
-            <DishShelf dishes={recent} />
-          ) : (
-            <Notice tint="muted" icon={CookingPotIcon} text={t('nothingCooked')} />
-          )}
-        </Section>
+        {(recent.length > 0 || neverCooked) && (
+          <Section title={t('recentlyCooked')}>
+            {neverCooked ? (
+              <Notice tint="muted" icon={CookingPotIcon} text={t('nothingCooked')} />
+            ) : (
+              <DishShelf dishes={recent} />
+            )}
+          </Section>
+        )}
         {rows.map(({ level, dishes }) => (
           <Section
             key={level}

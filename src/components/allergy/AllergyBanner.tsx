@@ -44,12 +44,13 @@ function Panel({
 }
 
 function FindingLines({ allergen, contains, dependsOnBrand, changed, mentioned }: Finding): ReactElement {
-  const lines = [
+  const sources = [
     ...(contains.length > 0 ? [t('foundIn', { names: listText(contains) })] : []),
     ...(dependsOnBrand.length > 0 ? [t('dependsOnBrand', { names: listText(dependsOnBrand) })] : []),
     ...(mentioned.length > 0 ? [t('mentioned', { names: listText(mentioned.map((word) => `«${word}»`)) })] : []),
-    ...(changed.length > 0 ? [t('yourChanges', { changes: [...new Set(changed.map(changeText))].join('؛ ') })] : []),
   ];
+  const changes = t('yourChanges', { changes: [...new Set(changed.map(changeText))].join('؛ ') });
+  const lines = changed.length > 0 ? [changes, ...(sources.length > 0 ? [t('stillWarned')] : []), ...sources] : sources;
   return (
     <Box className="flex-row flex-wrap items-start gap-x-2">
       <Box className="rounded-full bg-card px-3">

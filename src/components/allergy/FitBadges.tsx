@@ -19,9 +19,12 @@ export const FitBadges = memo(function FitBadges({
   if (verdict === 'clear') return null;
   const mended = findings.filter(isMended).map(({ allergen }) => allergen);
   const allergens = facts.allergens.filter((tag) => !mended.some((allergen) => allergen === tag));
+  const byBrandNow = findings
+    .filter(({ changed, contains, mentioned }) => changed.length > 0 && contains.length + mentioned.length === 0)
+    .map(({ allergen }) => allergen);
   return (
     <Box className="flex-row flex-wrap gap-1.5">
-      <AllergyBadge facts={{ ...facts, allergens }} />
+      <AllergyBadge facts={{ ...facts, allergens, dependsOnBrand: [...facts.dependsOnBrand, ...byBrandNow] }} />
       {mended.length > 0 && (
         <Pill tint="info" icon={ReplaceIcon} label={t('mendedFor', { names: allergensText(mended) })} />
       )}

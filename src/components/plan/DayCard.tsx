@@ -13,7 +13,7 @@ import { PlusIcon, XIcon } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
-import { titleIn, useLibrary, useUnreachableNote } from '@/hooks/useLibrary';
+import { titleIn, useLibrary, useKeptNote } from '@/hooks/useLibrary';
 import { removeSlot, slotName, useSlot } from '@/hooks/usePlan';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
@@ -37,7 +37,7 @@ function FilledSlot({ slot }: { slot: PlanSlot }): ReactElement {
   const library = useLibrary();
   const dish = library.byId.get(slot.recipeId);
   const name = titleIn(library, slot.recipeId);
-  const note = useUnreachableNote(slot.recipeId);
+  const note = useKeptNote(slot.recipeId);
   return (
     <Box className="flex-row items-center pe-1">
       <Tap

@@ -100,3 +100,18 @@ describe('warn mode', () => {
     expect(banner().getByText(t('foundIn', { names: 'بصل' }))).toBeOnTheScreen();
   });
 });
+
+test('a swap chosen after shopping changes the list, and the dish is marked among the favourites', async () => {
+  onboard({ allergens: ['sesame'] });
+  storage.put('favorites', HUMMUS.id, favorite(HUMMUS.id)[HUMMUS.id]);
+  await launch(`/recipe/${HUMMUS.id}`);
+  await press(t('addToShopping'));
+  const names = () => storage.records('shopping').map(({ name }) => name);
+  expect(names()).toContain('طحينة');
+  await press('زبدة بذور دوار الشمس', 'radio');
+  expect(screen.getByText(t('listFollowed'))).toBeOnTheScreen();
+  expect(names()).not.toContain('طحينة');
+  expect(names()).toContain('زبدة بذور دوار الشمس');
+  await visit('/me/favorites');
+  expect(rowOf(HUMMUS.title).getByText(t('adapted'))).toBeOnTheScreen();
+});

@@ -103,3 +103,12 @@ test('a 404 shows "Not available offline", unless the recipe is downloaded', asy
   await visit(`/recipe/${MANDI.id}`);
   expect(screen.getByText(t('notAvailableOffline'))).toBeOnTheScreen();
 });
+
+test('Home does not ask for a first dish when the one that was cooked is out of reach', async () => {
+  storage.put('history', 'h1', { id: 'h1', recipeId: MANDI.id, people: 2, cookedAt: '2027-01-02T00:00:00.000Z' });
+  await launch();
+  expect(screen.getByText(t('recentlyCooked'))).toBeOnTheScreen();
+  await happen(() => network.setConnected(false));
+  expect(screen.queryByText(t('recentlyCooked'))).toBeNull();
+  expect(screen.queryByText(t('nothingCooked'))).toBeNull();
+});
