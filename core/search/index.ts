@@ -17,6 +17,8 @@ export interface SearchIndex {
   titleOf: number[];
   /** Recipe → what it adds to the score of any match. */
   likelihood: Uint8Array;
+  /** Letter → the recipes whose title begins with it, or whose English name does. */
+  initials: Map<string, number[]>;
   /** Food id, cuisine or course → recipes. */
   foods: Map<string, number[]>;
   shelves: Map<string, number[]>;
@@ -41,6 +43,7 @@ export function buildIndex(summaries: readonly Summary[]): SearchIndex {
     firstTermOfName: [],
     titleOf: [],
     likelihood: new Uint8Array(summaries.map(likelihoodOf)),
+    initials: new Map(),
     foods: new Map(),
     shelves: new Map(),
     otherFoods: new Map(),
@@ -51,6 +54,8 @@ export function buildIndex(summaries: readonly Summary[]): SearchIndex {
     index.termsInName.push(terms.length);
     index.firstTermOfName.push(terms[0] ?? '');
     for (const term of terms) file(index.names, term, name);
+    const initial = terms[0]?.charAt(0) ?? '';
+    if (name === index.titleOf[recipe] || initial <= 'z') file(index.initials, initial, recipe);
   };
   summaries.forEach((summary, recipe) => {
     index.titleOf.push(index.recipeOfName.length);

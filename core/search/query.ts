@@ -1,8 +1,9 @@
 import { judge } from '../allergens/verdict';
 import type { Summary } from '../recipe/schema';
 import { sortsOf, type SearchIndex } from './index';
-import { matchWord, WEIGHT } from './match';
+import { matchWord, WEIGHT, type WordMatches } from './match';
 import { parseQuery, type QueryWord } from './parse';
+import { letterAfterArticle } from './terms';
 
 /** For a name that is all query and nothing else, for one that begins with a query word, and for a title with the word as typed. */
 const BONUS = { coverage: 24, leading: 4, title: 8 };
@@ -15,6 +16,13 @@ interface Tally {
   wordsMatched: Uint8Array;
   bonus: Uint8Array;
   found: number[];
+}
+
+/** The first key of a search. Too many dishes have some word that begins with it, so only the start of a name counts. */
+function matchLoneLetter([word, ...others]: QueryWord[], index: SearchIndex): WordMatches | undefined {
+  if (!word || others.length > 0) return undefined;
+  const recipes = index.initials.get(letterAfterArticle(word.term) ?? word.term);
+  return recipes && { terms: new Map(), lists: [{ recipes, weight: WEIGHT.prefix }] };
 }
 
 function tally(words: QueryWord[], index: SearchIndex): Tally {
@@ -39,7 +47,7 @@ function tally(words: QueryWord[], index: SearchIndex): Tally {
       score[recipe]! += weight - before;
       if (before === 0 && wordsMatched[recipe]!++ === 0) found.push(recipe);
     };
-    const { terms, lists } = matchWord(word, index);
+    const { terms, lists } = matchLoneLetter(words, index) ?? matchWord(word, index);
     for (const [term, weight] of terms) {
       for (const name of index.names.get(term) ?? []) {
         const recipe = recipeOfName[name]!;

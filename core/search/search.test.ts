@@ -57,6 +57,14 @@ describe('search by words', () => {
     expect(titles('دجاج')[3]).toBe('شوربة الخضار');
   });
 
+  test.each([
+    ['م', ['مندي الدجاج']],
+    ['الش', ['شكشوكة', 'شوربة الخضار']],
+    ['b', ['بقلاوة']],
+    ['غ', ['بابا غنوج']],
+    ['كفتة م', ['كفتة مشوية']],
+  ])('the letter in %s finds %j', (query, found) => expect(titles(query).sort()).toEqual(found));
+
   test('لبن does not find جبن', () => expect(titles('لبن')).toEqual(['خيار باللبن']));
 
   test.each([

@@ -28,8 +28,8 @@ export interface SearchAnswer {
 }
 
 const SUGGESTIONS = 6;
-/** A food, a prefix and a typo, which between them need every table that search builds. */
-const WARM_UP = 'دجاج م بندوزة';
+/** A first key, then a food, a prefix and a typo, which between them need every table that search builds. */
+const WARM_UP = ['د', 'دجاج م بندوزة'];
 const indexOf = onceEach(buildIndex);
 
 export function useSearch({ text, filters, pantry }: SearchRequest): SearchAnswer {
@@ -38,7 +38,7 @@ export function useSearch({ text, filters, pantry }: SearchRequest): SearchAnswe
   // Built once the list is on screen, while the cook reaches for the keyboard.
   useEffect(() => {
     const timeout = setTimeout(() => {
-      searchText(indexOf(reachable), WARM_UP);
+      for (const query of WARM_UP) searchText(indexOf(reachable), query);
     }, 50);
     return () => clearTimeout(timeout);
   }, [reachable]);
