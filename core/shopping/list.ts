@@ -13,13 +13,18 @@ import { normalizeName } from '../text/fold';
 
 /** What one line of a recipe put in an item, in grams or millilitres where the unit has them, so that it can be taken out. */
 const shareSchema = z.object({
+  /** The same for all that one adding of the dish put on the list. */
+  listingId: z.string(),
+  /** The plan slot that it was added for. */
+  slot: z.string().optional(),
+  people: z.number(),
   recipeId: z.string(),
   ingredientId: z.string(),
-  people: z.number(),
   amount: z.number(),
   writtenAmount: z.number(),
 });
 export type Share = z.infer<typeof shareSchema>;
+export type Listing = Pick<Share, 'listingId' | 'slot' | 'people'>;
 
 export const shoppingItemSchema = z.object({
   id: z.string(),
@@ -59,17 +64,21 @@ export function typedPurchase(name: string, amount: number | null, unit: Unit | 
 }
 
 /** What to buy for a recipe, after the cook's swaps. Tap water is not bought. */
-export function recipePurchases(recipe: Recipe, fitted: readonly FittedIngredient[], people: number): Purchase[] {
+export function recipePurchases(recipe: Recipe, fitted: readonly FittedIngredient[], listing: Listing): Purchase[] {
   return fitted.flatMap(({ original, used }) => {
     if (!used || used.foodId === 'water') return [];
     const { name, countedAs, foodId, category, allergenTags, dependsOnBrand, unchecked } = used;
     const measure =
       isMeasured(used.unit) && used.amount !== null
-        ? { amount: scaleAmount(used, recipe.baseServings, people), writtenAmount: used.amount, unit: used.unit }
+        ? {
+            amount: scaleAmount(used, recipe.baseServings, listing.people),
+            writtenAmount: used.amount,
+            unit: used.unit,
+          }
         : { amount: null, writtenAmount: null, unit: null };
     const facts = { allergens: allergenTags, dependsOnBrand, ...(unchecked && { unchecked }) };
     const small = (amount: number | null): number => inSmallUnit(amount ?? 0, used.unit).amount;
-    const share = { amount: small(measure.amount), writtenAmount: small(measure.writtenAmount), people };
+    const share = { amount: small(measure.amount), writtenAmount: small(measure.writtenAmount), ...listing };
     const source = {
       sourceRecipeIds: [recipe.id],
       sourceStamps: { [recipe.id]: recipe.updatedAt },

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { choiceOf, fitIngredients } from '../allergens/fit';
+import { slotId, type PlanSlot } from '../plan/week';
 import { handyText, showAmount } from '../quantity/show';
 import type { Ingredient, Portion } from '../recipe/schema';
 import type { Unit } from '../recipe/vocabulary';
@@ -15,7 +16,7 @@ import {
   type ShoppingItem,
 } from './list';
 import { shareText } from './share-text';
-import { followSwap } from './swaps';
+import { followSwap, sharesUnder, surplusOf, type ItemChanges } from './shares';
 
 let ids = 0;
 const add = (list: ShoppingItem[], purchases: Purchase[]) => {
@@ -26,9 +27,13 @@ const oneByOne = (purchases: Purchase[]) =>
   purchases.reduce<ShoppingItem[]>((list, purchase) => add(list, [purchase]), []);
 const typed = (name: string, amount: number | null, unit: Unit | null = null) =>
   typedPurchase(name, amount, unit, 'other');
+const listing = (people: number, slot?: string) => ({ listingId: String(++ids), people, slot });
+const changed = (list: ShoppingItem[], changes: ItemChanges) =>
+  list.flatMap((item) => (item.id in changes ? (changes[item.id] ?? []) : item));
+const rows = (list: ShoppingItem[]) => list.map(({ foodId, amount }) => `${foodId} ${amount}`).sort();
 const bought = (title: string, parts: Portion[], people: number) => {
   const dish = recipe(title, parts);
-  return recipePurchases(dish, fitIngredients(dish, [], []), people);
+  return recipePurchases(dish, fitIngredients(dish, [], []), listing(people));
 };
 
 test.each<[string, Purchase[], string[]]>([
@@ -110,7 +115,7 @@ test('swaps are bought in place of the allergen, and omissions not at all', () =
     { ...portion('almond'), optional: true },
   ]);
   const choices = [choiceOf(dish.ingredients[0], dish.ingredients[0].swaps[0]), choiceOf(dish.ingredients[1], null)];
-  expect(recipePurchases(dish, fitIngredients(dish, choices, ['dairy', 'nuts']), 8)).toMatchObject([
+  expect(recipePurchases(dish, fitIngredients(dish, choices, ['dairy', 'nuts']), listing(8))).toMatchObject([
     { foodId: 'olive-oil', amount: 2 },
   ]);
 });
@@ -164,15 +169,11 @@ describe('a swap made after the dish is on the list', () => {
     portion('rice', 100, 'g'),
   ]);
   const [tahini, almond] = dish.ingredients;
-  const listed = (people: number) => recipePurchases(dish, fitIngredients(dish, [], []), people);
+  const listed = (people: number) => recipePurchases(dish, fitIngredients(dish, [], []), listing(people));
   const choose = (list: ShoppingItem[], original: Ingredient, used: Portion | null) => {
     const { changes, purchases } = followSwap(list, dish, { original, used, changed: used !== original });
-    return add(
-      list.flatMap((item) => (item.id in changes ? (changes[item.id] ?? []) : item)),
-      purchases,
-    );
+    return add(changed(list, changes), purchases);
   };
-  const rows = (list: ShoppingItem[]) => list.map(({ foodId, amount }) => `${foodId} ${amount}`).sort();
   const checked = (list: ShoppingItem[], foodId: string) =>
     list.map((item) => ({ ...item, checked: item.foodId === foodId }));
 
@@ -190,6 +191,28 @@ describe('a swap made after the dish is on the list', () => {
     expect(rows(choose(list, tahini, tahini.swaps[0]).filter(({ foodId }) => foodId !== 'almond'))).toEqual(after),
   );
 
+  test.each<[string, number, Unit]>([
+    ['rounded up', 250, 'g'],
+    ['counted in jars', 1, 'piece'],
+  ])('takes a row that the cook %s, and its undoing counts the dish once', (_, amount, unit) => {
+    const list = add([], listed(4)).map((item) =>
+      item.foodId === 'tahini'
+        ? { ...item, amount, writtenAmount: amount, unit, shares: sharesUnder(item, { unit }) }
+        : item,
+    );
+    const swapped = choose(list, tahini, tahini.swaps[0]);
+    expect(rows(swapped)).toEqual(['almond null', 'olive-oil 2', 'rice 100']);
+    expect(rows(choose(swapped, tahini, tahini))).toEqual(rows(add([], listed(4))));
+  });
+
+  test('does not buy again what is checked for this cooking, but does what was for an earlier one', () => {
+    const thereAndBack = (list: ShoppingItem[]) => choose(choose(list, tahini, tahini.swaps[0]), tahini, tahini);
+    const list = checked(add([], listed(4)), 'tahini');
+    expect(rows(thereAndBack(list))).toEqual(rows(list));
+    const earlier = list.map((item) => ({ ...item, checked: true }));
+    expect(rows(thereAndBack(add(earlier, listed(8))))).toEqual(rows(add(earlier, listed(8))));
+  });
+
   test('an omission spares a row that the cook typed', () => {
     expect(rows(choose(add([], listed(4)), almond, null))).not.toContain('almond null');
     expect(rows(choose(add([], [typed(almond.name, null), ...listed(4)]), almond, null))).toContain('almond null');
@@ -200,12 +223,38 @@ describe('a swap made after the dish is on the list', () => {
       fc.array(fc.integer({ min: 1, max: 50 }), { minLength: 1, maxLength: 4 }),
       (counts) => {
         const list = add([], [...counts.flatMap(listed), ...bought('ب', [portion('tahini', 70, 'g')], 3)]);
-        const changed = choose(choose(list, tahini, tahini.swaps[0]), almond, null);
-        const back = choose(choose(changed, tahini, tahini), almond, almond);
+        const adapted = choose(choose(list, tahini, tahini.swaps[0]), almond, null);
+        const back = choose(choose(adapted, tahini, tahini), almond, almond);
         const read = (items: ShoppingItem[]) => items.map((item) => item.name + itemAmountText(item)).sort();
         expect(read(back)).toEqual(read(list));
       },
     );
     fc.assert(property, { seed: 9 });
   });
+});
+
+describe('a week that changes after it is on the list', () => {
+  const dish = recipe('أ', [portion('rice', 400, 'g'), portion('salt', null, 'to_taste')]);
+  const meal = { weekStart: '2027-01-09', day: 0, meal: 'lunch', recipeId: dish.id, people: 8, shoppedFor: 8 } as const;
+  const listed = (people: number, slot?: string) =>
+    recipePurchases(dish, fitIngredients(dish, [], []), listing(people, slot));
+  const list = add([], [...listed(6, slotId(meal)), ...listed(2, slotId(meal))]);
+
+  test.each<[string, ShoppingItem[], PlanSlot[], string[]]>([
+    ['the same', list, [meal], ['rice 800', 'salt null']],
+    ['for more', list, [{ ...meal, people: 10 }], ['rice 800', 'salt null']],
+    ['for fewer', list, [{ ...meal, people: 1 }], ['rice 100', 'salt null']],
+    ['removed', list, [], []],
+    ['replaced', list, [{ ...meal, recipeId: 'other' }], []],
+    ['removed, but bought', list.map((item) => ({ ...item, checked: true })), [], ['rice 800', 'salt null']],
+    ['removed, but added from its page too', add(list, listed(3)), [], ['rice 300', 'salt null']],
+    [
+      'removed, but planned for next week too',
+      add(list, listed(2, '2027-01-16_0_lunch')),
+      [],
+      ['rice 200', 'salt null'],
+    ],
+  ])('%s', (_, before, slots, after) =>
+    expect(rows(changed(before, surplusOf(before, meal.weekStart, slots).changes))).toEqual(after),
+  );
 });

@@ -5,11 +5,13 @@ import { onceEach } from '@core/once-each';
 import type { Recipe } from '@core/recipe/schema';
 import type { ItemValues } from '@core/shopping/form';
 import { groupByCategory, recipePurchases, typedPurchase, type ShoppingItem } from '@core/shopping/list';
+import { sharesUnder } from '@core/shopping/shares';
 import { t } from '@/i18n';
+import { newId } from '@/services/ids';
 import { useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
 import type { Saved } from '@/store/saved';
-import { addToList, putItems, removeItems } from '@/store/shopping';
+import { addToList, changeList, putItems, removeItems } from '@/store/shopping';
 
 import { listOf, useRecords } from './useRecords';
 
@@ -47,7 +49,7 @@ export function useHasItems(checked: boolean): boolean {
 /** Says so when the dish was on the list already, since its amounts are then there twice. */
 export function shopForRecipe(recipe: Recipe, ingredients: readonly FittedIngredient[], people: number): void {
   const again = currentItems().some(({ checked, sourceRecipeIds }) => !checked && sourceRecipeIds.includes(recipe.id));
-  const run = addToList(recipePurchases(recipe, ingredients, people));
+  const run = addToList(recipePurchases(recipe, ingredients, { listingId: newId(), people }));
   say({ text: t(again ? 'addedAgain' : 'addedToShopping'), action: { label: t('undo'), run } });
 }
 
@@ -75,10 +77,10 @@ export function saveItem(
     amount: measured.amount,
     writtenAmount: measured.writtenAmount,
     unit: measured.unit,
-    shares: measured.shares,
+    shares: sharesUnder(item, measured),
   };
   if (item.checked) putItems([changed]);
-  else addToList([changed], item.id);
+  else changeList({ [item.id]: null }, [changed]);
 }
 
 export function toggleItem(item: ShoppingItem): void {

@@ -5,8 +5,10 @@ import { isOwnId } from '@core/own/schema';
 import { peopleToShopFor, slotId, type PlanSlot } from '@core/plan/week';
 import type { Recipe } from '@core/recipe/schema';
 import { recipePurchases } from '@core/shopping/list';
+import { surplusOf } from '@core/shopping/shares';
 import { t } from '@/i18n';
 import { useConnection } from '@/services/connection';
+import { newId } from '@/services/ids';
 import { queryClient } from '@/services/query-client';
 import { recipeQuery } from '@/store/catalogue';
 import { readDownload } from '@/store/downloads';
@@ -14,7 +16,18 @@ import { commit, useKitchen } from '@/store/kitchen';
 import { ownAsRecipe } from '@/store/library';
 import { say } from '@/store/messages';
 import { settingsOf } from '@/store/settings';
-import { addToList } from '@/store/shopping';
+import { changeList } from '@/store/shopping';
+
+import { slotsOfWeek } from './usePlan';
+
+/** Every meal of the week in full, or only what brings the list in line with it. */
+type Errand = 'all' | 'changes';
+
+/** The dishes that the list lacks for a week, and those that it has too much for. */
+export interface WeekChanges {
+  more: string[];
+  less: string[];
+}
 
 async function obtain(recipeId: string): Promise<Recipe | null> {
   const { recipes, downloads } = useKitchen.getState();
@@ -24,6 +37,17 @@ async function obtain(recipeId: string): Promise<Recipe | null> {
   const query = recipeQuery(recipeId);
   if (useConnection.getState().online) await queryClient.prefetchQuery(query);
   return queryClient.getQueryData(query.queryKey) ?? null;
+}
+
+const surplusNow = (weekStart: string): ReturnType<typeof surplusOf> =>
+  surplusOf(Object.values(useKitchen.getState().shopping), weekStart, slotsOfWeek(weekStart));
+
+/** Undefined for a week that was never added. */
+export function weekChanges(weekStart: string): WeekChanges | undefined {
+  const slots = slotsOfWeek(weekStart);
+  const less = surplusNow(weekStart).recipeIds;
+  if (less.length === 0 && !slots.some(({ shoppedFor }) => shoppedFor)) return undefined;
+  return { more: slots.filter((slot) => peopleToShopFor(slot) > 0).map(({ recipeId }) => recipeId), less };
 }
 
 /** Sets `shoppedFor` in those of the slots that still hold the same dish. */
@@ -36,35 +60,43 @@ function noteShopped(slots: readonly PlanSlot[]): void {
   void commit({ plan: Object.fromEntries(noted) });
 }
 
-/** Resolves to the slots whose recipes could not be had. */
-async function shopFor(slots: readonly PlanSlot[]): Promise<PlanSlot[]> {
-  const recipes = await Promise.all(slots.map(({ recipeId }) => obtain(recipeId)));
+/** Resolves to the recipes that could not be had. */
+async function shopFor(weekStart: string, errand: Errand): Promise<string[]> {
+  const slots = slotsOfWeek(weekStart);
+  const peopleFor = (slot: PlanSlot): number => (errand === 'all' ? slot.people : peopleToShopFor(slot));
+  const wanted = slots.filter((slot) => peopleFor(slot) > 0);
+  const recipes = await Promise.all(wanted.map(({ recipeId }) => obtain(recipeId)));
   const saved = useKitchen.getState();
-  const purchases = slots.flatMap((slot, position) => {
+  const purchases = wanted.flatMap((slot, position) => {
     const recipe = recipes[position];
     if (!recipe) return [];
     const fitted = fitIngredients(recipe, saved.choices[recipe.id] ?? [], settingsOf(saved).allergens);
-    return recipePurchases(recipe, fitted, peopleToShopFor(slot));
+    return recipePurchases(recipe, fitted, { listingId: newId(), slot: slotId(slot), people: peopleFor(slot) });
   });
-  const added = slots.filter((_, position) => recipes[position]);
-  if (added.length > 0) {
-    const unlist = addToList(purchases);
-    noteShopped(added.map((slot) => ({ ...slot, shoppedFor: slot.people })));
-    const undo = (): void => {
+  const leftOut = wanted.filter((_, position) => !recipes[position]);
+  const surplus = errand === 'changes' ? surplusNow(weekStart).changes : {};
+  if (wanted.length > leftOut.length || Object.keys(surplus).length > 0) {
+    const unlist = changeList(surplus, purchases);
+    const listed = slots.filter((slot) => !leftOut.includes(slot));
+    noteShopped(listed.map((slot) => ({ ...slot, shoppedFor: slot.people })));
+    const run = (): void => {
       unlist();
-      noteShopped(added.flatMap((slot) => saved.plan[slotId(slot)] ?? []));
+      noteShopped(listed);
     };
-    say({ text: t('addedToShopping'), action: { label: t('undo'), run: undo } });
+    say({ text: t(errand === 'all' ? 'addedToShopping' : 'listUpdated'), action: { label: t('undo'), run } });
   }
-  return slots.filter((_, position) => !recipes[position]);
+  return leftOut.map(({ recipeId }) => recipeId);
 }
 
-export function useWeekShopping(): {
-  shop: (slots: readonly PlanSlot[]) => void;
+export function useWeekShopping(weekStart: string): {
+  shop: (errand: Errand) => void;
   busy: boolean;
-  leftOut: PlanSlot[];
+  leftOut: string[];
   dismiss: () => void;
 } {
-  const { mutate, isPending, data, reset } = useMutation({ mutationFn: shopFor, networkMode: 'always' });
+  const { mutate, isPending, data, reset } = useMutation({
+    mutationFn: (errand: Errand) => shopFor(weekStart, errand),
+    networkMode: 'always',
+  });
   return { shop: mutate, busy: isPending, leftOut: data ?? [], dismiss: reset };
 }

@@ -175,7 +175,7 @@ describe('a corrected allergen', () => {
   });
 
   test('reaches the shopping list, at a later sync if need be, and is fetched once', async () => {
-    store.addToList(recipePurchases(HUMMUS, fitIngredients(HUMMUS, [], []), 4));
+    store.addToList(recipePurchases(HUMMUS, fitIngredients(HUMMUS, [], []), { listingId: 'a', people: 4 }));
     const warned = () =>
       Object.values(store.saved().shopping).flatMap((item) =>
         judge(itemFacts(item), ['fish']) === 'blocked' ? item.name : [],

@@ -2,7 +2,7 @@ import type { FittedIngredient } from '@core/allergens/fit';
 import type { Recipe } from '@core/recipe/schema';
 import { correctedItem, isBehind } from '@core/shopping/corrections';
 import { addPurchases, type Purchase, type ShoppingItem } from '@core/shopping/list';
-import { followSwap } from '@core/shopping/swaps';
+import { followSwap, type ItemChanges } from '@core/shopping/shares';
 import { newId } from '@/services/ids';
 
 import { commit, deletions, useKitchen } from './kitchen';
@@ -10,13 +10,18 @@ import { commit, deletions, useKitchen } from './kitchen';
 const byId = (items: readonly ShoppingItem[]): Record<string, ShoppingItem> =>
   Object.fromEntries(items.map((item) => [item.id, item]));
 
-/** `replacing` is an item that the purchases take the place of, as when it is edited. Returns the way back. */
-export function addToList(purchases: readonly Purchase[], replacing?: string): () => void {
+/** Changes or deletes items, and then merges the purchases in. Returns the way back. */
+export function changeList(changes: ItemChanges, purchases: readonly Purchase[]): () => void {
   const before = useKitchen.getState().shopping;
-  const others = Object.values(before).filter(({ id }) => id !== replacing);
-  const touched = addPurchases(others, purchases, newId, new Date().toISOString());
-  void commit({ shopping: { ...deletions(replacing ? [replacing] : []), ...byId(touched) } });
-  return () => void commit({ shopping: Object.fromEntries(touched.map(({ id }) => [id, before[id] ?? null])) });
+  const left = Object.values({ ...before, ...changes }).flatMap((item) => item ?? []);
+  const shopping = { ...changes, ...byId(addPurchases(left, purchases, newId, new Date().toISOString())) };
+  void commit({ shopping });
+  return () =>
+    void commit({ shopping: Object.fromEntries(Object.keys(shopping).map((id) => [id, before[id] ?? null])) });
+}
+
+export function addToList(purchases: readonly Purchase[]): () => void {
+  return changeList({}, purchases);
 }
 
 export function putItems(items: readonly ShoppingItem[]): void {
@@ -38,11 +43,8 @@ export function correctItems(latest: Recipe): void {
 
 /** Brings a swap or an omission to a dish that is on the list. Returns whether that changed anything. */
 export function swapOnList(recipe: Recipe, now: FittedIngredient): boolean {
-  const before = useKitchen.getState().shopping;
-  const { changes, purchases } = followSwap(Object.values(before), recipe, now);
-  const left = Object.values({ ...before, ...changes }).flatMap((item) => item ?? []);
-  const shopping = { ...changes, ...byId(addPurchases(left, purchases, newId, new Date().toISOString())) };
-  if (Object.keys(shopping).length === 0) return false;
-  void commit({ shopping });
-  return true;
+  const { changes, purchases } = followSwap(Object.values(useKitchen.getState().shopping), recipe, now);
+  const follows = purchases.length + Object.keys(changes).length > 0;
+  if (follows) changeList(changes, purchases);
+  return follows;
 }

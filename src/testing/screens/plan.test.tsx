@@ -41,8 +41,8 @@ test('a week that is added only in part says both what was added and what was no
 });
 
 test.each([
-  ['shopForNew', 'a new meal', { shoppedFor: 4 }, 6],
-  ['shopForNew', 'a new meal and the people added to an old one', { shoppedFor: 2 }, 9],
+  ['shopForChanges', 'a new meal', { shoppedFor: 4 }, 6],
+  ['shopForChanges', 'a new meal and the people added to an old one', { shoppedFor: 2 }, 9],
   ['shopForWeekAgain', 'every meal', { shoppedFor: 4 }, 12],
 ] as const)('after a week was added, %s adds %s', async (way, _, shopped, eggs) => {
   const [[id, old]] = Object.entries(lunch('own_a'));
@@ -56,7 +56,7 @@ test.each([
 
   await press(t('shopForWeek'));
   expect(screen.getByText(t('nothingNewInWeek'))).toBeOnTheScreen();
-  expect(screen.queryByText(t('shopForNew'))).toBeNull();
+  expect(screen.queryByText(t('shopForChanges'))).toBeNull();
 });
 
 test('a count changed while cooking reaches the slot that it is cooked for, and no other', async () => {
@@ -78,4 +78,19 @@ test('a count changed while cooking reaches the slot that it is cooked for, and 
   await press(new RegExp(`^${t('resume')}`));
   await addDiner();
   expect(storage.records('plan')).toMatchObject([{ people: 6 }, { people: 9 }]);
+});
+
+test('a meal removed after the week was added leaves the list when that is updated, and undo brings it back', async () => {
+  plan({ ...lunch('own_a'), ...lunch(MANDI.id, 1) });
+  storage.put('recipes', 'own_a', ownRecipe('own_a'));
+  await launch('/plan');
+  await press(t('shopForWeek'));
+  const whole = storage.records('shopping');
+  await press(t('removeNamed', { name: MANDI.title }));
+  await press(t('shopForWeek'));
+  expect(screen.getByText(t('weekChange.less', { names: MANDI.title }))).toBeOnTheScreen();
+  await press(t('shopForChanges'));
+  expect(storage.records('shopping')).toMatchObject([{ name: 'بيض', amount: 6 }]);
+  await press(t('undo'));
+  expect(storage.records('shopping')).toEqual(expect.arrayContaining(whole));
 });

@@ -1,0 +1,101 @@
+import Big from 'big.js';
+
+import type { FittedIngredient } from '../allergens/fit';
+import { slotId, type PlanSlot } from '../plan/week';
+import { inSmallUnit } from '../quantity/scale';
+import type { Recipe } from '../recipe/schema';
+import { recipePurchases, type Purchase, type Share, type ShoppingItem } from './list';
+
+/** Items to write by id, with null for those to delete. */
+export type ItemChanges = Record<string, ShoppingItem | null>;
+
+const total = (shares: readonly Share[], field: 'amount' | 'writtenAmount'): Big =>
+  shares.reduce((sum, share) => sum.plus(share[field]), Big(0));
+
+function openShares(list: readonly ShoppingItem[]): Share[] {
+  return list.flatMap(({ checked, shares = [] }) => (checked ? [] : shares));
+}
+
+/** The item with smaller or fewer shares. One that was there only for its recipes goes with the last of them. */
+function withShares(item: ShoppingItem, shares: Share[]): ShoppingItem | null {
+  const before = item.shares ?? [];
+  const isIn = (list: readonly Share[], id: string): boolean => list.some(({ recipeId }) => recipeId === id);
+  const sourceRecipeIds = item.sourceRecipeIds.filter((id) => isIn(shares, id) || !isIn(before, id));
+  if (sourceRecipeIds.length === 0 && !item.typed) return null;
+  const rest = { ...item, shares, sourceRecipeIds };
+  if (item.amount === null) return rest;
+  const small = (amount: number | null): ReturnType<typeof inSmallUnit> =>
+    inSmallUnit(amount ?? 0, item.unit ?? 'piece');
+  const less = (field: 'amount' | 'writtenAmount'): number =>
+    total(shares, field).minus(total(before, field)).plus(small(item[field]).amount).round(9).toNumber();
+  const [amount, writtenAmount] = [less('amount'), less('writtenAmount')];
+  // The cook may have set an amount too small to take from.
+  return amount > 0 && writtenAmount > 0 ? { ...rest, amount, writtenAmount, unit: small(1).unit } : rest;
+}
+
+/** Takes from each share of the unchecked items what it holds for `peopleToTake` people. */
+function takeOut(list: readonly ShoppingItem[], peopleToTake: (share: Share) => number): ItemChanges {
+  const changes: ItemChanges = {};
+  for (const item of list) {
+    if (item.checked || !item.shares) continue;
+    const left = item.shares.map((share) => ({ share, people: share.people - peopleToTake(share) }));
+    if (left.every(({ share, people }) => people === share.people)) continue;
+    const shares = left.flatMap(({ share, people }) =>
+      people > 0 ? { ...share, people, amount: Big(share.amount).times(people).div(share.people).toNumber() } : [],
+    );
+    changes[item.id] = withShares(item, shares);
+  }
+  return changes;
+}
+
+/** What a swap, an omission or its undoing does to a list that has the dish. What is checked is not bought again. */
+export function followSwap(
+  list: readonly ShoppingItem[],
+  recipe: Recipe,
+  now: FittedIngredient,
+): { changes: ItemChanges; purchases: Purchase[] } {
+  const isOfLine = ({ recipeId, ingredientId }: Share): boolean =>
+    recipeId === recipe.id && ingredientId === now.original.id;
+  const bought = list.flatMap(({ checked, foodId, shares = [] }) =>
+    checked && foodId === now.used?.foodId ? shares.filter(isOfLine).map(({ listingId }) => listingId) : [],
+  );
+  const waiting = openShares(list).filter(
+    ({ recipeId, listingId }) => recipeId === recipe.id && !bought.includes(listingId),
+  );
+  const listings = new Map(waiting.map((share) => [share.listingId, share]));
+  return {
+    changes: takeOut(list, (share) => (isOfLine(share) ? share.people : 0)),
+    purchases: [...listings.values()].flatMap(({ listingId, slot, people }) =>
+      recipePurchases(recipe, [now], { listingId, slot, people }),
+    ),
+  };
+}
+
+/** What the list still holds for a week's meals that have since been removed, replaced or made smaller. */
+export function surplusOf(
+  list: readonly ShoppingItem[],
+  weekStart: string,
+  slots: readonly PlanSlot[],
+): { changes: ItemChanges; recipeIds: string[] } {
+  const planned = new Map(slots.map((slot) => [slotId(slot), slot]));
+  const taken = new Map<string, number>();
+  const recipeIds = new Set<string>();
+  const changes = takeOut(list, ({ slot, recipeId, ingredientId, people }) => {
+    if (!slot?.startsWith(weekStart)) return 0;
+    const now = planned.get(slot);
+    // A meal that was added in parts has several shares of each ingredient.
+    const line = `${slot}/${recipeId}/${ingredientId}`;
+    const excess = now?.recipeId === recipeId && now.shoppedFor ? now.shoppedFor - now.people : Infinity;
+    const take = Math.max(0, Math.min(people, excess - (taken.get(line) ?? 0)));
+    taken.set(line, (taken.get(line) ?? 0) + take);
+    if (take > 0) recipeIds.add(recipeId);
+    return take;
+  });
+  return { changes, recipeIds: [...recipeIds] };
+}
+
+/** An item's shares once the cook has set its amount. In another kind of unit, nothing can be taken from it. */
+export function sharesUnder(item: ShoppingItem, { unit }: Pick<ShoppingItem, 'unit'>): Share[] | undefined {
+  const [before, now] = [item.unit, unit].map((each) => inSmallUnit(1, each ?? 'piece').unit);
+  return before === now ? item.shares : item.shares?.map((share) => ({ ...share, amount: 0, writtenAmount: 0 }));
+}
