@@ -6,7 +6,8 @@ import { termsOf } from './terms';
 
 const phraseOf = (name: string): string => termsOf(name).join(' ').replace(/^و/, '');
 const MEAT = ['لحم', 'لحمة', 'لحوم', 'meat'].map(phraseOf);
-const MINCE = ['لحم مفروم', 'لحمة مفرومة', 'minced meat'].map(phraseOf);
+/** In the Maghreb, كفتة is the mince itself. */
+const MINCE = ['لحم مفروم', 'لحمة مفرومة', 'كفتة', 'minced meat'].map(phraseOf);
 
 /** The foods that a name with no animal in it may stand for in the kitchen, or nothing for any other name. */
 export function meatsAtHand(name: string): string[] | undefined {

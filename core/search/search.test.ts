@@ -202,6 +202,7 @@ describe('plain لحم', () => {
   test.each([
     ['بصل ولحمة', ['beef', 'bone-in-lamb', 'minced-lamb']],
     ['لحمة مفرومة', ['minced-lamb']],
+    ['كفتة', ['minced-lamb']],
     ['لحم بقري', ['beef']],
   ])('having "%s" finds %j', (typed, found) =>
     expect(foodsOf(searchPantry(dishes, pantryItems(typed, meats)))).toEqual(found),
