@@ -69,15 +69,20 @@ async function tour(cook: Cook, look: (name: string) => Promise<void>) {
   await look('all-steps');
   await sheet('المكونات', 'ingredients');
   await cook.press('خروج مع حفظ التقدم');
+  await look('detail-cooking');
   await sheet('البدء من جديد أو الإلغاء', 'resume');
   await cook.press('رجوع');
 
   await cook.tab('الخطة');
   await lower('مندي الدجاج');
   await look('plan');
+  await cook.press('إضافة الأسبوع إلى التسوق');
+  await cook.press('إغلاق');
   await cook.press(/^إضافة الفطور يوم السبت/);
   await look('choose');
-  await cook.press('رجوع');
+  await cook.all('recipe-row').first().click();
+  await look('plan-changed');
+  await sheet('تحديث قائمة التسوق', 'week-again');
   await cook.tab('التسوق');
   await look('shopping');
   await sheet('إضافة غرض', 'item');

@@ -50,6 +50,15 @@ export function weekChanges(weekStart: string): WeekChanges | undefined {
   return { more: slots.filter((slot) => peopleToShopFor(slot) > 0).map(({ recipeId }) => recipeId), less };
 }
 
+/** `behind` when a meal has been added or has changed its count since the week went on the list. */
+export function useWeekListing(weekStart: string): 'unlisted' | 'listed' | 'behind' {
+  return useKitchen((saved) => {
+    const slots = slotsOfWeek(weekStart, saved);
+    if (!slots.some(({ shoppedFor }) => shoppedFor)) return 'unlisted';
+    return slots.every(({ shoppedFor, people }) => shoppedFor === people) ? 'listed' : 'behind';
+  });
+}
+
 /** Sets `shoppedFor` in those of the slots that still hold the same dish. */
 function noteShopped(slots: readonly PlanSlot[]): void {
   const { plan } = useKitchen.getState();

@@ -95,7 +95,7 @@ describe('a kill at every write', () => {
     ]);
     const renamed = Object.values(store.saved().shopping).find(({ amount }) => amount === 3)!;
     const found = await killAtEveryWrite(
-      (killed) => killed.addToList([{ ...renamed, name: 'طماطم' }], renamed.id),
+      (killed) => killed.changeList({ [renamed.id]: null }, [{ ...renamed, name: 'طماطم' }]),
       ({ saved }) => Object.values(saved().shopping).reduce((sum, { amount }) => sum + amount!, 0),
     );
     expect(Math.min(...found)).toBe(5);

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
 import { titleIn, useLibrary } from '@/hooks/useLibrary';
-import { useWeekShopping, weekChanges, type WeekChanges } from '@/hooks/useWeekShopping';
+import { useWeekListing, useWeekShopping, weekChanges, type WeekChanges } from '@/hooks/useWeekShopping';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
@@ -14,6 +14,7 @@ import { listText } from '@/i18n/format';
 export function WeekShopping({ weekStart }: { weekStart: string }): ReactElement {
   const library = useLibrary();
   const { shop, busy, leftOut, dismiss } = useWeekShopping(weekStart);
+  const listing = useWeekListing(weekStart);
   const [changes, setChanges] = useState<WeekChanges>();
   const namesOf = (recipeIds: readonly string[]): string =>
     listText([...new Set(recipeIds.map((recipeId) => titleIn(library, recipeId)))]);
@@ -39,7 +40,17 @@ export function WeekShopping({ weekStart }: { weekStart: string }): ReactElement
           onClose={dismiss}
         />
       )}
-      <Button icon={ShoppingBasketIcon} label={t(busy ? 'loading' : 'shopForWeek')} disabled={busy} onPress={ask} />
+      {listing === 'behind' && leftOut.length === 0 && (
+        <Txt center size="sm" tone="caution">
+          {t('listBehindPlan')}
+        </Txt>
+      )}
+      <Button
+        icon={ShoppingBasketIcon}
+        label={t(busy ? 'loading' : listing === 'unlisted' ? 'shopForWeek' : 'updateList')}
+        disabled={busy}
+        onPress={ask}
+      />
       {changes && (
         <Sheet title={t('weekAddedBefore')} onClose={() => setChanges(undefined)}>
           <Txt tone="muted">{lines.join('\n') || t('nothingNewInWeek')}</Txt>

@@ -43,7 +43,11 @@ export const IngredientLine = memo(function IngredientLine({
       {(changed || flagged) && (
         <Box className="w-full gap-0.5 pt-0.5">
           {changed && (
-            <Pill tint="info" icon={ReplaceIcon} label={t(used ? 'insteadOf' : 'omitted', { name: original.name })} />
+            <Pill
+              tint="info"
+              icon={ReplaceIcon}
+              label={used ? t('insteadOf', { name: original.name }) : t('leftOut')}
+            />
           )}
           {flagged && <AllergyBadge facts={{ ...used, allergens: used.allergenTags }} />}
         </Box>

@@ -16,6 +16,8 @@ export const household = {
   removedFromPlan: 'أُزيلت من الخطة',
   removedButListed: 'أُزيلت من الخطة، وتبقى مكوناتها في قائمة التسوق حتى تحديثها',
   shopForWeek: 'إضافة الأسبوع إلى التسوق',
+  updateList: 'تحديث قائمة التسوق',
+  listBehindPlan: 'تغيّرت الخطة بعد إضافتها إلى قائمة التسوق.',
   weekAddedBefore: 'أُضيف هذا الأسبوع من قبل',
   'weekChange.more': 'يُضاف ما يلزم هذه الوجبات: {{names}}.',
   'weekChange.less': 'يُحذف من غير المشطوب ما زاد عن الحاجة من: {{names}}.',

@@ -49,12 +49,14 @@ test.each([
   plan({ [id]: { ...old, ...shopped }, ...lunch('own_a', 1) });
   storage.put('recipes', 'own_a', ownRecipe('own_a'));
   await launch('/plan');
-  await press(t('shopForWeek'));
+  expect(screen.getByText(t('listBehindPlan'))).toBeOnTheScreen();
+  await press(t('updateList'));
   expect(storage.records('shopping')).toEqual([]);
   await press(t(way));
   expect(storage.records('shopping')).toMatchObject([{ name: 'بيض', amount: eggs }]);
 
-  await press(t('shopForWeek'));
+  expect(screen.queryByText(t('listBehindPlan'))).toBeNull();
+  await press(t('updateList'));
   expect(screen.getByText(t('nothingNewInWeek'))).toBeOnTheScreen();
   expect(screen.queryByText(t('shopForChanges'))).toBeNull();
 });
@@ -87,7 +89,7 @@ test('a meal removed after the week was added leaves the list when that is updat
   await press(t('shopForWeek'));
   const whole = storage.records('shopping');
   await press(t('removeNamed', { name: MANDI.title }));
-  await press(t('shopForWeek'));
+  await press(t('updateList'));
   expect(screen.getByText(t('weekChange.less', { names: MANDI.title }))).toBeOnTheScreen();
   await press(t('shopForChanges'));
   expect(storage.records('shopping')).toMatchObject([{ name: 'بيض', amount: 6 }]);
