@@ -46,11 +46,18 @@ export function useHasItems(checked: boolean): boolean {
   return useKitchen((saved) => (checked ? itemsOf(saved).length - countLeft(saved) : countLeft(saved)) > 0);
 }
 
-/** Says so when the dish was on the list already, since its amounts are then there twice. */
+/** Asked before dishes are added. It says so when one is on the list already, since its amounts are then there twice. */
+export function addedText(recipeIds: readonly string[]): string {
+  const again = currentItems().some(
+    ({ checked, sourceRecipeIds }) => !checked && sourceRecipeIds.some((id) => recipeIds.includes(id)),
+  );
+  return t(again ? 'addedAgain' : 'addedToShopping');
+}
+
 export function shopForRecipe(recipe: Recipe, ingredients: readonly FittedIngredient[], people: number): void {
-  const again = currentItems().some(({ checked, sourceRecipeIds }) => !checked && sourceRecipeIds.includes(recipe.id));
+  const text = addedText([recipe.id]);
   const run = addToList(recipePurchases(recipe, ingredients, { listingId: newId(), people }));
-  say({ text: t(again ? 'addedAgain' : 'addedToShopping'), action: { label: t('undo'), run } });
+  say({ text, action: { label: t('undo'), run } });
 }
 
 /** Adds a typed item, or changes `edited`. An amount that was left alone stays unrounded. */

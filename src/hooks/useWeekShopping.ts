@@ -19,6 +19,7 @@ import { settingsOf } from '@/store/settings';
 import { changeList } from '@/store/shopping';
 
 import { slotsOfWeek } from './usePlan';
+import { addedText } from './useShopping';
 
 /** Every meal of the week in full, or only what brings the list in line with it. */
 type Errand = 'all' | 'changes';
@@ -85,6 +86,7 @@ async function shopFor(weekStart: string, errand: Errand): Promise<string[]> {
   const leftOut = wanted.filter((_, position) => !recipes[position]);
   const surplus = errand === 'changes' ? surplusNow(weekStart).changes : {};
   if (wanted.length > leftOut.length || Object.keys(surplus).length > 0) {
+    const text = errand === 'all' ? addedText(recipes.flatMap((recipe) => recipe?.id ?? [])) : t('listUpdated');
     const unlist = changeList(surplus, purchases);
     const listed = slots.filter((slot) => !leftOut.includes(slot));
     noteShopped(listed.map((slot) => ({ ...slot, shoppedFor: slot.people })));
@@ -92,7 +94,7 @@ async function shopFor(weekStart: string, errand: Errand): Promise<string[]> {
       unlist();
       noteShopped(listed);
     };
-    say({ text: t(errand === 'all' ? 'addedToShopping' : 'listUpdated'), action: { label: t('undo'), run } });
+    say({ text, action: { label: t('undo'), run } });
   }
   return leftOut.map(({ recipeId }) => recipeId);
 }

@@ -96,3 +96,12 @@ test('a meal removed after the week was added leaves the list when that is updat
   await press(t('undo'));
   expect(storage.records('shopping')).toEqual(expect.arrayContaining(whole));
 });
+
+test('adding the week says so when one of its dishes was added from its own page', async () => {
+  plan(lunch(MANDI.id));
+  await launch(`/recipe/${MANDI.id}`);
+  await press(t('addToShopping'));
+  await visit('/plan');
+  await press(t('shopForWeek'));
+  expect(screen.getByText(t('addedAgain'))).toBeOnTheScreen();
+});
