@@ -1,6 +1,7 @@
 import { ownCount } from '../lines/amount';
 import { indexes, layOut, type Layout } from '../lines/layout';
 import { measureAt, type Measure } from '../lines/measure';
+import { counted } from '../quantity/words';
 import { isIn } from '../text/stems';
 import { wordSet } from '../text/tokens';
 import type { OwnIngredient } from './schema';
@@ -34,10 +35,7 @@ function amountAt({ tokens, spans, measures }: Layout, at: number): Measure | un
   return measure && (measure.unit !== 'piece' || spans[measure.to]?.food) ? measure : undefined;
 }
 
-function people(count: number): string {
-  if (count <= 2) return count === 1 ? 'شخص' : 'شخصين';
-  return `${count} ${count <= 10 ? 'أشخاص' : 'شخصًا'}`;
-}
+const people = (count: number): string => counted(count, ['شخص', 'شخصين', 'أشخاص', 'شخصًا']);
 
 function basisOf(clause: string, { name, amount, unit, countedAs }: Noted, servings: number): string | undefined {
   // The name may end in the word that makes the number a cut: دجاجة مقطعة (8 قطع).

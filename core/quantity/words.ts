@@ -51,7 +51,7 @@ function decimal(amount: number): string {
   return String(Number(amount < 1 ? amount.toPrecision(3) : amount.toFixed(3)));
 }
 
-function counted(count: number, [one, two, few, many]: CountedForms): string {
+export function counted(count: number, [one, two, few, many]: CountedForms): string {
   if (count <= 2) return count === 1 ? one : two;
   const tail = count % 100;
   if (tail >= 3 && tail <= 10) return `${count} ${few}`;

@@ -4,7 +4,6 @@ import { selectionForDay } from '@core/daily/pick';
 import type { Summary } from '@core/recipe/schema';
 
 import { useToday } from './useClock';
-import { useHistory } from './useHistory';
 import { useAdmitted, useLibrary } from './useLibrary';
 import { useSettings } from './useSettings';
 
@@ -41,8 +40,7 @@ export function useLevelRows(eligible: readonly Summary[]): LevelRow[] {
   }, [eligible, date, experienced]);
 }
 
-export function useRecentlyCooked(): readonly Summary[] {
-  const history = useHistory();
+export function useRecentlyCooked(history: readonly { recipeId: string }[]): readonly Summary[] {
   const { byId, isReachable } = useLibrary();
   const cooked = useMemo(
     () => [...new Set(history.flatMap(({ recipeId }) => byId.get(recipeId) ?? []))].filter(isReachable),

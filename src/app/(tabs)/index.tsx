@@ -32,8 +32,9 @@ function browse({ cuisine, difficulty }: Filters): void {
 export default function Home(): ReactElement {
   const eligible = useRecommendable();
   const daily = useDailyPick(eligible);
-  const recent = useRecentlyCooked();
-  const neverCooked = useHistory().length === 0;
+  const history = useHistory();
+  const recent = useRecentlyCooked(history);
+  const neverCooked = history.length === 0;
   const rows = useLevelRows(eligible);
   return (
     <Screen>
