@@ -1,6 +1,7 @@
 import { FOODS, lineage } from '../foods/dictionary';
 import type { Summary } from '../recipe/schema';
 import type { Cuisine } from '../recipe/vocabulary';
+import { shelvesOf } from './shelves';
 import { termsOf } from './terms';
 import { file, vocabularyOf, type Vocabulary } from './vocabulary';
 
@@ -19,7 +20,7 @@ export interface SearchIndex {
   likelihood: Uint8Array;
   /** Letter → the recipes whose title begins with it, or whose English name does. */
   initials: Map<string, number[]>;
-  /** Food id, cuisine or course → recipes. */
+  /** Food id or shelf → recipes. */
   foods: Map<string, number[]>;
   shelves: Map<string, number[]>;
   /** Term → the cook's own recipes with an ingredient of that name that the dictionary lacks. */
@@ -62,8 +63,7 @@ export function buildIndex(summaries: readonly Summary[]): SearchIndex {
     addName(summary.title, recipe);
     for (const alias of summary.aliases) addName(alias, recipe);
     for (const foodId of summary.foodIds) file(index.foods, foodId, recipe);
-    file(index.shelves, summary.cuisine, recipe);
-    file(index.shelves, summary.course, recipe);
+    for (const shelf of shelvesOf(summary)) file(index.shelves, shelf, recipe);
     for (const name of summary.otherFoods ?? []) for (const term of termsOf(name)) file(index.otherFoods, term, recipe);
   });
   index.terms = vocabularyOf(index.names.keys());

@@ -1,5 +1,6 @@
 import { FOODS, type Food } from '../foods/dictionary';
-import type { Allergen, Course, Cuisine } from '../recipe/vocabulary';
+import type { Allergen } from '../recipe/vocabulary';
+import type { Shelf } from './shelves';
 import { termOf, termsOf } from './terms';
 import { vocabularyOf, type Vocabulary } from './vocabulary';
 
@@ -11,7 +12,7 @@ function byWord<Key extends string>(table: Partial<Record<Key, string>>): Map<st
 }
 
 /** Words that name a whole shelf of the catalogue. */
-export const SHELF_WORDS = byWord<Cuisine | Course>({
+export const SHELF_WORDS = byWord<Shelf>({
   yemeni: 'يمني،يمنية،yemeni',
   saudi: 'سعودي،سعودية،خليجي،خليجية،saudi،gulf',
   egyptian: 'مصري،مصرية،egyptian',
@@ -20,10 +21,15 @@ export const SHELF_WORDS = byWord<Cuisine | Course>({
   italian: 'إيطالي،إيطالية،italian',
   indian: 'هندي،هندية،indian',
   asian: 'آسيوي،آسيوية،asian',
+  main: 'غداء،غدا،غذاء،غدوة،عزومة،عزيمة،عزائم،عزايم،رئيسي،رئيسية،lunch',
+  supper: 'عشاء،عشا،dinner،supper',
+  beginner: 'سهل،سهلة،بسيط،بسيطة،مبتدئين،easy،simple',
+  quick: 'سريع،سريعة،quick،fast',
+  light: 'خفيف،خفيفة،light',
   soup: 'شوربة،شوربات،حساء،soup',
   salad: 'سلطة،سلطات،salad',
   side: 'مقبلات',
-  breakfast: 'فطور،فطار،إفطار،ريوق،breakfast',
+  breakfast: 'فطور،فطار،إفطار،ريوق،سحور،breakfast',
   bread: 'مخبوزات،معجنات',
   sweet: 'حلى،حلويات،حلوى،تحلية،dessert',
   drink: 'مشروب،مشروبات،drink',

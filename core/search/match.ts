@@ -6,7 +6,7 @@ import { letterAfterArticle, withoutParticle } from './terms';
 import { oneTypoFrom, startingWith } from './vocabulary';
 
 /** What each kind of match is worth. Any match in a name beats any match in the ingredients. */
-export const WEIGHT = { exact: 20, synonym: 16, variant: 14, typo: 12, prefix: 10, shelf: 6, ingredient: 3 };
+export const WEIGHT = { exact: 20, synonym: 16, variant: 14, typo: 12, prefix: 10, shelf: 8, ingredient: 3 };
 
 /** Shorter words are one letter from too many others: لبن، جبن. */
 const MIN_TYPO_LENGTH = 4;
@@ -31,14 +31,15 @@ export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchInde
   const add = (candidate: string | undefined, weight: number): void => {
     if (candidate && index.names.has(candidate) && weight > (terms.get(candidate) ?? 0)) terms.set(candidate, weight);
   };
-  const isKnown = index.names.has(term) || food !== undefined;
+  const shelf = SHELF_WORDS.get(term);
+  const isKnown = index.names.has(term) || food !== undefined || shelf !== undefined;
   add(term, WEIGHT.exact);
   for (const synonym of synonymsOf(term, inPhrase ? undefined : food)) add(synonym, WEIGHT.synonym);
   if (term.length > 2) for (const variant of [`و${term}`, `ب${term}`, `${term}ه`]) add(variant, WEIGHT.variant);
   if (term.length > 3 && term.endsWith('ه')) add(term.slice(0, -1), WEIGHT.variant);
   if (!isKnown) add(withoutParticle(term), WEIGHT.variant);
   // حلى asks for sweets, not for حليم.
-  if (!SHELF_WORDS.has(term)) for (const known of startingWith(index.terms, term)) add(known, WEIGHT.prefix);
+  if (!shelf) for (const known of startingWith(index.terms, term)) add(known, WEIGHT.prefix);
   const letter = isKnown ? undefined : letterAfterArticle(term);
   if (letter) for (const known of startingWith(index.terms, letter)) add(known, WEIGHT.prefix);
 
@@ -53,6 +54,6 @@ export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchInde
     index.otherFoods.get(term),
   ];
   const lists = ingredientLists.map((recipes = []) => ({ recipes, weight: WEIGHT.ingredient }));
-  lists.push({ recipes: index.shelves.get(SHELF_WORDS.get(term) ?? '') ?? [], weight: WEIGHT.shelf });
+  lists.push({ recipes: index.shelves.get(shelf ?? '') ?? [], weight: WEIGHT.shelf });
   return { terms, lists };
 }

@@ -1,8 +1,10 @@
 import { judge } from '../allergens/verdict';
 import type { Summary } from '../recipe/schema';
 import { sortsOf, type SearchIndex } from './index';
+import { SHELF_WORDS } from './lexicon';
 import { matchWord, WEIGHT, type WordMatches } from './match';
 import { parseQuery, type QueryWord } from './parse';
+import { WISHES } from './shelves';
 import { letterAfterArticle } from './terms';
 
 /** For a name that is all query and nothing else, for one that begins with a query word, and for a title with the word as typed. */
@@ -25,7 +27,7 @@ function matchLoneLetter([word, ...others]: QueryWord[], index: SearchIndex): Wo
   return recipes && { terms: new Map(), lists: [{ recipes, weight: WEIGHT.prefix }] };
 }
 
-function tally(words: QueryWord[], index: SearchIndex): Tally {
+function tally(words: QueryWord[], needed: QueryWord[], index: SearchIndex): Tally {
   const size = index.summaries.length;
   const result: Tally = {
     score: new Uint16Array(size),
@@ -38,6 +40,7 @@ function tally(words: QueryWord[], index: SearchIndex): Tally {
   const hitsInName = new Uint8Array(recipeOfName.length);
 
   for (const word of words) {
+    const isNeeded = needed.includes(word);
     const best = new Uint8Array(size);
     const counted = new Uint8Array(recipeOfName.length);
     const credit = (recipe: number, weight: number): void => {
@@ -45,7 +48,7 @@ function tally(words: QueryWord[], index: SearchIndex): Tally {
       if (weight <= before) return;
       best[recipe] = weight;
       score[recipe]! += weight - before;
-      if (before === 0 && wordsMatched[recipe]!++ === 0) found.push(recipe);
+      if (before === 0 && isNeeded && wordsMatched[recipe]!++ === 0) found.push(recipe);
     };
     const { terms, lists } = matchLoneLetter(words, index) ?? matchWord(word, index);
     for (const [term, weight] of terms) {
@@ -66,11 +69,13 @@ function tally(words: QueryWord[], index: SearchIndex): Tally {
 }
 
 function rank(words: QueryWord[], index: SearchIndex): Summary[] {
-  const { score, wordsMatched, bonus, found } = tally(words, index);
-  let hits = words.length === 1 ? found : found.filter((recipe) => wordsMatched[recipe] === words.length);
-  // One word that fits nothing (كبسة سهلة) should not lose the dish that the others name.
+  const named = words.filter(({ term }) => !WISHES.includes(SHELF_WORDS.get(term)));
+  const needed = named.length > 0 ? named : words;
+  const { score, wordsMatched, bonus, found } = tally(words, needed, index);
+  let hits = needed.length === 1 ? found : found.filter((recipe) => wordsMatched[recipe] === needed.length);
+  // One word that fits nothing (كبسة لذيذة) should not lose the dish that the others name.
   if (hits.length === 0)
-    hits = found.filter((recipe) => wordsMatched[recipe] === words.length - 1 && bonus[recipe]! > 0);
+    hits = found.filter((recipe) => wordsMatched[recipe] === needed.length - 1 && bonus[recipe]! > 0);
   const { summaries, likelihood } = index;
   // Score and position packed in one integer sort natively, many times faster than a comparator without a JIT.
   const keys = new Uint32Array(hits);

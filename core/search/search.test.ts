@@ -65,6 +65,27 @@ describe('search by words', () => {
     ['كفتة م', ['كفتة مشوية']],
   ])('the letter in %s finds %j', (query, found) => expect(titles(query).sort()).toEqual(found));
 
+  describe('words for a meal or a wish', () => {
+    const meals = buildIndex([
+      summary('عشار', 'lime', { course: 'sauce', waitMinutes: 9000 }),
+      summary('بهار الكبسة', 'cumin', { course: 'sauce', prepMinutes: 5, cookMinutes: 0 }),
+      summary('كبسة دجاج', 'chicken', { difficulty: 'intermediate', prepMinutes: 30, cookMinutes: 90 }),
+      summary('دجاج مشوي', 'chicken', { difficulty: 'intermediate', prepMinutes: 10, cookMinutes: 60 }),
+      summary('دجاج مقلي', 'chicken', { difficulty: 'intermediate', prepMinutes: 10, cookMinutes: 15 }),
+      summary('فول', 'onion', { course: 'breakfast', prepMinutes: 10, cookMinutes: 30 }),
+    ]);
+    test.each([
+      ['غداء', ['كبسة دجاج', 'دجاج مشوي', 'دجاج مقلي']],
+      ['عشاء', ['دجاج مشوي', 'دجاج مقلي', 'فول']],
+      ['عشاء خفيف', ['فول', 'دجاج مشوي', 'دجاج مقلي']],
+      ['عشا سريع', ['دجاج مقلي', 'دجاج مشوي', 'فول']],
+      ['دجاج سريع', ['دجاج مقلي', 'دجاج مشوي', 'كبسة دجاج']],
+      ['كبسة سريعة', ['كبسة دجاج', 'بهار الكبسة']],
+      ['أكلات سريعة', ['دجاج مقلي', 'بهار الكبسة']],
+      ['سحور', ['فول']],
+    ])('%s finds %j', (query, found) => expect(searchText(meals, query).map(({ title }) => title)).toEqual(found));
+  });
+
   test('لبن does not find جبن', () => expect(titles('لبن')).toEqual(['خيار باللبن']));
 
   test.each([
