@@ -1,24 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { fitIngredients } from '@core/allergens/fit';
-import { isOwnId } from '@core/own/schema';
 import { peopleToShopFor, slotId, type PlanSlot } from '@core/plan/week';
-import type { Recipe } from '@core/recipe/schema';
 import { recipePurchases } from '@core/shopping/list';
 import { surplusOf } from '@core/shopping/shares';
 import { t } from '@/i18n';
-import { useConnection } from '@/services/connection';
 import { newId } from '@/services/ids';
-import { queryClient } from '@/services/query-client';
-import { recipeQuery } from '@/store/catalogue';
-import { readDownload } from '@/store/downloads';
+import { obtainRecipe } from '@/store/catalogue';
 import { commit, useKitchen } from '@/store/kitchen';
-import { ownAsRecipe } from '@/store/library';
 import { say } from '@/store/messages';
+import type { Saved } from '@/store/saved';
 import { settingsOf } from '@/store/settings';
 import { changeList } from '@/store/shopping';
 
 import { slotsOfWeek } from './usePlan';
+import { listOf } from './useRecords';
 import { addedText } from './useShopping';
 
 /** Every meal of the week in full, or only what brings the list in line with it. */
@@ -30,33 +26,23 @@ export interface WeekChanges {
   less: string[];
 }
 
-async function obtain(recipeId: string): Promise<Recipe | null> {
-  const { recipes, downloads } = useKitchen.getState();
-  if (isOwnId(recipeId)) return recipes[recipeId] ? ownAsRecipe(recipes[recipeId]) : null;
-  const stored = downloads[recipeId] && (await readDownload(downloads[recipeId]).catch(() => null));
-  if (stored) return stored;
-  const query = recipeQuery(recipeId);
-  if (useConnection.getState().online) await queryClient.prefetchQuery(query);
-  return queryClient.getQueryData(query.queryKey) ?? null;
-}
-
-const surplusNow = (weekStart: string): ReturnType<typeof surplusOf> =>
-  surplusOf(Object.values(useKitchen.getState().shopping), weekStart, slotsOfWeek(weekStart));
+const surplusIn = (saved: Saved, weekStart: string): ReturnType<typeof surplusOf> =>
+  surplusOf(listOf(saved.shopping), weekStart, slotsOfWeek(weekStart, saved));
 
 /** Undefined for a week that was never added. */
-export function weekChanges(weekStart: string): WeekChanges | undefined {
-  const slots = slotsOfWeek(weekStart);
-  const less = surplusNow(weekStart).recipeIds;
+export function weekChanges(weekStart: string, saved: Saved = useKitchen.getState()): WeekChanges | undefined {
+  const slots = slotsOfWeek(weekStart, saved);
+  const less = surplusIn(saved, weekStart).recipeIds;
   if (less.length === 0 && !slots.some(({ shoppedFor }) => shoppedFor)) return undefined;
   return { more: slots.filter((slot) => peopleToShopFor(slot) > 0).map(({ recipeId }) => recipeId), less };
 }
 
-/** `behind` when a meal has been added or has changed its count since the week went on the list. */
+/** `behind` when updating the list would change it. */
 export function useWeekListing(weekStart: string): 'unlisted' | 'listed' | 'behind' {
   return useKitchen((saved) => {
-    const slots = slotsOfWeek(weekStart, saved);
-    if (!slots.some(({ shoppedFor }) => shoppedFor)) return 'unlisted';
-    return slots.every(({ shoppedFor, people }) => shoppedFor === people) ? 'listed' : 'behind';
+    const changes = weekChanges(weekStart, saved);
+    if (!changes) return 'unlisted';
+    return changes.more.length + changes.less.length > 0 ? 'behind' : 'listed';
   });
 }
 
@@ -75,7 +61,7 @@ async function shopFor(weekStart: string, errand: Errand): Promise<string[]> {
   const slots = slotsOfWeek(weekStart);
   const peopleFor = (slot: PlanSlot): number => (errand === 'all' ? slot.people : peopleToShopFor(slot));
   const wanted = slots.filter((slot) => peopleFor(slot) > 0);
-  const recipes = await Promise.all(wanted.map(({ recipeId }) => obtain(recipeId)));
+  const recipes = await Promise.all(wanted.map(({ recipeId }) => obtainRecipe(recipeId)));
   const saved = useKitchen.getState();
   const purchases = wanted.flatMap((slot, position) => {
     const recipe = recipes[position];
@@ -84,7 +70,7 @@ async function shopFor(weekStart: string, errand: Errand): Promise<string[]> {
     return recipePurchases(recipe, fitted, { listingId: newId(), slot: slotId(slot), people: peopleFor(slot) });
   });
   const leftOut = wanted.filter((_, position) => !recipes[position]);
-  const surplus = errand === 'changes' ? surplusNow(weekStart).changes : {};
+  const surplus = errand === 'changes' ? surplusIn(saved, weekStart).changes : {};
   if (wanted.length > leftOut.length || Object.keys(surplus).length > 0) {
     const text = errand === 'all' ? addedText(recipes.flatMap((recipe) => recipe?.id ?? [])) : t('listUpdated');
     const unlist = changeList(surplus, purchases);

@@ -1,15 +1,18 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import { withCorrection } from '@core/cooking/session';
+import { isOwnId } from '@core/own/schema';
 import type { Recipe } from '@core/recipe/schema';
 import { syncSnapshot, type Snapshot } from '@core/sync/snapshot';
+import { useConnection } from '@/services/connection';
 import { queryClient, RECIPE_QUERY } from '@/services/query-client';
 import { recipeApi } from '@/services/recipe-api';
 import { readSnapshot, writeSnapshot } from '@/services/snapshot-file';
 
 import { changeSession } from './cooking';
-import { correctDownload } from './downloads';
+import { correctDownload, readDownload } from './downloads';
 import { useKitchen } from './kitchen';
+import { ownAsRecipe } from './library';
 import { correctItems, itemsBehind } from './shopping';
 
 const CATALOGUE_KEY = ['catalogue'];
@@ -38,6 +41,17 @@ export function recipeQuery(recipeId: string): ReturnType<typeof queryOptions<Re
     },
     staleTime: ({ state }) => (state.data && state.data.updatedAt === stampOf(recipeId) ? FRESH_MS : 0),
   });
+}
+
+/** A whole recipe from the device or the network, or null if it cannot be had. */
+export async function obtainRecipe(recipeId: string): Promise<Recipe | null> {
+  const { recipes, downloads } = useKitchen.getState();
+  if (isOwnId(recipeId)) return recipes[recipeId] ? ownAsRecipe(recipes[recipeId]) : null;
+  const stored = downloads[recipeId] && (await readDownload(downloads[recipeId]).catch(() => null));
+  if (stored) return stored;
+  const query = recipeQuery(recipeId);
+  if (useConnection.getState().online) await queryClient.prefetchQuery(query);
+  return queryClient.getQueryData(query.queryKey) ?? null;
 }
 
 /** Until this succeeds, screens warn of both the summary's allergens and the copy's. It runs again at each sync. */

@@ -3,7 +3,10 @@ import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import type { FittedIngredient } from '@core/allergens/fit';
 import type { Recipe } from '@core/recipe/schema';
 import { PeopleStepper } from '@/components/ui/PeopleStepper';
+import { Txt } from '@/components/ui/Txt';
 import { usePeople, type Origin } from '@/hooks/usePeople';
+import { slotName, useSlot } from '@/hooks/usePlan';
+import { t } from '@/i18n';
 
 import { IngredientList } from './IngredientList';
 import { Scaled } from './Scaling';
@@ -15,6 +18,15 @@ interface PortionsProps extends Origin {
   peopleRef: Ref<number>;
 }
 
+function SlotCount({ slotId }: { slotId: string }): ReactElement | null {
+  const slot = useSlot(slotId);
+  return slot ? (
+    <Txt size="sm" tone="info">
+      {t('countOfSlot', { slot: slotName(slot) })}
+    </Txt>
+  ) : null;
+}
+
 /** The people stepper, and the amounts that follow it. */
 export function Portions({ recipe, items, peopleRef, ...origin }: PortionsProps): ReactElement {
   const [people, changePeople] = usePeople(recipe.id, origin);
@@ -22,6 +34,7 @@ export function Portions({ recipe, items, peopleRef, ...origin }: PortionsProps)
   return (
     <Scaled from={recipe.baseServings} to={people}>
       <PeopleStepper people={people} onChange={changePeople} />
+      {origin.slotId && <SlotCount slotId={origin.slotId} />}
       <IngredientList items={items} />
     </Scaled>
   );

@@ -25,6 +25,10 @@ export const household = {
   shopForChanges: 'تحديث القائمة بما تغيّر',
   listUpdated: 'حُدِّثت قائمة التسوق',
   shopForWeekAgain: 'إضافة الأسبوع كله مرة أخرى',
+  downloadWeek: 'تنزيل الوصفات',
+  weekDownloaded: 'صارت وصفات الأسبوع متاحة دون اتصال',
+  weekNotDownloaded: 'تعذّر تنزيل: {{names}}',
+  countOfSlot: 'العدد محفوظ في الخطة: {{slot}}.',
   weekIncomplete: 'لم تُضف مكونات هذه الوصفات لتعذّر جلبها: {{names}}.',
 
   shoppingTitle: 'قائمة التسوق',

@@ -3,8 +3,8 @@ import { ScrollView } from 'react-native';
 
 import { t } from '@/i18n';
 import { happen, launch, onboard, press, visit } from '@/testing/app';
-import { network, storage } from '@/testing/phone';
-import { lunch, MANDI, ownRecipe } from '@/testing/samples';
+import { network, server, storage } from '@/testing/phone';
+import { HUMMUS, lunch, MANDI, ownRecipe } from '@/testing/samples';
 
 test('the plan scrolls to today once it is laid out, and not again', async () => {
   jest.setSystemTime(new Date(2027, 0, 13, 12));
@@ -61,6 +61,29 @@ test.each([
   expect(screen.queryByText(t('shopForChanges'))).toBeNull();
 });
 
+test('a meal made smaller after all of it was bought leaves nothing to update', async () => {
+  const [[id, slot]] = Object.entries(lunch('own_a'));
+  plan({ [id]: { ...slot, shoppedFor: slot.people + 2 } });
+  storage.put('recipes', 'own_a', ownRecipe('own_a'));
+  await launch('/plan');
+  expect(screen.getByRole('button', { name: t('updateList') })).toBeOnTheScreen();
+  expect(screen.queryByText(t('listBehindPlan'))).toBeNull();
+});
+
+test('the week is downloaded in one press, and a dish that fails is left to try again', async () => {
+  plan({ ...lunch(MANDI.id), ...lunch(HUMMUS.id, 1), ...lunch(MANDI.id, 2), ...lunch('own_a', 3) });
+  storage.put('recipes', 'own_a', ownRecipe('own_a'));
+  await launch('/plan');
+  server.faultFor = ({ pathname }) => (pathname.endsWith(HUMMUS.id) ? 404 : null);
+  await press(t('downloadWeek'));
+  expect(storage.records('downloads')).toMatchObject([{ recipeId: MANDI.id }]);
+  expect(screen.getByText(t('weekNotDownloaded', { names: HUMMUS.title }))).toBeOnTheScreen();
+  server.faultFor = () => null;
+  await press(t('downloadWeek'));
+  expect(storage.records('downloads')).toHaveLength(2);
+  expect(screen.queryByRole('button', { name: t('downloadWeek') })).toBeNull();
+});
+
 test('a count changed while cooking reaches the slot that it is cooked for, and no other', async () => {
   const [saturday, sunday] = ['2027-01-09_0_lunch', '2027-01-09_1_lunch'];
   plan({ ...lunch(MANDI.id), [sunday]: { ...lunch(MANDI.id, 1)[sunday], people: 9 } });
@@ -71,6 +94,7 @@ test('a count changed while cooking reaches the slot that it is cooked for, and 
     await press(t('leaveCooking'));
   };
   await launch(`/recipe/${MANDI.id}?slot=${saturday}`);
+  expect(screen.getByText(t('countOfSlot', { slot: 'الغداء يوم السبت' }))).toBeOnTheScreen();
   await press(t('startCooking'));
   await press(t('firstStep'));
   await press(t('done'), 'checkbox');
@@ -89,6 +113,7 @@ test('a meal removed after the week was added leaves the list when that is updat
   await press(t('shopForWeek'));
   const whole = storage.records('shopping');
   await press(t('removeNamed', { name: MANDI.title }));
+  expect(screen.getByText(t('listBehindPlan'))).toBeOnTheScreen();
   await press(t('updateList'));
   expect(screen.getByText(t('weekChange.less', { names: MANDI.title }))).toBeOnTheScreen();
   await press(t('shopForChanges'));
