@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import { findings, type Finding } from '@core/allergens/findings';
+import { findings, isMended, type Finding } from '@core/allergens/findings';
 import { choiceOf, choicesInForce, fitIngredients, type FittedIngredient } from '@core/allergens/fit';
 import { foodById } from '@core/foods/dictionary';
 import { foodFacts, judge, warnOfBoth, type AllergenFacts, type Verdict } from '@core/allergens/verdict';
@@ -22,6 +22,8 @@ export interface Fit {
   verdict: Verdict;
   findings: Finding[];
   ingredients: FittedIngredient[];
+  /** The allergens whose every source the cook has taken out. None for an old copy, which may not know of them all. */
+  mended: Allergen[];
 }
 
 /** How a recipe stands with the cook's allergies and the swaps that they took. */
@@ -32,13 +34,10 @@ export function useFit(recipe: Recipe): Fit {
   const fit = useMemo(() => {
     const facts = warnOfBoth(summarise(recipe), listed);
     const ingredients = fitIngredients(recipe, choices ?? [], declared);
-    return {
-      declared,
-      facts,
-      verdict: judge(facts, declared),
-      ingredients,
-      findings: findings(recipe, facts, ingredients, declared),
-    };
+    const found = findings(recipe, facts, ingredients, declared);
+    const isOld = !!listed && listed.updatedAt > recipe.updatedAt;
+    const mended = isOld ? [] : found.filter(isMended).map(({ allergen }) => allergen);
+    return { declared, facts, verdict: judge(facts, declared), ingredients, findings: found, mended };
   }, [recipe, listed, choices, declared]);
 
   // An old copy must not drop a choice that was made on a newer one.

@@ -54,14 +54,3 @@ export function useAdmitted(summaries: readonly Summary[], place: Place): readon
 export function titleIn({ byId, hasCatalogue }: LibraryView, recipeId: string): string {
   return byId.get(recipeId)?.title ?? t(hasCatalogue || isOwnId(recipeId) ? 'deletedRecipe' : 'notAvailableOffline');
 }
-
-/** For a dish in the cook's own lists: that it will not open now, or else that they have adapted it. */
-export function useKeptNote(recipeId: string): string | undefined {
-  const { byId, isReachable } = useLibrary();
-  // One on the stove has its own copy.
-  const onStove = useKitchen((saved) => recipeId in saved.sessions);
-  const adapted = useKitchen((saved) => recipeId in saved.choices);
-  const dish = byId.get(recipeId);
-  if (dish && !onStove && !isReachable(dish)) return t('notAvailableOffline');
-  return dish && adapted ? t('adapted') : undefined;
-}

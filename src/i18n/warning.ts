@@ -16,3 +16,8 @@ export function warningText(facts: AllergenFacts, declared: readonly Allergen[])
   ];
   return parts.filter(Boolean).join('، و');
 }
+
+/** A swap, or with no `swap` an omission. */
+export function changeText(name: string, swap?: string): string {
+  return swap ? t('swapped', { swap, name }) : t('omitted', { name });
+}

@@ -1,20 +1,17 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 
 import type { Finding } from '@core/allergens/findings';
-import type { FittedIngredient } from '@core/allergens/fit';
+import { judge, withoutAllergens } from '@core/allergens/verdict';
 import { sortTags } from '@core/recipe/vocabulary';
 import { Box } from '@/components/ui/elements';
 import { IconTile, type Glyph } from '@/components/ui/Icon';
-import { CircleQuestionMarkIcon, ListChecksIcon, TriangleAlertIcon } from '@/components/ui/icons';
+import { CircleQuestionMarkIcon, ListChecksIcon, ReplaceIcon, TriangleAlertIcon } from '@/components/ui/icons';
 import { TINTS, type Tint } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
 import type { Fit } from '@/hooks/useFit';
 import { t } from '@/i18n';
 import { allergensText, listText } from '@/i18n/format';
-
-export function changeText({ original: { name }, used }: FittedIngredient): string {
-  return used ? t('swapped', { swap: used.name, name }) : t('omitted', { name });
-}
+import { changeText } from '@/i18n/warning';
 
 function Panel({
   tint,
@@ -43,23 +40,30 @@ function Panel({
   );
 }
 
-function FindingLines({ allergen, contains, dependsOnBrand, changed, mentioned }: Finding): ReactElement {
+function FindingLines({ finding, mended }: { finding: Finding; mended: boolean }): ReactElement {
+  const { allergen, contains, dependsOnBrand, changed, mentioned } = finding;
   const sources = [
     ...(contains.length > 0 ? [t('foundIn', { names: listText(contains) })] : []),
     ...(dependsOnBrand.length > 0 ? [t('dependsOnBrand', { names: listText(dependsOnBrand) })] : []),
     ...(mentioned.length > 0 ? [t('mentioned', { names: listText(mentioned.map((word) => `«${word}»`)) })] : []),
   ];
-  const changes = t('yourChanges', { changes: [...new Set(changed.map(changeText))].join('؛ ') });
-  const lines = changed.length > 0 ? [changes, ...(sources.length > 0 ? [t('stillWarned')] : []), ...sources] : sources;
+  const each = changed.map(({ original, used }) => changeText(original.name, used?.name));
+  const changes = t('yourChanges', { changes: [...new Set(each)].join('؛ ') });
+  const left = sources.length > 0 ? sources : [t('foundElsewhere')];
+  const lines = mended
+    ? [changes, t('noSourceLeft')]
+    : changed.length > 0
+      ? [changes, t('stillWarned'), ...left]
+      : left;
   return (
     <Box className="flex-row flex-wrap items-start gap-x-2">
       <Box className="rounded-full bg-card px-3">
-        <Txt strong size="sm" tone="danger">
+        <Txt strong size="sm" tone={mended ? 'info' : 'danger'}>
           {t(`allergen.${allergen}`)}
         </Txt>
       </Box>
       <Txt size="sm" className="shrink grow basis-40">
-        {lines.join('\n') || t('foundElsewhere')}
+        {lines.join('\n')}
       </Txt>
     </Box>
   );
@@ -67,7 +71,7 @@ function FindingLines({ allergen, contains, dependsOnBrand, changed, mentioned }
 
 /** Stays whatever swaps were taken, and then names them. Nothing for a cook with no allergies. */
 export const AllergyBanner = memo(function AllergyBanner({
-  fit: { declared, findings, verdict, ingredients },
+  fit: { declared, facts, findings, verdict, ingredients, mended },
 }: {
   fit: Fit;
 }): ReactElement | null {
@@ -75,10 +79,14 @@ export const AllergyBanner = memo(function AllergyBanner({
   const unknown = ingredients.filter(({ original }) => original.unchecked).map(({ original }) => original.name);
   const unknownText = unknown.length > 0 ? t('uncheckedNames', { names: listText(unknown) }) : undefined;
   if (verdict === 'blocked') {
+    const look =
+      judge(withoutAllergens(facts, mended), declared) === 'clear'
+        ? ({ tint: 'info', icon: ReplaceIcon, title: t('mendedFor', { names: allergensText(mended) }) } as const)
+        : ({ tint: 'danger', icon: TriangleAlertIcon, title: t('allergyWarning') } as const);
     return (
-      <Panel tint="danger" icon={TriangleAlertIcon} title={t('allergyWarning')}>
+      <Panel {...look}>
         {findings.map((finding) => (
-          <FindingLines key={finding.allergen} {...finding} />
+          <FindingLines key={finding.allergen} finding={finding} mended={mended.includes(finding.allergen)} />
         ))}
         {unknownText && <Txt size="sm">{unknownText}</Txt>}
       </Panel>

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { isMended } from '@core/allergens/findings';
+import { withoutAllergens } from '@core/allergens/verdict';
 import { Pill } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { ReplaceIcon } from '@/components/ui/icons';
@@ -12,19 +12,19 @@ import { AllergyBadge } from './AllergyBadge';
 
 /** The banner in brief, for every step: what is still in the dish, and what the cook's changes take out. */
 export const FitBadges = memo(function FitBadges({
-  fit: { facts, findings, verdict },
+  fit: { facts, findings, verdict, mended },
 }: {
   fit: Fit;
 }): ReactElement | null {
   if (verdict === 'clear') return null;
-  const mended = findings.filter(isMended).map(({ allergen }) => allergen);
-  const allergens = facts.allergens.filter((tag) => !mended.some((allergen) => allergen === tag));
   const byBrandNow = findings
-    .filter(({ changed, contains, mentioned }) => changed.length > 0 && contains.length + mentioned.length === 0)
+    .filter(({ changed, contains, dependsOnBrand }) => changed.length > 0 && !contains.length && dependsOnBrand.length)
     .map(({ allergen }) => allergen);
   return (
     <Box className="flex-row flex-wrap gap-1.5">
-      <AllergyBadge facts={{ ...facts, allergens, dependsOnBrand: [...facts.dependsOnBrand, ...byBrandNow] }} />
+      <AllergyBadge
+        facts={{ ...withoutAllergens(facts, mended), dependsOnBrand: [...facts.dependsOnBrand, ...byBrandNow] }}
+      />
       {mended.length > 0 && (
         <Pill tint="info" icon={ReplaceIcon} label={t('mendedFor', { names: allergensText(mended) })} />
       )}

@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Box } from '@/components/ui/elements';
 import { CARD } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
-import { titleIn, useLibrary, useKeptNote } from '@/hooks/useLibrary';
+import { useKeptNote } from '@/hooks/useKeptNote';
+import { titleIn, useLibrary } from '@/hooks/useLibrary';
 
 import { openRecipe, RecipeRow } from './RecipeRow';
 

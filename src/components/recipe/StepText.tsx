@@ -3,12 +3,12 @@ import { Fragment, useMemo, type ReactElement } from 'react';
 import type { FittedIngredient } from '@core/allergens/fit';
 import { markStep } from '@core/allergens/step-changes';
 import type { Step } from '@core/recipe/schema';
-import { changeText } from '@/components/allergy/AllergyBanner';
 import { Pill } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { ReplaceIcon } from '@/components/ui/icons';
 import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
+import { changeText } from '@/i18n/warning';
 
 interface StepTextProps {
   step: Step;
@@ -39,7 +39,12 @@ export function StepText({ step, ingredients, size = 'base' }: StepTextProps): R
         )}
       </Txt>
       {unplaced.map((change) => (
-        <Pill key={change.original.id} tint="info" icon={ReplaceIcon} label={changeText(change)} />
+        <Pill
+          key={change.original.id}
+          tint="info"
+          icon={ReplaceIcon}
+          label={changeText(change.original.name, change.used?.name)}
+        />
       ))}
     </Box>
   );

@@ -113,5 +113,65 @@ test('a swap chosen after shopping changes the list, and the dish is marked amon
   expect(names()).not.toContain('طحينة');
   expect(names()).toContain('زبدة بذور دوار الشمس');
   await visit('/me/favorites');
-  expect(rowOf(HUMMUS.title).getByText(t('adapted'))).toBeOnTheScreen();
+  expect(
+    rowOf(HUMMUS.title).getByText(t('adapted', { changes: 'زبدة بذور دوار الشمس بدلًا من طحينة' })),
+  ).toBeOnTheScreen();
+});
+
+describe('a dish with its tahini swapped', () => {
+  const MENDED = t('mendedFor', { names: t('allergen.sesame') });
+  async function swap(recipe = HUMMUS) {
+    onboard({ allergens: ['sesame', 'soy'] });
+    server.catalogue.publish([recipe]);
+    await launch(`/recipe/${HUMMUS.id}`);
+    expect(banner().getByText(t('allergyWarning'))).toBeOnTheScreen();
+    await press('زبدة بذور دوار الشمس', 'radio');
+  }
+  const byBrand = {
+    ...withAllergen(HUMMUS, 'sesame'),
+    ingredients: withAllergen(HUMMUS, 'sesame').ingredients.map((item, at) =>
+      at === 0 ? { ...item, dependsOnBrand: ['sesame'] } : item,
+    ),
+  };
+
+  test('says that no source is left', async () => {
+    await swap();
+    expect(banner().getByText(MENDED)).toBeOnTheScreen();
+    expect(banner().getByText(new RegExp(t('noSourceLeft')))).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['another source of sesame', withAllergen(HUMMUS, 'sesame'), t('stillWarned'), 'يحتوي على السمسم'],
+    ['a source in some brands', byBrand, t('stillWarned'), 'قد يحتوي على السمسم'],
+    ['another allergen', withAllergen(HUMMUS, 'soy'), t('noSourceLeft'), 'يحتوي على الصويا'],
+    ['a tag that this release does not know', withAllergen(HUMMUS, 'seeds'), t('noSourceLeft'), t('notChecked')],
+  ])('still warns with %s', async (_, recipe, line, badge) => {
+    await swap(recipe);
+    expect(banner().getByText(t('allergyWarning'))).toBeOnTheScreen();
+    expect(banner().getByText(new RegExp(line))).toBeOnTheScreen();
+    await press(t('startCooking'));
+    await press(t('firstStep'));
+    await press(t('next'));
+    expect(screen.getAllByText(badge)).not.toHaveLength(0);
+  });
+
+  test('warns again while a correction of it cannot be fetched', async () => {
+    await swap();
+    await press(t('startCooking'));
+    await press(t('firstStep'));
+    expect(screen.getByText(MENDED)).toBeOnTheScreen();
+    server.catalogue.publish([withAllergen(HUMMUS, 'sesame')]);
+    server.faultFor = ({ pathname }) => (pathname.endsWith(HUMMUS.id) ? 500 : null);
+    await returnLater();
+    expect(screen.queryByText(MENDED)).toBeNull();
+    expect(screen.getByText('يحتوي على السمسم')).toBeOnTheScreen();
+  });
+
+  test('is not marked in lists with a swap that a new allergy rules out', async () => {
+    onboard({ allergens: ['sesame', 'peanuts'] });
+    storage.put('favorites', HUMMUS.id, favorite(HUMMUS.id)[HUMMUS.id]);
+    storage.put('choices', HUMMUS.id, [{ ingredientId: 'i1', foodId: 'tahini', swapFoodId: 'peanut-butter' }]);
+    await launch('/me/favorites');
+    expect(rowOf(HUMMUS.title).queryByText(/عدّلتها/)).toBeNull();
+  });
 });
