@@ -1,7 +1,16 @@
 import { portion, recipe, step } from '../testing/recipes';
 import { alertsOf } from './alerts';
 import { preheating } from './preheat';
-import { hasForgottenTimer, hasProgress, newSession, stepToDo, timerOf, withCorrection, withTimer } from './session';
+import {
+  hasForgottenTimer,
+  hasProgress,
+  newSession,
+  stepToDo,
+  timerOf,
+  turnedTo,
+  withCorrection,
+  withTimer,
+} from './session';
 import { actOnTimer, clockText, idleTimer, isRinging, secondsLeft, type TimerAction } from './timer';
 
 const NOON = Date.parse('2027-01-06T12:00:00Z');
@@ -185,3 +194,24 @@ test.each([
   [['نحمّي الفرن', 'نخبزها في فرن مسخّن على 240 درجة'], undefined],
   [['نقلي في زيت ساخن على 180 درجة'], undefined],
 ])('the oven for %j is lit at %j', (texts, oven) => expect(preheating(texts.map((text) => ({ text })))).toEqual(oven));
+
+test.each<[string, [page: number, forTimer?: boolean][], number | undefined]>([
+  ['a timer of an earlier step', [[1, true]], 4],
+  [
+    'two timers',
+    [
+      [2, true],
+      [0, true],
+    ],
+    4,
+  ],
+  ['a timer, then a page short of it', [[1, true], [2]], 4],
+  ['a timer, then the page that was left', [[1, true], [4]], undefined],
+  ['a timer, a return and a look back', [[1, true], [4], [3]], undefined],
+  ['a timer of a later step', [[5, true]], undefined],
+  ['a look back', [[3]], undefined],
+])('from page 4, the way back after %s', (_, turns, returnTo) => {
+  const start = newSession({ id: 's', recipe: recipe('طبق', []), people: 2, view: 'pages', openedAt: '' });
+  const end = turns.reduce((now, turn) => ({ ...now, ...turnedTo(now, ...turn) }), { ...start, page: 4 });
+  expect(end.returnTo).toBe(returnTo);
+});

@@ -16,6 +16,8 @@ export const sessionSchema = z.object({
   recipe: recipeSchema.extend({ ingredients: z.array(ingredientSchema.extend({ unchecked: z.boolean().optional() })) }),
   people: z.int().min(1).max(MAX_PEOPLE),
   page: z.int().min(CHECKLIST_PAGE),
+  /** The page that the cook was on when a timer took them back to an earlier step. */
+  returnTo: z.int().optional(),
   view: z.enum(['pages', 'list']),
   gathered: z.array(z.string()),
   doneSteps: z.array(z.int()),
@@ -41,6 +43,12 @@ export function timerOf(session: Cooking, stepIndex: number): Timer | undefined 
 export function withTimer(session: CookSession, timer: Timer): CookSession {
   const others = session.timers.filter(({ stepIndex }) => stepIndex !== timer.stepIndex);
   return { ...session, timers: [...others, timer].sort((a, b) => a.stepIndex - b.stepIndex) };
+}
+
+/** Turning to a page. A jump back for a timer leaves a way to return, which lasts until the cook is that far again. */
+export function turnedTo(session: Cooking, page: number, forTimer = false): Pick<Cooking, 'page' | 'returnTo'> {
+  const furthest = session.returnTo ?? (forTimer ? session.page : page);
+  return { page, returnTo: furthest > page ? furthest : undefined };
 }
 
 /** Whether leaving a step should offer its timer: it was never started, and the step is not marked done. */

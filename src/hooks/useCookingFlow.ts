@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { CHECKLIST_PAGE, hasForgottenTimer, timerOf, type Cooking } from '@core/cooking/session';
+import { CHECKLIST_PAGE, hasForgottenTimer, timerOf, turnedTo, type Cooking } from '@core/cooking/session';
 import { isInUse, isRinging, secondsLeft } from '@core/cooking/timer';
 import { toggled } from '@core/toggled';
 import { t } from '@/i18n';
@@ -53,7 +53,7 @@ export function useCookingFlow(session: Cooking): CookingFlow {
       if (next === page) return;
       const leaving = sessionNow(recipeId);
       setLeftStep(next > page && leaving && hasForgottenTimer(leaving, page) ? page : null);
-      changeSession(recipeId, () => ({ page: next }));
+      changeSession(recipeId, (now) => turnedTo(now, next));
     },
     toggleDone: (stepIndex) => {
       const marks = toggled(sessionNow(recipeId)?.doneSteps ?? [], stepIndex);

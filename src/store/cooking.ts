@@ -1,5 +1,5 @@
 import { alertsOf, type TimerAlert } from '@core/cooking/alerts';
-import { newSession, timerOf, withTimer, type CookSession } from '@core/cooking/session';
+import { newSession, timerOf, turnedTo, withTimer, type CookSession } from '@core/cooking/session';
 import { actOnTimer, type TimerAction } from '@core/cooking/timer';
 import type { Recipe } from '@core/recipe/schema';
 import { newId } from '@/services/ids';
@@ -27,9 +27,9 @@ export function changeSession(recipeId: string, change: (session: CookSession) =
   if (session) void commit({ sessions: { [recipeId]: { ...session, ...change(session) } } });
 }
 
-/** Turns to a step, if the dish has such a step. */
+/** Turns to a timer's step, if the dish has such a step. */
 export function showStep(recipeId: string, stepIndex: number): void {
-  changeSession(recipeId, ({ recipe }) => (recipe.steps[stepIndex] ? { page: stepIndex } : {}));
+  changeSession(recipeId, (session) => (session.recipe.steps[stepIndex] ? turnedTo(session, stepIndex, true) : {}));
 }
 
 export function changeTimer(recipeId: string, stepIndex: number, action: TimerAction): void {

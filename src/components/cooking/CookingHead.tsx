@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { CHECKLIST_PAGE, stepToDo, type Cooking } from '@core/cooking/session';
+import { CHECKLIST_PAGE, stepToDo, turnedTo, type Cooking } from '@core/cooking/session';
 import { IconButton } from '@/components/ui/Button';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
@@ -9,8 +9,8 @@ import { PeopleStepper } from '@/components/ui/PeopleStepper';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tap } from '@/components/ui/Tap';
 import { LiveTxt, Txt } from '@/components/ui/Txt';
-import { changeSession, isUnderWay, stopCooking, useDoneSteps } from '@/hooks/useCooking';
-import { recipePage, useGoBack } from '@/hooks/useGoBack';
+import { changeSession, useDoneSteps } from '@/hooks/useCooking';
+import { useLeaveCooking } from '@/hooks/useLeaveCooking';
 import { changeCookingFor } from '@/hooks/usePeople';
 import { t } from '@/i18n';
 
@@ -45,12 +45,7 @@ export function CookingHead({ session }: { session: Cooking }): ReactElement {
   const { recipeId, recipe, people, page, view } = session;
   const [adjusting, setAdjusting] = useState(false);
   const inList = view === 'list' && page !== CHECKLIST_PAGE;
-  const goBack = useGoBack(recipePage(recipeId));
-  const leave = (): void => {
-    goBack();
-    // A dish that was only glanced at does not stay on the stove.
-    if (!isUnderWay(recipeId)) stopCooking(recipeId);
-  };
+  const leave = useLeaveCooking(recipeId);
   return (
     <>
       <Box className="flex-row items-center gap-2">
@@ -76,7 +71,9 @@ export function CookingHead({ session }: { session: Cooking }): ReactElement {
         <IconButton
           icon={inList ? GalleryHorizontalIcon : ListChecksIcon}
           label={t(inList ? 'oneStep' : 'allSteps')}
-          onPress={() => changeSession(recipeId, (now) => ({ view: inList ? 'pages' : 'list', page: stepToDo(now) }))}
+          onPress={() =>
+            changeSession(recipeId, (now) => ({ view: inList ? 'pages' : 'list', ...turnedTo(now, stepToDo(now)) }))
+          }
         />
       </Box>
       <Progress session={session} />

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { CHECKLIST_PAGE, timerOf } from '@core/cooking/session';
 import { FitBadges } from '@/components/allergy/FitBadges';
+import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { BellRingIcon, PencilIcon, PlayIcon, TimerIcon } from '@/components/ui/icons';
@@ -33,24 +34,31 @@ function AlertHint(): ReactElement | null {
 
 /** What stays in sight above every step. However much there is, the step keeps most of the screen. */
 export function Reminders({ session, fit, flow }: CookingViewProps): ReactElement {
-  const { recipeId, page, view } = session;
+  const { recipeId, page, view, returnTo } = session;
   const { forgottenStep } = flow;
   // A long step pushes its own timer out of sight.
   const timer = view === 'pages' ? timerOf(session, page) : undefined;
+  const start = timer?.state === 'idle' && (
+    <Chip
+      icon={PlayIcon}
+      label={t('startTimerFor', { time: timerText(timer.totalSec) })}
+      onPress={() => operateTimer(recipeId, page, 'start')}
+    />
+  );
   const beginAgain = useEditedSince(session);
   return (
     <ScrollView className="max-h-[35%] shrink-0 grow-0">
       <Box className="gap-2 px-4 py-2">
         {page !== CHECKLIST_PAGE && <FitBadges fit={fit} />}
-        <TimerStrip currentId={recipeId}>
-          {timer?.state === 'idle' && (
-            <Chip
-              icon={PlayIcon}
-              label={t('startTimerFor', { time: timerText(timer.totalSec) })}
-              onPress={() => operateTimer(recipeId, page, 'start')}
-            />
-          )}
-        </TimerStrip>
+        <TimerStrip currentId={recipeId}>{start}</TimerStrip>
+        {returnTo !== undefined && view === 'pages' && (
+          <Button
+            kind="tinted"
+            label={t('backToStep', { step: returnTo + 1 })}
+            className="self-start"
+            onPress={() => flow.goTo(returnTo)}
+          />
+        )}
         {beginAgain && (
           <Notice icon={PencilIcon} text={t('editedSince')} action={{ label: t('takeEdited'), run: beginAgain }} />
         )}

@@ -35,6 +35,7 @@ const wayFrom = (currentId?: string): Way => (currentId ? 'replace' : 'navigate'
 function TimerChip({ recipeId, dish, timer, currentId }: TimerChipProps): ReactElement {
   const { stepIndex } = timer;
   const here = recipeId === currentId;
+  const step = t('step', { step: stepIndex + 1 });
   const paused = timer.state === 'paused';
   const tone = useIsOver(timer) ? 'caution' : paused ? 'muted' : 'accent';
   return (
@@ -45,9 +46,16 @@ function TimerChip({ recipeId, dish, timer, currentId }: TimerChipProps): ReactE
       {paused && <Icon of={PauseIcon} tone={tone} size={18} />}
       <Box className="shrink">
         <Txt size="fixed" tone={tone} numberOfLines={1}>
-          {here ? t('step', { step: stepIndex + 1 }) : t('stepOfDish', { step: stepIndex + 1, dish })}
+          {here ? step : dish}
         </Txt>
-        <Countdown timer={timer} size="bar" tone={tone} />
+        <Box className="flex-row items-center gap-1.5">
+          <Countdown timer={timer} size="bar" tone={tone} />
+          {!here && (
+            <Txt size="fixed" tone={tone} numberOfLines={1} className="shrink">
+              {step}
+            </Txt>
+          )}
+        </Box>
       </Box>
     </Tap>
   );

@@ -9,7 +9,7 @@ export const cooking = {
   abandon: 'إلغاء هذا الطبخ',
   abandoned: 'أُلغي الطبخ ومؤقتاته',
   timerReset: 'أُعيد ضبط المؤقت',
-  stepOfDish: 'الخطوة {{step}}: {{dish}}',
+  backToStep: 'العودة إلى الخطوة {{step}}',
   moreRinging: 'مؤقتات أخرى انتهت: {{number}}',
   leaveCooking: 'خروج مع حفظ التقدم',
   notCooking: 'هذا الطبق ليس قيد الطبخ',
