@@ -41,10 +41,10 @@ export function useLevelRows(eligible: readonly Summary[]): LevelRow[] {
 }
 
 export function useRecentlyCooked(history: readonly { recipeId: string }[]): readonly Summary[] {
-  const { byId, isReachable } = useLibrary();
+  const { byId } = useLibrary();
   const cooked = useMemo(
-    () => [...new Set(history.flatMap(({ recipeId }) => byId.get(recipeId) ?? []))].filter(isReachable),
-    [history, byId, isReachable],
+    () => [...new Set(history.flatMap(({ recipeId }) => byId.get(recipeId) ?? []))],
+    [history, byId],
   );
   return useAdmitted(cooked, 'browse').slice(0, ROW_LENGTH);
 }

@@ -7,6 +7,8 @@ import { Shelf } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { CARD } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
+import { useLibrary } from '@/hooks/useLibrary';
+import { t } from '@/i18n';
 
 import { cuisineAndTime, openRecipe, Thumbnail } from './RecipeRow';
 
@@ -16,6 +18,7 @@ interface DishShelfProps {
 }
 
 export function DishShelf({ dishes, onOpen = openRecipe }: DishShelfProps): ReactElement {
+  const { isReachable } = useLibrary();
   return (
     <Shelf>
       {dishes.map((dish) => (
@@ -26,7 +29,7 @@ export function DishShelf({ dishes, onOpen = openRecipe }: DishShelfProps): Reac
               {dish.title}
             </Txt>
             <Txt size="xs" tone="muted">
-              {cuisineAndTime(dish)}
+              {isReachable(dish) ? cuisineAndTime(dish) : t('notAvailableOffline')}
             </Txt>
             <AllergyBadge facts={dish} />
           </Box>
