@@ -1,5 +1,5 @@
 import { addLocalDays } from '../plan/week';
-import { pickForDay, selectionForDay, type DailyPick } from './pick';
+import { dishesForToday, pickForDay, selectionForDay, type DailyPick } from './pick';
 
 function month(ids: string[]): string[] {
   const picks: DailyPick[] = [];
@@ -34,4 +34,18 @@ test('a day’s own stored pick does not push it elsewhere', () => {
 test.each([0, 1, 5, 8, 30])('a row from %i dishes repeats none', (count) => {
   const items = Array.from({ length: count }, (_, id) => id);
   expect(new Set(selectionForDay('2027-01-06', items, 8)).size).toBe(Math.min(count, 8));
+});
+
+test.each([
+  [8, 8],
+  [7, 10],
+  [0, 3],
+])('of %i meals, a pickle, a drink and an overnight dish, %i may be picked', (count, left) => {
+  const meals = Array.from({ length: count }, () => ({ course: 'main', totalMinutes: 60 }) as const);
+  const others = [
+    { course: 'sauce', totalMinutes: 10 },
+    { course: 'drink', totalMinutes: 5 },
+    { course: 'main', totalMinutes: 780 },
+  ] as const;
+  expect(dishesForToday([...meals, ...others])).toEqual([...meals, ...others].slice(0, left));
 });

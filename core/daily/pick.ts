@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import type { Summary } from '../recipe/schema';
+
 export const dailyPickSchema = z.object({ date: z.iso.date(), recipeId: z.string() });
 export type DailyPick = z.infer<typeof dailyPickSchema>;
 
@@ -18,6 +20,18 @@ export function recentPicks(picks: readonly DailyPick[], date: string): DailyPic
     .filter((pick) => pick.date !== date)
     .sort((a, b) => (a.date < b.date ? 1 : -1))
     .slice(0, PICKS_REMEMBERED);
+}
+
+const LONGEST_MINUTES = 180;
+
+/** The dishes that answer "what shall we cook today?", or all of them where those are too few to vary the week. */
+export function dishesForToday<Dish extends Pick<Summary, 'course' | 'totalMinutes'>>(
+  eligible: readonly Dish[],
+): readonly Dish[] {
+  const meals = eligible.filter(
+    ({ course, totalMinutes }) => course !== 'sauce' && course !== 'drink' && totalMinutes <= LONGEST_MINUTES,
+  );
+  return meals.length > PICKS_REMEMBERED ? meals : eligible;
 }
 
 /** The date's recipe, skipping as many of the last picks as still leaves one. */

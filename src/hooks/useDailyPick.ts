@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import { judge } from '@core/allergens/verdict';
-import { pickForDay, recentPicks } from '@core/daily/pick';
+import { dishesForToday, pickForDay, recentPicks } from '@core/daily/pick';
 import type { Summary } from '@core/recipe/schema';
 import { commit, deletions, useKitchen } from '@/store/kitchen';
 
@@ -26,7 +26,7 @@ export function useDailyPick(eligible: readonly Summary[]): Summary | undefined 
     return byId.get(
       pickForDay(
         date,
-        eligible.map(({ id }) => id),
+        dishesForToday(eligible).map(({ id }) => id),
         Object.values(picks),
       ) ?? '',
     );
