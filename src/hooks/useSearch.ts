@@ -9,7 +9,7 @@ import { itemOfFood, pantryItems, suggestFoods } from '@core/search/pantry-words
 import { parseQuery } from '@core/search/parse';
 import { searchText } from '@core/search/query';
 
-import { useAdmitted, useLibrary } from './useLibrary';
+import { useAdmitted } from './useLibrary';
 
 export interface SearchRequest {
   text: string;
@@ -32,9 +32,7 @@ const SUGGESTIONS = 6;
 const WARM_UP = ['د', 'دجاج م بندوزة'];
 const indexOf = onceEach(buildIndex);
 
-export function useSearch({ text, filters, pantry }: SearchRequest): SearchAnswer {
-  const { reachable } = useLibrary();
-
+export function useSearch(reachable: readonly Summary[], { text, filters, pantry }: SearchRequest): SearchAnswer {
   // Built once the list is on screen, while the cook reaches for the keyboard.
   useEffect(() => {
     const timeout = setTimeout(() => {

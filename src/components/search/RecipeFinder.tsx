@@ -8,6 +8,8 @@ import { Box } from '@/components/ui/elements';
 import { CarrotIcon, PlusIcon, XIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { Shelf } from '@/components/ui/Screen';
+import { useCatalogueState, type CatalogueState } from '@/hooks/useCatalogueSync';
+import { useLibrary } from '@/hooks/useLibrary';
 import { useSearch } from '@/hooks/useSearch';
 import { useStable } from '@/hooks/useStable';
 import { t } from '@/i18n';
@@ -21,14 +23,23 @@ interface RecipeFinderProps {
   onOpen?: (dish: Summary) => void;
 }
 
-/** Search, as the Search tab and the plan's picker both show it. */
-export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): ReactElement {
+/** Search, as the Search tab and the plan's picker both show it. The catalogue is read here, and not at every key. */
+export function RecipeFinder(props: RecipeFinderProps): ReactElement {
+  return <Finder {...props} dishes={useLibrary().reachable} catalogue={useCatalogueState().state} />;
+}
+
+interface FinderProps extends RecipeFinderProps {
+  dishes: readonly Summary[];
+  catalogue: CatalogueState;
+}
+
+function Finder({ dishes, catalogue, startWith = {}, onOpen }: FinderProps): ReactElement {
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(startWith);
   const [pantry, setPantry] = useState<readonly PantryItem[] | null>(null);
   const [filtering, setFiltering] = useState(false);
   const request = useMemo(() => ({ text, filters, pantry }), [text, filters, pantry]);
-  const { results, hiddenCount, notExcluded, suggestions, typedItems } = useSearch(request);
+  const { results, hiddenCount, notExcluded, suggestions, typedItems } = useSearch(dishes, request);
   const active = activeFilters(filters);
 
   const addToPantry = (items: PantryItem[]): void => {
@@ -101,7 +112,14 @@ export function RecipeFinder({ startWith = {}, onOpen }: RecipeFinderProps): Rea
           ))}
         </Box>
       </Box>
-      <Results request={request} results={results} hiddenCount={hiddenCount} onOpen={onOpen} onClear={clear} />
+      <Results
+        request={request}
+        results={results}
+        hiddenCount={hiddenCount}
+        catalogue={catalogue}
+        onOpen={onOpen}
+        onClear={active.length > 0 || text !== '' || pantry ? clear : undefined}
+      />
       {filtering && (
         <FilterSheet
           filters={filters}

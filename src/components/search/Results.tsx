@@ -10,29 +10,31 @@ import { CarrotIcon, SearchXIcon } from '@/components/ui/icons';
 import { List } from '@/components/ui/List';
 import { Empty } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
-import { useCatalogueState } from '@/hooks/useCatalogueSync';
+import type { CatalogueState } from '@/hooks/useCatalogueSync';
 import type { SearchAnswer, SearchRequest } from '@/hooks/useSearch';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
 interface ResultsProps extends Pick<SearchAnswer, 'results' | 'hiddenCount'> {
   request: SearchRequest;
+  catalogue: CatalogueState;
   onOpen?: (dish: Summary) => void;
-  onClear: () => void;
+  /** Absent when there is nothing to clear. */
+  onClear?: () => void;
 }
 
 export const Results = memo(function Results({
   request,
   results,
   hiddenCount,
+  catalogue,
   onOpen,
   onClear,
 }: ResultsProps): ReactElement {
   const { pantry } = request;
   const score = useMemo(() => pantry && pantryScorer(pantry), [pantry]);
-  const { state } = useCatalogueState();
-  const waiting = state === 'first-sync';
-  const offline = state === 'offline';
+  const waiting = catalogue === 'first-sync';
+  const offline = catalogue === 'offline';
   // Going offline shrinks the list, and the reason stands at its top.
   const question = useMemo(() => ({ request, offline }), [request, offline]);
 
@@ -51,7 +53,7 @@ export const Results = memo(function Results({
       <Empty icon={CarrotIcon} title={t('pantryEmpty')} hint={t('pantryEmptyHint')} />
     ) : (
       <Empty icon={SearchXIcon} title={t('noRecipes')}>
-        <Button kind="tinted" label={t('clearFilters')} onPress={onClear} />
+        {onClear && <Button kind="tinted" label={t('clearFilters')} onPress={onClear} />}
       </Empty>
     );
   return (

@@ -40,6 +40,7 @@ export function SearchBar({
           value={text}
           maxLength={MAX_QUERY_LENGTH}
           autoCorrect={false}
+          autoComplete="off"
           enterKeyHint={byIngredients ? 'done' : 'search'}
           blurOnSubmit={!byIngredients}
           style={{ flex: 1, paddingHorizontal: 6, outlineStyle: 'solid', outlineWidth: 0 }}
