@@ -26,6 +26,7 @@ export const SHELF_WORDS = byWord<Shelf>({
   beginner: 'سهل،سهلة،بسيط،بسيطة،مبتدئين،easy،simple',
   quick: 'سريع،سريعة،quick،fast',
   light: 'خفيف،خفيفة،light',
+  treat: 'حلو،حلوة',
   soup: 'شوربة،شوربات،حساء،soup',
   salad: 'سلطة،سلطات،salad',
   side: 'مقبلات',

@@ -2,6 +2,7 @@ import type { Food } from '../foods/dictionary';
 import { sortsOf, type SearchIndex } from './index';
 import { foodLexicon, SHELF_WORDS, synonymsOf } from './lexicon';
 import type { QueryWord } from './parse';
+import { OCCASIONS } from './shelves';
 import { letterAfterArticle, withoutParticle } from './terms';
 import { oneTypoFrom, startingWith } from './vocabulary';
 
@@ -32,6 +33,11 @@ export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchInde
     if (candidate && index.names.has(candidate) && weight > (terms.get(candidate) ?? 0)) terms.set(candidate, weight);
   };
   const shelf = SHELF_WORDS.get(term);
+  const onShelf = { recipes: index.shelves.get(shelf ?? '') ?? [], weight: WEIGHT.shelf };
+  if (OCCASIONS.includes(shelf) && !inPhrase) {
+    const recipes = (index.names.get(term) ?? []).map((name) => index.recipeOfName[name]!);
+    return { terms, lists: [onShelf, { recipes, weight: WEIGHT.ingredient }] };
+  }
   const isKnown = index.names.has(term) || food !== undefined || shelf !== undefined;
   add(term, WEIGHT.exact);
   for (const synonym of synonymsOf(term, inPhrase ? undefined : food)) add(synonym, WEIGHT.synonym);
@@ -54,6 +60,5 @@ export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchInde
     index.otherFoods.get(term),
   ];
   const lists = ingredientLists.map((recipes = []) => ({ recipes, weight: WEIGHT.ingredient }));
-  lists.push({ recipes: index.shelves.get(shelf ?? '') ?? [], weight: WEIGHT.shelf });
-  return { terms, lists };
+  return { terms, lists: [...lists, onShelf] };
 }

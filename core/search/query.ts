@@ -69,7 +69,7 @@ function tally(words: QueryWord[], needed: QueryWord[], index: SearchIndex): Tal
 }
 
 function rank(words: QueryWord[], index: SearchIndex): Summary[] {
-  const named = words.filter(({ term }) => !WISHES.includes(SHELF_WORDS.get(term)));
+  const named = words.filter(({ term, inPhrase }) => inPhrase || !WISHES.includes(SHELF_WORDS.get(term)));
   const needed = named.length > 0 ? named : words;
   const { score, wordsMatched, bonus, found } = tally(words, needed, index);
   let hits = needed.length === 1 ? found : found.filter((recipe) => wordsMatched[recipe] === needed.length);

@@ -72,6 +72,9 @@ describe('search by words', () => {
       summary('كبسة دجاج', 'chicken', { difficulty: 'intermediate', prepMinutes: 30, cookMinutes: 90 }),
       summary('دجاج مشوي', 'chicken', { difficulty: 'intermediate', prepMinutes: 10, cookMinutes: 60 }),
       summary('دجاج مقلي', 'chicken', { difficulty: 'intermediate', prepMinutes: 10, cookMinutes: 15 }),
+      summary('الخليع السريع', 'beef', { course: 'side', waitMinutes: 780 }),
+      summary('بطاطا حلوة', 'sweet-potato', { course: 'side', cookMinutes: 60 }),
+      summary('بسبوسة', 'sugar', { course: 'sweet', cookMinutes: 60 }),
       summary('فول', 'onion', { course: 'breakfast', prepMinutes: 10, cookMinutes: 30 }),
     ]);
     test.each([
@@ -81,7 +84,10 @@ describe('search by words', () => {
       ['عشا سريع', ['دجاج مقلي', 'دجاج مشوي', 'فول']],
       ['دجاج سريع', ['دجاج مقلي', 'دجاج مشوي', 'كبسة دجاج']],
       ['كبسة سريعة', ['كبسة دجاج', 'بهار الكبسة']],
-      ['أكلات سريعة', ['دجاج مقلي', 'بهار الكبسة']],
+      ['أكل سريع', ['دجاج مقلي', 'بهار الكبسة', 'الخليع السريع']],
+      ['الخليع السريع', ['الخليع السريع']],
+      ['حاجة حلوة', ['بسبوسة', 'بطاطا حلوة']],
+      ['بطاطا حلوة', ['بطاطا حلوة']],
       ['سحور', ['فول']],
     ])('%s finds %j', (query, found) => expect(searchText(meals, query).map(({ title }) => title)).toEqual(found));
   });
