@@ -24,3 +24,8 @@ export function shelvesOf({ cuisine, course, difficulty, totalMinutes }: Summary
   else if (course === 'main') shelves.push('supper');
   return shelves;
 }
+
+export function shelfFirst(dishes: readonly Summary[], shelf: Shelf): Summary[] {
+  const first = new Set(dishes.filter((dish) => shelvesOf(dish).includes(shelf)));
+  return [...first, ...dishes.filter((dish) => !first.has(dish))];
+}

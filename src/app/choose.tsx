@@ -10,6 +10,8 @@ import { putSlot, slotName } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
 import { t } from '@/i18n';
 
+const MEAL_SHELVES = { breakfast: 'breakfast', lunch: 'main', dinner: 'supper' } as const;
+
 /** Search, for an empty slot of the plan. */
 export default function Choose(): ReactElement {
   const params = useLocalSearchParams();
@@ -23,7 +25,7 @@ export default function Choose(): ReactElement {
   return (
     <Screen>
       <Head back={backToPlan} title={t('chooseRecipe')} hint={slotName(slot)} />
-      <RecipeFinder onOpen={choose} />
+      <RecipeFinder leadWith={MEAL_SHELVES[slot.meal]} onOpen={choose} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { searchPantry, type PantryItem } from '@core/search/pantry';
 import { itemOfFood, pantryItems, suggestFoods } from '@core/search/pantry-words';
 import { parseQuery } from '@core/search/parse';
 import { searchText } from '@core/search/query';
+import { shelfFirst, type Shelf } from '@core/search/shelves';
 
 import { useAdmitted } from './useLibrary';
 
@@ -32,7 +33,11 @@ const SUGGESTIONS = 6;
 const WARM_UP = ['د', 'دجاج م بندوزة'];
 const indexOf = onceEach(buildIndex);
 
-export function useSearch(reachable: readonly Summary[], { text, filters, pantry }: SearchRequest): SearchAnswer {
+export function useSearch(
+  reachable: readonly Summary[],
+  { text, filters, pantry }: SearchRequest,
+  leadWith?: Shelf,
+): SearchAnswer {
   // Built once the list is on screen, while the cook reaches for the keyboard.
   useEffect(() => {
     const timeout = setTimeout(() => {
@@ -41,11 +46,12 @@ export function useSearch(reachable: readonly Summary[], { text, filters, pantry
     return () => clearTimeout(timeout);
   }, [reachable]);
 
+  const everything = useMemo(() => (leadWith ? shelfFirst(reachable, leadWith) : reachable), [reachable, leadWith]);
   const query = pantry ? '' : text.trim();
   const found = useMemo(() => {
     if (pantry) return searchPantry(reachable, pantry);
-    return query ? searchText(indexOf(reachable), query) : reachable;
-  }, [reachable, query, pantry]);
+    return query ? searchText(indexOf(reachable), query) : everything;
+  }, [reachable, everything, query, pantry]);
   const filtered = useMemo(() => filterBy(found, filters), [found, filters]);
   const results = useAdmitted(filtered, 'browse');
 

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import type { Summary } from '@core/recipe/schema';
 import type { Filters } from '@core/search/filters';
 import type { PantryItem } from '@core/search/pantry';
+import type { Shelf as CatalogueShelf } from '@core/search/shelves';
 import { Chip } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { CarrotIcon, PlusIcon, XIcon } from '@/components/ui/icons';
@@ -20,6 +21,8 @@ import { SearchBar } from './SearchBar';
 
 interface RecipeFinderProps {
   startWith?: Filters;
+  /** The dishes that come first until something is typed. */
+  leadWith?: CatalogueShelf;
   onOpen?: (dish: Summary) => void;
 }
 
@@ -33,13 +36,13 @@ interface FinderProps extends RecipeFinderProps {
   catalogue: CatalogueState;
 }
 
-function Finder({ dishes, catalogue, startWith = {}, onOpen }: FinderProps): ReactElement {
+function Finder({ dishes, catalogue, startWith = {}, leadWith, onOpen }: FinderProps): ReactElement {
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(startWith);
   const [pantry, setPantry] = useState<readonly PantryItem[] | null>(null);
   const [filtering, setFiltering] = useState(false);
   const request = useMemo(() => ({ text, filters, pantry }), [text, filters, pantry]);
-  const { results, hiddenCount, notExcluded, suggestions, typedItems } = useSearch(dishes, request);
+  const { results, hiddenCount, notExcluded, suggestions, typedItems } = useSearch(dishes, request, leadWith);
   const active = activeFilters(filters);
 
   const addToPantry = (items: PantryItem[]): void => {

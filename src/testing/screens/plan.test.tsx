@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { t } from '@/i18n';
 import { happen, launch, onboard, press, visit } from '@/testing/app';
 import { network, server, storage } from '@/testing/phone';
-import { HUMMUS, lunch, MANDI, ownRecipe } from '@/testing/samples';
+import { FATTOUSH, HUMMUS, lunch, MANDI, ownRecipe, SOUP } from '@/testing/samples';
 
 test('the plan scrolls to today once it is laid out, and not again', async () => {
   jest.setSystemTime(new Date(2027, 0, 13, 12));
@@ -129,4 +129,14 @@ test('adding the week says so when one of its dishes was added from its own page
   await visit('/plan');
   await press(t('shopForWeek'));
   expect(screen.getByText(t('addedAgain'))).toBeOnTheScreen();
+});
+
+test.each([
+  ['lunch', MANDI],
+  ['dinner', FATTOUSH],
+])('the picker for %s leads with its own kind of dish', async (meal, dish) => {
+  plan({});
+  server.catalogue.publish([], [SOUP.id]);
+  await launch(`/choose?weekStart=2027-01-09&day=0&meal=${meal}`);
+  expect(screen.getAllByTestId('recipe-row')[0]).toHaveTextContent(new RegExp(`^${dish.title}`));
 });
