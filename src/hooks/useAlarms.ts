@@ -3,7 +3,6 @@ import { useEffect, useMemo } from 'react';
 import * as z from 'zod';
 
 import { alertsOf, type TimerAlert } from '@core/cooking/alerts';
-import { isRinging, type Timer } from '@core/cooking/timer';
 import { onForeground } from '@/services/foreground';
 import { notifier } from '@/services/notifications';
 import { startRinging } from '@/services/ring';
@@ -23,11 +22,6 @@ export function openStep(
   way: Way = 'navigate',
 ): void {
   router[way]({ pathname: '/cook/[id]', params: { id: recipeId, step: stepIndex } });
-}
-
-/** A timer that still runs needs nothing, so its dish opens where the cook left it. */
-export function openForTimer(recipeId: string, timer: Timer, way: Way): void {
-  openStep({ recipeId, stepIndex: isRinging(timer, Date.now()) ? timer.stepIndex : undefined }, way);
 }
 
 export function useRing(ringing: boolean): void {

@@ -8,7 +8,7 @@ import { CookingPotIcon, PauseIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
 import { TINTS } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
-import { openForTimer, openStep, type Way } from '@/hooks/useAlarms';
+import { openStep, type Way } from '@/hooks/useAlarms';
 import { showStep, useStove } from '@/hooks/useCooking';
 import { useIsOver } from '@/hooks/useTimers';
 import { t } from '@/i18n';
@@ -41,7 +41,7 @@ function TimerChip({ recipeId, dish, timer, currentId }: TimerChipProps): ReactE
   return (
     <Tap
       className={`${currentId ? 'max-w-[48%]' : 'w-[48%]'} flex-row items-center gap-1.5 rounded-2xl px-2.5 ${TINTS[tone]}`}
-      onPress={() => (here ? showStep(recipeId, stepIndex) : openForTimer(recipeId, timer, wayFrom(currentId)))}
+      onPress={() => (here ? showStep(recipeId, stepIndex) : openStep({ recipeId, stepIndex }, wayFrom(currentId)))}
     >
       {paused && <Icon of={PauseIcon} tone={tone} size={18} />}
       <Box className="shrink">
