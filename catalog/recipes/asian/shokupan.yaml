@@ -1,5 +1,5 @@
 title: خبز الحليب الياباني
-aliases: [شوكوبان, توست ياباني, Shokupan]
+aliases: [شوكوبان, توست ياباني, خبز التوست, Shokupan]
 about: طراوته من عجينة دقيق مطبوخة تحبس الماء في لبّه.
 course: bread
 serves: 8

@@ -1,5 +1,5 @@
 title: عيش فينو
-aliases: [خبز فينو, Eish Fino]
+aliases: [خبز فينو, صامولي, خبز صامولي, Eish Fino]
 about: خبز طويل طري لساندويتشات المدرسة والكبدة.
 course: bread
 serves: 10

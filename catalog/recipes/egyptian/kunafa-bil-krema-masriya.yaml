@@ -1,5 +1,5 @@
 title: كنافة بالكريمة المصرية
-aliases: [كنافة بالمهلبية, Egyptian Cream Kunafa]
+aliases: [كنافة بالمهلبية, كنافة بالقشطة, Egyptian Cream Kunafa]
 about: حشوتها مهلبية ثقيلة بالقشطة، وهي في مصر أشيع من حشوة الجبن.
 course: sweet
 serves: 10

@@ -1,5 +1,5 @@
 title: بولو
-aliases: [ليمون ونعناع, ليموناضة بالنعناع, Polo, Mint Lemonade]
+aliases: [ليمون ونعناع, ليموناضة بالنعناع, ليمون بالنعناع, عصير ليمون بالنعناع, Polo, Mint Lemonade]
 about: اسم عصير الليمون بالنعناع في مقاهي دمشق.
 course: drink
 serves: 4

@@ -1,5 +1,5 @@
 title: عصير خيزو والبرتقال
-aliases: [عصير الجزر المغربي, Moroccan Carrot and Orange Juice]
+aliases: [عصير الجزر المغربي, عصير جزر, Moroccan Carrot and Orange Juice]
 about: يُسلق جزره قبل خلطه فيخرج العصير ناعمًا بلا عصّارة.
 course: drink
 serves: 5

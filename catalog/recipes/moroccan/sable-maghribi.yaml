@@ -1,5 +1,5 @@
 title: الصابلي المغربي بالمربى
-aliases: [صابلي العيد بالكوك, Moroccan Jam Sables]
+aliases: [صابلي العيد بالكوك, سابليه, صابلي, Moroccan Jam Sables]
 about: قرصان هشّان بينهما مربى وحافتهما جوز الهند، لا تخلو منه صينية عيد.
 course: sweet
 serves: 12

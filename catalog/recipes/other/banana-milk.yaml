@@ -1,5 +1,5 @@
 title: موز بالحليب
-aliases: [عصير موز باللبن, ميلك شيك الموز, Banana Milkshake]
+aliases: [عصير موز باللبن, ميلك شيك الموز, ميلك شيك, Banana Milkshake]
 about: يُشرب فور خلطه لأن الموز يسمرّ سريعًا.
 course: drink
 serves: 2

@@ -1,5 +1,5 @@
 title: شوكولاتة ساخنة
-aliases: [هوت شوكليت, كاكاو بالحليب, Hot Chocolate]
+aliases: [هوت شوكليت, كاكاو بالحليب, كاكاو, Hot Chocolate]
 about: تجمع الكاكاو والشوكولاتة، ويعطيها قليل من النشا قوام المقاهي.
 course: drink
 serves: 2
