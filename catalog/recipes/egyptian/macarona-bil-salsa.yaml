@@ -1,5 +1,5 @@
 title: مكرونة بالصلصة المصرية
-aliases: [مكرونة حمرا, Egyptian Red Sauce Pasta]
+aliases: [مكرونة حمرا, مكرونة حمراء, Egyptian Red Sauce Pasta]
 about: معكرونة كل يوم، صلصتها مسبّكة بالبصل والثوم والبهارات بلا أعشاب.
 course: side
 serves: 4

@@ -1,5 +1,5 @@
 title: شوربة اللحمة المسلوقة
-aliases: [لحمة مسلوقة بالشوربة, مسلوق مصري, Egyptian Boiled Beef Soup]
+aliases: [لحمة مسلوقة بالشوربة, مسلوق مصري, مرق لحم, شوربة لحم, Egyptian Boiled Beef Soup]
 about: أصل الطبيخ المصري، يُهرس بصلها المسلوق ويُعاد إلى المرق.
 course: soup
 serves: 5

@@ -1,5 +1,5 @@
 title: سلطة عربية
-aliases: [سلطة فلاحية, سلطة ناعمة, Arabic Salad]
+aliases: [سلطة فلاحية, سلطة ناعمة, سلطة خضار, Arabic Salad]
 about: سلطة كل يوم في فلسطين والأردن، وكلما صغر فرمها طابت.
 course: salad
 serves: 4

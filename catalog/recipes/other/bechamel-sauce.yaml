@@ -1,5 +1,5 @@
 title: صلصة البشاميل
-aliases: [بشاميل, وايت صوص, Bechamel Sauce]
+aliases: [بشاميل, وايت صوص, صوص أبيض, صلصة بيضاء, Bechamel Sauce]
 about: الصلصة البيضاء الأساسية، قوامها وزنان متساويان من الزبدة والدقيق.
 course: sauce
 serves: 6

@@ -1,5 +1,5 @@
 title: دجاج مقلي مقرمش
-aliases: [دجاج كرسبي, فراخ كنتاكي, Crispy Fried Chicken]
+aliases: [دجاج كرسبي, فراخ كنتاكي, دجاج مقلي, فراخ مقلية, Crispy Fried Chicken]
 about: دجاج الجنوب الأمريكي، يطرّيه النقع في اللبن الرائب.
 course: main
 serves: 4

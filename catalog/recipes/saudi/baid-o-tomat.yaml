@@ -1,5 +1,5 @@
 title: بيض وطماط
-aliases: [بيض طماط, شكشوكة خليجية, Gulf Eggs and Tomato]
+aliases: [بيض طماط, شكشوكة خليجية, بيض بالطماطم, Gulf Eggs and Tomato]
 about: ريوق البحرين والكويت، طماطم مسبّكة بالبهار يُقلَّب فيها البيض.
 course: breakfast
 serves: 3

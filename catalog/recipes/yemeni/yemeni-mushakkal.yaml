@@ -1,5 +1,5 @@
 title: مشكل خضار يمني
-aliases: [مشكل, طبيخ يمني, طبيخ, Yemeni Mushakkal]
+aliases: [مشكل, طبيخ يمني, طبيخ, إيدام خضار, Yemeni Mushakkal]
 about: طبيخ الخضار الذي يجاور الأرز كل يوم، وما يبقى منه يدخل في السلتة.
 course: main
 serves: 4
