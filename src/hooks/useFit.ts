@@ -3,7 +3,14 @@ import { useEffect, useMemo } from 'react';
 import { findings, isMended, type Finding } from '@core/allergens/findings';
 import { choiceOf, choicesInForce, fitIngredients, type FittedIngredient } from '@core/allergens/fit';
 import { foodById } from '@core/foods/dictionary';
-import { foodFacts, judge, warnOfBoth, type AllergenFacts, type Verdict } from '@core/allergens/verdict';
+import {
+  foodFacts,
+  judge,
+  warnOfBoth,
+  withoutAllergens,
+  type AllergenFacts,
+  type Verdict,
+} from '@core/allergens/verdict';
 import type { Portion, Recipe } from '@core/recipe/schema';
 import { summarise } from '@core/recipe/summary';
 import type { Allergen } from '@core/recipe/vocabulary';
@@ -24,24 +31,39 @@ export interface Fit {
   ingredients: FittedIngredient[];
   /** The allergens whose every source the cook has taken out. None for an old copy, which may not know of them all. */
   mended: Allergen[];
+  /** What still holds once those are out. */
+  left: AllergenFacts;
 }
 
 /** How a recipe stands with the cook's allergies and the swaps that they took. */
-export function useFit(recipe: Recipe): Fit {
+export function useStanding(recipe: Recipe): Fit {
   const declared = useDeclaredAllergens();
   const choices = useKitchen((saved) => saved.choices[recipe.id]);
   const listed = useLibrary().byId.get(recipe.id);
-  const fit = useMemo(() => {
+  return useMemo(() => {
     const facts = warnOfBoth(summarise(recipe), listed);
     const ingredients = fitIngredients(recipe, choices ?? [], declared);
     const found = findings(recipe, facts, ingredients, declared);
     const isOld = !!listed && listed.updatedAt > recipe.updatedAt;
     const mended = isOld ? [] : found.filter(isMended).map(({ allergen }) => allergen);
-    return { declared, facts, verdict: judge(facts, declared), ingredients, findings: found, mended };
+    return {
+      declared,
+      facts,
+      verdict: judge(facts, declared),
+      ingredients,
+      findings: found,
+      mended,
+      left: withoutAllergens(facts, mended),
+    };
   }, [recipe, listed, choices, declared]);
+}
 
+/** The same for a recipe that is open, which also drops the swaps that no longer fit. */
+export function useFit(recipe: Recipe): Fit {
+  const fit = useStanding(recipe);
+  const choices = useKitchen((saved) => saved.choices[recipe.id]);
   // An old copy must not drop a choice that was made on a newer one.
-  const isCurrent = recipe.updatedAt === listed?.updatedAt;
+  const isCurrent = recipe.updatedAt === useLibrary().byId.get(recipe.id)?.updatedAt;
   useEffect(() => {
     const inForce = choicesInForce(fit.ingredients);
     if (!isCurrent || !choices || inForce.length === choices.length) return;
@@ -58,6 +80,10 @@ export function useFit(recipe: Recipe): Fit {
       });
   }, [fit, choices, isCurrent, recipe]);
   return fit;
+}
+
+export function useIsAdapted(recipeId: string): boolean {
+  return useKitchen((saved) => recipeId in saved.choices);
 }
 
 /** Takes a swap, or with null an omission. The ingredient itself puts it back. The shopping list follows. */

@@ -4,10 +4,12 @@ import { selectionForDay } from '@core/daily/pick';
 import type { Summary } from '@core/recipe/schema';
 
 import { useToday } from './useClock';
-import { useAdmitted, useLibrary } from './useLibrary';
+import { useAdmitted, useLibrary, useOnline } from './useLibrary';
 import { useSettings } from './useSettings';
 
 const ROW_LENGTH = 8;
+/** A week's meals. Search lists the rest. */
+const OFFLINE_ROW_LENGTH = 21;
 /** An overnight soak is simple, but no first dish for tonight. */
 const EASY_MINUTES = 90;
 
@@ -47,4 +49,10 @@ export function useRecentlyCooked(history: readonly { recipeId: string }[]): rea
     [history, byId],
   );
   return useAdmitted(cooked, 'browse').slice(0, ROW_LENGTH);
+}
+
+/** With no connection, the dishes that are on the device. */
+export function useOfflineRow(): readonly Summary[] {
+  const dishes = useAdmitted(useLibrary().onDevice, 'browse');
+  return useOnline() ? [] : dishes.slice(0, OFFLINE_ROW_LENGTH);
 }

@@ -54,3 +54,11 @@ export function useAdmitted(summaries: readonly Summary[], place: Place): readon
 export function titleIn({ byId, hasCatalogue }: LibraryView, recipeId: string): string {
   return byId.get(recipeId)?.title ?? t(hasCatalogue || isOwnId(recipeId) ? 'deletedRecipe' : 'notAvailableOffline');
 }
+
+/** For a dish in the cook's own lists: that it will not open now. One on the stove has its own copy. */
+export function useOutOfReachNote(recipeId: string): string | undefined {
+  const { byId, isReachable } = useLibrary();
+  const onStove = useKitchen((saved) => recipeId in saved.sessions);
+  const dish = byId.get(recipeId);
+  return dish && !onStove && !isReachable(dish) ? t('notAvailableOffline') : undefined;
+}

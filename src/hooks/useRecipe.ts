@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { isOwnId } from '@core/own/schema';
 import type { Recipe } from '@core/recipe/schema';
@@ -14,18 +14,28 @@ export type RecipeState =
   | { status: 'ready'; recipe: Recipe; stale: boolean; retry: () => void }
   | { status: 'loading' | 'deleted' | 'not-available' | 'failed'; retry: () => void };
 
-/** A recipe from wherever it can be had: the cook's own, the network or its cache, a download, or a dish on the stove. */
-export function useRecipe(id: string): RecipeState {
-  const online = useOnline();
-  const own = useKitchen((saved) => saved.recipes[id]);
+function useDownloaded(id: string): UseQueryResult<Recipe> {
   const download = useKitchen((saved) => saved.downloads[id]);
-  const cooking = useKitchen((saved) => saved.sessions[id]?.recipe);
-  const remote = useQuery({ ...recipeQuery(id), enabled: online && !isOwnId(id) });
-  const stored = useQuery({
+  return useQuery({
     queryKey: ['download', download?.recipeFile],
     queryFn: download ? () => readDownload(download) : skipToken,
     gcTime: 0,
   });
+}
+
+/** This version of a catalogue recipe, if the device has it. It asks nothing of the network. */
+export function useCopyAtHand({ id, updatedAt }: Pick<Recipe, 'id' | 'updatedAt'>): Recipe | undefined {
+  const copies = [useQuery({ ...recipeQuery(id), enabled: false }).data, useDownloaded(id).data];
+  return copies.find((copy) => copy?.updatedAt === updatedAt) ?? undefined;
+}
+
+/** A recipe from wherever it can be had: the cook's own, the network or its cache, a download, or a dish on the stove. */
+export function useRecipe(id: string): RecipeState {
+  const online = useOnline();
+  const own = useKitchen((saved) => saved.recipes[id]);
+  const cooking = useKitchen((saved) => saved.sessions[id]?.recipe);
+  const remote = useQuery({ ...recipeQuery(id), enabled: online && !isOwnId(id) });
+  const stored = useDownloaded(id);
   const troubled = useSlow(remote.isFetching) || (remote.isError && !remote.isFetching);
   const retry = (): void => void remote.refetch();
 

@@ -1,3 +1,4 @@
+import type { FittedIngredient } from '@core/allergens/fit';
 import { judge, matchedAllergens, type AllergenFacts } from '@core/allergens/verdict';
 import type { Allergen } from '@core/recipe/vocabulary';
 
@@ -17,7 +18,6 @@ export function warningText(facts: AllergenFacts, declared: readonly Allergen[])
   return parts.filter(Boolean).join('، و');
 }
 
-/** A swap, or with no `swap` an omission. */
-export function changeText(name: string, swap?: string): string {
-  return swap ? t('swapped', { swap, name }) : t('omitted', { name });
+export function changeText({ original: { name }, used }: FittedIngredient): string {
+  return used ? t('swapped', { swap: used.name, name }) : t('omitted', { name });
 }

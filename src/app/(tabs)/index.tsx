@@ -15,7 +15,7 @@ import { Scroll } from '@/components/ui/Scroll';
 import { useToday } from '@/hooks/useClock';
 import { useDailyPick } from '@/hooks/useDailyPick';
 import { useHistory } from '@/hooks/useHistory';
-import { useLevelRows, useRecentlyCooked, useRecommendable } from '@/hooks/useHomeRows';
+import { useLevelRows, useOfflineRow, useRecentlyCooked, useRecommendable } from '@/hooks/useHomeRows';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
 
@@ -35,6 +35,7 @@ export default function Home(): ReactElement {
   const history = useHistory();
   const recent = useRecentlyCooked(history);
   const neverCooked = history.length === 0;
+  const atHand = useOfflineRow();
   const rows = useLevelRows(eligible);
   return (
     <Screen>
@@ -54,6 +55,11 @@ export default function Home(): ReactElement {
             ) : (
               <DishShelf dishes={recent} />
             )}
+          </Section>
+        )}
+        {atHand.length > 0 && (
+          <Section title={t('onDevice')}>
+            <DishShelf dishes={atHand} />
           </Section>
         )}
         {rows.map(({ level, dishes }) => (

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 
 import type { Finding } from '@core/allergens/findings';
-import { judge, withoutAllergens } from '@core/allergens/verdict';
+import { judge } from '@core/allergens/verdict';
 import { sortTags } from '@core/recipe/vocabulary';
 import { Box } from '@/components/ui/elements';
 import { IconTile, type Glyph } from '@/components/ui/Icon';
@@ -47,14 +47,13 @@ function FindingLines({ finding, mended }: { finding: Finding; mended: boolean }
     ...(dependsOnBrand.length > 0 ? [t('dependsOnBrand', { names: listText(dependsOnBrand) })] : []),
     ...(mentioned.length > 0 ? [t('mentioned', { names: listText(mentioned.map((word) => `«${word}»`)) })] : []),
   ];
-  const each = changed.map(({ original, used }) => changeText(original.name, used?.name));
-  const changes = t('yourChanges', { changes: [...new Set(each)].join('؛ ') });
-  const left = sources.length > 0 ? sources : [t('foundElsewhere')];
+  const changes = t('yourChanges', { changes: [...new Set(changed.map(changeText))].join('؛ ') });
+  const named = sources.length > 0 ? sources : [t('foundElsewhere')];
   const lines = mended
     ? [changes, t('noSourceLeft')]
     : changed.length > 0
-      ? [changes, t('stillWarned'), ...left]
-      : left;
+      ? [changes, t('stillWarned'), ...named]
+      : named;
   return (
     <Box className="flex-row flex-wrap items-start gap-x-2">
       <Box className="rounded-full bg-card px-3">
@@ -71,7 +70,7 @@ function FindingLines({ finding, mended }: { finding: Finding; mended: boolean }
 
 /** Stays whatever swaps were taken, and then names them. Nothing for a cook with no allergies. */
 export const AllergyBanner = memo(function AllergyBanner({
-  fit: { declared, facts, findings, verdict, ingredients, mended },
+  fit: { declared, left, findings, verdict, ingredients, mended },
 }: {
   fit: Fit;
 }): ReactElement | null {
@@ -80,7 +79,7 @@ export const AllergyBanner = memo(function AllergyBanner({
   const unknownText = unknown.length > 0 ? t('uncheckedNames', { names: listText(unknown) }) : undefined;
   if (verdict === 'blocked') {
     const look =
-      judge(withoutAllergens(facts, mended), declared) === 'clear'
+      judge(left, declared) === 'clear'
         ? ({ tint: 'info', icon: ReplaceIcon, title: t('mendedFor', { names: allergensText(mended) }) } as const)
         : ({ tint: 'danger', icon: TriangleAlertIcon, title: t('allergyWarning') } as const);
     return (

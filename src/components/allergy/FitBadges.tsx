@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 
-import { withoutAllergens } from '@core/allergens/verdict';
 import { Pill } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { ReplaceIcon } from '@/components/ui/icons';
@@ -10,9 +9,9 @@ import { allergensText } from '@/i18n/format';
 
 import { AllergyBadge } from './AllergyBadge';
 
-/** The banner in brief, for every step: what is still in the dish, and what the cook's changes take out. */
+/** The banner in brief: what is still in the dish, and what the cook's changes take out. */
 export const FitBadges = memo(function FitBadges({
-  fit: { facts, findings, verdict, mended },
+  fit: { left, findings, verdict, mended },
 }: {
   fit: Fit;
 }): ReactElement | null {
@@ -22,9 +21,7 @@ export const FitBadges = memo(function FitBadges({
     .map(({ allergen }) => allergen);
   return (
     <Box className="flex-row flex-wrap gap-1.5">
-      <AllergyBadge
-        facts={{ ...withoutAllergens(facts, mended), dependsOnBrand: [...facts.dependsOnBrand, ...byBrandNow] }}
-      />
+      <AllergyBadge facts={{ ...left, dependsOnBrand: [...left.dependsOnBrand, ...byBrandNow] }} />
       {mended.length > 0 && (
         <Pill tint="info" icon={ReplaceIcon} label={t('mendedFor', { names: allergensText(mended) })} />
       )}

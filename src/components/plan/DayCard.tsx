@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { MEALS, slotId, type PlanSlot, type SlotKey } from '@core/plan/week';
-import { AllergyBadge } from '@/components/allergy/AllergyBadge';
+import { DishBadges } from '@/components/allergy/DishBadges';
 import { Thumbnail } from '@/components/recipe/RecipeRow';
 import { IconButton } from '@/components/ui/Button';
 import { Rows } from '@/components/ui/Card';
@@ -13,8 +13,7 @@ import { PlusIcon, XIcon } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
-import { useKeptNote } from '@/hooks/useKeptNote';
-import { titleIn, useLibrary } from '@/hooks/useLibrary';
+import { titleIn, useLibrary, useOutOfReachNote } from '@/hooks/useLibrary';
 import { removeSlot, slotName, useSlot } from '@/hooks/usePlan';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
@@ -38,7 +37,7 @@ function FilledSlot({ slot }: { slot: PlanSlot }): ReactElement {
   const library = useLibrary();
   const dish = library.byId.get(slot.recipeId);
   const name = titleIn(library, slot.recipeId);
-  const note = useKeptNote(slot.recipeId);
+  const note = useOutOfReachNote(slot.recipeId);
   return (
     <Box className="flex-row items-center pe-1">
       <Tap
@@ -56,7 +55,7 @@ function FilledSlot({ slot }: { slot: PlanSlot }): ReactElement {
               {note}
             </Txt>
           )}
-          {dish && <AllergyBadge facts={dish} />}
+          {dish && <DishBadges dish={dish} />}
         </Box>
       </Tap>
       <IconButton kind="quiet" icon={XIcon} label={t('removeNamed', { name })} onPress={() => removeSlot(slot)} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Summary } from '@core/recipe/schema';
-import { AllergyBadge } from '@/components/allergy/AllergyBadge';
+import { DishBadges } from '@/components/allergy/DishBadges';
 import { Box } from '@/components/ui/elements';
 import { Shelf } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
@@ -31,7 +31,7 @@ export function DishShelf({ dishes, onOpen = openRecipe }: DishShelfProps): Reac
             <Txt size="xs" tone="muted">
               {isReachable(dish) ? cuisineAndTime(dish) : t('notAvailableOffline')}
             </Txt>
-            <AllergyBadge facts={dish} />
+            <DishBadges dish={dish} />
           </Box>
         </Tap>
       ))}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import type { Summary } from '@core/recipe/schema';
-import { AllergyBadge } from '@/components/allergy/AllergyBadge';
+import { DishBadges } from '@/components/allergy/DishBadges';
 import { Box } from '@/components/ui/elements';
 import { Tap } from '@/components/ui/Tap';
 import { CARD } from '@/components/ui/tones';
@@ -57,7 +57,7 @@ export const RecipeRow = memo(function RecipeRow({
         )}
         <Box className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pt-0.5">
           <LevelMark level={dish.difficulty} />
-          <AllergyBadge facts={dish} />
+          <DishBadges dish={dish} />
         </Box>
       </Box>
     </Tap>

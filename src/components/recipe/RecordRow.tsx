@@ -3,8 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Box } from '@/components/ui/elements';
 import { CARD } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
-import { useKeptNote } from '@/hooks/useKeptNote';
-import { titleIn, useLibrary } from '@/hooks/useLibrary';
+import { titleIn, useLibrary, useOutOfReachNote } from '@/hooks/useLibrary';
 
 import { openRecipe, RecipeRow } from './RecipeRow';
 
@@ -20,7 +19,7 @@ interface RecordRowProps {
 export function RecordRow({ recipeId, line, people, whenGone }: RecordRowProps): ReactElement {
   const library = useLibrary();
   const dish = library.byId.get(recipeId);
-  const note = useKeptNote(recipeId);
+  const note = useOutOfReachNote(recipeId);
   if (dish) return <RecipeRow dish={dish} line={line} note={note} onOpen={() => openRecipe(dish, people)} />;
   return (
     <Box className={`mb-3 flex-row items-center p-4 ${CARD}`}>

@@ -39,12 +39,7 @@ export function StepText({ step, ingredients, size = 'base' }: StepTextProps): R
         )}
       </Txt>
       {unplaced.map((change) => (
-        <Pill
-          key={change.original.id}
-          tint="info"
-          icon={ReplaceIcon}
-          label={changeText(change.original.name, change.used?.name)}
-        />
+        <Pill key={change.original.id} tint="info" icon={ReplaceIcon} label={changeText(change)} />
       ))}
     </Box>
   );

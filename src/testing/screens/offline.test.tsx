@@ -111,3 +111,15 @@ test('Home keeps a cooked dish that is out of reach, and says so', async () => {
   await happen(() => network.setConnected(false));
   expect(screen.getByTestId('dish-card')).toHaveTextContent(MANDI.title + t('notAvailableOffline'));
 });
+
+test.each([
+  ['warn', 1],
+  ['hide', 0],
+] as const)('offline in %s mode, Home shows a blocked download %i times', async (allergyMode, times) => {
+  await downloadHummus();
+  onboard({ allergens: ['sesame'], allergyMode });
+  await launch();
+  expect(screen.queryByText(HUMMUS.title)).toBeNull();
+  await happen(() => network.setConnected(false));
+  expect(screen.queryAllByText(HUMMUS.title)).toHaveLength(times);
+});
