@@ -7,8 +7,11 @@ import { parseQuery, type QueryWord } from './parse';
 import { WISHES } from './shelves';
 import { letterAfterArticle } from './terms';
 
-/** For a name that is all query and nothing else, for one that begins with a query word, and for a title with the word as typed. */
-const BONUS = { coverage: 24, leading: 4, title: 8 };
+/**
+ * For the share of a name that the query covers, for a name that begins with a query word, for a title with the word
+ * as typed, and for a name that is the query word for word.
+ */
+const BONUS = { coverage: 24, leading: 4, title: 8, whole: 16 };
 const TOP_SCORE = 1023;
 /** With `TOP_SCORE`, within the 30 bits that engines keep as plain integers. */
 const MAX_RECIPES = 2 ** 20;
@@ -38,6 +41,7 @@ function tally(words: QueryWord[], needed: QueryWord[], index: SearchIndex): Tal
   const { score, wordsMatched, bonus, found } = result;
   const { recipeOfName, termsInName, firstTermOfName, titleOf } = index;
   const hitsInName = new Uint8Array(recipeOfName.length);
+  const exactInName = new Uint8Array(recipeOfName.length);
 
   for (const word of words) {
     const isNeeded = needed.includes(word);
@@ -56,7 +60,10 @@ function tally(words: QueryWord[], needed: QueryWord[], index: SearchIndex): Tal
         const recipe = recipeOfName[name]!;
         credit(recipe, weight);
         if (counted[name]!++ === 0) hitsInName[name]!++;
+        const isWhole =
+          weight === WEIGHT.exact && ++exactInName[name]! === words.length && termsInName[name] === words.length;
         const earned =
+          (isWhole ? BONUS.whole : 0) +
           BONUS.coverage * Math.min(1, hitsInName[name]! / termsInName[name]!) +
           (firstTermOfName[name] === term ? BONUS.leading : 0) +
           (titleOf[recipe] === name && weight !== WEIGHT.synonym ? BONUS.title : 0);

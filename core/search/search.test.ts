@@ -92,6 +92,19 @@ describe('search by words', () => {
     ])('%s finds %j', (query, found) => expect(searchText(meals, query).map(({ title }) => title)).toEqual(found));
   });
 
+  test.each([
+    ['سلطة طحينة', 'طحينة الكبابجي'],
+    ['حمص', 'حمص بطحينة'],
+  ])('%s, word for word one of its names, finds %s before a likelier kind of dish', (query, title) => {
+    const dishes = buildIndex([
+      summary('سلطة رنجة بالطحينة', 'tahini', { course: 'salad' }),
+      summary('طحينة الكبابجي', 'tahini', { aliases: ['سلطة طحينة'], course: 'sauce' }),
+      summary('حمصية', 'sugar', { aliases: ['حلاوة حمص'] }),
+      summary('حمص بطحينة', 'tahini', { aliases: ['حمص'], course: 'sauce' }),
+    ]);
+    expect(searchText(dishes, query)[0]?.title).toBe(title);
+  });
+
   test('لبن does not find جبن', () => expect(titles('لبن')).toEqual(['خيار باللبن']));
 
   test.each([
