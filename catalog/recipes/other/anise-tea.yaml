@@ -12,7 +12,7 @@ steps:
   add: [water 2 cup]
   timer: 4
   cue: يغلي قبل الصب.
-- do: نغطيه 8 دقائق، ثم نصفّيه ونحلّيه بالعسل.
+- do: نغطيه 8 دقائق، ثم نصفّيه ونحلّيه بالعسل. لا يُعطى العسل لطفل دون السنة.
   add: [honey 2 tsp optional or sugar]
   wait: 8
   skill: [infuse]

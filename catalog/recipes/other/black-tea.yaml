@@ -4,10 +4,10 @@ about: إبريق الشاي الأحمر لكل يوم، يُنقع ولا يُ
 course: drink
 serves: 4
 minutes: {prep: 2, cook: 6, wait: 4}
-equipment: [إبريق شاي]
+equipment: [إبريق شاي معدني]
 picture: hot-drink red
 steps:
-- do: نسخّن الماء في الإبريق على نار عالية نحو 6 دقائق.
+- do: نسخّن الماء في إبريق معدني على نار عالية نحو 6 دقائق.
   add: [water 3 cup]
   timer: 6
   skill: [boil]

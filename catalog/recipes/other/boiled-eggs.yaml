@@ -4,7 +4,7 @@ about: بيض متماسك الصفار سهل التقشير. يبقى بقشر
 course: breakfast
 serves: 2
 minutes: {prep: 3, cook: 16, wait: 5}
-picture: eggs white
+picture: eggs white oval
 steps:
 - do: نغلي في قدر صغيرة ماء يكفي لغمر البيض، ثم ننزل البيض فيه برفق بملعقة.
   add: [water, egg 4]

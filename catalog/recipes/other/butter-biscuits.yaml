@@ -8,7 +8,7 @@ equipment: [فرن]
 picture: biscuits golden disc
 steps:
 - do: نقلّب الزبدة والسكر البودرة والفانيليا بملعقة حتى تمتزج.
-  add: [butter 150 g or vegan-butter (لينة غير ذائبة), powdered-sugar 75 g, vanilla 1 tsp]
+  add: [butter 150 g or vegan-butter (لينة غير ذائبة), powdered-sugar 75 g, vanilla 1 tsp (سائلة)]
 - do: نضيف الدقيق والملح والحليب، ونجمعها باليد بلا عجن.
   add: [flour 230 g, salt pinch, milk 1 tbsp or water]
   cue: تصير عجينة لينة لا تلتصق.

@@ -4,11 +4,11 @@ about: شرائح متساوية السماكة تُشوى في المقلاة �
 course: main
 serves: 4
 minutes: {prep: 10, cook: 20, wait: 25}
-picture: cutlet golden
+picture: grill golden
 steps:
 - do: نشق كل صدر أفقيًا إلى شريحتين، ونرقّق الطرف السميك حتى تتساوى سماكة الشريحة عند نحو 1.5 سم.
   add: [chicken-breast 650 g]
-- do: نقلّب الشرائح مع الزيت وعصير الليمون والثوم المجفف والبابريكا والأوريغانو والملح، ونتركها في الثلاجة 20 دقيقة.
+- do: نقلّب الشرائح مع الزيت وعصير الليمون والثوم المجفف والبابريكا والأوريغانو والملح، ونتركها في الثلاجة 20 دقيقة. نغسل أيدينا واللوح والسكين بالصابون.
   add: [olive-oil 2 tbsp, lemon-juice 1.5 tbsp, garlic-powder 1 tsp, paprika 1 tsp, oregano 1 tsp, salt 1 tsp]
   wait: 20
   skill: [marinate]

@@ -6,7 +6,7 @@ serves: 4
 minutes: {prep: 10}
 picture: cold-drink yellow
 steps:
-- do: نعصر الليمون في إبريق برفق كي لا يمرّ طعمه، ونرفع البذور.
+- do: نعصر الليمون في إبريق برفق كي لا يصير مرًّا، ونرفع البذور.
   add: [lemon 4 or lime 7]
 - do: نضيف السكر ونصف الماء ونقلّب جيدًا.
   add: [sugar 100 g, water 4 cup]

@@ -10,7 +10,7 @@ steps:
 - do: نسخّن الفرن على 180 درجة، وندهن القالب بالزيت ونرشه بالدقيق وننفض الزائد.
   add: [vegetable-oil 2 tsp, flour 1 tbsp or gluten-free-flour]
 - do: نخفق البيض والسكر والفانيليا بالمضرب أو في الخلاط، ثم نخلط معها الزيت والحليب.
-  add: [egg 3 (بحرارة الغرفة), sugar 1 cup, vanilla 2 tsp, vegetable-oil 0.5 cup, milk 0.75 cup or soy-milk or orange-juice]
+  add: [egg 3 (بحرارة الغرفة), sugar 1 cup, vanilla 2 tsp (سائلة), vegetable-oil 0.5 cup, milk 0.75 cup or soy-milk or orange-juice]
   skill: [whisk]
   cue: يصير الخليط فاتحًا كثير الرغوة.
 - do: ننخل الدقيق والبيكنج باودر والملح فوق الخليط في وعاء، ونقلّب برفق لأن كثرة الخلط تقسّيها.

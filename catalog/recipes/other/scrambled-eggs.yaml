@@ -4,7 +4,7 @@ about: بيض طري يُحرَّك على نار هادئة، ويُرفع قب
 course: breakfast
 serves: 2
 minutes: {prep: 3, cook: 5}
-picture: omelette yellow
+picture: eggs yellow threads
 steps:
 - do: نخفق البيض مع الحليب والملح حتى يصير لونه واحدًا.
   add: [egg 4, milk 2 tbsp or water, salt 0.25 tsp]

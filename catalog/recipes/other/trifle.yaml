@@ -5,7 +5,7 @@ course: sweet
 serves: 8
 minutes: {prep: 20, cook: 8, wait: 320}
 equipment: [وعاء زجاجي عميق]
-picture: pudding red
+picture: pudding yellow
 steps:
 - do: نقطّع الكيك مكعبات ونفرشه في الوعاء، ونوزع فوقه الفواكه المعلبة.
   add: [sponge-cake 250 g, fruit-cocktail 250 g (مصفّاة)]
