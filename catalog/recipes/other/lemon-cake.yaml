@@ -5,7 +5,7 @@ course: sweet
 serves: 10
 minutes: {prep: 20, cook: 50, wait: 60}
 equipment: [فرن, مضرب كهربائي, قالب مستطيل طوله 23 سم]
-picture: cake yellow
+picture: cake yellow finger
 steps:
 - do: نسخّن الفرن على 175 درجة ونبطّن القالب بورق زبدة.
   add: [baking-paper]
