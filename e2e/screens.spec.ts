@@ -44,6 +44,9 @@ async function tour(cook: Cook, look: (name: string) => Promise<void>) {
   await cook.role('radio', 'زيت نباتي').click();
   await lower('تنبيه حساسية');
   await look('detail-fit');
+  for (const omission of await cook.role('radio', 'الاستغناء عنه').all()) await omission.click();
+  await lower('معدَّلة لتجنّب');
+  await look('detail-mended');
   await lower('إلى التسوق');
   await look('detail-ingredients');
   await lower('لماذا مستواها');
@@ -65,6 +68,9 @@ async function tour(cook: Cook, look: (name: string) => Promise<void>) {
   await cook.press('التالي');
   await look('step');
   await sheet(/^شرح/, 'technique');
+  await cook.press(/^الخطوة 1/);
+  await look('step-of-timer');
+  await cook.press('العودة إلى الخطوة 3');
   await cook.press('كل الخطوات');
   await look('all-steps');
   await sheet('المكونات', 'ingredients');
@@ -76,6 +82,14 @@ async function tour(cook: Cook, look: (name: string) => Promise<void>) {
   await cook.tab('الخطة');
   await lower('مندي الدجاج');
   await look('plan');
+  await cook.press('تنزيل الوصفات');
+  await cook.press('إغلاق');
+  await page.context().setOffline(true);
+  await cook.tab('الرئيسية');
+  await lower(/^متاحة دون اتصال/);
+  await look('home-offline');
+  await page.context().setOffline(false);
+  await cook.tab('الخطة');
   await cook.press('إضافة الأسبوع إلى التسوق');
   await cook.press('إغلاق');
   await cook.press(/^إضافة الفطور يوم السبت/);

@@ -1,7 +1,6 @@
 import { FOODS, lineage } from '../foods/dictionary';
 import type { Summary } from '../recipe/schema';
-import type { Cuisine } from '../recipe/vocabulary';
-import { shelvesOf } from './shelves';
+import { isHomeCooking, shelvesOf } from './shelves';
 import { termsOf } from './terms';
 import { file, vocabularyOf, type Vocabulary } from './vocabulary';
 
@@ -27,11 +26,9 @@ export interface SearchIndex {
   otherFoods: Map<string, number[]>;
 }
 
-const HOME_CUISINES: readonly Cuisine[] = ['yemeni', 'saudi', 'egyptian', 'levantine', 'moroccan'];
-
 /** Among like matches, دجاج more likely means مندي الدجاج than a curry, and كبسة the dish than its spice mix. */
-function likelihoodOf({ cuisine, course }: Summary): number {
-  return (HOME_CUISINES.includes(cuisine) ? 2 : 0) + (course === 'sauce' ? 0 : 5);
+function likelihoodOf(dish: Summary): number {
+  return (isHomeCooking(dish) ? 2 : 0) + (dish.course === 'sauce' ? 0 : 5);
 }
 
 export function buildIndex(summaries: readonly Summary[]): SearchIndex {

@@ -4,6 +4,7 @@ import type { Course, Cuisine, Level } from '../recipe/vocabulary';
 /** A part of the catalogue that one word can ask for. */
 export type Shelf = Cuisine | Course | Level | 'supper' | 'quick' | 'light' | 'treat';
 
+const HOME_CUISINES: readonly Cuisine[] = ['yemeni', 'saudi', 'egyptian', 'levantine', 'moroccan'];
 const QUICK_MINUTES = 30;
 const SUPPER_MINUTES = 90;
 const LIGHT_COURSES: readonly Course[] = ['soup', 'salad', 'breakfast'];
@@ -25,7 +26,12 @@ export function shelvesOf({ cuisine, course, difficulty, totalMinutes }: Summary
   return shelves;
 }
 
+export function isHomeCooking({ cuisine }: Summary): boolean {
+  return HOME_CUISINES.includes(cuisine);
+}
+
+/** The shelf's dishes, home cooking first, and then all the others. */
 export function shelfFirst(dishes: readonly Summary[], shelf: Shelf): Summary[] {
-  const first = new Set(dishes.filter((dish) => shelvesOf(dish).includes(shelf)));
-  return [...first, ...dishes.filter((dish) => !first.has(dish))];
+  const shelved = dishes.filter((dish) => shelvesOf(dish).includes(shelf));
+  return [...new Set([...shelved.filter(isHomeCooking), ...shelved, ...dishes])];
 }

@@ -3,10 +3,9 @@ import { ScrollView } from 'react-native';
 
 import { CHECKLIST_PAGE, timerOf } from '@core/cooking/session';
 import { FitBadges } from '@/components/allergy/FitBadges';
-import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
-import { BellRingIcon, PencilIcon, PlayIcon, TimerIcon } from '@/components/ui/icons';
+import { BellRingIcon, ChevronLeftIcon, PencilIcon, PlayIcon, TimerIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { useRingingAlerts } from '@/hooks/useAlarms';
 import { useEditedSince } from '@/hooks/useCooking';
@@ -45,20 +44,22 @@ export function Reminders({ session, fit, flow }: CookingViewProps): ReactElemen
       onPress={() => operateTimer(recipeId, page, 'start')}
     />
   );
+  const back = returnTo !== undefined && view === 'pages' && (
+    <Chip icon={ChevronLeftIcon} label={t('backToStep', { step: returnTo + 1 })} onPress={() => flow.goTo(returnTo)} />
+  );
   const beginAgain = useEditedSince(session);
   return (
     <ScrollView className="max-h-[35%] shrink-0 grow-0">
       <Box className="gap-2 px-4 py-2">
         {page !== CHECKLIST_PAGE && <FitBadges fit={fit} />}
-        <TimerStrip currentId={recipeId}>{start}</TimerStrip>
-        {returnTo !== undefined && view === 'pages' && (
-          <Button
-            kind="tinted"
-            label={t('backToStep', { step: returnTo + 1 })}
-            className="self-start"
-            onPress={() => flow.goTo(returnTo)}
-          />
-        )}
+        <TimerStrip currentId={recipeId}>
+          {(start || back) && (
+            <>
+              {back}
+              {start}
+            </>
+          )}
+        </TimerStrip>
         {beginAgain && (
           <Notice icon={PencilIcon} text={t('editedSince')} action={{ label: t('takeEdited'), run: beginAgain }} />
         )}

@@ -40,7 +40,7 @@ function TimerChip({ recipeId, dish, timer, currentId }: TimerChipProps): ReactE
   const tone = useIsOver(timer) ? 'caution' : paused ? 'muted' : 'accent';
   return (
     <Tap
-      className={`${currentId ? 'max-w-[48%]' : 'w-[48%]'} flex-row items-center gap-1.5 rounded-2xl px-2.5 ${TINTS[tone]}`}
+      className={`${currentId ? 'max-w-[48%]' : 'w-[48%] grow'} flex-row items-center gap-1.5 rounded-2xl px-2.5 ${TINTS[tone]}`}
       onPress={() => (here ? showStep(recipeId, stepIndex) : openStep({ recipeId, stepIndex }, wayFrom(currentId)))}
     >
       {paused && <Icon of={PauseIcon} tone={tone} size={18} />}
