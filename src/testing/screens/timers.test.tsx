@@ -89,7 +89,9 @@ test('timers on steps 2 and 4 stay in sight on step 5, each alert names its step
   await press(t('pauseTimer'), 'button', timerCard(2));
   expect(tray.cancelled).toEqual([second!.identifier]);
   expect(tray.scheduled()).toEqual([fourth]);
-  expect(timerStrip().getAllByRole('button')).toHaveLength(2);
+  expect(timerStrip().getAllByText(/^الخطوة/)).toHaveLength(2);
+  await press(t('backToStep', { step: 5 }));
+  expect(screen.getByText(t('stepOf', { step: 5, total: MANDI.steps.length }))).toBeOnTheScreen();
 });
 
 test('the reminder of a timer that was never started takes the place of the hint, until it is answered', async () => {
