@@ -13,6 +13,9 @@ const LONGEST_FOOD_NAME = 3;
 /** "من غير" and "خالي من" arrive here without their من. */
 const WITHOUT = new Set('بدون وبدون دون بلا وبلا ولا بلاش غير خالي خالية خال without no'.split(' ').map(termOf));
 
+/** On the way to ال or بال, which would only replace the results for one key and bring them back at the next. */
+const UNFINISHED_ARTICLE = /\s[بو]?ا$/;
+
 export interface QueryWord {
   term: string;
   /** The food that this word names, alone or with its neighbours. */
@@ -82,7 +85,7 @@ function respace(terms: string[], index: SearchIndex): string[] {
 export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
   // English puts the word last: gluten-free cake.
   const reordered = text.slice(0, MAX_QUERY_LENGTH).replace(/\b([a-z]+)[ -]free\b(.*)/i, '$2 without $1');
-  const terms = respace(termsOf(reordered).slice(0, MAX_TERMS), index);
+  const terms = respace(termsOf(reordered.replace(UNFINISHED_ARTICLE, '')).slice(0, MAX_TERMS), index);
   const { byName } = foodLexicon();
   const query: ParsedQuery = { words: [], withoutFoods: [], withoutAllergens: [], notExcluded: [] };
   let excluding = false;

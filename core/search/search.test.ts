@@ -63,6 +63,7 @@ describe('search by words', () => {
     ['b', ['بقلاوة']],
     ['غ', ['بابا غنوج']],
     ['كفتة م', ['كفتة مشوية']],
+    ['سلطة ا', ['سلطة دجاج', 'سلطة طماطم بزيت الزيتون']],
   ])('the letter in %s finds %j', (query, found) => expect(titles(query).sort()).toEqual(found));
 
   describe('words for a meal or a wish', () => {

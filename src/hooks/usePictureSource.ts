@@ -10,14 +10,14 @@ const RETRY_DELAYS_MS = [1000, 2500, 6000, 15_000];
 
 const SETTLE_MS = 150;
 
-/** False for a moment after the value changes, so that rows flashing past in typing or scrolling fetch nothing. */
-function useSettled(value: string | null): boolean {
+/** Follows the value after a moment, so that rows flashing past in typing or scrolling fetch nothing. */
+export function useSettled(value: string | null): string | null {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
     const timeout = setTimeout(() => setSettled(value), SETTLE_MS);
     return () => clearTimeout(timeout);
   }, [value]);
-  return settled === value;
+  return settled;
 }
 
 export function useFileUri(name: string): { uri: string | null; missing: boolean } {
@@ -32,7 +32,6 @@ export function useFileUri(name: string): { uri: string | null; missing: boolean
 /** A backend picture, asked for again after a failure, since the painter's queue may have been full. */
 export function useRemotePicture(url: string | null): { uri: string | null; attempt: number; onError: () => void } {
   const online = useOnline();
-  const settled = useSettled(url);
   const [failure, setFailure] = useState({ url, attempt: 0, waiting: false });
   const { attempt, waiting } = failure.url === url ? failure : { attempt: 0, waiting: false };
   useEffect(() => {
@@ -42,7 +41,7 @@ export function useRemotePicture(url: string | null): { uri: string | null; atte
     return () => clearTimeout(timeout);
   }, [url, attempt, waiting, online]);
   return {
-    uri: url && settled && !waiting ? mediaAddress(url) : null,
+    uri: url && !waiting ? mediaAddress(url) : null,
     attempt,
     onError: () => setFailure({ url, attempt, waiting: true }),
   };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Box, Picture } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
 import { CookingPotIcon } from '@/components/ui/icons';
-import { useFileUri, useRemotePicture } from '@/hooks/usePictureSource';
+import { useFileUri, useRemotePicture, useSettled } from '@/hooks/usePictureSource';
 
 interface DishPictureProps {
   url: string | null;
@@ -14,10 +14,11 @@ interface DishPictureProps {
 }
 
 function Remote({ url }: { url: string | null }): ReactElement | null {
-  const { uri, attempt, onError } = useRemotePicture(url);
+  const settled = useSettled(url);
+  const { uri, attempt, onError } = useRemotePicture(settled);
   if (!url) return <Icon of={CookingPotIcon} tone="muted" size={32} />;
-  // The key keeps a recycled row from showing the picture of the row that it was.
-  return uri ? <Picture key={`${uri}#${attempt}`} uri={uri} onError={onError} /> : null;
+  // A recycled row must not show the picture of the row that it was. Hiding that costs a key less than removing it.
+  return uri ? <Picture key={`${uri}#${attempt}`} uri={uri} hidden={settled !== url} onError={onError} /> : null;
 }
 
 function Stored({ file, url }: { file: string; url: string | null }): ReactElement | null {

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
+import type { TextInput } from 'react-native';
 
 import { MAX_QUERY_LENGTH } from '@core/search/parse';
 import { IconButton } from '@/components/ui/Button';
@@ -7,9 +8,11 @@ import { Input } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { CarrotIcon, SearchIcon, SlidersHorizontalIcon, XIcon } from '@/components/ui/icons';
 import { Tap } from '@/components/ui/Tap';
+import { useStable } from '@/hooks/useStable';
 import { t } from '@/i18n';
 
 interface SearchBarProps {
+  /** What was typed. From outside it can only be emptied. */
   text: string;
   byIngredients: boolean;
   filtered: boolean;
@@ -17,6 +20,39 @@ interface SearchBarProps {
   onSubmit: () => void;
   onFilters: () => void;
 }
+
+interface QueryInputProps extends Pick<SearchBarProps, 'byIngredients' | 'onText' | 'onSubmit'> {
+  ref: Ref<TextInput>;
+  onFocused: (focused: boolean) => void;
+}
+
+/** It keeps its own text, so a key does not redraw it, and slow results cannot hold back or undo what is typed. */
+const QueryInput = memo(function QueryInput({
+  ref,
+  byIngredients,
+  onText,
+  onSubmit,
+  onFocused,
+}: QueryInputProps): ReactElement {
+  return (
+    <Input
+      ref={ref}
+      role="searchbox"
+      aria-label={t(byIngredients ? 'pantryField' : 'searchField')}
+      placeholder={t(byIngredients ? 'pantryExample' : 'searchExample')}
+      maxLength={MAX_QUERY_LENGTH}
+      autoCorrect={false}
+      autoComplete="off"
+      enterKeyHint={byIngredients ? 'done' : 'search'}
+      blurOnSubmit={!byIngredients}
+      style={{ flex: 1, paddingHorizontal: 6, outlineStyle: 'solid', outlineWidth: 0 }}
+      onFocus={() => onFocused(true)}
+      onBlur={() => onFocused(false)}
+      onChangeText={onText}
+      onSubmitEditing={onSubmit}
+    />
+  );
+});
 
 export function SearchBar({
   text,
@@ -27,29 +63,26 @@ export function SearchBar({
   onFilters,
 }: SearchBarProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  const isEmpty = text === '';
+  useLayoutEffect(() => {
+    if (isEmpty) input.current?.clear();
+  }, [isEmpty]);
+  const submit = useStable(onSubmit);
   return (
     <Box className="flex-row gap-2">
       <Box
         className={`flex-1 flex-row items-center gap-1 rounded-2xl border bg-card ps-3 shadow-sm ${focused ? 'border-accent' : 'border-line'}`}
       >
         <Icon of={byIngredients ? CarrotIcon : SearchIcon} tone="muted" />
-        <Input
-          role="searchbox"
-          aria-label={t(byIngredients ? 'pantryField' : 'searchField')}
-          placeholder={t(byIngredients ? 'pantryExample' : 'searchExample')}
-          value={text}
-          maxLength={MAX_QUERY_LENGTH}
-          autoCorrect={false}
-          autoComplete="off"
-          enterKeyHint={byIngredients ? 'done' : 'search'}
-          blurOnSubmit={!byIngredients}
-          style={{ flex: 1, paddingHorizontal: 6, outlineStyle: 'solid', outlineWidth: 0 }}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          onChangeText={onText}
-          onSubmitEditing={onSubmit}
+        <QueryInput
+          ref={input}
+          byIngredients={byIngredients}
+          onText={onText}
+          onSubmit={submit}
+          onFocused={setFocused}
         />
-        {text !== '' && <IconButton kind="quiet" icon={XIcon} label={t('clearText')} onPress={() => onText('')} />}
+        {!isEmpty && <IconButton kind="quiet" icon={XIcon} label={t('clearText')} onPress={() => onText('')} />}
       </Box>
       <Tap
         aria-label={t('filters')}

@@ -112,6 +112,12 @@ svg.lucide {
   overflow-anchor: none;
 }
 
+/* Hidden overflow can still be scrolled, and the browser would keep that up to date for each title and picture. */
+.list .lines-2,
+.list .overflow-hidden {
+  overflow: clip;
+}
+
 /* A covered screen keeps its layout, and with it its place in a list. */
 [inert] {
   visibility: hidden;

@@ -33,6 +33,7 @@ export interface PressProps extends ElementProps {
 
 export interface PictureProps {
   uri: string;
+  hidden?: boolean;
   onError?: () => void;
 }
 
@@ -65,13 +66,13 @@ export function Pane({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Covers the box that it is in. */
-export function Picture({ uri, onError }: PictureProps): ReactElement {
+export function Picture({ uri, hidden, onError }: PictureProps): ReactElement {
   return (
     <Image
       source={{ uri }}
       accessibilityLabel=""
       cachePolicy="memory-disk"
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, hidden && { opacity: 0 }]}
       onError={onError}
     />
   );

@@ -61,6 +61,15 @@ export function Pane({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function Picture({ uri, onError }: PictureProps): ReactElement {
-  return <img src={uri} alt="" decoding="async" draggable={false} className="picture" onError={onError} />;
+export function Picture({ uri, hidden, onError }: PictureProps): ReactElement {
+  return (
+    <img
+      src={uri}
+      alt=""
+      decoding="async"
+      draggable={false}
+      className={hidden ? 'picture invisible' : 'picture'}
+      onError={onError}
+    />
+  );
 }
