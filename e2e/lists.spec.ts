@@ -34,3 +34,18 @@ test('Tab visits the results in their order, far past the first screen', async (
     await expect(page.locator('[data-index]:has(:focus)')).toHaveAttribute('data-index', String(row));
   }
 });
+
+test('a row that takes another dish never shows the last one’s picture', async ({ cook, page }) => {
+  await cook.onboard();
+  await cook.search('تبولة');
+  const picture = cook.all('recipe-row').first().locator('img:visible');
+  await page.waitForTimeout(500);
+  const tabbouleh = await picture.getAttribute('src');
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await cook.role('searchbox').fill('كشري');
+  await expect(cook.all('recipe-row').first()).toContainText('كشري');
+  expect(await picture.count()).toBe(0);
+  await page.clock.resume();
+  await expect(picture).not.toHaveAttribute('src', tabbouleh!);
+});

@@ -152,7 +152,7 @@ test('a picture refused by a full queue is asked for again', async ({ cook, cont
   );
   await cook.onboard();
   await cook.search('تبولة');
-  await expect(cook.row('تبولة').locator('img')).toHaveJSProperty('naturalWidth', 480, { timeout: 60_000 });
+  await expect(cook.row('تبولة').locator('img:visible')).toHaveJSProperty('naturalWidth', 480, { timeout: 60_000 });
   expect(asked).toBeGreaterThan(1);
 });
 
