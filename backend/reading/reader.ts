@@ -55,7 +55,8 @@ export class CatalogReader {
   private read(origin: string, render: Render): Promise<Reading> {
     return this.database.snapshot(async (queries) => {
       const stamp = await readStamp(queries);
-      const search = async (words: string): Promise<Summary[]> => searchText(await this.indexAt(stamp, queries), words);
+      const search = async (words: string): Promise<Summary[]> =>
+        searchText(await this.indexAt(stamp, queries), words).dishes;
       const json = await render({ queries, stamp, search });
       return { stamp, answer: json === undefined ? undefined : new Answer(withOrigin(json, origin)) };
     });

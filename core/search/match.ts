@@ -18,6 +18,8 @@ export interface WordMatches {
   terms: Map<string, number>;
   /** Recipes that have it as an ingredient or a shelf. */
   lists: { recipes: number[]; weight: number }[];
+  /** Nothing has the word or begins with it, so any match takes it for a typo. */
+  isStrange?: boolean;
 }
 
 export function guessFoods(term: string, allowTypo: boolean): Food[] {
@@ -49,6 +51,7 @@ export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchInde
   const letter = isKnown ? undefined : letterAfterArticle(term);
   if (letter) for (const known of startingWith(index.terms, letter)) add(known, WEIGHT.prefix);
 
+  const isStrange = !isKnown && terms.size === 0 && guessFoods(term, false).length === 0;
   const allowTypo = !isKnown && term.length >= MIN_TYPO_LENGTH;
   // A word that begins others is more likely unfinished than mistyped.
   const typoWeight = terms.size > 0 ? WEIGHT.prefix - 2 : WEIGHT.typo;
@@ -60,5 +63,5 @@ export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchInde
     index.otherFoods.get(term),
   ];
   const lists = ingredientLists.map((recipes = []) => ({ recipes, weight: WEIGHT.ingredient }));
-  return { terms, lists: [...lists, onShelf] };
+  return { terms, lists: [...lists, onShelf], isStrange };
 }

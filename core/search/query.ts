@@ -3,9 +3,9 @@ import type { Summary } from '../recipe/schema';
 import { sortsOf, type SearchIndex } from './index';
 import { SHELF_WORDS } from './lexicon';
 import { matchWord, WEIGHT, type WordMatches } from './match';
-import { parseQuery, type QueryWord } from './parse';
+import { parseQuery, type ParsedQuery, type QueryWord } from './parse';
 import { WISHES } from './shelves';
-import { letterAfterArticle } from './terms';
+import { asTyped, letterAfterArticle } from './terms';
 
 /**
  * For the share of a name that the query covers, for a name that begins with a query word, for a title with the word
@@ -30,7 +30,9 @@ function matchLoneLetter([word, ...others]: QueryWord[], index: SearchIndex): Wo
   return recipes && { terms: new Map(), lists: [{ recipes, weight: WEIGHT.prefix }] };
 }
 
-function tally(words: QueryWord[], needed: QueryWord[], index: SearchIndex): Tally {
+type MatchedWord = QueryWord & WordMatches;
+
+function tally(words: MatchedWord[], needed: MatchedWord[], index: SearchIndex): Tally {
   const size = index.summaries.length;
   const result: Tally = {
     score: new Uint16Array(size),
@@ -54,7 +56,7 @@ function tally(words: QueryWord[], needed: QueryWord[], index: SearchIndex): Tal
       score[recipe]! += weight - before;
       if (before === 0 && isNeeded && wordsMatched[recipe]!++ === 0) found.push(recipe);
     };
-    const { terms, lists } = matchLoneLetter(words, index) ?? matchWord(word, index);
+    const { terms, lists } = word;
     for (const [term, weight] of terms) {
       for (const name of index.names.get(term) ?? []) {
         const recipe = recipeOfName[name]!;
@@ -75,7 +77,7 @@ function tally(words: QueryWord[], needed: QueryWord[], index: SearchIndex): Tal
   return result;
 }
 
-function rank(words: QueryWord[], index: SearchIndex): Summary[] {
+function rank(words: MatchedWord[], index: SearchIndex): Summary[] {
   const named = words.filter(({ term, inPhrase }) => inPhrase || !WISHES.includes(SHELF_WORDS.get(term)));
   const needed = named.length > 0 ? named : words;
   const { score, wordsMatched, bonus, found } = tally(words, needed, index);
@@ -96,10 +98,7 @@ function rank(words: QueryWord[], index: SearchIndex): Summary[] {
   return ranked;
 }
 
-/** The recipes that match, best first. A query with no words keeps the index's own order. */
-export function searchText(index: SearchIndex, text: string): Summary[] {
-  const { words, withoutFoods, withoutAllergens } = parseQuery(text, index);
-  const hits = words.length > 0 ? rank(words, index) : [...index.summaries];
+function without(hits: Summary[], { withoutFoods, withoutAllergens }: ParsedQuery, index: SearchIndex): Summary[] {
   if (withoutFoods.length + withoutAllergens.length === 0) return hits;
   const unwanted = new Set(
     withoutFoods
@@ -108,4 +107,26 @@ export function searchText(index: SearchIndex, text: string): Summary[] {
       .map((recipe) => index.summaries[recipe]),
   );
   return hits.filter((summary) => !unwanted.has(summary) && judge(summary, withoutAllergens) === 'clear');
+}
+
+export interface Found extends Pick<ParsedQuery, 'notExcluded'> {
+  /** Best first. A query with no words keeps the index's own order. */
+  dishes: Summary[];
+  /** The words, as typed, that were taken for typos or passed over. */
+  notFound: string[];
+}
+
+export function searchText(index: SearchIndex, text: string): Found {
+  const query = parseQuery(text, index);
+  const words = query.words.map((word) => ({
+    ...word,
+    ...(matchLoneLetter(query.words, index) ?? matchWord(word, index)),
+  }));
+  const hits = words.length > 0 ? rank(words, index) : [...index.summaries];
+  const notFound = words.filter(({ isStrange }) => isStrange).map(({ term }) => asTyped(term, text));
+  return {
+    dishes: without(hits, query, index),
+    notFound,
+    notExcluded: query.notExcluded.map((term) => asTyped(term, text)),
+  };
 }

@@ -25,7 +25,7 @@ const DISHES = [
   summary('كفتة مشوية', 'minced-beef parsley'),
 ];
 const index = buildIndex(DISHES);
-const titles = (query: string) => searchText(index, query).map(({ title }) => title);
+const titles = (query: string) => searchText(index, query).dishes.map(({ title }) => title);
 
 describe('search by words', () => {
   test.each([
@@ -90,7 +90,9 @@ describe('search by words', () => {
       ['حاجة حلوة', ['بسبوسة', 'بطاطا حلوة']],
       ['بطاطا حلوة', ['بطاطا حلوة']],
       ['سحور', ['فول']],
-    ])('%s finds %j', (query, found) => expect(searchText(meals, query).map(({ title }) => title)).toEqual(found));
+    ])('%s finds %j', (query, found) =>
+      expect(searchText(meals, query).dishes.map(({ title }) => title)).toEqual(found),
+    );
   });
 
   test.each([
@@ -103,8 +105,18 @@ describe('search by words', () => {
       summary('حمصية', 'sugar', { aliases: ['حلاوة حمص'] }),
       summary('حمص بطحينة', 'tahini', { aliases: ['حمص'], course: 'sauce' }),
     ]);
-    expect(searchText(dishes, query)[0]?.title).toBe(title);
+    expect(searchText(dishes, query).dishes[0]?.title).toBe(title);
   });
+
+  test.each([
+    ['الشكشوقة', ['الشكشوقة']],
+    ['كبسة لذيذة', ['لذيذة']],
+    ['شكش', []],
+    ['باذن', []],
+    ['مندي فراخ', []],
+    ['عشاء سريع', []],
+    ['م', []],
+  ])('of %s, the words not found are %j', (query, words) => expect(searchText(index, query).notFound).toEqual(words));
 
   test('لبن does not find جبن', () => expect(titles('لبن')).toEqual(['خيار باللبن']));
 
@@ -138,7 +150,7 @@ describe('search by words', () => {
       fc.constantFrom('بدون', 'ال', 'و', 'دجاج', '__proto__', 'constructor', '('),
     );
     const property = fc.property(fc.array(word, { maxLength: 14 }), (words) => {
-      const found = searchText(index, words.join(' '));
+      const found = searchText(index, words.join(' ')).dishes;
       expect(new Set(found).size).toBe(found.length);
       expect(DISHES).toEqual(expect.arrayContaining(found));
     });
@@ -158,7 +170,7 @@ test('a title with the word as typed comes before an alias with it', () => {
     summary('دجاج ترياكي', 'chicken', { aliases: ['فراخ ترياكي'] }),
     summary('فراخ مخلية مشوية', 'chicken'),
   ]);
-  expect(searchText(index, 'فراخ').map(({ title }) => title)).toEqual(['فراخ مخلية مشوية', 'دجاج ترياكي']);
+  expect(searchText(index, 'فراخ').dishes.map(({ title }) => title)).toEqual(['فراخ مخلية مشوية', 'دجاج ترياكي']);
 });
 
 describe('search by ingredients', () => {
@@ -238,7 +250,7 @@ describe('plain لحم', () => {
     ['كبسة بدون بصل ولحم', ['minced-chicken']],
     ['كبسة بدون لحم مفروم', ['beef', 'bone-in-lamb', 'minced-chicken', 'trotters']],
     ['كبسة بدون لحم بقري', ['bone-in-lamb', 'minced-chicken', 'minced-lamb', 'trotters']],
-  ])('"%s" leaves %j', (query, left) => expect(foodsOf(searchText(meats, query))).toEqual(left));
+  ])('"%s" leaves %j', (query, left) => expect(foodsOf(searchText(meats, query).dishes)).toEqual(left));
 
   test.each([
     ['بصل ولحمة', ['beef', 'bone-in-lamb', 'minced-lamb']],

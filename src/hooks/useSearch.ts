@@ -6,8 +6,7 @@ import { filterBy, type Filters } from '@core/search/filters';
 import { buildIndex } from '@core/search/index';
 import { searchPantry, type PantryItem } from '@core/search/pantry';
 import { itemOfFood, pantryItems, suggestFoods } from '@core/search/pantry-words';
-import { parseQuery } from '@core/search/parse';
-import { searchText } from '@core/search/query';
+import { searchText, type Found } from '@core/search/query';
 import { shelfFirst, type Shelf } from '@core/search/shelves';
 
 import { useAdmitted } from './useLibrary';
@@ -19,10 +18,9 @@ export interface SearchRequest {
   pantry: readonly PantryItem[] | null;
 }
 
-export interface SearchAnswer {
+export interface SearchAnswer extends Omit<Found, 'dishes'> {
   results: readonly Summary[];
   hiddenCount: number;
-  notExcluded: string[];
   suggestions: PantryItem[];
   /** The foods in `text`. */
   typedItems: () => PantryItem[];
@@ -31,6 +29,7 @@ export interface SearchAnswer {
 const SUGGESTIONS = 6;
 /** A first key, then a food, a prefix and a typo, which between them need every table that search builds. */
 const WARM_UP = ['د', 'دجاج م بندوزة'];
+const NO_QUERY: Found = { dishes: [], notFound: [], notExcluded: [] };
 const indexOf = onceEach(buildIndex);
 
 export function useSearch(
@@ -48,17 +47,11 @@ export function useSearch(
 
   const everything = useMemo(() => (leadWith ? shelfFirst(reachable, leadWith) : reachable), [reachable, leadWith]);
   const query = pantry ? '' : text.trim();
-  const found = useMemo(() => {
-    if (pantry) return searchPantry(reachable, pantry);
-    return query ? searchText(indexOf(reachable), query) : everything;
-  }, [reachable, everything, query, pantry]);
-  const filtered = useMemo(() => filterBy(found, filters), [found, filters]);
+  const found = useMemo(() => (query ? searchText(indexOf(reachable), query) : NO_QUERY), [reachable, query]);
+  const stocked = useMemo(() => pantry && searchPantry(reachable, pantry), [reachable, pantry]);
+  const dishes = stocked ?? (query ? found.dishes : everything);
+  const filtered = useMemo(() => filterBy(dishes, filters), [dishes, filters]);
   const results = useAdmitted(filtered, 'browse');
-
-  const notExcluded = useMemo(
-    () => (query ? parseQuery(query, indexOf(reachable)).notExcluded : []),
-    [reachable, query],
-  );
 
   const suggestions = useMemo(() => {
     if (!pantry) return [];
@@ -69,5 +62,6 @@ export function useSearch(
   }, [pantry, text, reachable]);
 
   const typedItems = (): PantryItem[] => pantryItems(text, indexOf(reachable));
-  return { results, hiddenCount: filtered.length - results.length, notExcluded, suggestions, typedItems };
+  const { notFound, notExcluded } = found;
+  return { results, hiddenCount: filtered.length - results.length, notFound, notExcluded, suggestions, typedItems };
 }

@@ -42,7 +42,7 @@ function Finder({ dishes, catalogue, startWith = {}, leadWith, onOpen }: FinderP
   const [pantry, setPantry] = useState<readonly PantryItem[] | null>(null);
   const [filtering, setFiltering] = useState(false);
   const request = useMemo(() => ({ text, filters, pantry }), [text, filters, pantry]);
-  const { results, hiddenCount, notExcluded, suggestions, typedItems } = useSearch(dishes, request, leadWith);
+  const { results, hiddenCount, notFound, notExcluded, suggestions, typedItems } = useSearch(dishes, request, leadWith);
   const active = activeFilters(filters);
 
   const addToPantry = (items: PantryItem[]): void => {
@@ -119,6 +119,7 @@ function Finder({ dishes, catalogue, startWith = {}, leadWith, onOpen }: FinderP
         request={request}
         results={results}
         hiddenCount={hiddenCount}
+        notFound={notFound}
         catalogue={catalogue}
         onOpen={onOpen}
         onClear={active.length > 0 || text !== '' || pantry ? clear : undefined}

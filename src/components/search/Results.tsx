@@ -15,7 +15,7 @@ import type { SearchAnswer, SearchRequest } from '@/hooks/useSearch';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
-interface ResultsProps extends Pick<SearchAnswer, 'results' | 'hiddenCount'> {
+interface ResultsProps extends Pick<SearchAnswer, 'results' | 'hiddenCount' | 'notFound'> {
   request: SearchRequest;
   catalogue: CatalogueState;
   onOpen?: (dish: Summary) => void;
@@ -27,6 +27,7 @@ export const Results = memo(function Results({
   request,
   results,
   hiddenCount,
+  notFound,
   catalogue,
   onOpen,
   onClear,
@@ -44,15 +45,14 @@ export const Results = memo(function Results({
     const note = missing.length > 0 ? t('missing', { names: listText(missing) }) : undefined;
     return <RecipeRow dish={item} line={t('available', { matched, total })} note={note} onOpen={onOpen} />;
   };
-  const counts = [
-    results.length > 0 && t('recipes', { count: results.length }),
-    hiddenCount > 0 && t('hidden', { count: hiddenCount }),
-  ];
+  const hidden = hiddenCount > 0 ? t('hidden', { count: hiddenCount }) : undefined;
+  const guessed = notFound.length > 0 && t('nearestTo', { words: notFound.join(' ') });
+  const counts = results.length > 0 ? [guessed, t('recipes', { count: results.length }), hidden] : [];
   const empty =
     pantry?.length === 0 ? (
       <Empty icon={CarrotIcon} title={t('pantryEmpty')} hint={t('pantryEmptyHint')} />
     ) : (
-      <Empty icon={SearchXIcon} title={t('noRecipes')}>
+      <Empty icon={SearchXIcon} title={t('noRecipes')} hint={hidden}>
         {onClear && <Button kind="tinted" label={t('clearFilters')} onPress={onClear} />}
       </Empty>
     );

@@ -43,6 +43,7 @@ export const finding = {
   showResults: 'عرض النتائج',
   clearFilters: 'مسح التصفية',
   noRecipes: 'لم نجد وصفات',
+  nearestTo: 'لم نجد «{{words}}»، وهذا أقرب ما عندنا',
   hidden: {
     zero: 'لم نُخفِ شيئًا',
     one: 'أخفينا وصفة واحدة بسبب الحساسية',

@@ -26,6 +26,9 @@ describe('hide mode', () => {
     expect(screen.getAllByTestId('recipe-row')).toHaveLength(RECIPES.length - 2);
     await type(t('searchField'), 'baklava');
     expect(screen.getByText(t('noRecipes'))).toBeOnTheScreen();
+    expect(screen.getByText(t('hidden', { count: 1 }))).toBeOnTheScreen();
+    await type(t('searchField'), 'فتوس');
+    expect(screen.getByTestId('result-count')).toHaveTextContent(/^لم نجد «فتوس»/);
   });
 
   test('keeps a favourite, with its warning', async () => {
