@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Summary } from '@core/recipe/schema';
 import { LevelMark } from '@/components/recipe/LevelMark';
-import { cuisineAndTime, openRecipe, Thumbnail } from '@/components/recipe/RecipeRow';
+import { cuisineAndTime, openRecipe } from '@/components/recipe/RecipeRow';
 import { DishPicture } from '@/components/recipe/DishPicture';
 import { Pill } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
@@ -14,18 +14,18 @@ import { useRecipe } from '@/hooks/useRecipe';
 import { t } from '@/i18n';
 
 export function DailyCard({ dish }: { dish: Summary }): ReactElement {
-  // The small picture shows at once, and the large one covers it when the recipe is in.
   const full = useRecipe(dish.id);
-  const largeUrl = full.status === 'ready' && !dish.localImagePath ? full.recipe.imageUrl : null;
+  const largeUrl = full.status === 'ready' ? full.recipe.imageUrl : null;
   return (
     <Tap testID="daily-recipe" className={`overflow-hidden ${CARD}`} onPress={() => openRecipe(dish)}>
       <Box className="relative">
-        <Thumbnail dish={dish} className="aspect-[16/10] w-full" />
-        {largeUrl && (
-          <Box className="absolute inset-0">
-            <DishPicture url={largeUrl} color="transparent" className="flex-1" />
-          </Box>
-        )}
+        <DishPicture
+          url={dish.thumbUrl}
+          largeUrl={largeUrl}
+          file={dish.localImagePath}
+          color={dish.imageColor}
+          className="aspect-[16/10] w-full"
+        />
         <Box className="absolute start-3 top-3">
           <Pill tint="accent" icon={ChefHatIcon} label={t('dailyRecipe')} />
         </Box>

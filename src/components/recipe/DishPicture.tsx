@@ -7,7 +7,9 @@ import { useFileUri, useRemotePicture, useSettled } from '@/hooks/usePictureSour
 
 interface DishPictureProps {
   url: string | null;
-  /** A downloaded picture or the cook's own photo, which comes before `url`. */
+  /** Covers the small picture when it arrives. */
+  largeUrl?: string | null;
+  /** A downloaded picture or the cook's own photo, which comes before both. */
   file?: string | null;
   color: string | null;
   className: string;
@@ -21,21 +23,27 @@ function Remote({ url }: { url: string | null }): ReactElement | null {
   return uri ? <Picture key={`${uri}#${attempt}`} uri={uri} hidden={settled !== url} onError={onError} /> : null;
 }
 
-function Stored({ file, url }: { file: string; url: string | null }): ReactElement | null {
+function Stored({ file, otherwise }: { file: string; otherwise: ReactElement }): ReactElement | null {
   const { uri, missing } = useFileUri(file);
-  if (missing) return <Remote url={url} />;
+  if (missing) return otherwise;
   return uri ? <Picture key={uri} uri={uri} /> : null;
 }
 
 /** The dish's colour shows until its picture arrives. */
-export function DishPicture({ url, file, color, className }: DishPictureProps): ReactElement {
+export function DishPicture({ url, largeUrl, file, color, className }: DishPictureProps): ReactElement {
+  const remote = (
+    <>
+      <Remote url={url} />
+      {largeUrl && <Remote url={largeUrl} />}
+    </>
+  );
   return (
     <Box
       aria-hidden
       className={`relative items-center justify-center overflow-hidden bg-sunken ${className}`}
       style={color ? { backgroundColor: color } : undefined}
     >
-      {file ? <Stored file={file} url={url} /> : <Remote url={url} />}
+      {file ? <Stored file={file} otherwise={remote} /> : remote}
     </Box>
   );
 }

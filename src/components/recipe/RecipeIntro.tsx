@@ -22,7 +22,8 @@ export const RecipeIntro = memo(function RecipeIntro({ recipe }: { recipe: Recip
     <Box className="gap-1">
       <Box className="relative mb-2">
         <DishPicture
-          url={recipe.imageUrl}
+          url={recipe.thumbUrl}
+          largeUrl={recipe.imageUrl}
           file={recipe.localImagePath}
           color={recipe.imageColor}
           className={`w-full rounded-3xl ${hasPicture ? 'aspect-[3/2]' : 'h-32'}`}

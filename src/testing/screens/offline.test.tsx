@@ -123,3 +123,8 @@ test.each([
   await happen(() => network.setConnected(false));
   expect(screen.queryAllByText(HUMMUS.title)).toHaveLength(times);
 });
+
+test('a recipe’s page has the list’s small picture under the large one, which may be slow', async () => {
+  await launch(`/recipe/${MANDI.id}`);
+  expect(pictures().slice(-2)).toEqual([MANDI.thumbUrl, MANDI.imageUrl].map((url) => expect.stringContaining(url!)));
+});
