@@ -37,15 +37,21 @@ test.each([0, 1, 5, 8, 30])('a row from %i dishes repeats none', (count) => {
 });
 
 test.each([
-  [8, 8],
-  [7, 10],
-  [0, 3],
-])('of %i meals, a pickle, a drink and an overnight dish, %i may be picked', (count, left) => {
-  const meals = Array.from({ length: count }, () => ({ course: 'main', totalMinutes: 60 }) as const);
-  const others = [
-    { course: 'sauce', totalMinutes: 10 },
-    { course: 'drink', totalMinutes: 5 },
-    { course: 'main', totalMinutes: 780 },
-  ] as const;
-  expect(dishesForToday([...meals, ...others])).toEqual([...meals, ...others].slice(0, left));
-});
+  [8, false, 8],
+  [8, true, 9],
+  [7, false, 11],
+  [0, true, 4],
+])(
+  'with %i plain meals, a hard one and three that are no meal for today, experienced %s, %i may be picked',
+  (count, experienced, left) => {
+    const meal = { course: 'main', totalMinutes: 60, difficulty: 'beginner' } as const;
+    const dishes = [
+      ...Array.from({ length: count }, () => meal),
+      { ...meal, difficulty: 'advanced' },
+      { ...meal, course: 'sauce' },
+      { ...meal, course: 'drink' },
+      { ...meal, totalMinutes: 780 },
+    ] as const;
+    expect(dishesForToday(dishes, experienced)).toEqual(dishes.slice(0, left));
+  },
+);

@@ -25,11 +25,16 @@ export function recentPicks(picks: readonly DailyPick[], date: string): DailyPic
 const LONGEST_MINUTES = 180;
 
 /** The dishes that answer "what shall we cook today?", or all of them where those are too few to vary the week. */
-export function dishesForToday<Dish extends Pick<Summary, 'course' | 'totalMinutes'>>(
+export function dishesForToday<Dish extends Pick<Summary, 'course' | 'totalMinutes' | 'difficulty'>>(
   eligible: readonly Dish[],
+  experienced: boolean,
 ): readonly Dish[] {
   const meals = eligible.filter(
-    ({ course, totalMinutes }) => course !== 'sauce' && course !== 'drink' && totalMinutes <= LONGEST_MINUTES,
+    ({ course, totalMinutes, difficulty }) =>
+      (experienced || difficulty !== 'advanced') &&
+      course !== 'sauce' &&
+      course !== 'drink' &&
+      totalMinutes <= LONGEST_MINUTES,
   );
   return meals.length > PICKS_REMEMBERED ? meals : eligible;
 }

@@ -8,13 +8,14 @@ import { commit, deletions, useKitchen } from '@/store/kitchen';
 import { useCatalogueState } from './useCatalogueSync';
 import { useToday } from './useClock';
 import { useLibrary } from './useLibrary';
-import { useDeclaredAllergens } from './useSettings';
+import { useSettings } from './useSettings';
 
 /** The recipe of the day. Once picked it stays, unless it is deleted or no longer clear of the cook's allergens. */
 export function useDailyPick(eligible: readonly Summary[]): Summary | undefined {
   const date = useToday();
   const { byId } = useLibrary();
-  const declared = useDeclaredAllergens();
+  const { allergens: declared, level } = useSettings();
+  const experienced = level === 'experienced';
   const picks = useKitchen((saved) => saved.picks);
   const waiting = useCatalogueState().state === 'first-sync';
 
@@ -26,11 +27,11 @@ export function useDailyPick(eligible: readonly Summary[]): Summary | undefined 
     return byId.get(
       pickForDay(
         date,
-        dishesForToday(eligible).map(({ id }) => id),
+        dishesForToday(eligible, experienced).map(({ id }) => id),
         Object.values(picks),
       ) ?? '',
     );
-  }, [waiting, stored, storedHolds, byId, picks, date, eligible]);
+  }, [waiting, stored, storedHolds, byId, picks, date, eligible, experienced]);
 
   // Offline, a pick that is not on the device has a stand-in, and comes back with the connection.
   const recipeId = storedHolds ? undefined : pick?.id;
