@@ -4,13 +4,15 @@ import type { FittedIngredient } from '@core/allergens/fit';
 import { onceEach } from '@core/once-each';
 import type { Recipe } from '@core/recipe/schema';
 import type { ItemValues } from '@core/shopping/form';
-import { groupByCategory, recipePurchases, typedPurchase, type ShoppingItem } from '@core/shopping/list';
+import { groupByCategory, itemFacts, recipePurchases, typedPurchase, type ShoppingItem } from '@core/shopping/list';
 import { sharesUnder } from '@core/shopping/shares';
 import { t } from '@/i18n';
+import { warningText } from '@/i18n/warning';
 import { newId } from '@/services/ids';
 import { useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
 import type { Saved } from '@/store/saved';
+import { settingsOf } from '@/store/settings';
 import { addToList, changeList, putItems, removeItems } from '@/store/shopping';
 
 import { listOf, useRecords } from './useRecords';
@@ -69,7 +71,10 @@ export function saveItem(
   if (!edited) {
     addToList([typed]);
     // Its row may be out of sight.
-    return say({ text: t('itemAdded', { name }) });
+    const warning = warningText(itemFacts(typed), settingsOf(useKitchen.getState()).allergens);
+    return say(
+      warning ? { text: t('itemAddedWith', { name, warning }), tone: 'problem' } : { text: t('itemAdded', { name }) },
+    );
   }
   const { item, amountChanged } = edited;
   const measured = amountChanged ? typed : item;

@@ -52,6 +52,7 @@ export const household = {
   unit: 'الوحدة',
   category: 'القسم',
   itemAdded: 'أُضيف إلى القائمة: {{name}}',
+  itemAddedWith: 'أُضيف إلى القائمة: {{name}}، وهو صنف {{warning}}',
   itemDeleted: 'حُذف {{name}}',
   clearChecked: 'مسح المشطوب',
   checkedCleared: 'مُسحت الأغراض المشطوبة',

@@ -36,7 +36,11 @@ test('whoever gets the list gets its allergen warnings, for the declared allerge
   onboard({ allergens: ['gluten'] });
   await launch('/shopping');
   await add('مكعب مرق', 'pantry');
+  expect(
+    screen.getByText(t('itemAddedWith', { name: 'مكعب مرق', warning: 'قد يحتوي على الغلوتين' })),
+  ).toBeOnTheScreen();
   await add('لوز', 'pantry');
+  expect(screen.getByText(t('itemAdded', { name: 'لوز' }))).toBeOnTheScreen();
   await press(t('share'));
   expect(system.sharedTexts[0]!.match(/• .*/g)).toEqual([
     '• طماطم',
