@@ -49,3 +49,16 @@ test('a row that takes another dish never shows the last one’s picture', async
   await page.clock.resume();
   await expect(picture).not.toHaveAttribute('src', tabbouleh!);
 });
+
+test('the search field empties with its button, and when a food goes to the pantry', async ({ cook, page }) => {
+  await cook.onboard();
+  await cook.search('تبولة');
+  await cook.press('مسح النص');
+  await expect(cook.role('searchbox')).toHaveValue('');
+  await cook.role('switch', 'بالمكونات').click();
+  await cook.role('searchbox').fill('بيض');
+  await page.keyboard.press('Enter');
+  await expect(cook.role('searchbox')).toHaveValue('');
+  await cook.role('searchbox').fill('بيض');
+  await expect(cook.role('button', 'مسح النص')).toBeVisible();
+});
