@@ -3,6 +3,7 @@ import type { Fault } from './problem';
 import type { RecipeFile } from './recipe-file';
 import { findRepeats } from './repeats';
 import { checkAmountsInText, checkSpoons } from './rules/amounts';
+import { checkChangeable } from './rules/changeable';
 import { checkGreasing } from './rules/greasing';
 import { checkLongSimmers } from './rules/long-simmer';
 import { checkOven } from './rules/oven';
@@ -41,7 +42,7 @@ export function checkCatalog(catalogDir: string, only?: readonly string[]): Cata
   const files = only ?? all;
   const { entries, problems: unreadable } = loadFiles(files);
   const refusals = entries.flatMap((entry) =>
-    [...checkRecipe(entry.written), ...checkCredit(entry)].map((fault) => ({ file: entry.file, ...fault })),
+    [...checkRecipe(entry.written), ...checkChangeable(entry.recipe), ...checkCredit(entry)].map((fault) => ({ file: entry.file, ...fault })),
   );
   const problems = [...unreadable, ...refusals, ...findRepeats(files, all)];
   return { entries, problems: problems.sort((a, b) => a.file.localeCompare(b.file)) };

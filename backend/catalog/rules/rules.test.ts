@@ -1,5 +1,8 @@
+import { portion, recipe, step } from '@core/testing/recipes';
+
 import { SOUP_STEPS, writtenRecipe, type Fields } from '../../testing/recipes';
 import { checkRecipe } from '../check';
+import { checkChangeable } from './changeable';
 import { statedTimes } from './stated-times';
 
 /** The faults of the sound soup once it has this third step. */
@@ -112,4 +115,14 @@ describe('the check accepts', () => {
   ])('%s', (...[, step, fields]) => {
     expect(faultsWith(step, fields)).toEqual([]);
   });
+});
+
+test.each([
+  ['نقدمها مع الملوج.', true, 1],
+  ['نقدمها مع الخبز.', true, 0],
+  ['نقدمها مع الملوج.', false, 0],
+])('"%s" with bread that is optional (%s) has %i faults', (text, optional, faults) => {
+  const dish = recipe('سلتة', [{ ...portion('tannour-bread'), optional }]);
+  const steps = [step(text, { ingredientIds: ['i1'] })];
+  expect(checkChangeable({ ...dish, steps })).toHaveLength(faults);
 });

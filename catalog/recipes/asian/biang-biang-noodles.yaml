@@ -22,5 +22,5 @@ steps:
   timer: 2
   skill: [tasha]
   cue: يفور الفلفل ويفوح.
-- do: نقلّبها بصلصة الصويا والخل.
+- do: نقلّبها بصلصة الصويا والخل الأسود.
   add: [soy-sauce 2 tbsp or coconut-aminos, black-vinegar 2 tbsp or rice-vinegar]

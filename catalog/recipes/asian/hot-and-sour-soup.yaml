@@ -20,5 +20,5 @@ steps:
   add: [egg 2 optional (مخفوق)]
   timer: 1
   cue: ينعقد شرائط.
-- do: نطفئ النار ونضيف الخل والفلفل الأبيض وزيت السمسم.
+- do: نطفئ النار ونضيف الخل الأسود والفلفل الأبيض وزيت السمسم.
   add: [black-vinegar 4 tbsp or rice-vinegar, white-pepper 1 tsp, sesame-oil 1 tsp optional]

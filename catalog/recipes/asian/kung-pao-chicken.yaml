@@ -8,7 +8,7 @@ picture: saute brown
 steps:
 - do: نقلّب الدجاج مع صلصة الصويا والنشا.
   add: [chicken-breast 600 g (مكعبات صغيرة), soy-sauce 1 tbsp or coconut-aminos, cornstarch 1 tbsp]
-- do: نخلط في كوب صلصة الصويا والخل والسكر والنشا والماء.
+- do: نخلط في كوب صلصة الصويا والخل الأسود والسكر والنشا والماء.
   add: [soy-sauce 2 tbsp or coconut-aminos, black-vinegar 2 tbsp or rice-vinegar, sugar 1.5 tbsp, cornstarch 1 tsp, water 3 tbsp]
 - do: نحرّك الفلفل المجفف وفلفل سيشوان في الزيت الساخن ثواني، ثم نضيف الدجاج ونقلّب على نار قوية 6 دقائق.
   add: [dried-chili 8, sichuan-pepper 1 tsp, vegetable-oil 3 tbsp]

@@ -11,7 +11,7 @@ steps:
   timer: 8
   skill: [saute]
   cue: يصير ذهبيًا.
-- do: نضيف معجون الطماطم والأرز والكمون والملح والمرق، وحين يغلي نغطيه على نار هادئة 15 دقيقة.
+- do: نضيف معجون الطماطم والأرز والكمون والملح ومرق الروبيان، وحين يغلي نغطيه على نار هادئة 15 دقيقة.
   add: [tomato-paste 2 tbsp, short-grain-rice 2 cup, cumin 1.5 tsp, salt 1.5 tsp, shrimp-stock 2.75 cup or water]
   timer: 15
   skill: [absorb-rice]

@@ -18,5 +18,5 @@ steps:
   cue: يتكسر بين الأصابع.
 - do: نخلط البطاطس بالبصل الأحمر والطماطم والمانجو الأخضر والتشاتني الأخضر وتشاتني التمر الهندي والشات ماسالا.
   add: [red-onion 1 (مفروم), tomato 1 (مفرومة), green-mango 50 g (مفروم), green-chutney 2 tbsp, tamarind-chutney 4 tbsp, chaat-masala 1 tsp]
-- do: نقلّب معها الأرز والمقرمشات ونقدمها فورًا.
+- do: نقلّب معها الأرز والمقرمشات الهندية ونقدمها فورًا.
   add: [bombay-mix 80 g optional]

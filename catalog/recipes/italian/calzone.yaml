@@ -11,7 +11,7 @@ steps:
   add: [bread-flour 450 g, water 280 ml, yeast 1 tsp, salt 1.5 tsp, olive-oil 2 tbsp]
   wait: 120
   skill: [knead, proof]
-- do: نخلط الريكوتا والموزاريلا والسلامي والفلفل.
+- do: نخلط الريكوتا والموزاريلا والسلامي البقري والفلفل.
   add: [ricotta 250 g (مصفاة), mozzarella 200 g, salami 100 g optional (مكعبات), black-pepper 0.5 tsp]
 - do: نفرد العجين أقراصًا قطرها 24 سم، ونحشو أنصافها ونطويها ونبرم الحافة. نثقب الوجه وندهنه بالطماطم المصفاة.
   add: [passata 100 g]

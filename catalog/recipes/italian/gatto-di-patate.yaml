@@ -12,7 +12,7 @@ steps:
   timer: 35
   skill: [boil, mash]
   cue: تدخلها السكين بسهولة.
-- do: نخلطها بالزبدة والحليب والبيض والبارميزان والسلامي والملح.
+- do: نخلطها بالزبدة والحليب والبيض والبارميزان والسلامي البقري والملح.
   add: [butter 50 g, milk 80 ml, egg 2, parmesan 70 g, salami 100 g optional (مكعبات), salt 1 tsp]
 - do: نفرد نصفها في صينية مدهونة بالزبدة، ثم الموزاريلا، ثم الباقي، ونرش البقسماط وزيت الزيتون.
   add: [butter 10 g or olive-oil 2 tsp, mozzarella 250 g, breadcrumb 30 g or gluten-free-breadcrumb, olive-oil 1 tbsp]

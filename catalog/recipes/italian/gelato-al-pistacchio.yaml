@@ -10,7 +10,7 @@ steps:
 - do: نطحن الفستق الحلبي مع الملح حتى يصير معجونًا.
   add: [pistachio 130 g (غير مملح), salt pinch]
   skill: [blend]
-- do: نخفق السكر والنشا في الحليب والكريمة، ونحرك على نار متوسطة 8 دقائق.
+- do: نخفق السكر والنشا في الحليب وكريمة الخفق، ونحرك على نار متوسطة 8 دقائق.
   add: [sugar 150 g, cornstarch 20 g, milk 600 ml or oat-milk, whipping-cream 120 ml or coconut-cream]
   timer: 8
   skill: [thicken]

@@ -17,7 +17,7 @@ steps:
   add: [water 1.75 cup, lemon-juice 1 tsp]
   timer: 4
   cue: يذوب السكر المتصلب.
-- do: نذيب النشا في الحليب والكريمة ونحرّك على النار 8 دقائق، ثم نضيف ماء الزهر.
+- do: نذيب النشا في الحليب وكريمة الخفق ونحرّك على النار 8 دقائق، ثم نضيف ماء الزهر.
   add: [cornstarch 50 g, milk 500 ml or oat-milk, whipping-cream 250 ml or coconut-cream, orange-blossom-water 1 tbsp]
   timer: 8
   skill: [thicken]

@@ -6,7 +6,7 @@ serves: 8
 minutes: {prep: 35, cook: 20, wait: 60}
 picture: fried-sweet golden finger
 steps:
-- do: نذيب النشا والسكر في الحليب والكريمة، ونحرّك على النار 8 دقائق.
+- do: نذيب النشا والسكر في الحليب وكريمة الخفق، ونحرّك على النار 8 دقائق.
   group: للقشطة
   add: [cornstarch 55 g, sugar 2 tbsp, milk 400 ml or oat-milk, whipping-cream 200 ml or coconut-cream]
   timer: 8

@@ -15,5 +15,5 @@ steps:
   add: [toast 6 or gluten-free-bread, mayonnaise 3 tbsp or vegan-mayonnaise]
   timer: 3
   cue: يصير ذهبيًا.
-- do: نضع الدجاج والخس في الطبقة الأولى، والديك الرومي والجبن والطماطم في الثانية، ونثبّته بالأعواد ونقطعه.
+- do: نضع الدجاج والخس في الطبقة الأولى، والديك الرومي المدخن والجبن والطماطم في الثانية، ونثبّته بالأعواد ونقطعه.
   add: [lettuce 0.25, smoked-turkey 4 optional, cheddar 40 g optional, tomato 1, toothpick 8]

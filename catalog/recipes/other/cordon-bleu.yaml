@@ -9,7 +9,7 @@ picture: cutlet golden finger
 steps:
 - do: نفتح الصدور وندقها بسمك نصف سنتيمتر، ونتبّلها بالملح والفلفل الأسود.
   add: [chicken-breast 700 g, salt 0.75 tsp, black-pepper 0.5 tsp]
-- do: نضع عليها الديك الرومي والجبن، ونطوي الجانبين ونلفها بإحكام ونبرّدها 30 دقيقة.
+- do: نضع عليها الديك الرومي المدخن والجبن، ونطوي الجانبين ونلفها بإحكام ونبرّدها 30 دقيقة.
   add: [smoked-turkey 4 optional, emmental 140 g]
   wait: 30
   skill: [stuff]

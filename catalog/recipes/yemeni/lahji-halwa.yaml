@@ -18,7 +18,7 @@ steps:
   timer: 20
   skill: [thicken]
   cue: يصير شفافًا.
-- do: نضيف الزيت ملعقة بعد ملعقة ونضرب 30 دقيقة، ثم نضيف الهيل.
+- do: نضيف زيت السمسم ملعقة بعد ملعقة ونضرب 30 دقيقة، ثم نضيف الهيل.
   add: [sesame-oil 100 ml or vegetable-oil (غير محمص), ground-cardamom 1.5 tsp]
   timer: 30
   cue: تنفصل الحلوى عن القدر.
