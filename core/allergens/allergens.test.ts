@@ -163,14 +163,17 @@ test.each([
 });
 
 test.each([
-  [['egg'], true],
-  [['egg', 'vegetable-oil'], true],
-  [['egg', 'tomato'], false],
-  [['vegetable-oil'], false],
-])('with the egg left out, a step of %j has nothing left: %s', (foodIds, expected) => {
+  ['نسلق البيض 8 دقائق.', ['egg'], true],
+  ['نقلي البيض في الزيت.', ['egg', 'vegetable-oil'], true],
+  ['نقلي البيض والطماطم.', ['egg', 'tomato'], false],
+  ['ندهنها بالبيض ونخبزها 20 دقيقة.', ['egg'], false],
+  ['نبرّده ساعة ونزينه بالبيض.', ['egg'], false],
+  ['نسخّن الزيت.', ['vegetable-oil'], false],
+])('with the egg left out, "%s" of %j has nothing left to wait for: %s', (text, foodIds, expected) => {
   const dish = recipe(
     'طبق',
     foodIds.map((id) => ({ ...portion(id), optional: true })),
   );
-  expect(isEmptied(fitIngredients(dish, [choiceOf(dish.ingredients[0], null)], ['eggs']))).toBe(expected);
+  const fitted = fitIngredients(dish, [choiceOf(dish.ingredients[0], null)], ['eggs']);
+  expect(isEmptied(step(text, { ingredientIds: dish.ingredients.map(({ id }) => id) }), fitted)).toBe(expected);
 });

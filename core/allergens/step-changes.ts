@@ -48,7 +48,13 @@ export function markStep(step: Step, fitted: readonly FittedIngredient[]): Marke
   return { runs: [...runs, { text: step.text.slice(position) }], changes: [...changes] };
 }
 
-/** Whether a step's foods were all left out, but for the oil, water or salt that they would have been cooked in. */
-export function isEmptied(own: readonly FittedIngredient[]): boolean {
-  return own.some(({ used }) => !used) && own.every(({ used }) => !used || foodById(used.foodId)?.staple);
+/** "نسلق البيض" cooks the egg alone. "نبرّده ونزينه بالفستق" still has a dish to chill. */
+const COOKS_ONE_FOOD = /^(?:نقلي|نسلق|نحمّ?ص|نحمّ?ر|نشوي|ننقع|نطهو) $/;
+
+/** Whether all that a step cooks was left out, but for the oil, water or salt that it would have been cooked in. */
+export function isEmptied(step: Step, fitted: readonly FittedIngredient[]): boolean {
+  const own = fitted.filter(({ original }) => step.ingredientIds.includes(original.id));
+  if (own.some(({ used }) => used && !foodById(used.foodId)?.staple)) return false;
+  const [opening, food] = markStep(step, fitted).runs;
+  return food?.change?.used === null && COOKS_ONE_FOOD.test(opening!.text);
 }

@@ -45,7 +45,9 @@ export const StepBody = memo(function StepBody({
           ))}
         </Box>
       )}
-      {step.timerSeconds !== null && isEmptied(own) && <Notice tint="info" text={t('nothingLeftInStep')} />}
+      {step.timerSeconds !== null && isEmptied(step, ingredients) && (
+        <Notice tint="info" text={t('nothingLeftInStep')} />
+      )}
       {step.cue && (
         <Box className="flex-row items-center gap-2">
           <Icon of={EyeIcon} tone="accent" size={compact ? 18 : 26} />

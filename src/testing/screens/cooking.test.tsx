@@ -123,7 +123,7 @@ test('a step says so when all of its ingredients are left out', async () => {
     MANDI.id,
     nuts.map((item) => choiceOf(item, null)),
   );
-  await cook(withFirstStep(MANDI, { ingredientIds: nuts.map(({ id }) => id) }), 4, ['nuts']);
+  await cook(withFirstStep(MANDI, { text: 'نحمّص اللوز.', ingredientIds: nuts.map(({ id }) => id) }), 4, ['nuts']);
   expect(screen.getByText(t('nothingLeftInStep'))).toBeOnTheScreen();
   await turnTo(2);
   expect(screen.queryByText(t('nothingLeftInStep'))).toBeNull();
