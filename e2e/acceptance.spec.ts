@@ -40,7 +40,7 @@ test('3. Scaling', async ({ cook }) => {
   await expect(cook.role('alert')).toHaveText('يلزم عدد صحيح من 11 إلى 50');
   await cook.type('العدد من 11 إلى 50', '٢٠');
   await expect(cook.ingredient('أرز بسمتي')).toContainText('2.5 كغ');
-  await expect(cook.text(/الأوقات وأحجام الأواني/)).toBeVisible();
+  await expect(cook.text('الأصل لـ4 أشخاص: يلزم إناء أكبر')).toBeVisible();
 });
 
 test('4. Unscaled units', async ({ cook, request }) => {

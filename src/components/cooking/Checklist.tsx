@@ -57,7 +57,7 @@ export function Checklist({ session: { recipeId, recipe }, fit }: { session: Coo
         <IngredientList items={fit.ingredients} wrap={(line, { original }) => box(original.id, line)} />
       </Section>
       {recipe.equipment.length > 0 && (
-        <Section title={t('equipment')}>
+        <Section title={t('equipment', { forPeople: t('forPeople', { count: recipe.baseServings }) })}>
           <Rows>{recipe.equipment.map((tool) => box(tool, <Txt className="flex-1">{tool}</Txt>))}</Rows>
         </Section>
       )}

@@ -56,10 +56,11 @@ export function Amount({ of }: { of: Portion }): string {
 export function ScalingNote(): ReactElement {
   const { from, to } = useServings();
   const far = isFarFromBase(from, to);
-  const near = useMemo(() => t('writtenFor', { forPeople: t('forPeople', { count: from }) }), [from]);
+  const key = !far ? 'writtenFor' : to < from ? 'farBelowBase' : 'farAboveBase';
+  const note = useMemo(() => t(key, { forPeople: t('forPeople', { count: from }) }), [key, from]);
   return (
     <Txt role="status" size="sm" strong={far} tone={far ? 'info' : 'muted'}>
-      {far ? t('farFromBase') : near}
+      {note}
     </Txt>
   );
 }

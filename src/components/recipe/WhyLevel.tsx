@@ -19,7 +19,12 @@ export const WhyLevel = memo(function WhyLevel({ recipe }: { recipe: Recipe }): 
         {level === recipe.difficulty && <Txt>{t(`reason.${reason}`)}</Txt>}
         <TechniqueChips techniques={skills} />
         {recipe.equipment.length > 0 && (
-          <Txt tone="muted">{t('equipmentNeeded', { names: listText(recipe.equipment) })}</Txt>
+          <Txt tone="muted">
+            {t('equipmentNeeded', {
+              forPeople: t('forPeople', { count: recipe.baseServings }),
+              names: listText(recipe.equipment),
+            })}
+          </Txt>
         )}
       </Card>
     </Section>

@@ -1,6 +1,6 @@
 export const household = {
   planTitle: 'خطة الأسبوع',
-  planHint: 'ثلاث وجبات من السبت إلى الجمعة',
+  planHint: 'وجباتك من السبت إلى الجمعة',
   weekRange: 'من {{from}} إلى {{to}}',
   previousWeek: 'الأسبوع السابق',
   nextWeek: 'الأسبوع التالي',
