@@ -49,7 +49,7 @@ test.each([
       ...Array.from({ length: count }, () => meal),
       { ...meal, difficulty: 'advanced' },
       { ...meal, course: 'sauce' },
-      { ...meal, course: 'drink' },
+      { ...meal, course: 'side' },
       { ...meal, totalMinutes: 780 },
     ] as const;
     expect(dishesForToday(dishes, experienced)).toEqual(dishes.slice(0, left));

@@ -32,8 +32,7 @@ export function dishesForToday<Dish extends Pick<Summary, 'course' | 'totalMinut
   const meals = eligible.filter(
     ({ course, totalMinutes, difficulty }) =>
       (experienced || difficulty !== 'advanced') &&
-      course !== 'sauce' &&
-      course !== 'drink' &&
+      (course === 'main' || course === 'soup') &&
       totalMinutes <= LONGEST_MINUTES,
   );
   return meals.length > PICKS_REMEMBERED ? meals : eligible;
