@@ -54,7 +54,12 @@ export function usePeople(recipeId: string, { openedFor, slotId }: Origin): [num
   const cookedFor = useRef(cookingFor);
   useEffect(() => {
     if (slot && cookingFor && cookedFor.current !== cookingFor && cookedFor.current === slot.people)
-      putSlot({ ...slot, people: cookingFor });
+      // Its shopping is over, so the list is not put behind the plan.
+      putSlot({
+        ...slot,
+        people: cookingFor,
+        shoppedFor: slot.shoppedFor === slot.people ? cookingFor : slot.shoppedFor,
+      });
     cookedFor.current = cookingFor;
   }, [slot, cookingFor]);
   useEffect(() => {

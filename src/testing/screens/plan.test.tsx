@@ -86,7 +86,10 @@ test('the week is downloaded in one press, and a dish that fails is left to try 
 
 test('a count changed while cooking reaches the slot that it is cooked for, and no other', async () => {
   const [saturday, sunday] = ['2027-01-09_0_lunch', '2027-01-09_1_lunch'];
-  plan({ ...lunch(MANDI.id), [sunday]: { ...lunch(MANDI.id, 1)[sunday], people: 9 } });
+  plan({
+    [saturday]: { ...lunch(MANDI.id)[saturday], shoppedFor: 4 },
+    [sunday]: { ...lunch(MANDI.id, 1)[sunday], people: 9 },
+  });
   const addDiner = async () => {
     await press(new RegExp(`^${t('peopleCount')}:`));
     await press(t('morePeople'));
@@ -103,7 +106,7 @@ test('a count changed while cooking reaches the slot that it is cooked for, and 
   await visit(`/recipe/${MANDI.id}?slot=${sunday}`);
   await press(new RegExp(`^${t('resume')}`));
   await addDiner();
-  expect(storage.records('plan')).toMatchObject([{ people: 6 }, { people: 9 }]);
+  expect(storage.records('plan')).toMatchObject([{ people: 6, shoppedFor: 6 }, { people: 9 }]);
 });
 
 test('a meal removed after the week was added leaves the list when that is updated, and undo brings it back', async () => {
