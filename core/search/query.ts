@@ -58,6 +58,9 @@ function tally(words: MatchedWord[], needed: MatchedWord[], index: SearchIndex):
     };
     const { terms, lists } = word;
     for (const [term, weight] of terms) {
+      // A short name that is only like the word (مرقوق) must not pass a longer one that has it (مرق يمني).
+      const coverage =
+        weight < WEIGHT.exact && terms.get(word.term) === WEIGHT.exact ? BONUS.coverage / 2 : BONUS.coverage;
       for (const name of index.names.get(term) ?? []) {
         const recipe = recipeOfName[name]!;
         credit(recipe, weight);
@@ -66,7 +69,7 @@ function tally(words: MatchedWord[], needed: MatchedWord[], index: SearchIndex):
           weight === WEIGHT.exact && ++exactInName[name]! === words.length && termsInName[name] === words.length;
         const earned =
           (isWhole ? BONUS.whole : 0) +
-          BONUS.coverage * Math.min(1, hitsInName[name]! / termsInName[name]!) +
+          coverage * Math.min(1, hitsInName[name]! / termsInName[name]!) +
           (firstTermOfName[name] === term ? BONUS.leading : 0) +
           (titleOf[recipe] === name && weight !== WEIGHT.synonym ? BONUS.title : 0);
         if (earned > bonus[recipe]!) bonus[recipe] = earned;

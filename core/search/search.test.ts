@@ -118,6 +118,14 @@ describe('search by words', () => {
     ['م', []],
   ])('of %s, the words not found are %j', (query, words) => expect(searchText(index, query).notFound).toEqual(words));
 
+  test.each([
+    ['مرق', 'مرق يمني'],
+    ['صالونة', 'صالونة دجاج إماراتية'],
+  ])('%s finds %s before a short name that is only like it', (query, title) => {
+    const dishes = ['مرقوق', 'يخنة', 'مرق يمني', 'صالونة دجاج إماراتية'].map((name) => summary(name, 'onion'));
+    expect(searchText(buildIndex(dishes), query).dishes[0]?.title).toBe(title);
+  });
+
   test('لبن does not find جبن', () => expect(titles('لبن')).toEqual(['خيار باللبن']));
 
   test.each([
