@@ -6,6 +6,7 @@ import type { Timer } from '@core/cooking/timer';
 import { techniquesOf } from '@core/grading/techniques';
 import type { Recipe, Step } from '@core/recipe/schema';
 import { IngredientLine } from '@/components/recipe/IngredientLine';
+import { ScalingNote } from '@/components/recipe/Scaling';
 import { StepText } from '@/components/recipe/StepText';
 import { TechniqueChips } from '@/components/recipe/TechniqueChips';
 import { Box } from '@/components/ui/elements';
@@ -56,6 +57,7 @@ export const StepBody = memo(function StepBody({
           </Txt>
         </Box>
       )}
+      {step.techniques.includes('bake') && <ScalingNote />}
       <PreheatNotice recipe={recipe} page={step.index} />
       <StepTimer recipeId={recipe.id} stepIndex={step.index} timer={timer} compact={compact} />
       {!compact && <TechniqueChips techniques={techniquesOf(step.techniques)} />}

@@ -147,3 +147,9 @@ test('the page before the oven is needed says to light it', async () => {
   await cook({ ...SOUP, steps });
   expect(screen.getByText(t('preheat', { degrees: 190 }))).toBeOnTheScreen();
 });
+
+test('a baking step says that a small batch may be done sooner', async () => {
+  await cook(withFirstStep(MANDI, { techniques: ['bake'] }), 1);
+  const note = t('farBelowBase', { forPeople: t('forPeople', { count: MANDI.baseServings }) });
+  expect(screen.getByText(note)).toBeOnTheScreen();
+});
