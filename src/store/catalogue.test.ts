@@ -144,7 +144,7 @@ describe('the file of summaries', () => {
       const read = await store.readSnapshot();
       if (!read) return;
       const other = whole.summaries[at ? 0 : 1]!;
-      expect(searchText(buildIndex(read.summaries), other.title)).toContainEqual(other);
+      expect(searchText(buildIndex(read.summaries), other.title).dishes).toContainEqual(other);
     });
     await fc.assert(property, { seed: 8, numRuns: 300 });
   });
