@@ -86,8 +86,9 @@ function rank(words: MatchedWord[], index: SearchIndex): Summary[] {
   const { score, wordsMatched, bonus, found } = tally(words, needed, index);
   let hits = needed.length === 1 ? found : found.filter((recipe) => wordsMatched[recipe] === needed.length);
   // One word that fits nothing (كبسة لذيذة) should not lose the dish that the others name.
+  const hasStranger = needed.some(({ isStrange }) => isStrange);
   if (hits.length === 0)
-    hits = found.filter((recipe) => wordsMatched[recipe] === needed.length - 1 && bonus[recipe]! > 0);
+    hits = found.filter((recipe) => wordsMatched[recipe] === needed.length - 1 && (hasStranger || bonus[recipe]! > 0));
   const { summaries, likelihood } = index;
   // Score and position packed in one integer sort natively, many times faster than a comparator without a JIT.
   const keys = new Uint32Array(hits);

@@ -90,6 +90,8 @@ describe('search by words', () => {
       ['حاجة حلوة', ['بسبوسة', 'بطاطا حلوة']],
       ['بطاطا حلوة', ['بطاطا حلوة']],
       ['سحور', ['فول']],
+      ['فطور للعيال', ['فول']],
+      ['فطور للضيوف', ['فول']],
     ])('%s finds %j', (query, found) =>
       expect(searchText(meals, query).dishes.map(({ title }) => title)).toEqual(found),
     );

@@ -43,7 +43,7 @@ const termSet = (words: string): Set<string> => new Set(words.split(' ').map(ter
 
 /** Words that tell no dish from another. على is missing because it folds to علي, of أم علي. */
 const FILLERS = termSet(
-  'و ب ال بال مع في من او طريقة عمل تحضير وصفة وصفات كيف كيفية ازاي كيفاش شلون اعمل اسوي ندير طبخ طبخة طبخات طبق وجبة وجبات اكل اكلة اكلات ماكلة حاجة حاجات شيء احلى اسهل افضل with and in of the al el recipe how to make',
+  'و ب ال بال مع في من او طريقة عمل تحضير وصفة وصفات كيف كيفية ازاي كيفاش شلون اعمل اسوي ندير طبخ طبخة طبخات طبق وجبة وجبات اكل اكلة اكلات ماكلة للأطفال للعيال للأولاد حاجة حاجات شيء احلى اسهل افضل with and in of the al el recipe how to make',
 );
 
 export function termsOf(text: string): string[] {
