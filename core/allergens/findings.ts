@@ -56,3 +56,8 @@ export function findings(
 export function isMended({ contains, dependsOnBrand, changed }: Finding): boolean {
   return changed.length > 0 && contains.length + dependsOnBrand.length === 0;
 }
+
+/** Whether they have taken out its certain sources, and left one that depends on the brand. */
+export function isLessened({ contains, dependsOnBrand, changed }: Finding): boolean {
+  return changed.length > 0 && contains.length === 0 && dependsOnBrand.length > 0;
+}

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import { findings, isMended, type Finding } from '@core/allergens/findings';
+import { findings, isLessened, isMended, type Finding } from '@core/allergens/findings';
 import { choiceOf, choicesInForce, fitIngredients, type FittedIngredient } from '@core/allergens/fit';
 import { foodById } from '@core/foods/dictionary';
 import {
@@ -31,7 +31,9 @@ export interface Fit {
   ingredients: FittedIngredient[];
   /** The allergens whose every source the cook has taken out. None for an old copy, which may not know of them all. */
   mended: Allergen[];
-  /** What still holds once those are out. */
+  /** Those that the original is sure to have, and that now depend only on a brand. */
+  lessened: Allergen[];
+  /** What still holds after the cook's changes. */
   left: AllergenFacts;
 }
 
@@ -46,15 +48,11 @@ export function useStanding(recipe: Recipe): Fit {
     const found = findings(recipe, facts, ingredients, declared);
     const isOld = !!listed && listed.updatedAt > recipe.updatedAt;
     const mended = isOld ? [] : found.filter(isMended).map(({ allergen }) => allergen);
-    return {
-      declared,
-      facts,
-      verdict: judge(facts, declared),
-      ingredients,
-      findings: found,
-      mended,
-      left: withoutAllergens(facts, mended),
-    };
+    const lessened = (isOld ? [] : found.filter(isLessened))
+      .map(({ allergen }) => allergen)
+      .filter((allergen) => !facts.dependsOnBrand.includes(allergen));
+    const left = { ...withoutAllergens(facts, mended), dependsOnBrand: [...facts.dependsOnBrand, ...lessened] };
+    return { declared, facts, verdict: judge(facts, declared), ingredients, findings: found, mended, lessened, left };
   }, [recipe, listed, choices, declared]);
 }
 

@@ -13,14 +13,15 @@ import { allergensText } from '@/i18n/format';
 import { AllergyBadge } from './AllergyBadge';
 import { FitBadges } from './FitBadges';
 
-/** A list never drops a dish's warning: once the cook has taken everything out, it warns of the original. */
+/** A list never drops or softens a dish's warning: where the cook's changes would, it also warns of the original. */
 function AfterChanges({ recipe }: { recipe: Recipe }): ReactElement {
   const fit = useStanding(recipe);
-  const { left, mended, declared } = fit;
+  const { left, mended, lessened, declared } = fit;
+  const inOriginal = judge(left, declared) === 'clear' ? mended : lessened;
   return (
     <Box className="max-w-full gap-1">
-      {mended.length > 0 && judge(left, declared) === 'clear' && (
-        <Pill tint="danger" icon={TriangleAlertIcon} label={t('originalHas', { names: allergensText(mended) })} />
+      {inOriginal.length > 0 && (
+        <Pill tint="danger" icon={TriangleAlertIcon} label={t('originalHas', { names: allergensText(inOriginal) })} />
       )}
       <FitBadges fit={fit} />
     </Box>

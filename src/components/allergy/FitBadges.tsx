@@ -11,17 +11,14 @@ import { AllergyBadge } from './AllergyBadge';
 
 /** The banner in brief: what is still in the dish, and what the cook's changes take out. */
 export const FitBadges = memo(function FitBadges({
-  fit: { left, findings, verdict, mended },
+  fit: { left, verdict, mended },
 }: {
   fit: Fit;
 }): ReactElement | null {
   if (verdict === 'clear') return null;
-  const byBrandNow = findings
-    .filter(({ changed, contains, dependsOnBrand }) => changed.length > 0 && !contains.length && dependsOnBrand.length)
-    .map(({ allergen }) => allergen);
   return (
     <Box className="flex-row flex-wrap gap-1.5">
-      <AllergyBadge facts={{ ...left, dependsOnBrand: [...left.dependsOnBrand, ...byBrandNow] }} />
+      <AllergyBadge facts={left} />
       {mended.length > 0 && (
         <Pill tint="info" icon={ReplaceIcon} label={t('mendedFor', { names: allergensText(mended) })} />
       )}

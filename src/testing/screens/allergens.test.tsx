@@ -160,6 +160,12 @@ describe('a dish with its tahini swapped', () => {
     expect(rowOf(HUMMUS.title).getByText(badge)).toBeOnTheScreen();
   });
 
+  test('with a source in some brands left, lists also say what the original has', async () => {
+    await swap(byBrand);
+    await visit('/search');
+    expect(rowOf(HUMMUS.title).getByText(t('originalHas', { names: t('allergen.sesame') }))).toBeOnTheScreen();
+  });
+
   test('warns again while a correction of it cannot be fetched', async () => {
     await swap();
     await press(t('startCooking'));
