@@ -1,5 +1,5 @@
 title: صوص سويت تشيلي
-aliases: [صلصة الشطة الحلوة التايلندية, نام جيم غاي, Thai Sweet Chili Sauce]
+aliases: [صلصة الشطة الحلوة التايلندية, نام جيم غاي, صوص حلو وحار, Thai Sweet Chili Sauce]
 about: اسمها في تايلاند غموس الدجاج، فهي رفيقة المشوي والمقلي منه.
 course: sauce
 serves: 10

@@ -1,5 +1,5 @@
 title: سبرينغ رول بالخضار
-aliases: [سبرنج رول, سبرنغ رول, لفائف الربيع, Vegetable Spring Rolls]
+aliases: [سبرنج رول, سبرنغ رول, لفائف الربيع, سبرينج رول, سبرنق رول, Vegetable Spring Rolls]
 about: سُميت باسم عيد الربيع الصيني، وصارت من مقبلات رمضان في بيوت عربية كثيرة.
 course: side
 serves: 6

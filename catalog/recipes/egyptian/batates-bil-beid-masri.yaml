@@ -1,5 +1,5 @@
 title: مفركة البطاطس المصرية
-aliases: [بطاطس مهروسة بالبيض, بطاطس بالبيض والسمنة, Egyptian Potato and Egg Mash]
+aliases: [بطاطس مهروسة بالبيض, بطاطس بالبيض والسمنة, بيض بالبطاطس, Egyptian Potato and Egg Mash]
 about: بطاطس مسلوقة تُدعك في السمن مع البيض، من حشوات ساندويتشات الصباح.
 course: breakfast
 serves: 4

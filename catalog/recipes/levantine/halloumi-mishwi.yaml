@@ -1,5 +1,5 @@
 title: حلوم مشوي
-aliases: [جبنة حلوم مقلية, Grilled Halloumi]
+aliases: [جبنة حلوم مقلية, حلومي مقلي, Grilled Halloumi]
 about: جبن لا يذوب على النار، فيتحمر سطحه ويبقى قلبه طريًا.
 course: breakfast
 serves: 4

@@ -1,5 +1,5 @@
 title: خيار بلبن
-aliases: [لبن وخيار, سلطة لبن بالخيار, Khyar bi Laban]
+aliases: [لبن وخيار, سلطة لبن بالخيار, سلطة زبادي بالخيار, سلطة روب, Khyar bi Laban]
 about: يُقدَّم باردًا بجانب الكبة بالصينية وأطباق الأرز.
 course: salad
 serves: 4

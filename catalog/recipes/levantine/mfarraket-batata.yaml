@@ -1,5 +1,5 @@
 title: مفركة بطاطا
-aliases: [بطاطا وبيض, مفركة, Mfarakeh]
+aliases: [بطاطا وبيض, مفركة, بطاطا بالبيض, Mfarakeh]
 about: مكعبات بطاطا محمرة يُفرك معها البيض في المقلاة.
 course: breakfast
 serves: 4

@@ -1,5 +1,5 @@
 title: مربى المشمش الشامي
-aliases: [معقود المشمش, Damascene Apricot Jam]
+aliases: [معقود المشمش, كونفيتير المشماش, Damascene Apricot Jam]
 about: يبقى فيه المشمش البلدي أنصافًا صحيحة في قطر كثيف.
 course: sauce
 serves: 24

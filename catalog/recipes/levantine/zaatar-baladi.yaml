@@ -1,5 +1,5 @@
 title: خلطة الزعتر البلدي
-aliases: [زعتر بلدي, زيت وزعتر, Homemade Zaatar]
+aliases: [زعتر بلدي, زيت وزعتر, دقة الزعتر, Homemade Zaatar]
 about: زعتر المونة، ورق مجفف وسماق وسمسم، يُغمس فيه الخبز بعد الزيت.
 course: sauce
 serves: 20

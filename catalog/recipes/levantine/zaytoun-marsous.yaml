@@ -1,5 +1,5 @@
 title: زيتون مرصوص
-aliases: [رصيص, زيتون أخضر مكبوس, Cracked Green Olives]
+aliases: [رصيص, زيتون أخضر مكبوس, مخلل زيتون أخضر, Cracked Green Olives]
 about: أول زيتون الموسم في فلسطين، يُرص بالحجر ليحلو أسرع.
 course: side
 serves: 24

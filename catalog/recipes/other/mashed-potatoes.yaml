@@ -1,5 +1,5 @@
 title: بطاطس مهروسة
-aliases: [بطاطس بوريه, ماش بوتيتو, Mashed Potatoes]
+aliases: [بطاطس بوريه, ماش بوتيتو, بطاطس بيوريه, بطاطا بوريه, بيوريه البطاطس, Mashed Potatoes]
 about: تُهرس ساخنة باليد، فالخلاط يجعلها لزجة.
 course: side
 serves: 4

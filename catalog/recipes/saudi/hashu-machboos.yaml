@@ -1,5 +1,5 @@
 title: حشو المجبوس
-aliases: [حشو, حشو كويتي, Machboos Hashu]
+aliases: [حشو, حشو كويتي, حشو الكبسة, Machboos Hashu]
 about: بصل ونخي وزبيب يُنثر على وجه الأرز في الكويت، ويجمع الحلو والحامض.
 course: side
 serves: 6

@@ -1,5 +1,5 @@
 title: تونة بالكشنة
-aliases: [تونة يمنية, تونة مطبوخة, Yemeni Tuna Skillet]
+aliases: [تونة يمنية, تونة مطبوخة, حمسة تونة, تونة بالبصل والطماطم, Yemeni Tuna Skillet]
 about: تونة معلبة تُقلَّب مع البصل والبسباس، عشاء الطلاب والمسافرين في اليمن.
 course: breakfast
 serves: 3
