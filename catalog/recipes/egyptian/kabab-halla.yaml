@@ -1,5 +1,5 @@
 title: كباب حلة
-aliases: [لحمة بالبصل, كباب حله, Kabab Halla]
+aliases: [لحمة بالبصل, كباب حله, طاجن لحمة بالبصل, Kabab Halla]
 about: لحم يُطبخ مع ما يقارب وزنه بصلًا حتى يذوب البصل صلصة بنية.
 course: main
 serves: 4

@@ -1,5 +1,5 @@
 title: كوسة مطبوخة بالحمص
-aliases: [طبيخ كوسة مصري, كوسة بالصلصة, Egyptian Zucchini Stew]
+aliases: [طبيخ كوسة مصري, كوسة بالصلصة, يخنة كوسا, إيدام كوسة, Egyptian Zucchini Stew]
 about: طبيخ صيفي خفيف، يُختم بالنعناع المجفف والثوم.
 course: main
 serves: 4

@@ -1,5 +1,5 @@
 title: مسقعة مصرية
-aliases: [مسقعة بالخل والثوم, مسقعة قرديحي, Egyptian Mesaqaa]
+aliases: [مسقعة بالخل والثوم, مسقعة قرديحي, مصقعة, Egyptian Mesaqaa]
 about: باذنجان وفلفل مقليان في صلصة بالخل والثوم، تؤكل باردة كما تؤكل ساخنة.
 course: main
 serves: 4

@@ -1,5 +1,5 @@
 title: شوربة سي فود إسكندراني
-aliases: [شوربة فواكه البحر بالكريمة, Alexandrian Seafood Soup]
+aliases: [شوربة فواكه البحر بالكريمة, شوربة سي فود بالكريمة, Alexandrian Seafood Soup]
 about: شوربة بيضاء تبدأ بها الوجبة في مطاعم السمك على الكورنيش.
 course: soup
 serves: 5

@@ -1,5 +1,5 @@
 title: طاجن مكرونة باللحمة
-aliases: [طاجن محلات الكشري, Egyptian Macaroni Tagen]
+aliases: [طاجن محلات الكشري, طاجن مكرونة باللحمة المفرومة, Egyptian Macaroni Tagen]
 about: الطبق الثاني في محلات الكشري، يُخبز لكل زبون في طاجنه ويُقلب في الصحن.
 course: main
 serves: 4

@@ -1,5 +1,5 @@
 title: يخنة البطاطا بالكزبرة
-aliases: [يخنة بطاطا, بطاطا ورز, Yakhnet Batata]
+aliases: [يخنة بطاطا, بطاطا ورز, مرقة بطاطا باللحم, Yakhnet Batata]
 about: يخنة لبنانية بيضاء المرق، نكهتها من الكزبرة والثوم والليمون.
 course: main
 serves: 5

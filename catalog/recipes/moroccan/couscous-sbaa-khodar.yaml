@@ -1,5 +1,5 @@
 title: الكسكس المغربي بسبع خضر
-aliases: [كسكس بيضاوي, سكسو, كسكسو, Moroccan Seven Vegetable Couscous]
+aliases: [كسكس بيضاوي, سكسو, كسكسو, كسكس باللحم والخضر, Moroccan Seven Vegetable Couscous]
 about: غداء الجمعة في المغرب، يُفوَّر ثلاث مرات فوق مرق اللحم والخضر.
 course: main
 serves: 6

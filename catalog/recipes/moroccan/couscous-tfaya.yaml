@@ -1,5 +1,5 @@
 title: الكسكس بالتفاية
-aliases: [كسكس بالبصل والزبيب, Couscous Tfaya]
+aliases: [كسكس بالبصل والزبيب, كسكس بالدجاج والتفاية, Couscous Tfaya]
 about: كسكس المناسبات، تعلوه التفاية وهي بصل وزبيب معسّلان بالقرفة.
 course: main
 serves: 6

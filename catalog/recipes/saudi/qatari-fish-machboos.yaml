@@ -1,5 +1,5 @@
 title: مجبوس سمك قطري
-aliases: [مكبوس سمك, مجبوس كنعد, Qatari Fish Machboos]
+aliases: [مكبوس سمك, مجبوس كنعد, كبسة سمك, Qatari Fish Machboos]
 about: يُحمَّر الكنعد أولًا ثم يُطبخ الأرز في زيته مع اللومي والكزبرة.
 course: main
 serves: 4

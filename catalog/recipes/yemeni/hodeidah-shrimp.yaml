@@ -1,5 +1,5 @@
 title: جمبري ناشف يمني
-aliases: [جمبري مقلقل, عقدة جمبري, Yemeni Dry Shrimp]
+aliases: [جمبري مقلقل, عقدة جمبري, مقلقل روبيان, Yemeni Dry Shrimp]
 about: روبيان البحر الأحمر مقلّبًا في كشنة حارة جافة، كما تقدمه مطاعم الحديدة.
 course: main
 serves: 4

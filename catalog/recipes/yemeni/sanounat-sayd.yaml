@@ -1,5 +1,5 @@
 title: صانونة صيد عدنية
-aliases: [صانونة سمك, Adeni Fish Sanouna]
+aliases: [صانونة سمك, صالونة سمك, إيدام سمك, Adeni Fish Sanouna]
 about: مرق السمك الذي يُصب على الأرز في غداء عدن اليومي، والصيد اسم السمك هناك.
 course: main
 serves: 4
