@@ -1,5 +1,5 @@
 title: بلح باللبن
-aliases: [تمر باللبن المصري, Egyptian Dates in Milk]
+aliases: [تمر باللبن المصري, تمر بالحليب, Egyptian Dates in Milk]
 about: بلح أسوان الجاف يُنقع في الحليب من الظهر ليُفطر عليه الصائم.
 course: drink
 serves: 4

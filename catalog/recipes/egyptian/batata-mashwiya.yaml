@@ -1,5 +1,5 @@
 title: بطاطا مشوية
-aliases: [بطاطا العربية, بطاطا معسلة, Egyptian Roasted Sweet Potato]
+aliases: [بطاطا العربية, بطاطا معسلة, بطاطا حلوة بالفرن, بطاطا حلوة مشوية, بطاطا في الفرن, Egyptian Roasted Sweet Potato]
 about: تُشوى في أفران صفيح على عربات الشتاء حتى يسيل عسلها.
 course: sweet
 serves: 4

@@ -1,5 +1,5 @@
 title: ملفيه مصري بالمربى
-aliases: [ميلفيه الحلواني, Egyptian Jam Millefeuille]
+aliases: [ميلفيه الحلواني, ميلفاي, ميل فاي, Egyptian Jam Millefeuille]
 about: ملفيه محلات الجاتوه الشعبية، ورق هش بين طبقاته كريمة ومربى ووجهه سكر.
 course: sweet
 serves: 8

@@ -1,5 +1,5 @@
 title: لدو جوز الهند
-aliases: [ناريال لادو, Coconut Laddu]
+aliases: [ناريال لادو, كرات جوز الهند, Coconut Laddu]
 about: أسرع حلويات الأعياد الهندية، كرات بيضاء طرية بالهيل.
 course: sweet
 serves: 6

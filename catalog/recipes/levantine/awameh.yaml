@@ -1,5 +1,5 @@
 title: عوامة شامية
-aliases: [عوامة, عويمات, Awameh]
+aliases: [عوامة, عويمات, عوامات, Awameh]
 about: كرات تعوم في الزيت، وتُقلى في الشام مرتين لتبقى قشرتها كالزجاج.
 course: sweet
 serves: 8

@@ -1,5 +1,5 @@
 title: كعك باليانسون
-aliases: [كعك الشاي, كعك يانسون, Anise Kaak]
+aliases: [كعك الشاي, كعك يانسون, بسكويت اليانسون, Anise Kaak]
 about: حلقات يابسة قليلة الحلاوة، تُغمس في الشاي.
 course: sweet
 serves: 12

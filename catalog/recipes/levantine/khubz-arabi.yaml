@@ -1,5 +1,5 @@
 title: خبز عربي
-aliases: [خبز شامي, كماج, خبز لبناني, Pita Bread]
+aliases: [خبز شامي, كماج, خبز لبناني, عيش شامي, Pita Bread]
 about: رغيف رقيق تنفخه الحرارة العالية فينفصل طبقتين.
 course: bread
 serves: 8

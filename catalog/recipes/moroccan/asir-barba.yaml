@@ -1,5 +1,5 @@
 title: عصير الباربا والبرتقال
-aliases: [عصير الشمندر المغربي, Moroccan Beet and Orange Juice]
+aliases: [عصير الشمندر المغربي, عصير بنجر بالبرتقال, Moroccan Beet and Orange Juice]
 about: عصير أرجواني من موائد الإفطار، يُسلق شمندره فيزول طعمه الترابي.
 course: drink
 serves: 4

@@ -1,5 +1,5 @@
 title: نقيع الزبيب
-aliases: [شراب الزبيب اليمني, نقيع, Yemeni Raisin Drink]
+aliases: [شراب الزبيب اليمني, نقيع, عصير الزبيب اليمني, Yemeni Raisin Drink]
 about: شراب من زبيب بني حشيش الأسود، يُباع باردًا عند باب اليمن.
 course: drink
 serves: 4
