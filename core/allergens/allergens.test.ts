@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
 import { foodById } from '../foods/dictionary';
+import { summarise } from '../recipe/summary';
 import { ALLERGENS, type Allergen } from '../recipe/vocabulary';
 import { portion, recipe, step } from '../testing/recipes';
 import { findings } from './findings';
 import { choiceOf, choicesInForce, fitIngredients, waysRound } from './fit';
+import { standingOf } from './standing';
 import { isEmptied, markStep } from './step-changes';
 import { admit, foodFacts, judge, warnOfBoth } from './verdict';
 
@@ -72,6 +74,17 @@ describe('making it fit', () => {
     expect(waysRound(almond, ['nuts'])).toEqual([null]);
     expect(waysRound(ghee, ['nuts'])).toEqual([]);
   });
+
+  test.each<[string, Allergen[], string, object]>([
+    ['every source is changed', ['dairy', 'nuts'], dish.updatedAt, { mended: ['nuts', 'dairy'], nothingLeft: true }],
+    ['another allergen stays', ['dairy', 'soy'], dish.updatedAt, { mended: ['dairy'], nothingLeft: false }],
+    ['the copy is old', ['dairy'], '2028', { mended: [], nothingLeft: false }],
+  ])('the standing when %s', (_, declared, updatedAt, standing) =>
+    expect(standingOf(dish, { ...summarise(dish), updatedAt }, choices, declared)).toMatchObject({
+      verdict: 'blocked',
+      ...standing,
+    }),
+  );
 
   test('a choice lapses with a new allergy, or when the line becomes another food', () => {
     expect(choicesInForce(fitIngredients(dish, choices, ['dairy', 'nuts']))).toEqual(choices);

@@ -51,13 +51,3 @@ export function findings(
     };
   });
 }
-
-/** Whether the cook's swaps and omissions have taken out every source of the allergen. */
-export function isMended({ contains, dependsOnBrand, changed }: Finding): boolean {
-  return changed.length > 0 && contains.length + dependsOnBrand.length === 0;
-}
-
-/** Whether they have taken out its certain sources, and left one that depends on the brand. */
-export function isLessened({ contains, dependsOnBrand, changed }: Finding): boolean {
-  return changed.length > 0 && contains.length === 0 && dependsOnBrand.length > 0;
-}

@@ -48,10 +48,6 @@ export function admit<Item extends AllergenFacts>(
   return allergyMode === 'hide' ? items.filter((item) => judge(item, allergens) !== 'blocked') : items;
 }
 
-export function withoutAllergens(facts: AllergenFacts, gone: readonly string[]): AllergenFacts {
-  return { ...facts, allergens: facts.allergens.filter((tag) => !gone.includes(tag)) };
-}
-
 /** Where two copies of a recipe disagree, warn of what either says. */
 export function warnOfBoth<Item extends AllergenFacts>(item: Item, other: AllergenFacts | undefined): Item {
   if (!other) return item;

@@ -1,19 +1,10 @@
 import { useEffect, useMemo } from 'react';
 
-import { findings, isLessened, isMended, type Finding } from '@core/allergens/findings';
-import { choiceOf, choicesInForce, fitIngredients, type FittedIngredient } from '@core/allergens/fit';
+import { choiceOf, choicesInForce, type FittedIngredient } from '@core/allergens/fit';
+import { standingOf, type Standing } from '@core/allergens/standing';
+import { foodFacts, judge } from '@core/allergens/verdict';
 import { foodById } from '@core/foods/dictionary';
-import {
-  foodFacts,
-  judge,
-  warnOfBoth,
-  withoutAllergens,
-  type AllergenFacts,
-  type Verdict,
-} from '@core/allergens/verdict';
 import type { Portion, Recipe } from '@core/recipe/schema';
-import { summarise } from '@core/recipe/summary';
-import type { Allergen } from '@core/recipe/vocabulary';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 import { commit, useKitchen } from '@/store/kitchen';
@@ -23,41 +14,15 @@ import { swapOnList } from '@/store/shopping';
 import { useLibrary } from './useLibrary';
 import { useDeclaredAllergens } from './useSettings';
 
-export interface Fit {
-  declared: readonly Allergen[];
-  facts: AllergenFacts;
-  verdict: Verdict;
-  findings: Finding[];
-  ingredients: FittedIngredient[];
-  /** The allergens whose every source the cook has taken out. None for an old copy, which may not know of them all. */
-  mended: Allergen[];
-  /** Those that the original is sure to have, and that now depend only on a brand. */
-  lessened: Allergen[];
-  /** What still holds after the cook's changes. */
-  left: AllergenFacts;
-}
-
-/** How a recipe stands with the cook's allergies and the swaps that they took. */
-export function useStanding(recipe: Recipe): Fit {
+export function useStanding(recipe: Recipe): Standing {
   const declared = useDeclaredAllergens();
   const choices = useKitchen((saved) => saved.choices[recipe.id]);
   const listed = useLibrary().byId.get(recipe.id);
-  return useMemo(() => {
-    const facts = warnOfBoth(summarise(recipe), listed);
-    const ingredients = fitIngredients(recipe, choices ?? [], declared);
-    const found = findings(recipe, facts, ingredients, declared);
-    const isOld = !!listed && listed.updatedAt > recipe.updatedAt;
-    const mended = isOld ? [] : found.filter(isMended).map(({ allergen }) => allergen);
-    const lessened = (isOld ? [] : found.filter(isLessened))
-      .map(({ allergen }) => allergen)
-      .filter((allergen) => !facts.dependsOnBrand.includes(allergen));
-    const left = { ...withoutAllergens(facts, mended), dependsOnBrand: [...facts.dependsOnBrand, ...lessened] };
-    return { declared, facts, verdict: judge(facts, declared), ingredients, findings: found, mended, lessened, left };
-  }, [recipe, listed, choices, declared]);
+  return useMemo(() => standingOf(recipe, listed, choices ?? [], declared), [recipe, listed, choices, declared]);
 }
 
 /** The same for a recipe that is open, which also drops the swaps that no longer fit. */
-export function useFit(recipe: Recipe): Fit {
+export function useFit(recipe: Recipe): Standing {
   const fit = useStanding(recipe);
   const choices = useKitchen((saved) => saved.choices[recipe.id]);
   // An old copy must not drop a choice that was made on a newer one.

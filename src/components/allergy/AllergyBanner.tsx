@@ -1,14 +1,13 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 
 import type { Finding } from '@core/allergens/findings';
-import { judge } from '@core/allergens/verdict';
+import type { Standing } from '@core/allergens/standing';
 import { sortTags } from '@core/recipe/vocabulary';
 import { Box } from '@/components/ui/elements';
 import { IconTile, type Glyph } from '@/components/ui/Icon';
 import { CircleQuestionMarkIcon, ListChecksIcon, ReplaceIcon, TriangleAlertIcon } from '@/components/ui/icons';
 import { TINTS, type Tint } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
-import type { Fit } from '@/hooks/useFit';
 import { t } from '@/i18n';
 import { allergensText, listText } from '@/i18n/format';
 import { changeText } from '@/i18n/warning';
@@ -70,18 +69,17 @@ function FindingLines({ finding, mended }: { finding: Finding; mended: boolean }
 
 /** Stays whatever swaps were taken, and then names them. Nothing for a cook with no allergies. */
 export const AllergyBanner = memo(function AllergyBanner({
-  fit: { declared, left, findings, verdict, ingredients, mended },
+  fit: { declared, nothingLeft, findings, verdict, ingredients, mended },
 }: {
-  fit: Fit;
+  fit: Standing;
 }): ReactElement | null {
   if (declared.length === 0) return null;
   const unknown = ingredients.filter(({ original }) => original.unchecked).map(({ original }) => original.name);
   const unknownText = unknown.length > 0 ? t('uncheckedNames', { names: listText(unknown) }) : undefined;
   if (verdict === 'blocked') {
-    const look =
-      judge(left, declared) === 'clear'
-        ? ({ tint: 'info', icon: ReplaceIcon, title: t('mendedFor', { names: allergensText(mended) }) } as const)
-        : ({ tint: 'danger', icon: TriangleAlertIcon, title: t('allergyWarning') } as const);
+    const look = nothingLeft
+      ? ({ tint: 'info', icon: ReplaceIcon, title: t('mendedFor', { names: allergensText(mended) }) } as const)
+      : ({ tint: 'danger', icon: TriangleAlertIcon, title: t('allergyWarning') } as const);
     return (
       <Panel {...look}>
         {findings.map((finding) => (

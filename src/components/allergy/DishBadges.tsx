@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { judge } from '@core/allergens/verdict';
 import type { Recipe, Summary } from '@core/recipe/schema';
 import { Pill } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
@@ -16,8 +15,7 @@ import { FitBadges } from './FitBadges';
 /** A list never drops or softens a dish's warning: where the cook's changes would, it also warns of the original. */
 function AfterChanges({ recipe }: { recipe: Recipe }): ReactElement {
   const fit = useStanding(recipe);
-  const { left, mended, lessened, declared } = fit;
-  const inOriginal = judge(left, declared) === 'clear' ? mended : lessened;
+  const inOriginal = fit.nothingLeft ? fit.mended : fit.lessened;
   return (
     <Box className="max-w-full gap-1">
       {inOriginal.length > 0 && (

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 
+import type { Standing } from '@core/allergens/standing';
 import { Pill } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { ReplaceIcon } from '@/components/ui/icons';
-import type { Fit } from '@/hooks/useFit';
 import { t } from '@/i18n';
 import { allergensText } from '@/i18n/format';
 
@@ -13,7 +13,7 @@ import { AllergyBadge } from './AllergyBadge';
 export const FitBadges = memo(function FitBadges({
   fit: { left, verdict, mended },
 }: {
-  fit: Fit;
+  fit: Standing;
 }): ReactElement | null {
   if (verdict === 'clear') return null;
   return (

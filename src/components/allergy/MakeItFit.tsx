@@ -1,18 +1,19 @@
 import { memo, type ReactElement } from 'react';
 
 import { judgePortion, waysRound } from '@core/allergens/fit';
+import type { Standing } from '@core/allergens/standing';
 import type { Ingredient, Portion, Recipe } from '@core/recipe/schema';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
-import { chooseWay, type Fit } from '@/hooks/useFit';
+import { chooseWay } from '@/hooks/useFit';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
 interface MakeItFitProps {
   recipe: Recipe;
-  fit: Fit;
+  fit: Standing;
 }
 
 export const MakeItFit = memo(function MakeItFit({
@@ -27,7 +28,12 @@ export const MakeItFit = memo(function MakeItFit({
   // A food may be listed twice, with other ways round in each place.
   const stepOf = ({ id }: Ingredient): number =>
     recipe.steps.findIndex(({ ingredientIds }) => ingredientIds.includes(id));
-  if (mendable.length === 0) return null;
+  const noWay = stuck.length > 0 && (
+    <Txt strong size="sm" tone="danger">
+      {t('noWayRound', { names: listText(stuck) })}
+    </Txt>
+  );
+  if (mendable.length === 0) return noWay || null;
   return (
     <Section title={t('makeItFit')}>
       <Card>
@@ -41,11 +47,7 @@ export const MakeItFit = memo(function MakeItFit({
             onChange={(way) => chooseWay(recipe, { original, used, changed }, way)}
           />
         ))}
-        {stuck.length > 0 && (
-          <Txt strong size="sm" tone="danger">
-            {t('noWayRound', { names: listText(stuck) })}
-          </Txt>
-        )}
+        {noWay}
       </Card>
     </Section>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { Standing } from '@core/allergens/standing';
 import { CHECKLIST_PAGE, type Cooking } from '@core/cooking/session';
 import { toggled } from '@core/toggled';
 import { AllergyBanner } from '@/components/allergy/AllergyBanner';
@@ -11,7 +12,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
 import { changeSession, useIsGathered } from '@/hooks/useCooking';
-import type { Fit } from '@/hooks/useFit';
 import { t } from '@/i18n';
 import { durationText } from '@/i18n/format';
 
@@ -40,7 +40,7 @@ function Gathered({
 }
 
 /** What to know and to gather before the first step. */
-export function Checklist({ session: { recipeId, recipe }, fit }: { session: Cooking; fit: Fit }): ReactElement {
+export function Checklist({ session: { recipeId, recipe }, fit }: { session: Cooking; fit: Standing }): ReactElement {
   const box = (name: string, label: ReactElement): ReactElement => (
     <Gathered key={name} recipeId={recipeId} name={name}>
       {label}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { Standing } from '@core/allergens/standing';
 import { CHECKLIST_PAGE, timerOf, type Cooking } from '@core/cooking/session';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Box } from '@/components/ui/elements';
@@ -7,7 +8,6 @@ import { ChevronRightIcon } from '@/components/ui/icons';
 import { Pager } from '@/components/ui/Pager';
 import { Scroll } from '@/components/ui/Scroll';
 import type { CookingFlow } from '@/hooks/useCookingFlow';
-import type { Fit } from '@/hooks/useFit';
 import { t } from '@/i18n';
 
 import { Checklist } from './Checklist';
@@ -16,7 +16,7 @@ import { StepBody } from './StepBody';
 
 export interface CookingViewProps {
   session: Cooking;
-  fit: Fit;
+  fit: Standing;
   flow: CookingFlow;
 }
 
