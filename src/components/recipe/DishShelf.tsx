@@ -7,8 +7,7 @@ import { Shelf } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { CARD } from '@/components/ui/tones';
 import { Txt } from '@/components/ui/Txt';
-import { useLibrary } from '@/hooks/useLibrary';
-import { t } from '@/i18n';
+import { useOutOfReachNote } from '@/hooks/useLibrary';
 
 import { cuisineAndTime, openRecipe, Thumbnail } from './RecipeRow';
 
@@ -17,8 +16,16 @@ interface DishShelfProps {
   onOpen?: (dish: Summary) => void;
 }
 
+function SecondLine({ dish }: { dish: Summary }): ReactElement {
+  const note = useOutOfReachNote(dish.id);
+  return (
+    <Txt size="xs" tone="muted">
+      {note ?? cuisineAndTime(dish)}
+    </Txt>
+  );
+}
+
 export function DishShelf({ dishes, onOpen = openRecipe }: DishShelfProps): ReactElement {
-  const { isReachable } = useLibrary();
   return (
     <Shelf>
       {dishes.map((dish) => (
@@ -28,9 +35,7 @@ export function DishShelf({ dishes, onOpen = openRecipe }: DishShelfProps): Reac
             <Txt strong size="sm" numberOfLines={2}>
               {dish.title}
             </Txt>
-            <Txt size="xs" tone="muted">
-              {isReachable(dish) ? cuisineAndTime(dish) : t('notAvailableOffline')}
-            </Txt>
+            <SecondLine dish={dish} />
             <DishBadges dish={dish} />
           </Box>
         </Tap>
