@@ -8,7 +8,7 @@ import { Box } from '@/components/ui/elements';
 import { BellRingIcon, ChevronLeftIcon, PencilIcon, PlayIcon, TimerIcon } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { useRingingAlerts } from '@/hooks/useAlarms';
-import { useEditedSince } from '@/hooks/useCooking';
+import { useDoneSteps, useEditedSince } from '@/hooks/useCooking';
 import { operateTimer, useAlertHint } from '@/hooks/useTimers';
 import { t } from '@/i18n';
 import { timerText } from '@/i18n/format';
@@ -27,6 +27,24 @@ function AlertHint(): ReactElement | null {
       text={t(`hint.${hint}`)}
       action={hint === 'exact-alarms' ? { label: t('openSettings'), run: openSettings } : undefined}
       onClose={dismiss}
+    />
+  );
+}
+
+interface ForgottenTimerProps {
+  recipeId: string;
+  step: number;
+  onClose: () => void;
+}
+
+function ForgottenTimer({ recipeId, step, onClose }: ForgottenTimerProps): ReactElement {
+  if (useDoneSteps(recipeId).some((done) => done >= step)) return <AlertHint />;
+  return (
+    <Notice
+      icon={TimerIcon}
+      text={t('forgottenTimer', { step: step + 1 })}
+      action={{ label: t('startIt'), run: () => operateTimer(recipeId, step, 'start') }}
+      onClose={onClose}
     />
   );
 }
@@ -63,15 +81,11 @@ export function Reminders({ session, fit, flow }: CookingViewProps): ReactElemen
         {beginAgain && (
           <Notice icon={PencilIcon} text={t('editedSince')} action={{ label: t('takeEdited'), run: beginAgain }} />
         )}
-        {forgottenStep !== null && (
-          <Notice
-            icon={TimerIcon}
-            text={t('forgottenTimer', { step: forgottenStep + 1 })}
-            action={{ label: t('startIt'), run: () => operateTimer(recipeId, forgottenStep, 'start') }}
-            onClose={flow.ignoreForgotten}
-          />
+        {forgottenStep === null ? (
+          <AlertHint />
+        ) : (
+          <ForgottenTimer recipeId={recipeId} step={forgottenStep} onClose={flow.ignoreForgotten} />
         )}
-        {forgottenStep === null && <AlertHint />}
       </Box>
     </ScrollView>
   );

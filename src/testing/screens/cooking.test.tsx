@@ -91,6 +91,7 @@ test('a step’s timer is started from above the step, once', async () => {
 
 test('a tick redraws its own mark and the progress bar, and nothing else', async () => {
   await cook(SOUP);
+  await press(t('done'), 'checkbox');
   await press(t('next'));
   expect(await componentsRedrawn(() => press(t('done'), 'checkbox'))).toEqual(['DoneMark', 'Progress']);
 });

@@ -105,6 +105,14 @@ test('the reminder of a timer that was never started takes the place of the hint
   expect(screen.getByText(t('hint.alerts-off'))).toBeOnTheScreen();
 });
 
+test('that reminder goes once a later step is done', async () => {
+  await cook(soupFor(5));
+  await turnTo(3);
+  expect(screen.getByText(t('forgottenTimer', { step: 2 }))).toBeOnTheScreen();
+  await press(t('done'), 'checkbox');
+  expect(screen.queryByText(t('forgottenTimer', { step: 2 }))).toBeNull();
+});
+
 test('with notifications denied it still rings in the app, and the hint shows once', async () => {
   tray.answer = 'denied';
   await cook(soupFor(1));
