@@ -15,6 +15,8 @@ export const sessionSchema = z.object({
   /** Its own copy, so that the dish outlives the network and the catalogue. */
   recipe: recipeSchema.extend({ ingredients: z.array(ingredientSchema.extend({ unchecked: z.boolean().optional() })) }),
   people: z.int().min(1).max(MAX_PEOPLE),
+  /** The plan slot that it was begun from. */
+  slot: z.string().optional(),
   page: z.int().min(CHECKLIST_PAGE),
   /** The page that the cook was on when a timer took them back to an earlier step. */
   returnTo: z.int().optional(),
@@ -29,7 +31,9 @@ export type CookSession = z.infer<typeof sessionSchema>;
 /** A session apart from its ticks, which change often and concern few parts of the screen. */
 export type Cooking = Omit<CookSession, 'doneSteps' | 'gathered'>;
 
-export function newSession(start: Pick<CookSession, 'id' | 'recipe' | 'people' | 'view' | 'openedAt'>): CookSession {
+export function newSession(
+  start: Pick<CookSession, 'id' | 'recipe' | 'people' | 'slot' | 'view' | 'openedAt'>,
+): CookSession {
   const timers = start.recipe.steps.flatMap(({ index, timerSeconds }) =>
     timerSeconds ? idleTimer(index, timerSeconds) : [],
   );

@@ -18,6 +18,7 @@ export const planSlotSchema = slotKeySchema.extend({
   people,
   /** How many people its ingredients have gone on the shopping list for. */
   shoppedFor: people.optional(),
+  cooked: z.literal(true).optional(),
 });
 export type SlotKey = z.infer<typeof slotKeySchema>;
 export type PlanSlot = z.infer<typeof planSlotSchema>;
@@ -26,8 +27,8 @@ export function slotId({ weekStart, day, meal }: SlotKey): string {
   return `${weekStart}_${day}_${meal}`;
 }
 
-export function peopleToShopFor({ people, shoppedFor = 0 }: PlanSlot): number {
-  return Math.max(0, people - shoppedFor);
+export function peopleToShopFor({ people, shoppedFor = 0, cooked }: PlanSlot): number {
+  return cooked ? 0 : Math.max(0, people - shoppedFor);
 }
 
 /** The date on the cook's own calendar, as YYYY-MM-DD. */
@@ -47,4 +48,16 @@ export function weekDates(weekStart: string): string[] {
 export function placeInWeek(date: string): Pick<SlotKey, 'weekStart' | 'day'> {
   const weekStart = localDate(startOfWeek(parseISO(date), { weekStartsOn: SATURDAY }));
   return { weekStart, day: weekDates(weekStart).indexOf(date) };
+}
+
+/** The planned meal that a finished dish was: the one that it was begun from, or else its first of that day. */
+export function mealCooked(
+  plan: Record<string, PlanSlot>,
+  dish: { recipeId: string; slot?: string },
+  date: string,
+): PlanSlot | undefined {
+  const ofDay = MEALS.map((meal) => slotId({ ...placeInWeek(date), meal }));
+  return (dish.slot ? [dish.slot] : ofDay)
+    .map((id) => plan[id])
+    .find((slot) => slot?.recipeId === dish.recipeId && !slot.cooked);
 }

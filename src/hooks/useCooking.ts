@@ -72,12 +72,12 @@ export function stopCooking(recipeId: string): void {
 }
 
 /** The way to begin again, if the cook has since given their own recipe another number of steps. */
-export function useEditedSince({ recipeId, recipe, people }: Cooking): (() => void) | undefined {
+export function useEditedSince({ recipeId, recipe, people, slot }: Cooking): (() => void) | undefined {
   const own = useKitchen((saved) => saved.recipes[recipeId]);
   if (!own || own.steps.length === recipe.steps.length) return undefined;
   return () => {
     const run = abandonCooking(recipeId);
-    beginCooking(ownAsRecipe(own), people);
+    beginCooking(ownAsRecipe(own), people, slot);
     say({ text: t('begunAgain'), action: { label: t('undo'), run } });
   };
 }

@@ -3,6 +3,7 @@ import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
 import { commit, useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
+import type { Saved } from '@/store/saved';
 
 export function useSlot(id = ''): PlanSlot | undefined {
   return useKitchen((saved) => saved.plan[id]);
@@ -12,7 +13,7 @@ export function useIsPlanned(id: string | undefined, recipeId: string): boolean 
   return useKitchen((saved) => saved.plan[id ?? '']?.recipeId === recipeId);
 }
 
-export function slotsOfWeek(weekStart: string, { plan } = useKitchen.getState()): PlanSlot[] {
+export function slotsOfWeek(weekStart: string, { plan }: Pick<Saved, 'plan'> = useKitchen.getState()): PlanSlot[] {
   return Object.values(plan).filter((slot) => slot.weekStart === weekStart);
 }
 

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { fitIngredients } from '@core/allergens/fit';
+import { onceEach } from '@core/once-each';
 import { peopleToShopFor, slotId, type PlanSlot } from '@core/plan/week';
 import { recipePurchases } from '@core/shopping/list';
 import { surplusOf } from '@core/shopping/shares';
@@ -26,11 +28,13 @@ export interface WeekChanges {
   less: string[];
 }
 
-const surplusIn = (saved: Saved, weekStart: string): ReturnType<typeof surplusOf> =>
+type Household = Pick<Saved, 'plan' | 'shopping'>;
+
+const surplusIn = (saved: Household, weekStart: string): ReturnType<typeof surplusOf> =>
   surplusOf(listOf(saved.shopping), weekStart, slotsOfWeek(weekStart, saved));
 
 /** Undefined for a week that was never added. */
-export function weekChanges(weekStart: string, saved: Saved = useKitchen.getState()): WeekChanges | undefined {
+export function weekChanges(weekStart: string, saved: Household = useKitchen.getState()): WeekChanges | undefined {
   const slots = slotsOfWeek(weekStart, saved);
   const less = surplusIn(saved, weekStart).recipeIds;
   if (less.length === 0 && !slots.some(({ shoppedFor }) => shoppedFor)) return undefined;
@@ -38,12 +42,20 @@ export function weekChanges(weekStart: string, saved: Saved = useKitchen.getStat
 }
 
 /** `behind` when updating the list would change it. */
-export function useWeekListing(weekStart: string): 'unlisted' | 'listed' | 'behind' {
-  return useKitchen((saved) => {
-    const changes = weekChanges(weekStart, saved);
-    if (!changes) return 'unlisted';
-    return changes.more.length + changes.less.length > 0 ? 'behind' : 'listed';
-  });
+type Listing = 'unlisted' | 'listed' | 'behind';
+
+function listingOf(changes: WeekChanges | undefined): Listing {
+  if (!changes) return 'unlisted';
+  return changes.more.length + changes.less.length > 0 ? 'behind' : 'listed';
+}
+
+export function useWeekListing(weekStart: string): Listing {
+  const plan = useKitchen((saved) => saved.plan);
+  const listingWith = useMemo(
+    () => onceEach((shopping: Saved['shopping']) => listingOf(weekChanges(weekStart, { plan, shopping }))),
+    [weekStart, plan],
+  );
+  return useKitchen(({ shopping }) => listingWith(shopping));
 }
 
 /** Sets `shoppedFor` in those of the slots that still hold the same dish. */

@@ -1,6 +1,7 @@
 import { alertsOf, type TimerAlert } from '@core/cooking/alerts';
 import { newSession, timerOf, turnedTo, withTimer, type CookSession } from '@core/cooking/session';
 import { actOnTimer, type TimerAction } from '@core/cooking/timer';
+import { localDate, mealCooked, slotId } from '@core/plan/week';
 import type { Recipe } from '@core/recipe/schema';
 import { newId } from '@/services/ids';
 
@@ -15,10 +16,12 @@ export function currentAlerts(): TimerAlert[] {
   return alertsOf(Object.values(useKitchen.getState().sessions));
 }
 
-export function beginCooking(recipe: Recipe, people: number): void {
+export function beginCooking(recipe: Recipe, people: number, slot?: string): void {
   const view = settingsOf(useKitchen.getState()).level === 'experienced' ? 'list' : 'pages';
   void commit({
-    sessions: { [recipe.id]: newSession({ id: newId(), recipe, people, view, openedAt: new Date().toISOString() }) },
+    sessions: {
+      [recipe.id]: newSession({ id: newId(), recipe, people, slot, view, openedAt: new Date().toISOString() }),
+    },
   });
 }
 
@@ -46,14 +49,20 @@ export function abandonCooking(recipeId: string): () => void {
   return () => void commit({ sessions: { [recipeId]: session } });
 }
 
-/** Moves the dish to History, and returns the way to take that back. */
+/** Moves the dish to History and marks its meal in the plan. Returns the way to take that back. */
 export function finishCooking(recipeId: string): () => void {
   const session = sessionNow(recipeId);
   if (!session) return () => undefined;
   const { id, people } = session;
+  const meal = mealCooked(useKitchen.getState().plan, session, localDate(new Date()));
   void commit({
     history: { [id]: { id, recipeId, people, cookedAt: new Date().toISOString() } },
+    plan: meal ? { [slotId(meal)]: { ...meal, cooked: true } } : {},
     sessions: { [recipeId]: null },
   });
-  return () => void commit({ history: { [id]: null }, sessions: { [recipeId]: session } });
+  return () => {
+    const now = meal && useKitchen.getState().plan[slotId(meal)];
+    const plan = now?.recipeId === recipeId ? { [slotId(now)]: { ...now, cooked: undefined } } : {};
+    void commit({ history: { [id]: null }, plan, sessions: { [recipeId]: session } });
+  };
 }

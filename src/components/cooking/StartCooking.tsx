@@ -13,7 +13,13 @@ import { t } from '@/i18n';
 
 import { TimerStrip } from './TimerStrip';
 
-export function StartCooking({ recipe, peopleNow }: { recipe: Recipe; peopleNow: () => number }): ReactElement {
+interface StartCookingProps {
+  recipe: Recipe;
+  slotId?: string;
+  peopleNow: () => number;
+}
+
+export function StartCooking({ recipe, slotId, peopleNow }: StartCookingProps): ReactElement {
   const cookingFor = useCookingFor(recipe.id);
   const underWay = useIsUnderWay(recipe.id);
   const focused = useIsFocused();
@@ -23,7 +29,7 @@ export function StartCooking({ recipe, peopleNow }: { recipe: Recipe; peopleNow:
     openStep({ recipeId: recipe.id });
   };
   const begin = (): void => {
-    beginCooking(recipe, peopleNow());
+    beginCooking(recipe, peopleNow(), slotId);
     resume();
   };
   const abandon = (): void => {

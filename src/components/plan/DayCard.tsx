@@ -9,7 +9,7 @@ import { Rows } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
-import { PlusIcon, XIcon } from '@/components/ui/icons';
+import { CheckIcon, PlusIcon, XIcon } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
@@ -55,6 +55,7 @@ function FilledSlot({ slot }: { slot: PlanSlot }): ReactElement {
               {note}
             </Txt>
           )}
+          {slot.cooked && <Pill tint="info" icon={CheckIcon} label={t('mealCooked')} />}
           {dish && <DishBadges dish={dish} />}
         </Box>
       </Tap>

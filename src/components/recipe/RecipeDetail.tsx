@@ -72,7 +72,7 @@ export function RecipeDetail({ recipe, openedFor, slotId, retry }: RecipeDetailP
   const fit = useFit(recipe);
   const favorite = useIsFavorite(recipe.id);
   return (
-    <Screen footer={<StartCooking recipe={recipe} peopleNow={peopleNow} />}>
+    <Screen footer={<StartCooking recipe={recipe} slotId={slotId} peopleNow={peopleNow} />}>
       <Box className="flex-row justify-between px-4 pb-1 pt-2">
         <BackButton onPress={slotId ? backToPlan : undefined} />
         <IconButton

@@ -12,6 +12,7 @@ export const household = {
   slotTaken: 'ستحل محل «{{dish}}».',
   planned: 'أُضيفت إلى {{slot}}',
   confirmPlan: 'إضافة إلى الخطة',
+  mealCooked: 'طُبخت',
   removeFromPlan: 'إزالة من الخطة',
   removedFromPlan: 'أُزيلت من الخطة',
   removedButListed: 'أُزيلت من الخطة، وتبقى مكوناتها في قائمة التسوق حتى تحديثها',

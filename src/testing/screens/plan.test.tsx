@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { t } from '@/i18n';
 import { happen, launch, onboard, press, visit } from '@/testing/app';
+import { turnTo } from '@/testing/cooking';
 import { network, server, storage } from '@/testing/phone';
 import { FATTOUSH, HUMMUS, lunch, MANDI, ownRecipe, SOUP } from '@/testing/samples';
 
@@ -142,4 +143,22 @@ test.each([
   server.catalogue.publish([], [SOUP.id]);
   await launch(`/choose?weekStart=2027-01-09&day=0&meal=${meal}`);
   expect(screen.getAllByTestId('recipe-row')[0]).toHaveTextContent(new RegExp(`^${dish.title}`));
+});
+
+test('a meal cooked a day early is marked and not shopped for, until that is undone', async () => {
+  const sunday = '2027-01-09_1_lunch';
+  const [[saturday, bought]] = Object.entries(lunch(MANDI.id));
+  plan({ [saturday]: { ...bought, shoppedFor: 4 }, ...lunch(MANDI.id, 1) });
+  await launch(`/recipe/${MANDI.id}?slot=${sunday}`);
+  await press(t('startCooking'));
+  await press(t('firstStep'));
+  await turnTo(MANDI.steps.length);
+  await press(t('finish'));
+  await visit('/plan');
+  expect(storage.records('plan').map(({ cooked }) => cooked)).toEqual([undefined, true]);
+  expect(screen.getByText(t('mealCooked'))).toBeOnTheScreen();
+  expect(screen.queryByText(t('listBehindPlan'))).toBeNull();
+  await press(t('undo'));
+  expect(screen.queryByText(t('mealCooked'))).toBeNull();
+  expect(screen.getByText(t('listBehindPlan'))).toBeOnTheScreen();
 });
