@@ -1,3 +1,4 @@
+import { ovenLabel } from '@core/cooking/preheat';
 import { foodFacts } from '@core/allergens/verdict';
 import { grade } from '@core/grading/rubric';
 import { COUNTERS } from '@core/quantity/counters';
@@ -70,6 +71,7 @@ export function buildRecipe(id: string, cuisine: Cuisine, written: RecipeFile): 
     cuisine,
     course: written.course,
     difficulty: grade({ prepMinutes: written.minutes.prep, steps }).level,
+    labels: [...written.labels, ...ovenLabel(steps)],
     baseServings: written.serves,
     prepMinutes: written.minutes.prep,
     cookMinutes: written.minutes.cook,

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { TECHNIQUES } from '@core/grading/techniques';
 import { COLOR_HINTS, PICTURE_FORMS, SHAPE_HINTS, type PictureBrief } from '@core/recipe/picture-forms';
-import { COURSES, MAX_PEOPLE, MAX_TIMER_MINUTES } from '@core/recipe/vocabulary';
+import { COURSES, LABELS, MAX_PEOPLE, MAX_TIMER_MINUTES } from '@core/recipe/vocabulary';
 
 import { parseIngredientLine, type IngredientLine } from './ingredient-line';
 import { faultsOf, nearIds, unknownId, type Fault } from './problem';
@@ -53,6 +53,7 @@ const recipeFileSchema = z.strictObject({
   aliases: z.array(text).refine((names) => names.some((name) => /[a-z]/i.test(name)), 'needs a name in English'),
   about: arabic,
   course: z.enum(COURSES),
+  labels: z.array(z.enum(LABELS)).default([]),
   serves: z.int().min(1).max(MAX_PEOPLE),
   minutes: z.strictObject({ prep: minutes, cook: minutes, wait: minutes }),
   equipment: z.array(arabic).default([]),

@@ -1,10 +1,17 @@
+import type { Label } from '../recipe/vocabulary';
 import { stripMarks, westernDigits } from '../text/fold';
 
 const HOT_OVEN = /فرن (?:ال)?(?:مسخن|محمى|ساخن)[^.]*?(\d{2,3}) ?درج/;
 
+const speaksOfOven = ({ text }: { text: string }): boolean => /فرن(?!س|ش|ي)/.test(stripMarks(text));
+
+export function ovenLabel(steps: readonly { text: string }[]): Label[] {
+  return steps.some(speaksOfOven) ? ['oven'] : [];
+}
+
 /** The page before the first step that needs a hot oven, and how hot. Nothing if an earlier step speaks of the oven. */
 export function preheating(steps: readonly { text: string }[]): { page: number; degrees: number } | undefined {
-  const first = steps.findIndex(({ text }) => /فرن(?!س)/.test(stripMarks(text)));
+  const first = steps.findIndex(speaksOfOven);
   const degrees = HOT_OVEN.exec(westernDigits(stripMarks(steps[first]?.text ?? '')))?.[1];
   return degrees ? { page: first - 1, degrees: Number(degrees) } : undefined;
 }

@@ -1,4 +1,5 @@
 import { foodFacts, warnOfBoth } from '../allergens/verdict';
+import { ovenLabel } from '../cooking/preheat';
 import type { Ingredient, Recipe } from '../recipe/schema';
 import { allergensOf } from '../recipe/summary';
 import { normalizeName } from '../text/fold';
@@ -43,6 +44,7 @@ export function asRecipe(own: OwnRecipe): Recipe {
     ...warnOfBoth(allergensOf(ingredients), allergensOf(unlisted)),
     aliases: [],
     course: 'main',
+    labels: ovenLabel(steps),
     waitMinutes: 0,
     equipment: [],
     imageUrl: null,

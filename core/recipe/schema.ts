@@ -46,6 +46,7 @@ const listed = {
   cuisine: z.enum(CUISINES).catch('other'),
   course: z.enum(COURSES).catch('main'),
   difficulty: z.enum(LEVELS),
+  labels: tags.default([]),
   allergens: tags,
   /** Those of `allergens` that no ingredient is certain to contain. */
   dependsOnBrand: tags,

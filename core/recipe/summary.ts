@@ -24,6 +24,7 @@ export function summarise(recipe: Recipe): Summary {
     cuisine,
     course,
     difficulty,
+    labels: recipe.labels,
     totalMinutes: totalMinutes(recipe),
     allergens,
     dependsOnBrand,

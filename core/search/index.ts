@@ -1,7 +1,8 @@
 import { FOODS, lineage } from '../foods/dictionary';
 import type { Summary } from '../recipe/schema';
-import { isHomeCooking, shelvesOf } from './shelves';
-import { termsOf } from './terms';
+import type { Course } from '../recipe/vocabulary';
+import { isClassic, isHomeCooking, shelvesOf } from './shelves';
+import { termsOf, WITHOUT } from './terms';
 import { file, vocabularyOf, type Vocabulary } from './vocabulary';
 
 /** An inverted index. A "name" is a title or an alias; recipes and names are known by their positions. */
@@ -26,9 +27,11 @@ export interface SearchIndex {
   otherFoods: Map<string, number[]>;
 }
 
+const COURSE_LIKELIHOOD: Partial<Record<Course, number>> = { main: 6, sauce: 0 };
+
 /** Among like matches, دجاج more likely means مندي الدجاج than a curry, and كبسة the dish than its spice mix. */
 function likelihoodOf(dish: Summary): number {
-  return (isHomeCooking(dish) ? 2 : 0) + (dish.course === 'sauce' ? 0 : 5);
+  return (isClassic(dish) ? 5 : 0) + (isHomeCooking(dish) ? 2 : 0) + (COURSE_LIKELIHOOD[dish.course] ?? 5);
 }
 
 export function buildIndex(summaries: readonly Summary[]): SearchIndex {
@@ -48,7 +51,8 @@ export function buildIndex(summaries: readonly Summary[]): SearchIndex {
   };
   const addName = (text: string, recipe: number): void => {
     const name = index.recipeOfName.push(recipe) - 1;
-    const terms = termsOf(text);
+    // بيتزا بدون جبن is no answer to جبن.
+    const terms = termsOf(text).filter((term, at, all) => !WITHOUT.has(term) && !WITHOUT.has(all[at - 1] ?? ''));
     index.termsInName.push(terms.length);
     index.firstTermOfName.push(terms[0] ?? '');
     for (const term of terms) file(index.names, term, name);

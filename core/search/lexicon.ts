@@ -11,8 +11,34 @@ function byWord<Key extends string>(table: Partial<Record<Key, string>>): Map<st
   );
 }
 
-/** Words that name a whole shelf of the catalogue. */
-export const SHELF_WORDS = byWord<Shelf>({
+/** Beside other words these only lift a dish: كبسة سريعة still asks for كبسة. */
+export const WISH_WORDS = byWord<Shelf>({
+  beginner: 'سهل،سهلة،ساهل،ساهلة،طلبة،طلاب،بسيط،بسيطة،مبتدئين،easy،simple',
+  quick: 'سريع،سريعة،quick،fast',
+  light: 'خفيف،خفيفة،صحي،صحية،دايت،رجيم،ريجيم،light،healthy',
+  sweet: 'حلو،حلوة',
+  salad: 'باردة',
+  classic: 'بيتي،بيتية،منزلي،منزلية،تقليدي،تقليدية،أصلي،أصلية،مشهور،مشهورة،شعبي،شعبية،homemade،classic',
+  ramadan: 'رمضان،لرمضان،رمضاني،رمضانية،ramadan',
+  eid: 'عيد،أعياد،eid',
+  kids: 'أطفال،عيال،أولاد،صغار،دراري،مدرسة،مدارس،لانش،kids،lunchbox',
+  guests: 'عزومة،عزومات،عزيمة،عزائم،عزايم،ضيوف،وليمة،ولائم،guests',
+});
+
+const BROAD_WORDS = byWord<Shelf>({
+  breakfast: 'فطور،فطار،إفطار،ريوق،ترويقة،سحور،breakfast',
+  main: 'غداء،غدا،غذاء،غدوة،رئيسي،رئيسية،lunch',
+  supper: 'عشاء،عشا،dinner،supper',
+  soup: 'شوربات',
+  salad: 'سلطات',
+  starter: 'مقبلات،مازة،مزة',
+  bread: 'مخبوزات',
+  sweet: 'حلويات،تحلية،dessert',
+  drink: 'مشروبات',
+  sauce: 'صوصات،صلصات،تغميسات',
+});
+
+const KIND_WORDS = byWord<Shelf>({
   yemeni: 'يمني،يمنية،yemeni',
   saudi: 'سعودي،سعودية،خليجي،خليجية،saudi،gulf',
   egyptian: 'مصري،مصرية،egyptian',
@@ -21,19 +47,25 @@ export const SHELF_WORDS = byWord<Shelf>({
   italian: 'إيطالي،إيطالية،italian',
   indian: 'هندي،هندية،indian',
   asian: 'آسيوي،آسيوية،asian',
-  main: 'غداء،غدا،غذاء،غدوة،عزومة،عزيمة،عزائم،عزايم،رئيسي،رئيسية،lunch',
-  supper: 'عشاء،عشا،dinner،supper',
-  beginner: 'سهل،سهلة،ساهل،ساهلة،طلبة،طلاب،بسيط،بسيطة،مبتدئين،easy،simple',
-  quick: 'سريع،سريعة،quick،fast',
-  light: 'خفيف،خفيفة،light',
-  treat: 'حلو،حلوة',
-  soup: 'شوربة،شوربات،حساء،soup',
-  salad: 'سلطة،سلطات،salad',
-  side: 'مقبلات',
-  breakfast: 'فطور،فطار،إفطار،ريوق،سحور،breakfast',
-  bread: 'مخبوزات،معجنات',
-  sweet: 'حلى،حلويات،حلوى،تحلية،dessert',
-  drink: 'مشروب،مشروبات،drink',
+  soup: 'شوربة،حساء،soup',
+  salad: 'سلطة،salad',
+  bread: 'معجنات',
+  sweet: 'حلى،حلوى',
+  drink: 'مشروب،drink',
+  oven: 'فرن،oven،bake،baked',
+});
+
+/** Words that name a whole shelf of the catalogue. */
+export const SHELF_WORDS = new Map([...WISH_WORDS, ...BROAD_WORDS, ...KIND_WORDS]);
+
+/** Whether a word names no dish, so that it says little in a title: الخليع السريع takes 13 hours. */
+export function isBroad(term: string): boolean {
+  return WISH_WORDS.has(term) || BROAD_WORDS.has(term);
+}
+
+export const DIET_WORDS = byWord<'vegetarian' | 'vegan'>({
+  vegetarian: 'نباتي،نباتية،نباتيين،vegetarian،meatless',
+  vegan: 'صيامي،فيجن،فيغن،vegan',
 });
 
 export const ALLERGEN_WORDS = byWord<Allergen>({
@@ -52,7 +84,7 @@ export const ALLERGEN_WORDS = byWord<Allergen>({
 const SYNONYM_GROUPS = [
   'شوربة حساء شربة شوربا soup',
   'سلطة شلاضة سلاطة salad',
-  'كيك كيكة كعكة قاتو جاتوه cake',
+  'كيك كعكة قاتو جاتوه cake',
   'بسكويت بسكوت كوكيز',
   'محشي محاشي محشو محشية محشوة معمر',
   'مشوي مشوية مشاوي مشويات grilled',
@@ -65,7 +97,8 @@ const SYNONYM_GROUPS = [
   'برغر برجر برقر همبرغر همبرجر',
   'سباغيتي سباجيتي اسباجتي سباقيتي',
   'مخلل مخللات طرشي كبيس',
-  'لحم لحمة',
+  'صوص صلصة sauce',
+  'ساخن ساخنة',
 ].map((group) => group.split(' ').map(termOf));
 
 export interface FoodLexicon {

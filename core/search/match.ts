@@ -2,14 +2,13 @@ import type { Food } from '../foods/dictionary';
 import { sortsOf, type SearchIndex } from './index';
 import { foodLexicon, SHELF_WORDS, synonymsOf } from './lexicon';
 import type { QueryWord } from './parse';
-import { OCCASIONS } from './shelves';
 import { letterAfterArticle, withoutParticle } from './terms';
 import { oneTypoFrom, startingWith } from './vocabulary';
 
 /** What each kind of match is worth. Any match in a name beats any match in the ingredients. */
 export const WEIGHT = { exact: 20, synonym: 16, variant: 14, typo: 12, prefix: 10, shelf: 8, ingredient: 3 };
 
-/** Shorter words are one letter from too many others: لبن، جبن. */
+/** Shorter words are one letter from too many others (لبن، جبن), so a slip is tried only where nothing else fits. */
 const MIN_TYPO_LENGTH = 4;
 const MIN_FOOD_PREFIX = 3;
 
@@ -22,21 +21,27 @@ export interface WordMatches {
   isStrange?: boolean;
 }
 
-export function guessFoods(term: string, allowTypo: boolean): Food[] {
-  const { byName, words } = foodLexicon();
-  let names = term.length >= MIN_FOOD_PREFIX ? startingWith(words, term) : [];
-  if (names.length === 0 && allowTypo && term.length >= MIN_TYPO_LENGTH) names = oneTypoFrom(words, term);
-  return [...new Set(names.flatMap((name) => byName.get(name) ?? []))];
+function foodsNamed(names: string[]): Food[] {
+  return [...new Set(names.flatMap((name) => foodLexicon().byName.get(name) ?? []))];
 }
 
-export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchIndex): WordMatches {
+export function foodsBeginning(term: string): Food[] {
+  return term.length < MIN_FOOD_PREFIX ? [] : foodsNamed(startingWith(foodLexicon().words, term));
+}
+
+export function foodsOneTypoFrom(term: string): Food[] {
+  return term.length < MIN_TYPO_LENGTH ? [] : foodsNamed(oneTypoFrom(foodLexicon().words, term));
+}
+
+/** `browsing` when no word of the query names a dish. */
+export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchIndex, browsing: boolean): WordMatches {
   const terms = new Map<string, number>();
   const add = (candidate: string | undefined, weight: number): void => {
     if (candidate && index.names.has(candidate) && weight > (terms.get(candidate) ?? 0)) terms.set(candidate, weight);
   };
   const shelf = SHELF_WORDS.get(term);
   const onShelf = { recipes: index.shelves.get(shelf ?? '') ?? [], weight: WEIGHT.shelf };
-  if (OCCASIONS.includes(shelf) && !inPhrase) {
+  if (browsing) {
     const recipes = (index.names.get(term) ?? []).map((name) => index.recipeOfName[name]!);
     return { terms, lists: [onShelf, { recipes, weight: WEIGHT.ingredient }] };
   }
@@ -51,13 +56,14 @@ export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchInde
   const letter = isKnown ? undefined : letterAfterArticle(term);
   if (letter) for (const known of startingWith(index.terms, letter)) add(known, WEIGHT.prefix);
 
-  const isStrange = !isKnown && terms.size === 0 && guessFoods(term, false).length === 0;
-  const allowTypo = !isKnown && term.length >= MIN_TYPO_LENGTH;
+  const begun = isKnown ? [] : foodsBeginning(term);
+  const isStrange = !isKnown && terms.size + begun.length === 0;
+  const allowTypo = !isKnown && term.length >= MIN_TYPO_LENGTH - (isStrange ? 1 : 0);
   // A word that begins others is more likely unfinished than mistyped.
   const typoWeight = terms.size > 0 ? WEIGHT.prefix - 2 : WEIGHT.typo;
   if (allowTypo) for (const known of oneTypoFrom(index.terms, term)) add(known, typoWeight);
 
-  const foods = food ? [food] : isKnown ? [] : guessFoods(term, allowTypo && terms.size === 0);
+  const foods = food ? [food] : isStrange && terms.size === 0 ? foodsOneTypoFrom(term) : begun;
   const ingredientLists = [
     ...foods.flatMap(({ id }) => sortsOf(id)).map((id) => index.foods.get(id)),
     index.otherFoods.get(term),

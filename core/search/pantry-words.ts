@@ -3,7 +3,7 @@ import { readName } from '../lines/read-name';
 import { analyse } from '../lines/spelling';
 import { sortsOf, type SearchIndex } from './index';
 import { foodLexicon } from './lexicon';
-import { guessFoods } from './match';
+import { foodsBeginning, foodsOneTypoFrom } from './match';
 import type { PantryItem } from './pantry';
 import { meatsAtHand } from './plain-meat';
 import { termsOf, withoutParticle } from './terms';
@@ -33,7 +33,10 @@ export function suggestFoods(typed: string, index: SearchIndex): Food[] {
 /** A word that the dictionary lacks may be unfinished or mistyped. Its chip then names the guess. */
 function guessed(word: string, index: SearchIndex): PantryItem {
   const [term = ''] = termsOf(word);
-  const guesses = [term, withoutParticle(term) ?? ''].flatMap((each) => guessFoods(each, true));
+  const guesses = [term, withoutParticle(term) ?? ''].flatMap((each) => {
+    const begun = foodsBeginning(each);
+    return begun.length > 0 ? begun : foodsOneTypoFrom(each);
+  });
   const [food] = byUse(guesses, index);
   return food ? itemOfFood(food) : { name: word, foodId: null, unknown: true };
 }

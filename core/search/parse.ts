@@ -1,20 +1,19 @@
 import type { Food } from '../foods/dictionary';
 import type { Allergen } from '../recipe/vocabulary';
 import type { SearchIndex } from './index';
-import { ALLERGEN_WORDS, foodLexicon } from './lexicon';
-import { meatsToLeaveOut } from './plain-meat';
-import { termOf, termsOf, withoutParticle } from './terms';
+import { ALLERGEN_WORDS, DIET_WORDS, foodLexicon, SHELF_WORDS } from './lexicon';
+import { fleshFoods, meatsToLeaveOut } from './plain-meat';
+import { termOf, termsOf, WITHOUT, withoutParticle } from './terms';
 import { oneTypoFrom, startingWith, vocabularyOf } from './vocabulary';
 
 export const MAX_QUERY_LENGTH = 120;
 const MAX_TERMS = 10;
 const LONGEST_FOOD_NAME = 3;
 
-/** "من غير" and "خالي من" arrive here without their من. */
-const WITHOUT = new Set('بدون وبدون دون بلا وبلا ولا بلاش غير خالي خالية خال without no'.split(' ').map(termOf));
-
 /** On the way to ال or بال, which would only replace the results for one key and bring them back at the next. */
 const UNFINISHED_ARTICLE = /\s[بو]?ا$/;
+/** No filler, since بيت also begins بيتزا. */
+const AT_HOME = /\s(?:ب|في? ?)البيت(?!\S)/;
 
 export interface QueryWord {
   term: string;
@@ -27,6 +26,7 @@ export interface ParsedQuery {
   words: QueryWord[];
   withoutFoods: string[];
   withoutAllergens: Allergen[];
+  withoutOven: boolean;
   /** Words after بدون that name no food, which the cook must be told are still there. */
   notExcluded: string[];
 }
@@ -54,10 +54,12 @@ function allergenNamed(phrase: string): Allergen | undefined {
   );
 }
 
+const isKeyword = (term: string): boolean =>
+  [ALLERGEN_WORDS, DIET_WORDS, SHELF_WORDS, WITHOUT].some((words) => words.has(term));
+
 /** Mends spacing against the catalogue's own words: باباغنوج becomes two, and كب سة one. */
 function respace(terms: string[], index: SearchIndex): string[] {
-  const isWord = (term: string): boolean =>
-    index.names.has(term) || foodLexicon().byName.has(term) || ALLERGEN_WORDS.has(term);
+  const isWord = (term: string): boolean => index.names.has(term) || foodLexicon().byName.has(term) || isKeyword(term);
   const result: string[] = [];
   for (const term of terms) {
     const last = result[result.length - 1];
@@ -68,6 +70,7 @@ function respace(terms: string[], index: SearchIndex): string[] {
   return result.flatMap((term) => {
     if (
       term.length < 5 ||
+      isKeyword(term) ||
       allergenNamed(term) ||
       index.names.has(term) ||
       startingWith(index.terms, term).length > 0 ||
@@ -83,11 +86,16 @@ function respace(terms: string[], index: SearchIndex): string[] {
 }
 
 export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
-  // English puts the word last: gluten-free cake.
-  const reordered = text.slice(0, MAX_QUERY_LENGTH).replace(/\b([a-z]+)[ -]free\b(.*)/i, '$2 without $1');
-  const terms = respace(termsOf(reordered.replace(UNFINISHED_ARTICLE, '')).slice(0, MAX_TERMS), index);
+  // English names the dish last: gluten-free cake, no-bake cheesecake.
+  const reordered = text
+    .slice(0, MAX_QUERY_LENGTH)
+    .replace(/\b(?:([a-z]+)[ -]free\b|^no[ -]([a-z]+))(.*)/i, '$3 without $1$2');
+  const terms = respace(
+    termsOf(reordered.replace(UNFINISHED_ARTICLE, '').replace(AT_HOME, '')).slice(0, MAX_TERMS),
+    index,
+  );
   const { byName } = foodLexicon();
-  const query: ParsedQuery = { words: [], withoutFoods: [], withoutAllergens: [], notExcluded: [] };
+  const query: ParsedQuery = { words: [], withoutFoods: [], withoutAllergens: [], withoutOven: false, notExcluded: [] };
   let excluding = false;
   for (let at = 0; at < terms.length;) {
     if (WITHOUT.has(terms[at] ?? '')) {
@@ -98,14 +106,20 @@ export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
     const food = longestPhrase(terms, at, (phrase) => byName.get(phrase));
     const allergen = excluding ? longestPhrase(terms, at, allergenNamed) : undefined;
     const length = Math.max(food?.length ?? 1, allergen?.length ?? 1);
-    if (!excluding)
+    const term = terms[at] ?? '';
+    const diet = length === 1 && DIET_WORDS.get(term);
+    if (diet) {
+      query.withoutFoods.push(...fleshFoods(), ...(diet === 'vegan' ? ['honey'] : []));
+      if (diet === 'vegan') query.withoutAllergens.push('dairy', 'eggs');
+    } else if (!excluding)
       query.words.push(
         ...terms.slice(at, at + length).map((term) => ({ term, food: food?.value, inPhrase: length > 1 })),
       );
     else if (allergen?.length === length) query.withoutAllergens.push(allergen.value);
     else if (food)
       query.withoutFoods.push(...(meatsToLeaveOut(terms.slice(at, at + length).join(' ')) ?? [food.value.id]));
-    else query.notExcluded.push(terms[at] ?? '');
+    else if (SHELF_WORDS.get(term) === 'oven') query.withoutOven = true;
+    else query.notExcluded.push(term);
     at += length;
   }
   return query;

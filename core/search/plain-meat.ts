@@ -4,7 +4,7 @@ import { termsOf } from './terms';
 
 // In a recipe لحم is filed as beef. From someone who has it or wants none of it, it means any red meat.
 
-const phraseOf = (name: string): string => termsOf(name).join(' ').replace(/^و/, '');
+const phraseOf = (name: string): string => termsOf(name.trim().replace(/^و/, '')).join(' ');
 const MEAT = ['لحم', 'لحمة', 'لحوم', 'meat'].map(phraseOf);
 /** In the Maghreb, كفتة is the mince itself. */
 const MINCE = ['لحم مفروم', 'لحمة مفرومة', 'كفتة', 'minced meat'].map(phraseOf);
@@ -24,4 +24,14 @@ export function meatsToLeaveOut(name: string): string[] | undefined {
       (kind === 'meat' || kind === 'minced-meat') && !lineage(id).some((sort) => /chicken|turkey/.test(sort)),
   );
   return [...red.map(({ id }) => id), 'meat-stock', 'tail-fat'];
+}
+
+const FLESH_KINDS = ['meat', 'minced-meat', 'poultry', 'fish', 'seafood'];
+const MADE_OF_FLESH = `chicken-stock meat-stock fish-stock shrimp-stock ready-stock dashi stock-cube stock-powder
+  worcestershire-sauce fish-sauce oyster-sauce shrimp-paste prawn-cracker red-curry-paste green-curry-paste
+  yellow-curry-paste tom-yum-paste kimchi marshmallow jelly-powder gelatine tail-fat poultry-fat`.split(/\s+/);
+
+/** What a vegetarian leaves out. */
+export function fleshFoods(): string[] {
+  return [...FOODS.filter(({ kind }) => FLESH_KINDS.includes(kind)).map(({ id }) => id), ...MADE_OF_FLESH];
 }

@@ -1,10 +1,9 @@
 import { judge } from '../allergens/verdict';
 import type { Summary } from '../recipe/schema';
 import { sortsOf, type SearchIndex } from './index';
-import { SHELF_WORDS } from './lexicon';
+import { isBroad, WISH_WORDS } from './lexicon';
 import { matchWord, WEIGHT, type WordMatches } from './match';
 import { parseQuery, type ParsedQuery, type QueryWord } from './parse';
-import { WISHES } from './shelves';
 import { asTyped, letterAfterArticle } from './terms';
 
 /**
@@ -21,6 +20,8 @@ interface Tally {
   wordsMatched: Uint8Array;
   bonus: Uint8Array;
   found: number[];
+  /** Recipe → the weight of its match with the first word that is needed. */
+  head: Uint8Array;
 }
 
 /** The first key of a search. Too many dishes have some word that begins with it, so only the start of a name counts. */
@@ -39,6 +40,7 @@ function tally(words: MatchedWord[], needed: MatchedWord[], index: SearchIndex):
     wordsMatched: new Uint8Array(size),
     bonus: new Uint8Array(size),
     found: [],
+    head: new Uint8Array(size),
   };
   const { score, wordsMatched, bonus, found } = result;
   const { recipeOfName, termsInName, firstTermOfName, titleOf } = index;
@@ -47,7 +49,7 @@ function tally(words: MatchedWord[], needed: MatchedWord[], index: SearchIndex):
 
   for (const word of words) {
     const isNeeded = needed.includes(word);
-    const best = new Uint8Array(size);
+    const best = word === needed[0] ? result.head : new Uint8Array(size);
     const counted = new Uint8Array(recipeOfName.length);
     const credit = (recipe: number, weight: number): void => {
       const before = best[recipe]!;
@@ -80,15 +82,21 @@ function tally(words: MatchedWord[], needed: MatchedWord[], index: SearchIndex):
   return result;
 }
 
-function rank(words: MatchedWord[], index: SearchIndex): Summary[] {
-  const named = words.filter(({ term, inPhrase }) => inPhrase || !WISHES.includes(SHELF_WORDS.get(term)));
-  const needed = named.length > 0 ? named : words;
-  const { score, wordsMatched, bonus, found } = tally(words, needed, index);
-  let hits = needed.length === 1 ? found : found.filter((recipe) => wordsMatched[recipe] === needed.length);
-  // One word that fits nothing (كبسة لذيذة) should not lose the dish that the others name.
+/** For words that no dish has together. The first names the dish, as in كبسة بقدر الضغط, unless nothing is called so. */
+function nearest({ found, head, wordsMatched, bonus }: Tally, needed: MatchedWord[]): number[] {
+  const named = found.filter((recipe) => head[recipe]! > WEIGHT.ingredient);
+  if (named.length > 0) return named;
   const hasStranger = needed.some(({ isStrange }) => isStrange);
-  if (hits.length === 0)
-    hits = found.filter((recipe) => wordsMatched[recipe] === needed.length - 1 && (hasStranger || bonus[recipe]! > 0));
+  return found.filter((recipe) => wordsMatched[recipe] === needed.length - 1 && (hasStranger || bonus[recipe]! > 0));
+}
+
+function rank(words: MatchedWord[], index: SearchIndex): { ranked: Summary[]; isNearest: boolean } {
+  const named = words.filter(({ term, inPhrase }) => inPhrase || !WISH_WORDS.has(term));
+  const needed = named.length > 0 ? named : words;
+  const tallied = tally(words, needed, index);
+  const { score, wordsMatched, bonus, found } = tallied;
+  const whole = needed.length === 1 ? found : found.filter((recipe) => wordsMatched[recipe] === needed.length);
+  const hits = whole.length > 0 ? whole : nearest(tallied, needed);
   const { summaries, likelihood } = index;
   // Score and position packed in one integer sort natively, many times faster than a comparator without a JIT.
   const keys = new Uint32Array(hits);
@@ -99,15 +107,18 @@ function rank(words: MatchedWord[], index: SearchIndex): Summary[] {
   keys.sort();
   const ranked = new Array<Summary>(keys.length);
   for (let at = 0; at < keys.length; at++) ranked[at] = summaries[keys[at]! % MAX_RECIPES]!;
-  return ranked;
+  return { ranked, isNearest: hits !== whole };
 }
 
-function without(hits: Summary[], { withoutFoods, withoutAllergens }: ParsedQuery, index: SearchIndex): Summary[] {
-  if (withoutFoods.length + withoutAllergens.length === 0) return hits;
+function without(
+  hits: Summary[],
+  { withoutFoods, withoutAllergens, withoutOven }: ParsedQuery,
+  index: SearchIndex,
+): Summary[] {
+  if (withoutFoods.length + withoutAllergens.length === 0 && !withoutOven) return hits;
   const unwanted = new Set(
-    withoutFoods
-      .flatMap(sortsOf)
-      .flatMap((id) => index.foods.get(id) ?? [])
+    [...withoutFoods.flatMap(sortsOf).map((id) => index.foods.get(id)), withoutOven ? index.shelves.get('oven') : []]
+      .flatMap((recipes) => recipes ?? [])
       .map((recipe) => index.summaries[recipe]),
   );
   return hits.filter((summary) => !unwanted.has(summary) && judge(summary, withoutAllergens) === 'clear');
@@ -116,21 +127,26 @@ function without(hits: Summary[], { withoutFoods, withoutAllergens }: ParsedQuer
 export interface Found extends Pick<ParsedQuery, 'notExcluded'> {
   /** Best first. A query with no words keeps the index's own order. */
   dishes: Summary[];
-  /** The words, as typed, that were taken for typos or passed over. */
+  /** The words, as typed, that were taken for typos, or all of them when no dish has them together. */
   notFound: string[];
+  /** How many dishes fit the words but have what the query leaves out. */
+  excludedCount: number;
 }
 
 export function searchText(index: SearchIndex, text: string): Found {
   const query = parseQuery(text, index);
+  const browsing = query.words.every(({ term, inPhrase }) => isBroad(term) && !inPhrase);
   const words = query.words.map((word) => ({
     ...word,
-    ...(matchLoneLetter(query.words, index) ?? matchWord(word, index)),
+    ...(matchLoneLetter(query.words, index) ?? matchWord(word, index, browsing)),
   }));
-  const hits = words.length > 0 ? rank(words, index) : [...index.summaries];
-  const notFound = words.filter(({ isStrange }) => isStrange).map(({ term }) => asTyped(term, text));
+  const { ranked, isNearest } = words.length > 0 ? rank(words, index) : { ranked: [...index.summaries] };
+  const strange = words.filter(({ isStrange }) => isStrange).map(({ term }) => asTyped(term, text));
+  const dishes = without(ranked, query, index);
   return {
-    dishes: without(hits, query, index),
-    notFound,
+    dishes,
+    notFound: isNearest && strange.length === 0 ? [text] : strange,
+    excludedCount: ranked.length - dishes.length,
     notExcluded: query.notExcluded.map((term) => asTyped(term, text)),
   };
 }

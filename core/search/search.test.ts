@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 
+import { foodById } from '../foods/dictionary';
 import { summary } from '../testing/recipes';
 import { filterBy } from './filters';
 import { buildIndex } from './index';
 import { pantryScorer, searchPantry } from './pantry';
 import { pantryItems, suggestFoods } from './pantry-words';
 import { parseQuery } from './parse';
+import { fleshFoods } from './plain-meat';
 import { searchText } from './query';
 import { similarDishes } from './similar';
 
@@ -42,7 +44,11 @@ describe('search by words', () => {
     ['baklawa', 'بقلاوة'],
     ['بقلاوا', 'بقلاوة'],
     ['شكش', 'شكشوكة'],
-    ['الب', 'بقلاوة'],
+    ['البق', 'بقلاوة'],
+    ['كبسة لحمة بقدر الضغط', 'كبسة لحم'],
+    ['فطيرة جبنة', 'فطيرة جبن'],
+    ['خيار لبم', 'خيار باللبن'],
+    ['ba9lava', 'بقلاوة'],
     ['شكشوقة', 'شكشوكة'],
     ['ششكوكة', 'شكشوكة'],
     ['سلطة بندورة', 'سلطة طماطم بزيت الزيتون'],
@@ -113,6 +119,8 @@ describe('search by words', () => {
   test.each([
     ['الشكشوقة', ['الشكشوقة']],
     ['كبسة لذيذة', ['لذيذة']],
+    ['كبسة مشوية', ['كبسة مشوية']],
+    ['كبسة بالبيت', []],
     ['شكش', []],
     ['باذن', []],
     ['مندي فراخ', []],
@@ -144,8 +152,8 @@ describe('search by words', () => {
   );
 
   test('a word after بدون that is no food is reported', () =>
-    expect(parseQuery('دجاج بدون فرن وبيض', index)).toMatchObject({
-      notExcluded: ['فرن'],
+    expect(parseQuery('دجاج بدون خلاط وبيض', index)).toMatchObject({
+      notExcluded: ['خلاط'],
       withoutAllergens: ['eggs'],
     }));
 
@@ -181,6 +189,36 @@ test('a title with the word as typed comes before an alias with it', () => {
     summary('فراخ مخلية مشوية', 'chicken'),
   ]);
   expect(searchText(index, 'فراخ').dishes.map(({ title }) => title)).toEqual(['فراخ مخلية مشوية', 'دجاج ترياكي']);
+});
+
+describe('labels and diets', () => {
+  const labelled = buildIndex([
+    summary('شوربة حمام', 'pigeon', { course: 'soup' }),
+    summary('شوربة عدس', 'red-lentil', { course: 'soup', labels: ['classic'] }),
+    summary('شوربة فطر', 'mushroom chicken-stock-cube', { course: 'soup', labels: ['ramadan'] }),
+    summary('شوربة ذرة', 'corn milk', { course: 'soup' }),
+    summary('قشطة للحلويات', 'milk', { course: 'sauce' }),
+    summary('كيكة برتقال', 'flour egg', { course: 'sweet', labels: ['oven', 'kids'], aliases: ['Orange Cake'] }),
+    summary('تشيز كيك', 'cheese', { course: 'sweet', aliases: ['حلى بدون فرن', 'No-Bake Cheesecake'] }),
+  ]);
+  test.each([
+    ['شوربة', ['شوربة عدس', 'شوربة حمام', 'شوربة فطر', 'شوربة ذرة']],
+    ['شوربة رمضان', ['شوربة فطر', 'شوربة عدس', 'شوربة حمام', 'شوربة ذرة']],
+    ['شوربة نباتية', ['شوربة عدس', 'شوربة ذرة']],
+    ['شوربة صيامي', ['شوربة عدس']],
+    ['حلويات للأطفال', ['كيكة برتقال', 'تشيز كيك', 'قشطة للحلويات']],
+    ['كيك بالفرن', ['كيكة برتقال']],
+    ['كيكة بدون فرن', ['تشيز كيك']],
+    ['no-bake cheesecake', ['تشيز كيك']],
+  ])('%s finds %j', (query, found) =>
+    expect(searchText(labelled, query).dishes.map(({ title }) => title)).toEqual(found),
+  );
+
+  test('what an exclusion took away is counted', () =>
+    expect(searchText(labelled, 'كيكة برتقال بدون بيض')).toMatchObject({ dishes: [], excludedCount: 1 }));
+
+  test('every food that a vegetarian leaves out is in the dictionary', () =>
+    expect(fleshFoods().filter((id) => !foodById(id))).toEqual([]));
 });
 
 describe('search by ingredients', () => {

@@ -20,6 +20,7 @@ type Row = [
   difficulty: number,
   updatedAt: number,
   foodIds: number[],
+  labels: number[],
 ];
 
 const fileSchema = z.object({
@@ -48,6 +49,7 @@ export function packSnapshot({ catalogId, asOf, summaries }: Snapshot): string {
     place(dish.difficulty),
     place(dish.updatedAt),
     dish.foodIds.map(place),
+    dish.labels.map(place),
   ]);
   return JSON.stringify({ catalogId, asOf, words: [...places.keys()], rows });
 }
@@ -80,6 +82,7 @@ export function unpackSnapshot(packed: string): Snapshot {
     difficulty: word(row[10]) as Field<'difficulty'>,
     updatedAt: word(row[11]),
     foodIds: row[12].map(word),
+    labels: row[13].map(word),
   }));
   return { catalogId, asOf, summaries };
 }

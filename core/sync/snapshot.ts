@@ -1,5 +1,6 @@
 import { scatter } from '../daily/pick';
 import type { Page, Summary } from '../recipe/schema';
+import { isClassic } from '../search/shelves';
 import type { RecipeApi } from './api';
 
 /** Every summary as of one publish. */
@@ -27,10 +28,11 @@ async function allPages<Result extends Page<Summary>>(
   return pages;
 }
 
-/** A fixed shuffle, so that an unfiltered list mixes cuisines and is the same on every phone. */
+/** The classics and then the rest, each in a fixed shuffle, so that a list mixes cuisines and is the same on every phone. */
 function snapshotOf({ catalogId, asOf }: Page<Summary>, summaries: Summary[]): Snapshot {
   const latest = [...new Map(summaries.map((summary) => [summary.id, summary])).values()];
-  const ordered = latest.map((summary) => ({ summary, key: scatter(summary.id) })).sort((a, b) => a.key - b.key);
+  const keyOf = (dish: Summary): number => scatter(dish.id) - (isClassic(dish) ? 2 ** 32 : 0);
+  const ordered = latest.map((summary) => ({ summary, key: keyOf(summary) })).sort((a, b) => a.key - b.key);
   return { catalogId, asOf, summaries: ordered.map(({ summary }) => summary) };
 }
 

@@ -29,7 +29,7 @@ export interface SearchAnswer extends Omit<Found, 'dishes'> {
 const SUGGESTIONS = 6;
 /** A first key, then a food, a prefix and a typo, which between them need every table that search builds. */
 const WARM_UP = ['د', 'دجاج م بندوزة'];
-const NO_QUERY: Found = { dishes: [], notFound: [], notExcluded: [] };
+const NO_QUERY: Found = { dishes: [], notFound: [], notExcluded: [], excludedCount: 0 };
 const indexOf = onceEach(buildIndex);
 
 export function useSearch(
@@ -62,6 +62,5 @@ export function useSearch(
   }, [pantry, text, reachable]);
 
   const typedItems = (): PantryItem[] => pantryItems(text, indexOf(reachable));
-  const { notFound, notExcluded } = found;
-  return { results, hiddenCount: filtered.length - results.length, notFound, notExcluded, suggestions, typedItems };
+  return { ...found, results, hiddenCount: filtered.length - results.length, suggestions, typedItems };
 }

@@ -42,7 +42,11 @@ function Finder({ dishes, catalogue, startWith = {}, leadWith, onOpen }: FinderP
   const [pantry, setPantry] = useState<readonly PantryItem[] | null>(null);
   const [filtering, setFiltering] = useState(false);
   const request = useMemo(() => ({ text, filters, pantry }), [text, filters, pantry]);
-  const { results, hiddenCount, notFound, notExcluded, suggestions, typedItems } = useSearch(dishes, request, leadWith);
+  const { results, hiddenCount, excludedCount, notFound, notExcluded, suggestions, typedItems } = useSearch(
+    dishes,
+    request,
+    leadWith,
+  );
   const active = activeFilters(filters);
 
   const addToPantry = (items: PantryItem[]): void => {
@@ -119,6 +123,7 @@ function Finder({ dishes, catalogue, startWith = {}, leadWith, onOpen }: FinderP
         request={request}
         results={results}
         hiddenCount={hiddenCount}
+        excludedCount={excludedCount}
         notFound={notFound}
         catalogue={catalogue}
         onOpen={onOpen}

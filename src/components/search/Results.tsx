@@ -15,7 +15,7 @@ import type { SearchAnswer, SearchRequest } from '@/hooks/useSearch';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
-interface ResultsProps extends Pick<SearchAnswer, 'results' | 'hiddenCount' | 'notFound'> {
+interface ResultsProps extends Pick<SearchAnswer, 'results' | 'hiddenCount' | 'excludedCount' | 'notFound'> {
   request: SearchRequest;
   catalogue: CatalogueState;
   onOpen?: (dish: Summary) => void;
@@ -27,6 +27,7 @@ export const Results = memo(function Results({
   request,
   results,
   hiddenCount,
+  excludedCount,
   notFound,
   catalogue,
   onOpen,
@@ -52,7 +53,11 @@ export const Results = memo(function Results({
     pantry?.length === 0 ? (
       <Empty icon={CarrotIcon} title={t('pantryEmpty')} hint={t('pantryEmptyHint')} />
     ) : (
-      <Empty icon={SearchXIcon} title={t('noRecipes')} hint={hidden}>
+      <Empty
+        icon={SearchXIcon}
+        title={t('noRecipes')}
+        hint={hidden ?? (excludedCount > 0 ? t('allExcluded') : undefined)}
+      >
         {onClear && <Button kind="tinted" label={t('clearFilters')} onPress={onClear} />}
       </Empty>
     );

@@ -43,6 +43,7 @@ export const finding = {
   showResults: 'عرض النتائج',
   clearFilters: 'مسح التصفية',
   noRecipes: 'لم نجد وصفات',
+  allExcluded: 'عندنا وصفات بهذا الاسم، لكن فيها ما استبعدته. البحث بالاسم وحده يعرضها.',
   nearestTo: 'لم نجد «{{words}}»، وهذا أقرب ما عندنا',
   hidden: {
     zero: 'لم نُخفِ شيئًا',
