@@ -2,6 +2,7 @@ title: نودلز صيني بالدجاج
 aliases: [تشاو مين, شاومين, نودلز بالخضار والدجاج, Chicken Chow Mein]
 about: معنى تشاو مين النودلز المقلية، وتُقلّب على نار قوية حتى تتحمر أطرافها.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 20, cook: 14}
 picture: noodles brown

@@ -2,6 +2,7 @@ title: أرز صيني مقلي بالبيض
 aliases: [رز صيني, فرايد رايس, Egg Fried Rice]
 about: يُصنع من أرز اليوم السابق المحفوظ في الثلاجة، لأن حبّه الجاف لا يتعجن.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10, cook: 10}
 picture: rice-bowl golden

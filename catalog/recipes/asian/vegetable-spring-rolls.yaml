@@ -2,6 +2,7 @@ title: سبرينغ رول بالخضار
 aliases: [سبرنج رول, سبرنغ رول, لفائف الربيع, سبرينج رول, سبرنق رول, Vegetable Spring Rolls]
 about: سُميت باسم عيد الربيع الصيني، وصارت من مقبلات رمضان في بيوت عربية كثيرة.
 course: side
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 35, cook: 18, wait: 20}
 picture: rolls golden finger

@@ -2,6 +2,7 @@ title: عصير مانجو إسماعيلاوي
 aliases: [عصير مانجا بالقطع, Ismailia Mango Juice]
 about: عصير ثقيل بقطع الثمرة، تصلح له مانجو الزبدية من حدائق الإسماعيلية.
 course: drink
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 15, wait: 60}
 equipment: [خلاط]

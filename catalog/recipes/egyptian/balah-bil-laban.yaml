@@ -2,6 +2,7 @@ title: بلح باللبن
 aliases: [تمر باللبن المصري, تمر بالحليب, Egyptian Dates in Milk]
 about: بلح أسوان الجاف يُنقع في الحليب من الظهر ليُفطر عليه الصائم.
 course: drink
+labels: [ramadan]
 serves: 4
 minutes: {prep: 10, cook: 4, wait: 240}
 picture: cold-drink cream

@@ -2,6 +2,7 @@ title: بلح الشام
 aliases: [بلح الشام المصري, Balah El Sham]
 about: أصابع مضلعة من عجين مطبوخ، تبدأ في زيت فاتر فتنتفخ وتتجوف.
 course: sweet
+labels: [classic, ramadan]
 serves: 8
 minutes: {prep: 30, cook: 45, wait: 15}
 equipment: [كيس حلواني برأس نجمة]

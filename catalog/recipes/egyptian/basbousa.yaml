@@ -2,6 +2,7 @@ title: بسبوسة مصرية
 aliases: [بسبوسة, بسبوسة مرملة, Basbousa]
 about: بسبوسة الحلواني رقيقة طرية بلا بيض، يُبس سميدها بالسمن ولا يُعجن.
 course: sweet
+labels: [classic, ramadan]
 serves: 10
 minutes: {prep: 15, cook: 35, wait: 75}
 equipment: [فرن, صينية قطرها 30 سم]

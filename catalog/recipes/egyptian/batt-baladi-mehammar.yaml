@@ -2,6 +2,7 @@ title: بط بلدي محمر
 aliases: [دكر بط محمر, Egyptian Roast Duck]
 about: دكر البط الذي يُربّى على السطوح، يُسلق بالمستكة ثم يُحمّر ويُقدَّم مع المحشي.
 course: main
+labels: [ramadan, guests]
 serves: 5
 minutes: {prep: 15, cook: 125}
 equipment: [فرن]

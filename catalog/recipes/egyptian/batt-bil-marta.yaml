@@ -2,6 +2,7 @@ title: بط دمياطي بالمرتة
 aliases: [بطة بالمارتا, بط محشي بالبصل, Damietta Duck]
 about: إفطار أول رمضان في دمياط، بطة تُحشى بصلًا متبلًا بالكمون والزبيب.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 45, cook: 150}
 equipment: [فرن, إبرة طبخ]

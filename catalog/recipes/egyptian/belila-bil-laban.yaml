@@ -2,6 +2,7 @@ title: بليلة القمح بالحليب
 aliases: [بليلة باللبن, بليلة مصرية, Egyptian Belila]
 about: قمح مسلوق حتى يتفتح يؤكل بالحليب الساخن في صباحات الشتاء.
 course: breakfast
+labels: [kids]
 serves: 5
 minutes: {prep: 5, cook: 85, wait: 480}
 picture: porridge white

@@ -2,6 +2,7 @@ title: بسلة بالجزر واللحمة
 aliases: [بسلة بالصلصة, طبيخ بسلة, Egyptian Pea Stew]
 about: طبيخ الشتاء اليومي في البيوت المصرية، يُغرف بجانب الأرز بالشعرية.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 100}
 picture: stew red

@@ -2,6 +2,7 @@ title: باذنجان مقلي بالخل والثوم
 aliases: [بتنجان مقلي بالدقة, Egyptian Fried Eggplant with Garlic]
 about: طبق مطاعم الفول، يُسقى ساخنًا بدقة الخل فيتشربها.
 course: side
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 20, wait: 20}
 picture: vegetables brown disc

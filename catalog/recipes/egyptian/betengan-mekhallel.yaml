@@ -2,6 +2,7 @@ title: باذنجان مخلل بالدقة
 aliases: [بتنجان مخلل, باذنجان بالثوم والفلفل, Egyptian Pickled Eggplant]
 about: باذنجان عروس مسلوق يُملأ بدقة الثوم والفلفل، ويؤكل في يومه التالي.
 course: side
+labels: [classic]
 serves: 6
 minutes: {prep: 20, cook: 12, wait: 720}
 picture: pickles purple

@@ -2,6 +2,7 @@ title: بسكويت النشادر
 aliases: [بسكوت العيد, بسكويت نشادر مصري, Egyptian Ammonia Biscuits]
 about: بسكويت العيد المضلع الذي يخرج من ماكينة اللحم، والنشادر سر هشاشته.
 course: sweet
+labels: [classic, eid]
 serves: 12
 minutes: {prep: 40, cook: 20, wait: 60}
 equipment: [فرن, خفاقة, ماكينة بسكويت أو كيس حلواني]

@@ -2,6 +2,7 @@ title: بلطي مقلي
 aliases: [سمك مقلي مصري, Egyptian Fried Tilapia]
 about: سمك النيل بدقة الثوم والكمون، يُقلى بغلاف خفيف من الدقيق.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 22, wait: 30}
 picture: whole-fish golden

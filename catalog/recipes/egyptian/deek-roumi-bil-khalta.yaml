@@ -2,6 +2,7 @@ title: ديك رومي بأرز الخلطة
 aliases: [ديك رومي محشي مصري, Egyptian Stuffed Turkey]
 about: صدر مائدة العزائم الكبيرة، يُحشى أرزًا بنيًا بالكبد والمكسرات.
 course: main
+labels: [guests]
 serves: 10
 minutes: {prep: 60, cook: 260, wait: 505}
 equipment: [فرن, صينية عميقة, ميزان حرارة]

@@ -2,6 +2,7 @@ title: شراب الدوم
 aliases: [دوم, عصير دوم أسواني, Doum Drink]
 about: من ثمر نخيل الدوم في النوبة، طعمه قريب من الكراميل والزنجبيل.
 course: drink
+labels: [ramadan]
 serves: 6
 minutes: {prep: 5, cook: 15, wait: 480}
 picture: cold-drink golden

@@ -2,6 +2,7 @@ title: عيش بلدي
 aliases: [خبز بلدي مصري, عيش بالردة, Eish Baladi]
 about: رغيف مصر اليومي، عجينه رخو يُبطط على النخالة وينتفخ في فرن شديد الحرارة.
 course: bread
+labels: [classic]
 serves: 8
 minutes: {prep: 30, cook: 24, wait: 105}
 equipment: [فرن, حجر خبز أو صينية ثقيلة]

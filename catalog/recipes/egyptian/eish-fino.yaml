@@ -2,6 +2,7 @@ title: عيش فينو
 aliases: [خبز فينو, صامولي, خبز صامولي, Eish Fino]
 about: خبز طويل طري لساندويتشات المدرسة والكبدة.
 course: bread
+labels: [kids]
 serves: 10
 minutes: {prep: 35, cook: 14, wait: 105}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: عرقسوس مصري
 aliases: [عرق سوس, Egyptian Licorice Drink]
 about: يصبه بائعه من علٍ ليرغي وهو يقرع صاجاته، ولا يناسب الحوامل ومرضى الضغط.
 course: drink
+labels: [ramadan]
 serves: 6
 minutes: {prep: 10, wait: 300}
 picture: cold-drink dark

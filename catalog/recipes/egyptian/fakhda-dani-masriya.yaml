@@ -2,6 +2,7 @@ title: فخذة ضاني مكمورة
 aliases: [فخدة ضاني بالبطاطس, Egyptian Sealed Leg of Lamb]
 about: فخذة الأضحية تُغرز بالثوم وتُتبّل بالمستكة والهيل، ثم تُكمر ساعات.
 course: main
+labels: [eid, guests]
 serves: 8
 minutes: {prep: 30, cook: 260, wait: 480}
 equipment: [فرن, صينية عميقة]

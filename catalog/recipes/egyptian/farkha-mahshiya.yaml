@@ -2,6 +2,7 @@ title: فرخة محشية بالأرز والكبد
 aliases: [فراخ محشية مصرية, دجاجة بلدي محشية, Egyptian Stuffed Chicken]
 about: دجاجة تُحشى أرزًا بالكبد والقوانص، وتُسلق قبل التحمير ليكون معها مرق.
 course: main
+labels: [guests]
 serves: 4
 minutes: {prep: 35, cook: 110}
 equipment: [فرن, إبرة طبخ]

@@ -2,6 +2,7 @@ title: فتة مصرية بالخل والثوم
 aliases: [فتة اللحمة, فتة العيد, Egyptian Fattah]
 about: غداء أول أيام عيد الأضحى، خبز محمص وأرز ولحم مسلوق مع طشة الخل والثوم.
 course: main
+labels: [classic, eid, guests]
 serves: 6
 minutes: {prep: 25, cook: 145}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: فتة كوارع
 aliases: [فتة الكوارع, كوارع مخلية, Trotters Fattah]
 about: طبق المسامط في السيدة زينب والحسين، كوارع تُسلق ساعات ثم تُخلى من عظمها.
 course: main
+labels: [eid]
 serves: 6
 minutes: {prep: 45, cook: 260}
 equipment: [فرن]

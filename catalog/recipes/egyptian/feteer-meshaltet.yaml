@@ -2,6 +2,7 @@ title: فطير مشلتت
 aliases: [فطير فلاحي, مشلتت, Feteer Meshaltet]
 about: فطير الضيافة في قرى المنوفية، رقائق تُمط حتى تشف وتُطوى بالسمن.
 course: bread
+labels: [classic]
 serves: 6
 minutes: {prep: 55, cook: 22, wait: 80}
 equipment: [فرن, صينية مستديرة]

@@ -2,6 +2,7 @@ title: فراخ بانيه
 aliases: [بانيه مصري, Egyptian Chicken Pane]
 about: شرائح رقيقة تُنقع في ماء البصل قبل البقسماط، ورفيقتها المعكرونة بالصلصة.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 25, cook: 18, wait: 120}
 picture: cutlet golden

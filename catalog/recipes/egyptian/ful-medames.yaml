@@ -2,6 +2,7 @@ title: فول مدمس مصري
 aliases: [فول, تدميس الفول, فول القدرة, Ful Medames]
 about: فطور مصر وسحورها، يُترك في القدرة على نار خافتة ساعات حتى يصير كالزبد.
 course: breakfast
+labels: [classic, ramadan]
 serves: 8
 minutes: {prep: 10, cook: 375, wait: 720}
 picture: beans brown

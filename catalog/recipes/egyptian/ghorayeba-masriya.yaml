@@ -2,6 +2,7 @@ title: غريبة مصرية
 aliases: [غريبة العيد بالسمن البلدي, Egyptian Ghorayeba]
 about: سمن وسكر ودقيق فقط، تُخبز دون أن تتلون وتذوب في الفم.
 course: sweet
+labels: [classic, eid]
 serves: 10
 minutes: {prep: 30, cook: 13, wait: 90}
 equipment: [فرن, خفاقة]

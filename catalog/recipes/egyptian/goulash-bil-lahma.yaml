@@ -2,6 +2,7 @@ title: جلاش باللحمة المفرومة
 aliases: [صينية جلاش, جلاش حادق, Egyptian Goulash Pie]
 about: رقائق جلاش تُسقى قبل الخبز بالحليب والبيض، فيلين قلبها ويقرمش وجهها.
 course: main
+labels: [classic, ramadan, kids]
 serves: 6
 minutes: {prep: 25, cook: 50}
 equipment: [فرن, صينية]

@@ -2,6 +2,7 @@ title: جلاش حلو بالكريمة
 aliases: [جلاش بالمهلبية, Egyptian Sweet Goulash]
 about: مثلثات جلاش تُحشى بمهلبية ثقيلة، من حلوى البيوت بعد إفطار رمضان.
 course: sweet
+labels: [ramadan]
 serves: 8
 minutes: {prep: 30, cook: 32, wait: 60}
 equipment: [فرن]

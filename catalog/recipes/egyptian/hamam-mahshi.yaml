@@ -2,6 +2,7 @@ title: حمام محشي بالفريك
 aliases: [حمام محشي, حمام بالفريك, Egyptian Stuffed Pigeon]
 about: زغاليل أبراج الريف تُحشى بالفريك وتُسلق ثم تُحمّر، وهي عشاء العروسين.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 45, cook: 85, wait: 30}
 picture: roast golden

@@ -2,6 +2,7 @@ title: حواوشي
 aliases: [حواوشي بلدي, رغيف حواوشي, Hawawshi]
 about: رغيف بلدي يُحشى لحمًا نيئًا متبلًا ويُخبز حتى يتشرب دهنه ويقرمش.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 25}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: كباب حلة
 aliases: [لحمة بالبصل, كباب حله, طاجن لحمة بالبصل, Kabab Halla]
 about: لحم يُطبخ مع ما يقارب وزنه بصلًا حتى يذوب البصل صلصة بنية.
 course: main
+labels: [classic, eid, guests]
 serves: 4
 minutes: {prep: 15, cook: 115}
 picture: stew brown

@@ -2,6 +2,7 @@ title: كحك صعيدي بالعجوة
 aliases: [كحك أصفر, كحك حلقات بالعجوة, Saidi Date Kahk]
 about: حلقات منقوشة صفراء بالكركم، تُحشى بالعجوة ولا تُرش بالسكر.
 course: sweet
+labels: [eid]
 serves: 12
 minutes: {prep: 70, cook: 25, wait: 60}
 equipment: [فرن, منقاش]

@@ -2,6 +2,7 @@ title: كحك العيد
 aliases: [كحك, كعك العيد المصري, كحك بالعجمية, Kahk]
 about: كحك عيد الفطر الناعم، يُحشى بالعجمية ويُنقش بالمنقاش ليمسك السكر.
 course: sweet
+labels: [classic, eid]
 serves: 12
 minutes: {prep: 75, cook: 30, wait: 120}
 equipment: [فرن, منقاش أو قالب]

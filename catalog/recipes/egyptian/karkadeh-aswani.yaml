@@ -2,6 +2,7 @@ title: كركديه أسواني
 aliases: [كركديه, عناب, Aswan Karkadeh]
 about: يُنقع في أسوان على البارد ولا يُغلى، فيبقى لونه ياقوتيًا.
 course: drink
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 5, wait: 480}
 picture: cold-drink red

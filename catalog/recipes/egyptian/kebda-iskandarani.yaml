@@ -2,6 +2,7 @@ title: كبدة إسكندراني
 aliases: [كبدة اسكندرانية, ساندويتش كبدة, Alexandrian Liver]
 about: شرائح كبدة صغيرة تُقلّب سريعًا بالثوم والكمون والفلفل الحار على عربات الإسكندرية.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 8, wait: 15}
 picture: saute dark

@@ -2,6 +2,7 @@ title: كيكة البرتقال المصرية
 aliases: [كيكة البيت بالبرتقال, Egyptian Orange Cake]
 about: كيكة شاي العصر في موسم البرتقال البلدي، تُخبز في القالب المفرغ.
 course: sweet
+labels: [kids]
 serves: 10
 minutes: {prep: 15, cook: 42, wait: 15}
 equipment: [فرن, قالب مفرغ]

@@ -2,6 +2,7 @@ title: مشروب الخروب
 aliases: [خروب بالسكر المحروق, عصير خروب, Egyptian Carob Drink]
 about: شراب رمضان ومحلات العصير، يأخذ لونه من سكر يُكرمل مع الخروب قبل الماء.
 course: drink
+labels: [ramadan]
 serves: 6
 minutes: {prep: 10, cook: 25, wait: 240}
 picture: cold-drink dark

@@ -2,6 +2,7 @@ title: خيار بالخل والثوم
 aliases: [خيار مخلل سريع مصري, Egyptian Quick Cucumber Pickle]
 about: مخلل اليوم نفسه، يُعد ظهرًا ليلحق بإفطار رمضان.
 course: side
+labels: [classic]
 serves: 4
 minutes: {prep: 10, wait: 180}
 picture: pickles green finger

@@ -2,6 +2,7 @@ title: خشاف مصري
 aliases: [خشاف رمضان, خشاف الياميش, Egyptian Khoshaf]
 about: ياميش رمضان منقوعًا، يُكسر به الصيام قبل صلاة المغرب.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 12, wait: 360}
 picture: fruit orange

@@ -2,6 +2,7 @@ title: كفتة الحاتي
 aliases: [كفتة مشوية مصرية, كفتة على الفحم, Kofta El Hati]
 about: كفتة محلات الكباب في القاهرة، سرها دهن الضأن والبصل المعصور جيدًا.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 30, cook: 12, wait: 60}
 equipment: [شواية, أسياخ عريضة]

@@ -2,6 +2,7 @@ title: كفتة بطاطس مصرية
 aliases: [كفتة كدابة, أصابع بطاطس بالبقسماط, Egyptian Potato Kofta]
 about: تسمى الكفتة الكدابة لأنها بشكل الكفتة ولا لحم فيها.
 course: side
+labels: [kids]
 serves: 4
 minutes: {prep: 25, cook: 40, wait: 30}
 picture: fritters golden finger

@@ -2,6 +2,7 @@ title: كشري
 aliases: [كشري مصري, كشرى المحلات, Koshari, Koshary, Kushari]
 about: أرز وعدس ومعكرونة تحت صلصة الطماطم والبصل المقرمش، وله في القاهرة محلات لا تبيع غيره.
 course: main
+labels: [classic]
 serves: 6
 minutes: {prep: 30, cook: 80}
 picture: rice-bowl brown

@@ -2,6 +2,7 @@ title: كنافة بالكريمة المصرية
 aliases: [كنافة بالمهلبية, كنافة بالقشطة, Egyptian Cream Kunafa]
 about: حشوتها مهلبية ثقيلة بالقشطة، وهي في مصر أشيع من حشوة الجبن.
 course: sweet
+labels: [classic, ramadan]
 serves: 10
 minutes: {prep: 20, cook: 57, wait: 20}
 equipment: [فرن, صينية مستديرة]

@@ -2,6 +2,7 @@ title: كنافة بالمانجو
 aliases: [كنافة بالمانجا والكريمة, Mango Kunafa]
 about: ظهرت عند حلوانيي القاهرة حين وافق رمضان موسم المانجو، وتؤكل باردة.
 course: sweet
+labels: [ramadan, guests]
 serves: 8
 minutes: {prep: 25, cook: 14, wait: 90}
 equipment: [خفاقة]

@@ -2,6 +2,7 @@ title: كنافة مصرية بالمكسرات
 aliases: [صينية كنافة بالسوداني والزبيب, Egyptian Nut Kunafa]
 about: صينية رمضان في البيوت، طبقتان مقرمشتان بالسمن البلدي بينهما مكسرات وقرفة.
 course: sweet
+labels: [ramadan]
 serves: 10
 minutes: {prep: 20, cook: 50, wait: 20}
 equipment: [فرن, صينية مستديرة]

@@ -2,6 +2,7 @@ title: لحمة باردة
 aliases: [عرق تربيانكو, روستو مصري, Egyptian Cold Roast Beef]
 about: عرق لحم يُغرز بالثوم والجزر ويُقطّع باردًا شرائح رقيقة لموائد العزائم.
 course: main
+labels: [guests]
 serves: 8
 minutes: {prep: 25, cook: 145, wait: 240}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: مكرونة بالبشاميل
 aliases: [معكرونة بشاميل, صينية مكرونة, Macarona Bechamel]
 about: صينية العزائم المصرية، طبقتان من الأقلام بينهما لحم معصّج وفوقهما بشاميل سميك.
 course: main
+labels: [classic, ramadan, kids, guests]
 serves: 8
 minutes: {prep: 25, cook: 75, wait: 15}
 equipment: [فرن, صينية]

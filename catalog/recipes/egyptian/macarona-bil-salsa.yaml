@@ -2,6 +2,7 @@ title: مكرونة بالصلصة المصرية
 aliases: [مكرونة حمرا, مكرونة حمراء, Egyptian Red Sauce Pasta]
 about: معكرونة كل يوم، صلصتها مسبّكة بالبصل والثوم والبهارات بلا أعشاب.
 course: side
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10, cook: 35}
 picture: short-pasta red

@@ -2,6 +2,7 @@ title: محشي كرنب
 aliases: [محشي كرمب, محشي ملفوف مصري, Egyptian Stuffed Cabbage]
 about: سيد محاشي الشتاء، أصابع رفيعة بخلطة الأرز والشبت بلا لحم.
 course: main
+labels: [classic]
 serves: 6
 minutes: {prep: 75, cook: 80}
 picture: rolls yellow finger

@@ -2,6 +2,7 @@ title: محشي مشكل مصري
 aliases: [محشي كوسة وباذنجان وفلفل, محشي بتنجان, Egyptian Mixed Mahshi]
 about: حلة الصيف، كوسا وباذنجان أبيض وفلفل تُرصّ واقفة بخلطة واحدة.
 course: main
+labels: [classic, ramadan, guests]
 serves: 6
 minutes: {prep: 65, cook: 60}
 equipment: [مقوار]

@@ -2,6 +2,7 @@ title: محشي ورق عنب مصري
 aliases: [ورق عنب بالخلطة المصرية, Egyptian Stuffed Vine Leaves]
 about: يؤكل في مصر ساخنًا، بخلطة أرز حمراء ومرق وليمون.
 course: main
+labels: [classic, ramadan, guests]
 serves: 6
 minutes: {prep: 80, cook: 60}
 picture: rolls green finger

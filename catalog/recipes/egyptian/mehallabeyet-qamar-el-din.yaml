@@ -2,6 +2,7 @@ title: مهلبية قمر الدين
 aliases: [مشمشية, Qamar El Din Pudding]
 about: لفائف المشمش تُذاب وتُعقد بالنشا، حلوى رمضانية بلا حليب.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 10, cook: 10, wait: 360}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: منين بالعجوة
 aliases: [منين, قراقيش بالعجوة, Egyptian Menen]
 about: لفائف صغيرة بالعجوة والشمر، تُباع بالكيلو في الأفران طوال السنة.
 course: sweet
+labels: [eid]
 serves: 10
 minutes: {prep: 35, cook: 22, wait: 45}
 equipment: [فرن, نشابة]

@@ -2,6 +2,7 @@ title: مسقعة مصرية
 aliases: [مسقعة بالخل والثوم, مسقعة قرديحي, مصقعة, Egyptian Mesaqaa]
 about: باذنجان وفلفل مقليان في صلصة بالخل والثوم، تؤكل باردة كما تؤكل ساخنة.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 50, wait: 20}
 picture: stew red

@@ -2,6 +2,7 @@ title: ملوخية مصرية بالدجاج
 aliases: [ملوخية, ملوخية خضرا, ملوخية بالفراخ, Egyptian Molokhia]
 about: ملوخية تُخرط ناعمة وتُطبخ دقائق في المرق، ثم تُصب عليها طشة الثوم والكزبرة.
 course: main
+labels: [classic, ramadan, kids, guests]
 serves: 4
 minutes: {prep: 25, cook: 65}
 picture: soup green

@@ -2,6 +2,7 @@ title: ممبار
 aliases: [ممبار مصري, محشي ممبار, Mombar]
 about: أمعاء تُحشى بخلطة الأرز والخضرة الحارة، وتُسلق ثم تُحمّر حتى تقرمش.
 course: main
+labels: [eid, guests]
 serves: 6
 minutes: {prep: 70, cook: 60, wait: 20}
 equipment: [قمع حشو]

@@ -2,6 +2,7 @@ title: نجرسكو
 aliases: [مكرونة نجرسكو بالفراخ, نيجرسكو, مكرونة بشاميل بالدجاج, Negresco Pasta]
 about: معكرونة شرائط بالدجاج والصلصة البيضاء والجبن، انتقلت من مطاعم القاهرة إلى البيوت.
 course: main
+labels: [kids]
 serves: 6
 minutes: {prep: 20, cook: 55}
 equipment: [فرن, صينية]

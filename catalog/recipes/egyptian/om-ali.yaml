@@ -2,6 +2,7 @@ title: أم علي
 aliases: [ام على, أم علي بالرقاق, Om Ali, Umm Ali]
 about: رقائق محمصة تُغرق بالحليب وتُحمّر بالقشطة، وتنسبها الحكاية إلى زوجة عز الدين أيبك.
 course: sweet
+labels: [classic, ramadan, guests]
 serves: 6
 minutes: {prep: 12, cook: 40}
 equipment: [فرن, طاجن]

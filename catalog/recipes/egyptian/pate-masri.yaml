@@ -2,6 +2,7 @@ title: باتيه بالجبنة
 aliases: [باتيه الأفران, باتيه مصري, Egyptian Cheese Pate Pastry]
 about: مورّق الأفران الإفرنجية في مصر، مستطيل طري بحشوة الجبن الأبيض.
 course: bread
+labels: [kids]
 serves: 8
 minutes: {prep: 60, cook: 20, wait: 210}
 equipment: [فرن, نشابة]

@@ -2,6 +2,7 @@ title: بيتي فور مصري
 aliases: [بتي فور العيد, Egyptian Petit Four]
 about: قطعتان هشتان تلتصقان بالمربى، ثالث الكحك والغريبة في علبة العيد.
 course: sweet
+labels: [classic, eid]
 serves: 12
 minutes: {prep: 45, cook: 14, wait: 30}
 equipment: [فرن, خفاقة, كيس حلواني]

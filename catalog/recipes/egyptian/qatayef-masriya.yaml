@@ -2,6 +2,7 @@ title: قطايف مصرية مقلية
 aliases: [قطايف بالسوداني وجوز الهند, Egyptian Fried Qatayef]
 about: تُشترى أقراصها من الكنفاني، وتُحشى في البيت بالسوداني والزبيب وجوز الهند.
 course: sweet
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 25, cook: 22, wait: 20}
 picture: fried-sweet golden crescent

@@ -2,6 +2,7 @@ title: ريش ضاني على طريقة الحاتي
 aliases: [ريش مشوية مصرية, Egyptian Grilled Lamb Chops]
 about: تتبيلة الحاتي قليلة المكونات، عمادها ماء البصل والطماطم والفلفل الأسود.
 course: main
+labels: [eid, guests]
 serves: 4
 minutes: {prep: 15, cook: 10, wait: 240}
 equipment: [شواية]

@@ -2,6 +2,7 @@ title: صينية رقاق باللحمة
 aliases: [رقاق باللحمة المفرومة, Egyptian Roqaq Meat Pie]
 about: رفيقة الفتة في عيد الأضحى، رقاق يابس يُسقى بالمرق ويُخبز على اللحم المعصّج.
 course: main
+labels: [ramadan, eid, guests]
 serves: 6
 minutes: {prep: 20, cook: 50}
 equipment: [فرن, صينية مستديرة]

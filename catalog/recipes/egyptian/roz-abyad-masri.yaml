@@ -2,6 +2,7 @@ title: أرز أبيض مصري
 aliases: [رز أبيض, أرز مفلفل, رز مصري, رز سادة, Plain Egyptian Rice]
 about: أرز كل يوم بجانب الخضار المطبوخة. يُغسل جيدًا ويُقلَّب في السمن فتبقى حباته منفصلة.
 course: side
+labels: [classic]
 serves: 4
 minutes: {prep: 5, cook: 22, wait: 10}
 picture: rice-bowl white

@@ -2,6 +2,7 @@ title: أرز بالخلطة
 aliases: [رز بالخلطة والمكسرات, رز بني بالكبد, Roz Bil Khalta]
 about: أرز العزائم البني، يأخذ لونه من سكر مكرمل ويُغطى بالكبد والزبيب.
 course: side
+labels: [guests]
 serves: 6
 minutes: {prep: 20, cook: 42}
 picture: rice-platter brown

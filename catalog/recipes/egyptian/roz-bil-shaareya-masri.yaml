@@ -2,6 +2,7 @@ title: أرز مصري بالشعرية
 aliases: [رز بالشعرية مصري, رز مفلفل, Egyptian Vermicelli Rice]
 about: أرز الدلتا القصير مع شعرية محمّرة، يُغرف بجانب كل طبيخ.
 course: side
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 5, cook: 26, wait: 5}
 picture: rice-bowl white

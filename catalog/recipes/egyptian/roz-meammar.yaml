@@ -2,6 +2,7 @@ title: أرز معمر
 aliases: [رز معمر, معمر فلاحي, Roz Meammar]
 about: أرز الفلاحين في الدلتا، يُخبز بالحليب والقشطة في برام الفخار حتى تتكون له قشرة.
 course: side
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 10, cook: 55, wait: 15}
 equipment: [فرن, برام فخار]

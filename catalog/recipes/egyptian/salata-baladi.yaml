@@ -2,6 +2,7 @@ title: سلطة بلدي
 aliases: [سلطة خضرا مصرية, Salata Baladi]
 about: سلطة كل مائدة مصرية، تُتبّل بالكمون والخل وتُترك لتُخرج ماءها.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 15, wait: 10}
 picture: salad red

@@ -2,6 +2,7 @@ title: سلطة رنجة
 aliases: [رنجة بالطحينة, رنجة شم النسيم, Egyptian Herring Salad]
 about: طبق شم النسيم، رنجة مدخنة تُفصص مع البصل والليمون.
 course: salad
+labels: [eid]
 serves: 4
 minutes: {prep: 20, cook: 10}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: سلطة طحينة مصرية
 aliases: [طحينة بالخل والكمون, طحينة الكبابجي, سلطة طحينة, صوص طحينة, Egyptian Tahina]
 about: طحينة المشويات والسمك، يميزها الخل والكمون عن الطرطور الشامي.
 course: sauce
+labels: [classic]
 serves: 6
 minutes: {prep: 8}
 picture: dip cream

@@ -2,6 +2,7 @@ title: سمك مشوي بالردة
 aliases: [بلطي مشوي بالردة, Egyptian Bran-Grilled Fish]
 about: تحترق النخالة على الصاج فتحمي السمك، ثم يُغمس في ماء الليمون والكمون.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 20, wait: 5}
 equipment: [صاج ثقيل]

@@ -2,6 +2,7 @@ title: سمك سنجاري
 aliases: [بوري سنجاري, سمك مفتوح في الفرن, Singari Fish]
 about: بوري يُفتح من ظهره كالكتاب ويُغطى بالخضار، على طريقة بورسعيد والإسكندرية.
 course: main
+labels: [guests]
 serves: 4
 minutes: {prep: 35, cook: 30}
 equipment: [فرن, صينية]

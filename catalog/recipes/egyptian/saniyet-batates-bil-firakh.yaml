@@ -2,6 +2,7 @@ title: صينية بطاطس بالفراخ
 aliases: [صينية بطاطس مصرية, بطاطس ني في ني, Egyptian Potato and Chicken Tray]
 about: تُرصّ مكوناتها كلها نيئة وتدخل الفرن معًا، ولذلك تسمى ني في ني.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 80}
 equipment: [فرن, صينية]

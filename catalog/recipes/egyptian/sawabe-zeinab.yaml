@@ -2,6 +2,7 @@ title: صوابع زينب
 aliases: [أصابع زينب المصرية, Sawabe Zeinab]
 about: أصابع سميد تُلف على المبشرة فتتجوف وتُنقش، وتبقى مقرمشة بعد القطر.
 course: sweet
+labels: [ramadan]
 serves: 8
 minutes: {prep: 40, cook: 30, wait: 45}
 picture: fried-sweet golden finger

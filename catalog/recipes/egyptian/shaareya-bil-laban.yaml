@@ -2,6 +2,7 @@ title: شعرية باللبن
 aliases: [شعرية بالسكر والحليب, Egyptian Milk Vermicelli]
 about: شعرية محمّرة تُحلّى وتُسقى بالحليب، عشاء الصغار في ليالي البرد.
 course: breakfast
+labels: [kids]
 serves: 4
 minutes: {prep: 3, cook: 17}
 picture: porridge golden threads

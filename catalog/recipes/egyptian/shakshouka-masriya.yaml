@@ -2,6 +2,7 @@ title: شكشوكة مصرية
 aliases: [بيض بالقوطة, Egyptian Shakshouka]
 about: شكشوكة مطاعم الفول، يُقلّب بيضها في الصلصة ولا يُترك عيونًا.
 course: breakfast
+labels: [classic]
 serves: 3
 minutes: {prep: 10, cook: 17}
 picture: eggs orange

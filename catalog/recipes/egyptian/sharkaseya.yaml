@@ -2,6 +2,7 @@ title: شركسية مصرية
 aliases: [شركسية بالفراخ وعين الجمل, Egyptian Sharkaseya]
 about: دجاج وأرز بصلصة الجوز، ورثته بيوت القاهرة والشرقية عن الأسر الشركسية.
 course: main
+labels: [guests]
 serves: 5
 minutes: {prep: 25, cook: 80}
 equipment: [خلاط]

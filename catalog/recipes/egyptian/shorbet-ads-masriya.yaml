@@ -2,6 +2,7 @@ title: شوربة عدس مصرية
 aliases: [عدس أصفر بالشعرية, Egyptian Lentil Soup]
 about: عدس يُسلق مع الجزر والطماطم، وتُضاف إليه شعرية محمّرة في ليالي طوبة.
 course: soup
+labels: [classic, ramadan]
 serves: 5
 minutes: {prep: 12, cook: 40}
 equipment: [خلاط]

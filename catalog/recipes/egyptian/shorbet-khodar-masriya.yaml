@@ -2,6 +2,7 @@ title: شوربة خضار مصرية
 aliases: [شوربة خضار بالفراخ والكرفس, Egyptian Vegetable Soup]
 about: شوربة صافية بلا طماطم، يعطّرها ورق الكرفس البلدي والهيل.
 course: soup
+labels: [classic, ramadan]
 serves: 5
 minutes: {prep: 15, cook: 35}
 picture: soup yellow

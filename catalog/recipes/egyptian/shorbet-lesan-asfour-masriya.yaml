@@ -2,6 +2,7 @@ title: شوربة لسان عصفور مصرية
 aliases: [شوربة لسان العصفور بالمستكة, Egyptian Orzo Soup]
 about: أول ما يُغرف على إفطار رمضان في مصر، مرق صاف بلسان عصفور محمّر.
 course: soup
+labels: [classic, ramadan, kids]
 serves: 4
 minutes: {prep: 5, cook: 18}
 picture: soup golden

@@ -2,6 +2,7 @@ title: سوبيا مصرية
 aliases: [سوبيا بجوز الهند, Egyptian Sobia]
 about: شراب رمضان الأبيض من الأرز وجوز الهند والحليب، يُباع في أكياس قبل المغرب.
 course: drink
+labels: [ramadan]
 serves: 6
 minutes: {prep: 10, cook: 25, wait: 120}
 equipment: [خلاط]

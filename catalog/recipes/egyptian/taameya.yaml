@@ -2,6 +2,7 @@ title: طعمية
 aliases: [فلافل مصرية, طعمية بالفول, Taameya, Egyptian Falafel]
 about: تُصنع من الفول المدشوش والكراث لا من الحمص، فيأتي قلبها أخضر هشًا.
 course: breakfast
+labels: [classic]
 serves: 6
 minutes: {prep: 30, cook: 20, wait: 600}
 equipment: [محضرة طعام]

@@ -2,6 +2,7 @@ title: طاجن عكاوي بالبصل
 aliases: [عكاوي مصرية, طاجن ذيل, Egyptian Oxtail Tagen]
 about: حلقات الذيل تُكمر مع البصل في فخار محكم حتى تصير صلصتها هلامية.
 course: main
+labels: [guests]
 serves: 4
 minutes: {prep: 25, cook: 240}
 equipment: [فرن, طاجن بغطاء]

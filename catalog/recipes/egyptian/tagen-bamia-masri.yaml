@@ -2,6 +2,7 @@ title: طاجن بامية مصري
 aliases: [بامية باللحمة الضاني, طاجن بامية, Egyptian Okra Tagen]
 about: بامية صغيرة مع الضأن تُنهى في طاجن الفخار حتى تتحمر أطرافها.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 25, cook: 115}
 equipment: [فرن, طاجن فخار]

@@ -2,6 +2,7 @@ title: طاجن مكرونة باللحمة
 aliases: [طاجن محلات الكشري, طاجن مكرونة باللحمة المفرومة, Egyptian Macaroni Tagen]
 about: الطبق الثاني في محلات الكشري، يُخبز لكل زبون في طاجنه ويُقلب في الصحن.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 50}
 equipment: [فرن, طواجن صغيرة]

@@ -2,6 +2,7 @@ title: طاجن ورق عنب بالكوارع
 aliases: [ورق عنب بالكوارع المخلية, Vine Leaves with Trotters]
 about: محشي يُطبخ في مرق الكوارع الهلامي وتُدس قطعها المخلية بين صفوفه.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 100, cook: 275}
 equipment: [فرن, طاجن كبير]

@@ -2,6 +2,7 @@ title: تمر هندي مصري
 aliases: [شراب التمر هندي بالكركديه, Egyptian Tamarind Drink]
 about: شراب الباعة الجائلين الحامض، يزيدونه قليلًا من الكركديه للونه.
 course: drink
+labels: [ramadan]
 serves: 6
 minutes: {prep: 10, cook: 15, wait: 240}
 picture: cold-drink brown

@@ -2,6 +2,7 @@ title: ترمس الكورنيش
 aliases: [ترمس بالكمون والليمون, ترمس مصري, Egyptian Termis]
 about: تسلية العيد وشم النسيم، يُباع في قراطيس على عربات تزينها القلل. قد يتحسس منه من لديه حساسية من الفول السوداني.
 course: side
+labels: [eid]
 serves: 8
 minutes: {prep: 10, cook: 60, wait: 5040}
 picture: beans yellow

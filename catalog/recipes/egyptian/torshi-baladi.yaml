@@ -2,6 +2,7 @@ title: طرشي بلدي
 aliases: [مخلل مصري مشكل, Torshi Baladi]
 about: مخلل معامل الطرشي، لفت وجزر وبصل في ماء حريف يُشرب هو أيضًا.
 course: side
+labels: [classic, ramadan]
 serves: 16
 minutes: {prep: 30, cook: 5, wait: 10080}
 equipment: [برطمان كبير معقم]

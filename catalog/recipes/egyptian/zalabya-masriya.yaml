@@ -2,6 +2,7 @@ title: زلابية مصرية
 aliases: [لقمة القاضي المصرية, زلابيا بالسكر البودرة, Egyptian Zalabya]
 about: كرات تُقلى مرتين لتبقى مقرمشة، وتُباع في المصايف بالسكر البودرة.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 20, cook: 22, wait: 60}
 picture: fried-sweet golden ball

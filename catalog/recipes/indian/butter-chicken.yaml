@@ -2,6 +2,7 @@ title: دجاج بالزبدة
 aliases: [بتر تشكن, مورغ مخني, دجاج بالزبدة الهندي, Butter Chicken]
 about: دجاج محمّر في صلصة طماطم ناعمة بالزبدة والكريمة، اشتهر في مطاعم دلهي في منتصف القرن العشرين.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 40, wait: 60}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: برياني حيدر آبادي
 aliases: [برياني لحم هندي, دم برياني, Hyderabadi Biryani]
 about: يوضع لحمه نيئًا تحت الأرز وينضجان معًا في قدر مختومة بالعجين.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 50, cook: 105, wait: 405}
 equipment: [قدر ثقيلة, صاج]

@@ -2,6 +2,7 @@ title: خبز الشباتي الهندي
 aliases: [جباتي, روتي, فولكا, خبز بر, Chapati]
 about: خبز كل يوم في شمال الهند، من القمح الكامل بلا خميرة وينتفخ على اللهب.
 course: bread
+labels: [classic]
 serves: 4
 minutes: {prep: 25, cook: 20, wait: 30}
 equipment: [صاج, نشابة]

@@ -2,6 +2,7 @@ title: برياني الدجاج الهندي
 aliases: [برياني دجاج, برياني فراخ, Indian Chicken Biryani]
 about: طبقات من البسمتي والدجاج المتبّل بالزبادي والنعناع، تُكمر معًا على نار هادئة.
 course: main
+labels: [classic, guests]
 serves: 5
 minutes: {prep: 30, cook: 65, wait: 90}
 picture: rice-platter orange

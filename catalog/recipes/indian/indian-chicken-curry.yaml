@@ -2,6 +2,7 @@ title: كاري الدجاج الهندي
 aliases: [دجاج بالكاري, دجاج ماسالا, صالونة دجاج هندية, Indian Chicken Curry]
 about: كاري البيوت في شمال الهند، مرقه خفيف وقوامه من البصل والطماطم وحدهما.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 55}
 picture: curry brown

@@ -2,6 +2,7 @@ title: دجاج تندوري
 aliases: [تندوري, فراخ تندوري, Tandoori Chicken]
 about: دجاج البنجاب الأحمر، يُتبّل مرتين ويُشوى في الأصل في تنور الطين.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 40, wait: 380}
 equipment: [فرن, صينية بشبك]

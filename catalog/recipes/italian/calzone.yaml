@@ -2,6 +2,7 @@ title: كالزوني
 aliases: [كالزون, بيتزا مطوية, Calzone]
 about: بيتزا نابولي المطوية على الريكوتا، ومعنى اسمها ساق السروال.
 course: main
+labels: [kids]
 serves: 4
 minutes: {prep: 30, cook: 18, wait: 120}
 equipment: [فرن]

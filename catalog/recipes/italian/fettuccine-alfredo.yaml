@@ -2,6 +2,7 @@ title: فيتوتشيني ألفريدو على طريقة روما
 aliases: [فوتشيني الفريدو, مكرونة بالزبدة والبارميزان, Fettuccine Alfredo]
 about: اشتهر بها مطعم ألفريدو دي ليليو في روما، وأصلها زبدة وجبن بلا كريمة.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10, cook: 15}
 picture: long-pasta cream

@@ -2,6 +2,7 @@ title: لازانيا باللحم والبشاميل
 aliases: [لازانيا, لزانيا باللحمة المفرومة, Lasagna Bolognese]
 about: طبق إقليم إميليا رومانيا، تتناوب فيه طبقات رقيقة من صلصة اللحم والبشاميل.
 course: main
+labels: [classic, kids, guests]
 serves: 8
 minutes: {prep: 40, cook: 120, wait: 15}
 equipment: [فرن, صينية مستطيلة]

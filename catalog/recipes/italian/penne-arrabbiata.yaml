@@ -2,6 +2,7 @@ title: بيني أرابياتا
 aliases: [مكرونة ارابياتا, باستا حمراء حارة, Penne Arrabbiata]
 about: معكرونة من روما معنى اسمها الغاضبة، لحرارة فلفلها.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 25}
 picture: short-pasta red

@@ -2,6 +2,7 @@ title: عجينة البيتزا الإيطالية
 aliases: [عجينة بيتزا, عجينة البيتزا النابولية, Italian Pizza Dough]
 about: عجينة بخميرة قليلة تبيت في الثلاجة فتكسب طعمًا وتسهل على الفرد.
 course: bread
+labels: [classic]
 serves: 4
 minutes: {prep: 25, wait: 1260}
 picture: buns cream ball

@@ -2,6 +2,7 @@ title: بيتزا مارغريتا
 aliases: [بيتزا مارجريتا, بيتزا بالجبن, Pizza Margherita]
 about: بيتزا نابولي بألوان العلم الإيطالي، تحمل اسم الملكة مارغريتا.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 35, cook: 30, wait: 360}
 equipment: [فرن, حجر بيتزا أو صينية ثقيلة]

@@ -2,6 +2,7 @@ title: كرات اللحم الإيطالية بالصلصة
 aliases: [بولبيتي, ميت بولز, Polpette al Sugo]
 about: تؤكل في إيطاليا طبقًا مستقلًا، وطراوتها من الخبز المنقوع.
 course: main
+labels: [kids]
 serves: 4
 minutes: {prep: 20, cook: 35}
 picture: meatballs red ball

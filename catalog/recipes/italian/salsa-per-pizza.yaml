@@ -2,6 +2,7 @@ title: صلصة البيتزا الإيطالية
 aliases: [صوص البيتزا, Pizza Sauce]
 about: لا تُطبخ في نابولي، بل تنضج فوق العجين فتحتفظ بطعم الطماطم الطازج.
 course: sauce
+labels: [classic]
 serves: 4
 minutes: {prep: 5, wait: 10}
 picture: sauce red

@@ -2,6 +2,7 @@ title: سباغيتي بصلصة الطماطم والريحان
 aliases: [سباجيتي بومودورو, اسباجتي نابوليتانا, مكرونة ريد صوص, Spaghetti al Pomodoro]
 about: طبق نابولي اليومي، تكمل فيه المعكرونة نضجها داخل الصلصة.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10, cook: 30}
 picture: long-pasta red

@@ -2,6 +2,7 @@ title: سباغيتي بولونيز
 aliases: [مكرونة بولونيز, سباجيتي باللحمة المفرومة, Spaghetti Bolognese]
 about: صلصة لحم من بولونيا تُطهى طويلًا، ويلطّف الحليب حموضة الطماطم فيها.
 course: main
+labels: [classic, kids]
 serves: 6
 minutes: {prep: 20, cook: 120}
 picture: long-pasta brown

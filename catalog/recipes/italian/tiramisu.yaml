@@ -2,6 +2,7 @@ title: تيراميسو
 aliases: [تراميسو, حلى القهوة الإيطالي, Tiramisu]
 about: حلوى من تريفيزو معنى اسمها ارفعني، ويُطهى صفارها هنا على البخار.
 course: sweet
+labels: [classic, guests]
 serves: 8
 minutes: {prep: 30, cook: 8, wait: 360}
 equipment: [مضرب كهربائي]

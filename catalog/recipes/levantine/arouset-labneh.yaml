@@ -2,6 +2,7 @@ title: عروسة لبنة
 aliases: [سندويش لبنة, Labneh Wrap]
 about: لفافة المدرسة في لبنان وسوريا، لبنة وزيتون ونعناع في خبز رقيق.
 course: breakfast
+labels: [kids]
 serves: 2
 minutes: {prep: 8}
 picture: wrap white

@@ -2,6 +2,7 @@ title: قطر بماء الزهر
 aliases: [قطر شامي, أطر, شيرة, قطر, شربات الحلويات, شربات الكنافة, شيرة الحلويات, Ater]
 about: شراب الحلويات الشامية، يمنع الليمون تبلوره ويعطره ماء الزهر.
 course: sauce
+labels: [classic]
 serves: 12
 minutes: {prep: 3, cook: 13, wait: 60}
 picture: sauce golden

@@ -2,6 +2,7 @@ title: عوامة شامية
 aliases: [عوامة, عويمات, عوامات, Awameh]
 about: كرات تعوم في الزيت، وتُقلى في الشام مرتين لتبقى قشرتها كالزجاج.
 course: sweet
+labels: [ramadan]
 serves: 8
 minutes: {prep: 25, cook: 30, wait: 75}
 picture: fried-sweet golden ball

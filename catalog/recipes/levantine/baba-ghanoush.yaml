@@ -2,6 +2,7 @@ title: بابا غنوج شامي
 aliases: [بابا غنوج, بابا غنوش, سلطة الراهب, Baba Ghanoush]
 about: بابا غنوج في سوريا بلا طحينة، فهو باذنجان مشوي مع خضار مفرومة ودبس رمان.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 45, wait: 15}
 equipment: [فرن]

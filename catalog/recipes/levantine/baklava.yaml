@@ -2,6 +2,7 @@ title: بقلاوة
 aliases: [Baklava, بقلاوة بالفستق, بقلاوا]
 about: رقائق مدهونة بالسمن تُحشى بالفستق الحلبي، وتُسقى ساخنة بقطر بارد فتبقى مقرمشة.
 course: sweet
+labels: [classic, eid, guests]
 serves: 12
 minutes: {prep: 40, cook: 55, wait: 240}
 equipment: [فرن, صينية 33×23 سم, فرشاة]

@@ -2,6 +2,7 @@ title: برازق
 aliases: [برازق شامية, Barazek]
 about: أقراص دمشقية رقيقة، وجهها سمسم وظهرها فستق.
 course: sweet
+labels: [eid]
 serves: 12
 minutes: {prep: 35, cook: 16, wait: 30}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: بطاطا حرة
 aliases: [بطاطا بالكزبرة, بطاطس حارة, Batata Harra]
 about: مكعبات بطاطا مقرمشة تُقلَّب بالثوم والكزبرة والفلفل، من المازة الساخنة.
 course: side
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 37}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: محشي باذنجان حلبي
 aliases: [باذنجان محشي حلبي, بيتنجان محشي, Aleppo Stuffed Eggplant]
 about: باذنجان صغير يُطبخ على طريقة حلب في مرق حامض بدبس الرمان ودبس الفليفلة.
 course: main
+labels: [classic]
 serves: 6
 minutes: {prep: 60, cook: 70}
 equipment: [حفارة كوسا]

@@ -2,6 +2,7 @@ title: شاورما لحم بالطرطور
 aliases: [شاورما لحمة, Beef Shawarma]
 about: شرائح لحم منقوعة بالخل والهيل، تُلف مع الطرطور والبصل بالسماق.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 15, wait: 480}
 picture: wrap brown

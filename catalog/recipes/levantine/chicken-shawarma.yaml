@@ -2,6 +2,7 @@ title: شاورما دجاج
 aliases: [شاورما سورية, شاورما فراخ, صاروخ شاورما, ساندويتش شاورما, Chicken Shawarma]
 about: شاورما بيتية من الأفخاذ المتبلة، تُلف على الطريقة السورية بالثومية والمخلل وتُحمَّص.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 20, cook: 32, wait: 240}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: ضلعة محشية
 aliases: [ضلع خروف محشي, ضلعة, Stuffed Lamb Ribs]
 about: طبق عيد الأضحى والفصح في فلسطين، يُفتح فيه جيب بين لحم الضلوع وعظمها للحشوة.
 course: main
+labels: [guests]
 serves: 8
 minutes: {prep: 45, cook: 236, wait: 15}
 equipment: [فرن, إبرة]

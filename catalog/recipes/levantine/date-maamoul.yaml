@@ -2,6 +2,7 @@ title: معمول بالتمر
 aliases: [معمول بالعجوة, معمول تمر, Date Maamoul]
 about: كعك العيدين في الشام، ويدل قالبه المسطح المستدير على حشوة التمر.
 course: sweet
+labels: [classic, eid]
 serves: 12
 minutes: {prep: 70, cook: 18, wait: 480}
 equipment: [فرن, قالب معمول]

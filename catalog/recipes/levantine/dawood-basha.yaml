@@ -2,6 +2,7 @@ title: داود باشا
 aliases: [داوود باشا, كرات اللحم بالصلصة, Dawood Basha]
 about: كرات لحم صغيرة في صلصة بصل وطماطم، تُنسب إلى أحد ولاة العهد العثماني.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 42}
 picture: meatballs red ball

@@ -2,6 +2,7 @@ title: دجاج محشي بالأرز والصنوبر
 aliases: [جاج محشي, فروج محشي, Levantine Stuffed Chicken]
 about: دجاجة الأعياد في بيوت الشام، تُحشى بأرز اللحم والقرفة وتُخاط.
 course: main
+labels: [guests]
 serves: 5
 minutes: {prep: 35, cook: 125, wait: 10}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: عرق سوس شامي
 aliases: [سوس, شراب السوس, Syrian Licorice Drink]
 about: شراب إفطار يُقطَّر ببطء ويُصب من علو ليرغي، ولا يناسب الحوامل ومرضى الضغط.
 course: drink
+labels: [ramadan]
 serves: 6
 minutes: {prep: 15, wait: 360}
 picture: cold-drink dark

@@ -2,6 +2,7 @@ title: فخذة بالحشوة
 aliases: [فخذ خروف مع الأرز بالحشوة, فخدة العيد, Fakhdeh with Hashweh]
 about: طبق عيد الأضحى في لبنان، فخذ يُطهى ببطء ويُرفع على أرز باللحم والقرفة.
 course: main
+labels: [guests]
 serves: 8
 minutes: {prep: 30, cook: 230, wait: 480}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: فطاير الجبنة الشامية
 aliases: [فطائر جبنة قوارب, شخاتير جبنة, Cheese Fatayer]
 about: قوارب عجين مفتوحة بالجبن الأبيض والبقدونس.
 course: side
+labels: [classic, ramadan, kids]
 serves: 8
 minutes: {prep: 40, cook: 15, wait: 60}
 equipment: [فرن, شوبك]

@@ -2,6 +2,7 @@ title: فطاير سبانخ
 aliases: [فطائر السبانخ بالسماق, أقراص سبانخ, Spinach Fatayer]
 about: مثلثات حامضة بالسماق، وسر إحكامها عصر السبانخ جيدًا.
 course: side
+labels: [classic, ramadan]
 serves: 8
 minutes: {prep: 60, cook: 20, wait: 60}
 equipment: [فرن, شوبك]

@@ -2,6 +2,7 @@ title: فتة دجاج شامية
 aliases: [فتة جاج, فتة الدجاج باللبن, Fattet Djaj]
 about: طبقات من الخبز والأرز والدجاج تحت لبن بالثوم، تكثر على موائد رمضان.
 course: main
+labels: [ramadan]
 serves: 5
 minutes: {prep: 25, cook: 70}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: فتة حمص
 aliases: [تسقية باللبن, فتة بالسمنة, Fattet Hummus]
 about: فطور الجمعة في دمشق، ويُسكب عليه السمن وهو يفور عند التقديم.
 course: breakfast
+labels: [classic, ramadan]
 serves: 4
 minutes: {prep: 15, cook: 18}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: فتة مكدوس
 aliases: [فتة باذنجان محشي, Fattet Makdous]
 about: فتة دمشقية بباذنجان صغير محشو باللحم، ولا صلة لها بالمكدوس المخلل إلا الشكل.
 course: main
+labels: [ramadan, guests]
 serves: 5
 minutes: {prep: 45, cook: 50}
 equipment: [فرن, حفارة كوسا]

@@ -2,6 +2,7 @@ title: فتوش
 aliases: [سلطة فتوش, Fattoush]
 about: سلطة الخبز اليابس والبقلة والسماق، ولا تغيب عن إفطار رمضان في الشام.
 course: salad
+labels: [classic, ramadan, guests]
 serves: 4
 minutes: {prep: 20, cook: 8}
 equipment: [فرن]

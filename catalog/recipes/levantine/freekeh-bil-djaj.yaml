@@ -2,6 +2,7 @@ title: فريكة بالدجاج
 aliases: [فريكة, فريكة شامية, Chicken Freekeh]
 about: قمح يُحصد أخضر ويُشوى في الحقل، فيحمل طعم الدخان إلى مرق الدجاج.
 course: main
+labels: [classic, guests]
 serves: 5
 minutes: {prep: 20, cook: 100}
 picture: rice-platter green

@@ -2,6 +2,7 @@ title: كبة مقلية
 aliases: [كبة أقراص, كبة دراويش, كبيبة شامي, Fried Kibbeh]
 about: أقراص برغل ولحم تُجوَّف بالإصبع، وتقاس مهارة صانعها برقة قشرتها.
 course: side
+labels: [classic, ramadan, guests]
 serves: 6
 minutes: {prep: 70, cook: 30, wait: 50}
 equipment: [محضّرة طعام]

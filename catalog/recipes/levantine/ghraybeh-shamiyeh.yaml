@@ -2,6 +2,7 @@ title: غريبة شامية
 aliases: [غريبة أساور, غريبة بالفستق, Ghraybeh]
 about: أساور بيضاء تذوب في الفم، تُقفل كل واحدة بحبة فستق.
 course: sweet
+labels: [eid]
 serves: 10
 minutes: {prep: 30, cook: 13, wait: 90}
 equipment: [فرن, خفاقة]

@@ -2,6 +2,7 @@ title: حلاوة الجبن
 aliases: [حلاوة الجبن الحموية, Halawet el Jibn]
 about: عجينة من الجبن والسميد تُلف على القشطة، وتتنازع نسبتها حماة وحمص.
 course: sweet
+labels: [classic, guests]
 serves: 8
 minutes: {prep: 35, cook: 12, wait: 60}
 equipment: [شوبك]

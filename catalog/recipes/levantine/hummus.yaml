@@ -2,6 +2,7 @@ title: حمص بطحينة
 aliases: [حمص, حمص بالطحينة, Hummus]
 about: أول صحون المازة الشامية، وسر نعومته سلق الحب حتى يتهرّى ثم طحنه مع الثلج.
 course: side
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 15, cook: 70, wait: 720}
 equipment: [محضّرة طعام]

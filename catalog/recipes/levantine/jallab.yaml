@@ -2,6 +2,7 @@ title: جلاب
 aliases: [شراب الجلاب, Jallab]
 about: شراب رمضان في بيروت، من الدبس وماء الورد ويطفو عليه الصنوبر.
 course: drink
+labels: [ramadan]
 serves: 4
 minutes: {prep: 8, wait: 20}
 picture: cold-drink dark

@@ -2,6 +2,7 @@ title: كعك أساور
 aliases: [كعك بعجوة فلسطيني, كعك العيد الفلسطيني, Kaak Asawer]
 about: حلقات رفيعة بالتمر واليانسون وزيت الزيتون، تجتمع لها الجارات قبل العيد.
 course: sweet
+labels: [eid]
 serves: 12
 minutes: {prep: 70, cook: 20, wait: 60}
 equipment: [فرن]

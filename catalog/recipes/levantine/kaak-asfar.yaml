@@ -2,6 +2,7 @@ title: كعك أصفر
 aliases: [خبز العيد الأصفر, قراص العيد, Kaak Asfar]
 about: خبز الأعياد في قرى فلسطين والأردن، يُلوَّن بالكركم ويُطبع على قالب خشب.
 course: bread
+labels: [eid]
 serves: 8
 minutes: {prep: 45, cook: 16, wait: 110}
 equipment: [فرن, قالب خشبي منقوش]

@@ -2,6 +2,7 @@ title: كباب حلبي
 aliases: [كباب مشوي حلبي, Kabab Halabi]
 about: كباب يعتمد على لحم الغنم وليّته، ولا يُتبَّل إلا بالقليل.
 course: main
+labels: [guests]
 serves: 4
 minutes: {prep: 25, cook: 10, wait: 60}
 equipment: [شواية, أسياخ عريضة]

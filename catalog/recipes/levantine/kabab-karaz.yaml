@@ -2,6 +2,7 @@ title: كباب بالكرز
 aliases: [لحمة بالكرز, كباب كرز حلبي, Cherry Kebab]
 about: كرات لحم حلبية في صلصة الوشنة، وهو كرز صغير حامض ينضج أول الصيف.
 course: main
+labels: [guests]
 serves: 4
 minutes: {prep: 25, cook: 38}
 picture: meatballs purple ball

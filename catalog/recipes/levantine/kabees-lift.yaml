@@ -2,6 +2,7 @@ title: كبيس اللفت
 aliases: [مخلل لفت شامي, لفت بالشمندر, Lebanese Pickled Turnips]
 about: أصابع لفت يصبغها الشمندر، ترافق الفلافل والشاورما.
 course: side
+labels: [classic]
 serves: 16
 minutes: {prep: 15, wait: 7200}
 equipment: [مرطبان معقم]

@@ -2,6 +2,7 @@ title: كبيس المقتي
 aliases: [مخلل فقوس, مخلل قتة, Pickled Armenian Cucumber]
 about: قثاء رفيع يبقى مقرمشًا بعد التخليل، وهو مخلل السندويش اللبناني.
 course: side
+labels: [classic]
 serves: 16
 minutes: {prep: 15, wait: 10080}
 equipment: [مرطبان معقم]

@@ -2,6 +2,7 @@ title: كفتة بالبطاطا والبندورة
 aliases: [كفتة بالصينية, صينية كفتة لبنانية, كفتة بالفرن, صينية كفتة بالبطاطس, كفتة وبطاطا, Kafta bil Saniyeh]
 about: أقراص كفتة بالبقدونس تتناوب في الصينية مع شرائح البطاطا والطماطم.
 course: main
+labels: [classic]
 serves: 5
 minutes: {prep: 25, cook: 65}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: كرابيج حلب
 aliases: [كرابيج بالناطف, Karabij]
 about: أصابع سميد بالفستق تُغمس في الناطف، ويُصنع هنا من بياض البيض بدل عرق الحلاوة.
 course: sweet
+labels: [eid]
 serves: 12
 minutes: {prep: 70, cook: 28, wait: 240}
 equipment: [فرن, ميزان حرارة, خفاقة]

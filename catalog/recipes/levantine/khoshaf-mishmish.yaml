@@ -2,6 +2,7 @@ title: خشاف المشمش الشامي
 aliases: [نقوع, خشاف شامي, Syrian Apricot Khoshaf]
 about: نقوع مشمش الغوطة، يُقدَّم باردًا في ليالي رمضان.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 10, wait: 480}
 picture: fruit orange

@@ -2,6 +2,7 @@ title: خبز عربي
 aliases: [خبز شامي, كماج, خبز لبناني, عيش شامي, Pita Bread]
 about: رغيف رقيق تنفخه الحرارة العالية فينفصل طبقتين.
 course: bread
+labels: [classic]
 serves: 8
 minutes: {prep: 30, cook: 16, wait: 80}
 equipment: [فرن, شوبك]

@@ -2,6 +2,7 @@ title: خيار بلبن
 aliases: [لبن وخيار, سلطة لبن بالخيار, سلطة زبادي بالخيار, سلطة روب, Khyar bi Laban]
 about: يُقدَّم باردًا بجانب الكبة بالصينية وأطباق الأرز.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 10}
 picture: dip white

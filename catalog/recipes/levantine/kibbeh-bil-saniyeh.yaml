@@ -2,6 +2,7 @@ title: كبة بالصينية
 aliases: [صينية كبة, كبة بالفرن, Baked Kibbeh]
 about: طبقتان من عجينة الكبة بينهما لحم وصنوبر، ويُنقش وجهها معيّنات قبل الخبز.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 40, cook: 52, wait: 20}
 equipment: [فرن, صينية قطرها 30 سم, محضّرة طعام]

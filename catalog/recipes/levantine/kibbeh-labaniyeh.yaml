@@ -2,6 +2,7 @@ title: كبة لبنية
 aliases: [كبة باللبن, لبنية, Kibbeh Labaniyeh]
 about: أقراص كبة محشوة تنضج في لبن مطبوخ مع قليل من الأرز، وتُؤكل ساخنة أو باردة.
 course: main
+labels: [ramadan, guests]
 serves: 6
 minutes: {prep: 70, cook: 60, wait: 20}
 equipment: [محضّرة طعام]

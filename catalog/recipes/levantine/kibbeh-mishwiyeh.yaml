@@ -2,6 +2,7 @@ title: كبة مشوية
 aliases: [كبة على الفحم, كبة مشوية شامية, Grilled Kibbeh]
 about: قباب كبة تُحشى بالشحم والجوز والرمان، فيذوب الشحم داخلها على الجمر.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 60, cook: 16, wait: 80}
 equipment: [شواية, محضّرة طعام]

@@ -2,6 +2,7 @@ title: كوسا محشي شامي
 aliases: [كوسا محشي, محشي كوسا بالبندورة, Kousa Mahshi]
 about: كوسا صغيرة محشوة بالأرز واللحم، تُطبخ في مرق طماطم يُختم بالثوم والنعناع اليابس.
 course: main
+labels: [classic]
 serves: 6
 minutes: {prep: 60, cook: 60}
 equipment: [حفارة كوسا]

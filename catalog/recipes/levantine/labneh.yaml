@@ -2,6 +2,7 @@ title: لبنة بلدية
 aliases: [لبنة, لبنة بالزيت, Labneh]
 about: لبن مملح يُصفّى في كيس قماش، ولا تخلو منه مائدة فطور شامية.
 course: breakfast
+labels: [classic]
 serves: 6
 minutes: {prep: 10, wait: 1080}
 picture: dip white

@@ -2,6 +2,7 @@ title: ليالي لبنان
 aliases: [حلى ليالي لبنان, Layali Lubnan]
 about: طبقة سميد بالحليب والمستكة تعلوها القشطة، وتُحلّى بالقطر عند الأكل.
 course: sweet
+labels: [ramadan]
 serves: 8
 minutes: {prep: 15, cook: 12, wait: 240}
 picture: pudding white square

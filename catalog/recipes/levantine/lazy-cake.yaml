@@ -2,6 +2,7 @@ title: ليزي كيك لبناني
 aliases: [ليزي كيك, سوكسيه, Lebanese Lazy Cake]
 about: حلوى أعياد الميلاد في بيوت لبنان وسوريا، بسكويت وكاكاو بلا فرن.
 course: sweet
+labels: [kids]
 serves: 8
 minutes: {prep: 15, cook: 5, wait: 240}
 picture: cake dark disc

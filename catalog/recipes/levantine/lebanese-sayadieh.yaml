@@ -2,6 +2,7 @@ title: صيادية لبنانية
 aliases: [صيادية السمك بالبصل, صيادية طرابلسية, Lebanese Sayadieh]
 about: أرز الصيادين في صيدا وطرابلس، يأخذ لونه البني من البصل المحمر ومرق عظام السمك.
 course: main
+labels: [guests]
 serves: 5
 minutes: {prep: 25, cook: 85}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: معروك رمضان
 aliases: [معروك, معروك بالتمر, Maarouk]
 about: خبز حلو بالمحلب تخبزه أفران سوريا في رمضان.
 course: bread
+labels: [ramadan]
 serves: 8
 minutes: {prep: 35, cook: 20, wait: 120}
 equipment: [فرن]

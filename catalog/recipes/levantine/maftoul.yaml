@@ -2,6 +2,7 @@ title: مفتول فلسطيني
 aliases: [مفتول, مرمعون, Maftoul]
 about: حبات تُفتل باليد من البرغل ودقيق القمح، وتُبخَّر ثم تُسقى بمرق الدجاج والحمص والقرع.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 70, cook: 105, wait: 15}
 equipment: [قدر بخار]

@@ -2,6 +2,7 @@ title: مناقيش جبنة
 aliases: [منقوشة جبنة, Cheese Manakish]
 about: منقوشة بجبن العكاوي، تُطوى ساخنة وتؤكل في الطريق.
 course: breakfast
+labels: [classic, kids]
 serves: 6
 minutes: {prep: 30, cook: 21, wait: 60}
 equipment: [فرن, شوبك]

@@ -2,6 +2,7 @@ title: مناقيش زعتر
 aliases: [منقوشة زعتر, مناقيش, مناييش, Zaatar Manakish]
 about: فطور أفران الحي في بلاد الشام، رغيف طري يُنقش بالأصابع ويُدهن بالزعتر والزيت.
 course: breakfast
+labels: [classic, kids]
 serves: 6
 minutes: {prep: 30, cook: 21, wait: 60}
 equipment: [فرن, شوبك]

@@ -2,6 +2,7 @@ title: منسف أردني
 aliases: [منسف, منسف بالجميد, Mansaf]
 about: طبق الأردن في الأعراس والأعياد، لحم بلدي يُطبخ بالجميد الكركي ويُصف فوق الأرز والشراك.
 course: main
+labels: [classic, eid, guests]
 serves: 6
 minutes: {prep: 30, cook: 150, wait: 720}
 equipment: [خلاط, سدر كبير]

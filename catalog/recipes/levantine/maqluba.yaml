@@ -2,6 +2,7 @@ title: مقلوبة الباذنجان
 aliases: [مقلوبة, مقلوبة باللحم, Maqluba, Makloubeh]
 about: طبخة الجمعة في فلسطين، تُرص طبقات في القدر ثم تُقلب أمام الجالسين.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 30, cook: 140, wait: 10}
 picture: rice-platter brown dome

@@ -2,6 +2,7 @@ title: مفركة بطاطا
 aliases: [بطاطا وبيض, مفركة, بطاطا بالبيض, Mfarakeh]
 about: مكعبات بطاطا محمرة يُفرك معها البيض في المقلاة.
 course: breakfast
+labels: [kids]
 serves: 4
 minutes: {prep: 10, cook: 22}
 picture: eggs yellow

@@ -2,6 +2,7 @@ title: ملوخية ورق شامية
 aliases: [ملوخية ورق, ملوخية سورية, Syrian Mloukhiyeh]
 about: تُطبخ أوراقها في الشام كاملة، وتُقلَّب مع الثوم والكزبرة حتى تذهب لزوجتها.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 25, cook: 100}
 picture: stew green

@@ -2,6 +2,7 @@ title: مغربية لبنانية
 aliases: [مغربية, مغربية بالدجاج, Moghrabieh]
 about: حبات سميد كبيرة بالكراوية والقرفة، تُقدَّم مع الدجاج والبصل الصغير والحمص.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 30, cook: 100}
 picture: couscous brown ball

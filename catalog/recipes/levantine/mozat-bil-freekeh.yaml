@@ -2,6 +2,7 @@ title: فريكة بالموزات والبازلاء
 aliases: [فريكة حلبية باللحم, Freekeh with Lamb Shanks]
 about: طبق ولائم حلب وإدلب، تُسقى فريكته بمرق الموزات المطهوة ببطء.
 course: main
+labels: [guests]
 serves: 5
 minutes: {prep: 20, cook: 170}
 picture: rice-platter green

@@ -2,6 +2,7 @@ title: معلاق بالبصل
 aliases: [معلاق, قصبة مقلية, Mualaq]
 about: فطور صباح عيد الأضحى في الأردن وفلسطين، من كبدة الأضحية وقلبها.
 course: breakfast
+labels: [eid]
 serves: 4
 minutes: {prep: 15, cook: 20}
 picture: saute dark

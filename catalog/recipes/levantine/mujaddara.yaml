@@ -2,6 +2,7 @@ title: مجدرة بالأرز
 aliases: [مجدرة, مدردرة, Mujaddara, Mdardara]
 about: عدس وأرز وبصل محمر، وتسمى في لبنان مدردرة حين تبقى حباتها مفلفلة.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 60}
 picture: rice-bowl brown

@@ -2,6 +2,7 @@ title: لفائف المسخن
 aliases: [مسخن رول, رولات مسخن, Musakhan Rolls]
 about: حشوة المسخن ملفوفة في خبز الشراك لتؤكل باليد.
 course: side
+labels: [ramadan]
 serves: 6
 minutes: {prep: 25, cook: 38}
 equipment: [فرن]

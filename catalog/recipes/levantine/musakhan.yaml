@@ -2,6 +2,7 @@ title: مسخن فلسطيني
 aliases: [مسخن, محمر فلسطيني, Musakhan]
 about: طبق موسم عصر الزيتون، خبز طابون مشرّب بالزيت الجديد والبصل والسماق وفوقه دجاج محمر.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 25, cook: 85}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: متبل باذنجان
 aliases: [متبل, متبل بالطحينة, Mutabbal, Moutabal]
 about: باذنجان يُحرق قشره على اللهب فيكتسب طعم الدخان، ثم يُدق مع الطحينة.
 course: side
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 20, wait: 15}
 picture: dip cream

@@ -2,6 +2,7 @@ title: ناعم رمضان
 aliases: [ناعم, جرادق, Naem]
 about: رقائق مقلية كبيرة تُخطط بالدبس، ولا تُباع في دمشق إلا في رمضان.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 35, cook: 10, wait: 750}
 equipment: [شوبك]

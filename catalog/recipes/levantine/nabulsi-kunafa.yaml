@@ -2,6 +2,7 @@ title: كنافة نابلسية
 aliases: [كنافة بالجبنة, كنافة خشنة, Knafeh, Nabulsi Kunafa]
 about: حلوى نابلس بوجهها البرتقالي وجبنها المحلّى الذي يمط، وتؤكل ساخنة.
 course: sweet
+labels: [classic, ramadan, guests]
 serves: 8
 minutes: {prep: 25, cook: 40, wait: 240}
 equipment: [فرن, صينية قطرها 32 سم]

@@ -2,6 +2,7 @@ title: عثملية
 aliases: [عصملية, عثملية بالقشطة, Osmalieh]
 about: قرصان من الكنافة المحمصة بينهما قشطة باردة.
 course: sweet
+labels: [ramadan]
 serves: 8
 minutes: {prep: 20, cook: 25, wait: 30}
 equipment: [فرن, صينيتان قطر كل منهما 24 سم]

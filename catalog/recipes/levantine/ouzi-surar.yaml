@@ -2,6 +2,7 @@ title: صرر الأوزي
 aliases: [أوزي شامي, أوزي صرر, Ouzi Parcels]
 about: صرر أعراس دمشق، رقائق عجين تضم أرزًا بالبازلاء واللحم والمكسرات.
 course: main
+labels: [ramadan, guests]
 serves: 6
 minutes: {prep: 45, cook: 120, wait: 30}
 equipment: [فرن]

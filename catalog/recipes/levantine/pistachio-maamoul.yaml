@@ -2,6 +2,7 @@ title: معمول بالفستق
 aliases: [معمول فستق حلبي, Pistachio Maamoul]
 about: معمول بيضاوي يُغطى بالسكر الناعم، وحشوته فستق معطر بماء الورد.
 course: sweet
+labels: [eid]
 serves: 12
 minutes: {prep: 70, cook: 15, wait: 480}
 equipment: [فرن, قالب معمول]

@@ -2,6 +2,7 @@ title: بولو
 aliases: [ليمون ونعناع, ليموناضة بالنعناع, ليمون بالنعناع, عصير ليمون بالنعناع, Polo, Mint Lemonade]
 about: اسم عصير الليمون بالنعناع في مقاهي دمشق.
 course: drink
+labels: [classic]
 serves: 4
 minutes: {prep: 10}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: قهوة سادة أردنية
 aliases: [قهوة مرة, قهوة سادة, Jordanian Qahwa Sada]
 about: قهوة المضافة المرة، يُصب منها قدر رشفة ويهز الضيف فنجانه إذا اكتفى.
 course: drink
+labels: [eid]
 serves: 12
 minutes: {prep: 5, cook: 35, wait: 10}
 equipment: [دلة]

@@ -2,6 +2,7 @@ title: قلاية بندورة
 aliases: [قلاية, حوسة بندورة, Galayet Bandora]
 about: طعام مزارعي غور الأردن، طماطم ناضجة تُقلى بزيت الزيتون والفلفل الحار.
 course: breakfast
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 23}
 picture: saute red

@@ -2,6 +2,7 @@ title: شراب قمر الدين
 aliases: [قمر الدين, عصير قمر الدين, Qamar al-Din]
 about: يُصنع من رقائق مشمش غوطة دمشق المجففة في الشمس.
 course: drink
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 10, wait: 300}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: قطايف عصافيري
 aliases: [عصافيري بالقشطة, Qatayef Asafiri]
 about: قطايف صغيرة لا تُقلى، تُغلق إلى نصفها وتُملأ بالقشطة.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 20}
 picture: pancakes cream triangle

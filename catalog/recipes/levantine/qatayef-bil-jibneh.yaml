@@ -2,6 +2,7 @@ title: قطايف بالجبنة
 aliases: [قطايف بالجبن في الفرن, Cheese Qatayef]
 about: قطايف بجبن محلّى تُحمَّر في الفرن بالسمن، كما تحبها بيوت فلسطين والأردن.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 20, cook: 20, wait: 180}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: قطايف بالجوز
 aliases: [قطايف, قطائف بالجوز, Walnut Qatayef]
 about: حلوى رمضان الأولى في الشام، قرص يُخبز من وجه واحد ثم يُحشى ويُقلى.
 course: sweet
+labels: [classic, ramadan]
 serves: 8
 minutes: {prep: 40, cook: 45, wait: 45}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: قدرة خليلية
 aliases: [قدرة, قدرة الخليل, Qidreh]
 about: طبق الخليل، يُرسل في قدر نحاس إلى فرن الحطب ويُسقى بالسمن البلدي عند خروجه.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 30, cook: 145, wait: 30}
 equipment: [فرن, قدر فرن بغطاء]

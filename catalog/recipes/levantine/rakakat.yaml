@@ -2,6 +2,7 @@ title: رقاقات بالجبنة
 aliases: [رقائق جبنة, سيجار بالجبنة, Rakakat]
 about: أصابع مقرمشة بالجبن والبقدونس، من مقبلات رمضان في لبنان.
 course: side
+labels: [ramadan, kids]
 serves: 6
 minutes: {prep: 30, cook: 12}
 picture: rolls golden finger

@@ -2,6 +2,7 @@ title: رقبة محشية
 aliases: [رقاب محشية, Stuffed Lamb Neck]
 about: رقبة خروف تُحشى وتُسلق طويلًا ثم تُحمَّر، وهي من أطباق إكرام الضيف في فلسطين والأردن.
 course: main
+labels: [guests]
 serves: 5
 minutes: {prep: 50, cook: 200}
 equipment: [فرن, إبرة]

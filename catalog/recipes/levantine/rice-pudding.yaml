@@ -2,6 +2,7 @@ title: أرز بالحليب
 aliases: [رز بحليب, رز بالحليب, أرز باللبن, رز بلبن, Rice Pudding]
 about: حلوى بيتية يثخنها نشا الأرز القصير، وتُعطَّر في الشام بماء الزهر.
 course: sweet
+labels: [classic, kids]
 serves: 6
 minutes: {prep: 10, cook: 45, wait: 120}
 picture: pudding white

@@ -2,6 +2,7 @@ title: رز على دجاج
 aliases: [رز عدجاج, أرز بالحشوة والدجاج, Riz a Djej]
 about: أرز العزائم اللبناني، يُطبخ باللحم المفروم والقرفة ويُغطى بالدجاج والمكسرات.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 20, cook: 85}
 picture: rice-platter brown

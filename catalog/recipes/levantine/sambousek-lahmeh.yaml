@@ -2,6 +2,7 @@ title: سمبوسك لبناني باللحمة
 aliases: [سمبوسك, سنبوسك شامي, Lebanese Sambousek]
 about: أهلّة من عجين هش تُجدل حافتها باليد، من مقبلات رمضان والأعياد.
 course: side
+labels: [classic, ramadan]
 serves: 8
 minutes: {prep: 60, cook: 28, wait: 40}
 equipment: [شوبك]

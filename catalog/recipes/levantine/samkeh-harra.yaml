@@ -2,6 +2,7 @@ title: سمكة حرة طرابلسية
 aliases: [سمكة حرة, سمك حار بالطحينة, Samkeh Harra]
 about: سمكة ميناء طرابلس، تُغطى بصلصة طحينة حارة بالكزبرة والجوز.
 course: main
+labels: [guests]
 serves: 5
 minutes: {prep: 20, cook: 45}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: سندويش بطاطا لبناني
 aliases: [عروسة بطاطا, سندويشة بطاطا بالثوم, Lebanese Fries Wrap]
 about: أرخص سندويشات بيروت، بطاطا مع الثوم والملفوف والمخلل في خبز عربي.
 course: main
+labels: [kids]
 serves: 4
 minutes: {prep: 20, cook: 38}
 equipment: [فرن]

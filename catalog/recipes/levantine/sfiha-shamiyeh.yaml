@@ -2,6 +2,7 @@ title: صفيحة شامية بدبس الرمان
 aliases: [صفيحة باللبن والطحينة, Sfiha Shamiyeh]
 about: أقراص دمشقية بحجم الكف، لحمها داكن حامض بدبس الرمان.
 course: main
+labels: [classic]
 serves: 6
 minutes: {prep: 40, cook: 24, wait: 60}
 equipment: [فرن, شوبك]

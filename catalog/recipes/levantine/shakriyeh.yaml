@@ -2,6 +2,7 @@ title: شاكرية
 aliases: [لبن أمه, لبن إمو, Shakriyeh, Laban Immo]
 about: لحم مسلوق في لبن مطبوخ، يفتتح به الدمشقيون رمضان تفاؤلًا ببياضه.
 course: main
+labels: [classic, ramadan, eid, guests]
 serves: 5
 minutes: {prep: 20, cook: 120}
 picture: stew white

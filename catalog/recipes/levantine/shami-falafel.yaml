@@ -2,6 +2,7 @@ title: فلافل شامية
 aliases: [فلافل, فلافل بالحمص, Falafel]
 about: تُصنع في الشام من الحمص وحده منقوعًا غير مسلوق، ويُثقب وسطها لتنضج بالتساوي.
 course: breakfast
+labels: [classic]
 serves: 6
 minutes: {prep: 25, cook: 20, wait: 750}
 equipment: [محضّرة طعام]

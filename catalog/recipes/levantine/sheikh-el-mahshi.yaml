@@ -2,6 +2,7 @@ title: شيخ المحشي
 aliases: [كوسا مخشي, شيخ المخشي باللبن, Sheikh el Mahshi]
 about: كوسا صغيرة حشوتها لحم وصنوبر بلا أرز، تُقلى ثم تُطبخ في اللبن.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 60, cook: 60}
 equipment: [حفارة كوسا]

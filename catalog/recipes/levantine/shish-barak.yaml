@@ -2,6 +2,7 @@ title: شيش برك
 aliases: [ششبرك, آذان الشايب, Shish Barak]
 about: قبعات عجين صغيرة محشوة باللحم، تُحمَّص ثم تُطبخ في اللبن بالكزبرة والثوم.
 course: main
+labels: [classic, ramadan, guests]
 serves: 6
 minutes: {prep: 75, cook: 50, wait: 30}
 equipment: [فرن, شوبك]

@@ -2,6 +2,7 @@ title: شيش طاووق
 aliases: [شيش طاوق, طاووق, Shish Tawook]
 about: مكعبات دجاج يطرّيها الزبادي والليمون، وتُشوى على نار قوية حتى لا تجف.
 course: main
+labels: [classic, kids, guests]
 serves: 4
 minutes: {prep: 20, cook: 12, wait: 240}
 equipment: [شواية]

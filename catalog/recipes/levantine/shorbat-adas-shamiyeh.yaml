@@ -2,6 +2,7 @@ title: شوربة العدس الشامية
 aliases: [شوربة عدس مجروش, شوربة عدس سورية, Syrian Lentil Soup]
 about: فاتحة إفطار رمضان في الشام، عدس مجروش مع حفنة أرز وكمون.
 course: soup
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 10, cook: 42}
 equipment: [خلاط]

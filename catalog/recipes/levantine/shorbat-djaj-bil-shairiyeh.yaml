@@ -2,6 +2,7 @@ title: شوربة الدجاج بالشعيرية والقرفة
 aliases: [شوربة شعيرية لبنانية, Lebanese Chicken Vermicelli Soup]
 about: مرق دجاج بالقرفة والليمون، يُطبخ في بيوت لبنان لمن أصابه البرد.
 course: soup
+labels: [ramadan]
 serves: 5
 minutes: {prep: 10, cook: 55}
 picture: noodle-soup yellow

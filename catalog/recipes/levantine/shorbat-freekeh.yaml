@@ -2,6 +2,7 @@ title: شوربة الفريكة
 aliases: [شوربة فريكة بالدجاج, Freekeh Soup]
 about: شوربة رمضان اليومية في فلسطين والأردن، من الفريكة المجروشة ومرق الدجاج.
 course: soup
+labels: [ramadan]
 serves: 6
 minutes: {prep: 15, cook: 75}
 picture: soup green

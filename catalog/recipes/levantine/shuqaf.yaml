@@ -2,6 +2,7 @@ title: شقف مشوية
 aliases: [لحم مشوي, لحمة شقف, Lahm Mishwi]
 about: مكعبات من فخذ الغنم تُشك مع اللية والبصل الصغير.
 course: main
+labels: [eid]
 serves: 4
 minutes: {prep: 20, cook: 10, wait: 180}
 equipment: [شواية, أسياخ]

@@ -2,6 +2,7 @@ title: تبولة
 aliases: [تبوله, تبولة لبنانية, Tabbouleh]
 about: سلطة لبنان الأشهر، قوامها البقدونس ولا يدخلها من البرغل إلا القليل.
 course: salad
+labels: [classic, ramadan, guests]
 serves: 4
 minutes: {prep: 25, wait: 15}
 picture: salad green

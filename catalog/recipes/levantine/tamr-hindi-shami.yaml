@@ -2,6 +2,7 @@ title: تمر هندي شامي بماء الورد
 aliases: [شراب التمر الهندي الشامي, Damascene Tamarind Drink]
 about: يصبّه باعة دمشق من أباريق نحاس يحملونها على ظهورهم.
 course: drink
+labels: [ramadan]
 serves: 8
 minutes: {prep: 15, cook: 15, wait: 300}
 picture: cold-drink brown

@@ -2,6 +2,7 @@ title: تسقية بالزيت
 aliases: [فتة بزيت, فتة الفقسة, Tisqiyeh]
 about: فتة دمشقية بلا لبن، صلصتها الفقسة وهي زيت زيتون يُخفق حتى يبيضّ.
 course: breakfast
+labels: [ramadan]
 serves: 4
 minutes: {prep: 15, cook: 10}
 equipment: [خلاط]

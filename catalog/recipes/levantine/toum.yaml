@@ -2,6 +2,7 @@ title: ثومية لبنانية
 aliases: [ثومية, كريم الثوم, توم, صوص الثوم, Toum]
 about: كريم ثوم أبيض يتماسك بالزيت والليمون وحدهما، ويرافق الدجاج المشوي.
 course: sauce
+labels: [classic]
 serves: 12
 minutes: {prep: 20, wait: 60}
 equipment: [محضّرة طعام]

@@ -2,6 +2,7 @@ title: معمول بالجوز
 aliases: [معمول جوز, Walnut Maamoul]
 about: يُعرف بين معمول العيد بقبته العالية، وحشوته جوز وقرفة وماء زهر.
 course: sweet
+labels: [eid]
 serves: 12
 minutes: {prep: 70, cook: 16, wait: 480}
 equipment: [فرن, قالب معمول]

@@ -2,6 +2,7 @@ title: يبرق
 aliases: [ورق عنب باللحم, ورق دوالي, ورق عريش, Yabrak, Warak Enab]
 about: ورق عنب يُلف رفيعًا بالأرز واللحم، ويُطهى ساعات فوق الريش مع الثوم والليمون.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 90, cook: 185, wait: 15}
 picture: rolls green finger

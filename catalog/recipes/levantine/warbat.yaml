@@ -2,6 +2,7 @@ title: وربات بالقشطة
 aliases: [شعيبيات, وربات, Warbat, Shaabiyat]
 about: مثلثات مورّقة بالقشطة، تسمى في أريحا الإدلبية شعيبيات.
 course: sweet
+labels: [ramadan]
 serves: 8
 minutes: {prep: 35, cook: 35, wait: 60}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: يالنجي
 aliases: [يلنجي, ورق عنب بالزيت, ورق عنب قاطع, Yalanji]
 about: ورق عنب بالزيت يؤكل باردًا، ومعنى اسمه بالتركية الكاذب لأنه بلا لحم.
 course: side
+labels: [classic, guests]
 serves: 8
 minutes: {prep: 80, cook: 90, wait: 120}
 picture: rolls green finger

@@ -2,6 +2,7 @@ title: زرب أردني
 aliases: [زرب, زرب بدوي, Zarb]
 about: يدفنه بدو وادي رم في حفرة جمر، ويقوم مقامها في البيت فرن هادئ وصينية محكمة الإغلاق.
 course: main
+labels: [guests]
 serves: 8
 minutes: {prep: 35, cook: 210, wait: 480}
 equipment: [فرن, صينية عميقة بشبك]

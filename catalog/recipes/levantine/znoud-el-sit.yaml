@@ -2,6 +2,7 @@ title: زنود الست
 aliases: [زنود الست بالقشطة, Znoud el Sit]
 about: لفائف رقائق مقلية بالقشطة، تشتهر بها طرابلس في رمضان.
 course: sweet
+labels: [ramadan]
 serves: 8
 minutes: {prep: 35, cook: 20, wait: 60}
 picture: fried-sweet golden finger

@@ -2,6 +2,7 @@ title: العدس على الطريقة المغربية
 aliases: [لعدس, عدس بمطيشة, Moroccan Stewed Lentils]
 about: عدس يبقى حبًا في صلصة الطماطم، يُقدَّم وحده أو بجانب السمك المقلي.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 53}
 picture: beans brown

@@ -2,6 +2,7 @@ title: عصير الأفوكا المغربي
 aliases: [عصير لافوكا باللوز, Moroccan Avocado Smoothie]
 about: أشهر ما تخلطه المحلبات، كثيف يُثقَّل بالتمر واللوز.
 course: drink
+labels: [classic, ramadan]
 serves: 3
 minutes: {prep: 8}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: أتاي بالنعناع
 aliases: [الشاي المغربي, شاي أخضر بالنعناع, Moroccan Mint Tea]
 about: شاي الضيافة المغربية، يُغلى في البرّاد ويُصب من علوّ لتعلوه الرغوة.
 course: drink
+labels: [classic]
 serves: 4
 minutes: {prep: 5, cook: 4, wait: 3}
 equipment: [برّاد]

@@ -2,6 +2,7 @@ title: البغرير المغربي
 aliases: [خرينكو, بغرير بالسميد, Moroccan Baghrir]
 about: فطيرة الألف ثقب، تُخبز على وجه واحد وتشرب الزبدة والعسل.
 course: breakfast
+labels: [classic, ramadan, kids]
 serves: 5
 minutes: {prep: 10, cook: 30, wait: 30}
 equipment: [خلاط, مقلاة غير لاصقة]

@@ -2,6 +2,7 @@ title: بسطيلة الدجاج واللوز
 aliases: [بسطيلة مغربية, باستيلا, Chicken Bastilla]
 about: فطيرة الأعراس الفاسية، ثلاث طبقات من الدجاج والبيض واللوز تحت ورقة مرشوشة بالسكر والقرفة.
 course: main
+labels: [classic, guests]
 serves: 8
 minutes: {prep: 75, cook: 125, wait: 30}
 equipment: [فرن, صينية مستديرة]

@@ -2,6 +2,7 @@ title: بسطيلة السمك وفواكه البحر
 aliases: [بسطيلة الحوت, Seafood Bastilla]
 about: بسطيلة مالحة حارة من مدن الساحل، تتشرب شعيريتها شرمولة السمك والروبيان.
 course: main
+labels: [classic, guests]
 serves: 8
 minutes: {prep: 70, cook: 55, wait: 8}
 equipment: [فرن, صينية مستديرة]

@@ -2,6 +2,7 @@ title: البطبوط المعمّر بالدجاج
 aliases: [ميني بطبوط معمر, Stuffed Batbout]
 about: جيوب خبز صغيرة تُحشى بالدجاج والفلفل، من ثوابت مائدة الإفطار.
 course: side
+labels: [ramadan, kids]
 serves: 6
 minutes: {prep: 45, cook: 30, wait: 45}
 picture: sandwich cream

@@ -2,6 +2,7 @@ title: البطبوط
 aliases: [المخمار, بطبوط مغربي, خبز الطاسة, خبز المقلاة, مخامر, Batbout]
 about: خبز مقلاة طري ينتفخ فيصير له جيب، يؤكل بالزبدة والعسل أو يُحشى.
 course: bread
+labels: [classic]
 serves: 6
 minutes: {prep: 30, cook: 20, wait: 50}
 picture: flatbread cream disc

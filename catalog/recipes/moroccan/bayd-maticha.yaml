@@ -2,6 +2,7 @@ title: البيض ومطيشة
 aliases: [بي إم, أومليت أمازيغي, Moroccan Eggs and Tomato]
 about: أكلة الطلبة في المغرب، يختصرون اسمها بحرفين ويأكلونها من المقلاة.
 course: breakfast
+labels: [classic]
 serves: 2
 minutes: {prep: 8, cook: 17}
 picture: eggs red

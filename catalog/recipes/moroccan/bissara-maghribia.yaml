@@ -2,6 +2,7 @@ title: البيصارة المغربية
 aliases: [بيصارة الفول, تالخشا, Moroccan Bissara]
 about: فطور الشتاء في جبال الشمال، فول يابس مطحون يعلوه زيت الزيتون والكمون.
 course: soup
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 65, wait: 480}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: بولفاف
 aliases: [الزنان, قطبان الكبدة بالشحم, Boulfaf]
 about: أول ما يُشوى صباح عيد الأضحى في المغرب، مكعبات كبد ملفوفة في شحم المنديل.
 course: main
+labels: [eid]
 serves: 4
 minutes: {prep: 30, cook: 16}
 equipment: [شواية فحم, أسياخ]

@@ -2,6 +2,7 @@ title: بريوات الجبن والأعشاب
 aliases: [بريوات بالفرماج, Moroccan Cheese Briouats]
 about: مثلثات رمضانية محشوة بالجبن البلدي الطري والزعتر.
 course: side
+labels: [ramadan]
 serves: 6
 minutes: {prep: 30, cook: 18}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: بريوات الكفتة
 aliases: [بريوات باللحم المفروم, Kefta Briouats]
 about: اسمها تصغير البرا أي الرسالة، لأنها تُطوى مثلها.
 course: side
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 40, cook: 26}
 picture: turnovers golden triangle

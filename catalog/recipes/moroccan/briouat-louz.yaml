@@ -2,6 +2,7 @@ title: بريوات اللوز بالعسل
 aliases: [بريوات معسلة, Almond Briouats]
 about: مثلثات محشوة بعقدة اللوز تُقلى وتُنقع في العسل، وتُصنع بالمئات قبل رمضان.
 course: sweet
+labels: [classic, ramadan]
 serves: 12
 minutes: {prep: 70, cook: 25, wait: 5}
 equipment: [محضرة طعام]

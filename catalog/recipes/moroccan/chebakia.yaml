@@ -2,6 +2,7 @@ title: الشباكية
 aliases: [المخرقة, شباكية رمضان, Chebakia]
 about: وردة عجين بالسمسم واليانسون تُقلى وتُغمس في العسل، ولا تُذكر الحريرة إلا معها.
 course: sweet
+labels: [classic, ramadan]
 serves: 16
 minutes: {prep: 100, cook: 40, wait: 26}
 equipment: [قطاعة مسننة]

@@ -2,6 +2,7 @@ title: الشرمولة المغربية
 aliases: [تتبيلة السمك المغربية, Moroccan Chermoula]
 about: تتبيلة المغرب الأولى للسمك والخضر، أساسها الكزبرة والثوم والكمون.
 course: sauce
+labels: [classic]
 serves: 6
 minutes: {prep: 12}
 equipment: [هاون]

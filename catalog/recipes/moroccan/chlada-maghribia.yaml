@@ -2,6 +2,7 @@ title: الشلاضة المغربية
 aliases: [سلطة مغربية, شلاضة مطيشة وبصلة, Moroccan Tomato Salad]
 about: طماطم مقشرة وبصل في مكعبات دقيقة بالكمون، ترافق القطبان والطاجين.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 15}
 picture: salad red

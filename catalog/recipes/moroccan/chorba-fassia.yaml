@@ -2,6 +2,7 @@ title: الشربة الفاسية بالشعرية
 aliases: [شربة مغربية بالخضر, Chorba Fassia]
 about: شربة صفراء خفيفة بالزعفران والكرفس، تُقطع خضرها مكعبات صغيرة ولا تُثخَّن.
 course: soup
+labels: [ramadan]
 serves: 6
 minutes: {prep: 20, cook: 76}
 picture: soup yellow

@@ -2,6 +2,7 @@ title: سيكار القمرون بالشعرية
 aliases: [سيكار فواكه البحر, Moroccan Shrimp Cigars]
 about: لفائف رفيعة حارة من الروبيان وشعيرية الأرز، من مملحات رمضان.
 course: side
+labels: [ramadan]
 serves: 6
 minutes: {prep: 40, cook: 18, wait: 8}
 picture: rolls golden finger

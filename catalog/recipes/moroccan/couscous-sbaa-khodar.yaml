@@ -2,6 +2,7 @@ title: الكسكس المغربي بسبع خضر
 aliases: [كسكس بيضاوي, سكسو, كسكسو, كسكس باللحم والخضر, Moroccan Seven Vegetable Couscous]
 about: غداء الجمعة في المغرب، يُفوَّر ثلاث مرات فوق مرق اللحم والخضر.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 50, cook: 120}
 equipment: [كسكاس, قصعة]

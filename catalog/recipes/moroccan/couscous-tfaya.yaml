@@ -2,6 +2,7 @@ title: الكسكس بالتفاية
 aliases: [كسكس بالبصل والزبيب, كسكس بالدجاج والتفاية, Couscous Tfaya]
 about: كسكس المناسبات، تعلوه التفاية وهي بصل وزبيب معسّلان بالقرفة.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 45, cook: 115}
 equipment: [كسكاس]

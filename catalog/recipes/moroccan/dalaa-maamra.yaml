@@ -2,6 +2,7 @@ title: الضلعة المعمّرة المغربية
 aliases: [ضلعة محشية بالأرز والفاكية, Moroccan Stuffed Lamb Breast]
 about: جانب من أضلاع الخروف يُفتح فيه جيب للأرز والفواكه الجافة، ويُقدَّم في الولائم.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 45, cook: 212}
 equipment: [فرن]

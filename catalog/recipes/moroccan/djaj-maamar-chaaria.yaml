@@ -2,6 +2,7 @@ title: الدجاج المعمّر بالشعرية الصينية
 aliases: [دجاج معمر مغربي, Moroccan Stuffed Chicken with Vermicelli]
 about: دجاجة الضيوف في المدن المغربية، تُحشى بشعيرية الأرز المشرملة مع الكبدة والزيتون.
 course: main
+labels: [guests]
 serves: 5
 minutes: {prep: 40, cook: 110, wait: 8}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: الدجاج المحمّر بالدغميرة
 aliases: [دجاج الأعراس المغربي, دجاج محمر مغربي, Djaj Mhammar]
 about: أول أطباق العرس المغربي، ودغميرته بصل يُطهى مع الكبد حتى يصير صلصة كثيفة.
 course: main
+labels: [classic, guests]
 serves: 5
 minutes: {prep: 35, cook: 115, wait: 240}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: طاجين الدجاج بالزيتون والحامض المصير
 aliases: [دجاج مقلّي, طاجين دجاج بالزيتون, Moroccan Chicken Tagine with Preserved Lemon]
 about: المقلّي في لغة أهل فاس مرق أصفر بالزنجبيل والزعفران، ويميّزه هنا الليمون المخلل والزيتون.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 20, cook: 75, wait: 60}
 equipment: [طاجين أو قدر ثقيلة]

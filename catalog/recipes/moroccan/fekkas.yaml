@@ -2,6 +2,7 @@ title: الفقاص باللوز والزبيب
 aliases: [فقاص مغربي, Fekkas]
 about: يُخبز مرتين ويُقطع رقيقًا، فيبقى مقرمشًا أسابيع في علبة الشاي.
 course: sweet
+labels: [classic, eid]
 serves: 14
 minutes: {prep: 30, cook: 35, wait: 480}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: غريبة البهلة
 aliases: [غريبة مشققة, Ghriba Bahla]
 about: غريبة رملية بالسمسم واللوز، تُعرف جودتها من تشقق وجهها.
 course: sweet
+labels: [classic, eid]
 serves: 12
 minutes: {prep: 30, cook: 20}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: غريبة اللوز المغربية
 aliases: [غريبة معلكة, Moroccan Almond Ghriba]
 about: غريبة بلا دقيق، مشققة من الخارج وطرية معلكة من الداخل.
 course: sweet
+labels: [eid]
 serves: 10
 minutes: {prep: 25, cook: 14}
 equipment: [فرن]

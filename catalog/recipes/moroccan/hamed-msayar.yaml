@@ -2,6 +2,7 @@ title: الحامض المصيّر
 aliases: [الليمون المخلل المغربي, الحامض المرقد, Moroccan Preserved Lemons]
 about: ليمون يُحفظ في ملحه وعصيره حتى يلين قشره، ولا يقوم مقامه شيء في الطاجين.
 course: sauce
+labels: [classic]
 serves: 20
 minutes: {prep: 20, wait: 43200}
 equipment: [برطمان معقم]

@@ -2,6 +2,7 @@ title: الحرشة المغربية
 aliases: [حرشة السميد, Harcha]
 about: قرص سميد خشن الوجه يُخبز في المقلاة، ويُشطر للجبن أو العسل.
 course: breakfast
+labels: [classic, ramadan]
 serves: 4
 minutes: {prep: 15, cook: 14, wait: 10}
 picture: flatbread golden disc

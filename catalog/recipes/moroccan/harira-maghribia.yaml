@@ -2,6 +2,7 @@ title: الحريرة المغربية
 aliases: [حريرة فاسية, حريرة رمضان, Moroccan Harira]
 about: حساء إفطار رمضان، تعطيه التدويرة من الدقيق والماء قوامه الحريري.
 course: soup
+labels: [classic, ramadan]
 serves: 8
 minutes: {prep: 25, cook: 110, wait: 600}
 picture: soup red

@@ -2,6 +2,7 @@ title: هربل
 aliases: [هربل العيد, حساء القمح بالحليب, Herbel]
 about: فطور صباح عيد الفطر في مراكش والدار البيضاء، قمح مقشور يُطهى حتى يتفتح ثم يُسقى بالحليب.
 course: breakfast
+labels: [eid]
 serves: 6
 minutes: {prep: 10, cook: 140, wait: 480}
 picture: porridge white

@@ -2,6 +2,7 @@ title: صينية الحوت المشرمل بالخضر
 aliases: [لاطة الحوت, سمك مغربي في الفرن, Moroccan Baked Fish Tray]
 about: صينية كانت تُرسل إلى فرن الحي مع الخبز، فيها سمك كامل فوق البطاطس والفلفل.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 25, cook: 55}
 equipment: [فرن]

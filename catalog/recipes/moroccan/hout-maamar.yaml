@@ -2,6 +2,7 @@ title: الحوت المعمّر في الفرن
 aliases: [سمك معمر مغربي, Moroccan Stuffed Fish]
 about: سمكة كبيرة تُنزع شوكتها وتُحشى بالشعيرية والروبيان، وتتوسط موائد الضيافة الساحلية.
 course: main
+labels: [guests]
 serves: 5
 minutes: {prep: 45, cook: 52, wait: 8}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: حسوة البلبولة بالحليب
 aliases: [حساء الشعير المغربي, دشيشة بالحليب, Hssoua Belboula]
 about: حساء أبيض من دشيشة الشعير، يناوب الحريرة على مائدة رمضان.
 course: soup
+labels: [ramadan]
 serves: 4
 minutes: {prep: 5, cook: 40}
 picture: soup white

@@ -2,6 +2,7 @@ title: الجوهرة
 aliases: [بسطيلة الحليب, الكنافة الفاسية, Jawhara Milk Bastilla]
 about: تحلية فاسية من أوراق مقلية تتخللها كريمة بماء الزهر، تُركَّب لحظة التقديم.
 course: sweet
+labels: [guests]
 serves: 6
 minutes: {prep: 25, cook: 20, wait: 60}
 picture: layered-pastry cream disc

@@ -2,6 +2,7 @@ title: كعب الغزال
 aliases: [كعب غزال مغربي, Gazelle Horns]
 about: سيدة الحلويات الفاسية، هلال من عقدة اللوز في غلاف رقيق يكاد يشفّ.
 course: sweet
+labels: [classic, eid, guests]
 serves: 12
 minutes: {prep: 100, cook: 13, wait: 210}
 equipment: [فرن, محضرة طعام]

@@ -2,6 +2,7 @@ title: الكفتة المغربية المشوية
 aliases: [قطبان الكفتة, Moroccan Grilled Kefta]
 about: يميزها النعناع وقليل من القرفة، وتُشوى عند الجزار في الأسواق الأسبوعية.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 10, wait: 60}
 equipment: [شواية, أسياخ]

@@ -2,6 +2,7 @@ title: خبز الدار المغربي
 aliases: [خبز مغربي, كسرة مغربية, Moroccan Khobz]
 about: رغيف مستدير كثير القشرة، يقوم مقام الملعقة مع كل طاجين.
 course: bread
+labels: [classic]
 serves: 6
 minutes: {prep: 25, cook: 22, wait: 75}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: القراشل
 aliases: [كراشل, القرص بالنافع والزنجلان, Krachel]
 about: خبز حلو صغير معطر باليانسون وماء الزهر، يُخبز للأعياد وشاي العصر.
 course: bread
+labels: [kids]
 serves: 8
 minutes: {prep: 30, cook: 18, wait: 135}
 equipment: [فرن]

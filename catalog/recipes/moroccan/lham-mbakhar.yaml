@@ -2,6 +2,7 @@ title: اللحم المبخّر المغربي
 aliases: [اللحم المفوّر, كتف مبخر, Moroccan Steamed Lamb]
 about: من أطباق عيد الأضحى، ينضج على البخار وحده ويُغمس في الملح والكمون.
 course: main
+labels: [eid]
 serves: 5
 minutes: {prep: 15, cook: 180}
 equipment: [كسكاس]

@@ -2,6 +2,7 @@ title: اللحم المحمّر المغربي
 aliases: [كتف محمرة, محمر الغنمي, Lham Mhammar]
 about: المحمّر مرق أحمر بالبابريكا والكمون، يُطهى فيه الكتف ثم يُحمَّر قبل التقديم.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 20, cook: 175}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: اللوبية المغربية
 aliases: [لوبيا بيضاء مغربية, Moroccan Loubia]
 about: فاصوليا بيضاء في مرق أحمر بالكمون والزنجبيل، غداء المطاعم الشعبية في الشتاء.
 course: main
+labels: [classic]
 serves: 5
 minutes: {prep: 15, cook: 110, wait: 600}
 picture: beans red

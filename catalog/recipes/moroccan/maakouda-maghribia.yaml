@@ -2,6 +2,7 @@ title: المعقودة المغربية
 aliases: [معقودة البطاطس, Moroccan Maakouda]
 about: أقراص بطاطس بالكمون تُغمس في خليط أصفر وتُقلى، وهي أرخص شطائر المدن العتيقة.
 course: side
+labels: [classic, ramadan]
 serves: 5
 minutes: {prep: 25, cook: 42, wait: 30}
 picture: fritters golden disc

@@ -2,6 +2,7 @@ title: المشوي المغربي
 aliases: [مشوي مراكش, كتف مشوي مغربي, Moroccan Mechoui]
 about: يُشوى الخروف في مراكش داخل حفرة طينية مغلقة، وهذه طريقته البيتية بكتف مكمور في الفرن.
 course: main
+labels: [eid, guests]
 serves: 6
 minutes: {prep: 20, cook: 265, wait: 15}
 equipment: [فرن, صينية عميقة]

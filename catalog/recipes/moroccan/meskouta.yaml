@@ -2,6 +2,7 @@ title: المسكوتة بالبرتقال
 aliases: [مسكوتة مغربية, كيكة الليمون المغربية, مسكوطة, Meskouta]
 about: كيكة العصر المغربية، تُخبز بالزيت في قالب مثقوب الوسط.
 course: sweet
+labels: [classic]
 serves: 8
 minutes: {prep: 15, cook: 40, wait: 15}
 equipment: [فرن, قالب كيك]

@@ -2,6 +2,7 @@ title: المروزية المغربية
 aliases: [مروزية, Mrouzia]
 about: طبق عيد الأضحى في فاس والرباط، كان عسله وتوابله الكثيرة يحفظان اللحم قبل زمن الثلاجات.
 course: main
+labels: [classic, eid, guests]
 serves: 6
 minutes: {prep: 20, cook: 175, wait: 480}
 picture: tagine dark

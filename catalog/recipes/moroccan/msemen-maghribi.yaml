@@ -2,6 +2,7 @@ title: المسمن المغربي
 aliases: [الرغايف, مسمن مورق, Moroccan Msemen]
 about: فطيرة مربعة مورّقة بالزبدة والسميد، رفيقة الشاي صباحًا وعصرًا.
 course: bread
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 50, cook: 30, wait: 45}
 picture: flatbread golden square

@@ -2,6 +2,7 @@ title: القطبان المغربية
 aliases: [بروشيت اللحم, قضبان, Moroccan Lamb Brochettes]
 about: أسياخ لحم صغيرة القطع تتخللها الشحمة، تُشوى في استراحات الطرق وأيام العيد.
 course: main
+labels: [classic, eid]
 serves: 4
 minutes: {prep: 25, cook: 10, wait: 120}
 equipment: [شواية فحم, أسياخ]

@@ -2,6 +2,7 @@ title: رايب المحلبة
 aliases: [الرايب المغربي, Moroccan Raib]
 about: لبن محلّى يتخثر في كؤوسه، وتبيعه المحلبات مع الحرشة.
 course: sweet
+labels: [kids]
 serves: 6
 minutes: {prep: 10, cook: 8, wait: 540}
 picture: pudding white

@@ -2,6 +2,7 @@ title: رأس الغنم المبخّر
 aliases: [لحم الراس, الراس مفوّر, Moroccan Steamed Sheep Head]
 about: فطور ثاني أيام الأضحى، وتبيعه دكاكين ساحة جامع الفنا طوال السنة.
 course: main
+labels: [eid]
 serves: 4
 minutes: {prep: 25, cook: 210}
 equipment: [كسكاس]

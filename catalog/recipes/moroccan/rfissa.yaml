@@ -2,6 +2,7 @@ title: الرفيسة بالدجاج والحلبة
 aliases: [رفيسة مغربية, المدهوسة, Rfissa]
 about: تُطبخ للنفساء وفي العقيقة، وهي مسمن مقطع يُسقى بمرق الدجاج والعدس والحلبة.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 35, cook: 105, wait: 480}
 equipment: [كسكاس]

@@ -2,6 +2,7 @@ title: الرغايف المعمّرة بالبصل والشحمة
 aliases: [مسمن معمر, مسمن بالشحمة, Stuffed Moroccan Rghaif]
 about: مسمن مالح حار تذوب شحمته بين الطبقات، يُقدَّم مع الحريرة أو الشاي.
 course: bread
+labels: [ramadan]
 serves: 6
 minutes: {prep: 55, cook: 45, wait: 30}
 picture: flatbread orange square

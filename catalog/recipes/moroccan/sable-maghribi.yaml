@@ -2,6 +2,7 @@ title: الصابلي المغربي بالمربى
 aliases: [صابلي العيد بالكوك, سابليه, صابلي, Moroccan Jam Sables]
 about: قرصان هشّان بينهما مربى وحافتهما جوز الهند، لا تخلو منه صينية عيد.
 course: sweet
+labels: [eid, kids]
 serves: 12
 minutes: {prep: 45, cook: 12, wait: 30}
 equipment: [فرن, قطاعات]

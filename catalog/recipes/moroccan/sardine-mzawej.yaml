@@ -2,6 +2,7 @@ title: السردين المزوّج
 aliases: [سردين مجوج, سردين معمر مقلي, Moroccan Married Sardines]
 about: تُطبق سردينتان مفتوحتان على الشرمولة ثم تُقليان معًا، ومن هنا اسمه.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 40, cook: 18}
 picture: fillet golden

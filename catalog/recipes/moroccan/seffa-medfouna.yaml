@@ -2,6 +2,7 @@ title: السفة المدفونة بالدجاج
 aliases: [الشعرية المدفونة, سفة بالشعرية, Seffa Medfouna]
 about: قبة من شعيرية مفوّرة ثلاث مرات يُدفن تحتها دجاج بالزعفران.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 40, cook: 125}
 equipment: [كسكاس]

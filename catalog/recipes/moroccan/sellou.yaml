@@ -2,6 +2,7 @@ title: سلّو
 aliases: [السفوف, الزميتة, Sellou]
 about: دقيق محمص باللوز والسمسم والعسل، يُحضَّر لرمضان وللنفساء ويؤكل بالملعقة.
 course: sweet
+labels: [classic, ramadan]
 serves: 16
 minutes: {prep: 30, cook: 55}
 equipment: [فرن, محضرة طعام]

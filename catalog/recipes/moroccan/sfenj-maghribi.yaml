@@ -2,6 +2,7 @@ title: السفنج المغربي
 aliases: [الشفنج, Moroccan Sfenj]
 about: حلقات من عجين رخو بلا سكر، يقليها السفناج صباحًا وينظمها في سعفة.
 course: breakfast
+labels: [classic]
 serves: 6
 minutes: {prep: 25, cook: 20, wait: 150}
 picture: fried-sweet golden ring

@@ -2,6 +2,7 @@ title: الطاجين الأمازيغي بالخضر
 aliases: [طاجين اللحم والخضر, طاجين سوسي, Berber Tagine]
 about: طاجين الأطلس اليومي، تُرصّ خضره هرمًا فوق اللحم وينضج بماء قليل دون تحريك.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 25, cook: 135}
 equipment: [طاجين]

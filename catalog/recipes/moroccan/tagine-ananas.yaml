@@ -2,6 +2,7 @@ title: اللحم بالأناناس المعسّل
 aliases: [طاجين الأناناس, Moroccan Beef with Candied Pineapple]
 about: طبق حديث دخل الأعراس المغربية مع ممولي الحفلات، وصار ينافس اللحم بالبرقوق.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 20, cook: 150}
 picture: tagine golden

@@ -2,6 +2,7 @@ title: طاجين اللحم بالبرقوق
 aliases: [اللحم بالبرقوق, طاجين القراصيا, Lamb Tagine with Prunes]
 about: طبق الولائم المغربية الأشهر، يُعسَّل برقوقه وحده ثم يوضع فوق لحم مطبوخ بالزعفران.
 course: main
+labels: [classic, eid, guests]
 serves: 5
 minutes: {prep: 20, cook: 140}
 picture: tagine brown

@@ -2,6 +2,7 @@ title: طاجين الحوت بالشرمولة
 aliases: [طاجين السمك المغربي, Moroccan Fish Tagine]
 about: يُرفع السمك على طبقة من الجزر والبطاطس كي لا يلتصق، ويُغطى بالفلفل والطماطم.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 25, cook: 60, wait: 30}
 equipment: [طاجين]

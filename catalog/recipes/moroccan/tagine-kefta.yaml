@@ -2,6 +2,7 @@ title: طاجين الكفتة بالبيض
 aliases: [كفتة مكاورة, طاجين كفتة ومطيشة, Kefta Tagine with Eggs]
 about: كرات كفتة في حجم الكرز تنضج في صلصة الطماطم، وتُؤكل من الطاجين نفسه.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 25, cook: 41}
 equipment: [طاجين أو مقلاة بغطاء]

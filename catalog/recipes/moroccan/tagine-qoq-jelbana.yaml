@@ -2,6 +2,7 @@ title: طاجين القوق والجلبانة
 aliases: [طاجين الخرشوف والبازلاء, اللحم بالقوق, Artichoke and Pea Tagine]
 about: طاجين الربيع في المغرب، تُملأ فيه قلوب الخرشوف بحبات البازلاء عند التقديم.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 30, cook: 120}
 picture: tagine green

@@ -2,6 +2,7 @@ title: طاجين اللحم بالسفرجل
 aliases: [اللحم بالسفرجل المعسل, Moroccan Quince Tagine]
 about: طاجين الخريف، يُسلق سفرجله ثم يُعسَّل بالقرفة فيحتفظ بشكله وحموضته.
 course: main
+labels: [guests]
 serves: 5
 minutes: {prep: 20, cook: 140}
 picture: tagine golden

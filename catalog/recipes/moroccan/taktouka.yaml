@@ -2,6 +2,7 @@ title: التكتوكة المغربية
 aliases: [تكتوكة, Taktouka]
 about: فلفل أخضر مشوي يُطبخ مع الطماطم والثوم، ويرافق السمك والمشاوي.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 40, wait: 10}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: الطنجية المراكشية
 aliases: [طنجية, بنت الرماد, Marrakesh Tanjia]
 about: أكلة حرفيي مراكش، تُغلق جرّتها وتُدفن في رماد فرن الحمّام، والفرن الهادئ يقوم مقامه في البيت.
 course: main
+labels: [classic, guests]
 serves: 5
 minutes: {prep: 20, cook: 300, wait: 15}
 equipment: [فرن, جرة طنجية أو قدر فخار]

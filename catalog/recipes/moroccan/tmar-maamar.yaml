@@ -2,6 +2,7 @@ title: التمر المعمّر بعقدة اللوز
 aliases: [تمر محشي مغربي, Moroccan Stuffed Dates]
 about: يُستقبل به العروسان مع الحليب، وأفخره ما كان من مجهول تافيلالت.
 course: sweet
+labels: [ramadan]
 serves: 8
 minutes: {prep: 25}
 picture: sweet-bites brown oval

@@ -2,6 +2,7 @@ title: التقلية المغربية
 aliases: [الدوارة, الكرشة المغربية, Tkalia]
 about: غداء أول أيام الأضحى في بيوت كثيرة، من الكرشة والرئة في مرق الثوم والكمون.
 course: main
+labels: [eid]
 serves: 6
 minutes: {prep: 40, cook: 175}
 picture: stew red

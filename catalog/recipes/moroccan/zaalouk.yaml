@@ -2,6 +2,7 @@ title: الزعلوك
 aliases: [زعلوك الدنجال, سلطة الباذنجان المغربية, Zaalouk]
 about: أشهر السلطات المغربية المطبوخة، باذنجان يُهرس في الطماطم حتى يجف ماؤهما.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 40}
 picture: dip red

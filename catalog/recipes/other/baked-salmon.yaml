@@ -2,6 +2,7 @@ title: سلمون بالفرن بالليمون
 aliases: [سلمون مشوي, سالمون بالثوم والشبت, Baked Salmon]
 about: سمك دسم تكفيه دقائق في فرن حار، ويجف إن زادت.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 14}
 equipment: [فرن]

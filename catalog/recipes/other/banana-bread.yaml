@@ -2,6 +2,7 @@ title: كيكة الموز
 aliases: [خبز الموز, بنانا بريد, Banana Bread]
 about: أطيب ما تكون بالموز الذي اسودّ قشره.
 course: sweet
+labels: [kids]
 serves: 8
 minutes: {prep: 15, cook: 55, wait: 20}
 equipment: [فرن, قالب مستطيل]

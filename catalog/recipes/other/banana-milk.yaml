@@ -2,6 +2,7 @@ title: موز بالحليب
 aliases: [عصير موز باللبن, ميلك شيك الموز, ميلك شيك, Banana Milkshake]
 about: يُشرب فور خلطه لأن الموز يسمرّ سريعًا.
 course: drink
+labels: [classic, kids]
 serves: 2
 minutes: {prep: 5}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: صلصة البشاميل
 aliases: [بشاميل, وايت صوص, صوص أبيض, صلصة بيضاء, Bechamel Sauce]
 about: الصلصة البيضاء الأساسية، قوامها وزنان متساويان من الزبدة والدقيق.
 course: sauce
+labels: [classic]
 serves: 6
 minutes: {prep: 5, cook: 12}
 picture: sauce white

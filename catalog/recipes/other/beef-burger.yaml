@@ -2,6 +2,7 @@ title: برغر لحم
 aliases: [برجر, همبرجر, تشيز برجر, Beef Burger]
 about: لحم خُمسه دهن لا يُعجن ولا يُخلط بشيء، ويُملّح لحظة طهيه.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 15, cook: 12}
 picture: sandwich brown

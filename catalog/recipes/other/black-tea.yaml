@@ -2,6 +2,7 @@ title: شاي
 aliases: [شاي أحمر, شاي سادة, شاي عادي, شاهي, شاي أسود, Black Tea]
 about: إبريق الشاي الأحمر لكل يوم، يُنقع ولا يُغلى فيبقى صافيًا بلا مرارة.
 course: drink
+labels: [classic]
 serves: 4
 minutes: {prep: 2, cook: 6, wait: 4}
 equipment: [إبريق شاي معدني]

@@ -2,6 +2,7 @@ title: ذرة مسلوقة
 aliases: [ذرة بالزبدة, عرانيس ذرة, درة مسلوقة, Boiled Corn on the Cob]
 about: أكواز الذرة الحلوة بالزبدة والملح. الذرة البلدية البيضاء أقسى، وتحتاج سلقًا أطول بكثير.
 course: side
+labels: [kids]
 serves: 4
 minutes: {prep: 5, cook: 18}
 picture: vegetables yellow

@@ -2,6 +2,7 @@ title: بيض مسلوق
 aliases: [سلق البيض, Boiled Eggs]
 about: بيض متماسك الصفار سهل التقشير. يبقى بقشره في الثلاجة حتى أسبوع.
 course: breakfast
+labels: [classic, kids]
 serves: 2
 minutes: {prep: 3, cook: 16, wait: 5}
 picture: eggs white oval

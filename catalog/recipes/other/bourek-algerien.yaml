@@ -2,6 +2,7 @@ title: بوراك جزائري
 aliases: [بوراك, بوراك باللحم المفروم, Algerian Bourek]
 about: لفائف ديول باللحم والبيض ترافق الشربة كل ليلة في رمضان.
 course: side
+labels: [ramadan]
 serves: 5
 minutes: {prep: 25, cook: 30}
 picture: rolls golden finger

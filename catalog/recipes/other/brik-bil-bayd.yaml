@@ -2,6 +2,7 @@ title: بريك تونسي بالبيض
 aliases: [بريكة, بريك بالتن, بريك بالعظمة, Tunisian Brik]
 about: ورقة ملسوقة تُطوى على بيضة كاملة، ولا تخلو منها مائدة إفطار تونسية.
 course: side
+labels: [ramadan]
 serves: 4
 minutes: {prep: 15, cook: 30}
 picture: turnovers golden triangle

@@ -2,6 +2,7 @@ title: براونيز
 aliases: [براوني, براونيز الشوكولاتة, Brownies]
 about: مربعات شوكولاتة كثيفة بلا رافع، قشرتها اللامعة من خفق السكر بالبيض.
 course: sweet
+labels: [classic, kids]
 serves: 12
 minutes: {prep: 15, cook: 32, wait: 60}
 equipment: [فرن, قالب مربع ضلعه 20 سم]

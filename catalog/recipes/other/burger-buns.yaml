@@ -2,6 +2,7 @@ title: خبز البرغر المنزلي
 aliases: [خبز برجر, عيش كايزر, Burger Buns]
 about: خبز طري بالحليب والزبدة، يُغطى بعد خبزه لتلين قشرته.
 course: bread
+labels: [classic]
 serves: 8
 minutes: {prep: 30, cook: 16, wait: 120}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: بسكويت الزبدة
 aliases: [بسكويت سادة, بسكويت عادي, بسكوت بالزبدة, بسكويت الشاي المنزلي, Butter Biscuits]
 about: بسكويت هش بلا بيض ولا قطّاعات، يُشكّل باليد ويُضغط بالشوكة.
 course: sweet
+labels: [classic, kids]
 serves: 8
 minutes: {prep: 20, cook: 15, wait: 35}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: سلطة سيزر بالدجاج
 aliases: [سيزر, سلطة السيزر, Chicken Caesar Salad]
 about: تُنسب إلى الطاهي سيزر كارديني، الذي قدّمها في تيخوانا بالمكسيك.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 18}
 picture: salad green

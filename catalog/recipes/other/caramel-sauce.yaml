@@ -2,6 +2,7 @@ title: صوص الكراميل
 aliases: [صلصة الكراميل, صوص توفي, Caramel Sauce]
 about: سكر مكرمل توقف الكريمة طبخه، ويثخن كلما برد.
 course: sauce
+labels: [classic]
 serves: 10
 minutes: {prep: 5, cook: 13}
 picture: sauce brown

@@ -2,6 +2,7 @@ title: أومليت بالجبن
 aliases: [اومليت, أومليت بالخضار, Cheese Omelette]
 about: بيض مخفوق يُطوى على الجبن قبل أن يجف وجهه.
 course: breakfast
+labels: [classic, kids]
 serves: 1
 minutes: {prep: 5, cook: 6}
 picture: omelette yellow crescent

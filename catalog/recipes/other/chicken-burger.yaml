@@ -2,6 +2,7 @@ title: برغر دجاج
 aliases: [برجر دجاج, برجر فراخ, ساندويتش دجاج, Chicken Burger]
 about: أقراص من الدجاج المفروم تُحمَّر في المقلاة بقليل من الزيت.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 15, cook: 14, wait: 20}
 picture: sandwich golden

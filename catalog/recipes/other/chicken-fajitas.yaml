@@ -2,6 +2,7 @@ title: فاهيتا الدجاج
 aliases: [فاهيتا, فاهيتا فراخ, Chicken Fajitas]
 about: شرائح دجاج وفلفل من مطبخ حدود تكساس والمكسيك، تُلف في التورتيلا.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 13, wait: 30}
 picture: wrap orange

@@ -2,6 +2,7 @@ title: ناغتس الدجاج المنزلي
 aliases: [ناجتس, نجتس دجاج, Chicken Nuggets]
 about: لقم دجاج مفروم تُجمّد قليلًا ليسهل تغليفها.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 30, cook: 15, wait: 30}
 picture: fritters golden oval

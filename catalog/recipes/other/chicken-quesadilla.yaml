@@ -2,6 +2,7 @@ title: كاساديا الدجاج
 aliases: [كساديا, تورتيلا بالدجاج والجبن, Chicken Quesadilla]
 about: تورتيلا مكسيكية تُطوى على الجبن وتُحمّص حتى يذوب.
 course: main
+labels: [kids]
 serves: 4
 minutes: {prep: 15, cook: 25}
 picture: turnovers golden triangle

@@ -2,6 +2,7 @@ title: شوربة دجاج
 aliases: [شوربة فراخ, شوربة الدجاج بالخضار, حساء الدجاج, Chicken Soup]
 about: شوربة صافية بقطع الدجاج والبطاطس والجزر، بلا دقيق ولا كريمة.
 course: soup
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 15, cook: 45}
 picture: soup yellow

@@ -2,6 +2,7 @@ title: كرات الشوكولاتة بالبسكويت
 aliases: [كرات الشوكولاتة, كور الشوكولاتة, كرات البسكويت, حلى سريع, حلى بدون فرن, Chocolate Biscuit Balls]
 about: حلى بلا نار يشارك الأطفال في تكويره، ويُقدَّم مع القهوة.
 course: sweet
+labels: [kids]
 serves: 6
 minutes: {prep: 20, wait: 30}
 picture: sweet-bites dark ball

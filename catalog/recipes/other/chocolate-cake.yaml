@@ -2,6 +2,7 @@ title: كيكة الشوكولاتة
 aliases: [كيك شوكولاتة, كيكة الشيكولاتة بالصوص, Chocolate Cake]
 about: يُصب الماء الساخن على خليطها فيبرز طعم الكاكاو وتبقى رطبة.
 course: sweet
+labels: [classic, kids]
 serves: 12
 minutes: {prep: 20, cook: 43, wait: 60}
 equipment: [فرن, قالب قطره 26 سم]

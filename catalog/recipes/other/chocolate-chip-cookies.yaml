@@ -2,6 +2,7 @@ title: كوكيز بحبيبات الشوكولاتة
 aliases: [كوكيز, كوكيز أمريكي, Chocolate Chip Cookies]
 about: أطرافه مقرمشة وقلبه طري، وتبريد عجينه يمنعه أن يسيح.
 course: sweet
+labels: [classic, kids]
 serves: 10
 minutes: {prep: 20, cook: 24, wait: 60}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: مافن بحبيبات الشوكولاتة
 aliases: [مافن, مفن, مافنز, Chocolate Chip Muffins]
 about: اثنتا عشرة قطعة مقبّبة بلا مضرب. كلما قلّ التقليب زادت طراوتها.
 course: sweet
+labels: [kids]
 serves: 12
 minutes: {prep: 15, cook: 20, wait: 10}
 equipment: [فرن, صينية مافن]

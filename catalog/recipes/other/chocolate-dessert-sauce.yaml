@@ -2,6 +2,7 @@ title: صوص الشوكولاتة
 aliases: [صوص شوكولاتة, صلصة شوكولاتة, صوص شيكولاتة بالكاكاو, Chocolate Sauce]
 about: صوص لامع من الكاكاو للكيك والوافل والمثلجات، يثقل حين يبرد.
 course: sauce
+labels: [classic]
 serves: 8
 minutes: {prep: 5, cook: 7, wait: 10}
 picture: pudding dark

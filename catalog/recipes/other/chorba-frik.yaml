@@ -2,6 +2,7 @@ title: شربة فريك جزائرية
 aliases: [جاري فريك, شوربة فريك جزائرية, Chorba Frik]
 about: حساء رمضان في الجزائر، ويسميه أهل الشرق الجاري.
 course: soup
+labels: [ramadan]
 serves: 6
 minutes: {prep: 15, cook: 85}
 picture: soup red

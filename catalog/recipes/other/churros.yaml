@@ -2,6 +2,7 @@ title: تشوروز
 aliases: [شوروز, تشورو بالقرفة, Churros]
 about: أصابع إسبانية محززة، وحزوزها تمنعها من الانفجار في الزيت.
 course: sweet
+labels: [kids]
 serves: 4
 minutes: {prep: 20, cook: 20, wait: 10}
 picture: fried-sweet golden finger

@@ -2,6 +2,7 @@ title: سينابون
 aliases: [لفائف القرفة, سينامون رول, Cinnamon Rolls]
 about: لفائف طرية بالقرفة والسكر البني، تُدهن دافئة بصلصة الجبن.
 course: sweet
+labels: [classic, kids]
 serves: 12
 minutes: {prep: 40, cook: 23, wait: 110}
 equipment: [فرن, شوبك]

@@ -2,6 +2,7 @@ title: كلوب ساندويتش
 aliases: [كلوب ساندوتش, ساندويتش كلوب بالدجاج, Club Sandwich]
 about: ثلاث طبقات توست تُثبّت بالأعواد وتُقطع مثلثات.
 course: main
+labels: [classic, kids]
 serves: 2
 minutes: {prep: 15, cook: 14}
 picture: sandwich golden triangle

@@ -2,6 +2,7 @@ title: كول سلو
 aliases: [كولسلو, سلطة الملفوف بالمايونيز, Coleslaw]
 about: اسمها من الهولندية ومعناه سلطة الملفوف، وتطيب بعد ساعات في الثلاجة.
 course: salad
+labels: [classic]
 serves: 6
 minutes: {prep: 15, wait: 120}
 picture: salad white

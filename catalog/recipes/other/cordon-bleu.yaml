@@ -2,6 +2,7 @@ title: كوردون بلو
 aliases: [كوردن بلو, رول الدجاج بالجبن, Chicken Cordon Bleu]
 about: صدر دجاج مرقوق يُلف على الجبن، وأصل الطبق سويسري.
 course: main
+labels: [kids, guests]
 serves: 4
 minutes: {prep: 35, cook: 24, wait: 30}
 equipment: [فرن]

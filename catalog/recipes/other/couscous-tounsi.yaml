@@ -2,6 +2,7 @@ title: كسكسي تونسي بالعلوش
 aliases: [كسكسي بالعلوش, كسكس تونسي, Tunisian Lamb Couscous]
 about: كسكسي أحمر حار يُسقى بمرقه قبل التقديم، ويعلوه الفلفل الأخضر.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 35, cook: 105, wait: 10}
 equipment: [كسكاس]

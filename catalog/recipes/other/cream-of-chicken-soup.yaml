@@ -2,6 +2,7 @@ title: شوربة الدجاج بالكريمة
 aliases: [شوربة كريمة الدجاج, شوربة فراخ بالكريمة, Cream of Chicken Soup]
 about: تُصنع من مرق الدجاج نفسه، ويعود إليها لحمه مفتتًا.
 course: soup
+labels: [classic, ramadan, kids]
 serves: 5
 minutes: {prep: 15, cook: 42}
 picture: soup white

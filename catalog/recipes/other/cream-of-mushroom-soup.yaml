@@ -2,6 +2,7 @@ title: شوربة الفطر بالكريمة
 aliases: [شوربة مشروم, شوربة كريمة الفطر, Cream of Mushroom Soup]
 about: طعمها من تحمير الفطر جيدًا قبل أن يلمسه المرق.
 course: soup
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 28}
 picture: soup cream

@@ -2,6 +2,7 @@ title: دجاج بالكريمة والفطر
 aliases: [فراخ بالكريمة والمشروم, دجاج بالصوص الأبيض, Creamy Mushroom Chicken]
 about: تُطبخ صلصته في مقلاة الدجاج نفسها فتأخذ طعم تحميره.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 25}
 picture: saute cream

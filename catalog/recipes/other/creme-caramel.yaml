@@ -2,6 +2,7 @@ title: كريم كراميل
 aliases: [كريم كرميل, فلان, Creme Caramel]
 about: يُخبز في حمام مائي فوق سكر مكرمل يصير صلصته حين يُقلب.
 course: sweet
+labels: [classic, ramadan, kids]
 serves: 6
 minutes: {prep: 15, cook: 55, wait: 300}
 equipment: [فرن, قوالب فردية]

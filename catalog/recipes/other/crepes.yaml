@@ -2,6 +2,7 @@ title: كريب حلو
 aliases: [كريب, عجينة الكريب, كريب بالنوتيلا, Crepes]
 about: رقائق من منطقة بريتاني الفرنسية، تُفرد بإمالة المقلاة.
 course: sweet
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10, cook: 20, wait: 30}
 picture: pancakes cream triangle

@@ -2,6 +2,7 @@ title: دجاج مقلي مقرمش
 aliases: [دجاج كرسبي, فراخ كنتاكي, دجاج مقلي, فراخ مقلية, Crispy Fried Chicken]
 about: دجاج الجنوب الأمريكي، يطرّيه النقع في اللبن الرائب.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 25, cook: 30, wait: 255}
 picture: cutlet golden

@@ -2,6 +2,7 @@ title: كرواسون بالزبدة
 aliases: [كرواسون, كرواسان فرنسي, Croissants]
 about: ثلاث طيات تصنع سبعًا وعشرين طبقة من الزبدة، بشرط أن تبقى باردة.
 course: bread
+labels: [kids]
 serves: 12
 minutes: {prep: 75, cook: 20, wait: 750}
 equipment: [فرن, شوبك]

@@ -2,6 +2,7 @@ title: دولمة عراقية
 aliases: [دولمة, دولمه بغدادية, Iraqi Dolma]
 about: بصل وسلق وخضار محشوة في قدر واحد فوق الريش والباقلاء، تُقلب في صينية غداء الجمعة.
 course: main
+labels: [classic, guests]
 serves: 8
 minutes: {prep: 80, cook: 85, wait: 15}
 equipment: [مقورة]

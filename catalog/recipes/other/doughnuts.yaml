@@ -2,6 +2,7 @@ title: دونات
 aliases: [دوناتس, دونتس بالسكر, Doughnuts]
 about: حلقات مخمرة تُقلى، والخط الفاتح حول وسطها علامة حسن تخميرها.
 course: sweet
+labels: [classic, kids]
 serves: 10
 minutes: {prep: 40, cook: 16, wait: 115}
 equipment: [شوبك, قطاعة دائرية]

@@ -2,6 +2,7 @@ title: ساندويتش بيض
 aliases: [سندوتش بيض بالجبن, صامولي بيض, Egg Sandwich]
 about: قرص بيض بالجبن في خبز طري، لفطور سريع قبل المدرسة أو العمل.
 course: breakfast
+labels: [classic, kids]
 serves: 2
 minutes: {prep: 5, cook: 5}
 picture: sandwich yellow

@@ -2,6 +2,7 @@ title: فيش آند تشيبس
 aliases: [سمك فيليه مقلي مع البطاطس, فش اند شبس, Fish and Chips]
 about: سمك الإنجليز المقلي، ينتفخ غلافه بالماء الفوار البارد.
 course: main
+labels: [kids]
 serves: 4
 minutes: {prep: 25, cook: 35}
 picture: fillet golden

@@ -2,6 +2,7 @@ title: بطاطس مقلية مقرمشة
 aliases: [بطاطس محمرة, فرنش فرايز, بطاطا مقلية, French Fries]
 about: تُقلى مرتين، الأولى لينضج قلبها والثانية لتقرمش.
 course: side
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 15, cook: 22, wait: 45}
 picture: fries golden

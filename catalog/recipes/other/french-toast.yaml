@@ -2,6 +2,7 @@ title: فرنش توست
 aliases: [توست فرنسي, توست بالبيض والحليب, French Toast]
 about: يسميه الفرنسيون الخبز الضائع لأنه ينقذ الخبز البائت.
 course: breakfast
+labels: [classic, kids]
 serves: 3
 minutes: {prep: 10, cook: 12}
 picture: pancakes golden triangle

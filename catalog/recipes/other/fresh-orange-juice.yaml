@@ -2,6 +2,7 @@ title: عصير برتقال
 aliases: [عصير البرتقال الطازج, برتقال فريش, عصير برتقان, عصير تشينة, Fresh Orange Juice]
 about: البرتقالة الثقيلة الرقيقة القشرة أكثر عصيرًا. يُشرب فور عصره لأنه يصير مرًّا إذا تُرك.
 course: drink
+labels: [classic, kids]
 serves: 2
 minutes: {prep: 10}
 equipment: [عصّارة حمضيات]

@@ -2,6 +2,7 @@ title: بيض مقلي
 aliases: [بيض عيون, Fried Eggs, Sunny Side Up Eggs]
 about: بيض عيون يُغطى في المقلاة فينضج وجهه دون أن يُقلب.
 course: breakfast
+labels: [classic]
 serves: 1
 minutes: {prep: 2, cook: 6}
 equipment: [مقلاة غير لاصقة بغطاء]

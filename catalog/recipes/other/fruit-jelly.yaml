@@ -2,6 +2,7 @@ title: جلي
 aliases: [جيلي, جيلي بالفواكه, جلي الفراولة, جيلو, Jelly, Jello]
 about: حلوى الأطفال من العلبة. لا يوضع فيه أناناس أو كيوي طازجان لأنهما يمنعان تماسكه.
 course: sweet
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 7, cook: 3, wait: 240}
 picture: pudding red

@@ -2,6 +2,7 @@ title: سلطة فواكه
 aliases: [فروت سلاط, سلطة الفواكه, Fruit Salad]
 about: عصير البرتقال يحلّيها ويحفظ تفاحها وموزها من الاسمرار.
 course: sweet
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 15, wait: 30}
 picture: fruit orange

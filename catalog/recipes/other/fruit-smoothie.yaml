@@ -2,6 +2,7 @@ title: سموذي الفراولة والموز
 aliases: [سموذي, سموثي, سموزي, سموذي الفواكه, Strawberry Banana Smoothie]
 about: كثافته من الفاكهة المجمدة، فلا يحتاج إلى ثلج يخفف طعمه.
 course: drink
+labels: [kids]
 serves: 2
 minutes: {prep: 5}
 equipment: [خلاط]

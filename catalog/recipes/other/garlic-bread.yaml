@@ -2,6 +2,7 @@ title: خبز بالثوم
 aliases: [جارليك بريد, خبز بالثوم والجبن, Garlic Bread]
 about: خبز فرنسي يتشرب زبدة الثوم في الفرن.
 course: side
+labels: [kids]
 serves: 4
 minutes: {prep: 10, cook: 10}
 equipment: [فرن]

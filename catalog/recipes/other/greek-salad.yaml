@@ -2,6 +2,7 @@ title: سلطة يونانية
 aliases: [جريك سلاط, سلطة الفيتا, Greek Salad]
 about: سلطة القرى اليونانية، قطعها كبيرة ولا خس فيها.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 15}
 picture: salad red

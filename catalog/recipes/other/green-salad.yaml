@@ -2,6 +2,7 @@ title: سلطة خضراء
 aliases: [سلطة خضار, سلطة خضرا, سلطة خس وخيار وطماطم, Green Salad]
 about: خس وخيار وطماطم بالليمون وزيت الزيتون، ترافق أي غداء.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 15}
 picture: salad green

@@ -2,6 +2,7 @@ title: توست بالجبن
 aliases: [ساندويتش جبن, سندوتش جبنة سايحة, توست بالجبنة, Grilled Cheese Sandwich]
 about: توست محمّر في المقلاة وقلبه جبن ذائب. النار الهادئة تذيب الجبن قبل أن يحترق الخبز.
 course: breakfast
+labels: [classic, kids]
 serves: 2
 minutes: {prep: 5, cook: 7}
 picture: sandwich golden

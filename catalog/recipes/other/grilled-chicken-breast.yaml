@@ -2,6 +2,7 @@ title: صدور دجاج مشوية
 aliases: [صدر دجاج مشوي, صدور فراخ مشوية, ستيك دجاج, دجاج مشوي بالمقلاة, Grilled Chicken Breast]
 about: شرائح متساوية السماكة تُشوى في المقلاة سريعًا فلا تجف.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 20, wait: 25}
 picture: grill golden

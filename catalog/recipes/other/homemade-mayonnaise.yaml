@@ -2,6 +2,7 @@ title: مايونيز منزلي
 aliases: [مايونيز, طريقة المايونيز, Homemade Mayonnaise]
 about: زيت يمسكه البيض بلا طبخ، ولذلك يُصنع ببيض مبستر.
 course: sauce
+labels: [classic]
 serves: 12
 minutes: {prep: 10}
 equipment: [خلاط يدوي]

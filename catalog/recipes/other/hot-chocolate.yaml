@@ -2,6 +2,7 @@ title: شوكولاتة ساخنة
 aliases: [هوت شوكليت, كاكاو بالحليب, كاكاو, Hot Chocolate]
 about: تجمع الكاكاو والشوكولاتة، ويعطيها قليل من النشا قوام المقاهي.
 course: drink
+labels: [classic, kids]
 serves: 2
 minutes: {prep: 5, cook: 6}
 picture: hot-drink brown

@@ -2,6 +2,7 @@ title: آيس كوفي
 aliases: [قهوة باردة, قهوة مثلجة بالحليب, آيس لاتيه, نسكافيه بارد, Iced Coffee]
 about: قهوة باردة بالحليب بلا آلة، تُرجّ في برطمان فتعلوها رغوة.
 course: drink
+labels: [classic]
 serves: 2
 minutes: {prep: 5}
 equipment: [برطمان بغطاء]

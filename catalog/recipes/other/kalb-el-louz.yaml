@@ -2,6 +2,7 @@ title: قلب اللوز
 aliases: [قلب اللوز الجزائري, شامية جزائرية, Kalb el Louz]
 about: حلوى سهرات رمضان في الجزائر، من سميد خشن يُشبع بشراب الزهر.
 course: sweet
+labels: [ramadan]
 serves: 12
 minutes: {prep: 25, cook: 65, wait: 600}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: كليچة عراقية بالتمر
 aliases: [كليجة عراقية, كليجة التمر, Iraqi Kleicha]
 about: معجنات العيد في كل بيت عراقي، تُلف على التمر وتُعطّر بالهيل والشمر.
 course: sweet
+labels: [eid]
 serves: 12
 minutes: {prep: 45, cook: 25, wait: 60}
 equipment: [فرن, شوبك]

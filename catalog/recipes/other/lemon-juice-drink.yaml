@@ -2,6 +2,7 @@ title: عصير ليمون
 aliases: [عصير الليمون, ليمونادة, عصير حامض, عصير لمون, Lemonade]
 about: ليمون وسكر وماء بارد، بلا خلاط. يُذاب السكر قبل الثلج كي لا يرسب.
 course: drink
+labels: [classic]
 serves: 4
 minutes: {prep: 10}
 picture: cold-drink yellow

@@ -2,6 +2,7 @@ title: لحم لحلو
 aliases: [طاجين لحلو, اللحم الحلو, Lham Lahlou]
 about: يُطبخ في الجزائر أول ليلة من رمضان تفاؤلًا بشهر حلو.
 course: main
+labels: [ramadan]
 serves: 6
 minutes: {prep: 10, cook: 105}
 picture: tagine brown

@@ -2,6 +2,7 @@ title: ماك آند تشيز
 aliases: [مكرونة بالجبن, معكرونة بالشيدر, Mac and Cheese]
 about: يُذاب جبنها بعيدًا عن النار فتبقى الصلصة ملساء.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10, cook: 18}
 picture: short-pasta yellow

@@ -2,6 +2,7 @@ title: كيكة الماربل
 aliases: [الكيكة الرخامية, كيكة الشاي, Marble Cake]
 about: خليط واحد يُلوّن ثلثه بالكاكاو فتظهر في كل شريحة عروق كالرخام.
 course: sweet
+labels: [classic, kids]
 serves: 10
 minutes: {prep: 15, cook: 45, wait: 15}
 equipment: [فرن, قالب مفرغ الوسط]

@@ -2,6 +2,7 @@ title: سمك مسكوف
 aliases: [مسقوف, مسگوف عراقي, Masgouf]
 about: شبوط يُشق من ظهره ويُنصب بجانب النار لا فوقها، واشتهر به شارع أبي نواس في بغداد.
 course: main
+labels: [guests]
 serves: 4
 minutes: {prep: 25, cook: 50, wait: 20}
 equipment: [شواية, شبك للسمك]

@@ -2,6 +2,7 @@ title: بطاطس مهروسة
 aliases: [بطاطس بوريه, ماش بوتيتو, بطاطس بيوريه, بطاطا بوريه, بيوريه البطاطس, Mashed Potatoes]
 about: تُهرس ساخنة باليد، فالخلاط يجعلها لزجة.
 course: side
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 15, cook: 25}
 picture: dip cream

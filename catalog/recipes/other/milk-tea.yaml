@@ -2,6 +2,7 @@ title: شاي بالحليب
 aliases: [شاي بلبن, شاي باللبن, شاي حليب, شاهي حليب, Milk Tea]
 about: شاي الفطور بلا بهارات، يُغلى في الماء أولًا ليخرج لونه قبل أن يُضاف الحليب.
 course: drink
+labels: [classic]
 serves: 2
 minutes: {prep: 2, cook: 7}
 picture: hot-drink cream

@@ -2,6 +2,7 @@ title: أصابع الموزاريلا
 aliases: [موزاريلا ستيكس, أصابع الجبن المقلية, Mozzarella Sticks]
 about: تُغلّف مرتين وتُجمّد كي لا يتسرب جبنها في الزيت.
 course: side
+labels: [kids]
 serves: 4
 minutes: {prep: 20, cook: 6, wait: 90}
 picture: fritters golden finger

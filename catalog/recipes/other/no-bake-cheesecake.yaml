@@ -2,6 +2,7 @@ title: تشيز كيك بارد بالفراولة
 aliases: [تشيز كيك, شيز كيك بدون فرن, No-Bake Cheesecake]
 about: يتماسك في الثلاجة بلا فرن ولا بيض.
 course: sweet
+labels: [classic]
 serves: 10
 minutes: {prep: 30, cook: 8, wait: 360}
 equipment: [خفاقة كهربائية, قالب بحافة تُفتح]

@@ -2,6 +2,7 @@ title: بسكويت الشوفان بالزبيب
 aliases: [كوكيز الشوفان, بسكوت شوفان, Oatmeal Cookies]
 about: بسكويت طري القلب بالقرفة، يُخلط بملعقة في وعاء واحد.
 course: sweet
+labels: [classic, kids]
 serves: 8
 minutes: {prep: 15, cook: 14}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: شوفان بالحليب
 aliases: [فطور الشوفان, عصيدة الشوفان, Oat Porridge]
 about: فطور دافئ يثخن بنشا الشوفان وحده.
 course: breakfast
+labels: [kids]
 serves: 2
 minutes: {prep: 5, cook: 7}
 picture: porridge cream

@@ -2,6 +2,7 @@ title: حلى الأوريو
 aliases: [حلى اوريو, حلا أوريو بارد, حلى أوريو طبقات, Oreo Dessert]
 about: طبقات من فتات الأوريو وكريمة الجبن، تتماسك في الثلاجة بلا فرن.
 course: sweet
+labels: [kids]
 serves: 8
 minutes: {prep: 20, wait: 240}
 equipment: [مضرب كهربائي, طبق مربع ضلعه 20 سم]

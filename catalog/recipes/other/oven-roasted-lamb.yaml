@@ -2,6 +2,7 @@ title: لحم مشوي بالفرن
 aliases: [لحم بالفرن, لحمة في الفرن, صينية لحم, Oven-Roasted Lamb]
 about: قطع لحم تطرى مغطاة في الفرن ثم تُكشف لتتحمر، بلا فحم ولا أسياخ.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 12, cook: 135}
 equipment: [فرن, صينية عميقة]

@@ -2,6 +2,7 @@ title: سمك فيليه مقلي
 aliases: [سمك فيليه, سمك مقلي, فيليه سمك بالمقلاة, Pan-Fried Fish Fillet]
 about: شرائح بلا شوك بالكمون والثوم، تُغلَّف بالدقيق وتُقلى في زيت قليل.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 16, wait: 15}
 picture: fillet golden

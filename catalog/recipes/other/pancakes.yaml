@@ -2,6 +2,7 @@ title: بان كيك
 aliases: [بانكيك, بان كيك أمريكي, Pancakes]
 about: أقراص فطور منفوشة، سرها ألا يُخفق الخليط حتى ينعم.
 course: breakfast
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10, cook: 16}
 picture: pancakes golden

@@ -2,6 +2,7 @@ title: پردة پلاو
 aliases: [بردة بلاو, برده بلاو عراقي, Parda Plau]
 about: أرز بالدجاج والمكسرات مخبوز داخل غلاف من العجين، ومعنى اسمه أرز الستارة.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 60, cook: 100, wait: 30}
 equipment: [فرن, قالب عميق, شوبك]

@@ -2,6 +2,7 @@ title: أرز بسمتي أبيض
 aliases: [رز أبيض, رز بسمتي, أرز مفلفل, عيش أبيض, تمن أبيض, Plain Basmati Rice]
 about: أرز نثري طويل الحبة يُقدَّم مع الإيدام والصالونة والمشاوي.
 course: side
+labels: [classic]
 serves: 4
 minutes: {prep: 5, cook: 20, wait: 30}
 picture: rice-platter white

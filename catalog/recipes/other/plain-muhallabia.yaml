@@ -2,6 +2,7 @@ title: مهلبية
 aliases: [مهلبية بالحليب, مهلبية سادة, مهلبية باللبن, محلبية, محلبي, Muhallabia, Milk Pudding]
 about: حليب ونشا وسكر، أسهل حلوى باردة. سرّ نعومتها ألا يلمس النشا سائلًا ساخنًا قبل أن يذوب.
 course: sweet
+labels: [classic, ramadan, kids]
 serves: 4
 minutes: {prep: 5, cook: 10, wait: 135}
 picture: pudding white

@@ -2,6 +2,7 @@ title: بوغاتشا بالجبن
 aliases: [بواتشا, بوغاشا تركية, Pogaca]
 about: معجنات هشة بالزبادي يشتريها الأتراك صباحًا في طريقهم إلى العمل.
 course: breakfast
+labels: [kids]
 serves: 6
 minutes: {prep: 30, cook: 25}
 equipment: [فرن]

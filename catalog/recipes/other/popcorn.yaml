@@ -2,6 +2,7 @@ title: فشار
 aliases: [بوشار, فيشار, نفيش, بوب كورن, Popcorn]
 about: فشار مملح في قدر عادية، بلا آلة.
 course: side
+labels: [kids]
 serves: 4
 minutes: {prep: 2, cook: 6}
 equipment: [قدر كبيرة بغطاء]

@@ -2,6 +2,7 @@ title: سلطة بطاطس
 aliases: [سلطة بطاطا, سلطة البطاطس بالمايونيز, Potato Salad]
 about: مكعبات بطاطس باردة في صلصة المايونيز والخردل، تُحضَّر قبل الطعام وتنتظر في الثلاجة.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 12, cook: 18, wait: 50}
 picture: salad cream

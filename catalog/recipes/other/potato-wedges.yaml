@@ -2,6 +2,7 @@ title: بطاطس ودجز
 aliases: [ودجز بالفرن, بطاطس ويدجز, Potato Wedges]
 about: أهلّة بطاطس بقشرها تقرمش في الفرن بقليل من الزيت.
 course: side
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10, cook: 40}
 equipment: [فرن]

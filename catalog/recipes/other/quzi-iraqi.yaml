@@ -2,6 +2,7 @@ title: قوزي عراقي على التمن
 aliases: [قوزي على تمن, قوزي عراقي, Iraqi Quzi]
 about: كتف غنم يُكمر حتى يترك عظمه، ويُقدّم في المطاعم البغدادية على تمن تعلوه الشعيرية والكشمش.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 35, cook: 250}
 equipment: [فرن, صينية عميقة]

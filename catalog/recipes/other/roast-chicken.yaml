@@ -2,6 +2,7 @@ title: دجاج مشوي بالفرن
 aliases: [دجاج مشوي, دجاج بالفرن, فراخ مشوية في الفرن, دجاجة كاملة بالفرن, Roast Chicken]
 about: دجاجة كاملة بتتبيلة الثوم والليمون والبابريكا، جلدها محمّر ولحمها طري.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 12, cook: 70, wait: 10}
 equipment: [فرن, صينية]

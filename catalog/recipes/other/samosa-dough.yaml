@@ -2,6 +2,7 @@ title: عجينة السمبوسة
 aliases: [عجينة السمبوسك, عجينة سمبوسة مقرمشة, Samosa Dough]
 about: أقراص بلا خميرة تُحشى وتُقلى، وقرمشتها من فرك الدقيق بالزيت قبل الماء.
 course: bread
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 30, cook: 15, wait: 30}
 equipment: [نشّابة]

@@ -2,6 +2,7 @@ title: خضار سوتيه
 aliases: [خضار سوتيه بالثوم, خضار مشوحة, Sauteed Vegetables]
 about: تُسلق سلقًا خاطفًا ثم تُشوّح فتحتفظ بلونها وقرمشتها.
 course: side
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 10}
 picture: vegetables green

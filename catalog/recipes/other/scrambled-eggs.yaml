@@ -2,6 +2,7 @@ title: بيض مخفوق
 aliases: [بيض مقلب, سكرامبل, Scrambled Eggs]
 about: بيض طري يُحرَّك على نار هادئة، ويُرفع قبل أن يجف.
 course: breakfast
+labels: [classic, kids]
 serves: 2
 minutes: {prep: 3, cook: 5}
 picture: eggs yellow threads

@@ -2,6 +2,7 @@ title: شربة ليبية
 aliases: [شوربة ليبية, شربة عربية, Libyan Sharba]
 about: حساء الإفطار اليومي في ليبيا، وعلامته النعناع اليابس المفروك في آخره.
 course: soup
+labels: [ramadan]
 serves: 6
 minutes: {prep: 15, cook: 80}
 picture: soup red

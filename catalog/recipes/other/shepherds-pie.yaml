@@ -2,6 +2,7 @@ title: شيبردز باي
 aliases: [فطيرة الراعي, شيبرد باي, Shepherds Pie]
 about: طبق بريطاني من لحم الغنم والخضار تحت غطاء من البطاطس المهروسة.
 course: main
+labels: [kids]
 serves: 5
 minutes: {prep: 25, cook: 70}
 equipment: [فرن]

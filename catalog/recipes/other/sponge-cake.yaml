@@ -2,6 +2,7 @@ title: كيكة إسفنجية
 aliases: [كيك اسفنجي, جينواز, كيكة التورتة, Sponge Cake]
 about: أساس التورتات، يرفعها الهواء المخفوق في البيض.
 course: sweet
+labels: [classic]
 serves: 8
 minutes: {prep: 20, cook: 30, wait: 30}
 equipment: [فرن, خفاقة كهربائية, قالب قطره 22 سم]

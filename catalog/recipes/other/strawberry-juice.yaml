@@ -2,6 +2,7 @@ title: عصير فراولة
 aliases: [عصير الفراولة الطازج, عصير فريز, Strawberry Juice]
 about: قطرات الليمون تحفظ حمرته وتبرز طعمه.
 course: drink
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10}
 equipment: [خلاط]

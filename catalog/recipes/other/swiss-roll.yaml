@@ -2,6 +2,7 @@ title: سويسرول بالمربى
 aliases: [سويس رول, كيكة رول, Swiss Roll]
 about: طبقة كيك رقيقة تُلف وهي ساخنة كي لا تتشقق بعد حشوها.
 course: sweet
+labels: [kids]
 serves: 8
 minutes: {prep: 30, cook: 11, wait: 30}
 equipment: [فرن, خفاقة كهربائية, صينية مسطحة كبيرة]

@@ -2,6 +2,7 @@ title: صلصة طماطم
 aliases: [صلصة حمراء, تسبيكة, صلصة بندورة, صوص طماطم, Basic Tomato Sauce]
 about: صلصة مسبّكة من الطماطم الطازجة، أساس للمعكرونة والخضار المطبوخة. تبقى في الثلاجة 4 أيام.
 course: sauce
+labels: [classic]
 serves: 6
 minutes: {prep: 10, cook: 45}
 equipment: [خلاط]

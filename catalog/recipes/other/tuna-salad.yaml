@@ -2,6 +2,7 @@ title: سلطة تونة
 aliases: [سلطة التونة بالذرة, سلطة طون, Tuna Salad]
 about: عشاء خفيف بلا طبخ من التونة المعلبة والذرة والخضار.
 course: salad
+labels: [classic]
 serves: 3
 minutes: {prep: 12}
 picture: salad cream

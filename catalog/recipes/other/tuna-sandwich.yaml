@@ -2,6 +2,7 @@ title: ساندويتش تونة
 aliases: [سندوتش تونة, تونة بالمايونيز, توست بالتونة, Tuna Sandwich]
 about: تونة بالمايونيز والليمون بين شريحتي توست، تجهز في دقائق بلا نار.
 course: main
+labels: [classic, kids]
 serves: 2
 minutes: {prep: 10}
 picture: sandwich cream

@@ -2,6 +2,7 @@ title: قهوة تركية
 aliases: [قهوة تركي بوش, قهوة بالرغوة, Turkish Coffee]
 about: بن ناعم جدًا يُسخّن ببطء ولا يُترك يغلي، فيحتفظ برغوته.
 course: drink
+labels: [classic]
 serves: 2
 minutes: {prep: 2, cook: 4}
 equipment: [ركوة]

@@ -2,6 +2,7 @@ title: كب كيك بالفانيليا
 aliases: [كب كيك, كاب كيك, Vanilla Cupcakes]
 about: كيكات صغيرة في قوالب ورقية، تُملأ إلى ثلثيها فتخرج بوجه مستدير.
 course: sweet
+labels: [classic, kids]
 serves: 12
 minutes: {prep: 15, cook: 20}
 equipment: [فرن, صينية كب كيك]

@@ -2,6 +2,7 @@ title: كاسترد بالفانيليا
 aliases: [كاسترد, كستر, كاسترد منزلي, Vanilla Custard]
 about: كاسترد بلا مسحوق جاهز، لونه من صفار البيض.
 course: sweet
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10, cook: 10, wait: 120}
 picture: pudding yellow

@@ -2,6 +2,7 @@ title: آيس كريم الفانيليا المنزلي
 aliases: [ايس كريم بدون ماكينة, جيلاتي فانيليا, No-Churn Vanilla Ice Cream]
 about: الحليب المكثف يبقيه طريًا في المجمّد بلا آلة ولا تقليب.
 course: sweet
+labels: [classic, kids]
 serves: 8
 minutes: {prep: 15, wait: 480}
 equipment: [خفاقة كهربائية]

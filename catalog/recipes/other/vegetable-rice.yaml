@@ -2,6 +2,7 @@ title: أرز بالخضار
 aliases: [رز بالخضار, رز أصفر بالخضار, رز بالبسلة والجزر, Vegetable Rice]
 about: أرز أصفر بالبازلاء والجزر يُطبخ في قدر واحدة.
 course: side
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10, cook: 28, wait: 25}
 picture: rice-platter yellow

@@ -2,6 +2,7 @@ title: وافل
 aliases: [وافلز, عجينة الوافل, Waffles]
 about: قليل من النشا في خليطه يبقي مربعاته مقرمشة.
 course: breakfast
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 10, cook: 20}
 equipment: [جهاز وافل]

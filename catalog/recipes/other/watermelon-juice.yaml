@@ -2,6 +2,7 @@ title: عصير بطيخ
 aliases: [عصير حبحب, عصير رقي, عصير دلاع, Watermelon Juice]
 about: لا يحتاج إلى ماء، فأكثر البطيخ ماء.
 course: drink
+labels: [kids]
 serves: 4
 minutes: {prep: 10}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: ساندويتش زنجر
 aliases: [زنجر, برجر دجاج مقرمش حار, Zinger Sandwich]
 about: صدر دجاج حار تتكون رقائق قشرته من غمسه في الماء البارد بين طبقتي دقيق.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 25, cook: 15, wait: 120}
 picture: sandwich golden

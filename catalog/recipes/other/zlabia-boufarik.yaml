@@ -2,6 +2,7 @@ title: زلابية بوفاريك
 aliases: [زلابية جزائرية, زلابية بوفاريك بالسميد, Zlabia Boufarik]
 about: زلابية سميكة مستطيلة من السميد المخمر، تتوارثها عائلات مدينة بوفاريك.
 course: sweet
+labels: [ramadan]
 serves: 10
 minutes: {prep: 30, cook: 40, wait: 240}
 equipment: [قمع واسع]

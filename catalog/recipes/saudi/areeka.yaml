@@ -2,6 +2,7 @@ title: عريكة
 aliases: [عريكة جنوبية, عريكه, Areeka]
 about: قرص بر يُعرك ساخنًا ويُزيَّن بالتمر والسمن والعسل، فطور الضيف في عسير.
 course: breakfast
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 15}
 picture: porridge brown dome

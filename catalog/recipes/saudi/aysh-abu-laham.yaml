@@ -2,6 +2,7 @@ title: عيش أبو اللحم
 aliases: [عيش باللحم, عيش باللحم حجازي, Aish Abu Laham]
 about: قرص مكي سميك الحافة يُغطى باللحم والكراث والطحينة.
 course: main
+labels: [ramadan]
 serves: 6
 minutes: {prep: 30, cook: 40, wait: 80}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: بيض وطماط
 aliases: [بيض طماط, شكشوكة خليجية, بيض بالطماطم, Gulf Eggs and Tomato]
 about: ريوق البحرين والكويت، طماطم مسبّكة بالبهار يُقلَّب فيها البيض.
 course: breakfast
+labels: [classic]
 serves: 3
 minutes: {prep: 5, cook: 13}
 picture: eggs red threads

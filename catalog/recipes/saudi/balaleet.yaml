@@ -2,6 +2,7 @@ title: بلاليط
 aliases: [بلاليط بالبيض, Balaleet]
 about: شعيرية محلاة بالزعفران وفوقها قرص بيض مالح، فطور صباح العيد في الخليج.
 course: breakfast
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 20}
 picture: noodles yellow threads

@@ -2,6 +2,7 @@ title: رز بخاري
 aliases: [أرز بخاري, بخاري دجاج, Bukhari Rice]
 about: أرز بالجزر والكمون حمله مهاجرو آسيا الوسطى إلى الحجاز.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 25, cook: 80, wait: 20}
 equipment: [فرن]

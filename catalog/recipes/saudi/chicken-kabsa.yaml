@@ -2,6 +2,7 @@ title: كبسة دجاج
 aliases: [كبسة الدجاج, كبسة حمراء, Chicken Kabsa]
 about: أكثر الكبسات طبخًا في البيوت، يُسلق دجاجها في الكشنة ثم يُحمَّر في الفرن.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 20, cook: 75, wait: 20}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: ثريد إماراتي
 aliases: [ثريد, فريد, ثريد لحم, Thareed]
 about: خبز رقاق مشرّب بصالونة اللحم والخضار، طبق الإفطار الأول في الإمارات وقطر.
 course: main
+labels: [ramadan]
 serves: 6
 minutes: {prep: 20, cook: 115}
 picture: fatteh orange

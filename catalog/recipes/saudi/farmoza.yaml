@@ -2,6 +2,7 @@ title: فرموزة
 aliases: [فرموزا, فرموزة حجازية, Farmoza]
 about: فطيرة لحم مورّقة من أصل بخاري، تُباع مع المنتو في رمضان.
 course: side
+labels: [ramadan]
 serves: 6
 minutes: {prep: 60, cook: 40, wait: 90}
 equipment: [فرن]

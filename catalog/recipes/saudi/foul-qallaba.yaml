@@ -2,6 +2,7 @@ title: فول قلابة
 aliases: [قلابة, فول حجازي, Foul Qallaba]
 about: فول يُقلَّب مع الكشنة في الطاوة، ويُشترى مع التميس في الصباح.
 course: breakfast
+labels: [classic, ramadan]
 serves: 4
 minutes: {prep: 10, cook: 18}
 picture: beans brown

@@ -2,6 +2,7 @@ title: شوربة دجاج خليجية بالشعيرية
 aliases: [شوربة دياي, Gulf Chicken Vermicelli Soup]
 about: شوربة خفيفة بالهيل واللومي، تُطبخ للصائم وللمريض.
 course: soup
+labels: [ramadan]
 serves: 5
 minutes: {prep: 15, cook: 43}
 picture: soup yellow

@@ -2,6 +2,7 @@ title: غوزي خليجي
 aliases: [غوزي, قوزي قطري, خروف محشي خليجي, Gulf Ghouzi]
 about: خروف كامل محشو بالأرز والنخي والبيض، يتوسط موائد الأعراس في قطر والإمارات.
 course: main
+labels: [guests]
 serves: 14
 minutes: {prep: 70, cook: 295, wait: 480}
 equipment: [فرن كبير, إبرة طبخ]

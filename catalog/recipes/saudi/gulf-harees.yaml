@@ -2,6 +2,7 @@ title: هريس
 aliases: [هريس لحم, هريس إماراتي, هريسة خليجية, Harees]
 about: قمح ولحم يُطهيان ساعات ثم يُضربان حتى يمتزجا، طبق رمضان والأعراس في الخليج كله.
 course: main
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 25, cook: 200, wait: 480}
 equipment: [مضرب هريس]

@@ -2,6 +2,7 @@ title: ساقو
 aliases: [ساگو, حلوى الساقو, Gulf Sago]
 about: حبيبات شفافة بالسكر المحروق والزعفران، تُؤكل دافئة في رمضان.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 10, cook: 35, wait: 60}
 picture: pudding orange

@@ -2,6 +2,7 @@ title: سمبوسة خضار خليجية
 aliases: [سمبوسة خضار, سمبوسة بطاط, Gulf Vegetable Samboosa]
 about: مثلثات البطاطس والبازلاء التي تُباع ساخنة مع الكرك في الكويت والبحرين.
 course: side
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 40, cook: 35}
 picture: turnovers golden triangle

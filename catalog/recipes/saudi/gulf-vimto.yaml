@@ -2,6 +2,7 @@ title: شراب التوت الرمضاني
 aliases: [فيمتو, شربت فيمتو, Ramadan Berry Cordial]
 about: إبريق الإفطار الأحمر في الخليج، يُحضَّر عصرًا ويُترك ليبرد.
 course: drink
+labels: [ramadan]
 serves: 6
 minutes: {prep: 5, wait: 120}
 picture: cold-drink purple

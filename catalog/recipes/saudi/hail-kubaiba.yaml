@@ -2,6 +2,7 @@ title: كبيبة حائل
 aliases: [كبيبا حائل, كبيبة حايل, Hail Kubaiba]
 about: ورق عنب يُطوى مربعات على أرز بالكمون واللومي، وهو أشهر أطباق حائل.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 80, cook: 95}
 picture: rolls green square

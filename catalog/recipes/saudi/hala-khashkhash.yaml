@@ -2,6 +2,7 @@ title: حلى الخشخش
 aliases: [حلا الخشخش, حلى الشعيرية الباكستانية, حلى خشخش, Hala Khashkhash]
 about: طبقتان من الشعيرية المحمّصة بينهما كريمة بيضاء، وسُمّي بصوت قرمشته.
 course: sweet
+labels: [classic]
 serves: 10
 minutes: {prep: 15, cook: 15, wait: 200}
 equipment: [فرن, خلاط, صينية 20×30 سم]

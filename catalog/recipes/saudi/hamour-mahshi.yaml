@@ -2,6 +2,7 @@ title: هامور محشي
 aliases: [سمك محشي خليجي, Gulf Stuffed Hamour]
 about: هامور كامل يُنزع شوكه ويُملأ بحشو البصل واللومي والزبيب للعزائم.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 50, cook: 60}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: حنيني
 aliases: [حنيني القصيم, حنيني بالتمر, Hanini]
 about: تمر يُفرم مع أقراص البر ويُسخَّن بالزبدة، فطور الشتاء في القصيم.
 course: sweet
+labels: [classic]
 serves: 6
 minutes: {prep: 20, cook: 10}
 equipment: [مفرمة]

@@ -2,6 +2,7 @@ title: كبسة حاشي
 aliases: [مضغوط حاشي, كبسة لحم جمل, Camel Kabsa]
 about: الحاشي صغير الإبل، ولحمه يحتاج قدر الضغط قبل أن يُضاف إليه الأرز.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 20, cook: 105, wait: 15}
 equipment: [قدر ضغط]

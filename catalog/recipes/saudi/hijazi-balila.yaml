@@ -2,6 +2,7 @@ title: بليلة حجازية
 aliases: [بليلة بالخل, بليلة جدة, Hijazi Balila]
 about: حمص ساخن بالخل والمخلل، ينادي عليه الباعة في بسطات رمضان بجدة.
 course: side
+labels: [classic, ramadan]
 serves: 4
 minutes: {prep: 10, cook: 10}
 picture: beans yellow

@@ -2,6 +2,7 @@ title: دبيازة
 aliases: [الدبيازة, دبيازة العيد, Debyaza]
 about: قمر الدين مطبوخًا بالفواكه المجففة والمكسرات، يتصدر فطور عيد الفطر في مكة.
 course: sweet
+labels: [eid]
 serves: 10
 minutes: {prep: 15, cook: 60, wait: 120}
 picture: pudding orange

@@ -2,6 +2,7 @@ title: جبنية
 aliases: [جبنية حجازية, Hijazi Jubniya]
 about: أقراص من عجين الجبن تُقلى وتُسقى بالشيرة، من حلويات مكة القديمة.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 25, cook: 25, wait: 30}
 picture: fried-sweet golden disc

@@ -2,6 +2,7 @@ title: رز كابلي حجازي
 aliases: [كابلي, رز كابلي, Hijazi Kabli Rice]
 about: أرز مناسبات الحجاز، يأخذ لونه من البصل المحمّر وعطره من قشر البرتقال.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 25, cook: 130}
 picture: rice-platter brown

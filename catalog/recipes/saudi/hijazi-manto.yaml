@@ -2,6 +2,7 @@ title: منتو حجازي
 aliases: [منتو, منتو الطائف, Hijazi Manto]
 about: صرر لحم وبصل تُطهى بالبخار، جاءت مع أهل تركستان واستقرت في الطائف ومكة.
 course: main
+labels: [classic, ramadan]
 serves: 5
 minutes: {prep: 60, cook: 45, wait: 45}
 equipment: [قدر بخار]

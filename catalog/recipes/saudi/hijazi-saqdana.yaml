@@ -2,6 +2,7 @@ title: سقدانة
 aliases: [ساقودانة, سقدانة بالحليب, Saqdana]
 about: حبيبات ساقو بالحليب والهيل، من حلويات رمضان الباردة في مكة.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 5, cook: 25, wait: 150}
 picture: pudding white

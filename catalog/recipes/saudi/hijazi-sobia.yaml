@@ -2,6 +2,7 @@ title: سوبيا حجازية
 aliases: [سوبيا الشعير, سوبيا المدينة, Hijazi Sobia]
 about: شراب رمضان في الحجاز من الشعير والخبز، يُنقع هنا باردًا فلا يتخمر.
 course: drink
+labels: [classic, ramadan]
 serves: 8
 minutes: {prep: 15, wait: 840}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: تقاطيع
 aliases: [تقاطيع حجازية, معلاق حجازي, Hijazi Taqatee]
 about: كبدة وكلاوي وقلب مقطعة صغيرًا، فطور أسواق مكة وجدة القديمة.
 course: breakfast
+labels: [eid]
 serves: 4
 minutes: {prep: 25, cook: 35}
 picture: saute brown

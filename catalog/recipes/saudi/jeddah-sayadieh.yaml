@@ -2,6 +2,7 @@ title: صيادية جداوية
 aliases: [صيادية حجازية, صيادية ينبع, Jeddah Sayadieh]
 about: أرز صيادي البحر الأحمر، لونه من البصل وحده وفيه حموضة الحُمَر.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 25, cook: 65}
 picture: rice-platter brown

@@ -2,6 +2,7 @@ title: خلطة بهارات الكبسة
 aliases: [بهارات كبسة منزلية, أبازير الكبسة, Kabsa Spice Mix]
 about: يميزها اللومي والهيل، وتكفي ملعقة كبيرة منها قدرًا لأربعة.
 course: sauce
+labels: [classic]
 serves: 36
 minutes: {prep: 10, cook: 4, wait: 15}
 equipment: [مطحنة بهارات]

@@ -2,6 +2,7 @@ title: شاي كرك
 aliases: [كرك, چاي كرك, Karak Tea]
 about: شاي ثقيل بالحليب المبخر والهيل، جاء من الهند وصار شراب الطريق في قطر والإمارات.
 course: drink
+labels: [classic]
 serves: 4
 minutes: {prep: 5, cook: 13}
 picture: hot-drink cream

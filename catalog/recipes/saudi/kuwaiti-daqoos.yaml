@@ -2,6 +2,7 @@ title: دقوس
 aliases: [دقوس كويتي, دقوس طماط, Daqoos]
 about: صلصة طماطم بالثوم تُصب ساخنة على المجبوس.
 course: sauce
+labels: [classic]
 serves: 6
 minutes: {prep: 8, cook: 17}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: كبة عيش كويتية
 aliases: [كبة عيش, كبة رز كويتية, Kuwaiti Rice Kubba]
 about: قشرة من الأرز الأصفر تُحشى باللحم واللومي، من نواشف رمضان في الكويت.
 course: side
+labels: [ramadan]
 serves: 6
 minutes: {prep: 60, cook: 55, wait: 45}
 equipment: [مفرمة]

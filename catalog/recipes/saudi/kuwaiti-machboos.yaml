@@ -2,6 +2,7 @@ title: مجبوس دجاج كويتي
 aliases: [مچبوس دياي, مكبوس دجاج, Kuwaiti Machboos]
 about: يتميز مجبوس الكويت بأرزه الفاتح المزعفر وبالحشو، وهو بصل ونخي مجروش وزبيب.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 30, cook: 120, wait: 20}
 picture: rice-platter yellow

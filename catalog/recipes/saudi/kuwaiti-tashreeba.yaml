@@ -2,6 +2,7 @@ title: تشريبة كويتية
 aliases: [تشريبة, تشريبة لحم, Kuwaiti Tashreeba]
 about: خبز تنور مشرّب بمرق اللحم والقرع، لا يغيب عن فطور رمضان في الكويت.
 course: main
+labels: [ramadan]
 serves: 6
 minutes: {prep: 20, cook: 120}
 picture: fatteh red

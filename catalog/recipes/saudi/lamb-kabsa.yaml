@@ -2,6 +2,7 @@ title: كبسة لحم
 aliases: [كبسة اللحم, كبسة سعودية, Lamb Kabsa]
 about: "غداء البيت السعودي: أرز يُطبخ في مرق اللحم مع الطماطم واللومي في قدر واحد."
 course: main
+labels: [classic, eid, guests]
 serves: 6
 minutes: {prep: 20, cook: 130, wait: 20}
 picture: rice-platter orange

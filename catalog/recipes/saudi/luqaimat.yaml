@@ -2,6 +2,7 @@ title: لقيمات
 aliases: [لقيمات بالدبس, لگيمات, Luqaimat]
 about: كرات مقرمشة بالهيل والزعفران تُسقى بدبس التمر في ليالي رمضان الخليجية.
 course: sweet
+labels: [classic, ramadan, kids]
 serves: 6
 minutes: {prep: 20, cook: 25, wait: 60}
 picture: fried-sweet golden ball

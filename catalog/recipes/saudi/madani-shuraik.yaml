@@ -2,6 +2,7 @@ title: شريك مديني
 aliases: [شريك, خبز الشريك, Shuraik]
 about: حلقات طرية بدقيق الحمص، يُفطر عليها مع الزبادي والدقة في الحرم النبوي.
 course: bread
+labels: [ramadan]
 serves: 6
 minutes: {prep: 30, cook: 18, wait: 100}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: مضغوط دجاج
 aliases: [مضغوط, كبسة مضغوط, Madghoot]
 about: يُطبخ الأرز والدجاج معًا تحت الضغط، فتخرج الحبة رطبة مشبعة بالصلصة.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 40, wait: 10}
 equipment: [قدر ضغط]

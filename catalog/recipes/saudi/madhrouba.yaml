@@ -2,6 +2,7 @@ title: مضروبة دجاج
 aliases: [مضروبة, مضروبة قطرية, مضروبة بحرينية, Madhrouba]
 about: أرز ودجاج وخضرة تُضرب حتى تنعم، من أطباق رمضان في قطر والبحرين.
 course: main
+labels: [ramadan]
 serves: 6
 minutes: {prep: 20, cook: 110}
 equipment: [مضرب هريس]

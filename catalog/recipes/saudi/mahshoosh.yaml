@@ -2,6 +2,7 @@ title: محشوش
 aliases: [محشوش جيزاني, حميس الأضحى, Mahshoosh]
 about: لحم يُطهى في شحمه، وكان أهل جازان يحفظون به الأضحية قبل الثلاجات.
 course: main
+labels: [eid]
 serves: 8
 minutes: {prep: 25, cook: 85}
 picture: saute brown

@@ -2,6 +2,7 @@ title: مرقوق
 aliases: [مرقوق نجدي, مرقوق باللحم, Margoog]
 about: رقائق من عجين البر تُلقى واحدة واحدة في مرق اللحم والخضار، من أطباق شتاء نجد.
 course: main
+labels: [classic]
 serves: 6
 minutes: {prep: 40, cook: 120, wait: 60}
 picture: stew red

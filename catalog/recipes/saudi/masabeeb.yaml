@@ -2,6 +2,7 @@ title: مصابيب
 aliases: [مراصيع, مراقيش, Masabeeb]
 about: أقراص بر صغيرة تُصب على الصاج في نجد، وتُؤكل بالسمن والعسل.
 course: breakfast
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 20, wait: 30}
 picture: pancakes golden disc

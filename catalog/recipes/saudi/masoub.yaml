@@ -2,6 +2,7 @@ title: معصوب
 aliases: [معصوب بالقشطة, معصوب ملكي, Masoub]
 about: خبز بر يُدق مع الموز الناضج والسمن، فطور أسواق جدة ومكة.
 course: breakfast
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 5}
 picture: porridge golden

@@ -2,6 +2,7 @@ title: مطازيز
 aliases: [مطازيز القصيم, Mataziz]
 about: أقراص بر صغيرة أسمك من المرقوق، تُطبخ في مرق اللحم في القصيم.
 course: main
+labels: [classic]
 serves: 6
 minutes: {prep: 35, cook: 125, wait: 30}
 picture: stew red disc

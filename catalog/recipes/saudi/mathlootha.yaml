@@ -2,6 +2,7 @@ title: مثلوثة
 aliases: [المثلوثة, مثلوثه, Mathlootha]
 about: "ثلاث طبقات في صحن واحد: جريش وقرصان وأرز، من ولائم نجد."
 course: main
+labels: [guests]
 serves: 8
 minutes: {prep: 45, cook: 150}
 equipment: [فرن]

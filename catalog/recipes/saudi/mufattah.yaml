@@ -2,6 +2,7 @@ title: مفطح
 aliases: [المفطح, مفطح غنم, Mufattah]
 about: ظهر الذبيحة كاملًا فوق الأرز، وهو أعلى ما يُكرم به الضيف في السعودية.
 course: main
+labels: [classic, eid, guests]
 serves: 10
 minutes: {prep: 45, cook: 255}
 equipment: [فرن كبير, قدر ولائم]

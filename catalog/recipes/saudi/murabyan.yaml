@@ -2,6 +2,7 @@ title: مربين
 aliases: [مربيان, مجبوس روبيان, مكبوس روبيان, كبسة روبيان, مربين كويتي, Murabyan]
 about: أرز بالروبيان والشبت والكزبرة، يكثر طبخه حين يُفتح موسم الصيد آخر الصيف.
 course: main
+labels: [guests]
 serves: 4
 minutes: {prep: 25, cook: 45, wait: 20}
 picture: rice-platter yellow

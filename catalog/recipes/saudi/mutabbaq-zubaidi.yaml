@@ -2,6 +2,7 @@ title: مطبق زبيدي
 aliases: [مطبق سمك, مطبق سمچ, Mutabbaq Zubaidi]
 about: الزبيدي أغلى أسماك الكويت، يُقلى ثم يُطبَّق فوق الأرز وحشو البصل.
 course: main
+labels: [guests]
 serves: 4
 minutes: {prep: 30, cook: 60, wait: 20}
 picture: rice-platter golden

@@ -2,6 +2,7 @@ title: جريش
 aliases: [جريش نجدي, جريش أبيض, جريش بالدجاج, Jareesh]
 about: قمح مجروش يُطبخ باللبن ويُتوَّج بكشنة البصل واللومي، اختير طبقًا وطنيًا للسعودية.
 course: main
+labels: [classic, ramadan, guests]
 serves: 6
 minutes: {prep: 25, cook: 135, wait: 60}
 picture: porridge white

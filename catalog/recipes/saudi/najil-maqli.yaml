@@ -2,6 +2,7 @@ title: ناجل مقلي
 aliases: [حوت مقلي, سمك مقلي حجازي, Hijazi Fried Najil]
 about: الناجل هامور البحر الأحمر المرقّط، يُقلى في مطاعم جدة وثول بالثوم والكمون.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 20, wait: 30}
 picture: whole-fish golden

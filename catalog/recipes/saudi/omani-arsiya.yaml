@@ -2,6 +2,7 @@ title: عرسية
 aliases: [عرسية عمانية, عرسية العيد, Arsiya]
 about: أرز ودجاج مضروبان يُفطر عليهما العمانيون صباح العيد مع صلصة الترشة.
 course: main
+labels: [eid]
 serves: 6
 minutes: {prep: 25, cook: 125}
 equipment: [مضرب هريس]

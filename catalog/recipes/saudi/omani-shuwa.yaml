@@ -2,6 +2,7 @@ title: شواء عماني
 aliases: [الشواء العماني, شوا, مشوي التنور, Omani Shuwa]
 about: لحم العيد في عمان، يُتبَّل بخل التمر ويُدفن ملفوفًا في تنور الحارة إلى اليوم التالي.
 course: main
+labels: [eid, guests]
 serves: 8
 minutes: {prep: 35, cook: 315, wait: 720}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: كليجا القصيم
 aliases: [كليجا, كليجة سعودية, Saudi Kleija]
 about: أقراص منقوشة مجوفة يُبطَّن داخلها بالدبس واللومي، ولها في بريدة مهرجان سنوي.
 course: sweet
+labels: [classic]
 serves: 12
 minutes: {prep: 70, cook: 30, wait: 60}
 equipment: [فرن, قالب كليجا]

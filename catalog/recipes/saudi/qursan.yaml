@@ -2,6 +2,7 @@ title: قرصان
 aliases: [قرصان نجدي, قرصان بالخضار, Qursan]
 about: أرغفة بر رقيقة مجففة تُسقى بمرق اللحم والخضار، وتجاور الجريش في ولائم نجد.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 20, cook: 115, wait: 10}
 picture: fatteh red

@@ -2,6 +2,7 @@ title: رز بالحمص حجازي
 aliases: [رز حمص, رز مديني بالحمص, Hijazi Chickpea Rice]
 about: أرز أبيض بالحمص المجروش والمستكة، يُقدَّم في مناسبات مكة والمدينة.
 course: main
+labels: [guests]
 serves: 6
 minutes: {prep: 20, cook: 120, wait: 120}
 picture: rice-platter cream

@@ -2,6 +2,7 @@ title: صب القفشة
 aliases: [صب الگفشة, Sab al-Gafsha]
 about: القفشة هي الملعقة في الكويت، وبها يُصب عجين دقيق النخي والبيض في الزيت.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 15, cook: 25, wait: 60}
 picture: fried-sweet golden ball

@@ -2,6 +2,7 @@ title: سلطة حارة سعودية
 aliases: [سلطة حارة, سلطة الكبسة, Saudi Hot Salad]
 about: صحن الطماطم والفلفل الحار الذي يوضع بجانب كل كبسة.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 10}
 picture: salad red

@@ -2,6 +2,7 @@ title: سليق
 aliases: [سليق طائفي, سليق دجاج, Saleeg]
 about: أرز الطائف الأبيض اللين، يُطبخ بالمرق والحليب ويُعطَّر بالمستكة.
 course: main
+labels: [classic, guests]
 serves: 5
 minutes: {prep: 15, cook: 100}
 equipment: [فرن]

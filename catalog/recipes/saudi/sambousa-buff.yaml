@@ -2,6 +2,7 @@ title: سمبوسك بف
 aliases: [بف, بف حجازي, سمبوسة بف, Hijazi Buff]
 about: سمبوسك الحجاز الذي ينتفخ في الزيت، وتُبرم حافته ضفيرة.
 course: side
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 50, cook: 35, wait: 60}
 picture: turnovers golden crescent

@@ -2,6 +2,7 @@ title: بروست سعودي
 aliases: [بروست, دجاج بروستد, Saudi Broast]
 about: دجاج مقرمش حار اشتهرت به جدة، ويُقلى في البيت في قدر مفتوح.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 25, cook: 30, wait: 240}
 picture: cutlet golden

@@ -2,6 +2,7 @@ title: إيدام دجاج بالبطاطس
 aliases: [ايدام دجاج, إدام دجاج, Saudi Chicken Edam]
 about: الإيدام مرق البيت السعودي، يُغمس بالتميس أو يُصب على الأرز الأبيض.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 50}
 picture: stew red

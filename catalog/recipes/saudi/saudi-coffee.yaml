@@ -2,6 +2,7 @@ title: قهوة سعودية
 aliases: [قهوة عربية, قهوة شقراء, گهوة, Saudi Coffee, Gahwa]
 about: قهوة شقراء خفيفة التحميص بالهيل والزعفران، تُصب للضيف قليلًا في الفنجان.
 course: drink
+labels: [classic, ramadan, eid]
 serves: 6
 minutes: {prep: 5, cook: 15, wait: 5}
 equipment: [دلة]

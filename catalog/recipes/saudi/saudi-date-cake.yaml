@@ -2,6 +2,7 @@ title: كيكة التمر
 aliases: [كيكة تمر سعودية, كيك التمر بالهيل, Saudi Date Cake]
 about: كيكة رطبة تُصنع من تمر الموسم الماضي وتُقدَّم مع القهوة.
 course: sweet
+labels: [classic]
 serves: 10
 minutes: {prep: 15, cook: 35, wait: 15}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: مقلقل لحم
 aliases: [مقلقل, مقلقل العيد, Mugalgal]
 about: لحم الأضحية مقطعًا صغيرًا ومقلّبًا مع الفلفل الرومي، فطور أول أيام العيد.
 course: main
+labels: [classic, eid]
 serves: 4
 minutes: {prep: 15, cook: 45}
 picture: saute brown

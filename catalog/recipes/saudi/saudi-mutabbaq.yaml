@@ -2,6 +2,7 @@ title: مطبق باللحم
 aliases: [مطبق, مطبق مالح, مطبق حجازي, Mutabbaq]
 about: عجينة تُمط حتى تشف وتُطوى على اللحم والكراث والبيض، من أكلات شوارع مكة وجدة.
 course: main
+labels: [classic, ramadan]
 serves: 4
 minutes: {prep: 45, cook: 40, wait: 120}
 equipment: [صاج]

@@ -2,6 +2,7 @@ title: شوربة شوفان سعودية
 aliases: [شوربة كويكر, شوربة الشوفان باللحم, Saudi Oat Soup]
 about: تُفتتح بها سفرة رمضان مع السمبوسة في أكثر البيوت السعودية.
 course: soup
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 10, cook: 85}
 picture: soup orange

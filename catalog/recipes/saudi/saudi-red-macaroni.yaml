@@ -2,6 +2,7 @@ title: مكرونة حمراء بالدجاج
 aliases: [مكرونة سعودية, مكرونة رمضان الحمراء, Saudi Red Macaroni]
 about: تُطبخ المكرونة في كشنة الكبسة نفسها دون سلق، وهي من ثوابت سفرة رمضان.
 course: main
+labels: [classic, kids]
 serves: 4
 minutes: {prep: 15, cook: 35}
 picture: short-pasta red

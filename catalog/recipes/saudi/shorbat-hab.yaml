@@ -2,6 +2,7 @@ title: شوربة حب
 aliases: [شوربة الحب الحجازية, شربة حب, Hijazi Wheat Soup]
 about: شوربة رمضان في الحجاز، قمح كامل يُطبخ مع اللحم حتى يتفتح.
 course: soup
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 15, cook: 130, wait: 480}
 picture: soup orange

@@ -2,6 +2,7 @@ title: شوربة جريش
 aliases: [شوربة الجريش بالدجاج, Jareesh Soup]
 about: شوربة نجدية من البر المجروش، أخف من طبق الجريش وبلا لبن.
 course: soup
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 10, cook: 78, wait: 30}
 picture: soup red

@@ -2,6 +2,7 @@ title: تميس
 aliases: [خبز تميس, تميز, Tamees]
 about: رغيف تنور كبير مثقّب جاء من آسيا الوسطى، ولا يُذكر الفول في السعودية إلا معه.
 course: bread
+labels: [classic, ramadan]
 serves: 4
 minutes: {prep: 25, cook: 20, wait: 105}
 equipment: [فرن, حجر خبز]

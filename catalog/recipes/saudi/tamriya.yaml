@@ -2,6 +2,7 @@ title: تمرية
 aliases: [تمرية بالبسكويت, كرات التمر, Tamriya]
 about: حلى القهوة الأسرع في البيوت السعودية، من التمر والبسكويت المكسر.
 course: sweet
+labels: [classic]
 serves: 8
 minutes: {prep: 20, cook: 6, wait: 30}
 picture: sweet-bites brown ball

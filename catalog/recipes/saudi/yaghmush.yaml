@@ -2,6 +2,7 @@ title: يغمش
 aliases: [يغمش حجازي, يقمش, Yaghmush]
 about: "أخو المنتو المخبوز: عجين مخمّر يُجمع على اللحم والبصل ويُحمَّر في الفرن."
 course: main
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 60, cook: 40, wait: 75}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: عطرية
 aliases: [عطرية عدنية, شعيرية حلوة يمنية, Atriya]
 about: شعيرية محمّرة تُطهى بماء السكر والهيل، من حلويات رمضان في عدن.
 course: sweet
+labels: [ramadan]
 serves: 4
 minutes: {prep: 5, cook: 20}
 picture: noodles golden threads

@@ -2,6 +2,7 @@ title: باجية عدنية
 aliases: [باجية, باجية دجر, Adeni Bajiya]
 about: أقراص من الدجر المنقوع المطحون، تُباع قبل أذان المغرب مع الشتني.
 course: side
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 25, cook: 20, wait: 480}
 equipment: [مفرمة]

@@ -2,6 +2,7 @@ title: صانونة دجاج عدنية
 aliases: [صانونة دجاج, Adeni Chicken Sanouna]
 about: مرق دجاج أحمر يظهر فيه أثر الهند على مطبخ عدن، بالزنجبيل والحُمَر.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 55}
 picture: curry red

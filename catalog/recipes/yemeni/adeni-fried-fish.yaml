@@ -2,6 +2,7 @@ title: صيد مقلي عدني
 aliases: [سمك مقلي عدني, باغة مقلية, Adeni Fried Fish]
 about: الباغة سمكة عدن الشعبية، تُطلى بالبسباس والكمون وتُقلى بلا دقيق.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 16, wait: 30}
 picture: whole-fish red

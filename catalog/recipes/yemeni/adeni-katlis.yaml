@@ -2,6 +2,7 @@ title: كتلس عدني
 aliases: [كاتلكس, كتلكس, Adeni Cutlets]
 about: بطاطس محشوة باللحم المفروم، أخذت عدن اسمها من الكلمة الإنجليزية.
 course: side
+labels: [ramadan]
 serves: 6
 minutes: {prep: 40, cook: 45}
 picture: cutlet golden oval

@@ -2,6 +2,7 @@ title: خمير عدني
 aliases: [خمير, باخمري, Adeni Khameer]
 about: عجين محلّى قليلًا ينتفخ في الزيت، يُغمس في الشاي الملبّن صباحًا وعصرًا.
 course: bread
+labels: [classic]
 serves: 6
 minutes: {prep: 25, cook: 15, wait: 80}
 picture: fritters golden triangle

@@ -2,6 +2,7 @@ title: لبنية عدنية
 aliases: [لبنية, حلاوة لبن, Adeni Labaniya]
 about: قطع من الحليب المجفف المعقود بالقطر والهيل، من ضيافة العيد في عدن.
 course: sweet
+labels: [ramadan]
 serves: 10
 minutes: {prep: 10, cook: 14, wait: 120}
 picture: sweet-bites cream diamond

@@ -2,6 +2,7 @@ title: عصير ليم عدني
 aliases: [ليم, عصير ليم, Adeni Limeade]
 about: يُخلط الليم في عدن بقشره مع قليل من الحليب فيخرج أبيض برغوة.
 course: drink
+labels: [classic, ramadan]
 serves: 4
 minutes: {prep: 10}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: بودنج عدني
 aliases: [بدنج, بودنغ عدني, Adeni Pudding]
 about: حلوى بيض وحليب بالسكر المحروق، ورثتها عدن عن الإنجليز وأضافت إليها الهيل.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 15, cook: 55, wait: 240}
 equipment: [فرن, خلاط]

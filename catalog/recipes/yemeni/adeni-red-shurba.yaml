@@ -2,6 +2,7 @@ title: شربة عدنية حمراء
 aliases: [شربة عدنية, شربة لحم عدنية, Adeni Red Soup]
 about: شربة الإفطار في عدن، قمح ولحم تُصب عليهما كشنة بصل حمراء.
 course: soup
+labels: [ramadan]
 serves: 6
 minutes: {prep: 15, cook: 110, wait: 120}
 picture: soup red

@@ -2,6 +2,7 @@ title: صيادية عدنية
 aliases: [صيادية يمنية, صيادية ثمد, Adeni Sayadieh]
 about: تُطبخ صيادية عدن بالبسباس الأحمر والبطاطس، وسمكها الثمد أو الديرك.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 25, cook: 55}
 picture: rice-platter brown

@@ -2,6 +2,7 @@ title: شكشوكة عدنية
 aliases: [شكشوكة يمنية, بيض شكشوكة, Yemeni Shakshouka]
 about: يُخفق البيض في شكشوكة اليمن مع الكشنة حتى يتفتت، ولا يُترك عيونًا.
 course: breakfast
+labels: [classic]
 serves: 3
 minutes: {prep: 8, cook: 12}
 picture: eggs orange

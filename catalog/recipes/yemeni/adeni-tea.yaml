@@ -2,6 +2,7 @@ title: شاي عدني
 aliases: [شاهي عدني, شاهي ملبن, Adeni Tea]
 about: شاي مقاهي كريتر بالحليب، وتميزه جوزة الطيب مع الهيل والقرنفل.
 course: drink
+labels: [classic]
 serves: 4
 minutes: {prep: 5, cook: 12}
 picture: hot-drink cream

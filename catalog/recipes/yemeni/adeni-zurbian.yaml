@@ -2,6 +2,7 @@ title: زربيان عدني
 aliases: [زربيان, زربيان لحم, Zurbian]
 about: أرز الأعراس في عدن، يُكمر فوق لحم وبطاطس متبّلين بالزبادي والبصل المقلي.
 course: main
+labels: [classic, eid, guests]
 serves: 6
 minutes: {prep: 45, cook: 135, wait: 120}
 picture: rice-platter orange

@@ -2,6 +2,7 @@ title: بطاط بالحمر
 aliases: [بطاط أبو حمر, بطاطس بالتمر الهندي, Adeni Tamarind Potatoes]
 about: بطاطس في صلصة تمر هندي حارة، تُباع في أكواب عند أبواب مدارس عدن.
 course: side
+labels: [ramadan]
 serves: 4
 minutes: {prep: 10, cook: 30, wait: 15}
 picture: vegetables red

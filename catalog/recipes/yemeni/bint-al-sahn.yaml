@@ -2,6 +2,7 @@ title: بنت الصحن
 aliases: [بنت الصحن بالعسل, Bint al-Sahn]
 about: طبقات رقيقة بالسمن تُغمر بالعسل، وتُقدَّم في صنعاء وسط الغداء لا بعده.
 course: sweet
+labels: [classic, ramadan, eid, guests]
 serves: 8
 minutes: {prep: 50, cook: 25, wait: 80}
 equipment: [فرن, صينية مستديرة]

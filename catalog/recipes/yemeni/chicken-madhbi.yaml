@@ -2,6 +2,7 @@ title: مظبي الدجاج
 aliases: [مضبي, مظبي دجاج, Chicken Madhbi]
 about: دجاج مفرود يُشوى على حجارة ملساء محمّاة بالجمر، على طريقة بادية حضرموت والمهرة.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 20, cook: 65, wait: 60}
 equipment: [شواية فحم, حجارة شواء]

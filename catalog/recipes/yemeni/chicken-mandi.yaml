@@ -2,6 +2,7 @@ title: مندي الدجاج
 aliases: [مندي دجاج, Chicken Mandi]
 about: دجاج يُشوى فوق الأرز فيسقيه من عصارته، ثم يُدخَّن بالفحم. طبق الولائم في حضرموت.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 25, cook: 80, wait: 80}
 equipment: [فرن, صينية عميقة بشبك]

@@ -2,6 +2,7 @@ title: عقدة دجاج
 aliases: [عقدة الدجاج, عقده, Chicken Ogda]
 about: دجاج وخضار تُطهى حتى تنعقد صلصتها، من أشهر أطباق المطاعم الشعبية اليمنية.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 45}
 picture: stew orange

@@ -2,6 +2,7 @@ title: فحسة
 aliases: [فحسه, فحسة لحم, Fahsah]
 about: لحم يُطهى حتى يتهرأ ثم يُفحس، أي يُفتَّت، في مرقه داخل المقلى الحجري.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 20, cook: 135, wait: 180}
 equipment: [مقلى حجري]

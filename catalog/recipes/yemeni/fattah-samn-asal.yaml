@@ -2,6 +2,7 @@ title: فتة سمن وعسل
 aliases: [فتوت بالسمن والعسل, فتة عسل, Yemeni Honey Fattah]
 about: خبز البر بالسمن البلدي وعسل السدر، يُقدَّم للنفساء وللضيف في الصباح.
 course: breakfast
+labels: [classic]
 serves: 4
 minutes: {prep: 8, cook: 5}
 picture: fatteh golden

@@ -2,6 +2,7 @@ title: فتة تمر
 aliases: [فتة بالتمر, فتة مخبازة, Yemeni Date Fattah]
 about: خبز ساخن يُدعك بالتمر والسمن، يُطلب في المخبازة إلى جانب السمك الموفى.
 course: sweet
+labels: [classic, ramadan]
 serves: 4
 minutes: {prep: 10, cook: 10}
 picture: fatteh brown

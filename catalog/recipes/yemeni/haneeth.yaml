@@ -2,6 +2,7 @@ title: حنيذ
 aliases: [حنيذ لحم, حنيد, حنيذ تهامي, Haneeth]
 about: لحم تهامة الذي يُكمر في التنور على أغصان المرخ، ويُلف في البيوت بورق الموز.
 course: main
+labels: [classic, eid, guests]
 serves: 6
 minutes: {prep: 25, cook: 230, wait: 240}
 equipment: [فرن]

@@ -2,6 +2,7 @@ title: خلية النحل
 aliases: [خلية نحل, خلية بالجبن, Khaliat al-Nahl]
 about: كرات خبز بالجبن تتلاصق كقرص الشمع وتُسقى بالعسل.
 course: sweet
+labels: [classic, ramadan, kids]
 serves: 8
 minutes: {prep: 35, cook: 30, wait: 90}
 equipment: [فرن]

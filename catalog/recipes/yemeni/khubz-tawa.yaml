@@ -2,6 +2,7 @@ title: خبز طاوة
 aliases: [خبز الطاوة, خبز عدني مقلي, Khubz Tawa]
 about: خبز مربع مورّق يُقلى على الطاوة، ويُؤكل مع الفاصوليا والشاي الملبّن.
 course: bread
+labels: [classic]
 serves: 4
 minutes: {prep: 35, cook: 20, wait: 60}
 equipment: [طاوة]

@@ -2,6 +2,7 @@ title: لحم صغار
 aliases: [لحم صغير, لحم ناشف يمني, Lahm Sughar]
 about: مكعبات لحم دقيقة تُقلَّب مع البصل والبسباس، تُطلب فطورًا وعشاء في المطاعم اليمنية.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 35}
 picture: saute brown

@@ -2,6 +2,7 @@ title: مدفون اللحم
 aliases: [مدفون, مدفون حضرمي, Lamb Madfoon]
 about: لحم متبّل يُغلق عليه مع البطاطس ويُدفن تحت الجمر، فينضج في عصارته بلا ماء.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 30, cook: 200, wait: 180}
 equipment: [فرن, قدر فرن]

@@ -2,6 +2,7 @@ title: مندي اللحم
 aliases: [مندي لحم, مندي حضرمي, Lamb Mandi]
 about: يُعلَّق اللحم في حضرموت داخل تنور محفور يُسدّ بالطين، ويقوم مقامه هنا قدر محكم في الفرن.
 course: main
+labels: [classic, eid, guests]
 serves: 6
 minutes: {prep: 35, cook: 220, wait: 140}
 equipment: [فرن, قدر فرن عميق بشبك]

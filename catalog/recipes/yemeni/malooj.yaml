@@ -2,6 +2,7 @@ title: ملوج
 aliases: [خبز ملوج, ملوجة, Malooj]
 about: خبز السلتة في صنعاء، يُفرد بيد مبللة بالحلبة فتلمع قشرته.
 course: bread
+labels: [classic]
 serves: 4
 minutes: {prep: 25, cook: 20, wait: 90}
 equipment: [فرن, حجر خبز]

@@ -2,6 +2,7 @@ title: سمك موفى
 aliases: [سمك مخبازة, صيد موفى, Mofa Fish]
 about: سمكة مفتوحة تُطلى بالبسباس الأحمر وتُشوى في الموفى، تنور مخبازات عدن والحديدة.
 course: main
+labels: [classic, guests]
 serves: 4
 minutes: {prep: 20, cook: 20, wait: 30}
 equipment: [فرن]

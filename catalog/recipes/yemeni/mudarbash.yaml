@@ -2,6 +2,7 @@ title: مدربش
 aliases: [مدربش عدني, بطاط مدربش, Mudarbash]
 about: كرات بطاطس حارة تُغمس في خليط أصفر وتُقلى، من مقليات رمضان في عدن.
 course: side
+labels: [ramadan]
 serves: 4
 minutes: {prep: 25, cook: 35}
 picture: fritters yellow ball

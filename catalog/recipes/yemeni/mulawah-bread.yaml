@@ -2,6 +2,7 @@ title: خبز ملوح
 aliases: [ملوح, ملوّح يمني, Mulawah]
 about: رغيف مورّق عريض يُلوَّح به في الهواء ثم يُلصق بجدار التنور في المخبازات.
 course: bread
+labels: [classic]
 serves: 4
 minutes: {prep: 40, cook: 20, wait: 60}
 equipment: [فرن, حجر خبز]

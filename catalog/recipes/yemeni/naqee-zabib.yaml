@@ -2,6 +2,7 @@ title: نقيع الزبيب
 aliases: [شراب الزبيب اليمني, نقيع, عصير الزبيب اليمني, Yemeni Raisin Drink]
 about: شراب من زبيب بني حشيش الأسود، يُباع باردًا عند باب اليمن.
 course: drink
+labels: [ramadan]
 serves: 4
 minutes: {prep: 10, wait: 480}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: قهوة القشر
 aliases: [قشر, قشر يمني, Qishr]
 about: شراب خفيف من قشور ثمرة البن المجففة مع الزنجبيل، يُشرب في صنعاء أكثر من البن نفسه.
 course: drink
+labels: [classic]
 serves: 4
 minutes: {prep: 5, cook: 12, wait: 3}
 picture: hot-drink golden

@@ -2,6 +2,7 @@ title: سحاوق جبن
 aliases: [سحاوق بالجبن, زحاوق جبن, Cheese Sahawiq]
 about: سحاوق يُسحق معه جبن تعز المدخن، ويُقدَّم مع السمك والملوح في المخبازة.
 course: sauce
+labels: [classic, ramadan]
 serves: 4
 minutes: {prep: 10}
 equipment: [خلاط]

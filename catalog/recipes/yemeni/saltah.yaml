@@ -2,6 +2,7 @@ title: سلتة
 aliases: [سلته, سلتة صنعانية, Saltah]
 about: غداء صنعاء اليومي، يصل إلى المائدة وهو يغلي في المقلى الحجري وعليه رغوة الحلبة.
 course: main
+labels: [classic, ramadan, guests]
 serves: 4
 minutes: {prep: 25, cook: 40, wait: 180}
 equipment: [مقلى حجري]

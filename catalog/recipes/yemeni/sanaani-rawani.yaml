@@ -2,6 +2,7 @@ title: رواني صنعاني
 aliases: [رواني, رواني يمني, Sanaani Rawani]
 about: كعكة بيض إسفنجية مشرّبة بالقطر، بقيت في صنعاء من أيام العثمانيين.
 course: sweet
+labels: [classic, ramadan]
 serves: 8
 minutes: {prep: 25, cook: 40, wait: 60}
 equipment: [فرن, خفاقة]

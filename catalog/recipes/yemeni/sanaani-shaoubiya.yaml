@@ -2,6 +2,7 @@ title: شعوبية
 aliases: [شعوبية صنعانية, Shaoubiya]
 about: رقائق مورّقة بالسمن ومسقاة بالقطر، تُباع مع الرواني في رمضان بصنعاء.
 course: sweet
+labels: [ramadan]
 serves: 8
 minutes: {prep: 60, cook: 45, wait: 90}
 equipment: [فرن]

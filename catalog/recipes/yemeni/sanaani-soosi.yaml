@@ -2,6 +2,7 @@ title: سوسي
 aliases: [سوسي صنعاني, Soosi]
 about: رقائق خبز تُغمر بالبيض والحليب والسمن وتُخبز في المقلى، من أطباق العزائم الصنعانية.
 course: main
+labels: [guests]
 serves: 4
 minutes: {prep: 15, cook: 22, wait: 10}
 equipment: [فرن, مقلى حجري]

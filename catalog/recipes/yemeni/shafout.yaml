@@ -2,6 +2,7 @@ title: شفوت
 aliases: [شفوط, شفوت باللحوح, Shafoot]
 about: لحوح مشرّب بلبن أخضر بالأعشاب، يُفتتح به الغداء ولا تخلو منه مائدة رمضان في اليمن.
 course: salad
+labels: [classic, ramadan, guests]
 serves: 4
 minutes: {prep: 15, wait: 20}
 equipment: [خلاط]

@@ -2,6 +2,7 @@ title: شراب القديد
 aliases: [قديد, نقيع المشمش اليمني, Yemeni Dried Apricot Drink]
 about: القديد في صنعاء مشمش مجفف يُغلى ويُبرَّد لإفطار رمضان.
 course: drink
+labels: [ramadan]
 serves: 4
 minutes: {prep: 5, cook: 15, wait: 240}
 picture: cold-drink orange

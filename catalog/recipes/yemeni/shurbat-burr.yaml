@@ -2,6 +2,7 @@ title: شربة بر بالحليب
 aliases: [شربة بيضاء, شوربة قمح يمنية, Yemeni Wheat and Milk Soup]
 about: شربة رمضان الحلوة في صنعاء، من البر المجروش والحليب.
 course: soup
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 5, cook: 70, wait: 120}
 picture: porridge white

@@ -2,6 +2,7 @@ title: عصيد يمني بالمرق
 aliases: [عصيد, عصيدة يمنية, Yemeni Aseed]
 about: قبة من الدقيق تُعصد بالمحواش وتُؤكل بالأصابع مغموسة في المرق، وتشتهر بها تعز وإب.
 course: main
+labels: [classic]
 serves: 6
 minutes: {prep: 25, cook: 130}
 equipment: [محواش خشبي]

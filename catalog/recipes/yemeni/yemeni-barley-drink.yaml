@@ -2,6 +2,7 @@ title: شراب الشعير الصنعاني
 aliases: [شعير يمني, شراب شعير, Sanaani Barley Drink]
 about: شراب رمضاني خفيف من دقيق الشعير المغلي، يُشرب باردًا.
 course: drink
+labels: [ramadan]
 serves: 6
 minutes: {prep: 10, cook: 15, wait: 180}
 picture: cold-drink cream

@@ -2,6 +2,7 @@ title: بازاليا يمنية
 aliases: [بزاليا, عتر, بازلاء ناشفة, Yemeni Peas]
 about: بازلاء بالكشنة تُغرف بالروتي، وهي ثالثة الفول والفاصوليا في فطور البوفيات.
 course: breakfast
+labels: [classic]
 serves: 4
 minutes: {prep: 8, cook: 20}
 picture: beans green

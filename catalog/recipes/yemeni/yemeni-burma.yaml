@@ -2,6 +2,7 @@ title: برمة لحم
 aliases: [برمة, لحم برمة, Yemeni Burma]
 about: لحم يُسلق ببطء في جرة فخار ضيقة الفم، فيخرج بمرق مركّز قليل البهار.
 course: main
+labels: [guests]
 serves: 4
 minutes: {prep: 15, cook: 160}
 equipment: [برمة فخار]

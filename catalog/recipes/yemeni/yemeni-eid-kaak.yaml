@@ -2,6 +2,7 @@ title: كعك العيد اليمني
 aliases: [كعك يمني, كعك بلدي, Yemeni Eid Kaak]
 about: كعك قليل الحلاوة بالسمن وحبة البركة، يُنقش ويُقدَّم مع الزبيب واللوز في العيد.
 course: sweet
+labels: [classic, eid]
 serves: 10
 minutes: {prep: 45, cook: 22, wait: 60}
 equipment: [فرن, قالب نقش]

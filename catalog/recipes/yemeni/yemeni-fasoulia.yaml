@@ -2,6 +2,7 @@ title: فاصوليا يمنية ناشفة
 aliases: [فاصوليا ناشف, فاصوليا مطاعم, Yemeni Fasoolia]
 about: فاصوليا تُقلَّب على نار قوية حتى تجف وتتحمر، فطور البوفيات وعشاؤها في اليمن.
 course: breakfast
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 16}
 picture: beans red

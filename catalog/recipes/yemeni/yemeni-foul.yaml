@@ -2,6 +2,7 @@ title: فول يمني بالمدرة
 aliases: [فول يمني, فول مقلى, Yemeni Foul]
 about: فول يُهرس في الكشنة ويُقدَّم يغلي في المدرة، وهي المقلى الحجري الصغير.
 course: breakfast
+labels: [classic]
 serves: 4
 minutes: {prep: 10, cook: 18}
 equipment: [مقلى حجري]

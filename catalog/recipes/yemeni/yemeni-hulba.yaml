@@ -2,6 +2,7 @@ title: حلبة يمنية مخفوقة
 aliases: [حلبة, حلبة السلتة, Hulba]
 about: رغوة تتوّج السلتة والفحسة، ويُذهب النقع والخفق مرارتها.
 course: sauce
+labels: [classic]
 serves: 6
 minutes: {prep: 15, wait: 240}
 picture: dip cream

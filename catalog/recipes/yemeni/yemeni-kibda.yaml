@@ -2,6 +2,7 @@ title: كبدة يمنية
 aliases: [كبدة بالحوائج, كبدة غنم يمنية, Yemeni Liver]
 about: أول ما يُطبخ من الأضحية صباح العيد، وتقدمها المطاعم فطورًا طوال السنة.
 course: breakfast
+labels: [classic, eid]
 serves: 4
 minutes: {prep: 15, cook: 14}
 picture: saute brown

@@ -2,6 +2,7 @@ title: لحوح
 aliases: [لحوح يمني, خبز اللحوح, Lahoh]
 about: خبز إسفنجي كثير الثقوب يُخبز من وجه واحد، وهو أساس الشفوت.
 course: bread
+labels: [classic]
 serves: 6
 minutes: {prep: 15, cook: 30, wait: 120}
 equipment: [مقلاة غير لاصقة, خلاط]

@@ -2,6 +2,7 @@ title: مرق يمني
 aliases: [مرق لحم يمني, مرقة المندي, Yemeni Maraq]
 about: مرق لحم أصفر بالحوائج يُشرب في أول الغداء مع عصرة ليمون.
 course: soup
+labels: [classic]
 serves: 6
 minutes: {prep: 15, cook: 110}
 picture: soup yellow

@@ -2,6 +2,7 @@ title: محلبية يمنية
 aliases: [محلبية حمراء, Yemeni Mahalabia]
 about: تُلوَّن محلبية رمضان في اليمن بشراب الورد وتُطيَّب بالهيل.
 course: sweet
+labels: [ramadan]
 serves: 6
 minutes: {prep: 5, cook: 12, wait: 180}
 picture: pudding pink

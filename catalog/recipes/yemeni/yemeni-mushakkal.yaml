@@ -2,6 +2,7 @@ title: مشكل خضار يمني
 aliases: [مشكل, طبيخ يمني, طبيخ, إيدام خضار, Yemeni Mushakkal]
 about: طبيخ الخضار الذي يجاور الأرز كل يوم، وما يبقى منه يدخل في السلتة.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 20, cook: 42}
 picture: vegetables orange

@@ -2,6 +2,7 @@ title: سحاوق
 aliases: [زحاوق, سحاوق أحمر, بسباس, Sahawiq, Zahawig]
 about: صلصة نيئة حارة أخذت اسمها من سحقها على الحجر، وترافق المندي والسمك والمقليات.
 course: sauce
+labels: [classic, ramadan]
 serves: 4
 minutes: {prep: 10}
 equipment: [خلاط]

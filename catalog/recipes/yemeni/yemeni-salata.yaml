@@ -2,6 +2,7 @@ title: سلطة يمنية
 aliases: [سلطة بالبسباس, Yemeni Salad]
 about: خضار مفرومة دقيقًا بالكزبرة والليم دون زيت، تجاور الأرز والشفوت.
 course: salad
+labels: [classic]
 serves: 4
 minutes: {prep: 15}
 picture: salad red

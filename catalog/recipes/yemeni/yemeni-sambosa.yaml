@@ -2,6 +2,7 @@ title: سمبوسة يمنية
 aliases: [سنبوسة يمنية, سمبوسة عدنية, سنبوسة لحم, Yemeni Sambosa]
 about: تُصنع رقائقها في البيت بفرد الأقراص مدهونة بعضها فوق بعض ثم سلخها بعد التسخين.
 course: side
+labels: [classic, ramadan]
 serves: 6
 minutes: {prep: 70, cook: 35, wait: 30}
 equipment: [صاج]

@@ -2,6 +2,7 @@ title: تيس محشي يمني
 aliases: [ذبيحة محشية, مندي تيس محشي, Yemeni Stuffed Goat]
 about: تيس صغير يُحشى بالأرز والزبيب ويُكمر كاملًا، ويُقدَّم في الأعراس وولائم الضيوف.
 course: main
+labels: [guests]
 serves: 12
 minutes: {prep: 60, cook: 265, wait: 360}
 equipment: [فرن كبير, إبرة طبخ]
