@@ -2,6 +2,7 @@ title: كفتة فراخ
 aliases: [كفتة دجاج, كباب دجاج مفروم, كفتة الدجاج بالفرن, Chicken Kofta]
 about: أصابع دجاج مفروم بالفلفل والبقدونس، تُشوى في الفرن.
 course: main
+labels: [kids]
 serves: 4
 minutes: {prep: 20, cook: 20, wait: 30}
 equipment: [فرن, صينية]

@@ -2,6 +2,7 @@ title: محشي فلفل
 aliases: [فليفلة محشية, محشي فلفل رومي, فلفل محشي بالأرز واللحم, محشي فليفلة, فلفلة معمرة, Stuffed Peppers]
 about: فلفل حلو محشو بالأرز واللحم، وهو أسهل المحاشي لأنه لا يحتاج إلى حفر.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 25, cook: 55}
 picture: stuffed green

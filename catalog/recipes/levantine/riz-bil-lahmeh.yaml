@@ -10,7 +10,7 @@ steps:
   add: [basmati-rice 350 g]
   wait: 20
   skill: [soak]
-- do: نحمّص اللوز في السمن على نار متوسطة دقيقتين ونرفعه.
+- do: نسخّن السمن في قدر على نار متوسطة، ونحمّص فيه اللوز دقيقتين ثم نرفعه بملعقة مثقبة.
   add: [sliced-almond 40 g optional, ghee 2 tbsp or olive-oil]
   timer: 2
   skill: [toast]

@@ -12,7 +12,7 @@ steps:
   timer: 8
   skill: [deep-fry]
   cue: تصير ذهبية.
-- do: نشوّح الدجاج في الزيت مع البابريكا والزنجبيل المطحون والملح 7 دقائق، ثم نضيف الديك الرومي المدخن.
+- do: نشوّح الدجاج في الزيت مع البابريكا والزنجبيل المطحون والملح على نار فوق المتوسطة 7 دقائق، ثم نضيف الديك الرومي المدخن.
   add: [chicken-breast 400 g (مكعبات صغيرة), olive-oil 1 tbsp, paprika 1 tsp, ground-ginger 0.5 tsp, salt 0.5 tsp, smoked-turkey 80 g optional (مقطع)]
   timer: 7
   skill: [saute]

@@ -2,6 +2,7 @@ title: دبابيس دجاج بالباربكيو
 aliases: [دجاج باربكيو, دبابيس فراخ في الفرن, دبابيس دجاج بالفرن, دجاج بالعسل والباربكيو, Barbecue Chicken Drumsticks]
 about: سيقان دجاج تُشوى ثم تُطلى بصلصة حلوة مدخنة تلتصق بها.
 course: main
+labels: [kids]
 serves: 4
 minutes: {prep: 10, cook: 47}
 equipment: [فرن, صينية]

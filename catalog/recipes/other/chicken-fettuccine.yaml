@@ -2,6 +2,7 @@ title: فوتشيني بالدجاج
 aliases: [فيتوتشيني بالدجاج والمشروم, فوتشيني بالفراخ, باستا الفريدو بالدجاج, مكرونة بالدجاج والكريمة, Chicken Fettuccine Alfredo]
 about: شرائط معكرونة بالدجاج والفطر في صلصة الكريمة، كما تقدمها المطاعم.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 30}
 picture: long-pasta cream

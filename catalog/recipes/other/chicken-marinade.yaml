@@ -2,6 +2,7 @@ title: تتبيلة الدجاج
 aliases: [تتبيلة فراخ, تتبيلة الدجاج المشوي, تتبيلة دجاج بالفرن, تتبيلة جاج, Chicken Marinade]
 about: تتبيلة بالزبادي والليمون تكفي دجاجة واحدة أو كيلوغرامًا من القطع، للفرن أو الفحم.
 course: sauce
+labels: [classic]
 serves: 4
 minutes: {prep: 10}
 picture: sauce orange

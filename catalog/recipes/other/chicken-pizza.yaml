@@ -2,6 +2,7 @@ title: بيتزا الدجاج
 aliases: [بيتزا دجاج, بيتزا بالفراخ, بيتزا تشيكن, Chicken Pizza]
 about: بيتزا البيت بعجينة طرية وقطع دجاج متبّلة وفلفل ملوّن.
 course: main
+labels: [kids]
 serves: 4
 minutes: {prep: 25, cook: 25, wait: 60}
 equipment: [فرن, صينية واسعة]

@@ -2,6 +2,7 @@ title: صينية دجاج وبطاطس بالبشاميل
 aliases: [دجاج بالبشاميل, بطاطس بالبشاميل والدجاج, فراخ بالبشاميل, غراتان الدجاج, كراتان بالدجاج, Chicken and Potato Gratin]
 about: بطاطس وقطع دجاج تحت صلصة بيضاء محمّرة الوجه، تكثر على سفرة رمضان.
 course: main
+labels: [ramadan]
 serves: 5
 minutes: {prep: 20, cook: 55}
 equipment: [فرن, صينية]

@@ -2,6 +2,7 @@ title: ستربس الدجاج
 aliases: [استربس, استربس فراخ, تشيكن ستربس, أصابع الدجاج المقرمشة, تندر دجاج, Chicken Strips]
 about: أصابع من صدور الدجاج بقشرة متموجة مقرمشة، بلا عظم.
 course: main
+labels: [kids]
 serves: 4
 minutes: {prep: 20, cook: 20, wait: 60}
 picture: cutlet golden finger

@@ -1,12 +1,12 @@
 title: إندومي بالبيض
-aliases: [نودلز بالبيض, اندومي بالبيض والجبن, اندومي مقلي, Instant Noodles with Egg]
+aliases: [نودلز بالبيض, اندومي بالبيض والجبن, اندومي مقلي بالبيض, Instant Noodles with Egg]
 about: عشاء سريع من نودلز الأكياس، تُقلَّب مع البيض والطماطم.
 course: main
 serves: 2
 minutes: {prep: 5, cook: 10}
 picture: noodles yellow
 steps:
-- do: نغلي الماء ونسلق النودلز دقيقتين ثم نصفيها، ونتبع وقت العبوة إن كانت نودلز الأرز.
+- do: نغلي الماء ونسلق النودلز دقيقتين ثم نصفيها، ونتبع وقت العبوة إن كانت نودلز الأرز. لا نستعمل الأكياس الصغيرة المرفقة بها.
   add: [instant-noodle 2 or rice-noodle 150 g, water]
   timer: 2
   skill: [boil]

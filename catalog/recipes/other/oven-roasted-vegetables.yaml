@@ -1,5 +1,5 @@
 title: خضار بالفرن
-aliases: [خضار مشوية بالفرن, صينية خضار مشكلة بدون لحم, خضروات محمرة في الفرن, Roasted Vegetables]
+aliases: [خضار مشوية بالفرن, خضروات محمرة في الفرن, Roasted Vegetables]
 about: صينية خضار تتحمر دون صلصة، وتصلح بجانب أي طبق.
 course: side
 serves: 4

@@ -2,6 +2,7 @@ title: مكرونة بينك صوص
 aliases: [باستا بينك صوص, مكرونة بالصلصة الوردية, باستا روزيه, مكرونة بالطماطم والكريمة, Pink Sauce Pasta]
 about: صلصة طماطم تلطّفها الكريمة، لمن يحتار بين الحمراء والبيضاء.
 course: main
+labels: [kids]
 serves: 4
 minutes: {prep: 10, cook: 28}
 picture: short-pasta pink
@@ -11,7 +12,7 @@ steps:
   timer: 5
   skill: [saute]
   cue: يشفّ البصل.
-- do: نضيف عصير الطماطم والبابريكا والريحان المجفف والملح، ونتركها تغلي برفق 10 دقائق.
+- do: نضيف الطماطم المصفاة والبابريكا والريحان المجفف والملح، ونتركها تغلي برفق 10 دقائق.
   add: [passata 400 ml, paprika 1 tsp, dried-basil 1 tsp, salt 0.75 tsp]
   timer: 10
   skill: [reduce]

@@ -2,6 +2,7 @@ title: بيتزا التوست
 aliases: [توست بيتزا, بيتزا بخبز التوست, Pizza Toast]
 about: بيتزا سريعة على شرائح التوست، لفطور الصغار أو عشائهم.
 course: breakfast
+labels: [kids]
 serves: 3
 minutes: {prep: 8, cook: 11}
 equipment: [فرن]

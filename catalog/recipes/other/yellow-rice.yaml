@@ -2,6 +2,7 @@ title: أرز أصفر بالكركم
 aliases: [رز أصفر, رز بالكركم, رز المطاعم الأصفر, رز بسمتي أصفر, Yellow Rice]
 about: أرز بسمتي أصفر معطّر بالهيل، يرافق الدجاج المشوي والسمك.
 course: side
+labels: [classic]
 serves: 4
 minutes: {prep: 8, cook: 22, wait: 30}
 picture: rice-bowl yellow

@@ -2,6 +2,7 @@ title: ذرة بالزبدة
 aliases: [كوب ذرة, ذرة الأكواب, ذرة المولات, ذرة بالجبن, Buttered Corn Cup]
 about: حبوب ذرة ساخنة بالزبدة والليمون، كما تبيعها أكشاك الأسواق.
 course: side
+labels: [kids]
 serves: 4
 minutes: {prep: 5, cook: 8}
 picture: beans yellow

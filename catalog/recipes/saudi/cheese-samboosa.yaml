@@ -2,6 +2,7 @@ title: سمبوسة الجبن
 aliases: [سمبوسة جبنة, سمبوسك جبن, سمبوسك بالجبنة, سمبوسة أجبان, Cheese Samosa]
 about: مثلثات رمضان المقرمشة بحشوة جبن ونعناع.
 course: side
+labels: [classic, ramadan, kids]
 serves: 6
 minutes: {prep: 30, cook: 12}
 picture: turnovers golden triangle
@@ -10,7 +11,7 @@ steps:
   add: [feta 200 g (مصفاة جيدًا), mozzarella 150 g (مبشورة), mint 3 tbsp (مفروم), nigella 1 tsp optional]
 - do: نخلط الدقيق بالماء لنصنع لاصقًا كثيفًا.
   add: [flour 2 tbsp, water 3 tbsp]
-- do: نضع في طرف كل رقاقة ملعقة صغيرة ممتلئة من الحشوة، ونطويها مثلثات ونلصق آخرها دون أن نترك فتحة في الزوايا.
+- do: نضع في طرف كل رقاقة ملعقة كبيرة من الحشوة، ونطويها مثلثات ونلصق آخرها دون أن نترك فتحة في الزوايا.
   add: [samosa-wrapper 24]
   skill: [seal-pastry]
 - do: نقليها في زيت غزير على 175 درجة 3 دقائق لكل دفعة، ونقلبها مرة.

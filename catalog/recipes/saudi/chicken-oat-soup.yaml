@@ -2,6 +2,7 @@ title: شوربة شوفان بالدجاج
 aliases: [شوربة كويكر بالدجاج, شوربة الشوفان البيضاء, شوربة شوفان بالفراخ, شوربة شوفان بالحليب, Chicken Oat Soup]
 about: شوربة بيضاء يثخّنها الشوفان، بقطع دجاج صغيرة وجزر.
 course: soup
+labels: [ramadan]
 serves: 4
 minutes: {prep: 10, cook: 35}
 picture: soup cream

@@ -2,6 +2,7 @@ title: سمبوسة الدجاج
 aliases: [سمبوسك دجاج, سمبوسة فراخ, سمبوسك بالفراخ, Chicken Samosa]
 about: سمبوسة بحشوة دجاج مبهّر وفلفل رومي، تُحضَّر قبل رمضان وتُجمَّد.
 course: side
+labels: [ramadan]
 serves: 6
 minutes: {prep: 35, cook: 30, wait: 20}
 picture: turnovers golden triangle

@@ -2,6 +2,7 @@ title: مجبوس لحم
 aliases: [مكبوس لحم, مچبوس لحم, مجبوس لحم كويتي, Lamb Machboos]
 about: أرز يُطبخ بمرق اللحم الصافي، فوقه اللحم محمّرًا وحشو البصل والزبيب.
 course: main
+labels: [classic, guests]
 serves: 6
 minutes: {prep: 25, cook: 140, wait: 20}
 picture: rice-platter yellow
@@ -15,7 +16,7 @@ steps:
   add: [basmati-rice 650 g]
   wait: 20
   skill: [soak]
-- do: نرفع اللحم ونصفي المرق، ونضع الأرز في القدر مع الزعفران ومن المرق ما يعلوه بعقلة إصبع. حين يغلي نغطيه ونطهوه على أهدأ نار 20 دقيقة.
+- do: نرفع اللحم ونصفي المرق، ونضع الأرز مصفّى في القدر مع الزعفران ومن المرق ما يعلوه بنحو 1 سم. حين يغلي نغطيه ونطهوه على أهدأ نار 20 دقيقة.
   add: [saffron pinch]
   timer: 20
   skill: [absorb-rice]

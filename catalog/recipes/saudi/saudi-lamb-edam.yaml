@@ -2,6 +2,7 @@ title: إيدام لحم بالخضار
 aliases: [ايدام لحم, ايدام لحم بالبطاطس, ايدام كوسة باللحم, صالونة لحم, صانونة لحم, Lamb Edam]
 about: مرق أحمر باللحم والبطاطس والكوسا، يُغمس بالخبز أو يُصب على الأرز.
 course: main
+labels: [classic]
 serves: 4
 minutes: {prep: 15, cook: 105}
 picture: stew red

@@ -2,6 +2,7 @@ title: كبسة روبيان
 aliases: [كبسة ربيان, كبسة جمبري, كبسة الروبيان الحمراء, Shrimp Kabsa]
 about: كبسة حمراء بالطماطم واللومي، يُشوَّح روبيانها وحده ويعود إليها في آخرها فيبقى طريًا.
 course: main
+labels: [guests]
 serves: 4
 minutes: {prep: 20, cook: 45, wait: 20}
 picture: rice-platter orange

@@ -2,6 +2,7 @@ title: زربيان دجاج
 aliases: [زربيان الدجاج العدني, زربيان فراخ, Chicken Zurbian]
 about: زربيان الأيام العادية، أسرع من زربيان اللحم ولا يحتاج دجاجه إلى سلق.
 course: main
+labels: [guests]
 serves: 5
 minutes: {prep: 25, cook: 75, wait: 30}
 picture: rice-platter yellow
@@ -11,7 +12,7 @@ steps:
   timer: 15
   skill: [saute]
   cue: يصير بلون العسل الغامق.
-- do: نخلط الدجاج بمعظم البصل والزبادي والثوم والحوائج والملح، ونتركه في الثلاجة 30 دقيقة، وننقع الأرز في المدة نفسها.
+- do: نخلط الدجاج بمعظم البصل والزبادي والثوم والحوائج والملح، ونتركه في الثلاجة 30 دقيقة، وننقع الأرز وحده في الماء المدة نفسها.
   add: [chicken-pieces 1.1 kg, yogurt 200 g or coconut-yogurt, garlic 5 (مهروس), hawaij 1.5 tbsp, salt 1.5 tsp, basmati-rice 500 g (مغسول)]
   wait: 30
   skill: [marinate]
