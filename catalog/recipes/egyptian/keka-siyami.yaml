@@ -7,6 +7,8 @@ minutes: {prep: 15, cook: 38, wait: 20}
 equipment: [فرن, قالب دائري 22 سم]
 picture: cake orange
 steps:
+- do: نسخّن الفرن على 180 درجة وندهن القالب بالزيت، لأن الخليط لا يحتمل الانتظار.
+  add: [vegetable-oil 2 tsp]
 - do: نفرك السكر ببشر البرتقال حتى يبتل، ثم نذيبه في عصير البرتقال مع الزيت والخل.
   add: [sugar 180 g, orange-zest 1 tbsp, orange-juice 300 ml, vegetable-oil 110 ml, vinegar 2 tsp]
   skill: [whisk]
@@ -14,8 +16,7 @@ steps:
   add: [flour 280 g, baking-powder 2 tsp, baking-soda 0.5 tsp, salt pinch]
   skill: [mix-batter]
   cue: يفور الخليط قليلًا ويخف.
-- do: نفرغه فورًا في قالب مدهون بالزيت، وندخله فرنًا مسخّنًا على 180 درجة 38 دقيقة.
-  add: [vegetable-oil 2 tsp]
+- do: نفرغه فورًا في القالب، ونخبزه على 180 درجة 38 دقيقة.
   timer: 38
   skill: [bake]
   cue: تبتعد حوافها عن القالب ويخرج العود جافًا.

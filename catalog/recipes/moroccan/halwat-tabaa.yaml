@@ -2,6 +2,7 @@ title: حلوة الطابع
 aliases: [حلوى الطابع, حلوة الطوابع, حلوة الطابع بالزيت, Halwat Tabaa]
 about: بسكويت البيوت المغربية والجزائرية، يُقطع بالطوابع نجومًا وأهلّة ويُغمس في الشاي.
 course: sweet
+labels: [eid]
 serves: 12
 minutes: {prep: 30, cook: 30, wait: 15}
 equipment: [فرن, قطاعات بسكويت]
@@ -15,9 +16,9 @@ steps:
   wait: 15
 - do: نبسطها بسمك 7 مم ونقطعها بالطوابع، ونصفّها على صينيتين.
   skill: [roll-dough]
-- do: ندهن وجهها بصفار البيض وننثر عليه السمسم.
-  add: [egg-yolk 1, sesame 1 tbsp optional]
+- do: ندهن وجهها بصفار البيض المخفوق مع الماء، وننثر عليه السمسم.
+  add: [egg-yolk 1, water 1 tbsp, sesame 1 tbsp optional]
 - do: نخبز كل صينية في فرن مسخّن على 180 درجة 15 دقيقة.
   timer: 15
   skill: [bake]
-  cue: يلمع وجهها ويذهّب أسفلها.
+  cue: يلمع وجهها ويصير أسفلها ذهبيًا.

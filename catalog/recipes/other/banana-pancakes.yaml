@@ -2,6 +2,7 @@ title: بان كيك الموز
 aliases: [بان كيك بالموز, بانكيك الموز, بان كيك للأطفال, Banana Pancakes]
 about: أقراص صغيرة يحلّيها الموز ويجمعها. النار الهادئة تُنضج وسطها قبل أن يسودّ وجهها.
 course: sweet
+labels: [kids]
 serves: 3
 minutes: {prep: 10, cook: 15, wait: 5}
 picture: pancakes golden disc

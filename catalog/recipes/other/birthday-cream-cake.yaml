@@ -2,6 +2,7 @@ title: تورتة الكريمة والفواكه
 aliases: [تورتة, تورتة عيد ميلاد, كيكة عيد ميلاد, تورتة الفواكه, قالب كاتو, جاتوه بالكريمة, Birthday Cream Cake]
 about: تورتة المناسبات في البيت، طبقتان مسقيّتان بالعصير بينهما كريمة وفاكهة.
 course: sweet
+labels: [kids, guests]
 serves: 12
 minutes: {prep: 45, cook: 30, wait: 240}
 equipment: [فرن, مضرب كهربائي, قالب دائري 24 سم]
@@ -15,7 +16,7 @@ steps:
 - do: نطوي فيه الدقيق والبيكنج باودر منخولين، ثم الزيت.
   add: [flour 150 g or gluten-free-flour, baking-powder 1 tsp, vegetable-oil 2 tbsp]
   skill: [fold]
-- do: نخبزه على ورق زبدة في القالب في فرن مسخّن على 175 درجة 30 دقيقة.
+- do: نصبّه في القالب المبطّن بورق زبدة، ونخبزه في فرن مسخّن على 175 درجة 30 دقيقة.
   add: [baking-paper]
   timer: 30
   skill: [bake]
@@ -25,11 +26,11 @@ steps:
   add: [pineapple-juice 150 ml or orange-juice]
   wait: 60
 - do: نخفق الكريمة والسكر البودرة حتى تقف قممها.
-  add: [whipping-cream 600 ml or coconut-cream (باردة), powdered-sugar 70 g]
+  add: [whipping-cream 600 ml or coconut-cream (كثيفة وباردة جدًا), powdered-sugar 70 g]
   skill: [whip-cream]
 - do: نمدّ ثلثها على الطبقة الأولى وننثر الخوخ، ثم نضع الثانية ونكسو التورتة بالباقي.
   add: [canned-peach 250 g (مصفّى ومقطع)]
   skill: [layer]
-- do: نبرّدها 3 ساعات، ونرتّب عليها الفراولة والكيوي قبيل التقديم.
+- do: نضعها في الثلاجة 3 ساعات، ونرتّب عليها الفراولة والكيوي قبيل التقديم.
   add: [strawberry 200 g, kiwi 2 optional]
   wait: 180

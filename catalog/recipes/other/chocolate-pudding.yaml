@@ -2,6 +2,7 @@ title: بودينغ الشوكولاتة
 aliases: [بودينج شوكولاتة, بودنج الشوكولاتة, دانيت, دانيت منزلي, مهلبية الشوكولاتة, Chocolate Pudding]
 about: كاسات ناعمة تشبه التي تُشترى للصغار، يعقدها النشا على النار.
 course: sweet
+labels: [kids]
 serves: 5
 minutes: {prep: 8, cook: 8, wait: 180}
 picture: pudding dark
@@ -15,6 +16,6 @@ steps:
   cue: يثخن وتخرج منه فقاعات بطيئة.
 - do: نرفعه عن النار ونحرّك فيه الشوكولاتة والفانيليا.
   add: [dark-chocolate 60 g optional (مفرومة), vanilla 1 tsp]
-- do: نوزعه في الكاسات، ونغطيها ونبرّدها 3 ساعات.
+- do: نوزعه في الكاسات، ونغطيها ونضعها في الثلاجة 3 ساعات.
   wait: 180
   skill: [set]

@@ -3,7 +3,7 @@ aliases: [انجليش كيك, الكيك الإنجليزي, كيكة الفو�
 about: قالب بالزبدة والفاكهة المسكّرة، يُقطع شرائح ويبقى طريًا أيامًا.
 course: sweet
 serves: 10
-minutes: {prep: 20, cook: 60, wait: 60}
+minutes: {prep: 20, cook: 70, wait: 60}
 equipment: [فرن, مضرب كهربائي, قالب مستطيل 25 سم]
 picture: loaf golden
 steps:
@@ -15,9 +15,9 @@ steps:
 - do: نضيف الدقيق والبيكنج باودر بالتناوب مع الحليب، ثم نوزع خليط الزبيب في العجين.
   add: [flour 250 g or gluten-free-flour, baking-powder 2 tsp, milk 70 ml or orange-juice]
   skill: [mix-batter]
-- do: ننقله إلى القالب المبطّن بورق زبدة، ونخبزه في فرن مسخّن على 165 درجة 60 دقيقة.
+- do: ننقله إلى القالب المبطّن بورق زبدة، ونخبزه في فرن مسخّن على 165 درجة 70 دقيقة.
   add: [baking-paper]
-  timer: 60
+  timer: 70
   skill: [bake]
   cue: ينشق وجهه بالطول ويخرج العود من الشق جافًا.
 - do: نتركه ساعة قبل تقطيعه.

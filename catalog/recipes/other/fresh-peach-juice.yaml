@@ -7,7 +7,7 @@ minutes: {prep: 10}
 equipment: [خلاط]
 picture: cold-drink orange
 steps:
-- do: نفرك الخوخ تحت الماء ليذهب زغبه، ونشقّه ونرمي نواه.
+- do: نقطع الخوخ، بعد غسله من زغبه ونزع نواه إن كان طازجًا.
   add: [peach 500 g or canned-peach]
 - do: نخلطه مع الماء والسكر وعصير الليمون حتى يصير أملس.
   add: [water 350 ml (بارد), sugar 2 tbsp optional, lemon-juice 2 tsp]

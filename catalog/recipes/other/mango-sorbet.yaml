@@ -2,6 +2,7 @@ title: سوربيه المانجو
 aliases: [آيس كريم مانجو, ايس كريم المانجا, جيلاتي مانجو, بوظة المانجو, Mango Sorbet]
 about: مثلجات من الفاكهة المجمدة تُصنع في محضّرة الطعام. يصلح لها المانجو القليل الألياف.
 course: sweet
+labels: [kids]
 serves: 4
 minutes: {prep: 15, wait: 360}
 equipment: [محضّرة طعام]

@@ -2,6 +2,7 @@ title: ميلك شيك أوريو
 aliases: [ميلك شيك الأوريو, مخفوق الأوريو, عصير أوريو, Oreo Milkshake]
 about: مخفوق ثخين يدخله البسكويت في آخر لحظة لتبقى فيه قطع صغيرة.
 course: drink
+labels: [kids]
 serves: 2
 minutes: {prep: 5}
 equipment: [خلاط]

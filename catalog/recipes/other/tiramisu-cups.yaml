@@ -2,6 +2,7 @@ title: كاسات التيراميسو بالكريمة
 aliases: [تيراميسو سريع, تيراميسو كاسات, تيراميسو بالنسكافيه, Quick Tiramisu Cups]
 about: تيراميسو البيوت السريع، طبقاته من الكريمة المخفوقة وبسكويت دايجستف.
 course: sweet
+labels: [guests]
 serves: 6
 minutes: {prep: 20, wait: 240}
 equipment: [مضرب كهربائي]
@@ -15,7 +16,7 @@ steps:
 - do: نبلّل البسكويت بالقهوة لحظة، ونناوب بينه وبين الخليط في الكاسات حتى تمتلئ.
   add: [digestive-biscuit 180 g or gluten-free-biscuit]
   skill: [layer]
-- do: نغطي الكاسات في الثلاجة 4 ساعات، ثم نغبّر وجهها بالكاكاو.
+- do: نغطي الكاسات ونضعها في الثلاجة 4 ساعات، ثم ننخل الكاكاو على وجهها.
   add: [cocoa 1 tbsp]
   wait: 240
   skill: [set]
