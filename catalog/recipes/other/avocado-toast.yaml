@@ -14,7 +14,7 @@ steps:
 - do: نغرف لب الأفوكادو في صحن، ونهرسه بالشوكة هرسًا خشنًا مع عصير الليمون والملح والفلفل الأسود.
   add: [avocado 2 (صغير ناضج), lemon-juice 1 tbsp, salt 0.25 tsp, black-pepper pinch]
   skill: [mash]
-- do: نفرده على الشرائح حتى حوافها، ونصف فوقه الطماطم والبيض المسلوق.
+- do: نفرده على الشرائح حتى حوافها، ونرتّب فوقه الطماطم والبيض المسلوق.
   add: [cherry-tomato 80 g (أنصاف), boiled-egg 2 optional (شرائح)]
 - do: ننثر جبن الفيتا ورقائق الشطة، ونأكله قبل أن يلين الخبز.
   add: [feta 30 g optional, chili-flakes pinch optional]

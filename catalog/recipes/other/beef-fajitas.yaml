@@ -8,12 +8,12 @@ equipment: [مقلاة ثقيلة]
 picture: wrap brown
 steps:
 - do: ندعك اللحم بالزيت وعصير الليمون والثوم والكمون والبابريكا والشطة والملح، ونغطيه في الثلاجة ساعة.
-  add: [beef-steak 600 g (قطع بسمك الإصبع), vegetable-oil 2 tbsp, lime-juice 3 tbsp or lemon-juice, garlic 3 (مهروس), cumin 2 tsp, smoked-paprika 1.5 tsp, chili-powder 0.5 tsp optional, salt 1 tsp]
+  add: [beef-steak 600 g (شرائح كاملة بسمك الإصبع), vegetable-oil 2 tbsp, lime-juice 3 tbsp or lemon-juice, garlic 3 (مهروس), cumin 2 tsp, smoked-paprika 1.5 tsp, chili-powder 0.5 tsp optional, salt 1 tsp]
   wait: 60
   skill: [marinate]
-- do: ننشّف سطحه، ونحمّي الزيت في المقلاة على نار عالية، ونحمّره دون ازدحام 4 دقائق لكل وجه.
+- do: ننشّف سطحه، ونحمّي الزيت في المقلاة على نار عالية، ونحمّره دون ازدحام 3 دقائق لكل وجه.
   add: [vegetable-oil 1 tbsp]
-  timer: 4
+  timer: 3
   skill: [sear]
   cue: تتكون قشرة بنية ويبلغ وسطه 63 درجة على الأقل.
 - do: ننقله إلى لوح نظيف ليرتاح 5 دقائق.

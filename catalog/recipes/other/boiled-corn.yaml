@@ -1,5 +1,5 @@
 title: ذرة مسلوقة
-aliases: [ذرة بالزبدة, عرانيس ذرة, درة مسلوقة, Boiled Corn on the Cob]
+aliases: [عرانيس ذرة, درة مسلوقة, Boiled Corn on the Cob]
 about: أكواز الذرة الحلوة بالزبدة والملح. الذرة البلدية البيضاء أقسى، وتحتاج سلقًا أطول بكثير.
 course: side
 labels: [kids]

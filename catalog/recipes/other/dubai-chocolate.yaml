@@ -15,7 +15,7 @@ steps:
   skill: [toast]
   cue: تصير كلها ذهبية وتتكسر بين الأصابع، ولا يبقى خيط أبيض.
 - do: ننقلها إلى وعاء لتبرد 15 دقيقة، ثم نقلّبها مع زبدة الفستق والطحينة والملح.
-  add: [pistachio-paste 180 g (محلاة), tahini 1 tbsp optional, salt pinch]
+  add: [pistachio-paste 180 g (محلاة من الفستق الحلبي), tahini 1 tbsp optional, salt pinch]
   wait: 15
 - do: نذيب الشوكولاتة في وعاء جاف فوق ماء ساخن لا يلمسه، على نار هادئة 5 دقائق.
   group: للغلاف
