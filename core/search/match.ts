@@ -33,8 +33,17 @@ export function foodsOneTypoFrom(term: string): Food[] {
   return term.length < MIN_TYPO_LENGTH ? [] : foodsNamed(oneTypoFrom(foodLexicon().words, term));
 }
 
-/** `browsing` when no word of the query names a dish. */
-export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchIndex, browsing: boolean): WordMatches {
+interface Place {
+  /** No word of the query names a dish. */
+  browsing: boolean;
+  isLast: boolean;
+}
+
+export function matchWord(
+  { term, food, inPhrase }: QueryWord,
+  index: SearchIndex,
+  { browsing, isLast }: Place,
+): WordMatches {
   const terms = new Map<string, number>();
   const add = (candidate: string | undefined, weight: number): void => {
     if (candidate && index.names.has(candidate) && weight > (terms.get(candidate) ?? 0)) terms.set(candidate, weight);
@@ -51,8 +60,8 @@ export function matchWord({ term, food, inPhrase }: QueryWord, index: SearchInde
   if (term.length > 2) for (const variant of [`و${term}`, `ب${term}`, `${term}ه`]) add(variant, WEIGHT.variant);
   if (term.length > 3 && term.endsWith('ه')) add(term.slice(0, -1), WEIGHT.variant);
   if (!isKnown) add(withoutParticle(term), WEIGHT.variant);
-  // حلى asks for sweets, not for حليم.
-  if (!shelf) for (const known of startingWith(index.terms, term)) add(known, WEIGHT.prefix);
+  // حلى asks for sweets, not for حليم, and a word that others follow is finished: بط محمر is no بطاطس.
+  if (!shelf && (isLast || !isKnown)) for (const known of startingWith(index.terms, term)) add(known, WEIGHT.prefix);
   const letter = isKnown ? undefined : letterAfterArticle(term);
   if (letter) for (const known of startingWith(index.terms, letter)) add(known, WEIGHT.prefix);
 

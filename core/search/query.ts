@@ -136,9 +136,10 @@ export interface Found extends Pick<ParsedQuery, 'notExcluded'> {
 export function searchText(index: SearchIndex, text: string): Found {
   const query = parseQuery(text, index);
   const browsing = query.words.every(({ term, inPhrase }) => isBroad(term) && !inPhrase);
-  const words = query.words.map((word) => ({
+  const words = query.words.map((word, at) => ({
     ...word,
-    ...(matchLoneLetter(query.words, index) ?? matchWord(word, index, browsing)),
+    ...(matchLoneLetter(query.words, index) ??
+      matchWord(word, index, { browsing, isLast: at === query.words.length - 1 })),
   }));
   const { ranked, isNearest } = words.length > 0 ? rank(words, index) : { ranked: [...index.summaries] };
   const strange = words.filter(({ isStrange }) => isStrange).map(({ term }) => asTyped(term, text));

@@ -136,6 +136,11 @@ describe('search by words', () => {
     expect(searchText(buildIndex(dishes), query).dishes[0]?.title).toBe(title);
   });
 
+  test('a word that others follow is not taken for the start of a longer one', () => {
+    const dishes = buildIndex([summary('بطاطس محمرة', 'potato'), summary('بط مشوي', 'duck')]);
+    expect(searchText(dishes, 'بط محمر').dishes.map(({ title }) => title)).toEqual(['بط مشوي']);
+  });
+
   test('لبن does not find جبن', () => expect(titles('لبن')).toEqual(['خيار باللبن']));
 
   test.each([
