@@ -51,11 +51,15 @@ export function buildIndex(summaries: readonly Summary[]): SearchIndex {
   };
   const addName = (text: string, recipe: number): void => {
     const name = index.recipeOfName.push(recipe) - 1;
-    // بيتزا بدون جبن is no answer to جبن.
-    const terms = termsOf(text).filter((term, at, all) => !WITHOUT.has(term) && !WITHOUT.has(all[at - 1] ?? ''));
+    const terms = termsOf(text);
     index.termsInName.push(terms.length);
     index.firstTermOfName.push(terms[0] ?? '');
-    for (const term of terms) file(index.names, term, name);
+    let denied = false;
+    for (const term of terms) {
+      // بيتزا بدون جبن is no answer to جبن.
+      if (!denied) file(index.names, term, name);
+      denied = WITHOUT.has(term);
+    }
     const initial = terms[0]?.charAt(0) ?? '';
     if (name === index.titleOf[recipe] || initial <= 'z') file(index.initials, initial, recipe);
   };

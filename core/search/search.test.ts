@@ -203,8 +203,12 @@ describe('labels and diets', () => {
     summary('شوربة فطر', 'mushroom chicken-stock-cube', { course: 'soup', labels: ['ramadan'] }),
     summary('شوربة ذرة', 'corn milk', { course: 'soup' }),
     summary('قشطة للحلويات', 'milk', { course: 'sauce' }),
-    summary('كيكة برتقال', 'flour egg', { course: 'sweet', labels: ['oven', 'kids'], aliases: ['Orange Cake'] }),
-    summary('تشيز كيك', 'cheese', { course: 'sweet', aliases: ['حلى بدون فرن', 'No-Bake Cheesecake'] }),
+    summary('كيكة برتقال', 'flour egg', {
+      course: 'sweet',
+      labels: ['oven', 'kids', 'classic'],
+      aliases: ['Orange Cake'],
+    }),
+    summary('تشيز كيك', 'cheese', { course: 'sweet', aliases: ['كيك بدون فرن', 'No-Bake Cheesecake'] }),
   ]);
   test.each([
     ['شوربة', ['شوربة عدس', 'شوربة حمام', 'شوربة فطر', 'شوربة ذرة']],
@@ -212,6 +216,7 @@ describe('labels and diets', () => {
     ['شوربة نباتية', ['شوربة عدس', 'شوربة ذرة']],
     ['شوربة صيامي', ['شوربة عدس']],
     ['حلويات للأطفال', ['كيكة برتقال', 'تشيز كيك', 'قشطة للحلويات']],
+    ['كيك', ['كيكة برتقال', 'تشيز كيك']],
     ['كيك بالفرن', ['كيكة برتقال']],
     ['كيكة بدون فرن', ['تشيز كيك']],
     ['no-bake cheesecake', ['تشيز كيك']],
