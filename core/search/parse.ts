@@ -90,10 +90,13 @@ export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
   const reordered = text
     .slice(0, MAX_QUERY_LENGTH)
     .replace(/\b(?:([a-z]+)[ -]free\b|^no[ -]([a-z]+))(.*)/i, '$3 without $1$2');
-  const terms = respace(
+  const typed = respace(
     termsOf(reordered.replace(UNFINISHED_ARTICLE, '').replace(AT_HOME, '')).slice(0, MAX_TERMS),
     index,
   );
+  // Alone, من is the start of مندي and no filler.
+  const isStart = text.length === 2 && startingWith(index.terms, termOf(text)).length > 0 && !text.includes('ال');
+  const terms = isStart ? [termOf(text)] : typed;
   const { byName } = foodLexicon();
   const query: ParsedQuery = { words: [], withoutFoods: [], withoutAllergens: [], withoutOven: false, notExcluded: [] };
   let excluding = false;

@@ -68,6 +68,7 @@ describe('search by words', () => {
     ['الش', ['شكشوكة', 'شوربة الخضار']],
     ['b', ['بقلاوة']],
     ['غ', ['بابا غنوج']],
+    ['من', ['مندي الدجاج']],
     ['كفتة م', ['كفتة مشوية']],
     ['سلطة ا', ['سلطة دجاج', 'سلطة طماطم بزيت الزيتون']],
   ])('the letter in %s finds %j', (query, found) => expect(titles(query).sort()).toEqual(found));
@@ -95,6 +96,7 @@ describe('search by words', () => {
       ['الخليع السريع', ['الخليع السريع']],
       ['حاجة حلوة', ['بسبوسة', 'بطاطا حلوة']],
       ['بطاطا حلوة', ['بطاطا حلوة']],
+      ['ابغى شي سريع للعشا', ['دجاج مقلي', 'دجاج مشوي', 'فول']],
       ['سحور', ['فول']],
       ['فطور للعيال', ['فول']],
       ['فطور للضيوف', ['فول']],
@@ -294,6 +296,16 @@ test('similar dishes share the course, the most alike first', () => {
     summary('مندي اللحم', 'lamb basmati-rice'),
   ];
   expect(similarDishes(DISHES[1], [DISHES[1], ...dishes], 5).map(({ title }) => title)).toEqual(['مندي اللحم', 'فول']);
+});
+
+test('a variant of the dish is similar in any course, and comes first', () => {
+  const [dish, ...others] = [
+    summary('بان كيك', 'flour egg milk', { course: 'breakfast' }),
+    summary('بان كوون', 'rice', { course: 'breakfast' }),
+    summary('بان كيك الموز', 'flour banana', { course: 'sweet' }),
+    summary('بسبوسة', 'flour milk', { course: 'sweet' }),
+  ];
+  expect(similarDishes(dish, others, 5).map(({ title }) => title)).toEqual(['بان كيك الموز', 'بان كوون']);
 });
 
 describe('plain لحم', () => {

@@ -121,6 +121,14 @@ test('a swap chosen after shopping changes the list, and the dish is marked amon
   expect(rowOf(HUMMUS.title).getByText(t('mendedFor', sesame))).toBeOnTheScreen();
 });
 
+test('a dish with no swap for its allergen says so', async () => {
+  onboard({ allergens: ['sesame'] });
+  server.catalogue.publish([{ ...HUMMUS, ingredients: HUMMUS.ingredients.map((item) => ({ ...item, swaps: [] })) }]);
+  await launch(`/recipe/${HUMMUS.id}`);
+  expect(screen.getByText(t('noWayRound', { names: 'طحينة' }))).toBeOnTheScreen();
+  expect(screen.queryByText(t('makeItFit'))).toBeNull();
+});
+
 describe('a dish with its tahini swapped', () => {
   const MENDED = t('mendedFor', { names: t('allergen.sesame') });
   async function swap(recipe = HUMMUS) {
