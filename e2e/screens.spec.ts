@@ -111,8 +111,14 @@ async function tour(cook: Cook, look: (name: string) => Promise<void>) {
     await cook.openMine(link);
     await look(name);
   }
+  await cook.role('radio', 'إخفاؤها').click();
   await lower('المظهر');
   await look('settings-data');
+  await cook.tab('البحث');
+  await cook.role('switch', 'بالمكونات').click();
+  await cook.role('searchbox').fill('بقلاوة');
+  await look('search-hidden');
+  await sheet('إظهار', 'show-hidden');
   await cook.openMine('وصفاتي');
   await look('my-recipes');
   await cook.press('استيراد');

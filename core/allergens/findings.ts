@@ -1,10 +1,10 @@
-import type { Food } from '../foods/dictionary';
+import { foodById, type Food } from '../foods/dictionary';
 import { findFoods } from '../foods/mentions';
 import { isSameFood, unlistedFoods } from '../own/named-foods';
-import type { Ingredient, Recipe } from '../recipe/schema';
+import type { Ingredient, Recipe, Summary } from '../recipe/schema';
 import type { Allergen } from '../recipe/vocabulary';
 import type { FittedIngredient } from './fit';
-import { foodFacts, matchedAllergens, type AllergenFacts } from './verdict';
+import { foodFacts, judge, matchedAllergens, type AllergenFacts } from './verdict';
 
 /** Where one of the cook's allergens comes from. With every list empty, only another copy of the recipe has it. */
 export interface Finding {
@@ -50,4 +50,12 @@ export function findings(
         .map(({ written }) => written),
     };
   });
+}
+
+/** The names of the foods for which a listed dish is blocked. */
+export function blockingFoods({ foodIds }: Summary, declared: readonly Allergen[]): string[] {
+  return foodIds
+    .flatMap((id) => foodById(id) ?? [])
+    .filter((food) => judge(foodFacts(food), declared) === 'blocked')
+    .map(({ name }) => name);
 }

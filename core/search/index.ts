@@ -27,7 +27,7 @@ export interface SearchIndex {
   otherFoods: Map<string, number[]>;
 }
 
-const COURSE_LIKELIHOOD: Partial<Record<Course, number>> = { main: 6, sauce: 0 };
+const COURSE_LIKELIHOOD: Partial<Record<Course, number>> = { main: 6, drink: 1, sauce: 0 };
 
 /** Among like matches, دجاج more likely means مندي الدجاج than a curry, and كبسة the dish than its spice mix. */
 function likelihoodOf(dish: Summary): number {

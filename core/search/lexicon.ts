@@ -2,7 +2,7 @@ import { FOODS, type Food } from '../foods/dictionary';
 import type { Allergen } from '../recipe/vocabulary';
 import type { Shelf } from './shelves';
 import { termOf, termsOf } from './terms';
-import { vocabularyOf, type Vocabulary } from './vocabulary';
+import { oneTypoFrom, vocabularyOf, type Vocabulary } from './vocabulary';
 
 function byWord<Key extends string>(table: Partial<Record<Key, string>>): Map<string, Key> {
   const rows = Object.entries(table) as [Key, string][];
@@ -18,6 +18,8 @@ export const WISH_WORDS = byWord<Shelf>({
   light: 'خفيف،خفيفة،صحي،صحية،دايت،رجيم،ريجيم،light،healthy',
   sweet: 'حلو،حلوة',
   salad: 'باردة',
+  soup: 'شتوي،شتوية،شتاء،شتا',
+  arab: 'عربي،عربية،شرقي،شرقية',
   classic: 'بيتي،بيتية،منزلي،منزلية،تقليدي،تقليدية،أصلي،أصلية،مشهور،مشهورة،شعبي،شعبية،homemade،classic',
   ramadan: 'رمضان،لرمضان،رمضاني،رمضانية،ramadan',
   eid: 'عيد،أعياد،eid',
@@ -31,8 +33,9 @@ const BROAD_WORDS = byWord<Shelf>({
   supper: 'عشاء،عشا،dinner،supper',
   soup: 'شوربات',
   salad: 'سلطات',
-  starter: 'مقبلات،مازة،مزة',
+  starter: 'مقبلات،مازة،مزة،سناك،سناكات،تسالي،snack',
   bread: 'مخبوزات',
+  seafood: 'بحري،بحرية،بحريات،seafood',
   sweet: 'حلويات،تحلية،dessert',
   drink: 'مشروبات',
   sauce: 'صوصات،صلصات،تغميسات',
@@ -124,4 +127,14 @@ export function foodLexicon(): FoodLexicon {
 export function synonymsOf(term: string, food: Food | undefined): string[] {
   const names = food ? [food.name, ...(food.names ?? [])].filter((name) => !name.includes(' ')).map(termOf) : [];
   return [...names, ...(SYNONYM_GROUPS.find((group) => group.includes(term)) ?? [])].filter((other) => other !== term);
+}
+
+const ALLERGEN_VOCABULARY = vocabularyOf(ALLERGEN_WORDS.keys());
+
+/** A long word that is no food may be one slip from an allergen's name: جلوتن. */
+export function allergenNamed(phrase: string): Allergen | undefined {
+  const canGuess = phrase.length >= 5 && !foodLexicon().byName.has(phrase);
+  return (
+    ALLERGEN_WORDS.get(phrase) ?? ALLERGEN_WORDS.get((canGuess && oneTypoFrom(ALLERGEN_VOCABULARY, phrase)[0]) || '')
+  );
 }

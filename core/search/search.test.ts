@@ -221,6 +221,7 @@ describe('labels and diets', () => {
     ['كيك', ['كيكة برتقال', 'تشيز كيك']],
     ['كيك بالفرن', ['كيكة برتقال']],
     ['كيكة بدون فرن', ['تشيز كيك']],
+    ['شوربة بدون ذرة لرمضان', ['شوربة فطر', 'شوربة عدس', 'شوربة حمام']],
     ['no-bake cheesecake', ['تشيز كيك']],
   ])('%s finds %j', (query, found) =>
     expect(searchText(labelled, query).dishes.map(({ title }) => title)).toEqual(found),
@@ -231,6 +232,14 @@ describe('labels and diets', () => {
 
   test('every food that a vegetarian leaves out is in the dictionary', () =>
     expect(fleshFoods().filter((id) => !foodById(id))).toEqual([]));
+});
+
+test.each([
+  ['مأكولات بحرية', ['جمبري مقلي']],
+  ['مقلي بدون مأكولات بحرية', ['دجاج مقلي']],
+])('%s finds %j', (query, found) => {
+  const dishes = buildIndex([summary('جمبري مقلي', 'shrimp'), summary('دجاج مقلي', 'chicken')]);
+  expect(searchText(dishes, query).dishes.map(({ title }) => title)).toEqual(found);
 });
 
 describe('search by ingredients', () => {

@@ -2,15 +2,21 @@ import type { Summary } from '../recipe/schema';
 import type { Course, Cuisine, Label, Level } from '../recipe/vocabulary';
 
 /** A part of the catalogue that one word can ask for. */
-export type Shelf = Cuisine | Course | Level | Label | 'starter' | 'supper' | 'quick' | 'light';
+export type Shelf = Cuisine | Course | Level | Label | 'arab' | 'seafood' | 'starter' | 'supper' | 'quick' | 'light';
 
 const HOME_CUISINES: readonly Cuisine[] = ['yemeni', 'saudi', 'egyptian', 'levantine', 'moroccan'];
 const QUICK_MINUTES = 30;
 const SUPPER_MINUTES = 90;
 const LIGHT_COURSES: readonly Course[] = ['soup', 'salad', 'breakfast'];
 
-export function shelvesOf({ cuisine, course, difficulty, labels, totalMinutes }: Summary): string[] {
+export const SEA_ALLERGENS = ['fish', 'shellfish'] as const;
+
+export function shelvesOf(dish: Summary): string[] {
+  const { cuisine, course, difficulty, labels, totalMinutes } = dish;
   const shelves = [cuisine, course, difficulty, ...labels];
+  if (isHomeCooking(dish)) shelves.push('arab');
+  if (SEA_ALLERGENS.some((tag) => dish.allergens.includes(tag) && !dish.dependsOnBrand.includes(tag)))
+    shelves.push('seafood');
   if (course === 'side' || course === 'salad') shelves.push('starter');
   // The cook's own recipe may have no time.
   if (totalMinutes > 0 && totalMinutes <= QUICK_MINUTES) shelves.push('quick');

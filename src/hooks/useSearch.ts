@@ -21,6 +21,8 @@ export interface SearchRequest {
 export interface SearchAnswer extends Omit<Found, 'dishes'> {
   results: readonly Summary[];
   hiddenCount: number;
+  /** The best match of the typed words, if hide mode leaves it out. */
+  hiddenBest?: Summary;
   suggestions: PantryItem[];
   /** The foods in `text`. */
   typedItems: () => PantryItem[];
@@ -62,5 +64,6 @@ export function useSearch(
   }, [pantry, text, reachable]);
 
   const typedItems = (): PantryItem[] => pantryItems(text, indexOf(reachable));
-  return { ...found, results, hiddenCount: filtered.length - results.length, suggestions, typedItems };
+  const hiddenBest = query && filtered[0] !== results[0] ? filtered[0] : undefined;
+  return { ...found, results, hiddenCount: filtered.length - results.length, hiddenBest, suggestions, typedItems };
 }

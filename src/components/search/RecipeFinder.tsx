@@ -42,11 +42,8 @@ function Finder({ dishes, catalogue, startWith = {}, leadWith, onOpen }: FinderP
   const [pantry, setPantry] = useState<readonly PantryItem[] | null>(null);
   const [filtering, setFiltering] = useState(false);
   const request = useMemo(() => ({ text, filters, pantry }), [text, filters, pantry]);
-  const { results, hiddenCount, excludedCount, notFound, notExcluded, suggestions, typedItems } = useSearch(
-    dishes,
-    request,
-    leadWith,
-  );
+  const answer = useSearch(dishes, request, leadWith);
+  const { results, notExcluded, suggestions, typedItems } = answer;
   const active = activeFilters(filters);
 
   const addToPantry = (items: PantryItem[]): void => {
@@ -122,9 +119,10 @@ function Finder({ dishes, catalogue, startWith = {}, leadWith, onOpen }: FinderP
       <Results
         request={request}
         results={results}
-        hiddenCount={hiddenCount}
-        excludedCount={excludedCount}
-        notFound={notFound}
+        hiddenCount={answer.hiddenCount}
+        hiddenBest={answer.hiddenBest}
+        excludedCount={answer.excludedCount}
+        notFound={answer.notFound}
         catalogue={catalogue}
         onOpen={onOpen}
         onClear={active.length > 0 || text !== '' || pantry ? clear : undefined}

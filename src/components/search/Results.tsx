@@ -15,7 +15,13 @@ import type { SearchAnswer, SearchRequest } from '@/hooks/useSearch';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
-interface ResultsProps extends Pick<SearchAnswer, 'results' | 'hiddenCount' | 'excludedCount' | 'notFound'> {
+import { activeFilters } from './FilterSheet';
+import { WhyHidden } from './WhyHidden';
+
+interface ResultsProps extends Pick<
+  SearchAnswer,
+  'results' | 'hiddenCount' | 'hiddenBest' | 'excludedCount' | 'notFound'
+> {
   request: SearchRequest;
   catalogue: CatalogueState;
   onOpen?: (dish: Summary) => void;
@@ -27,6 +33,7 @@ export const Results = memo(function Results({
   request,
   results,
   hiddenCount,
+  hiddenBest,
   excludedCount,
   notFound,
   catalogue,
@@ -58,7 +65,13 @@ export const Results = memo(function Results({
         title={t('noRecipes')}
         hint={hidden ?? (excludedCount > 0 ? t('allExcluded') : undefined)}
       >
-        {onClear && <Button kind="tinted" label={t('clearFilters')} onPress={onClear} />}
+        {onClear && (
+          <Button
+            kind="tinted"
+            label={t(activeFilters(request.filters).length > 0 ? 'clearFilters' : 'clearSearch')}
+            onPress={onClear}
+          />
+        )}
       </Empty>
     );
   return (
@@ -72,6 +85,7 @@ export const Results = memo(function Results({
           <Txt role="status" testID="result-count" size="sm" tone="muted">
             {counts.filter(Boolean).join(' · ')}
           </Txt>
+          {hiddenBest && <WhyHidden dish={hiddenBest} />}
         </Box>
       }
       empty={waiting ? null : empty}

@@ -1,7 +1,7 @@
 import { memo, useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
-import { MAX_QUERY_LENGTH } from '@core/search/parse';
+import { MAX_QUERY_LENGTH } from '@core/search/query-terms';
 import { IconButton } from '@/components/ui/Button';
 import { Box } from '@/components/ui/elements';
 import { Input } from '@/components/ui/Field';

@@ -31,6 +31,18 @@ describe('hide mode', () => {
     expect(screen.getByTestId('result-count')).toHaveTextContent(/^لم نجد «فتوس»/);
   });
 
+  test('says why the dish that was searched for is hidden, and can change to warnings', async () => {
+    await launch('/search');
+    await type(t('searchField'), 'مندي');
+    expect(screen.getByText(t('bestHidden', { reason: `${CONTAINS_NUTS} (لوز)` }))).toBeOnTheScreen();
+    expect(screen.queryByText(MANDI.title)).toBeNull();
+    await press(t('showHidden'));
+    expect(storage.records('settings')).toMatchObject([{ allergyMode: 'hide' }]);
+    await press(t('mode.warn'));
+    expect(rowOf(MANDI.title).getByText(CONTAINS_NUTS)).toBeOnTheScreen();
+    expect(storage.records('settings')).toMatchObject([{ allergyMode: 'warn', allergens: ['nuts'] }]);
+  });
+
   test('keeps a favourite, with its warning', async () => {
     storage.put('favorites', BAKLAVA.id, favorite(BAKLAVA.id)[BAKLAVA.id]);
     await launch('/me/favorites');
