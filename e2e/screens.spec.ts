@@ -114,11 +114,11 @@ async function tour(cook: Cook, look: (name: string) => Promise<void>) {
   await cook.role('radio', 'إخفاؤها').click();
   await lower('المظهر');
   await look('settings-data');
-  await cook.tab('البحث');
-  await cook.role('switch', 'بالمكونات').click();
-  await cook.role('searchbox').fill('بقلاوة');
+  await cook.search('بقلاوة');
   await look('search-hidden');
   await sheet('إظهار', 'show-hidden');
+  await cook.role('switch', 'بالمكونات').click();
+  await look('pantry-empty');
   await cook.openMine('وصفاتي');
   await look('my-recipes');
   await cook.press('استيراد');

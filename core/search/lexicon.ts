@@ -1,5 +1,6 @@
 import { FOODS, type Food } from '../foods/dictionary';
 import type { Allergen } from '../recipe/vocabulary';
+import type { Diet } from './diets';
 import type { Shelf } from './shelves';
 import { termOf, termsOf } from './terms';
 import { oneTypoFrom, vocabularyOf, type Vocabulary } from './vocabulary';
@@ -66,7 +67,8 @@ export function isBroad(term: string): boolean {
   return WISH_WORDS.has(term) || BROAD_WORDS.has(term);
 }
 
-export const DIET_WORDS = byWord<'vegetarian' | 'vegan'>({
+export const DIET_WORDS = byWord<Diet>({
+  coeliac: 'سيلياك،سلياك،سيلياكي،coeliac،celiac',
   vegetarian: 'نباتي،نباتية،نباتيين،vegetarian،meatless',
   vegan: 'صيامي،فيجن،فيغن،vegan',
 });

@@ -1,8 +1,9 @@
 import type { Food } from '../foods/dictionary';
 import type { Allergen } from '../recipe/vocabulary';
+import { DIETS } from './diets';
 import type { SearchIndex } from './index';
 import { allergenNamed, DIET_WORDS, foodLexicon, isBroad, SHELF_WORDS } from './lexicon';
-import { fleshFoods, meatsToLeaveOut } from './plain-meat';
+import { meatsToLeaveOut } from './plain-meat';
 import { queryTerms } from './query-terms';
 import { SEA_ALLERGENS } from './shelves';
 import { WITHOUT, withoutParticle } from './terms';
@@ -57,8 +58,8 @@ export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
     // What is left out ends before a wish: حلى بدون فرن للأطفال.
     const isAside = !food && !allergen && isBroad(term) && !WITHOUT.has(terms[at - 1] ?? '');
     if (diet) {
-      query.withoutFoods.push(...fleshFoods(), ...(diet === 'vegan' ? ['honey'] : []));
-      if (diet === 'vegan') query.withoutAllergens.push('dairy', 'eggs');
+      query.withoutFoods.push(...DIETS[diet].foods);
+      query.withoutAllergens.push(...DIETS[diet].allergens);
     } else if (!excluding || isAside)
       query.words.push(
         ...terms.slice(at, at + length).map((word) => ({ term: word, food: food?.value, inPhrase: length > 1 })),

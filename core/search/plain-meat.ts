@@ -25,13 +25,3 @@ export function meatsToLeaveOut(name: string): string[] | undefined {
   );
   return [...red.map(({ id }) => id), 'meat-stock', 'tail-fat'];
 }
-
-const FLESH_KINDS = ['meat', 'minced-meat', 'poultry', 'fish', 'seafood'];
-const MADE_OF_FLESH = `chicken-stock meat-stock fish-stock shrimp-stock ready-stock dashi stock-cube stock-powder
-  worcestershire-sauce fish-sauce oyster-sauce shrimp-paste prawn-cracker red-curry-paste green-curry-paste
-  yellow-curry-paste tom-yum-paste kimchi marshmallow jelly-powder gelatine tail-fat poultry-fat`.split(/\s+/);
-
-/** What a vegetarian leaves out. */
-export function fleshFoods(): string[] {
-  return [...FOODS.filter(({ kind }) => FLESH_KINDS.includes(kind)).map(({ id }) => id), ...MADE_OF_FLESH];
-}

@@ -4,7 +4,7 @@ import { sortsOf, type SearchIndex } from './index';
 import { isBroad, WISH_WORDS } from './lexicon';
 import { matchWord, WEIGHT, type WordMatches } from './match';
 import { parseQuery, type ParsedQuery, type QueryWord } from './parse';
-import { asTyped, letterAfterArticle } from './terms';
+import { asTyped, letterAfterArticle, termsOf } from './terms';
 
 /**
  * For the share of a name that the query covers, for a name that begins with a query word, for a title with the word
@@ -150,4 +150,10 @@ export function searchText(index: SearchIndex, text: string): Found {
     excludedCount: ranked.length - dishes.length,
     notExcluded: query.notExcluded.map((term) => asTyped(term, text)),
   };
+}
+
+/** Whether the text is one of the dish's names, in any order. */
+export function namesDish(text: string, { title, aliases }: Summary): boolean {
+  const keyOf = (name: string): string => termsOf(name).sort().join(' ');
+  return [title, ...aliases].map(keyOf).includes(keyOf(text));
 }

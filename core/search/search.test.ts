@@ -2,12 +2,12 @@ import fc from 'fast-check';
 
 import { foodById } from '../foods/dictionary';
 import { summary } from '../testing/recipes';
+import { DIETS } from './diets';
 import { filterBy } from './filters';
 import { buildIndex } from './index';
 import { pantryScorer, searchPantry } from './pantry';
 import { pantryItems, suggestFoods } from './pantry-words';
 import { parseQuery } from './parse';
-import { fleshFoods } from './plain-meat';
 import { searchText } from './query';
 import { similarDishes } from './similar';
 
@@ -222,6 +222,7 @@ describe('labels and diets', () => {
     ['كيك بالفرن', ['كيكة برتقال']],
     ['كيكة بدون فرن', ['تشيز كيك']],
     ['شوربة بدون ذرة لرمضان', ['شوربة فطر', 'شوربة عدس', 'شوربة حمام']],
+    ['كيك للسيلياك', ['تشيز كيك']],
     ['no-bake cheesecake', ['تشيز كيك']],
   ])('%s finds %j', (query, found) =>
     expect(searchText(labelled, query).dishes.map(({ title }) => title)).toEqual(found),
@@ -230,8 +231,8 @@ describe('labels and diets', () => {
   test('what an exclusion took away is counted', () =>
     expect(searchText(labelled, 'كيكة برتقال بدون بيض')).toMatchObject({ dishes: [], excludedCount: 1 }));
 
-  test('every food that a vegetarian leaves out is in the dictionary', () =>
-    expect(fleshFoods().filter((id) => !foodById(id))).toEqual([]));
+  test('every food that a vegan leaves out is in the dictionary', () =>
+    expect(DIETS.vegan.foods.filter((id) => !foodById(id))).toEqual([]));
 });
 
 test.each([

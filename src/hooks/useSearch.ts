@@ -6,7 +6,7 @@ import { filterBy, type Filters } from '@core/search/filters';
 import { buildIndex } from '@core/search/index';
 import { searchPantry, type PantryItem } from '@core/search/pantry';
 import { itemOfFood, pantryItems, suggestFoods } from '@core/search/pantry-words';
-import { searchText, type Found } from '@core/search/query';
+import { namesDish, searchText, type Found } from '@core/search/query';
 import { shelfFirst, type Shelf } from '@core/search/shelves';
 
 import { useAdmitted } from './useLibrary';
@@ -21,7 +21,7 @@ export interface SearchRequest {
 export interface SearchAnswer extends Omit<Found, 'dishes'> {
   results: readonly Summary[];
   hiddenCount: number;
-  /** The best match of the typed words, if hide mode leaves it out. */
+  /** The best match, if hide mode leaves it out and it was asked for by name or nothing else is left. */
   hiddenBest?: Summary;
   suggestions: PantryItem[];
   /** The foods in `text`. */
@@ -64,6 +64,8 @@ export function useSearch(
   }, [pantry, text, reachable]);
 
   const typedItems = (): PantryItem[] => pantryItems(text, indexOf(reachable));
-  const hiddenBest = query && filtered[0] !== results[0] ? filtered[0] : undefined;
+  const [best] = filtered;
+  const isMissed = query && best && best !== results[0] && (results.length === 0 || namesDish(query, best));
+  const hiddenBest = isMissed ? best : undefined;
   return { ...found, results, hiddenCount: filtered.length - results.length, hiddenBest, suggestions, typedItems };
 }

@@ -39,7 +39,12 @@ export function List<Item>({ items, row, keyOf, header, empty, question }: ListP
   const height = virtualizer.getTotalSize() + (items.length - count) * ROW_HEIGHT;
   return (
     <Pane>
-      <div ref={scroller} className="scroller list px-4 pb-6 pt-1" onScroll={noteScroll}>
+      <div
+        ref={scroller}
+        tabIndex={items.length === 0 ? 0 : undefined}
+        className="scroller list px-4 pb-6 pt-1"
+        onScroll={noteScroll}
+      >
         {header}
         {items.length === 0 && empty}
         <div ref={body} style={{ height, paddingTop: shown[0] ? shown[0].start - headHeight : 0 }}>

@@ -33,6 +33,9 @@ describe('hide mode', () => {
 
   test('says why the dish that was searched for is hidden, and can change to warnings', async () => {
     await launch('/search');
+    await type(t('searchField'), 'حلويات');
+    expect(screen.getByTestId('result-count')).toHaveTextContent(/أخفينا/);
+    expect(screen.queryByText(t('showHidden'))).toBeNull();
     await type(t('searchField'), 'مندي');
     expect(screen.getByText(t('bestHidden', { reason: `${CONTAINS_NUTS} (لوز)` }))).toBeOnTheScreen();
     expect(screen.queryByText(MANDI.title)).toBeNull();
