@@ -46,9 +46,9 @@ export function FilterSheet({ filters, count, onChange, onClose }: FilterSheetPr
     />
   );
   return (
-    <Sheet title={t('filters')} onClose={onClose}>
+    <Sheet title={`${t('filters')} (${t('recipes', { count })})`} onClose={onClose}>
       {KEYS.map(group)}
-      <Button large label={`${t('showResults')} (${t('recipes', { count })})`} onPress={onClose} />
+      <Button large label={t('showResults')} onPress={onClose} />
     </Sheet>
   );
 }
