@@ -4,25 +4,12 @@ import { sortsOf, type SearchIndex } from './index';
 import { isBroad, WISH_WORDS } from './lexicon';
 import { matchWord, WEIGHT, type WordMatches } from './match';
 import { parseQuery, type ParsedQuery, type QueryWord } from './parse';
+import { tally, type MatchedWord, type Tally } from './tally';
 import { asTyped, letterAfterArticle, termsOf } from './terms';
 
-/**
- * For the share of a name that the query covers, for a name that begins with a query word, for a title with the word
- * as typed, and for a name that is the query word for word.
- */
-const BONUS = { coverage: 24, leading: 4, title: 8, whole: 16 };
 const TOP_SCORE = 1023;
 /** With `TOP_SCORE`, within the 30 bits that engines keep as plain integers. */
 const MAX_RECIPES = 2 ** 20;
-
-interface Tally {
-  score: Uint16Array;
-  wordsMatched: Uint8Array;
-  bonus: Uint8Array;
-  found: number[];
-  /** Recipe → the weight of its match with the first word that is needed. */
-  head: Uint8Array;
-}
 
 /** The first key of a search. Too many dishes have some word that begins with it, so only the start of a name counts. */
 function matchLoneLetter([word, ...others]: QueryWord[], index: SearchIndex): WordMatches | undefined {
@@ -31,60 +18,8 @@ function matchLoneLetter([word, ...others]: QueryWord[], index: SearchIndex): Wo
   return recipes && { terms: new Map(), lists: [{ recipes, weight: WEIGHT.prefix }] };
 }
 
-type MatchedWord = QueryWord & WordMatches;
-
-function tally(words: MatchedWord[], needed: MatchedWord[], index: SearchIndex): Tally {
-  const size = index.summaries.length;
-  const result: Tally = {
-    score: new Uint16Array(size),
-    wordsMatched: new Uint8Array(size),
-    bonus: new Uint8Array(size),
-    found: [],
-    head: new Uint8Array(size),
-  };
-  const { score, wordsMatched, bonus, found } = result;
-  const { recipeOfName, termsInName, firstTermOfName, titleOf } = index;
-  const hitsInName = new Uint8Array(recipeOfName.length);
-  const exactInName = new Uint8Array(recipeOfName.length);
-
-  for (const word of words) {
-    const isNeeded = needed.includes(word);
-    const best = word === needed[0] ? result.head : new Uint8Array(size);
-    const counted = new Uint8Array(recipeOfName.length);
-    const credit = (recipe: number, weight: number): void => {
-      const before = best[recipe]!;
-      if (weight <= before) return;
-      best[recipe] = weight;
-      score[recipe]! += weight - before;
-      if (before === 0 && isNeeded && wordsMatched[recipe]!++ === 0) found.push(recipe);
-    };
-    const { terms, lists } = word;
-    for (const [term, weight] of terms) {
-      // A short name that is only like the word (مرقوق) must not pass a longer one that has it (مرق يمني).
-      const coverage =
-        weight < WEIGHT.exact && terms.get(word.term) === WEIGHT.exact ? BONUS.coverage / 2 : BONUS.coverage;
-      for (const name of index.names.get(term) ?? []) {
-        const recipe = recipeOfName[name]!;
-        credit(recipe, weight);
-        if (counted[name]!++ === 0) hitsInName[name]!++;
-        const isWhole =
-          weight === WEIGHT.exact && ++exactInName[name]! === words.length && termsInName[name] === words.length;
-        const earned =
-          (isWhole ? BONUS.whole : 0) +
-          coverage * Math.min(1, hitsInName[name]! / termsInName[name]!) +
-          (firstTermOfName[name] === term ? BONUS.leading : 0) +
-          (titleOf[recipe] === name && weight !== WEIGHT.synonym ? BONUS.title : 0);
-        if (earned > bonus[recipe]!) bonus[recipe] = earned;
-      }
-    }
-    for (const { recipes, weight } of lists) for (const recipe of recipes) credit(recipe, weight);
-  }
-  return result;
-}
-
 /** For words that no dish has together. The first names the dish, as in كبسة بقدر الضغط, unless nothing is called so. */
-function nearest({ found, head, wordsMatched, bonus }: Tally, needed: MatchedWord[]): number[] {
-  const named = found.filter((recipe) => head[recipe]! > WEIGHT.ingredient);
+function nearest({ found, named, wordsMatched, bonus }: Tally, needed: MatchedWord[]): number[] {
   if (named.length > 0) return named;
   const hasStranger = needed.some(({ isStrange }) => isStrange);
   return found.filter((recipe) => wordsMatched[recipe] === needed.length - 1 && (hasStranger || bonus[recipe]! > 0));
