@@ -71,7 +71,7 @@ export function buildRecipe(id: string, cuisine: Cuisine, written: RecipeFile): 
     cuisine,
     course: written.course,
     difficulty: grade({ prepMinutes: written.minutes.prep, steps }).level,
-    labels: [...written.labels, ...ovenLabel(steps)],
+    labels: [...written.labels, ...ovenLabel(steps, written.equipment)],
     baseServings: written.serves,
     prepMinutes: written.minutes.prep,
     cookMinutes: written.minutes.cook,

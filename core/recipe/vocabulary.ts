@@ -22,7 +22,7 @@ export type Level = (typeof LEVELS)[number];
 export const COURSES = ['main', 'soup', 'salad', 'side', 'breakfast', 'bread', 'sweet', 'drink', 'sauce'] as const;
 export type Course = (typeof COURSES)[number];
 
-/** What the editor may say of a dish. A recipe's `labels` also hold `oven`, which its steps decide. */
+/** What the editor may say of a dish. A recipe's `labels` also hold `oven`, which its equipment and steps decide. */
 export const LABELS = ['classic', 'ramadan', 'eid', 'kids', 'guests'] as const;
 export type Label = (typeof LABELS)[number] | 'oven';
 

@@ -49,9 +49,12 @@ export function useSearch(
 
   const everything = useMemo(() => (leadWith ? shelfFirst(reachable, leadWith) : reachable), [reachable, leadWith]);
   const query = pantry ? '' : text.trim();
-  const found = useMemo(() => (query ? searchText(indexOf(reachable), query) : NO_QUERY), [reachable, query]);
+  const { dishes: matches, ...found } = useMemo(
+    () => (query ? searchText(indexOf(reachable), query) : NO_QUERY),
+    [reachable, query],
+  );
   const stocked = useMemo(() => pantry && searchPantry(reachable, pantry), [reachable, pantry]);
-  const dishes = stocked ?? (query ? found.dishes : everything);
+  const dishes = stocked ?? (query ? matches : everything);
   const filtered = useMemo(() => filterBy(dishes, filters), [dishes, filters]);
   const results = useAdmitted(filtered, 'browse');
 
