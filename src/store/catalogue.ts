@@ -20,6 +20,7 @@ const FRESH_MS = 60_000;
 
 /** The snapshot that is in the file, so that one which failed to save is tried again at the next sync. */
 let onFile: Snapshot | null = null;
+let loading: Promise<void> | undefined;
 
 function savedSnapshot(): Snapshot | undefined {
   return queryClient.getQueryData<Snapshot>(CATALOGUE_KEY);
@@ -95,9 +96,10 @@ export const catalogueQuery = queryOptions<Snapshot>({
 });
 
 /** Shows the saved summaries at once, marked stale so that the first screen brings them up to date. */
-export async function loadCatalogue(): Promise<void> {
-  // After a crash the screens start again, and memory may be ahead of the file.
-  if (savedSnapshot()) return;
-  onFile = await readSnapshot();
-  if (onFile) queryClient.setQueryData(CATALOGUE_KEY, onFile, { updatedAt: 1 });
+export function loadCatalogue(): Promise<void> {
+  // Once: after a crash the screens start again, and memory may be ahead of the file.
+  return (loading ??= readSnapshot().then((snapshot) => {
+    onFile = snapshot;
+    if (onFile) queryClient.setQueryData(CATALOGUE_KEY, onFile, { updatedAt: 1 });
+  }));
 }
