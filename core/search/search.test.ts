@@ -1,31 +1,14 @@
 import fc from 'fast-check';
 
 import { foodById } from '../foods/dictionary';
+import { DISHES } from '../testing/dishes';
 import { summary } from '../testing/recipes';
 import { DIETS } from './diets';
 import { filterBy } from './filters';
 import { buildIndex } from './index';
-import { pantryScorer, searchPantry } from './pantry';
-import { pantryItems, suggestFoods } from './pantry-words';
 import { parseQuery } from './parse';
 import { searchText } from './query';
-import { similarDishes } from './similar';
 
-const DISHES = [
-  summary('شوربة الخضار', 'chicken potato onion', { course: 'soup' }),
-  summary('مندي الدجاج', 'chicken basmati-rice ghee', { aliases: ['Chicken Mandi'] }),
-  summary('دجاج مقرمش', 'chicken egg flour', { difficulty: 'intermediate' }),
-  summary('سلطة دجاج', 'chicken mayonnaise', { course: 'salad' }),
-  summary('أَرُزّ بالحليب', 'rice milk sugar', { course: 'sweet' }),
-  summary('كبسة لحم', 'lamb basmati-rice tomato', { cuisine: 'saudi', waitMinutes: 60 }),
-  summary('فطيرة جبن', 'flour cheese'),
-  summary('خيار باللبن', 'cucumber yogurt'),
-  summary('شكشوكة', 'tomato egg onion salt vegetable-oil'),
-  summary('سلطة طماطم بزيت الزيتون', 'tomato olive-oil bell-pepper sesame-oil', { course: 'salad' }),
-  summary('بقلاوة', 'pistachio ghee sugar', { aliases: ['Baklava'], course: 'sweet' }),
-  summary('بابا غنوج', 'eggplant tahini'),
-  summary('كفتة مشوية', 'minced-beef parsley'),
-];
 const index = buildIndex(DISHES);
 const titles = (query: string) => searchText(index, query).dishes.map(({ title }) => title);
 
@@ -241,103 +224,4 @@ test.each([
 ])('%s finds %j', (query, found) => {
   const dishes = buildIndex([summary('جمبري مقلي', 'shrimp'), summary('دجاج مقلي', 'chicken')]);
   expect(searchText(dishes, query).dishes.map(({ title }) => title)).toEqual(found);
-});
-
-describe('search by ingredients', () => {
-  const have = pantryItems('بندورة، بيض', index);
-
-  test.each([
-    ['بندورة', ['بندورة tomato']],
-    ['طماطم وبصل وبيض', ['طماطم tomato', 'بصل onion', 'بيض egg']],
-    ['طماطم بصل, بيض', ['طماطم tomato', 'بصل onion', 'بيض egg']],
-    ['بصل مفروم و زيت زيتون', ['بصل onion', 'زيت زيتون olive-oil']],
-    ['بيض وطماط', ['بيض egg', 'طماطم tomato']],
-    ['دجاح', ['دجاج chicken']],
-    ['بيض وشسشسش', ['بيض egg', 'وشسشسش ?']],
-    ['خلطة جدتي', ['خلطة جدتي ?']],
-    [' ، ', []],
-  ])('"%s" is read as %j', (typed, expected) => {
-    const read = pantryItems(typed, index).map(({ name, foodId, unknown }) => `${name} ${unknown ? '?' : foodId}`);
-    expect(read).toEqual(expected);
-  });
-
-  test('a name that only an own recipe has stays whole, and finds it', () => {
-    const own = [{ ...summary('طبقي', 'rice'), otherFoods: ['خلطة جدتي'] }];
-    const items = pantryItems('خلطة جدتي', buildIndex(own));
-    expect(items).toEqual([{ name: 'خلطة جدتي', foodId: null }]);
-    expect(searchPantry(own, items)).toEqual(own);
-  });
-
-  test('chicken covers its cuts but not its liver, nor the liver chicken', () => {
-    const dish = summary('طبق', 'chicken chicken-thigh chicken-liver');
-    expect(['دجاج', 'كبد دجاج'].map((typed) => pantryScorer(pantryItems(typed, index))(dish).matched)).toEqual([2, 1]);
-  });
-
-  test('synonyms match, staples leave both sides, and the missing are named', () => {
-    expect(pantryScorer([...have, ...pantryItems('ملح', index)])(DISHES[8])).toEqual({
-      matched: 2,
-      total: 3,
-      missing: ['بصل'],
-    });
-  });
-
-  test('bell pepper and sesame oil are not staples', () =>
-    expect(pantryScorer(have)(DISHES[9])).toMatchObject({ matched: 1, total: 3 }));
-
-  test('sorts by score and then by fewest missing, without those that match nothing', () => {
-    const dishes = [
-      summary('أربعة', 'tomato egg onion milk'),
-      summary('لا شيء', 'rice'),
-      summary('اثنان', 'tomato onion'),
-      summary('كامل', 'egg salt'),
-    ];
-    expect(searchPantry(dishes, have).map(({ title }) => title)).toEqual(['كامل', 'اثنان', 'أربعة']);
-  });
-
-  test('suggests foods that recipes use, by any of their names', () => {
-    expect(suggestFoods('بندو', index).map(({ id }) => id)).toEqual(['tomato']);
-  });
-});
-
-test('similar dishes share the course, the most alike first', () => {
-  const dishes = [
-    summary('سلطة', 'chicken basmati-rice', { course: 'salad' }),
-    summary('فول', 'tomato'),
-    summary('مندي اللحم', 'lamb basmati-rice'),
-  ];
-  expect(similarDishes(DISHES[1], [DISHES[1], ...dishes], 5).map(({ title }) => title)).toEqual(['مندي اللحم', 'فول']);
-});
-
-test('a variant of the dish is similar in any course, and comes first', () => {
-  const [dish, ...others] = [
-    summary('بان كيك', 'flour egg milk', { course: 'breakfast' }),
-    summary('بان كوون', 'rice', { course: 'breakfast' }),
-    summary('بان كيك الموز', 'flour banana', { course: 'sweet' }),
-    summary('بسبوسة', 'flour milk', { course: 'sweet' }),
-  ];
-  expect(similarDishes(dish, others, 5).map(({ title }) => title)).toEqual(['بان كيك الموز', 'بان كوون']);
-});
-
-describe('plain لحم', () => {
-  const dishes = ['beef', 'bone-in-lamb', 'minced-lamb', 'trotters', 'minced-chicken'].map((id) =>
-    summary(`كبسة ${id}`, id),
-  );
-  const meats = buildIndex(dishes);
-  const foodsOf = (found: typeof dishes) => found.flatMap(({ foodIds }) => foodIds).sort();
-
-  test.each([
-    ['طبخة بدون لحمة', ['minced-chicken']],
-    ['كبسة بدون بصل ولحم', ['minced-chicken']],
-    ['كبسة بدون لحم مفروم', ['beef', 'bone-in-lamb', 'minced-chicken', 'trotters']],
-    ['كبسة بدون لحم بقري', ['bone-in-lamb', 'minced-chicken', 'minced-lamb', 'trotters']],
-  ])('"%s" leaves %j', (query, left) => expect(foodsOf(searchText(meats, query).dishes)).toEqual(left));
-
-  test.each([
-    ['بصل ولحمة', ['beef', 'bone-in-lamb', 'minced-lamb']],
-    ['لحمة مفرومة', ['minced-lamb']],
-    ['كفتة', ['minced-lamb']],
-    ['لحم بقري', ['beef']],
-  ])('having "%s" finds %j', (typed, found) =>
-    expect(foodsOf(searchPantry(dishes, pantryItems(typed, meats)))).toEqual(found),
-  );
 });
