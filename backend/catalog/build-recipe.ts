@@ -1,7 +1,7 @@
-import { ovenLabel } from '@core/cooking/preheat';
 import { foodFacts } from '@core/allergens/verdict';
 import { grade } from '@core/grading/rubric';
 import { COUNTERS } from '@core/quantity/counters';
+import { ovenLabel } from '@core/recipe/labels';
 import type { PictureBrief } from '@core/recipe/picture-forms';
 import type { Ingredient, Portion, Recipe, Step } from '@core/recipe/schema';
 import { allergensOf } from '@core/recipe/summary';

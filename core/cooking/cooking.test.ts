@@ -1,6 +1,6 @@
 import { portion, recipe, step } from '../testing/recipes';
 import { alertsOf } from './alerts';
-import { ovenLabel, preheating } from './preheat';
+import { preheating } from './preheat';
 import {
   hasForgottenTimer,
   hasProgress,
@@ -215,11 +215,3 @@ test.each<[string, [page: number, forTimer?: boolean][], number | undefined]>([
   const end = turns.reduce((now, turn) => ({ ...now, ...turnedTo(now, ...turn) }), { ...start, page: 4 });
   expect(end.returnTo).toBe(returnTo);
 });
-
-test.each([
-  ['نخبزها في الفُرن', [], ['oven']],
-  ['نخبزها على 220 درجة', ['فرن'], ['oven']],
-  ['نقلي الخبز الفرنسي', [], []],
-])('«%s» with %j has the labels %j', (text, equipment, labels) =>
-  expect(ovenLabel([{ text }], equipment)).toEqual(labels),
-);

@@ -1,13 +1,7 @@
-import type { Label } from '../recipe/vocabulary';
+import { speaksOfOven } from '../recipe/labels';
 import { stripMarks, westernDigits } from '../text/fold';
 
 const HOT_OVEN = /فرن (?:ال)?(?:مسخن|محمى|ساخن)[^.]*?(\d{2,3}) ?درج/;
-
-const speaksOfOven = (text: string): boolean => /فرن(?!س|ش|ي)/.test(stripMarks(text));
-
-export function ovenLabel(steps: readonly { text: string }[], equipment: readonly string[] = []): Label[] {
-  return [...equipment, ...steps.map(({ text }) => text)].some(speaksOfOven) ? ['oven'] : [];
-}
 
 /** The page before the first step that needs a hot oven, and how hot. Nothing if an earlier step speaks of the oven. */
 export function preheating(steps: readonly { text: string }[]): { page: number; degrees: number } | undefined {

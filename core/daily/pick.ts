@@ -1,18 +1,12 @@
 import * as z from 'zod';
 
 import type { Summary } from '../recipe/schema';
+import { scatter } from '../scatter';
 
 export const dailyPickSchema = z.object({ date: z.iso.date(), recipeId: z.string() });
 export type DailyPick = z.infer<typeof dailyPickSchema>;
 
 export const PICKS_REMEMBERED = 7;
-
-/** FNV-1a. It only has to scatter, and unlike a digest it is synchronous and works on any origin. */
-export function scatter(text: string): number {
-  let hash = 0x811c9dc5;
-  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  return (hash ^ (hash >>> 15)) >>> 0;
-}
 
 /** The last picks of other dates, newest first. */
 export function recentPicks(picks: readonly DailyPick[], date: string): DailyPick[] {

@@ -1,5 +1,5 @@
 import { foodFacts, warnOfBoth } from '../allergens/verdict';
-import { ovenLabel } from '../cooking/preheat';
+import { ovenLabel } from '../recipe/labels';
 import type { Ingredient, Recipe } from '../recipe/schema';
 import { allergensOf } from '../recipe/summary';
 import { normalizeName } from '../text/fold';

@@ -1,7 +1,8 @@
 import { FOODS, lineage } from '../foods/dictionary';
+import { isClassic } from '../recipe/labels';
 import type { Summary } from '../recipe/schema';
 import type { Course } from '../recipe/vocabulary';
-import { isClassic, isHomeCooking, shelvesOf } from './shelves';
+import { isHomeCooking, shelvesOf } from './shelves';
 import { termsOf, WITHOUT } from './terms';
 import { file, vocabularyOf, type Vocabulary } from './vocabulary';
 

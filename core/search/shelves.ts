@@ -1,3 +1,4 @@
+import { isClassic } from '../recipe/labels';
 import type { Summary } from '../recipe/schema';
 import type { Course, Cuisine, Label, Level } from '../recipe/vocabulary';
 
@@ -28,10 +29,6 @@ export function shelvesOf(dish: Summary): string[] {
 
 export function isHomeCooking({ cuisine }: Summary): boolean {
   return HOME_CUISINES.includes(cuisine);
-}
-
-export function isClassic({ labels }: Summary): boolean {
-  return labels.includes('classic');
 }
 
 /** The shelf's dishes, the classics and home cooking first, and then all the others. */

@@ -1,7 +1,7 @@
 import { foodById } from '../foods/dictionary';
+import { isClassic } from '../recipe/labels';
 import type { Summary } from '../recipe/schema';
 import { isStaple } from './pantry';
-import { isClassic } from './shelves';
 
 const WEIGHT = { spice: 0.3, cuisine: 0.15, classic: 0.15, firstWord: 0.3, variant: 0.5 };
 

@@ -1,6 +1,6 @@
-import { scatter } from '../daily/pick';
+import { isClassic } from '../recipe/labels';
 import type { Page, Summary } from '../recipe/schema';
-import { isClassic } from '../search/shelves';
+import { scatter } from '../scatter';
 import type { RecipeApi } from './api';
 
 /** Every summary as of one publish. */
