@@ -1,6 +1,6 @@
 import { FOODS, type Food } from '../foods/dictionary';
 import type { Allergen } from '../recipe/vocabulary';
-import type { Diet } from './diets';
+import type { Diet } from './left-out';
 import type { Shelf } from './shelves';
 import { termOf, termsOf } from './terms';
 import { oneTypoFrom, vocabularyOf, type Vocabulary } from './vocabulary';

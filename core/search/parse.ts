@@ -1,11 +1,9 @@
 import type { Food } from '../foods/dictionary';
-import type { Allergen } from '../recipe/vocabulary';
-import { DIETS } from './diets';
+import { DIETS, WITHOUT_SHELF, type LeftOut } from './left-out';
 import type { SearchIndex } from './index';
 import { allergenNamed, DIET_WORDS, foodLexicon, isBroad, SHELF_WORDS } from './lexicon';
 import { meatsToLeaveOut } from './plain-meat';
 import { queryTerms } from './query-terms';
-import { SEA_ALLERGENS } from './shelves';
 import { WITHOUT, withoutParticle } from './terms';
 
 const LONGEST_FOOD_NAME = 3;
@@ -19,9 +17,7 @@ export interface QueryWord {
 
 export interface ParsedQuery {
   words: QueryWord[];
-  withoutFoods: string[];
-  withoutAllergens: Allergen[];
-  withoutOven: boolean;
+  leftOut: LeftOut[];
   /** Words after بدون that name no food, which the cook must be told are still there. */
   notExcluded: string[];
 }
@@ -42,7 +38,7 @@ function longestPhrase<Value>(
 export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
   const terms = queryTerms(text, index);
   const { byName } = foodLexicon();
-  const query: ParsedQuery = { words: [], withoutFoods: [], withoutAllergens: [], withoutOven: false, notExcluded: [] };
+  const query: ParsedQuery = { words: [], leftOut: [], notExcluded: [] };
   let excluding = false;
   for (let at = 0; at < terms.length;) {
     if (WITHOUT.has(terms[at] ?? '')) {
@@ -54,21 +50,18 @@ export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
     const allergen = excluding ? longestPhrase(terms, at, allergenNamed) : undefined;
     const length = Math.max(food?.length ?? 1, allergen?.length ?? 1);
     const term = terms[at] ?? '';
-    const diet = length === 1 && DIET_WORDS.get(term);
+    const phrase = terms.slice(at, at + length);
+    const diet = DIET_WORDS.get(phrase.join(' '));
+    const shelf = SHELF_WORDS.get(phrase.join(' '));
+    const wholeShelf = shelf && WITHOUT_SHELF[shelf];
     // What is left out ends before a wish: حلى بدون فرن للأطفال.
     const isAside = !food && !allergen && isBroad(term) && !WITHOUT.has(terms[at - 1] ?? '');
-    if (diet) {
-      query.withoutFoods.push(...DIETS[diet].foods);
-      query.withoutAllergens.push(...DIETS[diet].allergens);
-    } else if (!excluding || isAside)
-      query.words.push(
-        ...terms.slice(at, at + length).map((word) => ({ term: word, food: food?.value, inPhrase: length > 1 })),
-      );
-    else if (length === 1 && SHELF_WORDS.get(term) === 'seafood') query.withoutAllergens.push(...SEA_ALLERGENS);
-    else if (allergen?.length === length) query.withoutAllergens.push(allergen.value);
-    else if (food)
-      query.withoutFoods.push(...(meatsToLeaveOut(terms.slice(at, at + length).join(' ')) ?? [food.value.id]));
-    else if (SHELF_WORDS.get(term) === 'oven') query.withoutOven = true;
+    if (diet) query.leftOut.push(DIETS[diet]);
+    else if (!excluding || isAside)
+      query.words.push(...phrase.map((word) => ({ term: word, food: food?.value, inPhrase: length > 1 })));
+    else if (wholeShelf) query.leftOut.push(wholeShelf);
+    else if (allergen?.length === length) query.leftOut.push({ allergens: [allergen.value] });
+    else if (food) query.leftOut.push({ foods: meatsToLeaveOut(phrase.join(' ')) ?? [food.value.id] });
     else query.notExcluded.push(term);
     at += length;
   }

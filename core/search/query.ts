@@ -1,6 +1,7 @@
 import { judge } from '../allergens/verdict';
 import type { Summary } from '../recipe/schema';
 import { sortsOf, type SearchIndex } from './index';
+import type { LeftOut } from './left-out';
 import { isBroad, WISH_WORDS } from './lexicon';
 import { matchWord, WEIGHT, type WordMatches } from './match';
 import { parseQuery, type ParsedQuery, type QueryWord } from './parse';
@@ -45,18 +46,15 @@ function rank(words: MatchedWord[], index: SearchIndex): { ranked: Summary[]; is
   return { ranked, isNearest: hits !== whole };
 }
 
-function without(
-  hits: Summary[],
-  { withoutFoods, withoutAllergens, withoutOven }: ParsedQuery,
-  index: SearchIndex,
-): Summary[] {
-  if (withoutFoods.length + withoutAllergens.length === 0 && !withoutOven) return hits;
-  const unwanted = new Set(
-    [...withoutFoods.flatMap(sortsOf).map((id) => index.foods.get(id)), withoutOven ? index.shelves.get('oven') : []]
-      .flatMap((recipes) => recipes ?? [])
-      .map((recipe) => index.summaries[recipe]),
-  );
-  return hits.filter((summary) => !unwanted.has(summary) && judge(summary, withoutAllergens) === 'clear');
+function without(hits: Summary[], leftOut: LeftOut[], index: SearchIndex): Summary[] {
+  if (leftOut.length === 0) return hits;
+  const lists = leftOut.flatMap(({ foods = [], shelves = [] }) => [
+    ...foods.flatMap(sortsOf).map((id) => index.foods.get(id)),
+    ...shelves.map((shelf) => index.shelves.get(shelf)),
+  ]);
+  const unwanted = new Set(lists.flatMap((recipes) => recipes ?? []).map((recipe) => index.summaries[recipe]));
+  const declared = leftOut.flatMap(({ allergens = [] }) => allergens);
+  return hits.filter((summary) => !unwanted.has(summary) && judge(summary, declared) === 'clear');
 }
 
 export interface Found extends Pick<ParsedQuery, 'notExcluded'> {
@@ -78,7 +76,7 @@ export function searchText(index: SearchIndex, text: string): Found {
   }));
   const { ranked, isNearest } = words.length > 0 ? rank(words, index) : { ranked: [...index.summaries] };
   const strange = words.filter(({ isStrange }) => isStrange).map(({ term }) => asTyped(term, text));
-  const dishes = without(ranked, query, index);
+  const dishes = without(ranked, query.leftOut, index);
   return {
     dishes,
     notFound: isNearest && strange.length === 0 ? [text] : strange,

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { foodById } from '../foods/dictionary';
 import { DISHES } from '../testing/dishes';
 import { summary } from '../testing/recipes';
-import { DIETS } from './diets';
+import { DIETS } from './left-out';
 import { filterBy } from './filters';
 import { buildIndex } from './index';
 import { parseQuery } from './parse';
@@ -144,7 +144,7 @@ describe('search by words', () => {
   test('a word after بدون that is no food is reported', () =>
     expect(parseQuery('دجاج بدون خلاط وبيض', index)).toMatchObject({
       notExcluded: ['خلاط'],
-      withoutAllergens: ['eggs'],
+      leftOut: [{ allergens: ['eggs'] }],
     }));
 
   test('nonsense finds nothing, and no words find everything', () => {

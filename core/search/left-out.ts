@@ -1,5 +1,6 @@
 import { FOODS } from '../foods/dictionary';
 import type { Allergen } from '../recipe/vocabulary';
+import { SEA_ALLERGENS, type Shelf } from './shelves';
 
 const FLESH_KINDS = ['meat', 'minced-meat', 'poultry', 'fish', 'seafood'];
 const MADE_OF_FLESH = `chicken-stock meat-stock fish-stock shrimp-stock ready-stock dashi stock-cube stock-powder
@@ -7,10 +8,22 @@ const MADE_OF_FLESH = `chicken-stock meat-stock fish-stock shrimp-stock ready-st
   yellow-curry-paste tom-yum-paste kimchi marshmallow jelly-powder gelatine tail-fat poultry-fat`.split(/\s+/);
 const FLESH = [...FOODS.filter(({ kind }) => FLESH_KINDS.includes(kind)).map(({ id }) => id), ...MADE_OF_FLESH];
 
-/** What each diet leaves out of a search. */
+/** What a word takes out of a search. */
+export interface LeftOut {
+  foods?: readonly string[];
+  allergens?: readonly Allergen[];
+  shelves?: readonly Shelf[];
+}
+
 export const DIETS = {
-  vegetarian: { foods: FLESH, allergens: [] },
+  vegetarian: { foods: FLESH },
   vegan: { foods: [...FLESH, 'honey'], allergens: ['dairy', 'eggs'] },
-  coeliac: { foods: [], allergens: ['gluten'] },
-} satisfies Record<string, { foods: string[]; allergens: Allergen[] }>;
+  coeliac: { allergens: ['gluten'] },
+} satisfies Record<string, LeftOut>;
 export type Diet = keyof typeof DIETS;
+
+/** The shelves that may follow بدون. The seafood shelf lacks what only depends on the brand, so its allergens go. */
+export const WITHOUT_SHELF: Partial<Record<Shelf, LeftOut>> = {
+  seafood: { allergens: SEA_ALLERGENS },
+  oven: { shelves: ['oven'] },
+};
