@@ -18,11 +18,15 @@ export interface SearchRequest {
   pantry: readonly PantryItem[] | null;
 }
 
-export interface SearchAnswer extends Omit<Found, 'dishes'> {
+export interface Findings extends Omit<Found, 'dishes'> {
   results: readonly Summary[];
   hiddenCount: number;
   /** The best match, if hide mode leaves it out and it was asked for by name or nothing else is left. */
   hiddenBest?: Summary;
+}
+
+interface SearchAnswer {
+  found: Findings;
   suggestions: PantryItem[];
   /** The foods in `text`. */
   typedItems: () => PantryItem[];
@@ -49,14 +53,17 @@ export function useSearch(
 
   const everything = useMemo(() => (leadWith ? shelfFirst(reachable, leadWith) : reachable), [reachable, leadWith]);
   const query = pantry ? '' : text.trim();
-  const { dishes: matches, ...found } = useMemo(
-    () => (query ? searchText(indexOf(reachable), query) : NO_QUERY),
-    [reachable, query],
-  );
+  const matches = useMemo(() => (query ? searchText(indexOf(reachable), query) : NO_QUERY), [reachable, query]);
   const stocked = useMemo(() => pantry && searchPantry(reachable, pantry), [reachable, pantry]);
-  const dishes = stocked ?? (query ? matches : everything);
+  const dishes = stocked ?? (query ? matches.dishes : everything);
   const filtered = useMemo(() => filterBy(dishes, filters), [dishes, filters]);
   const results = useAdmitted(filtered, 'browse');
+  const found = useMemo(() => {
+    const [best] = filtered;
+    const isMissed = query && best && best !== results[0] && (results.length === 0 || namesDish(query, best));
+    const hiddenBest = isMissed ? best : undefined;
+    return { ...matches, results, hiddenCount: filtered.length - results.length, hiddenBest };
+  }, [matches, filtered, results, query]);
 
   const suggestions = useMemo(() => {
     if (!pantry) return [];
@@ -66,9 +73,5 @@ export function useSearch(
       .map(itemOfFood);
   }, [pantry, text, reachable]);
 
-  const typedItems = (): PantryItem[] => pantryItems(text, indexOf(reachable));
-  const [best] = filtered;
-  const isMissed = query && best && best !== results[0] && (results.length === 0 || namesDish(query, best));
-  const hiddenBest = isMissed ? best : undefined;
-  return { ...found, results, hiddenCount: filtered.length - results.length, hiddenBest, suggestions, typedItems };
+  return { found, suggestions, typedItems: () => pantryItems(text, indexOf(reachable)) };
 }

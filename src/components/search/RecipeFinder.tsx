@@ -42,8 +42,8 @@ function Finder({ dishes, catalogue, startWith = {}, leadWith, onOpen }: FinderP
   const [pantry, setPantry] = useState<readonly PantryItem[] | null>(null);
   const [filtering, setFiltering] = useState(false);
   const request = useMemo(() => ({ text, filters, pantry }), [text, filters, pantry]);
-  const answer = useSearch(dishes, request, leadWith);
-  const { results, notExcluded, suggestions, typedItems } = answer;
+  const { found, suggestions, typedItems } = useSearch(dishes, request, leadWith);
+  const { results, notExcluded } = found;
   const active = activeFilters(filters);
 
   const addToPantry = (items: PantryItem[]): void => {
@@ -65,6 +65,7 @@ function Finder({ dishes, catalogue, startWith = {}, leadWith, onOpen }: FinderP
     setText('');
     setPantry(pantry && []);
   });
+  const clearLabel = active.length > 0 ? 'clearFilters' : text !== '' || pantry ? 'clearSearch' : undefined;
 
   return (
     <>
@@ -118,14 +119,11 @@ function Finder({ dishes, catalogue, startWith = {}, leadWith, onOpen }: FinderP
       </Box>
       <Results
         request={request}
-        results={results}
-        hiddenCount={answer.hiddenCount}
-        hiddenBest={answer.hiddenBest}
-        excludedCount={answer.excludedCount}
-        notFound={answer.notFound}
+        found={found}
         catalogue={catalogue}
         onOpen={onOpen}
-        onClear={active.length > 0 || text !== '' || pantry ? clear : undefined}
+        clearLabel={clearLabel}
+        onClear={clear}
       />
       {filtering && (
         <FilterSheet

@@ -11,33 +11,28 @@ import { List } from '@/components/ui/List';
 import { Empty } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import type { CatalogueState } from '@/hooks/useCatalogueSync';
-import type { SearchAnswer, SearchRequest } from '@/hooks/useSearch';
+import type { Findings, SearchRequest } from '@/hooks/useSearch';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
-import { activeFilters } from './FilterSheet';
 import { WhyHidden } from './WhyHidden';
 
-interface ResultsProps extends Pick<
-  SearchAnswer,
-  'results' | 'hiddenCount' | 'hiddenBest' | 'excludedCount' | 'notFound'
-> {
+interface ResultsProps {
   request: SearchRequest;
+  found: Findings;
   catalogue: CatalogueState;
   onOpen?: (dish: Summary) => void;
   /** Absent when there is nothing to clear. */
-  onClear?: () => void;
+  clearLabel?: 'clearFilters' | 'clearSearch';
+  onClear: () => void;
 }
 
 export const Results = memo(function Results({
   request,
-  results,
-  hiddenCount,
-  hiddenBest,
-  excludedCount,
-  notFound,
+  found: { results, hiddenCount, hiddenBest, excludedCount, notFound },
   catalogue,
   onOpen,
+  clearLabel,
   onClear,
 }: ResultsProps): ReactElement {
   const { pantry } = request;
@@ -65,13 +60,7 @@ export const Results = memo(function Results({
         title={t('noRecipes')}
         hint={hidden ?? (excludedCount > 0 ? t('allExcluded') : undefined)}
       >
-        {onClear && (
-          <Button
-            kind="tinted"
-            label={t(activeFilters(request.filters).length > 0 ? 'clearFilters' : 'clearSearch')}
-            onPress={onClear}
-          />
-        )}
+        {clearLabel && <Button kind="tinted" label={t(clearLabel)} onPress={onClear} />}
       </Empty>
     );
   return (
