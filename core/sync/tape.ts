@@ -37,7 +37,8 @@ export function writeTape(write: (writer: Writer) => void): Tape {
   const texts: string[] = [];
   const values: unknown[] = [];
   const digits: string[] = [];
-  const places = new Map<string, number>();
+  const plainPlaces = new Map<unknown, number>();
+  const objectPlaces = new Map<unknown, number>();
   const number = (whole: number): void => {
     digits.push(String.fromCharCode(ZERO + (whole < BASE ? whole : BASE + (whole % BASE))));
     if (whole >= BASE) number(Math.floor(whole / BASE));
@@ -48,7 +49,9 @@ export function writeTape(write: (writer: Writer) => void): Tape {
       texts.push(text);
     },
     shared(value) {
-      const key = JSON.stringify(value);
+      const isObject = typeof value === 'object';
+      const places = isObject ? objectPlaces : plainPlaces;
+      const key = isObject ? JSON.stringify(value) : value;
       if (!places.has(key)) places.set(key, values.push(value) - 1);
       number(places.get(key)!);
     },
