@@ -50,6 +50,21 @@ test('a row that takes another dish never shows the last one’s picture', async
   await expect(picture).not.toHaveAttribute('src', tabbouleh!);
 });
 
+test('the pictures of rows that were scrolled past are no longer waited for', async ({ cook, context, page }) => {
+  const awaited = new Set<unknown>();
+  await cook.onboard();
+  await cook.tab('البحث');
+  await context.route(/\/media\//, (route) => void awaited.add(route.request()));
+  page.on('requestfailed', (request) => awaited.delete(request));
+  await page.mouse.move(200, 500);
+  for (let turn = 0; turn < 10; turn++) {
+    await page.mouse.wheel(0, 3000);
+    await page.waitForTimeout(300);
+  }
+  await expect.poll(() => awaited.size).toBeGreaterThan(0);
+  await expect.poll(async () => awaited.size - (await cook.all('recipe-row').count())).toBeLessThanOrEqual(0);
+});
+
 test('the search field empties with its button, and when a food goes to the pantry', async ({ cook, page }) => {
   await cook.onboard();
   await cook.search('تبولة');

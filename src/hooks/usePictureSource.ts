@@ -11,8 +11,8 @@ const RETRY_DELAYS_MS = [1000, 2500, 6000, 15_000];
 const SETTLE_MS = 150;
 
 /** Follows the value after a moment, so that rows flashing past in typing or scrolling fetch nothing. */
-export function useSettled(value: string | null): string | null {
-  const [settled, setSettled] = useState(value);
+export function useSettled(value: string | null, atFirst: string | null): string | null {
+  const [settled, setSettled] = useState(atFirst);
   useEffect(() => {
     const timeout = setTimeout(() => setSettled(value), SETTLE_MS);
     return () => clearTimeout(timeout);

@@ -13,10 +13,12 @@ interface DishPictureProps {
   file?: string | null;
   color: string | null;
   className: string;
+  /** In a long list, where it may be gone before a picture could come. */
+  fleeting?: boolean;
 }
 
-function Remote({ url }: { url: string | null }): ReactElement | null {
-  const settled = useSettled(url);
+function Remote({ url, fleeting }: Pick<DishPictureProps, 'url' | 'fleeting'>): ReactElement | null {
+  const settled = useSettled(url, fleeting ? null : url);
   const { uri, attempt, onError } = useRemotePicture(settled);
   if (!url) return <Icon of={CookingPotIcon} tone="muted" size={32} />;
   // A recycled row must not show the picture of the row that it was. Hiding that costs a key less than removing it.
@@ -30,10 +32,10 @@ function Stored({ file, otherwise }: { file: string; otherwise: ReactElement }):
 }
 
 /** The dish's colour shows until its picture arrives. */
-export function DishPicture({ url, largeUrl, file, color, className }: DishPictureProps): ReactElement {
+export function DishPicture({ url, largeUrl, file, color, className, fleeting }: DishPictureProps): ReactElement {
   const remote = (
     <>
-      <Remote url={url} />
+      <Remote url={url} fleeting={fleeting} />
       {largeUrl && <Remote url={largeUrl} />}
     </>
   );

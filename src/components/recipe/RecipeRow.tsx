@@ -22,8 +22,8 @@ export function cuisineAndTime({ cuisine, totalMinutes }: Pick<Summary, 'cuisine
   return [t(`cuisine.${cuisine}`), ...(totalMinutes > 0 ? [durationText(totalMinutes)] : [])].join(' · ');
 }
 
-export function Thumbnail({ dish, className }: { dish: Summary; className: string }): ReactElement {
-  return <DishPicture url={dish.thumbUrl} file={dish.localImagePath} color={dish.imageColor} className={className} />;
+export function Thumbnail({ dish, ...look }: { dish: Summary; className: string; fleeting?: boolean }): ReactElement {
+  return <DishPicture url={dish.thumbUrl} file={dish.localImagePath} color={dish.imageColor} {...look} />;
 }
 
 interface RecipeRowProps {
@@ -42,7 +42,7 @@ export const RecipeRow = memo(function RecipeRow({
 }: RecipeRowProps): ReactElement {
   return (
     <Tap testID="recipe-row" className={`mb-3 flex-row items-center gap-3 p-2.5 ${CARD}`} onPress={() => onOpen(dish)}>
-      <Thumbnail dish={dish} className="h-20 w-20 rounded-xl" />
+      <Thumbnail fleeting dish={dish} className="h-20 w-20 rounded-xl" />
       <Box className="flex-1">
         <Txt strong numberOfLines={2}>
           {dish.title}

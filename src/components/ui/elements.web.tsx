@@ -2,7 +2,7 @@
 // and elements.css gives them a phone's defaults.
 import './elements.css';
 
-import type { CSSProperties, MouseEvent, ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type CSSProperties, type MouseEvent, type ReactElement, type ReactNode } from 'react';
 
 import type { BoxProps, PictureProps, PressProps, WordsProps } from './elements';
 
@@ -62,8 +62,17 @@ export function Pane({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function Picture({ uri, hidden, onError }: PictureProps): ReactElement {
+  const image = useRef<HTMLImageElement>(null);
+  useEffect(() => {
+    const shown = image.current!;
+    // A browser goes on fetching a removed picture, and after a long scroll those in view would wait for thousands.
+    return () => {
+      if (!shown.complete && !shown.isConnected) shown.removeAttribute('src');
+    };
+  }, []);
   return (
     <img
+      ref={image}
       src={uri}
       alt=""
       decoding="async"
