@@ -28,7 +28,7 @@ const isUsedInBulk = among(
 const LIMITS: Limit[] = [
   { what: 'salt', covers: ({ kind }) => kind === 'salt', gramsEach: 5, shareOfDish: 0.025 },
   { what: 'baking soda', covers: among('baking-soda'), gramsEach: 1.5, shareOfDish: 0.012 },
-  { what: 'baking powder', covers: among('baking-powder'), gramsEach: 3, shareOfDish: 0.035 },
+  { what: 'baking powder', covers: among('baking-powder', 'gluten-free-baking-powder'), gramsEach: 3, shareOfDish: 0.035 },
   { what: 'yeast', covers: among('yeast'), gramsEach: 3, shareOfDish: 0.03 },
   { what: 'spice', covers: (food) => food.kind === 'spice' && !isUsedInBulk(food), gramsEach: 20, shareOfDish: 0.07 },
   { what: 'clove, nutmeg or saffron', covers: among('ground-clove', 'nutmeg', 'saffron'), gramsEach: 1.5, shareOfDish: 0.005 },

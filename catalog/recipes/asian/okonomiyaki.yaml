@@ -7,7 +7,7 @@ minutes: {prep: 15, cook: 24}
 picture: pancakes brown
 steps:
 - do: نخلط الدقيق والبيكنج باودر والملح والداشي والبيض.
-  add: [flour 110 g or gluten-free-flour, baking-powder 0.5 tsp, salt 0.25 tsp, dashi 120 ml or water, egg 2]
+  add: [flour 110 g or gluten-free-flour, baking-powder 0.5 tsp or gluten-free-baking-powder, salt 0.25 tsp, dashi 120 ml or water, egg 2]
   skill: [mix-batter]
 - do: نضيف الملفوف والبصل الأخضر والروبيان.
   add: [cabbage 320 g (مفروم), green-onion 2, shrimp 100 g optional (مقطع)]

@@ -8,7 +8,7 @@ equipment: [مضرب كهربائي]
 picture: pancakes golden
 steps:
 - do: نخلط صفار البيض والحليب والفانيليا والدقيق والبيكنج باودر.
-  add: [egg-yolk 2, milk 25 ml or rice-milk, vanilla 0.25 tsp, flour 35 g or rice-flour, baking-powder 0.5 tsp]
+  add: [egg-yolk 2, milk 25 ml or rice-milk, vanilla 0.25 tsp, flour 35 g or rice-flour, baking-powder 0.5 tsp or gluten-free-baking-powder]
 - do: نخفق بياض البيض والسكر حتى تقف قممه، ونقلّبه في الخليط بخفة.
   add: [egg-white 2, sugar 25 g]
   skill: [whip-whites, fold]

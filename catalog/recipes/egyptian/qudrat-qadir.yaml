@@ -20,7 +20,7 @@ steps:
   skill: [blend]
 - do: نخفق البيض والسكر والزيت والحليب، ثم الدقيق والكاكاو والبيكنج باودر، ونوزع الخليط بالملعقة في القالب فيطفو.
   group: للكيكة
-  add: [egg 2, sugar 120 g, vegetable-oil 90 ml, milk 110 ml, flour 130 g or gluten-free-flour, cocoa 25 g, baking-powder 1.5 tsp]
+  add: [egg 2, sugar 120 g, vegetable-oil 90 ml, milk 110 ml, flour 130 g or gluten-free-flour, cocoa 25 g, baking-powder 1.5 tsp or gluten-free-baking-powder]
   skill: [mix-batter]
 - do: نضع القالب في صينية فيها ماء ساخن إلى منتصفه، ونخبزه في فرن مسخّن على 175 درجة 60 دقيقة.
   timer: 60

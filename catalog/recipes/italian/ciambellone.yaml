@@ -11,7 +11,7 @@ steps:
   add: [egg 3, sugar 200 g, lemon-zest 1 tbsp]
   skill: [whisk]
 - do: نضيف الزيت والزبادي، ثم الدقيق والبيكنج باودر، ونخلط حتى يختفي الدقيق.
-  add: [sunflower-oil 130 ml, yogurt 250 g or soy-yogurt, flour 300 g or gluten-free-flour, baking-powder 3 tsp]
+  add: [sunflower-oil 130 ml, yogurt 250 g or soy-yogurt, flour 300 g or gluten-free-flour, baking-powder 3 tsp or gluten-free-baking-powder]
   skill: [mix-batter]
 - do: نصب الخليط في قالب مدهون بالزيت، ونخبزه في فرن مسخّن مسبقًا على 175 درجة 42 دقيقة.
   add: [sunflower-oil 2 tsp]

@@ -14,7 +14,7 @@ steps:
   wait: 8
   cue: يتضاعف حجمه ثلاث مرات وينزل من المضرب شريطًا.
 - do: نطوي فيه الدقيق والبيكنج باودر منخولين، ثم الزيت.
-  add: [flour 150 g or gluten-free-flour, baking-powder 1 tsp, vegetable-oil 2 tbsp]
+  add: [flour 150 g or gluten-free-flour, baking-powder 1 tsp or gluten-free-baking-powder, vegetable-oil 2 tbsp]
   skill: [fold]
 - do: نصبّه في القالب المبطّن بورق زبدة، ونخبزه في فرن مسخّن على 175 درجة 30 دقيقة.
   add: [baking-paper]

@@ -10,7 +10,7 @@ steps:
 - do: نخفق البيض والسكر البني والزيت.
   add: [egg 3, brown-sugar 220 g, vegetable-oil 180 ml]
 - do: نضيف الدقيق والبيكنج باودر والبيكربونات والقرفة والملح، ثم الجزر والجوز.
-  add: [flour 250 g or gluten-free-flour, baking-powder 2 tsp, baking-soda 0.5 tsp, cinnamon 2 tsp, salt 0.25 tsp, carrot 300 g (مبشور ناعمًا), walnut 80 g optional]
+  add: [flour 250 g or gluten-free-flour, baking-powder 2 tsp or gluten-free-baking-powder, baking-soda 0.5 tsp, cinnamon 2 tsp, salt 0.25 tsp, carrot 300 g (مبشور ناعمًا), walnut 80 g optional]
   skill: [mix-batter]
 - do: ندهن القالب بالزيت ونصب فيه الخليط، ونخبزه في فرن مسخّن على 175 درجة 45 دقيقة.
   add: [vegetable-oil 2 tsp]

@@ -9,7 +9,7 @@ equipment: [فرن, قالب قطره 26 سم]
 picture: cake dark
 steps:
 - do: نخلط الدقيق والسكر والكاكاو والبيكنج باودر والبيكربونات والملح.
-  add: [flour 230 g or gluten-free-flour, sugar 300 g, cocoa 65 g, baking-powder 1.5 tsp, baking-soda 1 tsp, salt 0.5 tsp]
+  add: [flour 230 g or gluten-free-flour, sugar 300 g, cocoa 65 g, baking-powder 1.5 tsp or gluten-free-baking-powder, baking-soda 1 tsp, salt 0.5 tsp]
 - do: نخفق فيها البيض والحليب والزيت والفانيليا، ثم الماء الساخن، فيصير الخليط سائلًا.
   add: [egg 2, milk 240 ml or rice-milk, vegetable-oil 120 ml, vanilla 2 tsp, water 200 ml]
   skill: [mix-batter]

@@ -11,7 +11,7 @@ steps:
 - do: نسخّن الفرن على 200 درجة، ونوزّع الأكواب الورقية في الصينية.
   add: [paper-case 12]
 - do: نخلط الدقيق والسكر والبيكنج باودر والملح وحبيبات الشوكولاتة في وعاء واسع.
-  add: [flour 300 g or gluten-free-flour, sugar 160 g, baking-powder 3 tsp, salt 0.5 tsp, chocolate-chips 150 g or blueberry]
+  add: [flour 300 g or gluten-free-flour, sugar 160 g, baking-powder 3 tsp or gluten-free-baking-powder, salt 0.5 tsp, chocolate-chips 150 g or blueberry]
 - do: نخفق في وعاء آخر البيض والزبادي والحليب والزيت والفانيليا.
   add: [egg 2, yogurt 120 g or coconut-yogurt, milk 120 ml or rice-milk, vegetable-oil 110 ml, vanilla 2 tsp (سائلة)]
   skill: [whisk]

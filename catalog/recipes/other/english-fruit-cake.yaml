@@ -13,7 +13,7 @@ steps:
   add: [butter 170 g or vegan-butter (طرية), sugar 170 g, orange-zest 2 tsp, egg 3]
   skill: [cream-butter]
 - do: نضيف الدقيق والبيكنج باودر بالتناوب مع الحليب، ثم نوزع خليط الزبيب في العجين.
-  add: [flour 250 g or gluten-free-flour, baking-powder 2 tsp, milk 70 ml or orange-juice]
+  add: [flour 250 g or gluten-free-flour, baking-powder 2 tsp or gluten-free-baking-powder, milk 70 ml or orange-juice]
   skill: [mix-batter]
 - do: ننقله إلى القالب المبطّن بورق زبدة، ونخبزه في فرن مسخّن على 165 درجة 70 دقيقة.
   add: [baking-paper]

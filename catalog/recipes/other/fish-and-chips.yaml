@@ -13,7 +13,7 @@ steps:
   skill: [deep-fry]
   cue: تلين دون لون.
 - do: نخلط الدقيق والبيكنج باودر والملح بالماء الفوار خلطًا سريعًا.
-  add: [flour 170 g or gluten-free-flour, baking-powder 1.5 tsp, salt 1 tsp, sparkling-water 260 ml]
+  add: [flour 170 g or gluten-free-flour, baking-powder 1.5 tsp or gluten-free-baking-powder, salt 1 tsp, sparkling-water 260 ml]
 - do: نجفف السمك ونمرره في النشا ثم في الخليط، ونقليه على دفعتين على 185 درجة 6 دقائق.
   add: [white-fish-fillet 600 g, cornstarch 3 tbsp]
   timer: 6

@@ -16,7 +16,7 @@ steps:
 - do: نضيف البيض واحدة بعد أخرى مع الخفق.
   add: [egg 3]
 - do: ننخل الدقيق والبيكنج باودر والملح فوق الخليط، ونقلّبه مع الحليب حتى يتجانس فقط.
-  add: [flour 210 g or gluten-free-flour, baking-powder 2 tsp, salt 0.25 tsp, milk 60 ml or rice-milk]
+  add: [flour 210 g or gluten-free-flour, baking-powder 2 tsp or gluten-free-baking-powder, salt 0.25 tsp, milk 60 ml or rice-milk]
   skill: [mix-batter]
 - do: نسوّيه في القالب ونخبزه على 175 درجة 50 دقيقة.
   timer: 50

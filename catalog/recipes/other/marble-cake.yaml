@@ -12,7 +12,7 @@ steps:
   add: [egg 3, sugar 200 g, vanilla 2 tsp, vegetable-oil 160 ml, milk 200 ml or orange-juice]
   skill: [whisk]
 - do: نضيف الدقيق والبيكنج باودر ونخلط حتى يختفيا فقط.
-  add: [flour 290 g or gluten-free-flour, baking-powder 3 tsp]
+  add: [flour 290 g or gluten-free-flour, baking-powder 3 tsp or gluten-free-baking-powder]
 - do: نخلط ثلث الخليط بالكاكاو والماء، ونصب اللونين بالتناوب في القالب المدهون بالزيت ونمرر فيهما سكينًا.
   add: [cocoa 3 tbsp, water 2 tbsp, vegetable-oil 2 tsp]
 - do: نخبزها في فرن مسخّن على 175 درجة 45 دقيقة.

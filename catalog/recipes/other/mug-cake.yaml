@@ -8,7 +8,7 @@ equipment: [ميكروويف, كوب خزفي سعته 350 مل بلا زخرف�
 picture: cake dark dome
 steps:
 - do: نقلّب الدقيق والسكر والكاكاو والبيكنج باودر والملح في الكوب بشوكة. لأكثر من شخص نقسم المقادير على أكواب بعددهم.
-  add: [flour 4 tbsp or gluten-free-flour, sugar 2 tbsp, cocoa 1 tbsp, baking-powder 0.5 tsp, salt pinch]
+  add: [flour 4 tbsp or gluten-free-flour, sugar 2 tbsp, cocoa 1 tbsp, baking-powder 0.5 tsp or gluten-free-baking-powder, salt pinch]
 - do: نضيف الحليب والزيت ونقلّب حتى لا يبقى جاف في القاع، ثم ننثر حبيبات الشوكولاتة.
   add: [milk 4 tbsp or rice-milk, vegetable-oil 1.5 tbsp, chocolate-chips 1 tbsp optional]
   skill: [mix-batter]

@@ -8,7 +8,7 @@ minutes: {prep: 10, cook: 16}
 picture: pancakes golden
 steps:
 - do: نخلط الدقيق والسكر والبيكنج باودر والملح.
-  add: [flour 200 g or gluten-free-flour, sugar 2 tbsp, baking-powder 2.5 tsp, salt 0.25 tsp]
+  add: [flour 200 g or gluten-free-flour, sugar 2 tbsp, baking-powder 2.5 tsp or gluten-free-baking-powder, salt 0.25 tsp]
 - do: نضيف الحليب والبيض والزبدة والفانيليا، ونحرّك حتى يبتل الدقيق فقط.
   add: [milk 280 ml or rice-milk, egg 1, butter 35 g (مذابة) or vegetable-oil, vanilla 1 tsp]
   skill: [mix-batter]

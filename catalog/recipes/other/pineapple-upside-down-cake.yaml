@@ -13,7 +13,7 @@ steps:
   add: [egg 2, sugar 130 g, vegetable-oil 90 ml, pineapple-juice 120 ml (أو شراب العلبة), vanilla 1 tsp]
   skill: [whisk]
 - do: نقلّب فيه الدقيق والبيكنج باودر، ونسكبه بهدوء كي لا تتحرك الحلقات.
-  add: [flour 190 g or gluten-free-flour, baking-powder 2 tsp]
+  add: [flour 190 g or gluten-free-flour, baking-powder 2 tsp or gluten-free-baking-powder]
   skill: [mix-batter]
 - do: نخبزها في فرن مسخّن على 175 درجة 42 دقيقة.
   timer: 42

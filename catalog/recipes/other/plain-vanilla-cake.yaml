@@ -15,7 +15,7 @@ steps:
   skill: [whisk]
   cue: يصير الخليط فاتحًا كثير الرغوة.
 - do: ننخل الدقيق والبيكنج باودر والملح فوق الخليط في وعاء، ونقلّب برفق لأن كثرة الخلط تقسّيها.
-  add: [flour 2 cup or gluten-free-flour, baking-powder 2.5 tsp, salt pinch]
+  add: [flour 2 cup or gluten-free-flour, baking-powder 2.5 tsp or gluten-free-baking-powder, salt pinch]
   skill: [mix-batter]
   cue: لا يبقى دقيق جاف.
 - do: نصبه في القالب ونخبزه على الرف الأوسط على 180 درجة 38 دقيقة، ولا نفتح الفرن إلا قرب النهاية.

@@ -13,7 +13,7 @@ steps:
 - do: نخفق البيض والسكر والفانيليا بأعلى سرعة حتى يتضاعف ثلاث مرات ويسقط شريطًا.
   add: [egg 4 (بحرارة الغرفة), sugar 130 g, vanilla 1 tsp]
 - do: ننخل الدقيق والبيكنج باودر على دفعات ونقلّب من أسفل إلى أعلى، ثم نضيف الزيت.
-  add: [flour 130 g or gluten-free-flour, baking-powder 1 tsp, vegetable-oil 2 tbsp]
+  add: [flour 130 g or gluten-free-flour, baking-powder 1 tsp or gluten-free-baking-powder, vegetable-oil 2 tbsp]
   skill: [fold]
 - do: نخبزها 30 دقيقة دون فتح الفرن.
   timer: 30

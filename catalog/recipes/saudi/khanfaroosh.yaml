@@ -10,7 +10,7 @@ steps:
   add: [egg 3, sugar 110 g, saffron pinch, rose-water 2 tbsp, ground-cardamom 1.5 tsp]
   skill: [whisk]
 - do: نضيف دقيق الأرز والدقيق والبيكنج باودر، ونترك الخليط 45 دقيقة.
-  add: [rice-flour 130 g, flour 80 g or gluten-free-flour, baking-powder 1 tsp]
+  add: [rice-flour 130 g, flour 80 g or gluten-free-flour, baking-powder 1 tsp or gluten-free-baking-powder]
   wait: 45
   skill: [mix-batter]
 - do: نصب ملاعق منه في الزيت على نار متوسطة، ونقليها دقيقتين لكل وجه.

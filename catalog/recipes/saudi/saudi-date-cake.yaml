@@ -13,7 +13,7 @@ steps:
   wait: 15
   skill: [soak, mash]
 - do: نخفق البيض والسكر والزيت، ونضيف التمر ثم الدقيق والبيكنج باودر والهيل والقرفة.
-  add: [egg 3, brown-sugar 90 g, vegetable-oil 140 ml, flour 230 g or gluten-free-flour, baking-powder 1.5 tsp, ground-cardamom 1 tsp, cinnamon 1 tsp]
+  add: [egg 3, brown-sugar 90 g, vegetable-oil 140 ml, flour 230 g or gluten-free-flour, baking-powder 1.5 tsp or gluten-free-baking-powder, ground-cardamom 1 tsp, cinnamon 1 tsp]
   skill: [mix-batter]
 - do: نصب الخليط في صينية مدهونة بالزيت، ونخبزه في فرن مسخَّن إلى 175 درجة 35 دقيقة.
   add: [vegetable-oil 2 tsp]
