@@ -95,4 +95,5 @@ const PURPOSE = `
   thumb non dairy de du des la le les au aux en pour et
 `;
 
-export const NOTE_WORDS = `${PREPARATION} ${SIZE_AND_STATE} ${PURPOSE}`;
+export const DESCRIBING_WORDS = `${PREPARATION} ${SIZE_AND_STATE}`;
+export const NOTE_WORDS = `${DESCRIBING_WORDS} ${PURPOSE}`;

@@ -2,7 +2,8 @@ import { foodById, type Food, type FoodKind } from '../foods/dictionary';
 import { dictionaryWords } from '../foods/phrases';
 import { sortTags, type Allergen, type Category } from '../recipe/vocabulary';
 import { isIn, lookUp, readingsOf } from '../text/stems';
-import { wordMap, wordSet, type Token } from '../text/tokens';
+import { wordSet, type Token } from '../text/tokens';
+import { FREE_FROM, ordinaryMake } from './claims';
 import { readClauses, type Term } from './clauses';
 import { HINTS } from './hints';
 import { impliedBy, standsForProduct } from './implied';
@@ -17,16 +18,6 @@ export interface NameReading {
   dependsOnBrand: Allergen[];
   recognised: boolean;
 }
-
-/** What "free from" rules out. */
-const FREE_FROM = wordMap<Allergen>([
-  ['غلوتين جلوتين قلوتين gluten', 'gluten'],
-  ['ألبان حليب dairy', 'dairy'],
-  ['بيض egg', 'eggs'],
-  ['مكسرات nut', 'nuts'],
-  ['صويا soy', 'soy'],
-  ['سمسم sesame', 'sesame'],
-]);
 
 /** The catalogue makes its own stock, but in a cook's recipe مرق دجاج is as often a cube. */
 const STOCKS = ['chicken-stock', 'meat-stock', 'vegetable-stock'];
@@ -150,7 +141,13 @@ function read(name: string): NameReading {
   const isSafe = exact.certain.every((allergen) => guessed.certain.includes(allergen));
   const { certain, first } = isSafe ? guessed : exact;
   const recognised = isSafe && guessed.recognised && !mended.isLoose;
-  const possible = [...exact.possible, ...guessed.possible, ...(recognised ? [] : suspected(mended))];
+  const ordinary = ordinaryMake(name, mended);
+  const possible = [
+    ...exact.possible,
+    ...guessed.possible,
+    ...(recognised ? [] : suspected(mended)),
+    ...(ordinary ? read(ordinary).allergenTags : []),
+  ];
   return {
     foodId: recognised ? (first?.id ?? null) : null,
     category: first?.category ?? 'other',

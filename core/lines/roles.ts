@@ -72,14 +72,21 @@ export function roleTable(): ReadonlyMap<string, Role> {
   return table;
 }
 
-function inflectedRole(stem: string): Role | undefined {
+/** The forms under which an inflected word may stand in a table. */
+export function basesOf(stem: string): string[] {
   const bases = ENDINGS.filter((ending) => stem.endsWith(ending) && stem.length - ending.length >= 3).map((ending) =>
     stem.slice(0, -ending.length),
   );
   if (PRONOUN_AFTER_TA.test(stem)) bases.push(stem.replace(PRONOUN_AFTER_TA, 'ه'));
   // Egyptian and Maghrebi participles take a ت: متقطع is مقطع.
   if (stem.startsWith('مت')) bases.push(...[stem, ...bases].map((base) => `م${base.slice(2)}`));
-  return bases.map((base) => roleTable().get(base)).find((role) => role && INFLECTING.includes(role));
+  return bases;
+}
+
+function inflectedRole(stem: string): Role | undefined {
+  return basesOf(stem)
+    .map((base) => roleTable().get(base))
+    .find((role) => role && INFLECTING.includes(role));
 }
 
 export function roleOf(key: string): RoleReading | undefined {

@@ -1,0 +1,39 @@
+import { readLine } from './read-line';
+import { readName } from './read-name';
+
+/** As Import reads it, and as the saved row is read again. */
+function warnsOf(tag: string, line: string): boolean[] {
+  const rows = readLine(line);
+  const again = rows.map(({ name, note }) => readName(note ? `${name} ${note}` : name));
+  return [rows, again].map((readings) => readings.some(({ allergenTags }) => allergenTags.some((has) => has === tag)));
+}
+
+test.each([
+  ['gluten', 'ملعقة صغيرة بيكنج باودر غير خالي من الغلوتين'],
+  ['gluten', 'مكعب مرق مش خالي من الغلوتين'],
+  ['gluten', 'مكعب مرق (يفضل خالي من الغلوتين)'],
+  ['gluten', 'مكعب مرق بدون غلوتين أو عادي'],
+  ['gluten', 'صلصة صويا خالية من الغلوتين أو عادية'],
+  ['gluten', 'صلصة صويا/خالية من الغلوتين'],
+  ['gluten', 'كوب دقيق خالي من الغلوتين إن وجد'],
+  ['gluten', 'كوبان طحين بدون غلوتين والعادي ينفع'],
+  ['gluten', 'كوب دقيق خالي من الغلوتين لأصحاب الحساسية'],
+  ['gluten', '1 tsp baking powder, gluten-free if needed'],
+  ['gluten', '1 cup gluten-free or plain flour'],
+  ['dairy', '100 غ شوكولاتة داكنة غير خالية من الحليب'],
+  ['eggs', 'مايونيز نباتي إن أمكن'],
+  ['soy', 'شوكولاتة خالية من الصويا قدر الإمكان'],
+])('%s stays in «%s», where the ordinary make may be used', (tag, line) =>
+  expect(warnsOf(tag, line)).toEqual([true, true]),
+);
+
+test.each([
+  ['gluten', 'ملعقة صغيرة بيكنج باودر خالي من الغلوتين'],
+  ['gluten', 'مكعب مرق (خالي من الغلوتين)'],
+  ['gluten', 'كوب من الدقيق الخالي من الغلوتين، منخول'],
+  ['gluten', 'دقيق خالي من الغلوتين للرش حسب الحاجة'],
+  ['gluten', 'دقيق خالي من الغلوتين أو نشا'],
+  ['gluten', '2 cups gluten-free flour, sifted'],
+  ['dairy', 'كوب حليب نباتي غير محلى'],
+  ['eggs', 'مايونيز نباتي بارد'],
+])('%s is not in «%s»', (tag, line) => expect(warnsOf(tag, line)).toEqual([false, false]));
