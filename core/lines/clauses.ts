@@ -1,7 +1,8 @@
 import type { Food, FoodKind } from '../foods/dictionary';
-import { phrasesAt } from '../foods/phrases';
 import { isIn } from '../text/stems';
 import { wordSet, type Token } from '../text/tokens';
+import { isAbsenceInDoubt, offersChoice } from './hedges';
+import { borrowingHead } from './shared-heads';
 import type { Span } from './spans';
 import type { Analysis } from './spelling';
 
@@ -16,16 +17,17 @@ export interface Term extends Span {
 }
 
 const CLAUSE_ENDS = new Set([')', ']', '،', ',', '؛', ';', '+', '\n']);
-const SLASHES = new Set(['/', '\\']);
 const FILLERS = wordSet('من أي إضافة added any');
 const COMPARING = wordSet('حسب حتى حجم size');
+const AT_HAND = wordSet('توفر وجود استخدام استعمال');
+/** What was used for a food, or is left of it, has it. */
+const SECOND_HAND = wordSet(
+  'مستخدم مستعمل استخدم استعمل استخدمناه استعملناه استخدمته استعملته نفس متبقي باقي نحتفظ بايت بائت أمس used same leftover reserved',
+);
 const MAX_CLAUSE_WORDS = 3;
-const HEDGES = wordSet('لا ما مش مو ولا أو ممكن يمكن يمكنك ينفع تنفع حتى or not never');
-const MAX_HEDGE_WORDS = 4;
 const ORIGINS = wordSet('نابلسي نابلسية سوداني سودانية صول');
 const HAS_ORIGIN: readonly FoodKind[] = ['spice', 'herb', 'meat', 'vegetable', 'fat', 'additive'];
 const FREE_RANGE = wordSet('range run');
-export const ORDINARY = wordSet('عادي عادية أبيض بقري حيواني حيوانية regular normal plain ordinary dairy');
 const SEASONINGS = wordSet('بهارات بهار توابل seasoning spice');
 const SEASONED: readonly FoodKind[] = ['meat', 'poultry', 'minced-meat', 'fish', 'seafood', 'pasta', 'grain', 'legume'];
 const NAMED_FOR_DISHES: readonly FoodKind[] = [
@@ -45,13 +47,6 @@ function isDefinite(token: Token | undefined): boolean {
   return token?.key.startsWith('ال') === true;
 }
 
-/** "لا يصلح بدون سمن" and "ممكن بدون لوز" both leave the food in. */
-function isHedged(tokens: readonly Token[], at: number): boolean {
-  const before = tokens.slice(Math.max(0, at - MAX_HEDGE_WORDS), at);
-  const start = before.map(({ kind }) => kind).lastIndexOf('mark') + 1;
-  return before.slice(start).some(({ key }) => HEDGES.has(key));
-}
-
 /** The adjective in "زعتر نابلسي" is spelt as a cheese, which it is only by an outside chance. */
 function isOrigin({ tokens, spans }: Analysis, at: number, { from, to, particle }: Span): boolean {
   const kind = spans[at - 1]?.food?.kind;
@@ -66,6 +61,13 @@ function isAbsent({ tokens, spans }: Analysis, at: number): boolean {
   return twoBefore?.role === 'without' && isIn(FILLERS, before && tokens[before.from]);
 }
 
+function isOfAbsence(analysis: Analysis, at: number): boolean {
+  return (
+    isAbsent(analysis, at) ||
+    (analysis.spans[at]?.role === 'without' && !offersChoice(analysis.tokens[analysis.spans[at].to]))
+  );
+}
+
 /** "حسب ملوحة الجبن", "بحجم حبة الجوز": a definite noun that closes an unbroken clause of comparison. */
 function isCompared(tokens: readonly Token[], span: Span): boolean {
   const clause = tokens.slice(Math.max(0, span.from - MAX_CLAUSE_WORDS), span.from);
@@ -73,8 +75,14 @@ function isCompared(tokens: readonly Token[], span: Span): boolean {
   const between = clause.slice(start + 1);
   const isUnbroken = between.every((token) => token.kind === 'word' && !/^(و|او$|مع$|ال)/.test(token.key));
   const token = tokens[span.from];
+  // "أو حتى الزبدة" and "حسب توفر الزبدة" offer it.
+  const offersIt =
+    between.some((word) => isIn(AT_HAND, word)) || (between.length === 0 && clause[start]?.key.endsWith('حتي'));
   return (
-    start >= 0 && isUnbroken && (isDefinite(token) || token?.key === 'حلاوه' || tokens[span.from - 1]?.key === 'a')
+    start >= 0 &&
+    isUnbroken &&
+    !offersIt &&
+    (isDefinite(token) || token?.key === 'حلاوه' || tokens[span.from - 1]?.key === 'a')
   );
 }
 
@@ -92,16 +100,6 @@ function isPurpose({ tokens, spans }: Analysis, at: number, span: Span, head: Fo
   return isSeasoned && before?.to === (before?.from ?? 0) + 1 && isIn(SEASONINGS, previous);
 }
 
-/** In "حليب لوز أو صويا" and "دقيق أرز أو عادي" the second name borrows the first one's head word. */
-function borrowingHead(tokens: readonly Token[], named: Span, span: Span): Food | undefined {
-  const isEnglish = (tokens[named.from]?.key ?? '') < '\u0250';
-  const head = tokens[isEnglish ? named.to - 1 : named.from];
-  if (!head || named.to - named.from < 2) return undefined;
-  const [phrase] = phrasesAt([head, ...tokens.slice(span.from, span.to + 2)], 0);
-  const isLonger = phrase !== undefined && phrase.length > span.to - span.from;
-  return isLonger || isIn(ORDINARY, tokens[span.from]) ? phrase?.food : undefined;
-}
-
 export function readClauses(analysis: Analysis): Term[] {
   const { tokens, spans } = analysis;
   let named: Span | undefined;
@@ -109,14 +107,18 @@ export function readClauses(analysis: Analysis): Term[] {
   return spans.flatMap((span, at): Term[] => {
     const key = tokens[span.from]?.key ?? '';
     const before = spans[at - 1];
-    if (span.role === 'or' || (SLASHES.has(key) && before?.role !== 'number')) isAlternative = named !== undefined;
+    if (span.role === 'or' || (offersChoice(tokens[span.from]) && before?.role !== 'number'))
+      isAlternative = named !== undefined;
     else if (CLAUSE_ENDS.has(key)) isAlternative = false;
 
     if (isAbsent(analysis, at)) {
-      const isLeftIn = span.food?.allergens && before?.role === 'without' && isHedged(tokens, before.from);
+      const isLeftIn = span.food?.allergens && isAbsenceInDoubt(analysis, (other) => isOfAbsence(analysis, other));
       return [{ ...span, bearing: isLeftIn ? 'alternative' : 'absent' }];
     }
-    if (named?.food && isPurpose(analysis, at, span, named.food)) return [{ ...span, bearing: 'purpose' }];
+    if (named?.food && isPurpose(analysis, at, span, named.food)) {
+      const mayHoldIt = named.food.id.includes('stock') || tokens.some((token) => isIn(SECOND_HAND, token));
+      return [{ ...span, bearing: mayHoldIt && (span.food || span.role === 'dish') ? 'alternative' : 'purpose' }];
+    }
 
     const bearing = isAlternative || isOrigin(analysis, at, span) ? 'alternative' : 'present';
     const borrowed = isAlternative && named && before?.role === 'or' ? borrowingHead(tokens, named, span) : undefined;

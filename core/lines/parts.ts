@@ -1,5 +1,6 @@
 import { isIn } from '../text/stems';
 import { wordSet, type Token } from '../text/tokens';
+import { ORDINARY } from './hedges';
 import { indexes, textOf, type Layout } from './layout';
 import { readName } from './read-name';
 import type { Span } from './spans';
@@ -30,7 +31,7 @@ function opening({ spans, measures, tokens }: Layout, from: number): 'measured' 
     if (measure) {
       isMeasured = true;
       at = measure.to;
-    } else if (span.food && span.from >= from) {
+    } else if (span.food && span.from >= from && !isIn(ORDINARY, tokens[at])) {
       return ['', 'و', 'د'].includes(span.particle) ? (isMeasured ? 'measured' : 'bare') : undefined;
     } else if (
       ['quality', 'measure'].includes(span.role) ||

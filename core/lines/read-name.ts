@@ -7,6 +7,7 @@ import { FREE_FROM, ordinaryMake } from './claims';
 import { readClauses, type Term } from './clauses';
 import { HINTS } from './hints';
 import { impliedBy, standsForProduct } from './implied';
+import { sharingAHead } from './shared-heads';
 import { analyse, analyseAsSpelt, nearFoods, type Analysis } from './spelling';
 
 export interface NameReading {
@@ -146,6 +147,7 @@ function read(name: string): NameReading {
     ...exact.possible,
     ...guessed.possible,
     ...(recognised ? [] : suspected(mended)),
+    ...sharingAHead(mended).flatMap((food) => food.allergens ?? []),
     ...(ordinary ? read(ordinary).allergenTags : []),
   ];
   return {

@@ -1,0 +1,54 @@
+import { isIn, readingsOf } from '../text/stems';
+import { wordSet, type Token } from '../text/tokens';
+import { DESCRIBING_WORDS, NOTE_WORDS } from './note-words';
+import { basesOf, roleOf } from './roles';
+import type { Span } from './spans';
+import type { Analysis } from './spelling';
+
+const DESCRIBING = wordSet(DESCRIBING_WORDS);
+const NOTES = wordSet(NOTE_WORDS);
+const PLAIN_WORDS = wordSet(
+  `من في على مع حوالي تقريبا حسب حاجة ذوق قليل كمية جدا جيدا مرة نوع ماركة
+  of at in into to the a an about plus as taste`,
+);
+const NEGATIONS = wordSet('غير ليس ليست مش مو موش ماشي not non no');
+const SLASHES = ['/', '\\'];
+
+/** Words for the ordinary make wherever they stand, and then with those that are so only in a choice. */
+export const ORDINARY = wordSet('عادي عادية بقري حيواني حيوانية regular normal ordinary');
+export const ORDINARY_IN_A_CHOICE = new Set([...ORDINARY, ...wordSet('أبيض plain dairy')]);
+
+export function offersChoice(token: Token | undefined): boolean {
+  return !!token && (SLASHES.includes(token.key) || roleOf(token.key)?.role === 'or');
+}
+
+function hasFormOf(table: ReadonlySet<string>, token: Token | undefined): boolean {
+  return readingsOf(token?.key ?? '').some(({ stem }) => [stem, ...basesOf(stem)].some((base) => table.has(base)));
+}
+
+/** Whether it tells how a food is cut, sized or kept. */
+export function describes(token: Token | undefined): boolean {
+  return hasFormOf(DESCRIBING, token);
+}
+
+/** Cooks have countless ways to say "if you like", so it is the words which say no such thing that are listed. */
+export function mayHedge({ tokens, spans }: Analysis, at: number): boolean {
+  const [before, { role, from, particle }] = [spans[at - 1], spans[at] as Span];
+  const [token, next] = [tokens[from] as Token, tokens[from + 1]];
+  if (role === 'food') return false;
+  if (isIn(ORDINARY, token)) return true;
+  if (isIn(NEGATIONS, token)) return !describes(next);
+  if (role !== 'note' && role !== 'unknown') return false;
+  const isFor = particle.endsWith('ل') || before?.role === 'for' || before?.particle === 'ل';
+  const isUse = isFor && hasFormOf(NOTES, token);
+  return !isUse && !describes(token) && !isIn(PLAIN_WORDS, token);
+}
+
+/** Whether a food that is said to be absent may be there after all: ممكن بدون لوز, مع/بدون حليب, بدون سمن كثير. */
+export function isAbsenceInDoubt(analysis: Analysis, isOfAbsence: (at: number) => boolean): boolean {
+  const { tokens, spans } = analysis;
+  return spans.some(({ from }, at) => {
+    if (isOfAbsence(at)) return false;
+    return offersChoice(tokens[from]) ? !spans[at + 1]?.food || !spans[at - 1]?.food : mayHedge(analysis, at);
+  });
+}

@@ -1,0 +1,67 @@
+import type { Food } from '../foods/dictionary';
+import { phrasesAt } from '../foods/phrases';
+import { isIn, readingsOf } from '../text/stems';
+import { wordSet, type Token } from '../text/tokens';
+import { describes, mayHedge, offersChoice, ORDINARY, ORDINARY_IN_A_CHOICE } from './hedges';
+import type { Span } from './spans';
+import type { Analysis } from './spelling';
+
+const OF_AMOUNT = wordSet('أكثر أقل حسب قدر more less to as');
+
+const isEnglish = (token: Token | undefined): boolean => (token?.key ?? '') < '\u0250';
+
+/** The general word of a longer name: the حليب of حليب لوز, the milk of almond milk. */
+function headOf(tokens: readonly Token[], { from, to }: Span): Token | undefined {
+  return to - from < 2 ? undefined : tokens[isEnglish(tokens[from]) ? to - 1 : from];
+}
+
+/** In "حليب لوز أو صويا" and "دقيق أرز أو عادي" the second name borrows the first one's head word. */
+export function borrowingHead(tokens: readonly Token[], named: Span, span: Span): Food | undefined {
+  const head = headOf(tokens, named);
+  const [first, ...rest] = tokens.slice(span.from, span.to + 2);
+  if (!head || !first) return undefined;
+  const bare = { ...first, key: readingsOf(first.key).find(({ particle }) => particle === span.particle)?.stem ?? '' };
+  const [phrase] = phrasesAt([head, span.particle ? bare : first, ...rest], 0);
+  const isLonger = phrase !== undefined && phrase.length > span.to - span.from;
+  return isLonger || isIn(ORDINARY_IN_A_CHOICE, first) ? phrase?.food : undefined;
+}
+
+/** The other makes that follow the food, once something has set them apart from it: دقيق ذرة وكوب أبيض. */
+function laterMakes(analysis: Analysis, at: number): Food[] {
+  const { tokens, spans } = analysis;
+  // Which words may name another make: after a mark only عادي, after ممكن also أبيض, and after أو or و any.
+  let makes: ReadonlySet<string> | 'any' | undefined;
+  return spans.flatMap((span, position) => {
+    if (position <= at) return [];
+    const token = tokens[span.from];
+    if (['و', 'ب'].includes(span.particle) || ['and', 'with'].includes(span.role) || offersChoice(token)) makes = 'any';
+    const isMake = makes === 'any' || isIn(makes, token);
+    if (makes !== 'any' && mayHedge(analysis, position)) makes = ORDINARY_IN_A_CHOICE;
+    else if (span.role === 'mark') makes ??= ORDINARY;
+    return (isMake && borrowingHead(tokens, spans[at] as Span, span)) || [];
+  });
+}
+
+/** A choice beside the food whose other side names none: "حليب لوز أو غيره", "whole or almond milk". */
+function unnamedMake({ tokens, spans }: Analysis, at: number, head: Token, step: 1 | -1): Food | undefined {
+  const outwards = step > 0 ? spans.slice(at + 1) : spans.slice(0, at).reverse();
+  const [choice, other, ...beyond] = outwards.filter(({ role, from }) => role !== 'mark' || offersChoice(tokens[from]));
+  if (!choice || !other || !offersChoice(tokens[choice.from])) return undefined;
+  if (other.food && step < 0 && isEnglish(head))
+    return phrasesAt([...tokens.slice(other.from, other.to), head], 0)[0]?.food;
+  const isAmount = step > 0 && (other.role === 'number' || isIn(OF_AMOUNT, tokens[other.from]));
+  // In "جوز هند مبشور أو ناعم" the choice is of a cut.
+  const isCut = step > 0 && describes(tokens[(spans[at] as Span).to - 1]) && describes(tokens[other.from]);
+  return isAmount || isCut || [other, ...beyond].some(({ food }) => food) ? undefined : phrasesAt([head], 0)[0]?.food;
+}
+
+/** The foods that a line may mean by a word which it writes only once. */
+export function sharingAHead(analysis: Analysis): Food[] {
+  const { tokens, spans } = analysis;
+  return spans.flatMap((span, at) => {
+    const head = span.food && headOf(tokens, span);
+    if (!head) return [];
+    const unnamed = ([1, -1] as const).flatMap((step) => unnamedMake(analysis, at, head, step) ?? []);
+    return [...laterMakes(analysis, at), ...unnamed];
+  });
+}
