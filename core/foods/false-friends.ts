@@ -134,6 +134,7 @@ export function isEveryday(tokens: readonly Token[], at: number, { stem, particl
   if (!token || !(EVERYDAY.has(token.key) || EVERYDAY.has(stem) || isWrapped(token))) return false;
   if (token.key.endsWith(`${stem}ين`)) return false;
   if ((isIn(FOOD_WHEN_ADDED, token) || isIn(FOOD_WITH_ARTICLE, token)) && isIn(ADDING, before)) return false;
+  if (FOOD_WITH_ARTICLE.has(stem) && before?.key === 'او') return false;
   if (!hasArticle(token)) return true;
   if (particle.endsWith('ب') && FOOD_WITH_BI.has(stem)) return false;
   // Straight after a definite noun it is an adjective: المطبخ السوداني.
@@ -146,12 +147,13 @@ export function isSpeltOtherwise(written: string): boolean {
 }
 
 /**
- * Whether a two-word name is really two words, one of which has an allergen that the name would hide.
- * In "نضيف إلى الجبنة بيضة" a definite noun meets an indefinite one.
+ * Whether a name is really two foods, one of which has an allergen that the name would hide. In a true name of two
+ * nouns the first has no article, as it has in "نضيف للحليب الأرز" and "نضيف إلى الجبنة بيضة".
  */
 export function hidesAllergen(tokens: readonly Token[], at: number, { food, length }: Phrase): boolean {
-  if (length !== 2 || !hasArticle(tokens[at]) || hasArticle(tokens[at + 1])) return false;
-  const [first, second] = [at, at + 1].map((from) => phrasesAt(tokens, from).find((phrase) => phrase.length === 1));
+  if (length < 2 || !hasArticle(tokens[at])) return false;
+  const first = phrasesAt(tokens, at).find((phrase) => phrase.length === 1);
+  const second = phrasesAt(tokens, at + 1).find((phrase) => phrase.length === length - 1);
   if (!second) return false;
   return [first, second].some((part) => part?.food.allergens?.some((tag) => !food.allergens?.includes(tag)));
 }

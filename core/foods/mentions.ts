@@ -1,7 +1,7 @@
 import { tokenize, type Token } from '../text/tokens';
 import type { Food } from './dictionary';
 import { hidesAllergen, isEveryday, isFigurative, isSpeltOtherwise } from './false-friends';
-import { phrasesAt } from './phrases';
+import { dictionaryWords, phrasesAt } from './phrases';
 
 export interface Mention {
   food: Food;
@@ -10,8 +10,15 @@ export interface Mention {
   end: number;
 }
 
+/** أو is often typed with no space after it: الماء أوالحليب. */
+function withoutOr(token: Token): Token {
+  const isGlued = token.key.startsWith('او') && token.key.length > 4 && !dictionaryWords().has(token.key);
+  return isGlued ? { ...token, key: token.key.slice(2) } : token;
+}
+
 /** The foods that a step or a title names, in order. The longest name wins, and no spelling is guessed at. */
-export function findFoods(text: string, tokens: readonly Token[] = tokenize(text)): Mention[] {
+export function findFoods(text: string, typed: readonly Token[] = tokenize(text)): Mention[] {
+  const tokens = typed.map(withoutOr);
   const mentions: Mention[] = [];
   let next = 0;
   tokens.forEach((token, at) => {

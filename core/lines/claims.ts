@@ -1,6 +1,6 @@
 import type { Allergen } from '../recipe/vocabulary';
 import { isIn, lookUp } from '../text/stems';
-import { wordMap, type Token } from '../text/tokens';
+import { tokenize, wordMap, type Token } from '../text/tokens';
 import { mayHedge, offersChoice, ORDINARY_IN_A_CHOICE } from './hedges';
 import { roleOf } from './roles';
 import type { Analysis } from './spelling';
@@ -39,12 +39,21 @@ function isOneOfTwo({ tokens }: Analysis, claims: readonly Claim[]): boolean {
   );
 }
 
-/** The name as of the ordinary make, if it asks for a free-from one in words that leave the ordinary one possible. */
-export function ordinaryMake(name: string, analysis: Analysis): string | undefined {
-  const { tokens, spans } = analysis;
-  const claims = tokens.flatMap((_, at) => claimAt(tokens, at) ?? []);
+function claimsIn(tokens: readonly Token[]): Claim[] {
+  return tokens.flatMap((_, at) => claimAt(tokens, at) ?? []);
+}
+
+/** The name as of the ordinary make. Nothing if it speaks of no other. */
+export function withoutClaims(name: string, tokens: readonly Token[] = tokenize(name)): string | undefined {
+  const claims = claimsIn(tokens);
   if (claims.length === 0) return undefined;
-  const isHedged = spans.some(({ from }, at) => !isWithin(claims, from) && mayHedge(analysis, at));
-  if (!isHedged && !isOneOfTwo(analysis, claims)) return undefined;
   return tokens.flatMap(({ start, end }, at) => (isWithin(claims, at) ? [] : name.slice(start, end))).join(' ');
+}
+
+/** The same, if the name asks for a free-from make in words that leave the ordinary one possible. */
+export function ordinaryMake(name: string, analysis: Analysis): string | undefined {
+  const claims = claimsIn(analysis.tokens);
+  if (claims.length === 0) return undefined;
+  const isHedged = analysis.spans.some(({ from }, at) => !isWithin(claims, from) && mayHedge(analysis, at));
+  return isHedged || isOneOfTwo(analysis, claims) ? withoutClaims(name, analysis.tokens) : undefined;
 }

@@ -35,7 +35,8 @@ function laterMakes(analysis: Analysis, at: number): Food[] {
     if (position <= at) return [];
     const token = tokens[span.from];
     if (['و', 'ب'].includes(span.particle) || ['and', 'with'].includes(span.role) || offersChoice(token)) makes = 'any';
-    const isMake = makes === 'any' || isIn(makes, token);
+    const isOfAnotherFood = position - 1 > at && spans[position - 1]?.food && span.particle === '';
+    const isMake = !isOfAnotherFood && (makes === 'any' || isIn(makes, token));
     if (makes !== 'any' && mayHedge(analysis, position)) makes = ORDINARY_IN_A_CHOICE;
     else if (span.role === 'mark') makes ??= ORDINARY;
     return (isMake && borrowingHead(tokens, spans[at] as Span, span)) || [];

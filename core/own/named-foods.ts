@@ -5,6 +5,7 @@ import { ELLIPSES } from '../lines/implied';
 import type { Ingredient } from '../recipe/schema';
 import { termOf, termsOf } from '../search/terms';
 import { lookUp } from '../text/stems';
+import { otherMakes } from './other-makes';
 import { readProse, withoutAbsent, type Passage, type Prose, type Written } from './prose';
 import { standInsAt } from './stand-ins';
 
@@ -72,6 +73,7 @@ export function unlistedIn({ title, about, steps }: Prose, ingredients: readonly
   for (const passage of [title, about, ...steps])
     for (const { food, start, end } of [
       ...passage.present,
+      ...otherMakes(passage),
       ...ellipses(passage, listedTerms),
       ...hinted(passage, title, listed),
     ])

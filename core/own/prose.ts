@@ -1,8 +1,9 @@
 import { findFoods, type Mention } from '../foods/mentions';
 import { normalizeName } from '../text/fold';
 import { tokenize, type Token } from '../text/tokens';
+import { isInDoubt } from './doubts';
 
-const ENDS_IN_WITHOUT = /(?:^| )و?(?:بدون|دون|بلا|من غير|خاليه? من|without)$/;
+const ENDS_IN_WITHOUT = /(?:^| )و?(?:بدون|دون|من دون|بلا|من غير|(خاليه? من)|without)$/;
 const NOR = /^\s*ولا\s*$/;
 
 export interface Written {
@@ -26,13 +27,21 @@ export interface Prose {
   steps: Passage[];
 }
 
+/** "بدون البيض" speaks of eggs that the recipe has, and "بدون والجبنة" of something else. */
+function isSaidAbsent(text: string, { start, end }: Mention): boolean {
+  const without = ENDS_IN_WITHOUT.exec(normalizeName(text.slice(Math.max(0, start - 20), start)));
+  if (!without) return false;
+  const [words, freeOf] = without;
+  const isAtHand = !freeOf && /^(?:[وب]?ال|و)/.test(text.slice(start, end));
+  return !isAtHand && !isInDoubt(text, start - words.trim().length - 1, end);
+}
+
 export function withoutAbsent(text: string, mentions: readonly Mention[]): Mention[] {
   let absentUpTo: number | undefined;
-  return mentions.filter(({ start, end }) => {
+  return mentions.filter((mention) => {
     const isAbsent =
-      ENDS_IN_WITHOUT.test(normalizeName(text.slice(Math.max(0, start - 20), start))) ||
-      (absentUpTo !== undefined && NOR.test(text.slice(absentUpTo, start)));
-    absentUpTo = isAbsent ? end : undefined;
+      isSaidAbsent(text, mention) || (absentUpTo !== undefined && NOR.test(text.slice(absentUpTo, mention.start)));
+    absentUpTo = isAbsent ? mention.end : undefined;
     return !isAbsent;
   });
 }
