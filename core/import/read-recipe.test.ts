@@ -265,10 +265,20 @@ describe('any input', () => {
     );
   });
 
-  test.each([' ', '1/', '(', '<a ', '<script>', ' ـ', '• ', 'المقادير: ', '1- ', 'دقيق أو '])(
-    'ends on a long run of "%s"',
-    (piece) => {
-      expectUsable(KABSA.replace('للتزيين:', piece.repeat(MAX_LETTERS / 2 / piece.length)));
-    },
-  );
+  test.each([
+    ' ',
+    '1/',
+    '(',
+    '<a ',
+    '<script>',
+    ' ـ',
+    '• ',
+    'المقادير: ',
+    '1- ',
+    'دقيق أو ',
+    'حليب لوز أو ',
+    'بدون بيض ',
+  ])('ends on a long run of "%s"', (piece) => {
+    expectUsable(KABSA.replace('للتزيين:', piece.repeat(MAX_LETTERS / 2 / piece.length)));
+  });
 });

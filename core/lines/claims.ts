@@ -15,45 +15,37 @@ export const FREE_FROM = wordMap<Allergen>([
   ['سمسم sesame', 'sesame'],
 ]);
 
-/** The tokens that say which make is meant: خالي من الغلوتين, egg-free, نباتي. */
-interface Claim {
-  from: number;
-  to: number;
-}
-
-const isWithin = (claims: readonly Claim[], at: number): boolean =>
-  claims.some(({ from, to }) => from <= at && at < to);
-
-function claimAt(tokens: readonly Token[], from: number): Claim | undefined {
+/** How many tokens from here on say which make is meant: خالي من الغلوتين, egg-free, نباتي. */
+function claimLength(tokens: readonly Token[], from: number): number {
   const role = (at: number): string | undefined => tokens[at] && roleOf(tokens[at].key)?.role;
-  if (role(from) === 'imitation') return { from, to: from + 1 };
-  if (lookUp(FREE_FROM, tokens[from]) && role(from + 1) === 'free') return { from, to: from + 2 };
-  const named = tokens[from + 1]?.key === 'من' ? from + 2 : from + 1;
-  return role(from) === 'without' && lookUp(FREE_FROM, tokens[named]) ? { from, to: named + 1 } : undefined;
+  const first = role(from);
+  if (first === 'imitation') return 1;
+  if (lookUp(FREE_FROM, tokens[from]) && role(from + 1) === 'free') return 2;
+  const length = tokens[from + 1]?.key === 'من' ? 3 : 2;
+  return first === 'without' && lookUp(FREE_FROM, tokens[from + length - 1]) ? length : 0;
 }
 
-function isOneOfTwo({ tokens }: Analysis, claims: readonly Claim[]): boolean {
-  const isOrdinary = (token: Token, at: number): boolean => isIn(ORDINARY_IN_A_CHOICE, token) && !isWithin(claims, at);
-  return (
-    claims.some(({ from }) => offersChoice(tokens[from - 1])) || (tokens.some(offersChoice) && tokens.some(isOrdinary))
-  );
+function claimsIn(tokens: readonly Token[]): Set<Token> {
+  return new Set(tokens.flatMap((_, at) => tokens.slice(at, at + claimLength(tokens, at))));
 }
 
-function claimsIn(tokens: readonly Token[]): Claim[] {
-  return tokens.flatMap((_, at) => claimAt(tokens, at) ?? []);
+function isOneOfTwo(tokens: readonly Token[], claims: Set<Token>): boolean {
+  if (tokens.some((token, at) => claims.has(token) && offersChoice(tokens[at - 1]))) return true;
+  return tokens.some(offersChoice) && tokens.some((token) => !claims.has(token) && isIn(ORDINARY_IN_A_CHOICE, token));
 }
 
 /** The name as of the ordinary make. Nothing if it speaks of no other. */
 export function withoutClaims(name: string, tokens: readonly Token[] = tokenize(name)): string | undefined {
   const claims = claimsIn(tokens);
-  if (claims.length === 0) return undefined;
-  return tokens.flatMap(({ start, end }, at) => (isWithin(claims, at) ? [] : name.slice(start, end))).join(' ');
+  if (claims.size === 0) return undefined;
+  return tokens.flatMap((token) => (claims.has(token) ? [] : name.slice(token.start, token.end))).join(' ');
 }
 
 /** The same, if the name asks for a free-from make in words that leave the ordinary one possible. */
 export function ordinaryMake(name: string, analysis: Analysis): string | undefined {
-  const claims = claimsIn(analysis.tokens);
-  if (claims.length === 0) return undefined;
-  const isHedged = analysis.spans.some(({ from }, at) => !isWithin(claims, from) && mayHedge(analysis, at));
-  return isHedged || isOneOfTwo(analysis, claims) ? withoutClaims(name, analysis.tokens) : undefined;
+  const { tokens, spans } = analysis;
+  const claims = claimsIn(tokens);
+  if (claims.size === 0) return undefined;
+  const isHedged = spans.some(({ from }, at) => !claims.has(tokens[from] as Token) && mayHedge(analysis, at));
+  return isHedged || isOneOfTwo(tokens, claims) ? withoutClaims(name, tokens) : undefined;
 }

@@ -1,7 +1,7 @@
 import type { Food, FoodKind } from '../foods/dictionary';
 import { isIn } from '../text/stems';
 import { wordSet, type Token } from '../text/tokens';
-import { isAbsenceInDoubt, offersChoice } from './hedges';
+import { isAbsenceInDoubt, isAbsent, offersChoice } from './hedges';
 import { borrowingHead } from './shared-heads';
 import type { Span } from './spans';
 import type { Analysis } from './spelling';
@@ -17,7 +17,6 @@ export interface Term extends Span {
 }
 
 const CLAUSE_ENDS = new Set([')', ']', '،', ',', '؛', ';', '+', '\n']);
-const FILLERS = wordSet('من أي إضافة added any');
 const COMPARING = wordSet('حسب حتى حجم size');
 const AT_HAND = wordSet('توفر وجود استخدام استعمال');
 /** What was used for a food, or is left of it, has it. */
@@ -27,7 +26,6 @@ const SECOND_HAND = wordSet(
 const MAX_CLAUSE_WORDS = 3;
 const ORIGINS = wordSet('نابلسي نابلسية سوداني سودانية صول');
 const HAS_ORIGIN: readonly FoodKind[] = ['spice', 'herb', 'meat', 'vegetable', 'fat', 'additive'];
-const FREE_RANGE = wordSet('range run');
 const SEASONINGS = wordSet('بهارات بهار توابل seasoning spice');
 const SEASONED: readonly FoodKind[] = ['meat', 'poultry', 'minced-meat', 'fish', 'seafood', 'pasta', 'grain', 'legume'];
 const NAMED_FOR_DISHES: readonly FoodKind[] = [
@@ -51,21 +49,6 @@ function isDefinite(token: Token | undefined): boolean {
 function isOrigin({ tokens, spans }: Analysis, at: number, { from, to, particle }: Span): boolean {
   const kind = spans[at - 1]?.food?.kind;
   return to === from + 1 && particle === '' && isIn(ORIGINS, tokens[from]) && !!kind && HAS_ORIGIN.includes(kind);
-}
-
-function isAbsent({ tokens, spans }: Analysis, at: number): boolean {
-  const [before, twoBefore] = [spans[at - 1], spans[at - 2]];
-  const after = spans[at + 1];
-  const isFree = after?.role === 'free' && !isIn(FREE_RANGE, tokens[after.to]);
-  if (isFree || before?.role === 'without') return true;
-  return twoBefore?.role === 'without' && isIn(FILLERS, before && tokens[before.from]);
-}
-
-function isOfAbsence(analysis: Analysis, at: number): boolean {
-  return (
-    isAbsent(analysis, at) ||
-    (analysis.spans[at]?.role === 'without' && !offersChoice(analysis.tokens[analysis.spans[at].to]))
-  );
 }
 
 /** "حسب ملوحة الجبن", "بحجم حبة الجوز": a definite noun that closes an unbroken clause of comparison. */
@@ -102,6 +85,7 @@ function isPurpose({ tokens, spans }: Analysis, at: number, span: Span, head: Fo
 
 export function readClauses(analysis: Analysis): Term[] {
   const { tokens, spans } = analysis;
+  const isSecondHand = tokens.some((token) => isIn(SECOND_HAND, token));
   let named: Span | undefined;
   let isAlternative = false;
   return spans.flatMap((span, at): Term[] => {
@@ -112,11 +96,11 @@ export function readClauses(analysis: Analysis): Term[] {
     else if (CLAUSE_ENDS.has(key)) isAlternative = false;
 
     if (isAbsent(analysis, at)) {
-      const isLeftIn = span.food?.allergens && isAbsenceInDoubt(analysis, (other) => isOfAbsence(analysis, other));
+      const isLeftIn = span.food?.allergens && isAbsenceInDoubt(analysis, at);
       return [{ ...span, bearing: isLeftIn ? 'alternative' : 'absent' }];
     }
     if (named?.food && isPurpose(analysis, at, span, named.food)) {
-      const mayHoldIt = named.food.id.includes('stock') || tokens.some((token) => isIn(SECOND_HAND, token));
+      const mayHoldIt = named.food.id.includes('stock') || isSecondHand;
       return [{ ...span, bearing: mayHoldIt && (span.food || span.role === 'dish') ? 'alternative' : 'purpose' }];
     }
 

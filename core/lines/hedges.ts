@@ -12,6 +12,9 @@ const PLAIN_WORDS = wordSet(
   of at in into to the a an about plus as taste`,
 );
 const NEGATIONS = wordSet('غير ليس ليست مش مو موش ماشي not non no');
+const FILLERS = wordSet('من أي إضافة added any');
+const FREE_RANGE = wordSet('range run');
+const REACH = 8;
 const SLASHES = ['/', '\\'];
 
 /** Words for the ordinary make wherever they stand, and then with those that are so only in a choice. */
@@ -44,11 +47,30 @@ export function mayHedge({ tokens, spans }: Analysis, at: number): boolean {
   return !isUse && !describes(token) && !isIn(PLAIN_WORDS, token);
 }
 
+/** The places of the next few spans in one direction, as far as the sentence goes. */
+export function nearby({ tokens, spans }: Analysis, at: number, step: 1 | -1): number[] {
+  const places: number[] = [];
+  for (let place = at + step; places.length < REACH && spans[place]; place += step) {
+    if (['.', '\n'].includes(tokens[spans[place]!.from]!.key)) break;
+    places.push(place);
+  }
+  return places;
+}
+
+export function isAbsent({ tokens, spans }: Analysis, at: number): boolean {
+  const [before, twoBefore] = [spans[at - 1], spans[at - 2]];
+  const after = spans[at + 1];
+  const isFree = after?.role === 'free' && !isIn(FREE_RANGE, tokens[after.to]);
+  if (isFree || before?.role === 'without') return true;
+  return twoBefore?.role === 'without' && isIn(FILLERS, before && tokens[before.from]);
+}
+
 /** Whether a food that is said to be absent may be there after all: ممكن بدون لوز, مع/بدون حليب, بدون سمن كثير. */
-export function isAbsenceInDoubt(analysis: Analysis, isOfAbsence: (at: number) => boolean): boolean {
+export function isAbsenceInDoubt(analysis: Analysis, absent: number): boolean {
   const { tokens, spans } = analysis;
-  return spans.some(({ from }, at) => {
-    if (isOfAbsence(at)) return false;
+  return [...nearby(analysis, absent, -1), ...nearby(analysis, absent, 1)].some((at) => {
+    const { role, from } = spans[at] as Span;
+    if (role === 'without' || isAbsent(analysis, at)) return false;
     return offersChoice(tokens[from]) ? !spans[at + 1]?.food || !spans[at - 1]?.food : mayHedge(analysis, at);
   });
 }

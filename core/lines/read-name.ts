@@ -147,8 +147,8 @@ function read(name: string): NameReading {
     ...exact.possible,
     ...guessed.possible,
     ...(recognised ? [] : suspected(mended)),
-    ...sharingAHead(mended).flatMap((food) => food.allergens ?? []),
-    ...(ordinary ? read(ordinary).allergenTags : []),
+    ...sharingAHead(mended).flatMap(({ food }) => food.allergens ?? []),
+    ...(ordinary ? judge(analyse(ordinary)).possible : []),
   ];
   return {
     foodId: recognised ? (first?.id ?? null) : null,

@@ -2,7 +2,7 @@ import type { Food } from '../foods/dictionary';
 import { phrasesAt } from '../foods/phrases';
 import { isIn, readingsOf } from '../text/stems';
 import { wordSet, type Token } from '../text/tokens';
-import { describes, mayHedge, offersChoice, ORDINARY, ORDINARY_IN_A_CHOICE } from './hedges';
+import { describes, mayHedge, nearby, offersChoice, ORDINARY, ORDINARY_IN_A_CHOICE } from './hedges';
 import type { Span } from './spans';
 import type { Analysis } from './spelling';
 
@@ -20,8 +20,8 @@ export function borrowingHead(tokens: readonly Token[], named: Span, span: Span)
   const head = headOf(tokens, named);
   const [first, ...rest] = tokens.slice(span.from, span.to + 2);
   if (!head || !first) return undefined;
-  const bare = { ...first, key: readingsOf(first.key).find(({ particle }) => particle === span.particle)?.stem ?? '' };
-  const [phrase] = phrasesAt([head, span.particle ? bare : first, ...rest], 0);
+  const bare = span.particle && readingsOf(first.key).find(({ particle }) => particle === span.particle);
+  const [phrase] = phrasesAt([head, bare ? { ...first, key: bare.stem } : first, ...rest], 0);
   const isLonger = phrase !== undefined && phrase.length > span.to - span.from;
   return isLonger || isIn(ORDINARY_IN_A_CHOICE, first) ? phrase?.food : undefined;
 }
@@ -31,8 +31,8 @@ function laterMakes(analysis: Analysis, at: number): Food[] {
   const { tokens, spans } = analysis;
   // Which words may name another make: after a mark only عادي, after ممكن also أبيض, and after أو or و any.
   let makes: ReadonlySet<string> | 'any' | undefined;
-  return spans.flatMap((span, position) => {
-    if (position <= at) return [];
+  return nearby(analysis, at, 1).flatMap((position) => {
+    const span = spans[position] as Span;
     const token = tokens[span.from];
     if (['و', 'ب'].includes(span.particle) || ['and', 'with'].includes(span.role) || offersChoice(token)) makes = 'any';
     const isOfAnotherFood = position - 1 > at && spans[position - 1]?.food && span.particle === '';
@@ -44,9 +44,11 @@ function laterMakes(analysis: Analysis, at: number): Food[] {
 }
 
 /** A choice beside the food whose other side names none: "حليب لوز أو غيره", "whole or almond milk". */
-function unnamedMake({ tokens, spans }: Analysis, at: number, head: Token, step: 1 | -1): Food | undefined {
-  const outwards = step > 0 ? spans.slice(at + 1) : spans.slice(0, at).reverse();
-  const [choice, other, ...beyond] = outwards.filter(({ role, from }) => role !== 'mark' || offersChoice(tokens[from]));
+function unnamedMake(analysis: Analysis, at: number, head: Token, step: 1 | -1): Food | undefined {
+  const { tokens, spans } = analysis;
+  const [choice, other, ...beyond] = nearby(analysis, at, step)
+    .map((position) => spans[position] as Span)
+    .filter(({ role, from }) => role !== 'mark' || offersChoice(tokens[from]));
   if (!choice || !other || !offersChoice(tokens[choice.from])) return undefined;
   if (other.food && step < 0 && isEnglish(head))
     return phrasesAt([...tokens.slice(other.from, other.to), head], 0)[0]?.food;
@@ -56,13 +58,12 @@ function unnamedMake({ tokens, spans }: Analysis, at: number, head: Token, step:
   return isAmount || isCut || [other, ...beyond].some(({ food }) => food) ? undefined : phrasesAt([head], 0)[0]?.food;
 }
 
-/** The foods that a line may mean by a word which it writes only once. */
-export function sharingAHead(analysis: Analysis): Food[] {
-  const { tokens, spans } = analysis;
-  return spans.flatMap((span, at) => {
-    const head = span.food && headOf(tokens, span);
+/** The foods that a text may mean by a word which it writes only once, each with the name that holds that word. */
+export function sharingAHead(analysis: Analysis): { food: Food; name: Span }[] {
+  return analysis.spans.flatMap((name, at) => {
+    const head = name.food && headOf(analysis.tokens, name);
     if (!head) return [];
     const unnamed = ([1, -1] as const).flatMap((step) => unnamedMake(analysis, at, head, step) ?? []);
-    return [...laterMakes(analysis, at), ...unnamed];
+    return [...laterMakes(analysis, at), ...unnamed].map((food) => ({ food, name }));
   });
 }

@@ -1,28 +1,31 @@
 import { findFoods, type Mention } from '../foods/mentions';
+import { foodCalled } from '../foods/phrases';
 import { withoutClaims } from '../lines/claims';
 import { sharingAHead } from '../lines/shared-heads';
-import { analyseAsSpelt } from '../lines/spelling';
+import { segment } from '../lines/spans';
+import { readingsOf } from '../text/stems';
+import { keysOf } from '../text/tokens';
 import { isInDoubt } from './doubts';
 import type { Passage } from './prose';
 
-/** Letters on each side of a name in which another make of it may be offered. */
-const NEAR = 30;
+function hasAllergenWord(name: string): boolean {
+  return keysOf(name).some((key) => readingsOf(key).some(({ stem }) => foodCalled(stem)?.allergens));
+}
 
 /** What a longer name also stands for in its sentence: the dairy milk of "حليب اللوز أو العادي" or "يفضل حليب نباتي". */
-export function otherMakes({ text, mentions }: Passage): Mention[] {
-  return mentions.flatMap(({ start, end }) => {
-    const name = text.slice(start, end);
-    if (!name.includes(' ')) return [];
-    const before = text
-      .slice(Math.max(0, start - NEAR), start)
-      .split(/[.\n]/)
-      .at(-1);
-    const [after] = text.slice(end, end + NEAR).split(/[.\n]/);
-    const ordinary = isInDoubt(text, start, end) ? withoutClaims(name) : undefined;
-    const foods = [
-      ...sharingAHead(analyseAsSpelt(`${before}${name}${after}`)),
-      ...findFoods(ordinary ?? '').map(({ food }) => food),
-    ];
-    return foods.filter((food) => food.allergens).map((food) => ({ food, start, end }));
+export function otherMakes({ text, tokens, mentions }: Passage): Mention[] {
+  const names = mentions
+    .map(({ start, end }) => ({ name: text.slice(start, end), start, end }))
+    .filter(({ name }) => name.includes(' ') && hasAllergenWord(name));
+  if (names.length === 0) return [];
+  const shared = sharingAHead({ tokens, spans: segment(tokens) }).map(({ food, name: { from, to } }) => ({
+    food,
+    start: tokens[from]!.start,
+    end: tokens[to - 1]!.end,
+  }));
+  const ordinary = names.flatMap(({ name, start, end }) => {
+    const plain = withoutClaims(name);
+    return plain && isInDoubt(text, start, end) ? findFoods(plain).map(({ food }) => ({ food, start, end })) : [];
   });
+  return [...shared, ...ordinary].filter(({ food }) => food.allergens);
 }
