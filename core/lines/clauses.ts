@@ -1,7 +1,8 @@
 import type { Food, FoodKind } from '../foods/dictionary';
 import { isIn } from '../text/stems';
 import { wordSet, type Token } from '../text/tokens';
-import { isAbsenceInDoubt, isAbsent, offersChoice } from './hedges';
+import { isAbsenceInDoubt, isAbsent } from './absence';
+import { offersChoice } from './hedges';
 import { borrowingHead } from './shared-heads';
 import type { Span } from './spans';
 import type { Analysis } from './spelling';

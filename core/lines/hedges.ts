@@ -5,15 +5,11 @@ import { basesOf, roleOf } from './roles';
 import type { Span } from './spans';
 import type { Analysis } from './spelling';
 
-const DESCRIBING = wordSet(DESCRIBING_WORDS);
-const NOTES = wordSet(NOTE_WORDS);
 const PLAIN_WORDS = wordSet(
   `من في على مع حوالي تقريبا حسب حاجة ذوق قليل كمية جدا جيدا مرة نوع ماركة
   of at in into to the a an about plus as taste`,
 );
 const NEGATIONS = wordSet('غير ليس ليست مش مو موش ماشي not non no');
-const FILLERS = wordSet('من أي إضافة added any');
-const FREE_RANGE = wordSet('range run');
 const REACH = 8;
 const SLASHES = ['/', '\\'];
 
@@ -25,13 +21,18 @@ export function offersChoice(token: Token | undefined): boolean {
   return !!token && (SLASHES.includes(token.key) || roleOf(token.key)?.role === 'or');
 }
 
-function hasFormOf(table: ReadonlySet<string>, token: Token | undefined): boolean {
+/** Built at first use, so that starting the app does not pay for them. */
+const tables = new Map<string, ReadonlySet<string>>();
+
+function hasFormOf(words: string, token: Token | undefined): boolean {
+  const table = tables.get(words) ?? wordSet(words);
+  tables.set(words, table);
   return readingsOf(token?.key ?? '').some(({ stem }) => [stem, ...basesOf(stem)].some((base) => table.has(base)));
 }
 
 /** Whether it tells how a food is cut, sized or kept. */
 export function describes(token: Token | undefined): boolean {
-  return hasFormOf(DESCRIBING, token);
+  return hasFormOf(DESCRIBING_WORDS, token);
 }
 
 /** Cooks have countless ways to say "if you like", so it is the words which say no such thing that are listed. */
@@ -43,7 +44,7 @@ export function mayHedge({ tokens, spans }: Analysis, at: number): boolean {
   if (isIn(NEGATIONS, token)) return !describes(next);
   if (role !== 'note' && role !== 'unknown') return false;
   const isFor = particle.endsWith('ل') || before?.role === 'for' || before?.particle === 'ل';
-  const isUse = isFor && hasFormOf(NOTES, token);
+  const isUse = isFor && hasFormOf(NOTE_WORDS, token);
   return !isUse && !describes(token) && !isIn(PLAIN_WORDS, token);
 }
 
@@ -55,22 +56,4 @@ export function nearby({ tokens, spans }: Analysis, at: number, step: 1 | -1): n
     places.push(place);
   }
   return places;
-}
-
-export function isAbsent({ tokens, spans }: Analysis, at: number): boolean {
-  const [before, twoBefore] = [spans[at - 1], spans[at - 2]];
-  const after = spans[at + 1];
-  const isFree = after?.role === 'free' && !isIn(FREE_RANGE, tokens[after.to]);
-  if (isFree || before?.role === 'without') return true;
-  return twoBefore?.role === 'without' && isIn(FILLERS, before && tokens[before.from]);
-}
-
-/** Whether a food that is said to be absent may be there after all: ممكن بدون لوز, مع/بدون حليب, بدون سمن كثير. */
-export function isAbsenceInDoubt(analysis: Analysis, absent: number): boolean {
-  const { tokens, spans } = analysis;
-  return [...nearby(analysis, absent, -1), ...nearby(analysis, absent, 1)].some((at) => {
-    const { role, from } = spans[at] as Span;
-    if (role === 'without' || isAbsent(analysis, at)) return false;
-    return offersChoice(tokens[from]) ? !spans[at + 1]?.food || !spans[at - 1]?.food : mayHedge(analysis, at);
-  });
 }

@@ -1,11 +1,13 @@
-import { tokenize, wordSet, type Token } from '../text/tokens';
+import { keysOf, wordSet } from '../text/tokens';
 
 /**
  * A step has too many kinds of word to list the harmless ones, as an ingredient line does, and a family with an allergy
  * often writes that a dish is without it. So here it is the words of doubt that are listed.
  */
-const EITHER_SIDE = `ممكن يمكن يمكنك يفضل عادي العادي عادية العادية تنفع ينفع بتزبط تزبط يصير لو إذا إن لمن لا ما مش مو ليس ليست مينفعش
-  ماينفعش مستحيل اختياري للأطفال للدايت للصيام بعضها نصف شبه جربتها can if not don dont won wont optional preferably regular`;
+const EITHER_SIDE = `
+  ممكن يمكن يمكنك يفضل عادي العادي عادية العادية تنفع ينفع بتزبط تزبط يصير لو إذا إن لمن لا ما مش مو ليس ليست مينفعش
+  ماينفعش مستحيل اختياري للأطفال للدايت للصيام بعضها نصف شبه جربتها
+  can if not don't won't optional preferably regular`;
 const BEFORE = wordSet(`${EITHER_SIDE} أو غير or /`);
 const AFTER = wordSet(
   `${EITHER_SIDE} كثير كثيرة كتير زيادة زائد زايد إضافي إضافية وايد بزاف تقريبا إلا لكن لكنها بس ثم وبعد معه معها به بها
@@ -16,24 +18,12 @@ const ADDS_IT = /^و?[نات](?:ضيف|رش|حط|خلي|ترك|ضع|زيد)(?:ي
 const CLAUSE_END = /[.،,؛;!؟?\n]/;
 const REACH = 60;
 
-/** The words from the start of the clause to `start`. */
-function wordsBefore(text: string, start: number): Token[] {
-  return tokenize(
-    text
-      .slice(Math.max(0, start - REACH), start)
-      .split(CLAUSE_END)
-      .at(-1) ?? '',
-  );
-}
-
-function wordsAfter(text: string, end: number): Token[] {
-  return tokenize(text.slice(end, end + REACH).split(CLAUSE_END)[0] ?? '');
-}
-
 /** Whether the clause around these words makes them a choice, denies them or limits them. */
 export function isInDoubt(text: string, start: number, end: number): boolean {
+  const before = text.slice(Math.max(0, start - REACH), start).split(CLAUSE_END);
+  const [after = ''] = text.slice(end, end + REACH).split(CLAUSE_END);
   return (
-    wordsBefore(text, start).some(({ key }) => BEFORE.has(key)) ||
-    wordsAfter(text, end).some(({ key }) => AFTER.has(key) || ADDS_IT.test(key))
+    keysOf(before.at(-1) ?? '').some((key) => BEFORE.has(key)) ||
+    keysOf(after).some((key) => AFTER.has(key) || ADDS_IT.test(key))
   );
 }
