@@ -13,7 +13,7 @@ steps:
   add: [sugar 180 g, orange-zest 1 tbsp, orange-juice 300 ml, vegetable-oil 110 ml, vinegar 2 tsp]
   skill: [whisk]
 - do: ننخل عليه الدقيق والبيكنج باودر والبيكربونات والملح، ونقلّب تقليبًا قصيرًا.
-  add: [flour 280 g, baking-powder 2 tsp, baking-soda 0.5 tsp, salt pinch]
+  add: [flour 280 g or gluten-free-flour, baking-powder 2 tsp or gluten-free-baking-powder, baking-soda 0.5 tsp, salt pinch]
   skill: [mix-batter]
   cue: يفور الخليط قليلًا ويخف.
 - do: نفرغه فورًا في القالب، ونخبزه على 180 درجة 38 دقيقة.

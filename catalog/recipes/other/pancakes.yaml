@@ -10,7 +10,7 @@ steps:
 - do: نخلط الدقيق والسكر والبيكنج باودر والملح.
   add: [flour 200 g or gluten-free-flour, sugar 2 tbsp, baking-powder 2.5 tsp or gluten-free-baking-powder, salt 0.25 tsp]
 - do: نضيف الحليب والبيض والزبدة والفانيليا، ونحرّك حتى يبتل الدقيق فقط.
-  add: [milk 280 ml or rice-milk, egg 1, butter 35 g (مذابة) or vegetable-oil, vanilla 1 tsp]
+  add: [milk 280 ml or rice-milk, egg 1 or applesauce 60 g or yogurt 60 g, butter 35 g (مذابة) or vegetable-oil, vanilla 1 tsp]
   skill: [mix-batter]
 - do: نصب مغارف صغيرة في مقلاة لا تلصق على نار متوسطة، ونطهوها دقيقتين لكل وجه.
   timer: 2

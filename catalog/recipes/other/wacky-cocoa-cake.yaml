@@ -10,7 +10,7 @@ steps:
 - do: نسخّن الفرن على 175 درجة، ونبطّن القالب بورق زبدة.
   add: [baking-paper]
 - do: ننخل الدقيق والكاكاو والبيكربونات في وعاء، ونخلط معها السكر والملح.
-  add: [flour 190 g, cocoa 30 g, baking-soda 1 tsp, sugar 190 g, salt 0.5 tsp]
+  add: [flour 190 g or gluten-free-flour, cocoa 30 g, baking-soda 1 tsp, sugar 190 g, salt 0.5 tsp]
 - do: نصبّ الماء والزيت والفانيليا ونحرّك حتى تزول الكتل، ثم نقلّب الخل فيه بسرعة.
   add: [water 240 ml, vegetable-oil 80 ml, vanilla 1 tsp, vinegar 1 tbsp]
   skill: [mix-batter]
