@@ -19,7 +19,9 @@ export function isAbsent({ tokens, spans }: Analysis, at: number): boolean {
 export function isAbsenceInDoubt(analysis: Analysis, absent: number): boolean {
   const { tokens, spans } = analysis;
   return [...nearby(analysis, absent, -1), ...nearby(analysis, absent, 1)].some((at) => {
-    const { role, from } = spans[at] as Span;
+    const { role, from, particle } = spans[at] as Span;
+    // An unknown word is either mended and read again, or leaves the name not checked.
+    if (role === 'unknown' && particle === '') return false;
     if (role === 'without' || isAbsent(analysis, at)) return false;
     return offersChoice(tokens[from]) ? !spans[at + 1]?.food || !spans[at - 1]?.food : mayHedge(analysis, at);
   });

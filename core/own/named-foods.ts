@@ -5,6 +5,7 @@ import { ELLIPSES } from '../lines/implied';
 import type { Ingredient } from '../recipe/schema';
 import { termOf, termsOf } from '../search/terms';
 import { lookUp } from '../text/stems';
+import { accountedFor } from './accounted';
 import { otherMakes } from './other-makes';
 import { readProse, withoutAbsent, type Passage, type Prose, type Written } from './prose';
 import { standInsAt } from './stand-ins';
@@ -61,24 +62,19 @@ function hinted(passage: Passage, title: Passage, listed: readonly Food[]): Ment
 export function unlistedIn({ title, about, steps }: Prose, ingredients: readonly Ingredient[]): NamedFood[] {
   const listed = ingredients.flatMap(foodsOf);
   const listedTerms = new Set(ingredients.flatMap(({ name }) => termsOf(name)));
-  const isMince = (food?: Food): boolean => food?.kind === 'minced-meat';
-  // A kofta that is made of the list's own mince is not the one that shops sell.
-  const homeMade = listed.some(isMince) ? title.present.find(({ food }) => isMince(food))?.food : undefined;
-  // The list's طحينية سائلة says which طحينية the steps mean.
-  const isTahini = ingredients.some(
-    ({ foodId, name }) => foodId === 'tahini' && termsOf(name).includes(termOf('طحينية')),
-  );
-  const settled = isTahini ? foodById('tahini-or-halva') : undefined;
+  const isAccountedFor = accountedFor(title, ingredients, listed);
   const named = new Map<Food, NamedFood>();
   for (const passage of [title, about, ...steps])
-    for (const { food, start, end } of [
+    for (const mention of [
       ...passage.present,
       ...otherMakes(passage),
       ...ellipses(passage, listedTerms),
       ...hinted(passage, title, listed),
-    ])
-      if (food !== homeMade && food !== settled && !listed.includes(food) && !named.has(food))
+    ]) {
+      const { food, start, end } = mention;
+      if (!named.has(food) && !isAccountedFor(passage.text, mention))
         named.set(food, { food, written: passage.text.slice(start, end) });
+    }
   return [...named.values()];
 }
 
