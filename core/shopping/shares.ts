@@ -16,6 +16,11 @@ function openShares(list: readonly ShoppingItem[]): Share[] {
   return list.flatMap(({ checked, shares = [] }) => (checked ? [] : shares));
 }
 
+/** Whether anything that was listed for a planned meal is still unchecked. */
+export function isStillToBuy(list: readonly ShoppingItem[], slot: PlanSlot): boolean {
+  return openShares(list).some((share) => share.slot === slotId(slot) && share.recipeId === slot.recipeId);
+}
+
 /** The item with smaller or fewer shares. One that was there only for its recipes goes with the last of them. */
 function withShares(item: ShoppingItem, shares: Share[]): ShoppingItem | null {
   const before = item.shares ?? [];

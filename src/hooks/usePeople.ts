@@ -1,11 +1,13 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
-import { localDate } from '@core/plan/week';
+import { localDate, type PlanSlot } from '@core/plan/week';
+import { isStillToBuy } from '@core/shopping/shares';
 import { commit, useKitchen } from '@/store/kitchen';
 
 import { changeSession, useCookingFor } from './useCooking';
 import { putSlot, useSlot } from './usePlan';
+import { listOf } from './useRecords';
 import { useSettings } from './useSettings';
 
 const COUNTS_ID = 'latest';
@@ -37,6 +39,12 @@ export function changeCookingFor(recipeId: string, people: number): void {
   keepCount(recipeId, people);
 }
 
+/** Once its shopping is over, the list is not put behind the plan. */
+function onTheStove(slot: PlanSlot, people: number): PlanSlot {
+  const isBought = slot.shoppedFor === slot.people && !isStillToBuy(listOf(useKitchen.getState().shopping), slot);
+  return { ...slot, people, shoppedFor: isBought ? people : slot.shoppedFor };
+}
+
 /** How many people a recipe's page is for. */
 export function usePeople(recipeId: string, { openedFor, slotId }: Origin): [number, (count: number) => void] {
   const slot = useSlot(slotId);
@@ -54,12 +62,7 @@ export function usePeople(recipeId: string, { openedFor, slotId }: Origin): [num
   const cookedFor = useRef(cookingFor);
   useEffect(() => {
     if (slot && cookingFor && cookedFor.current !== cookingFor && cookedFor.current === slot.people)
-      // Its shopping is over, so the list is not put behind the plan.
-      putSlot({
-        ...slot,
-        people: cookingFor,
-        shoppedFor: slot.shoppedFor === slot.people ? cookingFor : slot.shoppedFor,
-      });
+      putSlot(onTheStove(slot, cookingFor));
     cookedFor.current = cookingFor;
   }, [slot, cookingFor]);
   useEffect(() => {

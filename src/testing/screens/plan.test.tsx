@@ -110,6 +110,19 @@ test('a count changed while cooking reaches the slot that it is cooked for, and 
   expect(storage.records('plan')).toMatchObject([{ people: 6, shoppedFor: 6 }, { people: 9 }]);
 });
 
+test('a count raised while cooking is still shopped for, if the meal’s items are unchecked', async () => {
+  plan(lunch(MANDI.id));
+  await launch('/plan');
+  await press(t('shopForWeek'));
+  await visit(`/recipe/${MANDI.id}?slot=2027-01-09_0_lunch`);
+  await press(t('startCooking'));
+  await press(t('firstStep'));
+  await press(t('done'), 'checkbox');
+  await press(new RegExp(`^${t('peopleCount')}:`));
+  await press(t('morePeople'));
+  expect(storage.records('plan')).toMatchObject([{ people: 5, shoppedFor: 4 }]);
+});
+
 test('a meal removed after the week was added leaves the list when that is updated, and undo brings it back', async () => {
   plan({ ...lunch('own_a'), ...lunch(MANDI.id, 1) });
   storage.put('recipes', 'own_a', ownRecipe('own_a'));
