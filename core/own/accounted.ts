@@ -1,10 +1,9 @@
 import { foodById, type Food } from '../foods/dictionary';
-import { findFoods, type Mention } from '../foods/mentions';
-import { withoutClaims } from '../lines/claims';
+import type { Mention } from '../foods/mentions';
 import type { Ingredient } from '../recipe/schema';
 import { termOf, termsOf } from '../search/terms';
-import { isInDoubt } from './doubts';
-import type { Passage } from './prose';
+import { shortNamesOf } from './general-words';
+import type { Passage, Prose } from './prose';
 import { isFlour } from './stand-ins';
 
 const isMince = ({ kind }: Food): boolean => kind === 'minced-meat';
@@ -27,14 +26,11 @@ function settled(ingredients: readonly Ingredient[]): Food[] {
 
 /** Tells whether a mention in the title, notes or steps means something that the list already stands for. */
 export function accountedFor(
-  title: Passage,
+  { title, steps }: Prose,
   ingredients: readonly Ingredient[],
   listed: readonly Food[],
-): (text: string, mention: Mention) => boolean {
+): (mention: Mention) => boolean {
   const known = [...listed, ...homeMade(title, listed), ...settled(ingredients)];
-  // With دقيق خال من الغلوتين in the list, a step's plain الدقيق is that one.
-  const freed = ingredients.flatMap(({ name }) => findFoods(withoutClaims(name) ?? '')[0]?.food ?? []);
-  return (text, { food, start, end }) =>
-    known.includes(food) ||
-    (freed.includes(food) && /^[وب]?(?:ال|لل)\S+$/.test(text.slice(start, end)) && !isInDoubt(text, start, end));
+  const short = new Set(ingredients.flatMap((ingredient) => shortNamesOf(ingredient, steps).flat()));
+  return (mention) => known.includes(mention.food) || short.has(mention);
 }

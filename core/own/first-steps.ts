@@ -3,6 +3,7 @@ import { hasArticle, isFigurative } from '../foods/false-friends';
 import { phrasesAt } from '../foods/phrases';
 import type { Ingredient } from '../recipe/schema';
 import { termsOf } from '../search/terms';
+import { shortNamesOf } from './general-words';
 import { areKin, foodsOf } from './named-foods';
 import type { Passage } from './prose';
 
@@ -36,6 +37,8 @@ export function firstSteps(steps: readonly Passage[], ingredients: readonly Ingr
     const foods = foodsOf(item);
     const byFood = steps.findIndex(({ present }) => present.some(({ food }) => foods.some((own) => areKin(own, food))));
     if (byFood >= 0) return byFood;
+    const byShortName = shortNamesOf(item, steps).findIndex((mentions) => mentions.length > 0);
+    if (byShortName >= 0) return byShortName;
     const head = heads[position];
     const isOwnHead = head && heads.indexOf(head) === heads.lastIndexOf(head);
     const byHead = steps.findIndex(

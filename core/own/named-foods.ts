@@ -59,10 +59,11 @@ function hinted(passage: Passage, title: Passage, listed: readonly Food[]): Ment
 }
 
 /** A food that is in the list has its tags there, where the cook may have corrected them. These are the others. */
-export function unlistedIn({ title, about, steps }: Prose, ingredients: readonly Ingredient[]): NamedFood[] {
+export function unlistedIn(prose: Prose, ingredients: readonly Ingredient[]): NamedFood[] {
+  const { title, about, steps } = prose;
   const listed = ingredients.flatMap(foodsOf);
   const listedTerms = new Set(ingredients.flatMap(({ name }) => termsOf(name)));
-  const isAccountedFor = accountedFor(title, ingredients, listed);
+  const isAccountedFor = accountedFor(prose, ingredients, listed);
   const named = new Map<Food, NamedFood>();
   for (const passage of [title, about, ...steps])
     for (const mention of [
@@ -72,7 +73,7 @@ export function unlistedIn({ title, about, steps }: Prose, ingredients: readonly
       ...hinted(passage, title, listed),
     ]) {
       const { food, start, end } = mention;
-      if (!named.has(food) && !isAccountedFor(passage.text, mention))
+      if (!named.has(food) && !isAccountedFor(mention))
         named.set(food, { food, written: passage.text.slice(start, end) });
     }
   return [...named.values()];
