@@ -50,19 +50,24 @@ test('a row that takes another dish never shows the last one’s picture', async
   await expect(picture).not.toHaveAttribute('src', tabbouleh!);
 });
 
-test('the pictures of rows that were scrolled past are no longer waited for', async ({ cook, context, page }) => {
-  const awaited = new Set<unknown>();
-  await cook.onboard();
-  await cook.tab('البحث');
-  await context.route(/\/media\//, (route) => void awaited.add(route.request()));
-  page.on('requestfailed', (request) => awaited.delete(request));
-  await page.mouse.move(200, 500);
-  for (let turn = 0; turn < 10; turn++) {
-    await page.mouse.wheel(0, 3000);
-    await page.waitForTimeout(300);
-  }
-  await expect.poll(() => awaited.size).toBeGreaterThan(0);
-  await expect.poll(async () => awaited.size - (await cook.all('recipe-row').count())).toBeLessThanOrEqual(0);
+test.describe('with pictures that never arrive', () => {
+  // A page's requests may pass a route by once a worker has the page.
+  test.use({ serviceWorkers: 'block' });
+
+  test('those of rows that were scrolled past are no longer waited for', async ({ cook, page }) => {
+    await cook.onboard();
+    await page.goto('/search');
+    await expect(cook.all('recipe-row').first()).toBeVisible();
+    const awaited = new Set<unknown>();
+    await page.route(/\/media\//, (route) => void awaited.add(route.request()));
+    page.on('requestfailed', (request) => awaited.delete(request));
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 6000);
+    await expect.poll(() => awaited.size).toBeGreaterThan(5);
+    const passed = [...awaited];
+    await page.mouse.wheel(0, 6000);
+    await expect.poll(() => passed.filter((request) => awaited.has(request)).length).toBe(0);
+  });
 });
 
 test('the search field empties with its button, and when a food goes to the pantry', async ({ cook, page }) => {
