@@ -5,6 +5,7 @@ import type { ShoppingItem } from '@core/shopping/list';
 import { ItemList } from '@/components/shopping/ItemList';
 import { ItemSheet } from '@/components/shopping/ItemSheet';
 import { ListActions } from '@/components/shopping/ListActions';
+import { PlanChanges } from '@/components/shopping/PlanChanges';
 import { IconButton } from '@/components/ui/Button';
 import { PlusIcon } from '@/components/ui/icons';
 import { Head, Screen } from '@/components/ui/Screen';
@@ -27,7 +28,16 @@ export default function Shopping(): ReactElement {
     setEditing(null);
   };
   return (
-    <Screen footer={!useListIsEmpty() && <ListActions />}>
+    <Screen
+      footer={
+        !useListIsEmpty() && (
+          <>
+            <PlanChanges />
+            <ListActions />
+          </>
+        )
+      }
+    >
       <ShoppingHead onAdd={() => setEditing('new')} />
       <ItemList onEdit={setEditing} />
       {editing === 'new' ? (

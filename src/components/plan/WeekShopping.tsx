@@ -10,8 +10,14 @@ import { useWeekListing, useWeekShopping, weekChanges, type WeekChanges } from '
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
+interface WeekShoppingProps {
+  weekStart: string;
+  /** Shows nothing while the list is in line with the week. */
+  onlyIfBehind?: boolean;
+}
+
 /** Adds a week's meals to the list. If it was added before, it offers to bring the list in line with it. */
-export function WeekShopping({ weekStart }: { weekStart: string }): ReactElement {
+export function WeekShopping({ weekStart, onlyIfBehind }: WeekShoppingProps): ReactElement | null {
   const library = useLibrary();
   const { shop, busy, leftOut, dismiss } = useWeekShopping(weekStart);
   const listing = useWeekListing(weekStart);
@@ -31,6 +37,7 @@ export function WeekShopping({ weekStart }: { weekStart: string }): ReactElement
     changes?.[way].length ? t(`weekChange.${way}`, { names: namesOf(changes[way]) }) : [],
   );
 
+  if (onlyIfBehind && listing !== 'behind') return null;
   return (
     <>
       {leftOut.length > 0 && (

@@ -123,6 +123,19 @@ test('a count raised while cooking is still shopped for, if the meal’s items a
   expect(storage.records('plan')).toMatchObject([{ people: 5, shoppedFor: 4 }]);
 });
 
+test('the shopping list says when it is behind the plan, and is updated from there', async () => {
+  const [[id, slot]] = Object.entries(lunch(MANDI.id));
+  plan({ [id]: { ...slot, shoppedFor: 2 } });
+  await launch(`/recipe/${MANDI.id}`);
+  await press(t('addToShopping'));
+  await visit('/shopping');
+  expect(screen.getByText(t('listBehindPlan'))).toBeOnTheScreen();
+  await press(t('updateList'));
+  await press(t('shopForChanges'));
+  expect(storage.records('plan')).toMatchObject([{ shoppedFor: 4 }]);
+  expect(screen.queryByText(t('listBehindPlan'))).toBeNull();
+});
+
 test('a meal removed after the week was added leaves the list when that is updated, and undo brings it back', async () => {
   plan({ ...lunch('own_a'), ...lunch(MANDI.id, 1) });
   storage.put('recipes', 'own_a', ownRecipe('own_a'));
