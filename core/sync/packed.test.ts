@@ -67,3 +67,8 @@ test('no character changed or lost alters a dish’s allergens unnoticed', () =>
     for (const other of ['', ...[-1, 1].map((step) => String.fromCharCode(packed.charCodeAt(at) + step))])
       expect([allergens, 'refused']).toContainEqual(read(packed.slice(0, at) + other + packed.slice(at + 1)));
 });
+
+test('a file of another shape is refused', () => {
+  const file = JSON.parse(packSnapshot(snapshotOf([summary({})])));
+  expect(() => unpackSnapshot(JSON.stringify({ ...file, shape: file.shape + 1 }))).toThrow();
+});

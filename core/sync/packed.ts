@@ -4,7 +4,11 @@ import type { Summary } from '../recipe/schema';
 import type { Snapshot } from './snapshot';
 import { readTape, tapeSchema, writeTape } from './tape';
 
+/** Raise it when the fields or their order change. An older file is then refused, and the app syncs afresh. */
+const SHAPE = 1;
+
 const fileSchema = z.object({
+  shape: z.literal(SHAPE),
   catalogId: z.string(),
   // The server would refuse any other, and no correction would ever arrive.
   asOf: z.iso.datetime(),
@@ -39,10 +43,10 @@ export function packSnapshot({ catalogId, asOf, summaries }: Snapshot): string {
       list(dish.foodIds, shared);
     }),
   );
-  return JSON.stringify({ catalogId, asOf, tape });
+  return JSON.stringify({ shape: SHAPE, catalogId, asOf, tape });
 }
 
-/** Throws if it is damaged. */
+/** Throws if it is damaged, or of another shape. */
 export function unpackSnapshot(packed: string): Snapshot {
   const { catalogId, asOf, tape } = fileSchema.parse(JSON.parse(packed));
   const { text, shared, list } = readTape(tape);

@@ -4,8 +4,7 @@ import type { Snapshot } from '@core/sync/snapshot';
 import { discardFiles } from './discard-files';
 import { listFiles, readText, writeText } from './files';
 
-/** Change it with the packed shape: the app then syncs afresh. */
-const PREFIX = 'summaries-1-';
+const PREFIX = 'summaries-';
 
 const serialOf = (name: string): number => parseInt(name.slice(PREFIX.length), 10);
 
