@@ -50,18 +50,19 @@ export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
     const allergen = excluding ? longestPhrase(terms, at, allergenNamed) : undefined;
     const length = Math.max(food?.length ?? 1, allergen?.length ?? 1);
     const term = terms[at] ?? '';
-    const phrase = terms.slice(at, at + length);
-    const diet = DIET_WORDS.get(phrase.join(' '));
-    const shelf = SHELF_WORDS.get(phrase.join(' '));
+    const words = terms.slice(at, at + length);
+    const phrase = words.join(' ');
+    const diet = DIET_WORDS.get(phrase);
+    const shelf = SHELF_WORDS.get(phrase);
     const wholeShelf = shelf && WITHOUT_SHELF[shelf];
     // What is left out ends before a wish: حلى بدون فرن للأطفال.
     const isAside = !food && !allergen && isBroad(term) && !WITHOUT.has(terms[at - 1] ?? '');
     if (diet) query.leftOut.push(DIETS[diet]);
     else if (!excluding || isAside)
-      query.words.push(...phrase.map((word) => ({ term: word, food: food?.value, inPhrase: length > 1 })));
+      query.words.push(...words.map((word) => ({ term: word, food: food?.value, inPhrase: length > 1 })));
     else if (wholeShelf) query.leftOut.push(wholeShelf);
     else if (allergen?.length === length) query.leftOut.push({ allergens: [allergen.value] });
-    else if (food) query.leftOut.push({ foods: meatsToLeaveOut(phrase.join(' ')) ?? [food.value.id] });
+    else if (food) query.leftOut.push({ foods: meatsToLeaveOut(phrase) ?? [food.value.id] });
     else query.notExcluded.push(term);
     at += length;
   }

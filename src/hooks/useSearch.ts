@@ -62,7 +62,8 @@ export function useSearch(
     const [best] = filtered;
     const isMissed = query && best && best !== results[0] && (results.length === 0 || namesDish(query, best));
     const hiddenBest = isMissed ? best : undefined;
-    return { ...matches, results, hiddenCount: filtered.length - results.length, hiddenBest };
+    const { notFound, notExcluded, excludedCount } = matches;
+    return { notFound, notExcluded, excludedCount, results, hiddenCount: filtered.length - results.length, hiddenBest };
   }, [matches, filtered, results, query]);
 
   const suggestions = useMemo(() => {
