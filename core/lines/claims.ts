@@ -5,7 +5,7 @@ import { mayHedge, offersChoice, ORDINARY_IN_A_CHOICE } from './hedges';
 import { roleOf } from './roles';
 import type { Analysis } from './spelling';
 
-/** What "free from" rules out. */
+/** What "free from" rules out. Narrower than what a search takes: free of wheat or lactose settles nothing. */
 export const FREE_FROM = wordMap<Allergen>([
   ['غلوتين جلوتين قلوتين gluten', 'gluten'],
   ['ألبان حليب dairy', 'dairy'],

@@ -1,8 +1,10 @@
 import type { Food, FoodKind } from '../foods/dictionary';
-import { isIn } from '../text/stems';
+import { isStock } from '../foods/stocks';
+import { isIn, lookUp } from '../text/stems';
 import { wordSet, type Token } from '../text/tokens';
 import { isAbsenceInDoubt, isAbsent } from './absence';
 import { offersChoice } from './hedges';
+import { HINTS } from './hints';
 import { borrowingHead } from './shared-heads';
 import type { Span } from './spans';
 import type { Analysis } from './spelling';
@@ -41,6 +43,8 @@ const NAMED_FOR_DISHES: readonly FoodKind[] = [
   'meat',
   'sweetener',
 ];
+
+const TAKEN_FROM_DISHES: readonly FoodKind[] = ['grain', 'meat', 'fat'];
 
 function isDefinite(token: Token | undefined): boolean {
   return token?.key.startsWith('ال') === true;
@@ -84,6 +88,13 @@ function isPurpose({ tokens, spans }: Analysis, at: number, span: Span, head: Fo
   return isSeasoned && before?.to === (before?.from ?? 0) + 1 && isIn(SEASONINGS, previous);
 }
 
+/** Stock may be made of what it is for. Rice, meat or oil called after a dish may come from it: رز كشري، زيت قلي اللقيمات. */
+function mayHoldItsPurpose({ tokens, spans }: Analysis, at: number, head: Food): boolean {
+  const { role, particle, from } = spans[at] as Span;
+  const isCalledAfter = role === 'dish' && particle === '' && spans[at - 1]?.food && lookUp(HINTS, tokens[from]);
+  return isStock(head) || (!!isCalledAfter && TAKEN_FROM_DISHES.includes(head.kind) && !head.allergens);
+}
+
 export function readClauses(analysis: Analysis): Term[] {
   const { tokens, spans } = analysis;
   const isSecondHand = tokens.some((token) => isIn(SECOND_HAND, token));
@@ -101,7 +112,7 @@ export function readClauses(analysis: Analysis): Term[] {
       return [{ ...span, bearing: isLeftIn ? 'alternative' : 'absent' }];
     }
     if (named?.food && isPurpose(analysis, at, span, named.food)) {
-      const mayHoldIt = named.food.id.includes('stock') || isSecondHand;
+      const mayHoldIt = isSecondHand || mayHoldItsPurpose(analysis, at, named.food);
       return [{ ...span, bearing: mayHoldIt && (span.food || span.role === 'dish') ? 'alternative' : 'purpose' }];
     }
 

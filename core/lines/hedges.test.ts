@@ -57,6 +57,12 @@ test.each([
   ['dairy', 'حليب لوز وبقري'],
   ['dairy', '1 cup whole or almond milk'],
   ['nuts', 'فستق سوداني وحلبي'],
+  ['dairy', 'زيت (ليس السمن وحده)'],
+  ['dairy', 'حليب لوز، شوفان، أو بقري'],
+  ['gluten', 'طبق رز كشري'],
+  ['gluten', 'نصف كيلو لحمة حواوشي جاهزة'],
+  ['fish', 'زيت قلي الصيادية'],
+  ['gluten', 'كوبان مرق سمك'],
 ])('%s may reach the pot through «%s»', (tag, line) => expect(warnsOf(tag, line)).toEqual([true, true]));
 
 test.each([
@@ -69,4 +75,7 @@ test.each([
   ['dairy', 'كوب حليب لوز أو كوب ماء'],
   ['nuts', 'كوب جوز هند مبشور أو ناعم'],
   ['nuts', 'جوزة الطيب أو حسب الرغبة'],
+  ['fish', 'ملعقة بهارات صيادية'],
+  ['gluten', 'زيت لقلي اللقيمات'],
+  ['gluten', 'كوبان مرق سمك منزلي'],
 ])('%s does not through «%s»', (tag, line) => expect(warnsOf(tag, line)).toEqual([false, false]));

@@ -10,6 +10,7 @@ const PLAIN_WORDS = wordSet(
   of at in into to the a an about plus as taste`,
 );
 const NEGATIONS = wordSet('غير ليس ليست مش مو موش ماشي not non no');
+const ALONE = wordSet('وحده وحدها لوحده لوحدها');
 const REACH = 8;
 const SLASHES = ['/', '\\'];
 
@@ -19,6 +20,11 @@ export const ORDINARY_IN_A_CHOICE = new Set([...ORDINARY, ...wordSet('أبيض p
 
 export function offersChoice(token: Token | undefined): boolean {
   return !!token && (SLASHES.includes(token.key) || roleOf(token.key)?.role === 'or');
+}
+
+/** In "ليس السمن وحده" there is ghee and more, and the last word is no count. */
+export function saysAlone(tokens: readonly Token[], at: number): boolean {
+  return ALONE.has(tokens[at]?.key ?? '') && tokens[at - 1]?.key.startsWith('ال') === true;
 }
 
 /** Built at first use, so that starting the app does not pay for them. */
@@ -40,7 +46,7 @@ export function mayHedge({ tokens, spans }: Analysis, at: number): boolean {
   const [before, { role, from, particle }] = [spans[at - 1], spans[at] as Span];
   const [token, next] = [tokens[from] as Token, tokens[from + 1]];
   if (role === 'food') return false;
-  if (isIn(ORDINARY, token)) return true;
+  if (isIn(ORDINARY, token) || saysAlone(tokens, from)) return true;
   if (isIn(NEGATIONS, token)) return !describes(next);
   if (role !== 'note' && role !== 'unknown') return false;
   const isFor = particle.endsWith('ل') || before?.role === 'for' || before?.particle === 'ل';

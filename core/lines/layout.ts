@@ -2,6 +2,7 @@ import { phrasesAt } from '../foods/phrases';
 import { isNumberWord } from '../text/numbers';
 import { isIn } from '../text/stems';
 import { wordSet, type Token } from '../text/tokens';
+import { saysAlone } from './hedges';
 import { measureAt, type Measure } from './measure';
 import type { Span } from './spans';
 import { analyse } from './spelling';
@@ -76,7 +77,7 @@ export function layOut(line: string): Layout {
   const measures = new Array<Measure | undefined>(tokens.length).fill(undefined);
   for (let at = 0; at < tokens.length;) {
     const measure = measureAt(outsideNames, at);
-    if (!DESCRIBING.has(tokens[at - 1]?.key ?? '')) measures[at] = measure;
+    if (!DESCRIBING.has(tokens[at - 1]?.key ?? '') && !saysAlone(tokens, at)) measures[at] = measure;
     at = measure?.to ?? at + 1;
   }
   return { text, tokens, spans, measures, bracketed };

@@ -1,8 +1,9 @@
 import { isIn } from '../text/stems';
 import { wordSet, type Token } from '../text/tokens';
-import { ORDINARY } from './hedges';
+import { offersChoice, ORDINARY } from './hedges';
 import { indexes, textOf, type Layout } from './layout';
 import { readName } from './read-name';
+import { borrowingHead } from './shared-heads';
 import type { Span } from './spans';
 import { MEASURE_LEADS } from './units';
 
@@ -63,6 +64,13 @@ function isSlash(tokens: readonly Token[], at: number): boolean {
   return tokens[at]?.key === '/' && tokens[at - 1]?.kind === 'word' && (tokens[at - 1]?.key.length ?? 0) > 1;
 }
 
+/** In "حليب لوز، شوفان، أو بقري" the commas part the makes of one food. */
+function partsMakes({ tokens, spans }: Layout, comma: number): boolean {
+  const [before, after] = [spans[comma - 1], spans[comma + 1]];
+  if (!before?.food || !after || !borrowingHead(tokens, before, after)) return false;
+  return tokens.some((token, at) => at > comma && isIn(ORDINARY, token) && offersChoice(tokens[at - 1]));
+}
+
 /** Splits a line that lists several ingredients. Brackets, alternatives and the objects of a clause stay whole. */
 export function splitParts(layout: Layout, start: number): Part[] {
   const { tokens, spans, measures, bracketed } = layout;
@@ -85,7 +93,8 @@ export function splitParts(layout: Layout, start: number): Part[] {
       hasFood && (isSeparator || isAttachedAnd || (isNextMeasure && !isInClause)) ? opening(layout, next) : undefined;
     const isStrong = isSeparator && span.role === 'mark';
     const isUnnamedItem = hasFood && leadsWithMeasure && isStrong && opensUnnamed(layout, next);
-    if (isUnnamedItem || starts === 'measured' || (starts === 'bare' && (!isInClause || isStrong))) {
+    const isBareItem = starts === 'bare' && (!isInClause || isStrong) && !partsMakes(layout, at);
+    if (isUnnamedItem || starts === 'measured' || isBareItem) {
       parts.push({ from, to: at });
       from = next;
       hasFood = leadsWithMeasure = isInClause = false;

@@ -1,5 +1,6 @@
-import { foodById, type Food, type FoodKind } from '../foods/dictionary';
+import type { Food, FoodKind } from '../foods/dictionary';
 import { dictionaryWords } from '../foods/phrases';
+import { maybeIfBought } from '../foods/stocks';
 import { sortTags, type Allergen, type Category } from '../recipe/vocabulary';
 import { isIn, lookUp, readingsOf } from '../text/stems';
 import { wordSet, type Token } from '../text/tokens';
@@ -20,8 +21,6 @@ export interface NameReading {
   recognised: boolean;
 }
 
-/** The catalogue makes its own stock, but in a cook's recipe مرق دجاج is as often a cube. */
-const STOCKS = ['chicken-stock', 'meat-stock', 'vegetable-stock'];
 const HOME_MADE = wordSet('منزلي منزلية بيتي طبيعي طبيعية سلق مسلوق مسلوقة homemade');
 
 /** Lone words that name a mixture as soon as anything qualifies them: صلصة بيضاء is not tomato paste. */
@@ -68,8 +67,7 @@ function suspicions(key: string, mayBeFood: boolean): Allergen[] {
 }
 
 function maybeIn(food: Food, isHomeMade: boolean): Allergen[] {
-  const bought = STOCKS.includes(food.id) && !isHomeMade ? foodById('ready-stock') : food;
-  return bought?.maybe ?? [];
+  return [...(food.maybe ?? []), ...(isHomeMade ? [] : maybeIfBought(food))];
 }
 
 interface Found {

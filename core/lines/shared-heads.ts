@@ -43,6 +43,15 @@ function laterMakes(analysis: Analysis, at: number): Food[] {
   });
 }
 
+/** In "العادي أطيب من حليب اللوز" the ordinary make opens the clause, so it describes no other word. */
+function earlierMake(analysis: Analysis, at: number, head: Token): Food | undefined {
+  const { tokens, spans } = analysis;
+  const opensClause = nearby(analysis, at, -1).some(
+    (position) => isIn(ORDINARY, tokens[spans[position]!.from]) && (spans[position - 1]?.role ?? 'mark') === 'mark',
+  );
+  return opensClause ? phrasesAt([head], 0)[0]?.food : undefined;
+}
+
 /** A choice beside the food whose other side names none: "حليب لوز أو غيره", "whole or almond milk". */
 function unnamedMake(analysis: Analysis, at: number, head: Token, step: 1 | -1): Food | undefined {
   const { tokens, spans } = analysis;
@@ -64,6 +73,8 @@ export function sharingAHead(analysis: Analysis): { food: Food; name: Span }[] {
     const head = name.food && headOf(analysis.tokens, name);
     if (!head) return [];
     const unnamed = ([1, -1] as const).flatMap((step) => unnamedMake(analysis, at, head, step) ?? []);
-    return [...laterMakes(analysis, at), ...unnamed].map((food) => ({ food, name }));
+    return [earlierMake(analysis, at, head) ?? [], laterMakes(analysis, at), unnamed]
+      .flat()
+      .map((food) => ({ food, name }));
   });
 }
