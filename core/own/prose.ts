@@ -4,6 +4,7 @@ import { tokenize, type Token } from '../text/tokens';
 import { isInDoubt } from './doubts';
 
 const ENDS_IN_WITHOUT = /(?:^| )و?(?:بدون|دون|من دون|بلا|من غير|(خاليه? من)|without)$/;
+const FREE = /^[- ]free\b(?![- ](?:range|run))/i;
 const NOR = /^\s*ولا\s*$/;
 
 export interface Written {
@@ -27,8 +28,10 @@ export interface Prose {
   steps: Passage[];
 }
 
-/** "بدون البيض" speaks of eggs that the recipe has, and "بدون والجبنة" of something else. */
-function isSaidAbsent(text: string, { start, end }: Mention): boolean {
+/** "بدون البيض" speaks of eggs that the recipe has, "بدون والجبنة" of something else, and "بدون بياض" of yolks. */
+function isSaidAbsent(text: string, { food, start, end }: Mention): boolean {
+  if (food.family === 'egg') return false;
+  if (FREE.test(text.slice(end))) return !isInDoubt(text, start, end);
   const without = ENDS_IN_WITHOUT.exec(normalizeName(text.slice(Math.max(0, start - 20), start)));
   if (!without) return false;
   const [words, freeOf] = without;
