@@ -49,12 +49,14 @@ export function markStep(step: Step, fitted: readonly FittedIngredient[]): Marke
 }
 
 /** "نسلق البيض" cooks the egg alone. "نبرّده ونزينه بالفستق" still has a dish to chill. */
-const COOKS_ONE_FOOD = /^(?:نقلي|نسلق|نحمّ?ص|نحمّ?ر|نشوي|ننقع|نطهو) $/;
+const COOKS_ONE_FOOD = /^(?:نقلي|نسلق|نحمّ?ص|نحمّ?ر|نشوي|ننقع|نطهو|نقلّب) $/;
 
-/** Whether all that a step cooks was left out, but for the oil, water or salt that it would have been cooked in. */
+const isCookedIn = (food?: Food): boolean => !!food && (!!food.staple || food.kind === 'fat');
+
+/** Whether all that a step cooks was left out, but for the fat, water or salt that it would have been cooked in. */
 export function isEmptied(step: Step, fitted: readonly FittedIngredient[]): boolean {
   const own = fitted.filter(({ original }) => step.ingredientIds.includes(original.id));
-  if (own.some(({ used }) => used && !foodById(used.foodId)?.staple)) return false;
+  if (own.some(({ used }) => used && !isCookedIn(foodById(used.foodId)))) return false;
   const [opening, food] = markStep(step, fitted).runs;
   return food?.change?.used === null && COOKS_ONE_FOOD.test(opening!.text);
 }

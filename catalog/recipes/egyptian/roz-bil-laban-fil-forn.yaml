@@ -5,7 +5,7 @@ course: sweet
 serves: 6
 minutes: {prep: 8, cook: 48, wait: 180}
 equipment: [فرن, أطباق فخار]
-picture: pudding golden
+picture: pudding white
 steps:
 - do: نطبخ الأرز المغسول في الماء على نار هادئة 12 دقيقة.
   add: [short-grain-rice 0.5 cup, water 1.25 cup]

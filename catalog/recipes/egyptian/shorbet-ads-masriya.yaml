@@ -16,7 +16,7 @@ steps:
 - do: نطحنها مع الكمون والملح حتى تنعم.
   add: [cumin 2 tsp, salt 2 tsp]
   skill: [blend]
-- do: نسخّن السمن في القدر، ونحمّر فيه الشعرية إن أردناها 3 دقائق.
+- do: نحمّر الشعرية في القدر مع السمن 3 دقائق.
   add: [vermicelli 4 tbsp optional, ghee 2 tbsp or vegetable-oil]
   timer: 3
   skill: [toast]
