@@ -10,16 +10,27 @@ import { readProse } from './prose';
 import type { OwnRecipe } from './schema';
 import { readOwnIngredient } from './tags';
 
+/** By name and not by place, so that a line keeps its tick and its share of the shopping when another is deleted. */
+function idsOf(names: readonly string[]): string[] {
+  const seen = new Map<string, number>();
+  return names.map((name) => {
+    const nth = (seen.get(name) ?? 0) + 1;
+    seen.set(name, nth);
+    return `${name} ${nth}`;
+  });
+}
+
 /** The cook's own recipe in the shape that every screen and rule takes. */
 export function asRecipe(own: OwnRecipe): Recipe {
   const { photo, ...fields } = own;
+  const ids = idsOf(own.ingredients.map(({ name }) => name));
   const ingredients = own.ingredients.map((ingredient, position): Ingredient => {
     const { foodId, category, allergenTags, dependsOnBrand, unchecked } = readOwnIngredient(ingredient);
     const { name, amount, unit, countedAs, group } = ingredient;
     const note = noteAtAnyScale(ingredient, own.baseServings);
     const written = { name, normalizedName: normalizeName(name), amount, unit, countedAs, note, group };
     return {
-      id: `i${position + 1}`,
+      id: ids[position]!,
       ...written,
       foodId,
       category,

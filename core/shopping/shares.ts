@@ -3,7 +3,7 @@ import Big from 'big.js';
 import type { FittedIngredient } from '../allergens/fit';
 import { slotId, type PlanSlot } from '../plan/week';
 import { inSmallUnit } from '../quantity/scale';
-import type { Recipe } from '../recipe/schema';
+import type { Ingredient, Recipe } from '../recipe/schema';
 import { recipePurchases, type Purchase, type Share, type ShoppingItem } from './list';
 
 /** Items to write by id, with null for those to delete. */
@@ -53,27 +53,51 @@ function takeOut(list: readonly ShoppingItem[], peopleToTake: (share: Share) => 
   return changes;
 }
 
-/** What a swap, an omission or its undoing does to a list that has the dish. What is checked is not bought again. */
-export function followSwap(
+interface Following {
+  changes: ItemChanges;
+  purchases: Purchase[];
+}
+
+/** What it does to a list that has the dish when these lines are swapped, left out or put back. What is checked is not bought again. */
+export function followLines(
   list: readonly ShoppingItem[],
   recipe: Recipe,
-  now: FittedIngredient,
-): { changes: ItemChanges; purchases: Purchase[] } {
-  const isOfLine = ({ recipeId, ingredientId }: Share): boolean =>
-    recipeId === recipe.id && ingredientId === now.original.id;
-  const bought = list.flatMap(({ checked, foodId, shares = [] }) =>
-    checked && foodId === now.used?.foodId ? shares.filter(isOfLine).map(({ listingId }) => listingId) : [],
-  );
-  const waiting = openShares(list).filter(
-    ({ recipeId, listingId }) => recipeId === recipe.id && !bought.includes(listingId),
-  );
-  const listings = new Map(waiting.map((share) => [share.listingId, share]));
+  lines: readonly FittedIngredient[],
+): Following {
+  const isOf = (line: FittedIngredient, { recipeId, ingredientId }: Share): boolean =>
+    recipeId === recipe.id && ingredientId === line.original.id;
+  const waiting = openShares(list).filter(({ recipeId }) => recipeId === recipe.id);
+  const listings = [...new Map(waiting.map((share) => [share.listingId, share])).values()];
+  const isBought = (line: FittedIngredient, listingId: string): boolean =>
+    list.some(
+      ({ checked, foodId, shares = [] }) =>
+        checked &&
+        foodId === line.used?.foodId &&
+        shares.some((share) => share.listingId === listingId && isOf(line, share)),
+    );
   return {
-    changes: takeOut(list, (share) => (isOfLine(share) ? share.people : 0)),
-    purchases: [...listings.values()].flatMap(({ listingId, slot, people }) =>
-      recipePurchases(recipe, [now], { listingId, slot, people }),
+    changes: takeOut(list, (share) => (lines.some((line) => isOf(line, share)) ? share.people : 0)),
+    purchases: listings.flatMap(({ listingId, slot, people }) =>
+      recipePurchases(
+        recipe,
+        lines.filter((line) => !isBought(line, listingId)),
+        { listingId, slot, people },
+      ),
     ),
   };
+}
+
+/** The lines that the cook took out of their own recipe, added to it or changed. The others stay as the list has them. */
+export function editedLines(before: Recipe, now: Recipe): FittedIngredient[] {
+  const asBought = ({ baseServings }: Recipe, line: Ingredient): string =>
+    JSON.stringify([baseServings, { ...line, note: undefined, group: undefined }]);
+  const unchanged = new Set(before.ingredients.map((line) => asBought(before, line)));
+  const gone = before.ingredients.filter(({ id }) => !now.ingredients.some((line) => line.id === id));
+  const changed = now.ingredients.filter((line) => !unchanged.has(asBought(now, line)));
+  return [
+    ...gone.map((original) => ({ original, used: null, changed: true })),
+    ...changed.map((original) => ({ original, used: original, changed: false })),
+  ];
 }
 
 /** What the list still holds for a week's meals that have since been removed, replaced or made smaller. */

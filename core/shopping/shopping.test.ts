@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 
 import { choiceOf, fitIngredients } from '../allergens/fit';
+import { asRecipe } from '../own/as-recipe';
+import { BLANK_DRAFT, BLANK_INGREDIENT, recipeFormSchema } from '../own/form';
 import { slotId, type PlanSlot } from '../plan/week';
 import { handyText, showAmount } from '../quantity/show';
-import type { Ingredient, Portion } from '../recipe/schema';
+import type { Ingredient, Portion, Recipe } from '../recipe/schema';
 import type { Unit } from '../recipe/vocabulary';
 import { portion, recipe } from '../testing/recipes';
 import {
@@ -16,7 +18,7 @@ import {
   type ShoppingItem,
 } from './list';
 import { shareText } from './share-text';
-import { followSwap, sharesUnder, surplusOf, type ItemChanges } from './shares';
+import { editedLines, followLines, sharesUnder, surplusOf, type ItemChanges } from './shares';
 
 let ids = 0;
 const add = (list: ShoppingItem[], purchases: Purchase[]) => {
@@ -171,7 +173,7 @@ describe('a swap made after the dish is on the list', () => {
   const [tahini, almond] = dish.ingredients;
   const listed = (people: number) => recipePurchases(dish, fitIngredients(dish, [], []), listing(people));
   const choose = (list: ShoppingItem[], original: Ingredient, used: Portion | null) => {
-    const { changes, purchases } = followSwap(list, dish, { original, used, changed: used !== original });
+    const { changes, purchases } = followLines(list, dish, [{ original, used, changed: used !== original }]);
     return add(changed(list, changes), purchases);
   };
   const checked = (list: ShoppingItem[], foodId: string) =>
@@ -230,6 +232,62 @@ describe('a swap made after the dish is on the list', () => {
       },
     );
     fc.assert(property, { seed: 9 });
+  });
+});
+
+describe('an own recipe that is edited after it is on the list', () => {
+  const own = (lines: Record<string, number>, baseServings = 4) =>
+    asRecipe({
+      ...recipeFormSchema.parse({
+        ...BLANK_DRAFT,
+        title: 'داوود باشا',
+        ingredients: Object.entries(lines).map(([name, amount]) => ({
+          ...BLANK_INGREDIENT,
+          name,
+          amount: String(amount),
+          unit: 'g',
+        })),
+        steps: [{ text: 'نطبخه', minutes: '' }],
+      }),
+      baseServings,
+      id: 'own_1',
+      updatedAt: '2027-01-06T00:00:00.000Z',
+    });
+  const first = own({ صنوبر: 50, سمنة: 30, أرز: 400 });
+  const listed = (dish = first) => add([], recipePurchases(dish, fitIngredients(dish, [], []), listing(8)));
+  const edit = (list: ShoppingItem[], before: Recipe, now: Recipe) => {
+    const { changes, purchases } = followLines(list, now, editedLines(before, now));
+    return add(changed(list, changes), purchases);
+  };
+
+  test.each<[string, ShoppingItem[], Recipe, string[]]>([
+    ['a line deleted and one replaced', listed(), own({ 'زيت زيتون': 30, أرز: 400 }), ['olive-oil 60', 'rice 800']],
+    ['every line replaced', listed(), own({ برغل: 100 }), ['bulgur 200']],
+    [
+      'written for more people',
+      listed(),
+      own({ صنوبر: 50, سمنة: 30, أرز: 400 }, 8),
+      ['ghee 30', 'pine-nut 50', 'rice 400'],
+    ],
+    [
+      'a row that the cook deleted stays away',
+      listed().filter(({ foodId }) => foodId !== 'rice'),
+      own({ سمنة: 40, أرز: 400 }),
+      ['ghee 80'],
+    ],
+    ['a list without the dish', [], own({ برغل: 100 }), []],
+  ])('%s', (_, list, now, after) => expect(rows(edit(list, first, now))).toEqual(after));
+
+  test('any run of edits leaves the list as adding the last version would', () => {
+    const lines = fc.dictionary(fc.constantFrom('صنوبر', 'سمنة', 'أرز', 'برغل'), fc.integer({ min: 1, max: 4 }), {
+      minKeys: 1,
+    });
+    const property = fc.property(fc.array(lines, { minLength: 1, maxLength: 4 }), (edits) => {
+      const versions = [first, ...edits.map((each) => own(each))];
+      const list = versions.slice(1).reduce((items, now, at) => edit(items, versions[at], now), listed());
+      expect(rows(list)).toEqual(rows(listed(versions.at(-1))));
+    });
+    fc.assert(property, { seed: 10, numRuns: 50 });
   });
 });
 

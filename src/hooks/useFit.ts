@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import { choiceOf, choicesInForce, type FittedIngredient } from '@core/allergens/fit';
+import { choiceOf, choicesInForce, judgePortion, type FittedIngredient } from '@core/allergens/fit';
 import { standingOf, type Standing } from '@core/allergens/standing';
 import { foodFacts, judge } from '@core/allergens/verdict';
 import { foodById } from '@core/foods/dictionary';
@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 import { commit, useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
-import { swapOnList } from '@/store/shopping';
+import { followOnList } from '@/store/shopping';
 
 import { useLibrary } from './useLibrary';
 import { useDeclaredAllergens } from './useSettings';
@@ -31,6 +31,12 @@ export function useFit(recipe: Recipe): Standing {
     const inForce = choicesInForce(fit.ingredients);
     if (!isCurrent || !choices || inForce.length === choices.length) return;
     void commit({ choices: { [recipe.id]: inForce.length > 0 ? inForce : null } });
+    const backIn = fit.ingredients.filter(
+      ({ original }) =>
+        choices.some(({ ingredientId }) => ingredientId === original.id) &&
+        judgePortion(original, fit.declared) === 'clear',
+    );
+    if (followOnList(recipe, backIn)) say({ text: t('listFollowed') });
     // It may already be in the pot or the basket, so its going is never silent.
     const unfit = choices
       .flatMap(({ swapFoodId }) => foodById(swapFoodId) ?? [])
@@ -58,5 +64,5 @@ export function chooseWay(recipe: Recipe, { original, used }: FittedIngredient, 
   const changed = way !== original;
   const choices = changed ? [...others, choiceOf(original, way)] : others;
   void commit({ choices: { [recipe.id]: choices.length > 0 ? choices : null } });
-  if (swapOnList(recipe, { original, used: way, changed })) say({ text: t('listFollowed') });
+  if (followOnList(recipe, [{ original, used: way, changed }])) say({ text: t('listFollowed') });
 }

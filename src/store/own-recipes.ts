@@ -1,12 +1,14 @@
 import { withCorrection } from '@core/cooking/session';
 import type { Draft, RecipeValues } from '@core/own/form';
 import { OWN_ID_PREFIX } from '@core/own/schema';
+import { editedLines } from '@core/shopping/shares';
 import { discardFiles } from '@/services/discard-files';
 import { newId } from '@/services/ids';
 
 import { commit, deletions, useKitchen } from './kitchen';
 import { ownAsRecipe } from './library';
 import type { Changes, Saved } from './saved';
+import { correctItems, followOnList } from './shopping';
 
 export function photosInUse({ recipes, drafts }: Saved): string[] {
   return [...Object.values(recipes), ...Object.values(drafts)].flatMap(({ photo }) => photo ?? []);
@@ -37,14 +39,19 @@ export function saveDraft(id: string, draft: Draft | null): Promise<boolean> {
   return commitAndTidy({ drafts: { [id]: draft } });
 }
 
+/** A dish on the stove and the shopping list follow an edit. */
 export function saveOwnRecipe(id: string, values: RecipeValues): Promise<boolean> {
   const own = { ...values, id, updatedAt: new Date().toISOString() };
-  const cooking = useKitchen.getState().sessions[id];
-  return commitAndTidy({
+  const recipe = ownAsRecipe(own);
+  const { sessions, recipes } = useKitchen.getState();
+  const stored = commitAndTidy({
     recipes: { [id]: own },
     drafts: { [id]: null },
-    sessions: cooking && { [id]: withCorrection(cooking, ownAsRecipe(own)) },
+    sessions: sessions[id] && { [id]: withCorrection(sessions[id], recipe) },
   });
+  if (recipes[id]) followOnList(recipe, editedLines(ownAsRecipe(recipes[id]), recipe));
+  correctItems(recipe);
+  return stored;
 }
 
 /** History keeps its entries. Ending the session cancels its timers. */

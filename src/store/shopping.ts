@@ -2,7 +2,7 @@ import type { FittedIngredient } from '@core/allergens/fit';
 import type { Recipe } from '@core/recipe/schema';
 import { correctedItem, isBehind } from '@core/shopping/corrections';
 import { addPurchases, type Purchase, type ShoppingItem } from '@core/shopping/list';
-import { followSwap, type ItemChanges } from '@core/shopping/shares';
+import { followLines, type ItemChanges } from '@core/shopping/shares';
 import { newId } from '@/services/ids';
 
 import { commit, deletions, useKitchen } from './kitchen';
@@ -41,9 +41,9 @@ export function correctItems(latest: Recipe): void {
   if (items.length > 0) putItems(items.map((item) => correctedItem(item, latest)));
 }
 
-/** Brings a swap or an omission to a dish that is on the list. Returns whether that changed anything. */
-export function swapOnList(recipe: Recipe, now: FittedIngredient): boolean {
-  const { changes, purchases } = followSwap(Object.values(useKitchen.getState().shopping), recipe, now);
+/** Brings swaps, omissions or edits to a dish that is on the list. Returns whether that changed anything. */
+export function followOnList(recipe: Recipe, lines: readonly FittedIngredient[]): boolean {
+  const { changes, purchases } = followLines(Object.values(useKitchen.getState().shopping), recipe, lines);
   const follows = purchases.length + Object.keys(changes).length > 0;
   if (follows) changeList(changes, purchases);
   return follows;

@@ -136,6 +136,18 @@ test('a swap chosen after shopping changes the list, and the dish is marked amon
   expect(rowOf(HUMMUS.title).getByText(t('mendedFor', sesame))).toBeOnTheScreen();
 });
 
+test('a swap leaves the list when its allergy is no longer declared', async () => {
+  onboard({ allergens: ['sesame'] });
+  await launch(`/recipe/${HUMMUS.id}`);
+  await press('زبدة بذور دوار الشمس', 'radio');
+  await press(t('addToShopping'));
+  onboard({ allergens: [] });
+  await launch(`/recipe/${HUMMUS.id}`);
+  const names = storage.records('shopping').map(({ name }) => name);
+  expect(names).toContain('طحينة');
+  expect(names).not.toContain('زبدة بذور دوار الشمس');
+});
+
 test('a dish with no swap for its allergen says so', async () => {
   onboard({ allergens: ['sesame'] });
   server.catalogue.publish([{ ...HUMMUS, ingredients: HUMMUS.ingredients.map((item) => ({ ...item, swaps: [] })) }]);

@@ -43,6 +43,18 @@ test('check 10, user recipe lifecycle: it is found, its new title shows, and del
   expect([...storage.records('plan'), ...storage.records('recipes'), ...storage.records('drafts')]).toEqual([]);
 });
 
+test('an edit reaches the shopping list', async () => {
+  await press(SAVE);
+  await press(new RegExp(TITLE));
+  await press(t('addToShopping'));
+  await press(new RegExp(`^${t('edit')}$`));
+  await type(t('ingredientNumber', { number: 1 }), 'دقيق حمص');
+  await press(SAVE);
+  await launch('/shopping');
+  expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+  expect(screen.getByText('دقيق حمص')).toBeOnTheScreen();
+});
+
 test('with the camera denied, the Editor says so and saves without an image', async () => {
   pickers.cameraAnswer = 'denied';
   await press(t('camera'));
