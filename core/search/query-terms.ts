@@ -34,6 +34,8 @@ function respace(terms: string[], index: SearchIndex): string[] {
       oneTypoFrom(index.terms, term).length > 0
     )
       return term;
+    // بلزيتون is بالزيتون as it is said.
+    if (term.startsWith('بل') && isWord(termOf(term.slice(2)))) return termOf(term.slice(2));
     for (let cut = 2; cut <= term.length - 3; cut++) {
       const halves = [termOf(term.slice(0, cut)), termOf(term.slice(cut))];
       if (halves.every((half) => index.names.has(half) || (!isWord(term) && isWord(half)))) return halves;
