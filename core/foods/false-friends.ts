@@ -47,7 +47,9 @@ const COARSE_THINGS = wordSet('ملح فلفل سكر');
 const OFF_THE_BONE = wordSet('منزوع منزوعة مخلي مخلية مسحب مسحبة من عن على مع بدون دون بلا');
 
 const AMOUNTS = wordSet('نحو حوالي تقريبا نصف ربع واحد');
-const LENGTHS = wordSet('سم سنتيمتر سنتيمترين سنتيمترات سنتي سنتم ملم مم مليمتر مليمترين إنش بوصة إصبع إصبعين cm mm');
+const LENGTHS = wordSet(
+  'سم سنتيمتر سنتيمترين سنتيمترات سنتي سنتم ملم مم مليمتر مليمترين إنش بوصة إصبع إصبعين صباع cm mm',
+);
 const WEIGHTS = wordSet('كيلو كيلوغرام كيلوجرام كغ كغم كجم غ غم جم غرام جرام كوب أكواب');
 /** What a thickness or a diameter is said to be of, or as great as. */
 const MEASURED = wordSet(`

@@ -2,7 +2,7 @@ import type { Allergen } from '../recipe/vocabulary';
 import { isIn, lookUp } from '../text/stems';
 import { tokenize, wordMap, type Token } from '../text/tokens';
 import { mayHedge, offersChoice, ORDINARY_IN_A_CHOICE } from './hedges';
-import { roleOf } from './roles';
+import { roleAt } from './roles';
 import type { Analysis } from './spelling';
 
 /** What "free from" rules out. Narrower than what a search takes: free of wheat or lactose settles nothing. */
@@ -17,7 +17,7 @@ export const FREE_FROM = wordMap<Allergen>([
 
 /** How many tokens from here on say which make is meant: خالي من الغلوتين, egg-free, نباتي. */
 function claimLength(tokens: readonly Token[], from: number): number {
-  const role = (at: number): string | undefined => tokens[at] && roleOf(tokens[at].key)?.role;
+  const role = (at: number): string | undefined => roleAt(tokens, at)?.role;
   const first = role(from);
   if (first === 'imitation') return 1;
   if (lookUp(FREE_FROM, tokens[from]) && role(from + 1) === 'free') return 2;

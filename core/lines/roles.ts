@@ -1,6 +1,6 @@
 import { isNumberWord, numberWords } from '../text/numbers';
 import { readingsOf, stemOf } from '../text/stems';
-import { keysOf } from '../text/tokens';
+import { keysOf, type Token } from '../text/tokens';
 import { EVERYDAY_WORDS } from './everyday-words';
 import { HINT_WORDS } from './hints';
 import { NOTE_WORDS } from './note-words';
@@ -102,4 +102,10 @@ export function roleOf(key: string): RoleReading | undefined {
     if (role) return { role, particle, isPlain: false };
   }
   return undefined;
+}
+
+/** The same for a word in its place: غير denies, but من غير is بدون. */
+export function roleAt(tokens: readonly Token[], at: number): RoleReading | undefined {
+  const key = tokens[at]?.key;
+  return key === undefined ? undefined : roleOf(key === 'غير' && tokens[at - 1]?.key === 'من' ? 'بدون' : key);
 }

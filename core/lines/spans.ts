@@ -2,7 +2,7 @@ import type { Food } from '../foods/dictionary';
 import { isFigurative } from '../foods/false-friends';
 import { phrasesAt, type Phrase } from '../foods/phrases';
 import { wordSet, type Token } from '../text/tokens';
-import { roleOf, type Role, type RoleReading } from './roles';
+import { roleAt, type Role, type RoleReading } from './roles';
 
 /** A run of tokens that means one thing. Only a food takes more than one. */
 export interface Span {
@@ -31,7 +31,7 @@ function outranks(role: RoleReading | undefined, phrase: Phrase, key: string): b
 }
 
 function choicesAt(tokens: readonly Token[], from: number, token: Token): Span[] {
-  const role = roleOf(token.key);
+  const role = roleAt(tokens, from);
   const choices: Span[] = [];
   let isFigure = false;
   for (const phrase of token.kind === 'mark' ? [] : phrasesAt(tokens, from)) {
