@@ -39,7 +39,7 @@ export function StartCooking({ recipe, slotId, peopleNow }: StartCookingProps): 
   const resumeLabel = `${t('resume')} ${t('forPeople', { count: cookingFor ?? 0 })}`;
   return (
     <>
-      {focused && <TimerStrip timersOnly />}
+      {focused && <TimerStrip offeredId={recipe.id} />}
       {underWay ? (
         <Box className="flex-row items-center gap-2">
           <Button large label={resumeLabel} className="flex-1" onPress={resume} />

@@ -36,6 +36,7 @@ export const StepBody = memo(function StepBody({
   compact,
 }: StepBodyProps): ReactElement {
   const own = ingredients.filter(({ original }) => step.ingredientIds.includes(original.id));
+  const emptied = isEmptied(step, ingredients);
   return (
     <Box className={compact ? 'gap-2' : 'gap-4'}>
       <StepText step={step} ingredients={ingredients} size={compact ? 'base' : '2xl'} />
@@ -46,10 +47,8 @@ export const StepBody = memo(function StepBody({
           ))}
         </Box>
       )}
-      {step.timerSeconds !== null && isEmptied(step, ingredients) && (
-        <Notice tint="info" text={t('nothingLeftInStep')} />
-      )}
-      {step.cue && (
+      {step.timerSeconds !== null && emptied && <Notice tint="info" text={t('nothingLeftInStep')} />}
+      {step.cue && !emptied && (
         <Box className="flex-row items-center gap-2">
           <Icon of={EyeIcon} tone="accent" size={compact ? 18 : 26} />
           <Txt size={compact ? 'sm' : 'lg'} tone="accent" className="flex-1">

@@ -18,8 +18,8 @@ import { Countdown } from './StepTimer';
 interface TimerStripProps {
   /** The dish whose screen this is. Its timers need no dish name, and open without leaving it. */
   currentId?: string;
-  /** Leaves out the dishes that have no timer going. */
-  timersOnly?: boolean;
+  /** A dish that the screen has its own way to. */
+  offeredId?: string;
   /** Shares their lines. */
   children?: ReactNode;
 }
@@ -62,11 +62,9 @@ function TimerChip({ recipeId, dish, timer, currentId }: TimerChipProps): ReactE
 }
 
 /** Every running or paused timer of every dish, and the way to each other dish that has none. */
-export function TimerStrip({ currentId, timersOnly, children }: TimerStripProps): ReactElement | null {
+export function TimerStrip({ currentId, offeredId = currentId, children }: TimerStripProps): ReactElement | null {
   const stove = useStove();
-  const untimed = stove.filter(
-    ({ recipeId, timers }) => !timersOnly && recipeId !== currentId && !timers.some(isInUse),
-  );
+  const untimed = stove.filter(({ recipeId, timers }) => recipeId !== offeredId && !timers.some(isInUse));
   const timers = stove.flatMap(({ recipeId, recipe, timers }) =>
     timers.filter(isInUse).map((timer) => ({ recipeId, dish: recipe.title, timer })),
   );

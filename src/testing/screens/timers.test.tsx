@@ -216,3 +216,11 @@ test('the page of another dish shows a running timer, and leads back to its step
   await press(/10:00|09:59/, 'button', timerStrip());
   expect(stepShown()).toBe(1);
 });
+
+test('it also leads back to a dish that has no timer going', async () => {
+  await cook(soupFor(10));
+  await turnTo(2);
+  await visit(`/recipe/${MANDI.id}`);
+  await press(SOUP.title, 'button', timerStrip());
+  expect(stepShown()).toBe(2);
+});
