@@ -44,6 +44,11 @@ export function weekDates(weekStart: string): string[] {
   return Array.from({ length: 7 }, (_, day) => addLocalDays(weekStart, day));
 }
 
+/** Whether a meal is still to be cooked, today or later. */
+export function isAwaited({ weekStart, day, cooked }: PlanSlot, today: string): boolean {
+  return !cooked && addLocalDays(weekStart, day) >= today;
+}
+
 /** The Saturday that starts a date's week, and the date's place in it. */
 export function placeInWeek(date: string): Pick<SlotKey, 'weekStart' | 'day'> {
   const weekStart = localDate(startOfWeek(parseISO(date), { weekStartsOn: SATURDAY }));

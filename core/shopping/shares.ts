@@ -4,6 +4,7 @@ import type { FittedIngredient } from '../allergens/fit';
 import { slotId, type PlanSlot } from '../plan/week';
 import { inSmallUnit } from '../quantity/scale';
 import type { Ingredient, Recipe } from '../recipe/schema';
+import { lessBought } from './bought';
 import { recipePurchases, type Purchase, type Share, type ShoppingItem } from './list';
 
 /** Items to write by id, with null for those to delete. */
@@ -58,32 +59,28 @@ interface Following {
   purchases: Purchase[];
 }
 
-/** What it does to a list that has the dish when these lines are swapped, left out or put back. What is checked is not bought again. */
+/**
+ * What it does to the list when these lines of a dish are swapped, left out or edited. It concerns each adding of the
+ * dish that has an unchecked item, or is for one of the `awaited` slots. What is checked is not bought again.
+ */
 export function followLines(
   list: readonly ShoppingItem[],
   recipe: Recipe,
   lines: readonly FittedIngredient[],
+  awaited: readonly PlanSlot[] = [],
 ): Following {
-  const isOf = (line: FittedIngredient, { recipeId, ingredientId }: Share): boolean =>
-    recipeId === recipe.id && ingredientId === line.original.id;
-  const waiting = openShares(list).filter(({ recipeId }) => recipeId === recipe.id);
-  const listings = [...new Map(waiting.map((share) => [share.listingId, share])).values()];
-  const isBought = (line: FittedIngredient, listingId: string): boolean =>
-    list.some(
-      ({ checked, foodId, shares = [] }) =>
-        checked &&
-        foodId === line.used?.foodId &&
-        shares.some((share) => share.listingId === listingId && isOf(line, share)),
-    );
+  const isOfDish = ({ recipeId }: Pick<Share, 'recipeId'>): boolean => recipeId === recipe.id;
+  const slots = awaited.filter(isOfDish).map(slotId);
+  const planned = list.flatMap(({ shares = [] }) => shares).filter(({ slot }) => slot && slots.includes(slot));
+  // The unchecked come last, since only they have followed a meal that was made smaller.
+  const listings = new Map([...planned, ...openShares(list)].filter(isOfDish).map((share) => [share.listingId, share]));
+  const isOfLines = (share: Share): boolean =>
+    isOfDish(share) && lines.some(({ original }) => original.id === share.ingredientId);
   return {
-    changes: takeOut(list, (share) => (lines.some((line) => isOf(line, share)) ? share.people : 0)),
-    purchases: listings.flatMap(({ listingId, slot, people }) =>
-      recipePurchases(
-        recipe,
-        lines.filter((line) => !isBought(line, listingId)),
-        { listingId, slot, people },
-      ),
-    ),
+    changes: takeOut(list, (share) => (isOfLines(share) ? share.people : 0)),
+    purchases: [...listings.values()]
+      .flatMap(({ listingId, slot, people }) => recipePurchases(recipe, lines, { listingId, slot, people }))
+      .flatMap((purchase) => lessBought(list, purchase)),
   };
 }
 

@@ -278,6 +278,35 @@ describe('an own recipe that is edited after it is on the list', () => {
     ['a list without the dish', [], own({ برغل: 100 }), []],
   ])('%s', (_, list, now, after) => expect(rows(edit(list, first, now))).toEqual(after));
 
+  describe('with the rice checked', () => {
+    const check = (list: ShoppingItem[]) => list.map((item) => ({ ...item, checked: item.foodId === 'rice' }));
+    const withRice = (grams: number) => own({ صنوبر: 50, سمنة: 30, أرز: grams });
+    const riceIn = (list: ShoppingItem[]) => rows(list.filter(({ foodId }) => foodId === 'rice'));
+
+    test.each([
+      [[500], ['rice 200', 'rice 800']],
+      [[300], ['rice 800']],
+      [
+        [500, 600],
+        ['rice 400', 'rice 800'],
+      ],
+      [[500, 400], ['rice 800']],
+    ])('400 g changed to %j leaves %j', (amounts, after) => {
+      const versions = [first, ...amounts.map(withRice)];
+      const list = versions.slice(1).reduce((items, now, at) => edit(items, versions[at], now), check(listed()));
+      expect(riceIn(list)).toEqual(after);
+    });
+
+    test('a list that is all checked follows only for a meal that is still to come', () => {
+      const meal = { weekStart: '2027-01-09', day: 0, meal: 'lunch', recipeId: first.id, people: 4 } as const;
+      const purchases = recipePurchases(first, fitIngredients(first, [], []), listing(4, slotId(meal)));
+      const list = add([], purchases).map((item) => ({ ...item, checked: true }));
+      const now = withRice(500);
+      const toBuy = (awaited: PlanSlot[]) => followLines(list, now, editedLines(first, now), awaited).purchases;
+      expect([toBuy([meal]), toBuy([])]).toMatchObject([[{ foodId: 'rice', amount: 100 }], []]);
+    });
+  });
+
   test('any run of edits leaves the list as adding the last version would', () => {
     const lines = fc.dictionary(fc.constantFrom('صنوبر', 'سمنة', 'أرز', 'برغل'), fc.integer({ min: 1, max: 4 }), {
       minKeys: 1,

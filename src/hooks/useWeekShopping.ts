@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 import { fitIngredients } from '@core/allergens/fit';
 import { onceEach } from '@core/once-each';
 import { peopleToShopFor, slotId, type PlanSlot } from '@core/plan/week';
-import { recipePurchases } from '@core/shopping/list';
+import { lessBought, takenOver } from '@core/shopping/bought';
+import { recipePurchases, type ShoppingItem } from '@core/shopping/list';
 import { surplusOf } from '@core/shopping/shares';
 import { t } from '@/i18n';
 import { newId } from '@/services/ids';
@@ -13,7 +14,7 @@ import { commit, useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
 import type { Saved } from '@/store/saved';
 import { settingsOf } from '@/store/settings';
-import { changeList } from '@/store/shopping';
+import { byId, changeList } from '@/store/shopping';
 
 import { slotsOfWeek } from './usePlan';
 import { listOf } from './useRecords';
@@ -68,6 +69,13 @@ function noteShopped(slots: readonly PlanSlot[]): void {
   void commit({ plan: Object.fromEntries(noted) });
 }
 
+function lastCooked({ history }: Saved, id: string): string | undefined {
+  return listOf(history)
+    .flatMap(({ recipeId, cookedAt }) => (recipeId === id ? cookedAt : []))
+    .sort()
+    .at(-1);
+}
+
 /** Resolves to the recipes that could not be had. */
 async function shopFor(weekStart: string, errand: Errand): Promise<string[]> {
   const slots = slotsOfWeek(weekStart);
@@ -75,17 +83,22 @@ async function shopFor(weekStart: string, errand: Errand): Promise<string[]> {
   const wanted = slots.filter((slot) => peopleFor(slot) > 0);
   const recipes = await Promise.all(wanted.map(({ recipeId }) => obtainRecipe(recipeId)));
   const saved = useKitchen.getState();
+  let moved: Saved['shopping'] = {};
+  const listNow = (): ShoppingItem[] => Object.values({ ...saved.shopping, ...moved });
   const purchases = wanted.flatMap((slot, position) => {
     const recipe = recipes[position];
     if (!recipe) return [];
+    const listing = { listingId: newId(), slot: slotId(slot), people: peopleFor(slot) };
+    const bought = takenOver(listNow(), saved.plan, slot, listing, lastCooked(saved, recipe.id));
+    moved = { ...moved, ...byId(bought) };
     const fitted = fitIngredients(recipe, saved.choices[recipe.id] ?? [], settingsOf(saved).allergens);
-    return recipePurchases(recipe, fitted, { listingId: newId(), slot: slotId(slot), people: peopleFor(slot) });
+    return recipePurchases(recipe, fitted, listing).flatMap((purchase) => lessBought(bought, purchase));
   });
   const leftOut = wanted.filter((_, position) => !recipes[position]);
   const surplus = errand === 'changes' ? surplusIn(saved, weekStart).changes : {};
   if (wanted.length > leftOut.length || Object.keys(surplus).length > 0) {
     const text = errand === 'all' ? addedText(recipes.flatMap((recipe) => recipe?.id ?? [])) : t('listUpdated');
-    const unlist = changeList(surplus, purchases);
+    const unlist = changeList({ ...moved, ...surplus }, purchases);
     const listed = slots.filter((slot) => !leftOut.includes(slot));
     noteShopped(listed.map((slot) => ({ ...slot, shoppedFor: slot.people })));
     const run = (): void => {

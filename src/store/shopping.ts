@@ -1,4 +1,5 @@
 import type { FittedIngredient } from '@core/allergens/fit';
+import { isAwaited, localDate } from '@core/plan/week';
 import type { Recipe } from '@core/recipe/schema';
 import { correctedItem, isBehind } from '@core/shopping/corrections';
 import { addPurchases, type Purchase, type ShoppingItem } from '@core/shopping/list';
@@ -7,7 +8,7 @@ import { newId } from '@/services/ids';
 
 import { commit, deletions, useKitchen } from './kitchen';
 
-const byId = (items: readonly ShoppingItem[]): Record<string, ShoppingItem> =>
+export const byId = (items: readonly ShoppingItem[]): Record<string, ShoppingItem> =>
   Object.fromEntries(items.map((item) => [item.id, item]));
 
 /** Changes or deletes items, and then merges the purchases in. Returns the way back. */
@@ -43,7 +44,9 @@ export function correctItems(latest: Recipe): void {
 
 /** Brings swaps, omissions or edits to a dish that is on the list. Returns whether that changed anything. */
 export function followOnList(recipe: Recipe, lines: readonly FittedIngredient[]): boolean {
-  const { changes, purchases } = followLines(Object.values(useKitchen.getState().shopping), recipe, lines);
+  const { shopping, plan } = useKitchen.getState();
+  const awaited = Object.values(plan).filter((slot) => isAwaited(slot, localDate(new Date())));
+  const { changes, purchases } = followLines(Object.values(shopping), recipe, lines, awaited);
   const follows = purchases.length + Object.keys(changes).length > 0;
   if (follows) changeList(changes, purchases);
   return follows;

@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { happen, launch, onboard, press, visit } from '@/testing/app';
 import { turnTo } from '@/testing/cooking';
 import { network, server, storage } from '@/testing/phone';
-import { FATTOUSH, HUMMUS, lunch, MANDI, ownRecipe, SOUP } from '@/testing/samples';
+import { FATTOUSH, HUMMUS, lunch, MANDI, OWN_VALUES, ownRecipe, SOUP } from '@/testing/samples';
 
 test('the plan scrolls to today once it is laid out, and not again', async () => {
   jest.setSystemTime(new Date(2027, 0, 13, 12));
@@ -150,6 +150,32 @@ test('a meal removed after the week was added leaves the list when that is updat
   expect(storage.records('shopping')).toMatchObject([{ name: 'بيض', amount: 6 }]);
   await press(t('undo'));
   expect(storage.records('shopping')).toEqual(expect.arrayContaining(whole));
+});
+
+test.each([
+  ['is not bought again', 4, undefined, [6]],
+  ['is topped up for more people', 6, undefined, [3, 6]],
+  ['is bought again if the dish has been cooked since', 4, '2030-01-01T00:00:00.000Z', [6, 6]],
+])('what was checked for a meal that is then moved %s', async (_, people, cookedAt, eggs) => {
+  plan(lunch('own_a'));
+  storage.put('recipes', 'own_a', ownRecipe('own_a'));
+  await launch('/plan');
+  await press(t('shopForWeek'));
+  await visit('/shopping');
+  await press(/بيض/, 'checkbox');
+  await visit('/plan');
+  await press(t('removeNamed', { name: OWN_VALUES.title }));
+  const [[id, slot]] = Object.entries(lunch('own_a', 3));
+  plan({ [id]: { ...slot, people } });
+  if (cookedAt) storage.put('history', 'h', { id: 'h', recipeId: 'own_a', people: 4, cookedAt });
+  await launch('/plan');
+  await press(t('shopForWeek'));
+  expect(
+    storage
+      .records('shopping')
+      .map(({ amount }) => amount)
+      .sort(),
+  ).toEqual(eggs);
 });
 
 test('adding the week says so when one of its dishes was added from its own page', async () => {

@@ -1,0 +1,53 @@
+import Big from 'big.js';
+
+import { slotId, type PlanSlot } from '../plan/week';
+import { inSmallUnit } from '../quantity/scale';
+import type { Listing, Purchase, Share, ShoppingItem } from './list';
+
+const smallUnit = ({ unit }: Pick<Purchase, 'unit'>): Purchase['unit'] => unit && inSmallUnit(1, unit).unit;
+
+/** What is left to buy of a recipe's line, once the checked items that were listed for that same line are counted. */
+export function lessBought(list: readonly ShoppingItem[], purchase: Purchase): Purchase[] {
+  const line = purchase.shares![0]!;
+  const isOfLine = ({ listingId, ingredientId }: Share): boolean =>
+    listingId === line.listingId && ingredientId === line.ingredientId;
+  const bought = list
+    .filter(({ checked, foodId }) => checked && foodId === purchase.foodId)
+    .flatMap((item) => (item.shares ?? []).filter(isOfLine).map(({ amount }) => ({ item, amount })));
+  if (bought.length === 0) return [purchase];
+  // A row that the cook counted in jars cannot be compared, and is taken to be enough.
+  if (bought.some(({ item, amount }) => amount === 0 && item.amount !== null)) return [];
+  const amount = bought
+    .filter(({ item }) => smallUnit(item) === smallUnit(purchase) && item.countedAs === purchase.countedAs)
+    .reduce((rest, part) => rest.minus(part.amount), Big(line.amount))
+    .round(6)
+    .toNumber();
+  const { writtenAmount } = line;
+  return amount > 0
+    ? [{ ...purchase, amount, writtenAmount, unit: smallUnit(purchase), shares: [{ ...line, amount }] }]
+    : [];
+}
+
+/**
+ * The checked items that a meal takes over from one of the same dish which has left the plan, as when it is moved to
+ * another day. What was listed before the dish was last cooked is taken to be used up.
+ */
+export function takenOver(
+  list: readonly ShoppingItem[],
+  plan: Record<string, PlanSlot>,
+  meal: PlanSlot,
+  { listingId }: Listing,
+  lastCookedAt = '',
+): ShoppingItem[] {
+  const isStray = ({ recipeId, slot }: Share): boolean =>
+    recipeId === meal.recipeId && slot !== undefined && plan[slot]?.recipeId !== recipeId;
+  const unused = list.filter(({ checked, createdAt }) => checked && createdAt > lastCookedAt);
+  const left = unused.flatMap(({ shares = [] }) => shares).find(isStray)?.slot;
+  const isTaken = (share: Share): boolean => isStray(share) && share.slot === left;
+  return unused
+    .filter(({ shares }) => shares?.some(isTaken))
+    .map((item) => ({
+      ...item,
+      shares: item.shares?.map((share) => (isTaken(share) ? { ...share, listingId, slot: slotId(meal) } : share)),
+    }));
+}
