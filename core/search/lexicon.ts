@@ -29,7 +29,7 @@ export const WISH_WORDS = byWord<Shelf>({
 });
 
 const BROAD_WORDS = byWord<Shelf>({
-  breakfast: 'فطور،فطار،إفطار،ريوق،ترويقة،سحور،breakfast',
+  breakfast: 'فطور،فطار،إفطار،ريوق،صبوح،ترويقة،سحور،breakfast',
   main: 'غداء،غدا،غذاء،غدوة،رئيسي،رئيسية،lunch',
   supper: 'عشاء،عشا،dinner،supper',
   soup: 'شوربات',

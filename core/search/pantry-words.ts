@@ -3,9 +3,9 @@ import { readName } from '../lines/read-name';
 import { analyse } from '../lines/spelling';
 import { sortsOf, type SearchIndex } from './index';
 import { foodLexicon } from './lexicon';
+import { foodsAtHand } from './loose-names';
 import { foodsBeginning, foodsOneTypoFrom } from './match';
 import type { PantryItem } from './pantry';
-import { meatsAtHand } from './plain-meat';
 import { termsOf, withoutParticle } from './terms';
 
 export const itemOfFood = ({ id, name }: Food): PantryItem => ({ name, foodId: id });
@@ -51,7 +51,7 @@ function itemsIn(name: string, index: SearchIndex): PantryItem[] {
   const items = things.map(({ food, from, to }) => {
     const written = name.slice(tokens[from]?.start, tokens[to - 1]?.end);
     if (!food) return guessed(written, index);
-    return meatsAtHand(written) ? { name: written.replace(/^و/, ''), foodId: food.id } : itemOfFood(food);
+    return foodsAtHand(written) ? { name: written.replace(/^و/, ''), foodId: food.id } : itemOfFood(food);
   });
   return items.every(({ unknown }) => unknown) ? [{ name, foodId: null, unknown: true }] : items;
 }

@@ -36,6 +36,15 @@ describe('search by ingredients', () => {
     expect(['دجاج', 'كبد دجاج'].map((typed) => pantryScorer(pantryItems(typed, index))(dish).matched)).toEqual([2, 1]);
   });
 
+  test.each([
+    ['بسباس', 'green-chili'],
+    ['بصل وبسباس', 'fennel'],
+    ['لبن', 'milk'],
+    ['عيش', 'rice'],
+  ])('%s covers %s, as it does in some country', (typed, foodId) =>
+    expect(pantryScorer(pantryItems(typed, index))(summary('طبق', foodId)).matched).toBe(1),
+  );
+
   test('synonyms match, staples leave both sides, and the missing are named', () => {
     expect(pantryScorer([...have, ...pantryItems('ملح', index)])(DISHES[8])).toEqual({
       matched: 2,

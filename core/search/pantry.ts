@@ -2,7 +2,7 @@ import { foodById, lineage } from '../foods/dictionary';
 import type { Summary } from '../recipe/schema';
 import { normalizeName } from '../text/fold';
 import { sortsOf } from './index';
-import { meatsAtHand } from './plain-meat';
+import { foodsAtHand } from './loose-names';
 
 /** Something that the cook has, under the name that they gave it. */
 export interface PantryItem {
@@ -34,7 +34,7 @@ export function isStaple(foodId: string): boolean {
 
 /** Scores recipes against what the cook has. */
 export function pantryScorer(items: readonly PantryItem[]): (summary: Summary) => PantryScore {
-  const foods = new Set(items.flatMap(({ name, foodId }) => meatsAtHand(name) ?? (foodId ? coveredBy(foodId) : [])));
+  const foods = new Set(items.flatMap(({ name, foodId }) => foodsAtHand(name) ?? (foodId ? coveredBy(foodId) : [])));
   const names = new Set(items.map(({ name }) => normalizeName(name)));
   return ({ foodIds, otherFoods = [] }) => {
     const needed = foodIds.filter((id) => !isStaple(id));

@@ -1,7 +1,7 @@
 import type { Food } from '../foods/dictionary';
 import { DIETS, WITHOUT_SHELF, type LeftOut } from './left-out';
 import type { SearchIndex } from './index';
-import { allergenNamed, DIET_WORDS, foodLexicon, isBroad, SHELF_WORDS } from './lexicon';
+import { ALLERGEN_WORDS, allergenNamed, DIET_WORDS, foodLexicon, isBroad, SHELF_WORDS } from './lexicon';
 import { meatsToLeaveOut } from './plain-meat';
 import { queryTerms } from './query-terms';
 import { WITHOUT, withoutParticle } from './terms';
@@ -35,9 +35,16 @@ function longestPhrase<Value>(
   return undefined;
 }
 
+/** خبز بدون غلوتين is a food in the shops, but in a search it asks for the breads that have none. */
+function foodNamed(phrase: string): Food | undefined {
+  const food = foodLexicon().byName.get(phrase);
+  const deniesAllergen = (word: string, at: number, words: string[]): boolean =>
+    WITHOUT.has(word) && ALLERGEN_WORDS.has(words[at + 1] ?? '');
+  return food && !phrase.split(' ').some(deniesAllergen) ? food : undefined;
+}
+
 export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
   const terms = queryTerms(text, index);
-  const { byName } = foodLexicon();
   const query: ParsedQuery = { words: [], leftOut: [], notExcluded: [] };
   let excluding = false;
   for (let at = 0; at < terms.length;) {
@@ -46,7 +53,7 @@ export function parseQuery(text: string, index: SearchIndex): ParsedQuery {
       at++;
       continue;
     }
-    const food = longestPhrase(terms, at, (phrase) => byName.get(phrase));
+    const food = longestPhrase(terms, at, foodNamed);
     const allergen = excluding ? longestPhrase(terms, at, allergenNamed) : undefined;
     const length = Math.max(food?.length ?? 1, allergen?.length ?? 1);
     const term = terms[at] ?? '';

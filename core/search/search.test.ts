@@ -227,3 +227,11 @@ test.each([
   const dishes = buildIndex([summary('جمبري مقلي', 'shrimp'), summary('دجاج مقلي', 'chicken')]);
   expect(searchText(dishes, query).dishes.map(({ title }) => title)).toEqual(found);
 });
+
+test.each(['خبز بدون غلوتين', 'خبز خالي من الجلوتين', 'gluten free خبز'])(
+  '%s asks for dishes, not the food',
+  (query) => {
+    const dishes = buildIndex([summary('خبز بلدي', 'flour'), summary('خبز الذرة', 'rice-flour')]);
+    expect(searchText(dishes, query)).toMatchObject({ dishes: [{ title: 'خبز الذرة' }], notFound: [] });
+  },
+);

@@ -17,6 +17,8 @@ import { listText } from '@/i18n/format';
 
 import { WhyHidden } from './WhyHidden';
 
+const FEW_RESULTS = 3;
+
 interface ResultsProps {
   request: SearchRequest;
   found: Findings;
@@ -50,7 +52,8 @@ export const Results = memo(function Results({
   };
   const hidden = hiddenCount > 0 ? t('hidden', { count: hiddenCount }) : undefined;
   const guessed = notFound.length > 0 && t('nearestTo', { words: notFound.join(' ') });
-  const counts = results.length > 0 ? [guessed, t('recipes', { count: results.length }), hidden] : [];
+  const others = results.length <= FEW_RESULTS && excludedCount > 0 && t('othersExcluded');
+  const counts = results.length > 0 ? [guessed, t('recipes', { count: results.length }), hidden, others] : [];
   const empty =
     pantry?.length === 0 ? (
       <Empty icon={CarrotIcon} title={t('pantryEmpty')} hint={t('pantryEmptyHint')} />

@@ -1,0 +1,17 @@
+import { sortsOf } from './index';
+import { meatsAtHand } from './plain-meat';
+import { termOf } from './terms';
+
+/** Words that are one food in one country and another in the next, where the dictionary can give only one. */
+const BY_COUNTRY = new Map(
+  Object.entries({
+    بسباس: ['fennel', 'green-chili', 'red-chili'],
+    لبن: ['yogurt', 'milk', 'buttermilk'],
+    عيش: ['bread', 'rice'],
+  }).map(([word, foodIds]) => [termOf(word), foodIds]),
+);
+
+/** The foods that a loose name may stand for in the cook's kitchen, or nothing for an exact one. */
+export function foodsAtHand(name: string): string[] | undefined {
+  return meatsAtHand(name) ?? BY_COUNTRY.get(termOf(name.replace(/^و/, '')))?.flatMap(sortsOf);
+}
