@@ -23,10 +23,13 @@ function useDownloaded(id: string): UseQueryResult<Recipe> {
   });
 }
 
-/** This version of a catalogue recipe, if the device has it. It asks nothing of the network. */
-export function useCopyAtHand({ id, updatedAt }: Pick<Recipe, 'id' | 'updatedAt'>): Recipe | undefined {
-  const copies = [useQuery({ ...recipeQuery(id), enabled: false }).data, useDownloaded(id).data];
-  return copies.find((copy) => copy?.updatedAt === updatedAt) ?? undefined;
+/** This version of a catalogue recipe. It is fetched only if the device lacks it, as after a restore. */
+export function useVersion({ id, updatedAt }: Pick<Recipe, 'id' | 'updatedAt'>): Recipe | undefined {
+  const isIt = (copy?: Recipe | null): copy is Recipe => copy?.updatedAt === updatedAt;
+  const stored = useDownloaded(id);
+  const mayFetch = useOnline() && !stored.isLoading && !isIt(stored.data);
+  const remote = useQuery({ ...recipeQuery(id), enabled: ({ state }) => mayFetch && !isIt(state.data) });
+  return [remote.data, stored.data].find(isIt);
 }
 
 /** A recipe from wherever it can be had: the cook's own, the network or its cache, a download, or a dish on the stove. */

@@ -5,7 +5,7 @@ import { Pill } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { TriangleAlertIcon } from '@/components/ui/icons';
 import { useIsAdapted, useStanding } from '@/hooks/useFit';
-import { useCopyAtHand } from '@/hooks/useRecipe';
+import { useVersion } from '@/hooks/useRecipe';
 import { t } from '@/i18n';
 import { allergensText } from '@/i18n/format';
 
@@ -27,7 +27,7 @@ function AfterChanges({ recipe }: { recipe: Recipe }): ReactElement {
 }
 
 function Adapted({ dish }: { dish: Summary }): ReactElement {
-  const recipe = useCopyAtHand(dish);
+  const recipe = useVersion(dish);
   return recipe ? <AfterChanges recipe={recipe} /> : <AllergyBadge facts={dish} />;
 }
 

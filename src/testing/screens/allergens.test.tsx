@@ -1,5 +1,6 @@
 import { screen, within } from 'expo-router/testing-library';
 
+import { choiceOf } from '@core/allergens/fit';
 import { t } from '@/i18n';
 import { happen, launch, onboard, pass, press, type, visit } from '@/testing/app';
 import { network, server, storage, system } from '@/testing/phone';
@@ -15,6 +16,13 @@ async function returnLater() {
   jest.setSystemTime(Date.now() + 120_000);
   await happen(() => system.moveTo('active'));
 }
+
+test('a search that بدون leaves with few dishes says that there are others', async () => {
+  onboard();
+  await launch('/search');
+  await type(t('searchField'), 'بدون غلوتين');
+  expect(screen.getByTestId('result-count')).toHaveTextContent(new RegExp(t('othersExcluded')));
+});
 
 describe('hide mode', () => {
   beforeEach(() => onboard({ allergens: ['nuts'], allergyMode: 'hide' }));
@@ -134,6 +142,16 @@ test('a swap chosen after shopping changes the list, and the dish is marked amon
   const sesame = { names: t('allergen.sesame') };
   expect(rowOf(HUMMUS.title).getByText(t('originalHas', sesame))).toBeOnTheScreen();
   expect(rowOf(HUMMUS.title).getByText(t('mendedFor', sesame))).toBeOnTheScreen();
+});
+
+test('a list marks a swapped dish that the device has no copy of, as after a restore', async () => {
+  onboard({ allergens: ['sesame'] });
+  const tahini = HUMMUS.ingredients.find(({ foodId }) => foodId === 'tahini')!;
+  storage.put('choices', HUMMUS.id, [choiceOf(tahini, tahini.swaps[0])]);
+  storage.put('favorites', HUMMUS.id, favorite(HUMMUS.id)[HUMMUS.id]);
+  await launch('/me/favorites');
+  await pass(500);
+  expect(rowOf(HUMMUS.title).getByText(t('mendedFor', { names: t('allergen.sesame') }))).toBeOnTheScreen();
 });
 
 test('a swap leaves the list when its allergy is no longer declared', async () => {
