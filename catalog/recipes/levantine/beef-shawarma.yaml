@@ -1,5 +1,5 @@
 title: شاورما لحم بالطرطور
-aliases: [شاورما لحمة, Beef Shawarma]
+aliases: [شاورما لحمة, كص, Beef Shawarma]
 about: شرائح لحم منقوعة بالخل والهيل، تُلف مع الطرطور والبصل بالسماق.
 course: main
 labels: [classic]

@@ -1,5 +1,5 @@
 title: شيش برك
-aliases: [ششبرك, آذان الشايب, Shish Barak]
+aliases: [ششبرك, شيشبرك, آذان الشايب, Shish Barak]
 about: قبعات عجين صغيرة محشوة باللحم، تُحمَّص ثم تُطبخ في اللبن بالكزبرة والثوم.
 course: main
 labels: [classic, ramadan, guests]

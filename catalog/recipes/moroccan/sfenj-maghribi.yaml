@@ -1,5 +1,5 @@
 title: السفنج المغربي
-aliases: [الشفنج, Moroccan Sfenj]
+aliases: [الشفنج, سفنز, Moroccan Sfenj]
 about: حلقات من عجين رخو بلا سكر، يقليها السفناج صباحًا وينظمها في سعفة.
 course: breakfast
 labels: [classic]

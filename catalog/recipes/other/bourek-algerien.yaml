@@ -1,5 +1,5 @@
 title: بوراك جزائري
-aliases: [بوراك, بوراك باللحم المفروم, Algerian Bourek]
+aliases: [بوراك, بوراك باللحم المفروم, بورك, Algerian Bourek]
 about: لفائف ديول باللحم والبيض ترافق الشربة كل ليلة في رمضان.
 course: side
 labels: [ramadan]
