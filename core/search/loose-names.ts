@@ -2,12 +2,22 @@ import { sortsOf } from './index';
 import { meatsAtHand } from './plain-meat';
 import { termOf } from './terms';
 
-/** Words that are one food in one country and another in the next, where the dictionary can give only one. */
+/** Words that are one thing in one country and another in the next, where the dictionary gives one food or none. */
 const BY_COUNTRY = new Map(
   Object.entries({
     بسباس: ['fennel', 'green-chili', 'red-chili'],
     لبن: ['yogurt', 'milk', 'buttermilk'],
     عيش: ['bread', 'rice'],
+    شطة: ['hot-sauce', 'chili-powder', 'green-chili'],
+    شمار: ['fennel-seed', 'cumin'],
+    بزار: ['black-pepper', 'gulf-spice', 'mixed-spice'],
+    قرعة: ['pumpkin', 'zucchini'],
+    لوبيا: ['green-bean', 'white-bean'],
+    معجون: ['tomato-paste'],
+    هريسة: ['harissa'],
+    دهن: ['ghee'],
+    جداد: ['chicken'],
+    سودة: ['liver'],
   }).map(([word, foodIds]) => [termOf(word), foodIds]),
 );
 

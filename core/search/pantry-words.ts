@@ -44,8 +44,8 @@ function guessed(word: string, index: SearchIndex): PantryItem {
 function itemsIn(name: string, index: SearchIndex): PantryItem[] {
   const { tokens, spans } = analyse(name);
   const things = spans.filter(({ food, role }) => food ?? role === 'unknown');
-  const { foodId } = readName(name);
-  if (foodId && things.length === 1) return [{ name, foodId }];
+  const foodId = readName(name).foodId ?? foodsAtHand(name)?.[0];
+  if (foodId && things.length <= 1) return [{ name, foodId }];
   const terms = termsOf(name);
   if (terms.length > 0 && terms.every((term) => index.otherFoods.has(term))) return [{ name, foodId: null }];
   const items = things.map(({ food, from, to }) => {

@@ -41,6 +41,7 @@ describe('search by ingredients', () => {
     ['بصل وبسباس', 'fennel'],
     ['لبن', 'milk'],
     ['عيش', 'rice'],
+    ['معجون', 'tomato-paste'],
   ])('%s covers %s, as it does in some country', (typed, foodId) =>
     expect(pantryScorer(pantryItems(typed, index))(summary('طبق', foodId)).matched).toBe(1),
   );
