@@ -1,5 +1,6 @@
-import { FOODS } from '../foods/dictionary';
+import { FOODS, type Food } from '../foods/dictionary';
 import type { Allergen } from '../recipe/vocabulary';
+import { meatsToLeaveOut } from './plain-meat';
 import { SEA_ALLERGENS, type Shelf } from './shelves';
 
 const FLESH_KINDS = ['meat', 'minced-meat', 'poultry', 'fish', 'seafood'];
@@ -27,3 +28,16 @@ export const WITHOUT_SHELF: Partial<Record<Shelf, LeftOut>> = {
   seafood: { allergens: SEA_ALLERGENS },
   oven: { shelves: ['oven'] },
 };
+
+/** Under any of their names, these are the allergen itself: دحي, زنجلان, حنطة. */
+const ALLERGENS_THEMSELVES =
+  'egg bones-or-eggs milk whey fish mixed-seafood mixed-nut peanut sesame wheat soybean'.split(' ');
+
+/** What goes when a query is without this food. No recipe has an either-or food such as plain فستق, so its family goes. */
+export function leftOutWith(food: Food, name: string, isAllergy: boolean): LeftOut {
+  const { id, family = id, allergens = [], maybe = [] } = food;
+  return {
+    foods: meatsToLeaveOut(name) ?? [id.includes('-or-') ? family : id],
+    allergens: isAllergy || ALLERGENS_THEMSELVES.includes(id) ? [...allergens, ...maybe] : [],
+  };
+}

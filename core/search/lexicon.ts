@@ -22,22 +22,22 @@ export const WISH_WORDS = byWord<Shelf>({
   soup: 'شتوي،شتوية،شتاء،شتا',
   arab: 'عربي،عربية،شرقي،شرقية',
   classic: 'بيتي،بيتية،منزلي،منزلية،تقليدي،تقليدية،أصلي،أصلية،مشهور،مشهورة،شعبي،شعبية،homemade،classic',
-  ramadan: 'رمضان،لرمضان،رمضاني،رمضانية،ramadan',
+  ramadan: 'رمضان،لرمضان،رمضاني،رمضانية،غبقة،ramadan',
   eid: 'عيد،أعياد،eid',
   kids: 'أطفال،عيال،أولاد،صغار،دراري،مدرسة،مدارس،لانش،kids،lunchbox',
-  guests: 'عزومة،عزومات،عزيمة،عزائم،عزايم،ضيوف،وليمة،ولائم،guests',
+  guests: 'عزومة،عزومات،عزيمة،عزائم،عزايم،ضيوف،ضياف،عراضة،وليمة،ولائم،guests',
 });
 
 const BROAD_WORDS = byWord<Shelf>({
-  breakfast: 'فطور،فطار،إفطار،ريوق،صبوح،ترويقة،سحور،breakfast',
-  main: 'غداء،غدا،غذاء،غدوة،رئيسي،رئيسية،lunch',
-  supper: 'عشاء،عشا،dinner،supper',
+  breakfast: 'فطور،فطار،إفطار،ريوق،ريوك،صبوح،قراع،ترويقة،سحور،breakfast',
+  main: 'غداء،غدا،غدة،غذاء،غدوة،رئيسي،رئيسية،lunch',
+  supper: 'عشاء،عشا،عشة،حواضر،نواشف،dinner،supper',
   soup: 'شوربات',
   salad: 'سلطات',
-  starter: 'مقبلات،مازة،مزة،سناك،سناكات،تسالي،snack',
+  starter: 'مقبلات،مازة،مزة،سناك،سناكات،تسالي،عصرونية،لمجة،مملحات،snack',
   bread: 'مخبوزات',
   seafood: 'بحري،بحرية،بحريات،seafood',
-  sweet: 'حلويات،تحلية،dessert',
+  sweet: 'حلويات،تحلية،فوالة،قرقيعان،ديسير،dessert',
   drink: 'مشروبات',
   sauce: 'صوصات،صلصات،تغميسات',
 });
@@ -56,7 +56,7 @@ const KIND_WORDS = byWord<Shelf>({
   bread: 'معجنات',
   sweet: 'حلى،حلوى',
   drink: 'مشروب،drink',
-  oven: 'فرن،oven،bake،baked',
+  oven: 'فرن،فران،كوشة،oven،bake،baked',
 });
 
 /** Words that name a whole shelf of the catalogue. */
@@ -68,17 +68,18 @@ export function isBroad(term: string): boolean {
 }
 
 export const DIET_WORDS = byWord<Diet>({
-  coeliac: 'سيلياك،سلياك،سيلياكي،coeliac،celiac',
+  coeliac: 'سيلياك،سلياك،سيلياكي،داء زلاقي،داء بطني،coeliac،celiac',
   vegetarian: 'نباتي،نباتية،نباتيين،vegetarian،meatless',
-  vegan: 'صيامي،فيجن،فيغن،vegan',
+  // The last follows بدون: بدون منتجات حيوانية.
+  vegan: 'صيامي،قاطع،نباتي صرف،فيجن،فيغن،فيقن،vegan،plant based،حيوانية',
 });
 
 export const ALLERGEN_WORDS = byWord<Allergen>({
-  gluten: 'غلوتين،جلوتين،قلوتين،قمح،gluten،wheat',
+  gluten: 'غلوتين،جلوتين،قلوتين،كلوتين،غلوتان،قمح،gluten،wheat',
   nuts: 'مكسرات،nuts',
   peanuts: 'فول سوداني،سوداني،كاوكاو،peanuts',
-  dairy: 'حليب،ألبان،لبن،لاكتوز،dairy،milk،lactose',
-  eggs: 'بيض،بيضة،eggs',
+  dairy: 'حليب،ألبان،لبن،لاكتوز،ديري،dairy،milk،lait،lactose',
+  eggs: 'بيض،بيضة،بيظ،ايج،eggs،oeufs',
   fish: 'سمك،أسماك،حوت،fish',
   shellfish: 'قشريات،محار،shellfish',
   sesame: 'سمسم،جنجلان،sesame',
@@ -89,21 +90,24 @@ export const ALLERGEN_WORDS = byWord<Allergen>({
 const SYNONYM_GROUPS = [
   'شوربة حساء شربة شوربا soup',
   'سلطة شلاضة سلاطة salad',
-  'كيك كعكة قاتو جاتوه cake',
+  'كيك كعكة قاتو قاطو كاطو جاتوه cake gateau',
   'بسكويت بسكوت كوكيز',
   'محشي محاشي محشو محشية محشوة معمر',
-  'مشوي مشوية مشاوي مشويات grilled',
+  'مشوي مشوية مشاوي مشويات شوي grilled',
   'مقلي مقلية fried',
-  'شطيرة ساندويتش سندويش ساندويش سندوتش ساندوتش sandwich',
+  'شطيرة ساندويتش سندويش ساندويش سندوتش ساندوتش كاسكروط sandwich',
   'فطيرة فطائر فطاير',
   'يخنة إيدام صالونة',
   'طاجن طاجين tagine tajine tajin',
   'سمبوسة سمبوسك سنبوسة ساموسا',
   'برغر برجر برقر همبرغر همبرجر',
   'سباغيتي سباجيتي اسباجتي سباقيتي',
-  'مخلل مخللات طرشي كبيس',
+  'مخلل مخللات طرشي كبيس مونة',
   'صوص صلصة sauce',
   'ساخن ساخنة',
+  'صينية صواني',
+  'مرق مرقة مرك مركة',
+  'كسكس كسكسي بربوشة',
 ].map((group) => group.split(' ').map(termOf));
 
 export interface FoodLexicon {

@@ -1,18 +1,26 @@
+import { normalizeName } from '../text/fold';
+import { splitDenials, type Denial } from './denials';
 import type { SearchIndex } from './index';
 import { ALLERGEN_WORDS, allergenNamed, DIET_WORDS, foodLexicon, SHELF_WORDS } from './lexicon';
-import { termOf, termsOf, WITHOUT } from './terms';
+import { termOf, termsOf } from './terms';
 import { oneTypoFrom, startingWith } from './vocabulary';
 
 export const MAX_QUERY_LENGTH = 120;
 const MAX_TERMS = 10;
 
-/** On the way to ال or بال, which would only replace the results for one key and bring them back at the next. */
-const UNFINISHED_ARTICLE = /\s[بو]?ا$/;
-/** No filler, since بيت also begins بيتزا. */
-const AT_HOME = /\s(?:ب|في? ?)البيت(?!\S)/;
+const REWRITES: readonly (readonly [RegExp, string])[] = [
+  // On the way to ال or بال, which would only replace the results for one key and bring them back at the next.
+  [/ [بو]?ا$/, ''],
+  // No filler, since بيت also begins بيتزا.
+  [/ (?:ب|في? ?)البيت(?!\S)/, ''],
+  // These do not mean what their words do apart: the fast is broken with no breakfast, and فطر is a mushroom.
+  [/(?:فطور|ا?فطار) رمضان/, 'رمضان'],
+  [/(?:ال)?عيد (?:الاضحي|الكبير)/, 'العيد لحم'],
+  [/(?:ال)?عيد (?:الفطر|الصغير)/, 'العيد'],
+  [/(?:خبيز|جعاله) العيد/, 'حلويات العيد'],
+];
 
-const isKeyword = (term: string): boolean =>
-  [ALLERGEN_WORDS, DIET_WORDS, SHELF_WORDS, WITHOUT].some((words) => words.has(term));
+const isKeyword = (term: string): boolean => [ALLERGEN_WORDS, DIET_WORDS, SHELF_WORDS].some((words) => words.has(term));
 
 /** Mends spacing against the catalogue's own words: باباغنوج becomes two, and كب سة one. */
 function respace(terms: string[], index: SearchIndex): string[] {
@@ -44,14 +52,19 @@ function respace(terms: string[], index: SearchIndex): string[] {
   });
 }
 
-export function queryTerms(text: string, index: SearchIndex): string[] {
+export interface DeniedTerms extends Pick<Denial, 'isAllergy'> {
+  terms: string[];
+}
+
+export function queryTerms(text: string, index: SearchIndex): { wanted: string[]; denied: DeniedTerms[] } {
   // Alone, من is the start of مندي and no filler.
-  if (text.length === 2 && text !== 'ال' && startingWith(index.terms, termOf(text)).length > 0) return [termOf(text)];
-  const tidied = text
-    .slice(0, MAX_QUERY_LENGTH)
-    // English names the dish last: gluten-free cake, no-bake cheesecake.
-    .replace(/\b(?:([a-z]+)[ -]free\b|^no[ -]([a-z]+))(.*)/i, '$3 without $1$2')
-    .replace(UNFINISHED_ARTICLE, '')
-    .replace(AT_HOME, '');
-  return respace(termsOf(tidied).slice(0, MAX_TERMS), index);
+  if (text.length === 2 && text !== 'ال' && startingWith(index.terms, termOf(text)).length > 0)
+    return { wanted: [termOf(text)], denied: [] };
+  const folded = normalizeName(text.slice(0, MAX_QUERY_LENGTH));
+  const { wanted, denials } = splitDenials(REWRITES.reduce((tidied, rule) => tidied.replace(...rule), folded));
+  const termsIn = (words: string[]): string[] => respace(termsOf(words.join(' ')), index);
+  return {
+    wanted: termsIn(wanted).slice(0, MAX_TERMS),
+    denied: denials.map(({ words, isAllergy }) => ({ terms: termsIn(words), isAllergy })),
+  };
 }

@@ -62,14 +62,14 @@ export function termOf(word: string): string {
   return term;
 }
 
-const termSet = (words: string): Set<string> => new Set(words.split(/\s+/).map(termOf));
+export const termSet = (words: string): Set<string> => new Set(words.split(/\s+/).map(termOf));
 
 /** Words that tell no dish from another. على is missing because it folds to علي, of أم علي. */
 const FILLERS = termSet(
   `و ب ال بال مع في من او لي ديال تاع نتاع متاع بتاع تبع with and in of the al el recipe how to make
   طريقة عمل تحضير وصفة وصفات كيف كيفية ازاي كيفاش شلون اعمل اسوي ندير اطبخ نطبخ نطيب طبخ طبخة طبخات
   طبق أطباق وجبة وجبات اكل اكلة اكلات ماكلة مأكولات شهيوات أصناف أفكار فكرة حاجة حاجات شيء شي اشي بوكس
-  احلى اسهل افضل ناجح ناجحة مضمون مضمونة صباحي اليوم النهاردة الليلة
+  احلى اسهل افضل ناجح ناجحة مضمون مضمونة صباحي الصباح الدوام اليوم النهاردة الليلة
   اريد ابي ابغى ابغا ابغي ودي اشتي بدي بدنا بغيت عايز عايزة عاوز عاوزة نفسي ممكن عندي ماذا ايش وش شو ايه شنو`,
 );
 
