@@ -36,6 +36,9 @@ test.each([
   ['eggless cake', 'egg'],
   ['كيك لحساسية بروتين حليب البقر', 'butter'],
   ['كيك بدون الحليب ومشتقاته', 'butter'],
+  ['كيك لابني بيتحسس من الحليب', 'butter'],
+  ['كيك منزوع الجلوتين', 'flour'],
+  ['gâteau sans œufs ni lait', 'egg butter'],
   ['non dairy cake', 'butter'],
   ['كيك جلوتين فري', 'flour'],
   ['كيك فري جلوتين', 'flour'],
@@ -63,7 +66,15 @@ test.each([
   ['خبز بدون غلوتين', ['خبز الأرز']],
   ['خبز خالي من الجلوتين', ['خبز الأرز']],
   ['كيك بدون بيض بالكاكاو', [CAKES.cocoa]],
+  ['كيك بدون بيض فيه كاكاو', [CAKES.cocoa]],
+  ['ما عندي غير كاكاو', [CAKES.cocoa]],
+  ['مفيش أحلى من الفريكة', ['فريكة']],
   ['سون بابري', ['سون بابري']],
 ])('%s finds %j', (query, found) => expect(titles(query)).toEqual(found));
 
 test('فري beside no allergen begins a word', () => expect(titles('فري')[0]).toBe('فريكة'));
+
+test('a word that is like nothing is reported, and the rest is still answered', () => {
+  const { dishes, notFound } = searchText(index, 'ظغظغظغ لحساسية البيض');
+  expect({ dishes, notFound }).toEqual({ dishes: searchText(index, 'بدون بيض').dishes, notFound: ['ظغظغظغ'] });
+});

@@ -9,9 +9,12 @@ export interface Denial {
 }
 
 const NOT = 'ما|مش|مو|ليس|لا|مابش|ماكو';
-const HAS = 'في|(?:في|بي|ب|بد)ه(?:ا|و)?ش?|بي|فيش|[يت]حتوي(?: علي)?|[يت]حتاج|محتاجه?|[يت]اكلش?|عدا|عندي(?:ش)?';
+const HAS =
+  'في|(?:في|بي|ب|بد)ه(?:ا|و)?ش?|بي|فيش|[يت]حتوي(?: علي)?|[يت]حتاج|محتاجه?|(?:[يت]قدر )?[يت]اكلش?|عدا|عندي(?:ش)?';
 /** Longer ways to say it, each as a word that `splitDenials` knows. They are matched against folded text. */
 const REWRITES: readonly (readonly [RegExp, string])[] = [
+  // "Nothing but" and "nothing better than" deny nothing.
+  [/(^| )(?:ما? ?عنديش? (?:غير|الا)|(?:ما? ?فيش?|ولا) (?:احلي|اطيب|اسهل))(?= )/g, '$1'],
   [
     new RegExp(
       `(^| )و?(?:(?:${NOT}) ?(?:${HAS})|مفي(?:ها|هو)?ش|لا|منغير|بغير|بدو*ن|sans|سون(?= [غجق]لوت))(?= \\S)`,
@@ -21,25 +24,28 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
   ],
   [/بدون(?=\S\S)/g, 'بدون '],
   [/عدم تحمل/g, 'حساسيه'],
-  [/بروتين (?=(?:ال)?(?:حليب|لبن))/g, ''],
+  [/بروتين (?:ال)?(?:حليب|لبن|بقر)/g, 'حليب'],
   [/\b(gluten|dairy|egg|flour|nut)(?:free|less)\b/g, '$1 free'],
   [/\bgf\b/g, 'gluten free'],
   // English names the dish last: no-bake cheesecake.
   [/(?:^no|\bnon)[ -]([a-z]+)\b(?! (?:or|and|no)\b|,)/g, '$1 free'],
 ];
 
-const ALLERGY = termSet('حساسية لحساسية وحساسية تحسس لتحسس يتحسس تتحسس متحسس متحسسين حساس حساسة ممنوع ممنوعة allergic');
+const ALLERGY = termSet(
+  'حساسية لحساسية وحساسية تحسس لتحسس يتحسس تتحسس بيتحسس بتتحسس متحسس متحسسين حساس حساسة ممنوع ممنوعة allergic',
+);
 /** These follow what they deny. */
 const FREE = termSet('free allergy intolerance');
-/** So does this, or it leads. Beside no allergen it is a quail, or the start of فريكة. */
-const FREE_IN_ARABIC = 'فري';
-const JOINS = termSet('و او ، , / & or and ou et ni');
-const BACK_TO_WANTED = termSet('مع في with');
+/** These deny only an allergen beside them, being otherwise a quail, skimmed, a diet and "or". */
+const AFTER_ALLERGEN = termSet('فري');
+const BEFORE_ALLERGEN = termSet('فري منزوع منزوعة حمية لحمية ولا');
+const JOINS = termSet('و او ولا ، , / & or and ou et ni');
+const BACK_TO_WANTED = termSet('مع في فيه فيها وابغى وابي وبدي وعايز وعايزة واريد with');
 /** What is said around an allergy, and tells no dish from another. */
 const AROUND = termSet(
   `مرضى لمرضى مريض لمريض لطفل لطفلة مرضع ابني بنتي ولدي طفلي طفلتي زوجي زوجتي لابني لبنتي عنده عندها عندهم للي اللي
   يناسب تناسب مناسب مناسبة آمن آمنة ضد منتجات مشتقات ومشتقاته ومشتقاتها استخدام استعمال إضافة أي نهائيا خالص تماما
-  ما احط ومن for`,
+  ما احط يكون ومن for ينفع تنفع مسموح مسموحة لواحد ولد وبنت مرضعة`,
 );
 
 const isAllergen = (word = ''): boolean => ALLERGEN_WORDS.has(termOf(word.replace(/^و/, '')));
@@ -61,13 +67,13 @@ export function splitDenials(folded: string): { wanted: string[]; denials: Denia
   words.forEach((word, at) => {
     const term = termOf(word);
     if (AROUND.has(term)) return;
-    if (WITHOUT.has(term) || ALLERGY.has(term)) return begin(ALLERGY.has(term) || open?.isAllergy);
-    if (FREE.has(term) || (term === FREE_IN_ARABIC && isAllergen(words[at - 1])))
+    if (FREE.has(term) || (AFTER_ALLERGEN.has(term) && isAllergen(words[at - 1])))
       return void (open ?? denials.push(...takeDenied(wanted)));
-    if (term === FREE_IN_ARABIC && isAllergen(words[at + 1])) return begin();
-    if (open && (JOINS.has(term) || word.startsWith('وال'))) begin(open.isAllergy);
+    const denies = BEFORE_ALLERGEN.has(term) ? isAllergen(words[at + 1]) : WITHOUT.has(term) || ALLERGY.has(term);
+    if (denies || (open && JOINS.has(term))) return begin(ALLERGY.has(term) || open?.isAllergy);
+    if (open && word.startsWith('وال')) begin(open.isAllergy);
     else if (open?.words.length && (BACK_TO_WANTED.has(term) || word.startsWith('بال'))) open = undefined;
-    if (!open || !JOINS.has(term)) (open?.words ?? wanted).push(word);
+    if (!BACK_TO_WANTED.has(term)) (open?.words ?? wanted).push(word);
   });
-  return { wanted, denials };
+  return { wanted: wanted.filter((word) => !JOINS.has(word)), denials };
 }

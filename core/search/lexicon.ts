@@ -24,7 +24,7 @@ export const WISH_WORDS = byWord<Shelf>({
   classic: 'بيتي،بيتية،منزلي،منزلية،تقليدي،تقليدية،أصلي،أصلية،مشهور،مشهورة،شعبي،شعبية،homemade،classic',
   ramadan: 'رمضان،لرمضان،رمضاني،رمضانية،غبقة،ramadan',
   eid: 'عيد،أعياد،eid',
-  kids: 'أطفال،عيال،أولاد،صغار،دراري،مدرسة،مدارس،لانش،kids،lunchbox',
+  kids: 'أطفال،لأطفال،عيال،أولاد،صغار،دراري،مدرسة،مدارس،لانش،kids،lunchbox',
   guests: 'عزومة،عزومات،عزيمة،عزائم،عزايم،ضيوف،ضياف،عراضة،وليمة،ولائم،guests',
 });
 
@@ -34,7 +34,7 @@ const BROAD_WORDS = byWord<Shelf>({
   supper: 'عشاء،عشا،عشة،حواضر،نواشف،dinner،supper',
   soup: 'شوربات',
   salad: 'سلطات',
-  starter: 'مقبلات،مازة،مزة،سناك،سناكات،تسالي،عصرونية،لمجة،مملحات،snack',
+  starter: 'مقبلات،مازة،مزة،سناك،سناكات،تسالي،عصرونية،لمجة،مملحات،snack،appetizer',
   bread: 'مخبوزات',
   seafood: 'بحري،بحرية،بحريات،seafood',
   sweet: 'حلويات،تحلية،فوالة،قرقيعان،ديسير،dessert',
@@ -69,14 +69,15 @@ export function isBroad(term: string): boolean {
 
 export const DIET_WORDS = byWord<Diet>({
   coeliac: 'سيلياك،سلياك،سيلياكي،داء زلاقي،داء بطني،coeliac،celiac',
-  vegetarian: 'نباتي،نباتية،نباتيين،vegetarian،meatless',
+  vegetarian: 'نباتي،نباتية،نباتيين،خضري،vegetarian،meatless',
   // The last follows بدون: بدون منتجات حيوانية.
-  vegan: 'صيامي،قاطع،نباتي صرف،فيجن،فيغن،فيقن،vegan،plant based،حيوانية',
+  vegan:
+    'صيامي،قاطع،نباتي صرف،نباتية صرفة،فيجن،فيغن،فيقن،فيجان،فيغان،vegan،végétalien،végétalienne،plant based،حيوانية',
 });
 
 export const ALLERGEN_WORDS = byWord<Allergen>({
   gluten: 'غلوتين،جلوتين،قلوتين،كلوتين،غلوتان،قمح،gluten،wheat',
-  nuts: 'مكسرات،nuts',
+  nuts: 'مكسرات،nuts،fruits à coque',
   peanuts: 'فول سوداني،سوداني،كاوكاو،peanuts',
   dairy: 'حليب،ألبان،لبن،لاكتوز،ديري،dairy،milk،lait،lactose',
   eggs: 'بيض،بيضة،بيظ،ايج،eggs،oeufs',

@@ -57,6 +57,10 @@ function without(hits: Summary[], leftOut: LeftOut[], index: SearchIndex): Summa
   return hits.filter((summary) => !unwanted.has(summary) && judge(summary, declared) === 'clear');
 }
 
+function matchesNothing({ isStrange, terms, lists }: WordMatches): boolean {
+  return !!isStrange && terms.size === 0 && lists.every(({ recipes }) => recipes.length === 0);
+}
+
 export interface Found extends Pick<ParsedQuery, 'notExcluded'> {
   /** Best first. A query with no words keeps the index's own order. */
   dishes: Summary[];
@@ -74,7 +78,9 @@ export function searchText(index: SearchIndex, text: string): Found {
     ...(matchLoneLetter(query.words, index) ??
       matchWord(word, index, { browsing, isLast: at === query.words.length - 1 })),
   }));
-  const { ranked, isNearest } = words.length > 0 ? rank(words, index) : { ranked: [...index.summaries] };
+  // Words that are like nothing must not hide the answer to "…لحساسية القمح". They are still reported.
+  const isOpen = words.every((word) => query.leftOut.length > 0 && matchesNothing(word));
+  const { ranked, isNearest } = isOpen ? { ranked: [...index.summaries] } : rank(words, index);
   const strange = words.filter(({ isStrange }) => isStrange).map(({ term }) => asTyped(term, text));
   const dishes = without(ranked, query.leftOut, index);
   return {

@@ -11,6 +11,8 @@ const LOOSE_LETTERS: Record<string, string> = {
   é: 'e',
   è: 'e',
   à: 'a',
+  â: 'a',
+  œ: 'oe',
   ù: 'u',
   ì: 'i',
   ò: 'o',
@@ -18,7 +20,7 @@ const LOOSE_LETTERS: Record<string, string> = {
   "'": '',
   '’': '',
 };
-const LOOSE = /[ؤئڤچگپéèàùìòç'’]/g;
+const LOOSE = /[ؤئڤچگپéèàâœùìòç'’]/g;
 /** A second ال goes too, since ألبان folds to look as if it had one and must meet الألبان. */
 const ARTICLE = /^(?:و?[بفك]?ال|و?لل)(?:ال)?(?=..)/;
 
@@ -66,11 +68,11 @@ export const termSet = (words: string): Set<string> => new Set(words.split(/\s+/
 
 /** Words that tell no dish from another. على is missing because it folds to علي, of أم علي. */
 const FILLERS = termSet(
-  `و ب ال بال مع في من او لي ديال تاع نتاع متاع بتاع تبع with and in of the al el recipe how to make
+  `و ب ال بال مع في من او لي ديال تاع نتاع متاع بتاع تبع with and in of the al el recipe recette how to make
   طريقة عمل تحضير وصفة وصفات كيف كيفية ازاي كيفاش شلون اعمل اسوي ندير اطبخ نطبخ نطيب طبخ طبخة طبخات
   طبق أطباق وجبة وجبات اكل اكلة اكلات ماكلة مأكولات شهيوات أصناف أفكار فكرة حاجة حاجات شيء شي اشي بوكس
   احلى اسهل افضل ناجح ناجحة مضمون مضمونة صباحي الصباح الدوام اليوم النهاردة الليلة
-  اريد ابي ابغى ابغا ابغي ودي اشتي بدي بدنا بغيت عايز عايزة عاوز عاوزة نفسي ممكن عندي ماذا ايش وش شو ايه شنو`,
+  اريد ابي ابغى ابغا ابغي ودي اشتي بدي بدنا بغيت عايز عايزة عاوز عاوزة نفسي ممكن عندي ماذا ايش وش شو ايه شنو هي`,
 );
 
 /** "من غير" and "خالي من" arrive here without their من. */
