@@ -21,7 +21,7 @@ export interface SearchRequest {
 export interface Findings extends Omit<Found, 'dishes'> {
   results: readonly Summary[];
   hiddenCount: number;
-  /** The best match, if hide mode leaves it out and it was asked for by name or nothing else is left. */
+  /** The best match, if hide mode leaves it out and it was asked for by name or little else is left. */
   hiddenBest?: Summary;
 }
 
@@ -32,6 +32,8 @@ interface SearchAnswer {
   typedItems: () => PantryItem[];
 }
 
+/** So few that the cook should be told what else there was. */
+export const FEW_RESULTS = 3;
 const SUGGESTIONS = 6;
 /** A first key, then a food, a prefix and a typo, which between them need every table that search builds. */
 const WARM_UP = ['د', 'دجاج م بندوزة'];
@@ -60,10 +62,12 @@ export function useSearch(
   const results = useAdmitted(filtered, 'browse');
   const found = useMemo(() => {
     const [best] = filtered;
-    const isMissed = query && best && best !== results[0] && (results.length === 0 || namesDish(query, best));
+    const hiddenCount = filtered.length - results.length;
+    const isThin = results.length <= FEW_RESULTS && hiddenCount > results.length;
+    const isMissed = query && best && best !== results[0] && (isThin || namesDish(query, best));
     const hiddenBest = isMissed ? best : undefined;
     const { notFound, notExcluded, excludedCount } = matches;
-    return { notFound, notExcluded, excludedCount, results, hiddenCount: filtered.length - results.length, hiddenBest };
+    return { notFound, notExcluded, excludedCount, results, hiddenCount, hiddenBest };
   }, [matches, filtered, results, query]);
 
   const suggestions = useMemo(() => {

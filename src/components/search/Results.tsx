@@ -11,13 +11,11 @@ import { List } from '@/components/ui/List';
 import { Empty } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
 import type { CatalogueState } from '@/hooks/useCatalogueSync';
-import type { Findings, SearchRequest } from '@/hooks/useSearch';
+import { FEW_RESULTS, type Findings, type SearchRequest } from '@/hooks/useSearch';
 import { t } from '@/i18n';
 import { listText } from '@/i18n/format';
 
 import { WhyHidden } from './WhyHidden';
-
-const FEW_RESULTS = 3;
 
 interface ResultsProps {
   request: SearchRequest;
