@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { wholeField } from '@core/quantity/typed';
 import { MAX_PEOPLE } from '@core/recipe/vocabulary';
 import { AllergyBadge } from '@/components/allergy/AllergyBadge';
+import { TimerStrip } from '@/components/cooking/TimerStrip';
 import { RecipeDetail } from '@/components/recipe/RecipeDetail';
 import { Button } from '@/components/ui/Button';
 import { RefreshCwIcon, Trash2Icon, WifiOffIcon } from '@/components/ui/icons';
 import { Empty, Loading } from '@/components/ui/Notice';
 import { Head, Screen } from '@/components/ui/Screen';
 import { Scroll } from '@/components/ui/Scroll';
+import { useStove } from '@/hooks/useCooking';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useIsPlanned } from '@/hooks/usePlan';
 import { useRecipe } from '@/hooks/useRecipe';
@@ -21,6 +23,7 @@ export default function RecipeScreen(): ReactElement {
   const { id, people, slot } = useLocalSearchParams<{ id: string; people?: string; slot?: string }>();
   const state = useRecipe(id);
   const listed = useLibrary().byId.get(id);
+  const isCooking = useStove().length > 0;
   const isPlanned = useIsPlanned(slot, id);
 
   if (state.status === 'ready') {
@@ -35,7 +38,7 @@ export default function RecipeScreen(): ReactElement {
     );
   }
   return (
-    <Screen>
+    <Screen footer={isCooking && <TimerStrip />}>
       <Head back title={listed?.title ?? t('appName')} />
       <Scroll>
         {listed && <AllergyBadge facts={listed} />}
