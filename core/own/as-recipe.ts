@@ -10,7 +10,7 @@ import { readProse } from './prose';
 import type { OwnRecipe } from './schema';
 import { readOwnIngredient } from './tags';
 
-/** By name and not by place, so that a line keeps its tick and its share of the shopping when another is deleted. */
+/** By food and not by place, so that a line keeps its tick and its share of the shopping through an edit. */
 function idsOf(names: readonly string[]): string[] {
   const seen = new Map<string, number>();
   return names.map((name) => {
@@ -23,9 +23,10 @@ function idsOf(names: readonly string[]): string[] {
 /** The cook's own recipe in the shape that every screen and rule takes. */
 export function asRecipe(own: OwnRecipe): Recipe {
   const { photo, ...fields } = own;
-  const ids = idsOf(own.ingredients.map(({ name }) => name));
+  const readings = own.ingredients.map((ingredient) => readOwnIngredient(ingredient));
+  const ids = idsOf(own.ingredients.map(({ name }, position) => readings[position]!.foodId ?? name));
   const ingredients = own.ingredients.map((ingredient, position): Ingredient => {
-    const { foodId, category, allergenTags, dependsOnBrand, unchecked } = readOwnIngredient(ingredient);
+    const { foodId, category, allergenTags, dependsOnBrand, unchecked } = readings[position]!;
     const { name, amount, unit, countedAs, group } = ingredient;
     const note = noteAtAnyScale(ingredient, own.baseServings);
     const written = { name, normalizedName: normalizeName(name), amount, unit, countedAs, note, group };

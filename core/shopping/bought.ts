@@ -1,8 +1,11 @@
 import Big from 'big.js';
 
-import { slotId, type PlanSlot } from '../plan/week';
+import { addLocalDays, localDate, placeInWeek, slotId, type PlanSlot } from '../plan/week';
 import { inSmallUnit } from '../quantity/scale';
 import type { Listing, Purchase, Share, ShoppingItem } from './list';
+
+/** Food that was listed longer ago is not counted on for a moved meal. */
+const FRESH_DAYS = 7;
 
 const smallUnit = ({ unit }: Pick<Purchase, 'unit'>): Purchase['unit'] => unit && inSmallUnit(1, unit).unit;
 
@@ -37,11 +40,15 @@ export function takenOver(
   plan: Record<string, PlanSlot>,
   meal: PlanSlot,
   { listingId }: Listing,
+  today: string,
   lastCookedAt = '',
 ): ShoppingItem[] {
   const isStray = ({ recipeId, slot }: Share): boolean =>
     recipeId === meal.recipeId && slot !== undefined && plan[slot]?.recipeId !== recipeId;
-  const unused = list.filter(({ checked, createdAt }) => checked && createdAt > lastCookedAt);
+  const since = addLocalDays(today, -FRESH_DAYS);
+  const unused = list.filter(
+    ({ checked, createdAt }) => checked && createdAt > lastCookedAt && localDate(new Date(createdAt)) >= since,
+  );
   const left = unused.flatMap(({ shares = [] }) => shares).find(isStray)?.slot;
   const isTaken = (share: Share): boolean => isStray(share) && share.slot === left;
   return unused
@@ -50,4 +57,16 @@ export function takenOver(
       ...item,
       shares: item.shares?.map((share) => (isTaken(share) ? { ...share, listingId, slot: slotId(meal) } : share)),
     }));
+}
+
+/** Clears the checked items. Those for a meal of last week or later only leave sight, so that a change of plan counts them. */
+export function clearing(list: readonly ShoppingItem[], today: string): Record<string, ShoppingItem | null> {
+  const lastWeek = addLocalDays(placeInWeek(today).weekStart, -7);
+  return Object.fromEntries(
+    list.flatMap((item): [string, ShoppingItem | null][] => {
+      if (!item.checked) return [];
+      if (!item.shares?.some(({ slot }) => slot && slot >= lastWeek)) return [[item.id, null]];
+      return item.cleared ? [] : [[item.id, { ...item, cleared: true }]];
+    }),
+  );
 }

@@ -43,6 +43,8 @@ export const shoppingItemSchema = z.object({
     .optional(),
   category: z.enum(CATEGORIES),
   checked: z.boolean(),
+  /** Checked and cleared from sight, but remembered as bought for a planned meal. */
+  cleared: z.literal(true).optional(),
   sourceRecipeIds: z.array(z.string()),
   /** The `updatedAt` of each source when its allergens were last read. */
   sourceStamps: z.record(z.string(), z.string()).optional(),
@@ -54,7 +56,7 @@ export const shoppingItemSchema = z.object({
   createdAt: z.iso.datetime(),
 });
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
-export type Purchase = Omit<ShoppingItem, 'id' | 'normalizedName' | 'checked' | 'createdAt'>;
+export type Purchase = Omit<ShoppingItem, 'id' | 'normalizedName' | 'checked' | 'cleared' | 'createdAt'>;
 
 /** A name that the dictionary lacks is not marked "not checked": it may well be soap. */
 export function typedPurchase(name: string, amount: number | null, unit: Unit | null, category: Category): Purchase {

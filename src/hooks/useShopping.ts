@@ -2,7 +2,9 @@ import { useMemo } from 'react';
 
 import type { FittedIngredient } from '@core/allergens/fit';
 import { onceEach } from '@core/once-each';
+import { localDate } from '@core/plan/week';
 import type { Recipe } from '@core/recipe/schema';
+import { clearing } from '@core/shopping/bought';
 import type { ItemValues } from '@core/shopping/form';
 import { groupByCategory, itemFacts, recipePurchases, typedPurchase, type ShoppingItem } from '@core/shopping/list';
 import { sharesUnder } from '@core/shopping/shares';
@@ -13,18 +15,21 @@ import { useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
 import type { Saved } from '@/store/saved';
 import { settingsOf } from '@/store/settings';
-import { addToList, changeList, putItems, removeItems } from '@/store/shopping';
+import { addToList, changeList, putItems } from '@/store/shopping';
 
 import { listOf, useRecords } from './useRecords';
 
-const itemsOf = (saved: Saved): readonly ShoppingItem[] => listOf(saved.shopping);
+const inSight = <Item extends Pick<ShoppingItem, 'cleared'>>(items: readonly Item[]): Item[] =>
+  items.filter(({ cleared }) => !cleared);
+const shownIn = onceEach(inSight<ShoppingItem>);
+const itemsOf = (saved: Saved): readonly ShoppingItem[] => shownIn(listOf(saved.shopping));
 const currentItems = (): readonly ShoppingItem[] => itemsOf(useKitchen.getState());
 
 /** The list's rows: each category's name, then its items' ids. Checking an item leaves it as it is. */
 export function useShoppingRows(): string[] {
-  const listed = useRecords('shopping', ['id', 'normalizedName', 'category']);
+  const listed = useRecords('shopping', ['id', 'normalizedName', 'category', 'cleared']);
   return useMemo(
-    () => groupByCategory(listed).flatMap(({ category, items }) => [category, ...items.map(({ id }) => id)]),
+    () => groupByCategory(inSight(listed)).flatMap(({ category, items }) => [category, ...items.map(({ id }) => id)]),
     [listed],
   );
 }
@@ -99,19 +104,14 @@ export function toggleItem(item: ShoppingItem): void {
   putItems([{ ...item, checked: !item.checked }]);
 }
 
-function deleteItems(items: readonly ShoppingItem[], text: string): void {
-  removeItems(items);
-  say({ text, action: { label: t('undo'), run: () => putItems(items) } });
-}
-
 export function deleteItem(id: string): void {
   const item = useKitchen.getState().shopping[id];
-  if (item) deleteItems([item], t('itemDeleted', { name: item.name }));
+  if (!item) return;
+  const run = changeList({ [id]: null }, []);
+  say({ text: t('itemDeleted', { name: item.name }), action: { label: t('undo'), run } });
 }
 
 export function clearChecked(): void {
-  deleteItems(
-    currentItems().filter(({ checked }) => checked),
-    t('checkedCleared'),
-  );
+  const run = changeList(clearing(listOf(useKitchen.getState().shopping), localDate(new Date())), []);
+  say({ text: t('checkedCleared'), action: { label: t('undo'), run } });
 }

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { fitIngredients } from '@core/allergens/fit';
 import { onceEach } from '@core/once-each';
-import { peopleToShopFor, slotId, type PlanSlot } from '@core/plan/week';
+import { localDate, peopleToShopFor, slotId, type PlanSlot } from '@core/plan/week';
 import { lessBought, takenOver } from '@core/shopping/bought';
 import { recipePurchases, type ShoppingItem } from '@core/shopping/list';
 import { surplusOf } from '@core/shopping/shares';
@@ -23,10 +23,11 @@ import { addedText } from './useShopping';
 /** Every meal of the week in full, or only what brings the list in line with it. */
 type Errand = 'all' | 'changes';
 
-/** The dishes that the list lacks for a week, and those that it has too much for. */
+/** The dishes that the list lacks for a week, those that it has too much for, and those that are both, as a moved meal is. */
 export interface WeekChanges {
   more: string[];
   less: string[];
+  moved: string[];
 }
 
 type Household = Pick<Saved, 'plan' | 'shopping'>;
@@ -37,9 +38,14 @@ const surplusIn = (saved: Household, weekStart: string): ReturnType<typeof surpl
 /** Undefined for a week that was never added. */
 export function weekChanges(weekStart: string, saved: Household = useKitchen.getState()): WeekChanges | undefined {
   const slots = slotsOfWeek(weekStart, saved);
-  const less = surplusIn(saved, weekStart).recipeIds;
-  if (less.length === 0 && !slots.some(({ shoppedFor }) => shoppedFor)) return undefined;
-  return { more: slots.filter((slot) => peopleToShopFor(slot) > 0).map(({ recipeId }) => recipeId), less };
+  const surplus = surplusIn(saved, weekStart).recipeIds;
+  if (surplus.length === 0 && !slots.some(({ shoppedFor }) => shoppedFor)) return undefined;
+  const lacking = slots.filter((slot) => peopleToShopFor(slot) > 0).map(({ recipeId }) => recipeId);
+  return {
+    more: lacking.filter((id) => !surplus.includes(id)),
+    less: surplus.filter((id) => !lacking.includes(id)),
+    moved: surplus.filter((id) => lacking.includes(id)),
+  };
 }
 
 /** `behind` when updating the list would change it. */
@@ -47,7 +53,7 @@ type Listing = 'unlisted' | 'listed' | 'behind';
 
 function listingOf(changes: WeekChanges | undefined): Listing {
   if (!changes) return 'unlisted';
-  return changes.more.length + changes.less.length > 0 ? 'behind' : 'listed';
+  return Object.values(changes).flat().length > 0 ? 'behind' : 'listed';
 }
 
 export function useWeekListing(weekStart: string): Listing {
@@ -89,7 +95,7 @@ async function shopFor(weekStart: string, errand: Errand): Promise<string[]> {
     const recipe = recipes[position];
     if (!recipe) return [];
     const listing = { listingId: newId(), slot: slotId(slot), people: peopleFor(slot) };
-    const bought = takenOver(listNow(), saved.plan, slot, listing, lastCooked(saved, recipe.id));
+    const bought = takenOver(listNow(), saved.plan, slot, listing, localDate(new Date()), lastCooked(saved, recipe.id));
     moved = { ...moved, ...byId(bought) };
     const fitted = fitIngredients(recipe, saved.choices[recipe.id] ?? [], settingsOf(saved).allergens);
     return recipePurchases(recipe, fitted, listing).flatMap((purchase) => lessBought(bought, purchase));
@@ -97,7 +103,8 @@ async function shopFor(weekStart: string, errand: Errand): Promise<string[]> {
   const leftOut = wanted.filter((_, position) => !recipes[position]);
   const surplus = errand === 'changes' ? surplusIn(saved, weekStart).changes : {};
   if (wanted.length > leftOut.length || Object.keys(surplus).length > 0) {
-    const text = errand === 'all' ? addedText(recipes.flatMap((recipe) => recipe?.id ?? [])) : t('listUpdated');
+    const done = errand === 'all' ? addedText(recipes.flatMap((recipe) => recipe?.id ?? [])) : t('listUpdated');
+    const text = Object.keys(moved).length > 0 ? t('boughtCounted') : done;
     const unlist = changeList({ ...moved, ...surplus }, purchases);
     const listed = slots.filter((slot) => !leftOut.includes(slot));
     noteShopped(listed.map((slot) => ({ ...slot, shoppedFor: slot.people })));

@@ -6,7 +6,7 @@ import { addPurchases, type Purchase, type ShoppingItem } from '@core/shopping/l
 import { followLines, type ItemChanges } from '@core/shopping/shares';
 import { newId } from '@/services/ids';
 
-import { commit, deletions, useKitchen } from './kitchen';
+import { commit, useKitchen } from './kitchen';
 
 export const byId = (items: readonly ShoppingItem[]): Record<string, ShoppingItem> =>
   Object.fromEntries(items.map((item) => [item.id, item]));
@@ -27,10 +27,6 @@ export function addToList(purchases: readonly Purchase[]): () => void {
 
 export function putItems(items: readonly ShoppingItem[]): void {
   void commit({ shopping: byId(items) });
-}
-
-export function removeItems(items: readonly ShoppingItem[]): void {
-  void commit({ shopping: deletions(items.map(({ id }) => id)) });
 }
 
 export function itemsBehind(recipe: Pick<Recipe, 'id' | 'updatedAt'>): ShoppingItem[] {

@@ -33,7 +33,7 @@ export function WeekShopping({ weekStart, onlyIfBehind }: WeekShoppingProps): Re
     if (found) setChanges(found);
     else shop('all');
   };
-  const lines = (['more', 'less'] as const).flatMap((way) =>
+  const lines = (['more', 'less', 'moved'] as const).flatMap((way) =>
     changes?.[way].length ? t(`weekChange.${way}`, { names: namesOf(changes[way]) }) : [],
   );
 

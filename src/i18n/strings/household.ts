@@ -24,6 +24,8 @@ export const household = {
   'weekChange.less': 'يُحذف من غير المشطوب ما زاد عن الحاجة من: {{names}}.',
   nothingNewInWeek: 'لا شيء يُضاف إلى قائمة التسوق أو يُحذف منها.',
   shopForChanges: 'تحديث القائمة بما تغيّر',
+  'weekChange.moved': 'تتبع المقادير الموعد والعدد الجديدين في: {{names}}.',
+  boughtCounted: 'حُدِّثت قائمة التسوق، دون ما سبق شطبه لوجبة نُقلت',
   listUpdated: 'حُدِّثت قائمة التسوق',
   shopForWeekAgain: 'إضافة الأسبوع كله مرة أخرى',
   downloadWeek: 'تنزيل الوصفات',

@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { ScrollView } from 'react-native';
 
 import { t } from '@/i18n';
-import { happen, launch, onboard, press, visit } from '@/testing/app';
+import { happen, launch, onboard, press, type, visit } from '@/testing/app';
 import { turnTo } from '@/testing/cooking';
 import { network, server, storage } from '@/testing/phone';
 import { FATTOUSH, HUMMUS, lunch, MANDI, OWN_VALUES, ownRecipe, SOUP } from '@/testing/samples';
@@ -176,6 +176,32 @@ test.each([
       .map(({ amount }) => amount)
       .sort(),
   ).toEqual(eggs);
+});
+
+test('what was checked and cleared still counts for an edit and for a moved meal', async () => {
+  const toBuy = () => storage.records('shopping').flatMap(({ checked, amount }) => (checked ? [] : amount));
+  plan(lunch('own_a', 6));
+  storage.put('recipes', 'own_a', ownRecipe('own_a'));
+  await launch('/plan');
+  await press(t('shopForWeek'));
+  await visit('/shopping');
+  await press(/بيض/, 'checkbox');
+  await press(t('clearChecked'));
+  expect(screen.getByText(t('listEmpty'))).toBeOnTheScreen();
+
+  await visit('/editor/own_a');
+  await type(t('amount'), '4');
+  await press(new RegExp(`^${t('save')}$`));
+  expect(toBuy()).toEqual([2]);
+
+  await launch('/plan');
+  await press(t('removeNamed', { name: OWN_VALUES.title }));
+  plan(lunch('own_a', 5));
+  await launch('/plan');
+  await press(t('updateList'));
+  expect(screen.getByText(t('weekChange.moved', { names: OWN_VALUES.title }))).toBeOnTheScreen();
+  await press(t('shopForChanges'));
+  expect(toBuy()).toEqual([2]);
 });
 
 test('adding the week says so when one of its dishes was added from its own page', async () => {
