@@ -1,13 +1,10 @@
 import Big from 'big.js';
 
 import { addLocalDays, localDate, placeInWeek, slotId, type PlanSlot } from '../plan/week';
-import { inSmallUnit } from '../quantity/scale';
-import type { Listing, Purchase, Share, ShoppingItem } from './list';
+import { smallUnitOf, type ItemChanges, type Listing, type Purchase, type Share, type ShoppingItem } from './list';
 
 /** Food that was listed longer ago is not counted on for a moved meal. */
 const FRESH_DAYS = 7;
-
-const smallUnit = ({ unit }: Pick<Purchase, 'unit'>): Purchase['unit'] => unit && inSmallUnit(1, unit).unit;
 
 /** What is left to buy of a recipe's line, once the checked items that were listed for that same line are counted. */
 export function lessBought(list: readonly ShoppingItem[], purchase: Purchase): Purchase[] {
@@ -21,13 +18,13 @@ export function lessBought(list: readonly ShoppingItem[], purchase: Purchase): P
   // A row that the cook counted in jars cannot be compared, and is taken to be enough.
   if (bought.some(({ item, amount }) => amount === 0 && item.amount !== null)) return [];
   const amount = bought
-    .filter(({ item }) => smallUnit(item) === smallUnit(purchase) && item.countedAs === purchase.countedAs)
+    .filter(({ item }) => smallUnitOf(item) === smallUnitOf(purchase) && item.countedAs === purchase.countedAs)
     .reduce((rest, part) => rest.minus(part.amount), Big(line.amount))
     .round(6)
     .toNumber();
   const { writtenAmount } = line;
   return amount > 0
-    ? [{ ...purchase, amount, writtenAmount, unit: smallUnit(purchase), shares: [{ ...line, amount }] }]
+    ? [{ ...purchase, amount, writtenAmount, unit: smallUnitOf(purchase), shares: [{ ...line, amount }] }]
     : [];
 }
 
@@ -60,7 +57,7 @@ export function takenOver(
 }
 
 /** Clears the checked items. Those for a meal of last week or later only leave sight, so that a change of plan counts them. */
-export function clearing(list: readonly ShoppingItem[], today: string): Record<string, ShoppingItem | null> {
+export function clearing(list: readonly ShoppingItem[], today: string): ItemChanges {
   const lastWeek = addLocalDays(placeInWeek(today).weekStart, -7);
   return Object.fromEntries(
     list.flatMap((item): [string, ShoppingItem | null][] => {

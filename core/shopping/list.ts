@@ -58,6 +58,14 @@ export const shoppingItemSchema = z.object({
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
 export type Purchase = Omit<ShoppingItem, 'id' | 'normalizedName' | 'checked' | 'cleared' | 'createdAt'>;
 
+/** Items to write by id, with null for those to delete. */
+export type ItemChanges = Record<string, ShoppingItem | null>;
+
+/** The unit that an item's amounts are added and compared in. */
+export function smallUnitOf({ unit }: Pick<ShoppingItem, 'unit'>): Unit {
+  return inSmallUnit(1, unit ?? 'piece').unit;
+}
+
 /** A name that the dictionary lacks is not marked "not checked": it may well be soap. */
 export function typedPurchase(name: string, amount: number | null, unit: Unit | null, category: Category): Purchase {
   const { foodId, allergenTags: allergens, dependsOnBrand } = readName(name);
@@ -102,7 +110,7 @@ export function recipePurchases(recipe: Recipe, fitted: readonly FittedIngredien
 /** Items merge when this is equal. A bare number counts pieces, and cloves are not heads. */
 function mergeKey({ name, amount, unit, countedAs }: Purchase): string {
   if (amount === null) return normalizeName(name);
-  const small = inSmallUnit(1, unit ?? 'piece').unit;
+  const small = smallUnitOf({ unit });
   return [normalizeName(name), small, small === 'piece' ? countedAs : ''].join('\n');
 }
 
@@ -122,8 +130,7 @@ function merge(item: ShoppingItem, more: Purchase): ShoppingItem {
     [item, more]
       .reduce((total, part) => total.plus(inSmallUnit(part[field] ?? 0, part.unit ?? 'piece').amount), Big(0))
       .toNumber();
-  const { unit } = inSmallUnit(1, item.unit ?? 'piece');
-  return { ...joined, amount: sum('amount'), writtenAmount: sum('writtenAmount'), unit };
+  return { ...joined, amount: sum('amount'), writtenAmount: sum('writtenAmount'), unit: smallUnitOf(item) };
 }
 
 /** The items that adding these purchases changes or creates. Checked items never merge. */

@@ -5,10 +5,7 @@ import { slotId, type PlanSlot } from '../plan/week';
 import { inSmallUnit } from '../quantity/scale';
 import type { Ingredient, Recipe } from '../recipe/schema';
 import { lessBought } from './bought';
-import { recipePurchases, type Purchase, type Share, type ShoppingItem } from './list';
-
-/** Items to write by id, with null for those to delete. */
-export type ItemChanges = Record<string, ShoppingItem | null>;
+import { recipePurchases, smallUnitOf, type ItemChanges, type Purchase, type Share, type ShoppingItem } from './list';
 
 const total = (shares: readonly Share[], field: 'amount' | 'writtenAmount'): Big =>
   shares.reduce((sum, share) => sum.plus(share[field]), Big(0));
@@ -121,7 +118,8 @@ export function surplusOf(
 }
 
 /** An item's shares once the cook has set its amount. In another kind of unit, nothing can be taken from it. */
-export function sharesUnder(item: ShoppingItem, { unit }: Pick<ShoppingItem, 'unit'>): Share[] | undefined {
-  const [before, now] = [item.unit, unit].map((each) => inSmallUnit(1, each ?? 'piece').unit);
-  return before === now ? item.shares : item.shares?.map((share) => ({ ...share, amount: 0, writtenAmount: 0 }));
+export function sharesUnder(item: ShoppingItem, now: Pick<ShoppingItem, 'unit'>): Share[] | undefined {
+  return smallUnitOf(item) === smallUnitOf(now)
+    ? item.shares
+    : item.shares?.map((share) => ({ ...share, amount: 0, writtenAmount: 0 }));
 }

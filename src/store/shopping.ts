@@ -2,8 +2,8 @@ import type { FittedIngredient } from '@core/allergens/fit';
 import { isAwaited, localDate } from '@core/plan/week';
 import type { Recipe } from '@core/recipe/schema';
 import { correctedItem, isBehind } from '@core/shopping/corrections';
-import { addPurchases, type Purchase, type ShoppingItem } from '@core/shopping/list';
-import { followLines, type ItemChanges } from '@core/shopping/shares';
+import { addPurchases, type ItemChanges, type Purchase, type ShoppingItem } from '@core/shopping/list';
+import { followLines } from '@core/shopping/shares';
 import { newId } from '@/services/ids';
 
 import { commit, useKitchen } from './kitchen';
