@@ -1,4 +1,4 @@
-import { foodById, type FoodKind } from '../foods/dictionary';
+import { foodById, type Food, type FoodKind } from '../foods/dictionary';
 import { phrasesAt } from '../foods/phrases';
 import type { Allergen } from '../recipe/vocabulary';
 import { isIn, lookUp } from '../text/stems';
@@ -46,6 +46,14 @@ const SECOND_SENSES = wordMap<readonly Allergen[]>([
   ['سوبيا', ['shellfish']],
 ]);
 
+/** With و before it, each means a part of the food just named, even one that only ended a name: بهارات سمك ومرقته. */
+const ITS_PARTS = wordSet('مرقته مرقه ماؤه رأسه رؤوسه عظامه عظمه جلده لحمه قطعه قشره قشوره زيته');
+
+function ownerOfPart({ from }: Term, tokens: readonly Token[]): Food | undefined {
+  const [owner, part] = [tokens[from - 1], tokens[from]];
+  return owner && part?.key.startsWith('و') && isIn(ITS_PARTS, part) ? phrasesAt([owner], 0)[0]?.food : undefined;
+}
+
 function productAt(terms: readonly Term[], at: number, tokens: readonly Token[]): readonly Allergen[] | undefined {
   const term = terms[at] as Term;
   const token = tokens[term.from];
@@ -81,6 +89,7 @@ export function impliedBy(terms: readonly Term[], at: number, tokens: readonly T
   return [
     ...dressings.flatMap(({ brings }) => brings),
     ...(productAt(terms, at, tokens) ?? []),
+    ...(ownerOfPart(term, tokens)?.allergens ?? []),
     ...((term.to === term.from + 1 && SECOND_SENSES.get(token?.key ?? '')) || []),
   ];
 }
