@@ -90,7 +90,7 @@ export const ALLERGEN_WORDS = byWord<Allergen>({
 /** Dialect words for kinds of dish and ways of cooking. Words for foods come from the dictionary. */
 const SYNONYM_GROUPS = [
   'شوربة حساء شربة شوربا soup',
-  'سلطة شلاضة سلاطة salad',
+  'سلطة شلاضة شلاطة زلاطة سلاطة salad',
   'كيك كعكة قاتو قاطو كاطو جاتوه cake gateau',
   'بسكويت بسكوت كوكيز',
   'محشي محاشي محشو محشية محشوة معمر',
