@@ -40,6 +40,7 @@ test.each<[string, Purchase[], string[]]>([
     ['1.6 كغ'],
   ],
   ['amounts that only add up unrounded', [1, 2, 3, 4].flatMap(() => bought('أ', [portion('egg', 1)], 1)), ['بيضة']],
+  ['one of a food that its own name counts', [typed('بيضة', 1, 'piece')], ['1']],
   ['tap water', bought('أ', [portion('water', 1, 'l')], 4), []],
 ])('merging %s', (_, purchases, rows) => {
   expect(oneByOne(purchases).map(itemAmountText)).toEqual(rows);

@@ -166,7 +166,9 @@ export function shownAmount(item: ShoppingItem): ShownAmount {
 /** Empty for a typed item with no amount. A recipe's says so, since it may sit beside the same food measured. */
 export function itemAmountText(item: ShoppingItem): string {
   if (item.amount === null && item.sourceRecipeIds.length === 0) return '';
-  const amount = item.amount === null ? 'حسب الحاجة' : handyText(shownAmount(item));
+  const words = item.amount === null ? 'حسب الحاجة' : handyText(shownAmount(item));
+  // One بيضة is said by its own name, which the row has already.
+  const amount = normalizeName(words) === item.normalizedName ? '1' : words;
   return item.optional ? `${amount}، اختياري` : amount;
 }
 
