@@ -1,7 +1,8 @@
 import { fitIngredients } from '../allergens/fit';
+import { slotId } from '../plan/week';
 import { portion, recipe } from '../testing/recipes';
 import { add, listing } from '../testing/shopping';
-import { clearing, takenOver } from './bought';
+import { clearing, shoppingFor } from './bought';
 import { recipePurchases } from './list';
 
 describe('what is bought', () => {
@@ -21,10 +22,18 @@ describe('what is bought', () => {
   );
 
   test.each([
-    ['2027-01-12', 1],
-    ['2027-01-15', 0],
-  ])('on 6 January is taken over by a meal moved on %s: %d', (today, count) => {
-    const meal = { weekStart: '2027-01-09', day: 6, meal: 'lunch', recipeId: dish.id, people: 4 } as const;
-    expect(takenOver(boughtFor('2027-01-09_0_lunch'), {}, meal, listing(4), today)).toHaveLength(count);
+    ['2027-01-12', [4], []],
+    ['2027-01-12', [6], [200]],
+    ['2027-01-12', [4, 4], [400]],
+    ['2027-01-15', [4], [400]],
+  ])('on 6 January, for a meal planned again on %s for %j people, leaves %j to buy', (today, counts, amounts) => {
+    const fitted = fitIngredients(dish, [], []);
+    const slots = counts.map(
+      (people, at) => ({ weekStart: '2027-01-09', day: 5 + at, meal: 'lunch', recipeId: dish.id, people }) as const,
+    );
+    const meals = slots.map((slot) => ({ recipe: dish, fitted, listing: listing(slot.people, slotId(slot)) }));
+    const plan = Object.fromEntries(slots.map((slot) => [slotId(slot), slot]));
+    const { purchases } = shoppingFor(meals, boughtFor('2027-01-09_0_lunch'), plan, today);
+    expect(purchases.map(({ amount }) => amount)).toEqual(amounts);
   });
 });

@@ -1,7 +1,17 @@
 import Big from 'big.js';
 
-import { addLocalDays, localDate, placeInWeek, slotId, type PlanSlot } from '../plan/week';
-import { smallUnitOf, type ItemChanges, type Listing, type Purchase, type Share, type ShoppingItem } from './list';
+import type { FittedIngredient } from '../allergens/fit';
+import { addLocalDays, localDate, placeInWeek, type PlanSlot } from '../plan/week';
+import type { Recipe } from '../recipe/schema';
+import {
+  recipePurchases,
+  smallUnitOf,
+  type ItemChanges,
+  type Listing,
+  type Purchase,
+  type Share,
+  type ShoppingItem,
+} from './list';
 
 /** Food that was listed longer ago is not counted on for a moved meal. */
 const FRESH_DAYS = 7;
@@ -28,20 +38,26 @@ export function lessBought(list: readonly ShoppingItem[], purchase: Purchase): P
     : [];
 }
 
+/** A planned meal, as it is about to go on the list. */
+export interface MealToList {
+  recipe: Recipe;
+  fitted: readonly FittedIngredient[];
+  listing: Listing;
+  lastCookedAt?: string;
+}
+
 /**
- * The checked items that a meal takes over from one of the same dish which has left the plan, as when it is moved to
- * another day. What was listed before the dish was last cooked is taken to be used up.
+ * The checked items that a meal takes over from one of the same dish which has left the plan. What was listed before
+ * the dish was last cooked is taken to be used up.
  */
-export function takenOver(
+function takenOver(
   list: readonly ShoppingItem[],
   plan: Record<string, PlanSlot>,
-  meal: PlanSlot,
-  { listingId }: Listing,
+  { recipe, listing, lastCookedAt = '' }: MealToList,
   today: string,
-  lastCookedAt = '',
 ): ShoppingItem[] {
   const isStray = ({ recipeId, slot }: Share): boolean =>
-    recipeId === meal.recipeId && slot !== undefined && plan[slot]?.recipeId !== recipeId;
+    recipeId === recipe.id && slot !== undefined && plan[slot]?.recipeId !== recipeId;
   const since = addLocalDays(today, -FRESH_DAYS);
   const unused = list.filter(
     ({ checked, createdAt }) => checked && createdAt > lastCookedAt && localDate(new Date(createdAt)) >= since,
@@ -52,8 +68,27 @@ export function takenOver(
     .filter(({ shares }) => shares?.some(isTaken))
     .map((item) => ({
       ...item,
-      shares: item.shares?.map((share) => (isTaken(share) ? { ...share, listingId, slot: slotId(meal) } : share)),
+      shares: item.shares?.map((share) =>
+        isTaken(share) ? { ...share, listingId: listing.listingId, slot: listing.slot } : share,
+      ),
     }));
+}
+
+/** What is left to buy for these meals, and the checked items that they take over. No two take the same. */
+export function shoppingFor(
+  meals: readonly MealToList[],
+  list: readonly ShoppingItem[],
+  plan: Record<string, PlanSlot>,
+  today: string,
+): { taken: Record<string, ShoppingItem>; purchases: Purchase[] } {
+  const taken: Record<string, ShoppingItem> = {};
+  const purchases = meals.flatMap((meal) => {
+    const listNow = list.map((item) => taken[item.id] ?? item);
+    const bought = takenOver(listNow, plan, meal, today);
+    for (const item of bought) taken[item.id] = item;
+    return recipePurchases(meal.recipe, meal.fitted, meal.listing).flatMap((purchase) => lessBought(bought, purchase));
+  });
+  return { taken, purchases };
 }
 
 /** Clears the checked items. Those for a meal of last week or later only leave sight, so that a change of plan counts them. */

@@ -4,8 +4,7 @@ import { useMemo } from 'react';
 import { fitIngredients } from '@core/allergens/fit';
 import { onceEach } from '@core/once-each';
 import { localDate, peopleToShopFor, slotId, type PlanSlot } from '@core/plan/week';
-import { lessBought, takenOver } from '@core/shopping/bought';
-import { recipePurchases, type ShoppingItem } from '@core/shopping/list';
+import { shoppingFor } from '@core/shopping/bought';
 import { surplusOf } from '@core/shopping/shares';
 import { t } from '@/i18n';
 import { newId } from '@/services/ids';
@@ -14,7 +13,7 @@ import { commit, useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
 import type { Saved } from '@/store/saved';
 import { settingsOf } from '@/store/settings';
-import { byId, changeList } from '@/store/shopping';
+import { changeList } from '@/store/shopping';
 
 import { slotsOfWeek } from './usePlan';
 import { listOf } from './useRecords';
@@ -89,23 +88,20 @@ async function shopFor(weekStart: string, errand: Errand): Promise<string[]> {
   const wanted = slots.filter((slot) => peopleFor(slot) > 0);
   const recipes = await Promise.all(wanted.map(({ recipeId }) => obtainRecipe(recipeId)));
   const saved = useKitchen.getState();
-  let moved: Saved['shopping'] = {};
-  const listNow = (): ShoppingItem[] => Object.values({ ...saved.shopping, ...moved });
-  const purchases = wanted.flatMap((slot, position) => {
+  const meals = wanted.flatMap((slot, position) => {
     const recipe = recipes[position];
     if (!recipe) return [];
-    const listing = { listingId: newId(), slot: slotId(slot), people: peopleFor(slot) };
-    const bought = takenOver(listNow(), saved.plan, slot, listing, localDate(new Date()), lastCooked(saved, recipe.id));
-    moved = { ...moved, ...byId(bought) };
     const fitted = fitIngredients(recipe, saved.choices[recipe.id] ?? [], settingsOf(saved).allergens);
-    return recipePurchases(recipe, fitted, listing).flatMap((purchase) => lessBought(bought, purchase));
+    const listing = { listingId: newId(), slot: slotId(slot), people: peopleFor(slot) };
+    return { recipe, fitted, listing, lastCookedAt: lastCooked(saved, recipe.id) };
   });
+  const { taken, purchases } = shoppingFor(meals, listOf(saved.shopping), saved.plan, localDate(new Date()));
   const leftOut = wanted.filter((_, position) => !recipes[position]);
   const surplus = errand === 'changes' ? surplusIn(saved, weekStart).changes : {};
-  if (wanted.length > leftOut.length || Object.keys(surplus).length > 0) {
-    const done = errand === 'all' ? addedText(recipes.flatMap((recipe) => recipe?.id ?? [])) : t('listUpdated');
-    const text = Object.keys(moved).length > 0 ? t('boughtCounted') : done;
-    const unlist = changeList({ ...moved, ...surplus }, purchases);
+  if (meals.length > 0 || Object.keys(surplus).length > 0) {
+    const done = errand === 'all' ? addedText(meals.map(({ recipe }) => recipe.id)) : t('listUpdated');
+    const text = Object.keys(taken).length > 0 ? t('boughtCounted') : done;
+    const unlist = changeList({ ...taken, ...surplus }, purchases);
     const listed = slots.filter((slot) => !leftOut.includes(slot));
     noteShopped(listed.map((slot) => ({ ...slot, shoppedFor: slot.people })));
     const run = (): void => {
