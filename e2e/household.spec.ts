@@ -238,3 +238,25 @@ test('the plan opens at today, and a slot’s recipe leads back to it after a re
   await cook.press('رجوع');
   await expect(cook.role('button', /^الغداء.*3.*تبولة/)).toBeInViewport();
 });
+
+test('a sheet’s button stays in view on a small phone, and covers no choice where there is room', async ({
+  cook,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await cook.onboard();
+  await cook.tab('البحث');
+  await cook.press('التصفية');
+  await expect(cook.role('button', 'عرض النتائج')).toBeInViewport({ ratio: 1 });
+  await expect(cook.role('radio', 'صلصة')).not.toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await cook.open('chicken-mandi');
+  await cook.press('إلى الخطة');
+  await expect(cook.role('radio', 'العشاء')).toBeInViewport({ ratio: 1 });
+  const gap = async () => {
+    const choice = (await cook.role('radio', 'العشاء').boundingBox())!;
+    return (await cook.role('button', /^إضافة إلى الخطة/).boundingBox())!.y - choice.y - choice.height;
+  };
+  await expect.poll(gap).toBeGreaterThan(0);
+});

@@ -14,7 +14,7 @@ jest.mock('expo-intent-launcher', () => require('./fakes/system'));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('crypto').randomFillSync(bytes) }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@gorhom/bottom-sheet', () => require('./fakes/bottom-sheet'));
 jest.mock('react-native-pager-view', () => require('./fakes/pager'));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (width, height) => () => ({ x: 0, y: 0, width, height });

@@ -46,9 +46,12 @@ export function FilterSheet({ filters, count, onChange, onClose }: FilterSheetPr
     />
   );
   return (
-    <Sheet title={`${t('filters')} (${t('recipes', { count })})`} onClose={onClose}>
+    <Sheet
+      title={`${t('filters')} (${t('recipes', { count })})`}
+      footer={<Button large label={t('showResults')} onPress={onClose} />}
+      onClose={onClose}
+    >
       {KEYS.map(group)}
-      <Button large label={t('showResults')} onPress={onClose} />
     </Sheet>
   );
 }

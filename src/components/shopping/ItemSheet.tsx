@@ -52,7 +52,11 @@ export function ItemSheet({ item, unsaved = BLANK, onClose }: ItemSheetProps): R
       onClose();
     })();
   return (
-    <Sheet title={t(item ? 'editItem' : 'addItem')} onClose={() => onClose(getValues())}>
+    <Sheet
+      title={t(item ? 'editItem' : 'addItem')}
+      footer={<Button large label={t('save')} onPress={save} />}
+      onClose={() => onClose(getValues())}
+    >
       <Box className="flex-row gap-2">
         <FormField
           control={control}
@@ -85,7 +89,6 @@ export function ItemSheet({ item, unsaved = BLANK, onClose }: ItemSheetProps): R
         value={category.field.value}
         onChange={chooseCategory}
       />
-      <Button large label={t('save')} onPress={save} />
     </Sheet>
   );
 }

@@ -1,5 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +21,8 @@ import { Txt } from './Txt';
 
 interface SheetProps {
   title: string;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -34,10 +40,26 @@ function Background(): ReactElement {
   return <Box className="absolute inset-0 rounded-t-3xl bg-page" />;
 }
 
+/** The library takes its footer as a component, with no props of ours. */
+const FooterContext = createContext<ReactNode>(null);
+
+function Footer(props: BottomSheetFooterProps): ReactElement {
+  return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
+}
+
 /** Open while it is rendered. The Modal around it brings Android's back button, Escape and a focus trap. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, footer, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   useBrowserBack(onClose);
+  // In a browser, the room that the library can leave for a footer does not make the sheet taller.
+  const [footerHeight, setFooterHeight] = useState<number>();
+  const bar = (
+    <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+      <Box className="border-t border-line bg-page" style={{ paddingBottom: insets.bottom }}>
+        <Box className="w-full max-w-2xl gap-2 self-center px-5 py-3">{footer}</Box>
+      </Box>
+    </View>
+  );
   return (
     <Modal
       transparent
@@ -50,29 +72,35 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       <GestureHandlerRootView>
         <Themed>
           <Pressable aria-hidden tabIndex={-1} style={SCRIM} onPress={onClose} />
-          <BottomSheet
-            enablePanDownToClose
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            keyboardBlurBehavior="restore"
-            topInset={insets.top + 16}
-            handleComponent={Handle}
-            backgroundComponent={Background}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <Box className="w-full max-w-2xl gap-4 self-center px-5" style={{ paddingBottom: insets.bottom + 20 }}>
-                <Box className="flex-row items-center gap-3">
-                  <Txt heading={2} size="xl" className="flex-1">
-                    {title}
-                  </Txt>
-                  <IconButton icon={XIcon} label={t('close')} onPress={onClose} />
+          <FooterContext.Provider value={bar}>
+            <BottomSheet
+              enablePanDownToClose
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              keyboardBlurBehavior="restore"
+              topInset={insets.top + 16}
+              handleComponent={Handle}
+              backgroundComponent={Background}
+              footerComponent={footer ? Footer : undefined}
+              onClose={onClose}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <Box
+                  className="w-full max-w-2xl gap-4 self-center px-5"
+                  style={{ paddingBottom: (footerHeight ?? insets.bottom) + 20 }}
+                >
+                  <Box className="flex-row items-center gap-3">
+                    <Txt heading={2} size="xl" className="flex-1">
+                      {title}
+                    </Txt>
+                    <IconButton icon={XIcon} label={t('close')} onPress={onClose} />
+                  </Box>
+                  <InSheet.Provider value>{children}</InSheet.Provider>
                 </Box>
-                <InSheet.Provider value>{children}</InSheet.Provider>
-              </Box>
-            </BottomSheetScrollView>
-          </BottomSheet>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </FooterContext.Provider>
           <View className="absolute w-full max-w-2xl self-center" style={{ top: insets.top }}>
             <AlarmsOverSheet closeSheet={onClose} />
           </View>
@@ -82,7 +110,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   );
 }
 
-interface ConfirmProps extends Omit<SheetProps, 'children'> {
+interface ConfirmProps extends Pick<SheetProps, 'title' | 'onClose'> {
   consequence: string;
   action?: string;
   onConfirm: () => void;
