@@ -28,7 +28,8 @@ export default function Plan(): ReactElement {
           <Button
             kind="outline"
             icon={DownloadIcon}
-            label={t(week.busy ? 'downloading' : 'downloadWeek')}
+            label={t(week.busy ? 'downloading' : 'download')}
+            aria-label={t(week.busy ? 'downloading' : 'downloadWeek')}
             disabled={week.busy}
             className="max-w-[40%]"
             onPress={week.download}

@@ -53,6 +53,7 @@ export function WeekShopping({ weekStart, onlyIfBehind }: WeekShoppingProps): Re
         </Txt>
       )}
       <Button
+        kind={listing === 'listed' ? 'outline' : 'primary'}
         icon={ShoppingBasketIcon}
         label={t(busy ? 'loading' : listing === 'unlisted' ? 'shopForWeek' : 'updateList')}
         disabled={busy}
