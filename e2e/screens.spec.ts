@@ -82,6 +82,7 @@ async function tour(cook: Cook, look: (name: string) => Promise<void>) {
   await cook.tab('الخطة');
   await lower('مندي الدجاج');
   await look('plan');
+  await sheet('نقل مندي الدجاج', 'move');
   await cook.press('تنزيل الوصفات');
   await cook.press('إغلاق');
   await page.context().setOffline(true);

@@ -3,6 +3,7 @@ import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
 import { commit, useKitchen } from '@/store/kitchen';
 import { say } from '@/store/messages';
+import { exchangeSlots } from '@/store/plan';
 import type { Saved } from '@/store/saved';
 
 export function useSlot(id = ''): PlanSlot | undefined {
@@ -27,6 +28,13 @@ export function slotName({ weekStart, day, meal }: SlotKey): string {
 
 export function putSlot(slot: PlanSlot): void {
   void commit({ plan: { [slotId(slot)]: slot } });
+}
+
+/** A meal that was in its new place takes its old one. */
+export function moveSlot(from: SlotKey, to: SlotKey): void {
+  const run = (): void => exchangeSlots(from, to);
+  run();
+  say({ text: t('mealMoved', { slot: slotName(to) }), action: { label: t('undo'), run } });
 }
 
 export function removeSlot(slot: PlanSlot): void {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { MEALS, slotId, type PlanSlot, type SlotKey } from '@core/plan/week';
 import { DishBadges } from '@/components/allergy/DishBadges';
@@ -9,7 +9,7 @@ import { Rows } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Chip';
 import { Box } from '@/components/ui/elements';
 import { Icon } from '@/components/ui/Icon';
-import { CheckIcon, PlusIcon, XIcon } from '@/components/ui/icons';
+import { ArrowUpDownIcon, CheckIcon, PlusIcon, XIcon } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
@@ -17,6 +17,8 @@ import { titleIn, useLibrary, useOutOfReachNote } from '@/hooks/useLibrary';
 import { removeSlot, slotName, useSlot } from '@/hooks/usePlan';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
+
+import { MoveSheet } from './MoveSheet';
 
 function EmptySlot({ slot }: { slot: SlotKey }): ReactElement {
   return (
@@ -38,6 +40,7 @@ function FilledSlot({ slot }: { slot: PlanSlot }): ReactElement {
   const dish = library.byId.get(slot.recipeId);
   const name = titleIn(library, slot.recipeId);
   const note = useOutOfReachNote(slot.recipeId);
+  const [moving, setMoving] = useState(false);
   return (
     <Box className="flex-row items-center pe-1">
       <Tap
@@ -59,7 +62,16 @@ function FilledSlot({ slot }: { slot: PlanSlot }): ReactElement {
           {dish && <DishBadges dish={dish} />}
         </Box>
       </Tap>
-      <IconButton kind="quiet" icon={XIcon} label={t('removeNamed', { name })} onPress={() => removeSlot(slot)} />
+      <Box>
+        <IconButton kind="quiet" icon={XIcon} label={t('removeNamed', { name })} onPress={() => removeSlot(slot)} />
+        <IconButton
+          kind="quiet"
+          icon={ArrowUpDownIcon}
+          label={t('moveNamed', { name })}
+          onPress={() => setMoving(true)}
+        />
+      </Box>
+      {moving && <MoveSheet slot={slot} onClose={() => setMoving(false)} />}
     </Box>
   );
 }

@@ -1,5 +1,6 @@
 // One file an icon: the package's index would add every icon to the bundle.
 export { default as ArrowRightIcon } from 'lucide-react-native/icons/arrow-right';
+export { default as ArrowUpDownIcon } from 'lucide-react-native/icons/arrow-up-down';
 export { default as BeanIcon } from 'lucide-react-native/icons/bean';
 export { default as BellRingIcon } from 'lucide-react-native/icons/bell-ring';
 export { default as CalendarDaysIcon } from 'lucide-react-native/icons/calendar-days';

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { ScrollView } from 'react-native';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { Modal, ScrollView } from 'react-native';
 
 import { t } from '@/i18n';
 import { happen, launch, onboard, press, type, visit } from '@/testing/app';
@@ -202,6 +202,39 @@ test('what was checked and cleared still counts for an edit and for a moved meal
   expect(screen.getByText(t('weekChange.moved', { names: OWN_VALUES.title }))).toBeOnTheScreen();
   await press(t('shopForChanges'));
   expect(toBuy()).toEqual([2]);
+});
+
+test('a moved meal changes places with the one there, its shopping goes along, and undo brings both back', async () => {
+  const days = () => Object.fromEntries(storage.records('plan').map(({ recipeId, day }) => [recipeId, day]));
+  plan({ ...lunch('own_a'), ...lunch(MANDI.id, 2) });
+  storage.put('recipes', 'own_a', ownRecipe('own_a'));
+  await launch('/plan');
+  await press(t('shopForWeek'));
+  const listed = storage.records('shopping');
+  await press(t('moveNamed', { name: OWN_VALUES.title }));
+  await press(/^الاثنين/, 'radio');
+  expect(screen.getByText(t('slotExchanged', { dish: MANDI.title }))).toBeOnTheScreen();
+  await press(t('moveMeal'));
+  expect(days()).toEqual({ own_a: 2, [MANDI.id]: 0 });
+  expect(screen.queryByText(t('listBehindPlan'))).toBeNull();
+  await press(t('undo'));
+  expect(days()).toEqual({ own_a: 0, [MANDI.id]: 2 });
+  expect(storage.records('shopping')).toEqual(listed);
+});
+
+test('a meal moved to the next week while it is cooked is marked there', async () => {
+  plan(lunch(MANDI.id));
+  await launch(`/recipe/${MANDI.id}?slot=2027-01-09_0_lunch`);
+  await press(t('startCooking'));
+  await press(t('firstStep'));
+  await visit('/plan');
+  await press(t('moveNamed', { name: MANDI.title }));
+  await press(t('nextWeek'), 'button', within(screen.UNSAFE_getByType(Modal)));
+  await press(t('moveMeal'));
+  await visit(`/cook/${MANDI.id}`);
+  await turnTo(MANDI.steps.length);
+  await press(t('finish'));
+  expect(storage.records('plan')).toMatchObject([{ weekStart: '2027-01-16', day: 0, cooked: true }]);
 });
 
 test('adding the week says so when one of its dishes was added from its own page', async () => {
