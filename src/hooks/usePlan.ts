@@ -1,4 +1,4 @@
-import { slotId, weekDates, type PlanSlot, type SlotKey } from '@core/plan/week';
+import { addLocalDays, slotId, weekDates, type PlanSlot, type SlotKey } from '@core/plan/week';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
 import { commit, useKitchen } from '@/store/kitchen';
@@ -34,7 +34,11 @@ export function putSlot(slot: PlanSlot): void {
 export function moveSlot(from: SlotKey, to: SlotKey): void {
   const run = (): void => exchangeSlots(from, to);
   run();
-  say({ text: t('mealMoved', { slot: slotName(to) }), action: { label: t('undo'), run } });
+  const day = dateText(addLocalDays(to.weekStart, to.day), 'day');
+  say({
+    text: t('mealMoved', { slot: t('slotName', { meal: t(`meal.${to.meal}`), day }) }),
+    action: { label: t('undo'), run },
+  });
 }
 
 export function removeSlot(slot: PlanSlot): void {

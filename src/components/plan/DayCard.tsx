@@ -64,12 +64,14 @@ function FilledSlot({ slot }: { slot: PlanSlot }): ReactElement {
       </Tap>
       <Box>
         <IconButton kind="quiet" icon={XIcon} label={t('removeNamed', { name })} onPress={() => removeSlot(slot)} />
-        <IconButton
-          kind="quiet"
-          icon={ArrowUpDownIcon}
-          label={t('moveNamed', { name })}
-          onPress={() => setMoving(true)}
-        />
+        {!slot.cooked && (
+          <IconButton
+            kind="quiet"
+            icon={ArrowUpDownIcon}
+            label={t('moveNamed', { name })}
+            onPress={() => setMoving(true)}
+          />
+        )}
       </Box>
       {moving && <MoveSheet slot={slot} onClose={() => setMoving(false)} />}
     </Box>

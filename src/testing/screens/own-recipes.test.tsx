@@ -33,7 +33,7 @@ test('check 10, user recipe lifecycle: it is found, its new title shows, and del
   await press(SAVE);
   expect(screen.getByRole('heading', { name: 'عجة أمي' })).toBeOnTheScreen();
   await launch('/plan');
-  await press(/^(?!إزالة).*عجة أمي/);
+  await press(/^(?!إزالة|نقل).*عجة أمي/);
   expect(storage.records('plan')).toHaveLength(1);
 
   await press(new RegExp(`^${t('delete')}$`));
