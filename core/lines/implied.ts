@@ -44,6 +44,9 @@ const SECOND_SENSES = wordMap<readonly Allergen[]>([
   ['بالبن', ['dairy']],
   ['خمير', ['gluten']],
   ['سوبيا', ['shellfish']],
+  ['بيكون شمندور بقل', ['dairy']],
+  ['بوري', ['gluten']],
+  ['بياض فريدي', ['fish']],
 ]);
 
 /** With و before it, each means a part of the food just named, even one that only ended a name: بهارات سمك ومرقته. */

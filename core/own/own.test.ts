@@ -3,8 +3,8 @@ import { readRecipe } from '../import/read-recipe';
 import { summarise } from '../recipe/summary';
 import { asRecipe } from './as-recipe';
 import { BLANK_DRAFT, BLANK_INGREDIENT, draftOf, draftOfImport, recipeFormSchema, type Draft } from './form';
-import { ownRecipeSchema, type OwnRecipe } from './schema';
-import { changesFor } from './tags';
+import { NO_TAG_CHANGES, ownRecipeSchema, type OwnRecipe } from './schema';
+import { changesFor, readOwnIngredient } from './tags';
 
 const line = (name: string, fields = {}) => ({ ...BLANK_INGREDIENT, name, ...fields });
 const VALID: Draft = {
@@ -206,3 +206,11 @@ describe('an imported tag outside the nine', () => {
     expect(verdict(own)).toBe('clear');
   });
 });
+
+test.each([
+  ['cup', ['gluten']],
+  ['piece', []],
+  ['kg', []],
+] as const)('فرخة by the %s has %j', (unit, tags) =>
+  expect(readOwnIngredient({ name: 'فرخة', unit, tags: NO_TAG_CHANGES }).allergenTags).toEqual(tags),
+);

@@ -1,14 +1,20 @@
 import { readName } from '../lines/read-name';
 import { sortTags, type Allergen } from '../recipe/vocabulary';
+import { normalizeName } from '../text/fold';
 import type { ImportedIngredient } from './imported';
 import { NO_TAG_CHANGES, type OwnIngredient, type TagChanges } from './schema';
 
-type Named = Pick<OwnIngredient, 'name' | 'note' | 'tags'>;
+type Named = Pick<OwnIngredient, 'name' | 'note' | 'tags' | 'unit'>;
 
 export type OwnReading = ReturnType<typeof readName> & { unchecked: boolean };
 
-function readWords({ name, note }: Pick<Named, 'name' | 'note'>): ReturnType<typeof readName> {
-  return readName(note ? `${name} (${note})` : name);
+/** By the cup or the spoon, فرخة is the Levant's fine semolina and not a hen. */
+function asMeasured({ name, unit }: Omit<Named, 'tags'>): string {
+  return ['cup', 'tbsp', 'tsp'].includes(unit) && /^(ال)?فرخه$/.test(normalizeName(name)) ? 'طحين فرخة' : name;
+}
+
+function readWords(line: Omit<Named, 'tags'>): ReturnType<typeof readName> {
+  return readName(line.note ? `${asMeasured(line)} (${line.note})` : asMeasured(line));
 }
 
 /** What the name says, under the cook's changes. */

@@ -15,7 +15,7 @@ import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
 interface TagFieldProps {
-  ingredient: Pick<OwnIngredient, 'name' | 'note' | 'tags'>;
+  ingredient: Pick<OwnIngredient, 'name' | 'note' | 'tags' | 'unit'>;
   onChange: (tags: TagChanges) => void;
 }
 
