@@ -1,3 +1,4 @@
+import { unknownInSteps } from '../own/unknown-words';
 import type { Recipe, Summary } from '../recipe/schema';
 import { summarise } from '../recipe/summary';
 import type { Allergen } from '../recipe/vocabulary';
@@ -12,6 +13,8 @@ export interface Standing {
   verdict: Verdict;
   findings: Finding[];
   ingredients: FittedIngredient[];
+  /** What the steps of an own recipe put in under a name that is not known. */
+  unknownWords: string[];
   /** The allergens whose every source the cook has taken out. */
   mended: Allergen[];
   /** Those that the original is sure to have, and that now depend only on a brand. */
@@ -44,5 +47,6 @@ export function standingOf(
     unchecked: facts.unchecked,
   };
   const [verdict, nothingLeft] = [judge(facts, declared), judge(left, declared) === 'clear'];
-  return { declared, verdict, ingredients, findings: found, mended, lessened, left, nothingLeft };
+  const unknownWords = facts.unchecked ? unknownInSteps(recipe) : [];
+  return { declared, verdict, ingredients, unknownWords, findings: found, mended, lessened, left, nothingLeft };
 }

@@ -1,3 +1,4 @@
+import { unknownInSteps } from '../own/unknown-words';
 import type { Recipe, Summary } from './schema';
 import { sortTags } from './vocabulary';
 
@@ -36,7 +37,7 @@ export function summarise(recipe: Recipe): Summary {
   if (recipe.source === 'catalog') return summary;
   return {
     ...summary,
-    unchecked: ingredients.some(({ unchecked }) => unchecked),
+    unchecked: ingredients.some(({ unchecked }) => unchecked) || unknownInSteps(recipe).length > 0,
     otherFoods: [...new Set(ingredients.flatMap(({ foodId, name }) => (foodId ? [] : name)))],
     localImagePath: recipe.localImagePath,
   };

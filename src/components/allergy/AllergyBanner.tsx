@@ -12,6 +12,8 @@ import { t } from '@/i18n';
 import { allergensText, listText } from '@/i18n/format';
 import { changeText } from '@/i18n/warning';
 
+const quoted = (words: readonly string[]): string => listText(words.map((word) => `«${word}»`));
+
 function Panel({
   tint,
   icon,
@@ -44,7 +46,7 @@ function FindingLines({ finding, mended }: { finding: Finding; mended: boolean }
   const sources = [
     ...(contains.length > 0 ? [t('foundIn', { names: listText(contains) })] : []),
     ...(dependsOnBrand.length > 0 ? [t('dependsOnBrand', { names: listText(dependsOnBrand) })] : []),
-    ...(mentioned.length > 0 ? [t('mentioned', { names: listText(mentioned.map((word) => `«${word}»`)) })] : []),
+    ...(mentioned.length > 0 ? [t('mentioned', { names: quoted(mentioned) })] : []),
   ];
   const changes = t('yourChanges', { changes: [...new Set(changed.map(changeText))].join('؛ ') });
   const named = sources.length > 0 ? sources : [t('foundElsewhere')];
@@ -69,13 +71,16 @@ function FindingLines({ finding, mended }: { finding: Finding; mended: boolean }
 
 /** Stays whatever swaps were taken, and then names them. Nothing for a cook with no allergies. */
 export const AllergyBanner = memo(function AllergyBanner({
-  fit: { declared, nothingLeft, findings, verdict, ingredients, mended },
+  fit: { declared, nothingLeft, findings, verdict, ingredients, unknownWords, mended },
 }: {
   fit: Standing;
 }): ReactElement | null {
   if (declared.length === 0) return null;
   const unknown = ingredients.filter(({ original }) => original.unchecked).map(({ original }) => original.name);
-  const unknownText = unknown.length > 0 ? t('uncheckedNames', { names: listText(unknown) }) : undefined;
+  const unknownText = [
+    ...(unknown.length > 0 ? [t('uncheckedNames', { names: listText(unknown) })] : []),
+    ...(unknownWords.length > 0 ? [t('uncheckedWords', { names: quoted(unknownWords) })] : []),
+  ].join('\n');
   if (verdict === 'blocked') {
     const look = nothingLeft
       ? ({ tint: 'info', icon: ReplaceIcon, title: t('mendedFor', { names: allergensText(mended) }) } as const)
@@ -85,13 +90,13 @@ export const AllergyBanner = memo(function AllergyBanner({
         {findings.map((finding) => (
           <FindingLines key={finding.allergen} finding={finding} mended={mended.includes(finding.allergen)} />
         ))}
-        {unknownText && <Txt size="sm">{unknownText}</Txt>}
+        {unknownText !== '' && <Txt size="sm">{unknownText}</Txt>}
       </Panel>
     );
   }
   return verdict === 'unchecked' ? (
     <Panel tint="caution" icon={CircleQuestionMarkIcon} title={t('uncheckedTitle')}>
-      <Txt size="sm">{unknownText ?? t('uncheckedTags')}</Txt>
+      <Txt size="sm">{unknownText || t('uncheckedTags')}</Txt>
     </Panel>
   ) : (
     <Panel tint="accent" icon={ListChecksIcon} title={t('noneFound')}>

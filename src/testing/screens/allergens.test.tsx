@@ -4,7 +4,7 @@ import { choiceOf } from '@core/allergens/fit';
 import { t } from '@/i18n';
 import { happen, launch, onboard, pass, press, type, visit } from '@/testing/app';
 import { network, server, storage, system } from '@/testing/phone';
-import { BAKLAVA, favorite, FATTOUSH, HUMMUS, MANDI, RECIPES, SOUP, withAllergen } from '@/testing/samples';
+import { BAKLAVA, favorite, FATTOUSH, HUMMUS, MANDI, ownRecipe, RECIPES, SOUP, withAllergen } from '@/testing/samples';
 
 const CONTAINS_NUTS = t('badgeContains', { names: t('allergen.nuts') });
 const banner = () => within(screen.getByTestId('allergy-banner'));
@@ -248,4 +248,14 @@ describe('a dish with its tahini swapped', () => {
     expect(screen.queryByText(MENDED)).toBeNull();
     expect(rowOf(HUMMUS.title).getByText('يحتوي على السمسم')).toBeOnTheScreen();
   });
+});
+
+test('an own recipe whose step puts in something unknown is not checked, and the word is named', async () => {
+  onboard({ allergens: ['sesame'] });
+  storage.put('recipes', 'own_a', ownRecipe('own_a', { steps: [{ text: 'نصب علبة خنفشار', timerSeconds: null }] }));
+  await launch('/me/recipes');
+  expect(screen.getByText(t('notChecked'))).toBeOnTheScreen();
+  await visit('/recipe/own_a');
+  expect(screen.getByText(t('uncheckedWords', { names: '«خنفشار»' }))).toBeOnTheScreen();
+  expect(screen.queryByText(t('noneFound'))).toBeNull();
 });
