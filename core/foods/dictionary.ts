@@ -95,3 +95,8 @@ export function lineage(id: string): string[] {
   const family = BY_ID.get(id)?.family;
   return family ? [id, ...lineage(family)] : [id];
 }
+
+/** The id under which recipes have a food. None has one of two meanings, such as plain فستق, so that is its family. */
+export function idInRecipes({ id, family = id }: Food): string {
+  return id.includes('-or-') ? family : id;
+}

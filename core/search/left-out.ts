@@ -1,4 +1,4 @@
-import { FOODS, type Food } from '../foods/dictionary';
+import { FOODS, idInRecipes, type Food } from '../foods/dictionary';
 import type { Allergen } from '../recipe/vocabulary';
 import { meatsToLeaveOut } from './plain-meat';
 import { SEA_ALLERGENS, type Shelf } from './shelves';
@@ -33,11 +33,11 @@ export const WITHOUT_SHELF: Partial<Record<Shelf, LeftOut>> = {
 const ALLERGENS_THEMSELVES =
   'egg bones-or-eggs milk whey fish mixed-seafood mixed-nut peanut sesame wheat soybean'.split(' ');
 
-/** What goes when a query is without this food. No recipe has an either-or food such as plain فستق, so its family goes. */
+/** What goes when a query is without this food. */
 export function leftOutWith(food: Food, name: string, isAllergy: boolean): LeftOut {
-  const { id, family = id, allergens = [], maybe = [] } = food;
+  const { id, allergens = [], maybe = [] } = food;
   return {
-    foods: meatsToLeaveOut(name) ?? [id.includes('-or-') ? family : id],
+    foods: meatsToLeaveOut(name) ?? [idInRecipes(food)],
     allergens: isAllergy || ALLERGENS_THEMSELVES.includes(id) ? [...allergens, ...maybe] : [],
   };
 }

@@ -1,4 +1,4 @@
-import type { Food } from '../foods/dictionary';
+import { idInRecipes, type Food } from '../foods/dictionary';
 import { sortsOf, type SearchIndex } from './index';
 import { foodLexicon, SHELF_WORDS, synonymsOf } from './lexicon';
 import type { QueryWord } from './parse';
@@ -74,7 +74,10 @@ export function matchWord(
 
   const foods = food ? [food] : isStrange && terms.size === 0 ? foodsOneTypoFrom(term) : begun;
   const ingredientLists = [
-    ...foods.flatMap(({ id }) => sortsOf(id)).map((id) => index.foods.get(id)),
+    ...foods
+      .map(idInRecipes)
+      .flatMap(sortsOf)
+      .map((id) => index.foods.get(id)),
     index.otherFoods.get(term),
   ];
   const lists = ingredientLists.map((recipes = []) => ({ recipes, weight: WEIGHT.ingredient }));

@@ -229,3 +229,11 @@ test.each([
   const dishes = buildIndex([summary('جمبري مقلي', 'shrimp'), summary('دجاج مقلي', 'chicken')]);
   expect(searchText(dishes, query).dishes.map(({ title }) => title)).toEqual(found);
 });
+
+test.each([
+  ['فستق', 'pistachio'],
+  ['مرجان', 'sea-bream'],
+])('%s, which has two meanings, finds the dishes with %s', (query, foodId) => {
+  const dishes = buildIndex([summary('طبق أول', foodId), summary('طبق ثان', 'chicken')]);
+  expect(searchText(dishes, query).dishes.map(({ title }) => title)).toEqual(['طبق أول']);
+});
