@@ -21,11 +21,17 @@ const COUNTERS = [
 ];
 const PUTS_IN = wordSet(`
   نضيف نضيفو بنضيف أضيفي أضف ضيف ضيفي تضيف تضيفي تضيفين يضاف تضاف نزيدو كنزيدو زيدي نرش نرشو رشي ننثر نصب صب صبي نسكب اسكبي
-  نحط نحطو حط حطي نضع ضعي نذوب ذوبي نبشر ابشري نفتت نقلي اقلي نشوي اشوي نسلق اسلقي شوية add stir sprinkle pour
+  نحط نحطو حط حطي نضع ضعي نذوب ذوبي نبشر ابشري نفتت نقلي اقلي نشوي اشوي نسلق اسلقي شوية
+  نزيد زيد نزل ننزل نزلي نستخدم استخدمي نستعمل استعملي طبقة جنبه جنبها بجانبه بجانبها مع add stir sprinkle pour
 `);
 const ONTO = wordSet('عليه عليها عليهم إليه إليها له لها لهم ليه ليها فوقه فوقها فيه فيها معه معها in the some');
+/** Their food follows with ب or في: ندهنه بال…، نمرغه في ال…. */
+const COATS = wordSet('ندهن ادهني يدهن تدهن نزين زيني يزين تزين نحشي نحشو يحشى تحشى نتبل تبلي نغمس نمرغ نسقي');
 const FORMS = wordSet('صوص صلصة دهن دهنة بودرة مسحوق معجون خلطة');
-const OF_VESSELS = wordSet('محكم محكمة خشب خشبية معدنية ضيق واسع متين متينة تتحمل');
+/** Words of tools and manner that stand where a food would: ملعقة خشبية، مع الضغط. */
+const NO_FOODS = wordSet(`
+  محكم محكمة خشب خشبية معدنية ضيق واسع متين متينة تتحمل سخاء إحكام معظم قمع فرشاة ضغط تهوية هز تدوير نصفه نصفها خطا خطوط ثقلا باش
+`);
 const NEXT_VERB = /^و[نيت]/;
 
 function isMeasure(token: Token): boolean {
@@ -37,8 +43,10 @@ function isMeasure(token: Token): boolean {
 function goesIn(tokens: readonly Token[], at: number): boolean {
   const { key } = tokens[at] as Token;
   if (key.startsWith('وال')) return phrasesAt(tokens, at - 1).length > 0;
-  const lead = tokens
-    .slice(Math.max(0, at - 3), at)
+  const isIndirect = key.startsWith('ب') || tokens[at - 1]?.key === 'في';
+  const before = tokens.slice(Math.max(0, at - 3), at);
+  if (isIndirect && before.flatMap(baseWords).some((word) => COATS.has(word))) return true;
+  const lead = before
     .filter((token) => ![ONTO, FORMS, MEASURE_LINKS, MEASURE_SIZES].some((words) => isIn(words, token)))
     .at(-1);
   return !!lead && !NEXT_VERB.test(key) && (isIn(PUTS_IN, lead) || isMeasure(lead));
@@ -47,7 +55,7 @@ function goesIn(tokens: readonly Token[], at: number): boolean {
 function isKnown(tokens: readonly Token[], at: number): boolean {
   const token = tokens[at] as Token;
   const isInName = [0, 1].some((back) => (phrasesAt(tokens, at - back)[0]?.length ?? 0) > back);
-  return isInName || roleOf(token.key) !== undefined || isIn(OF_VESSELS, token);
+  return isInName || roleOf(token.key) !== undefined || isIn(NO_FOODS, token);
 }
 
 interface Written {
