@@ -42,3 +42,10 @@ export const COUNTERS: Record<string, CountedForms> = {
   uqiyya: ['أوقية', 'أوقيتان', 'أوقيات', 'أوقية'],
   ratl: ['رطل', 'رطلان', 'أرطال', 'رطلًا'],
 };
+
+const MEASURES = ['glass', 'spoon', 'demitasse', 'bowl', 'ladle', 'plate', 'scoop', 'handful', 'uqiyya', 'ratl'];
+
+/** Whether a counted word measures, as a cup does, so that a quarter of one makes sense. */
+export function isHouseholdMeasure(countedAs: string | undefined): boolean {
+  return MEASURES.some((counter) => COUNTERS[counter]?.[0] === countedAs);
+}

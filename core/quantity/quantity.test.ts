@@ -34,8 +34,18 @@ describe('scaling', () => {
     expect(showAmount({ amount, unit }, from, to)).toMatchObject({ amount: shownAmount, unit: shownUnit });
   });
 
+  test.each([
+    [0.5, 'كأس', 'ربع كأس'],
+    [1.5, 'كأس', 'ثلاثة أرباع كأس'],
+    [0.2, 'ملعقة', 'ثُمن ملعقة'],
+    [1.5, 'فص', 'فص'],
+  ])('half of %s %s is %s', (amount, countedAs, text) =>
+    expect(showAmount({ amount, unit: 'piece', countedAs }, 8, 4).text).toBe(text),
+  );
+
   test.each<[number, Unit, string]>([
-    [15, 'tbsp', '15 ملعقة كبيرة'],
+    [11, 'tbsp', '11 ملعقة كبيرة'],
+    [12, 'tbsp', '12 ملعقة كبيرة (ثلاثة أرباع كوب تقريبًا)'],
     [16, 'tbsp', '16 ملعقة كبيرة (كوب تقريبًا)'],
     [50, 'tbsp', '50 ملعقة كبيرة (3 أكواب وربع تقريبًا)'],
     [11, 'tsp', '11 ملعقة صغيرة'],

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import type { Unit } from '../recipe/vocabulary';
+import { isHouseholdMeasure } from './counters';
 
 export interface Quantity {
   amount: number | null;
@@ -21,6 +22,9 @@ const ROUNDING: Partial<Record<Unit, Rounding>> = {
   tsp: { step: 0.25, finer: { step: 0.125 } },
   piece: { step: 0.5, finer: { step: 0.5 } },
 };
+
+/** A glass or a ladle is stored as a piece, but rounds as spoons and cups do. */
+const HOUSEHOLD: Rounding = { step: 0.25, finer: { step: 0.125 } };
 
 const SMALL_UNIT: Partial<Record<Unit, Unit>> = { kg: 'g', l: 'ml' };
 const LARGE_UNIT: Partial<Record<Unit, Unit>> = { g: 'kg', ml: 'l' };
@@ -53,13 +57,12 @@ function nearest(amount: Big, step: number): Big {
 }
 
 /** `per` is how many of the resulting unit make one of the unit given. */
-function round(amount: Big, unit: Unit, per = 1): { amount: Big; unit: Unit; per: number } {
-  const rule = ROUNDING[unit];
+function round(amount: Big, unit: Unit, rule: Rounding | undefined, per = 1): { amount: Big; unit: Unit; per: number } {
   if (!rule) return { amount, unit, per };
   const rounded = nearest(amount, rule.step);
   if (rounded.gt(0)) return { amount: rounded, unit, per };
   const { finer } = rule;
-  if ('unit' in finer) return round(amount.times(finer.factor), finer.unit, per * finer.factor);
+  if ('unit' in finer) return round(amount.times(finer.factor), finer.unit, ROUNDING[finer.unit], per * finer.factor);
   const fine = nearest(amount, finer.step);
   return { amount: fine.gt(0) ? fine : Big(finer.step), unit, per };
 }
@@ -68,12 +71,13 @@ function round(amount: Big, unit: Unit, per = 1): { amount: Big; unit: Unit; per
  * An exact amount as it is shown, given the amount that the recipe wrote. Rounding never crosses the written amount,
  * so fewer people never get more than the recipe says, nor more people less.
  */
-export function roundForDisplay(exact: number, written: number, unit: Unit): Quantity {
+export function roundForDisplay(exact: number, written: number, unit: Unit, countedAs?: string): Quantity {
   const base = inSmallUnit(written, unit);
   const asWritten = inLargeUnit(base.amount, base.unit);
   if (exact === written) return asWritten;
   const small = inSmallUnit(exact, unit);
-  const rounded = round(Big(small.amount), small.unit);
+  const rule = unit === 'piece' && isHouseholdMeasure(countedAs) ? HOUSEHOLD : ROUNDING[small.unit];
+  const rounded = round(Big(small.amount), small.unit, rule);
   const side = rounded.amount.cmp(Big(base.amount).times(rounded.per));
   const crossed = exact < written ? side > 0 : side < 0;
   return crossed ? asWritten : inLargeUnit(rounded.amount.toNumber(), rounded.unit);

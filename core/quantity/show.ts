@@ -7,8 +7,8 @@ export interface ShownAmount extends Quantity {
 
 /** An unrounded amount beside the amount as written. Detail, Cooking Mode and Shopping all end here. */
 export function showExact(exact: number | null, written: Quantity & Counting): ShownAmount {
-  const { amount, unit } = written;
-  const shown = exact === null || amount === null ? { amount, unit } : roundForDisplay(exact, amount, unit);
+  const { amount, unit, countedAs } = written;
+  const shown = exact === null || amount === null ? { amount, unit } : roundForDisplay(exact, amount, unit, countedAs);
   return { ...shown, text: amountInWords(shown, written) };
 }
 
@@ -21,7 +21,7 @@ export function showAmount(ingredient: Quantity & Counting, from: number, to: nu
 const HANDIER = [
   { unit: 'tsp', least: 48, larger: 'cup', per: 48, step: 0.25 },
   { unit: 'tsp', least: 12, larger: 'tbsp', per: 3, step: 0.5 },
-  { unit: 'tbsp', least: 16, larger: 'cup', per: 16, step: 0.25 },
+  { unit: 'tbsp', least: 12, larger: 'cup', per: 16, step: 0.25 },
 ] as const;
 
 /** An amount's words, and beside many spoons about the same in a larger measure. */
