@@ -35,7 +35,7 @@ const LEVEL_WORDS = wordMap<Level>([
   ['advanced hard difficult صعب صعبة متقدم محترف', 'advanced'],
 ]);
 
-const PEOPLE = wordSet('أشخاص شخص شخصا أفراد فرد فردا أنفار نفر ناس حصص حصة وجبات serving people person portion');
+const PEOPLE = wordSet('أشخاص شخص شخصا أفراد فرد فردا أنفار نفر نفرات ناس حصص حصة وجبات serving people person portion');
 const TWO_PEOPLE = wordSet('شخصين شخصان فردين حصتين نفرين');
 const MAGHREBI_OF = wordSet('د ديال');
 const SERVES = wordSet('تكفي يكفي كتكفي كيكفي serves serve yield makes');

@@ -148,6 +148,7 @@ describe('JSON', () => {
 
   test.each([
     [{ recipeYield: 'تكفي 4-6 أشخاص' }, { baseServings: 4 }],
+    [{ recipeYield: 'تكفي ٤ نفرات' }, { baseServings: 4 }],
     [{ recipeYield: '24 cookies' }, { baseServings: null, about: '24 cookies' }],
     [
       { cookTime: 'P0Y0M0DT1H30M0.000S', prepTime: '10 minutes' },
