@@ -14,7 +14,7 @@ export interface Standing {
   findings: Finding[];
   ingredients: FittedIngredient[];
   /** What the steps of an own recipe put in under a name that is not known. */
-  unknownWords: string[];
+  unknownWords: readonly string[];
   /** The allergens whose every source the cook has taken out. */
   mended: Allergen[];
   /** Those that the original is sure to have, and that now depend only on a brand. */

@@ -4,7 +4,7 @@ import { normalizeName } from '../text/fold';
 import type { ImportedIngredient } from './imported';
 import { NO_TAG_CHANGES, type OwnIngredient, type TagChanges } from './schema';
 
-type Named = Pick<OwnIngredient, 'name' | 'note' | 'tags' | 'unit'>;
+export type Named = Pick<OwnIngredient, 'name' | 'note' | 'tags' | 'unit'>;
 
 export type OwnReading = ReturnType<typeof readName> & { unchecked: boolean };
 

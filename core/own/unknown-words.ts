@@ -2,11 +2,12 @@ import { phrasesAt } from '../foods/phrases';
 import { baseWords } from '../foods/word-forms';
 import { roleOf } from '../lines/roles';
 import { MEASURE_LINKS, MEASURE_SIZES, UNIT_WORDS } from '../lines/units';
+import { onceEach } from '../once-each';
 import { isIn, lookUp } from '../text/stems';
 import { tokenize, wordSet, type Token } from '../text/tokens';
 
 /** Measures that a step seldom means as a vessel or a shape, as it does طبق and قرص. */
-const COUNTERS = [
+const FOOD_COUNTERS = [
   'spoon',
   'can',
   'glass',
@@ -36,7 +37,7 @@ const NEXT_VERB = /^و[نيت]/;
 
 function isMeasure(token: Token): boolean {
   const word = lookUp(UNIT_WORDS, token);
-  return !!word && (word.unit !== 'piece' || COUNTERS.includes(word.counter ?? ''));
+  return !!word && (word.unit !== 'piece' || FOOD_COUNTERS.includes(word.counter ?? ''));
 }
 
 /** Whether what stands before a word says that it goes into the dish: علبة …، نضيف عليه صوص …، البصل وال…. */
@@ -64,7 +65,7 @@ interface Written {
 }
 
 /** What the steps put into the dish under a name that neither the dictionary nor the recipe's own list has. */
-export function unknownInSteps({ ingredients, steps }: Written): string[] {
+export const unknownInSteps = onceEach(({ ingredients, steps }: Written): readonly string[] => {
   const listed = new Set(ingredients.flatMap(({ name }) => tokenize(name).flatMap(baseWords)));
   const unknown = steps.flatMap(({ text }) => {
     const tokens = tokenize(text);
@@ -74,4 +75,4 @@ export function unknownInSteps({ ingredients, steps }: Written): string[] {
       .map(({ start, end }) => text.slice(start, end));
   });
   return [...new Set(unknown)];
-}
+});

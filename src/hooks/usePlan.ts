@@ -1,4 +1,4 @@
-import { addLocalDays, slotId, weekDates, type PlanSlot, type SlotKey } from '@core/plan/week';
+import { addLocalDays, slotId, type PlanSlot, type SlotKey } from '@core/plan/week';
 import { t } from '@/i18n';
 import { dateText } from '@/i18n/format';
 import { commit, useKitchen } from '@/store/kitchen';
@@ -22,8 +22,8 @@ export function useWeekIsPlanned(weekStart: string): boolean {
   return useKitchen((saved) => slotsOfWeek(weekStart, saved).length > 0);
 }
 
-export function slotName({ weekStart, day, meal }: SlotKey): string {
-  return t('slotName', { meal: t(`meal.${meal}`), day: dateText(weekDates(weekStart)[day] ?? weekStart, 'weekday') });
+export function slotName({ weekStart, day, meal }: SlotKey, dayAs: 'weekday' | 'day' = 'weekday'): string {
+  return t('slotName', { meal: t(`meal.${meal}`), day: dateText(addLocalDays(weekStart, day), dayAs) });
 }
 
 export function putSlot(slot: PlanSlot): void {
@@ -34,11 +34,7 @@ export function putSlot(slot: PlanSlot): void {
 export function moveSlot(from: SlotKey, to: SlotKey): void {
   const run = (): void => exchangeSlots(from, to);
   run();
-  const day = dateText(addLocalDays(to.weekStart, to.day), 'day');
-  say({
-    text: t('mealMoved', { slot: t('slotName', { meal: t(`meal.${to.meal}`), day }) }),
-    action: { label: t('undo'), run },
-  });
+  say({ text: t('mealMoved', { slot: slotName(to, 'day') }), action: { label: t('undo'), run } });
 }
 
 export function removeSlot(slot: PlanSlot): void {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import type { OwnIngredient, TagChanges } from '@core/own/schema';
-import { changesFor, readOwnIngredient } from '@core/own/tags';
+import type { TagChanges } from '@core/own/schema';
+import { changesFor, readOwnIngredient, type Named } from '@core/own/tags';
 import { ALLERGENS } from '@core/recipe/vocabulary';
 import { toggled } from '@core/toggled';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -15,7 +15,7 @@ import { Txt } from '@/components/ui/Txt';
 import { t } from '@/i18n';
 
 interface TagFieldProps {
-  ingredient: Pick<OwnIngredient, 'name' | 'note' | 'tags' | 'unit'>;
+  ingredient: Named;
   onChange: (tags: TagChanges) => void;
 }
 
